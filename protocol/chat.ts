@@ -1,0 +1,2 @@
+export type ChatEvents = Record<never, never>;
+export type ChatCommands = Record<never, never>;

@@ -1,0 +1,2 @@
+export type CobrowseEvents = Record<never, never>;
+export type CobrowseCommands = Record<never, never>;

@@ -1,0 +1,61 @@
+import * as z from 'zod/mini';
+import { limits } from './limits';
+
+// A check's message is an error code, so a form and the server report a fault in the same words.
+
+export const Id = z.uuid();
+export const IdParams = z.object({ id: Id });
+
+/** Milliseconds since the Unix epoch, on the server's clock. */
+export const Time = z.number();
+
+// Control characters and direction overrides would let a name disguise the text around it.
+const UNPRINTABLE = /[\p{Cc}\u200b\u202a-\u202e\u2066-\u2069\ufeff]/gu;
+const VISIBLE = /[\p{L}\p{N}\p{P}\p{S}]/u;
+
+/** One line of text as people type it, with its spacing and Unicode form tidied. */
+export function tidyLine(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/\s/g, ' ')
+    .replace(UNPRINTABLE, '')
+    .replace(/ +/g, ' ')
+    .trim();
+}
+
+export const Name = z
+  .string()
+  .check(
+    z.overwrite(tidyLine),
+    z.regex(VISIBLE, 'name_blank'),
+    z.maxLength(limits.nameLength, 'name_too_long'),
+  );
+
+/** Free text, kept as typed. NUL is refused because PostgreSQL cannot store it. */
+export function freeText(maxLength: number, tooLong: string): z.ZodMiniString {
+  return z.string().check(
+    z.maxLength(maxLength, tooLong),
+    z.refine(text => !text.includes('\0'), 'text_unstorable'),
+  );
+}
+
+export const PageQuery = z.object({
+  cursor: z.optional(z.string().check(z.maxLength(1000))),
+  limit: z.optional(
+    z.coerce
+      .number()
+      .check(z.gte(1), z.lte(limits.maxPageSize), z.multipleOf(1)),
+  ),
+});
+export type PageQuery = z.infer<typeof PageQuery>;
+
+export type Page<Item> = { items: Item[]; next: string | null };
+
+export function pageOf<Item extends z.ZodMiniType>(
+  item: Item,
+): z.ZodMiniObject<{
+  items: z.ZodMiniArray<Item>;
+  next: z.ZodMiniNullable<z.ZodMiniString<string>>;
+}> {
+  return z.object({ items: z.array(item), next: z.nullable(z.string()) });
+}

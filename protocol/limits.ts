@@ -1,0 +1,29 @@
+const SECOND = 1000;
+const MINUTE = 60 * SECOND;
+
+/** Sizes that both the forms and the server enforce. */
+export const limits = {
+  nameLength: 100,
+  notesLength: 4000,
+  transferNoteLength: 280,
+  participants: 6,
+  priority: 9,
+  missesBeforeAway: 2,
+  pageSize: 50,
+  maxPageSize: 200,
+} as const;
+
+/** Fixed periods, in milliseconds. Offer and wrap-up time are set per organisation. */
+export const periods = {
+  offerAcknowledgement: 3 * SECOND,
+  declinedHold: 5 * SECOND,
+  queueExpiry: 15 * MINUTE,
+  queuePlaceGrace: 3 * MINUTE,
+  seatGrace: 30 * SECOND,
+  agentGrace: 60 * SECOND,
+  transfer: 30 * SECOND,
+  colleagueInvitation: 30 * SECOND,
+  linkInvitation: 10 * MINUTE,
+  dialling: 45 * SECOND,
+  requestTimeout: 10 * SECOND,
+} as const;

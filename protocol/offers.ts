@@ -1,0 +1,32 @@
+import type { Channel } from './queue';
+import type { Room } from './rooms';
+
+export type OfferKind = 'call' | 'transfer' | 'invitation' | 'colleague';
+
+/** Anything that rings an agent. */
+export type Offer = {
+  id: string;
+  kind: OfferKind;
+  requestId?: string;
+  createdAt: number;
+  expiresAt: number;
+  /** The customer; on a colleague's call, the colleague. */
+  customerName: string;
+  skillName: string | null;
+  channel: Channel | null;
+  /** The agent who transfers, invites or calls. */
+  fromName: string | null;
+  note: string | null;
+  warm: boolean;
+  /** Where to connect while it rings. Only a new call has one. */
+  room: Room | null;
+};
+
+export type WithdrawalReason =
+  | 'accepted'
+  | 'declined'
+  | 'expired'
+  | 'caller_left'
+  | 'cancelled'
+  | 'unacknowledged'
+  | 'unavailable';

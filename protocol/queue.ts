@@ -1,0 +1,67 @@
+import * as z from 'zod/mini';
+import { Id, Name, Time } from './fields';
+import { limits } from './limits';
+
+export const Channel = z.enum(['web', 'mobile']);
+export type Channel = z.infer<typeof Channel>;
+
+export const RequestState = z.enum([
+  'waiting',
+  'offered',
+  'connected',
+  'abandoned',
+  'expired',
+]);
+export type RequestState = z.infer<typeof RequestState>;
+
+/** GET /orgs/{slug}/topics */
+export const Topics = z.object({
+  organisationName: z.string(),
+  items: z.array(z.object({ id: Id, name: z.string() })),
+});
+export type Topics = z.infer<typeof Topics>;
+
+/** POST /orgs/{slug}/requests */
+export const NewRequest = z.object({
+  skillId: z.uuid('unknown_skill'),
+  customerName: Name,
+  channel: Channel,
+  priority: z.optional(z.int().check(z.gte(0), z.lte(limits.priority))),
+});
+export type NewRequest = z.infer<typeof NewRequest>;
+
+/** What a customer or guest holds: `id` is the one that `/requests/{id}` takes. */
+export const VisitorPass = z.object({ id: Id, token: z.string() });
+export type VisitorPass = z.infer<typeof VisitorPass>;
+
+/** GET /requests/{id}, and each item of GET /queue */
+export const CallRequest = z.object({
+  id: Id,
+  orgId: Id,
+  skillId: z.nullable(Id),
+  skillName: z.string(),
+  customerName: z.string(),
+  channel: Channel,
+  priority: z.number(),
+  createdAt: Time,
+  state: RequestState,
+  /** The agent being rung, and once connected the one who has the call. */
+  offeredAgentId: z.nullable(Id),
+  offerExpiresAt: z.nullable(Time),
+});
+export type CallRequest = z.infer<typeof CallRequest>;
+
+export const SkillCounts = z.object({
+  skillId: Id,
+  name: z.string(),
+  active: z.boolean(),
+  waiting: z.number(),
+  longestWaitingSince: z.nullable(Time),
+  agentsAvailable: z.number(),
+  /** Available, Busy or in wrap-up, with a live connection. */
+  agentsOnline: z.number(),
+});
+export type SkillCounts = z.infer<typeof SkillCounts>;
+
+/** A waiting customer's place; position 1 is next. */
+export type QueuePlace = { position: number; agentsOnline: boolean };

@@ -1,0 +1,50 @@
+import * as z from 'zod/mini';
+import { freeText, Id, PageQuery, Time } from './fields';
+import { limits } from './limits';
+import { Direction } from './sessions';
+
+export const Outcome = z.enum(
+  ['resolved', 'followup', 'escalated', 'dropped'],
+  'outcome_missing',
+);
+export type Outcome = z.infer<typeof Outcome>;
+
+export const Notes = freeText(limits.notesLength, 'notes_too_long');
+
+/** PUT /callrecords/{sessionId} */
+export const RecordSave = z.object({
+  outcome: Outcome,
+  notes: Notes,
+  /** The version that the writer started from. A save over a newer one is refused. */
+  baseVersion: z.optional(z.int().check(z.gte(0))),
+});
+export type RecordSave = z.infer<typeof RecordSave>;
+
+/** One agent's part in one session. `outcome` and `savedAt` are null until wrap-up is saved. */
+export const CallRecord = z.object({
+  sessionId: Id,
+  agentId: Id,
+  agentName: z.string(),
+  direction: Direction,
+  partyName: z.string(),
+  skillName: z.nullable(z.string()),
+  startedAt: Time,
+  durationSec: z.number(),
+  /** False for an outbound call that nobody picked up, which needs no wrap-up. */
+  answered: z.boolean(),
+  dropped: z.boolean(),
+  outcome: z.nullable(Outcome),
+  notes: z.string(),
+  savedAt: z.nullable(Time),
+  version: z.number(),
+});
+export type CallRecord = z.infer<typeof CallRecord>;
+
+/** GET /calls. A supervisor gets the organisation's unless they ask for `mine`. */
+export const CallsQuery = z.extend(PageQuery, {
+  scope: z.optional(z.enum(['mine', 'organisation'])),
+});
+export type CallsQuery = z.infer<typeof CallsQuery>;
+
+/** GET /callrecords/{sessionId}. Only a supervisor may name another agent. */
+export const RecordQuery = z.object({ agentId: z.optional(Id) });

@@ -1,0 +1,161 @@
+import * as z from 'zod/mini';
+import { freeText, Id, Name, Time } from './fields';
+import { limits } from './limits';
+
+export const ParticipantKind = z.enum(['agent', 'customer', 'contact']);
+export type ParticipantKind = z.infer<typeof ParticipantKind>;
+
+/** One seat in a session. Its `id` names the person in signalling, chat and co-browse. */
+export const Participant = z.object({
+  id: Id,
+  kind: ParticipantKind,
+  /** The agent's or the contact's id. Customers and guests are not shown it. */
+  refId: z.nullable(Id),
+  displayName: z.string(),
+  joinedAt: Time,
+  /** False while the seat is held for someone whose connection dropped. */
+  connected: z.boolean(),
+});
+export type Participant = z.infer<typeof Participant>;
+
+export const Departure = z.enum([
+  'left',
+  'transferred',
+  'removed',
+  'connection_lost',
+  'session_ended',
+]);
+export type Departure = z.infer<typeof Departure>;
+
+export const AskState = z.enum([
+  'pending',
+  'accepted',
+  'declined',
+  'expired',
+  'cancelled',
+]);
+export type AskState = z.infer<typeof AskState>;
+
+/** Whether a link reached its address; `manual` leaves it to the agent to pass on. */
+export const Delivery = z.enum(['sending', 'sent', 'failed', 'manual']);
+export type Delivery = z.infer<typeof Delivery>;
+
+export const Invitation = z.object({
+  id: Id,
+  displayName: z.string(),
+  /** The colleague who is rung; null for a link. */
+  agentId: z.nullable(Id),
+  state: AskState,
+  expiresAt: z.nullable(Time),
+  link: z.nullable(z.string()),
+  delivery: z.nullable(Delivery),
+});
+export type Invitation = z.infer<typeof Invitation>;
+
+export const Transfer = z.object({
+  id: Id,
+  sessionId: Id,
+  fromAgentId: Id,
+  toAgentId: z.nullable(Id),
+  toSkillId: z.nullable(Id),
+  /** The target agent's or skill's name. */
+  toName: z.string(),
+  warm: z.boolean(),
+  state: AskState,
+  createdAt: Time,
+  expiresAt: z.nullable(Time),
+});
+export type Transfer = z.infer<typeof Transfer>;
+
+export const Direction = z.enum(['inbound', 'outbound']);
+export type Direction = z.infer<typeof Direction>;
+
+export const SessionState = z.enum(['connecting', 'live', 'ended', 'failed']);
+export type SessionState = z.infer<typeof SessionState>;
+
+export const Session = z.object({
+  id: Id,
+  orgId: Id,
+  roomName: z.string(),
+  direction: Direction,
+  requestId: z.nullable(Id),
+  state: SessionState,
+  startedAt: Time,
+  endedAt: z.nullable(Time),
+  /** The customer, or whoever was dialled. */
+  partyName: z.string(),
+  skillName: z.nullable(z.string()),
+  /** Those seated now, in the order they joined. */
+  participants: z.array(Participant),
+  /** Seats taken or held for a pending invitation or transfer. */
+  seatsTaken: z.number(),
+  /** Empty for customers and guests. */
+  invitations: z.array(Invitation),
+  /** The latest transfer. */
+  transfer: z.nullable(Transfer),
+});
+export type Session = z.infer<typeof Session>;
+
+/** POST /sessions/{id}/leave; a client that gave up reconnecting says so. */
+export const Leave = z.nullish(
+  z.object({ reason: z.optional(z.literal('connection_lost')) }),
+);
+
+/** POST /sessions/{id}/transfer */
+export const NewTransfer = z
+  .object({
+    toAgentId: z.optional(Id),
+    toSkillId: z.optional(Id),
+    warm: z.boolean(),
+    note: z.optional(
+      freeText(limits.transferNoteLength, 'transfer_note_too_long'),
+    ),
+  })
+  .check(
+    z.refine(
+      ({ toAgentId, toSkillId }) => !toAgentId !== !toSkillId,
+      'one_target',
+    ),
+  );
+export type NewTransfer = z.infer<typeof NewTransfer>;
+
+const callee = { agentId: z.optional(Id), contactId: z.optional(Id) };
+
+/** POST /calls/outbound */
+export const NewOutboundCall = z
+  .object(callee)
+  .check(
+    z.refine(({ agentId, contactId }) => !agentId !== !contactId, 'one_target'),
+  );
+export type NewOutboundCall = z.infer<typeof NewOutboundCall>;
+
+/** POST /sessions/{id}/invite */
+export const NewInvitation = z
+  .object({
+    ...callee,
+    name: z.optional(Name),
+    callAddress: z.optional(z.string().check(z.maxLength(320))),
+  })
+  .check(
+    z.refine(
+      ({ agentId, contactId, name }) =>
+        [agentId, contactId, name].filter(Boolean).length === 1,
+      'one_target',
+    ),
+  );
+export type NewInvitation = z.infer<typeof NewInvitation>;
+
+/**
+ * POST /invitations/preview and /invitations/redeem. A link is
+ * `/join/{slug}#invite={code}`: a fragment reaches no log, and only a POST uses it up.
+ */
+export const LinkCode = z.object({
+  code: z.string().check(z.regex(/^[\w-]{16,64}$/, 'link_unknown')),
+});
+
+export const LinkPreview = z.object({
+  organisationName: z.string(),
+  inviterName: z.string(),
+  displayName: z.string(),
+});
+export type LinkPreview = z.infer<typeof LinkPreview>;

@@ -1,0 +1,2 @@
+export type ShareEvents = Record<never, never>;
+export type ShareCommands = Record<never, never>;

@@ -1,0 +1,28 @@
+import type { Room } from './rooms';
+
+export type VisitEnding =
+  /** The others hung up. */
+  | 'completed'
+  | 'left'
+  /** Nobody answered within the queue's 15 minutes. */
+  | 'expired'
+  /** The customer stayed disconnected for too long while waiting. */
+  | 'place_lost'
+  | 'agent_lost'
+  | 'connection_lost'
+  | 'removed';
+
+/** A customer's or guest's stay, from the queue or a link to its ending. */
+export type Visit = {
+  id: string;
+  displayName: string;
+  organisationName: string;
+  skillName: string | null;
+  /** In the queue, for a first answer or for a transfer to a skill. */
+  waiting: boolean;
+  /** Set while an agent is being rung for a first answer. */
+  ringing: Room | null;
+  ending: VisitEnding | null;
+  /** POST /requests/{id}/reconnect would queue them again. */
+  canReconnect: boolean;
+};
