@@ -1,0 +1,1 @@
+<!DOCTYPE html><title>Video Desk</title>

@@ -1,0 +1,54 @@
+import { execFileSync } from 'node:child_process';
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import {
+  type Browser,
+  type BrowserContextOptions,
+  chromium,
+  type Page,
+} from 'playwright-core';
+
+export const screens = {
+  landscape: { viewport: { width: 1180, height: 820 }, hasTouch: true },
+  portrait: { viewport: { width: 820, height: 1180 }, hasTouch: true },
+  phone: {
+    viewport: { width: 390, height: 780 },
+    hasTouch: true,
+    isMobile: true,
+  },
+} satisfies Record<string, BrowserContextOptions>;
+
+export function chromiumPath() {
+  return (
+    process.env.CHROMIUM_PATH ??
+    execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
+  );
+}
+
+/** Chromium with a fake camera and microphone. Without `allowMedia`, each context decides. */
+export function launchBrowser({
+  allowMedia = true,
+  args = [] as string[],
+} = {}): Promise<Browser> {
+  return chromium.launch({
+    executablePath: chromiumPath(),
+    args: [
+      '--use-fake-device-for-media-stream=fps=15',
+      ...(allowMedia ? ['--use-fake-ui-for-media-stream'] : []),
+      '--allow-loopback-in-peer-connection',
+      '--disable-background-networking',
+      '--disable-gpu',
+      '--disable-quic',
+      ...args,
+    ],
+  });
+}
+
+/** Saves a picture when SCREENSHOTS names a folder, for a person to look at. */
+export async function screenshot(page: Page, name: string) {
+  const folder = process.env.SCREENSHOTS;
+  if (folder) {
+    mkdirSync(folder, { recursive: true });
+    await page.screenshot({ path: join(folder, `${name}.png`) });
+  }
+}

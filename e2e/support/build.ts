@@ -1,0 +1,5 @@
+import { buildStale } from '../../scripts/lib/bundles';
+
+export function setup() {
+  return buildStale();
+}

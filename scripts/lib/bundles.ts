@@ -1,0 +1,70 @@
+import {
+  existsSync,
+  readdirSync,
+  rmSync,
+  statSync,
+  utimesSync,
+  writeFileSync,
+} from 'node:fs';
+import { join, resolve } from 'node:path';
+
+export const root = resolve(__dirname, '../..');
+export const distDir = resolve(root, process.env.VIDEO_DESK_DIST ?? 'dist');
+
+const SHARED = ['protocol', 'package-lock.json'];
+
+/** Each bundle's folder under `dist`, the part that holds its Vite config, and what else it is made of. */
+const bundles = {
+  server: { part: 'server', inputs: [] },
+  stage: { part: 'media', inputs: [] },
+  cobrowse: { part: 'cobrowse', inputs: [] },
+  customer: { part: 'customer', inputs: ['client', 'media', 'cobrowse'] },
+  agent: { part: 'web', inputs: ['App.tsx', 'src', 'client'] },
+};
+
+export type BundleName = keyof typeof bundles;
+export const bundleNames = Object.keys(bundles) as BundleName[];
+
+function lastChange(path: string): number {
+  const stats = statSync(path);
+  return stats.isDirectory()
+    ? Math.max(
+        stats.mtimeMs,
+        ...readdirSync(path).map(name => lastChange(join(path, name))),
+      )
+    : stats.mtimeMs;
+}
+
+/** Builds those of the named bundles that are missing or older than their sources. */
+export async function buildStale(
+  names: BundleName[] = bundleNames,
+): Promise<void> {
+  for (const name of names) {
+    const { part, inputs } = bundles[name];
+    const outDir = join(distDir, name);
+    const stamp = join(outDir, '.built');
+    const changedAt = Math.max(
+      ...[part, ...inputs, ...SHARED].map(input =>
+        lastChange(join(root, input)),
+      ),
+    );
+    if (existsSync(stamp) && statSync(stamp).mtimeMs > changedAt) {
+      continue;
+    }
+    console.error(`Building ${name}…`);
+    const startedAt = new Date();
+    const { build } = await import('vite');
+    rmSync(outDir, { recursive: true, force: true });
+    // Vite reads this rather than its mode, and a test runner sets it.
+    const { NODE_ENV = 'production' } = process.env;
+    process.env.NODE_ENV = 'production';
+    await build({
+      configFile: join(root, part, 'vite.config.mts'),
+      logLevel: 'warn',
+      build: { outDir, emptyOutDir: false },
+    });
+    process.env.NODE_ENV = NODE_ENV;
+    writeFileSync(stamp, '');
+    utimesSync(stamp, startedAt, startedAt);
+  }
+}

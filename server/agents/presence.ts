@@ -1,0 +1,87 @@
+import { Refusal } from '../../protocol/errors';
+import type { Handshake } from '../../protocol/events';
+import { periods } from '../../protocol/limits';
+import type { Db } from '../db/open';
+import type { AgentRow } from '../db/tables/desk';
+import type { Change } from '../desk/change';
+import { withdrawOfferOf } from '../offers/refuse';
+import { isOpen } from '../offers/ring';
+import { findSeat } from '../sessions/queries';
+import { holdSeat, resumeSeat } from '../sessions/seats';
+import { forceOffline } from './commands';
+import { getAgent } from './views';
+
+/** An agent works from one device at a time. */
+export async function assertMayClaim(
+  db: Db,
+  agentId: string,
+  { deviceId, claim }: Omit<Handshake, 'token'>,
+): Promise<void> {
+  const agent = await getAgent(db, agentId);
+  if (claim === 'force' || !agent.socketId || agent.deviceId === deviceId) {
+    return;
+  }
+  if (claim === 'resume') {
+    throw new Refusal('replaced');
+  }
+  if (await findSeat(db, agentId)) {
+    throw new Refusal('in_call_elsewhere');
+  }
+}
+
+/** Returns the socket that this one replaces. */
+export async function agentConnected(
+  change: Change,
+  agentId: string,
+  presence: { socketId: string; nodeId: string; deviceId: string },
+): Promise<string | null> {
+  const { tx } = change;
+  const { socketId } = await getAgent(tx, agentId);
+  await tx
+    .updateTable('agents')
+    .set({ ...presence, responsive: 1, offlineAt: null })
+    .where('id', '=', agentId)
+    .execute();
+  // An offer that is still open reaches the app in its snapshot.
+  await tx
+    .updateTable('offers')
+    .set({ acknowledgeBy: null })
+    .where('agentId', '=', agentId)
+    .where(isOpen)
+    .execute();
+  await resumeSeat(change, agentId);
+  change.reroute();
+  return socketId;
+}
+
+/** Starts the grace periods. An open offer stays, since the fault may be the server's. */
+export async function agentSocketLost(
+  change: Change,
+  agentId: string,
+): Promise<void> {
+  const { status } = await getAgent(change.tx, agentId);
+  const offlineAt =
+    status === 'offline' ? null : change.now + periods.agentGrace;
+  await change.tx
+    .updateTable('agents')
+    .set({ socketId: null, nodeId: null, offlineAt })
+    .where('id', '=', agentId)
+    .execute();
+  await holdSeat(change, agentId);
+  change.reroute();
+}
+
+export async function agentDisconnected(
+  change: Change,
+  agentId: string,
+  socketId: string,
+): Promise<void> {
+  if ((await getAgent(change.tx, agentId)).socketId === socketId) {
+    await agentSocketLost(change, agentId);
+    await withdrawOfferOf(change, agentId);
+  }
+}
+
+export function agentLost(change: Change, { id }: AgentRow): Promise<void> {
+  return forceOffline(change, id, 'connection_lost');
+}

@@ -1,0 +1,13 @@
+import type { Role } from '../../protocol/agents';
+
+export type AgentPrincipal = {
+  kind: 'agent';
+  id: string;
+  orgId: string;
+  role: Role;
+};
+
+/** A customer or an invited guest. */
+export type VisitorPrincipal = { kind: 'visitor'; id: string; orgId: string };
+
+export type Principal = AgentPrincipal | VisitorPrincipal;

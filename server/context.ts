@@ -1,0 +1,16 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Clock } from './clock';
+import type { Config } from './config';
+import type { Db } from './db/open';
+import type { Desk } from './desk/desk';
+import type { Hub } from './realtime/hub';
+
+/** The long-lived parts that routes and socket commands work with. */
+export type Context = {
+  config: Config;
+  clock: Clock;
+  db: Db;
+  desk: Desk;
+  hub: Hub;
+  log: FastifyBaseLogger;
+};

@@ -1,0 +1,3 @@
+import { migrationOf } from './sql';
+
+export const content = migrationOf('');

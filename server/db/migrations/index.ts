@@ -1,0 +1,24 @@
+import { type Kysely, Migrator } from 'kysely';
+import type { Tables } from '../tables';
+import { desk } from './001-desk';
+import { auth } from './002-auth';
+import { directory } from './003-directory';
+import { content } from './004-content';
+import { cobrowse } from './005-cobrowse';
+
+// A released migration is never edited: add the next one.
+const migrations = {
+  '001-desk': desk,
+  '002-auth': auth,
+  '003-directory': directory,
+  '004-content': content,
+  '005-cobrowse': cobrowse,
+};
+
+export async function migrate(db: Kysely<Tables>): Promise<void> {
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}

@@ -1,0 +1,55 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+  SqliteAdapter,
+  SqliteDriver,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+} from 'kysely';
+
+const CACHED_STATEMENTS = 1000;
+
+/** Takes the write lock first, so that a `video-desk` command beside the server waits its turn. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(
+    connection: DatabaseConnection,
+  ): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+/** SQLite can roll back a schema change, so a crash never leaves half a migration. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+export function sqliteDialect(file: string): Dialect {
+  const sqlite = new Sqlite(file, { timeout: 10_000 });
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+
+  const statements = new Map<string, Sqlite.Statement>();
+  function prepare(text: string): Sqlite.Statement {
+    const statement = statements.get(text) ?? sqlite.prepare(text);
+    if (statements.size >= CACHED_STATEMENTS) {
+      statements.clear();
+    }
+    statements.set(text, statement);
+    return statement;
+  }
+
+  return {
+    createDriver: () =>
+      new ImmediateDriver({
+        database: { prepare, close: () => sqlite.close() },
+      }),
+    createAdapter: () => new TransactionalAdapter(),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createIntrospector: db => new SqliteIntrospector(db),
+  };
+}

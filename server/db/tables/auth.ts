@@ -1,0 +1,3 @@
+export type AuthTables = {
+  scriptTokens: { tokenHash: string; agentId: string; expiresAt: number };
+};

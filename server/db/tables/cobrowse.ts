@@ -1,0 +1,1 @@
+export type CobrowseTables = Record<never, never>;

@@ -1,0 +1,53 @@
+import { readMe } from '../agents/views';
+import type { OfferRow } from '../db/tables/desk';
+import { offerView } from '../offers/views';
+import { audience } from '../realtime/hub';
+import { readSession, seatView } from '../sessions/views';
+import { readVisits } from '../visitors/views';
+import type { Change, Effect } from './change';
+
+/**
+ * Reads what a change's people now see, and returns what to send after the commit. Seats go out
+ * before a withdrawn offer, so that an accepted call is never without a room.
+ */
+export async function announcements(
+  change: Change,
+  onAcknowledged: (offer: OfferRow) => void,
+): Promise<Effect[]> {
+  const { tx, stamp } = change;
+  const seats: Effect[] = [];
+  const people: Effect[] = [];
+
+  for (const sessionId of change.sessions) {
+    const view = await readSession(change, sessionId);
+    for (const participant of view.seated) {
+      const seat = seatView(change, view, participant);
+      seats.push(hub =>
+        hub.emit(audience.user(participant.userId), 'session.update', {
+          ...stamp,
+          seat,
+        }),
+      );
+    }
+  }
+  for (const agentId of change.agents) {
+    const me = await readMe(tx, agentId);
+    people.push(hub =>
+      hub.emit(audience.user(agentId), 'agent.update', { ...stamp, me }),
+    );
+  }
+  for (const offer of change.opened) {
+    const view = { ...stamp, ...offerView(change, offer) };
+    people.push(hub =>
+      hub.emitOffer(audience.user(offer.agentId), view, () =>
+        onAcknowledged(offer),
+      ),
+    );
+  }
+  for (const visit of await readVisits(change, [...change.visits])) {
+    people.push(hub =>
+      hub.emit(audience.user(visit.id), 'visit.update', { ...stamp, visit }),
+    );
+  }
+  return [...change.preparations, ...seats, ...change.events, ...people];
+}

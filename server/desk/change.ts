@@ -1,0 +1,60 @@
+import type { Events, Stamp } from '../../protocol/events';
+import type { Config } from '../config';
+import type { Db } from '../db/open';
+import type { OfferRow, OrgRow, ParticipantRow } from '../db/tables/desk';
+import type { Hub } from '../realtime/hub';
+
+export type Effect = (hub: Hub) => void;
+
+/**
+ * One command's transaction, under its organisation's lock. Rules write through `tx` and note
+ * here whom they affected; the desk tells those people after the commit.
+ */
+export class Change {
+  readonly tx: Db;
+  readonly org: OrgRow;
+  readonly now: number;
+  readonly config: Config;
+
+  readonly agents = new Set<string>();
+  readonly visits = new Set<string>();
+  readonly sessions = new Set<string>();
+  readonly opened: OfferRow[] = [];
+  readonly departed: ParticipantRow[] = [];
+  readonly preparations: Effect[] = [];
+  readonly events: Effect[] = [];
+  needsRouting = false;
+
+  constructor(tx: Db, org: OrgRow, now: number, config: Config) {
+    this.tx = tx;
+    this.org = org;
+    this.now = now;
+    this.config = config;
+  }
+
+  get stamp(): Stamp {
+    return { rev: this.org.revision, at: this.now };
+  }
+
+  /** Who could take what has changed: route, and refresh the queue's counts. */
+  reroute(): void {
+    this.needsRouting = true;
+  }
+
+  /** For room membership, which must be right before anything is sent. */
+  beforeEvents(effect: Effect): void {
+    this.preparations.push(effect);
+  }
+
+  afterCommit(effect: Effect): void {
+    this.events.push(effect);
+  }
+
+  emit<Name extends keyof Events>(
+    to: string | string[],
+    name: Name,
+    data: Events[Name],
+  ): void {
+    this.afterCommit(hub => hub.emit(to, name, data));
+  }
+}

@@ -1,0 +1,94 @@
+import { type Selectable, sql } from 'kysely';
+import { agentLost } from '../agents/presence';
+import { endWrapUp } from '../agents/status';
+import type { Db } from '../db/open';
+import type { Tables } from '../db/tables';
+import { offerUnacknowledged } from '../offers/acknowledge';
+import { offerExpired } from '../offers/refuse';
+import { releaseHold } from '../routing/requests';
+import { endInvitation, endTransfer } from '../sessions/asks';
+import { leaveSession, settleSession } from '../sessions/leave';
+import { endWait } from '../visitors/leave';
+import type { Change } from './change';
+
+type Deadline = {
+  table: string;
+  column: string;
+  meet: (change: Change, row: never) => Promise<void>;
+};
+
+function deadline<Table extends keyof Tables>(
+  table: Table,
+  column: keyof Tables[Table] & string,
+  meet: (change: Change, row: Selectable<Tables[Table]>) => Promise<void>,
+): Deadline {
+  return { table, column, meet };
+}
+
+/** Every timer is a column, so it survives a restart. Each handler clears its own. */
+const deadlines: Deadline[] = [
+  deadline('requests', 'expiresAt', (change, { id }) =>
+    endWait(change, id, 'expired'),
+  ),
+  deadline('visitors', 'placeLostAt', (change, { id }) =>
+    endWait(change, id, 'place_lost'),
+  ),
+  deadline('participants', 'releaseAt', (change, seat) =>
+    leaveSession(change, seat, 'connection_lost'),
+  ),
+  deadline('transfers', 'expiresAt', (change, transfer) =>
+    endTransfer(change, transfer, 'expired'),
+  ),
+  deadline('invitations', 'expiresAt', async (change, invitation) => {
+    await endInvitation(change, invitation, 'expired');
+    await settleSession(change, invitation.sessionId);
+  }),
+  deadline('offers', 'acknowledgeBy', offerUnacknowledged),
+  deadline('offers', 'expiresAt', offerExpired),
+  deadline('requests', 'heldUntil', releaseHold),
+  deadline('agents', 'offlineAt', agentLost),
+  deadline('agents', 'wrapUpEndsAt', endWrapUp),
+];
+
+export type Due = { kind: number; id: string; orgId: string };
+
+const BATCH = 500;
+
+/** What has fallen due, oldest first. */
+export async function findDue(db: Db, now: number): Promise<Due[]> {
+  const selects = deadlines.map(
+    ({ table, column }, kind) =>
+      sql`select ${sql.lit(kind)} as kind, id, "orgId", ${sql.ref(
+        column,
+      )} as "dueAt"
+          from ${sql.table(table)} where ${sql.ref(column)} <= ${now}`,
+  );
+  const { rows } = await sql<Due>`${sql.join(selects, sql` union all `)}
+    order by "dueAt", kind limit ${sql.lit(BATCH)}`.execute(db);
+  return rows;
+}
+
+/** Acts on a deadline, unless something since has cleared or moved it. */
+export async function meetDeadline(
+  change: Change,
+  { kind, id }: Due,
+): Promise<void> {
+  const { table, column, meet } = deadlines[kind] as Deadline;
+  const { rows } = await sql<never>`select * from ${sql.table(table)}
+    where id = ${id} and ${sql.ref(column)} <= ${change.now}`.execute(
+    change.tx,
+  );
+  for (const row of rows) {
+    await meet(change, row);
+  }
+}
+
+/** Moves every deadline later, so that time without a server counts against nobody. */
+export async function postponeDeadlines(tx: Db, byMs: number): Promise<void> {
+  for (const { table, column } of deadlines) {
+    const due = sql.ref(column);
+    await sql`update ${sql.table(
+      table,
+    )} set ${due} = ${due} + ${byMs} where ${due} is not null`.execute(tx);
+  }
+}

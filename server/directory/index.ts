@@ -1,0 +1,9 @@
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import type { CommandTable } from '../realtime/commands';
+
+export async function serveDirectory(
+  _api: Api,
+  _commands: CommandTable,
+  _context: Context,
+): Promise<void> {}

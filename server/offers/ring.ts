@@ -1,0 +1,140 @@
+import { randomUUID } from 'node:crypto';
+import { sql, type SqlBool } from 'kysely';
+import { Refusal } from '../../protocol/errors';
+import { periods } from '../../protocol/limits';
+import type { WithdrawalReason } from '../../protocol/offers';
+import type { Db } from '../db/open';
+import type { AgentRow, OfferRow } from '../db/tables/desk';
+import type { Change } from '../desk/change';
+import { audience } from '../realtime/hub';
+import { type OfferCard, ringingPeers } from './views';
+
+// Spelled out, not bound: a planner uses a partial index only for a value that it can see.
+export const isOpen = sql<SqlBool>`offers.state = 'open'`;
+
+/** True of a row of `agents` that can be rung now. */
+export const isReady = sql<SqlBool>`(
+  agents.status = 'available' and agents."socketId" is not null and agents.responsive = 1
+  and not exists (select 1 from offers where offers."agentId" = agents.id and ${isOpen})
+)`;
+
+export type NewOffer = Pick<OfferRow, 'agentId' | 'kind' | 'sessionId'> &
+  Partial<Pick<OfferRow, 'requestId' | 'transferId' | 'invitationId'>> & {
+    card: OfferCard;
+    expiresAt: number;
+  };
+
+export function openOfferWhere(
+  db: Db,
+  column: 'agentId' | 'requestId' | 'transferId' | 'invitationId',
+  value: string,
+): Promise<OfferRow | undefined> {
+  return db
+    .selectFrom('offers')
+    .selectAll()
+    .where(column, '=', value)
+    .where(isOpen)
+    .executeTakeFirst();
+}
+
+/** The colleague that an agent chose to ring. */
+export async function getReadyColleague(
+  change: Change,
+  ownId: string,
+  colleagueId: string,
+): Promise<AgentRow> {
+  if (colleagueId === ownId) {
+    throw new Refusal('target_is_self');
+  }
+  const colleague = await change.tx
+    .selectFrom('agents')
+    .selectAll()
+    .select(sql<number>`case when ${isReady} then 1 else 0 end`.as('ready'))
+    .where('id', '=', colleagueId)
+    .where('orgId', '=', change.org.id)
+    .executeTakeFirst();
+  if (!colleague?.ready) {
+    throw new Refusal(colleague ? 'agent_unavailable' : 'not_found');
+  }
+  return colleague;
+}
+
+export async function openOffers(
+  change: Change,
+  offers: NewOffer[],
+): Promise<void> {
+  const rows = offers.map(
+    (offer): OfferRow => ({
+      id: randomUUID(),
+      orgId: change.org.id,
+      requestId: null,
+      transferId: null,
+      invitationId: null,
+      ...offer,
+      card: JSON.stringify(offer.card),
+      state: 'open',
+      createdAt: change.now,
+      acknowledgeBy: change.now + periods.offerAcknowledgement,
+    }),
+  );
+  await change.tx.insertInto('offers').values(rows).execute();
+  for (const offer of rows) {
+    change.opened.push(offer);
+    if (offer.requestId) {
+      change.visits.add(offer.requestId);
+    }
+    for (const { userId, peerId } of ringingPeers(offer)) {
+      change.beforeEvents(hub =>
+        hub.admit(userId, [audience.peer(offer.sessionId, peerId)]),
+      );
+    }
+  }
+}
+
+/** Stops the ringing. A routed request goes back to waiting, until the caller says otherwise. */
+export async function closeOffer(
+  change: Change,
+  offer: OfferRow,
+  reason: WithdrawalReason,
+): Promise<void> {
+  const { tx } = change;
+  await tx
+    .updateTable('offers')
+    // The card has served, and holds a name and a note.
+    .set({ state: reason, expiresAt: null, acknowledgeBy: null, card: '{}' })
+    .where('id', '=', offer.id)
+    .execute();
+  if (offer.requestId) {
+    await tx
+      .updateTable('requests')
+      .set({ state: 'waiting' })
+      .where('id', '=', offer.requestId)
+      .execute();
+    change.visits.add(offer.requestId);
+  }
+  if (reason !== 'accepted') {
+    for (const { userId, peerId } of ringingPeers(offer)) {
+      change.beforeEvents(hub =>
+        hub.expel(userId, [audience.peer(offer.sessionId, peerId)]),
+      );
+    }
+  }
+  change.emit(audience.user(offer.agentId), 'offer.withdrawn', {
+    ...change.stamp,
+    id: offer.id,
+    reason,
+  });
+  change.reroute();
+}
+
+export async function closeOfferWhere(
+  change: Change,
+  column: 'requestId' | 'transferId' | 'invitationId',
+  value: string,
+  reason: WithdrawalReason,
+): Promise<void> {
+  const offer = await openOfferWhere(change.tx, column, value);
+  if (offer) {
+    await closeOffer(change, offer, reason);
+  }
+}

@@ -1,0 +1,61 @@
+import type * as z from 'zod/mini';
+import { Refusal } from '../../protocol/errors';
+import type { CommandName, Input, Output, Reply } from '../../protocol/events';
+import type { Context } from '../context';
+import { parseInput, refusalFor } from '../http/refusals';
+import type { DeskSocket } from './hub';
+
+type Run = (input: unknown, socket: DeskSocket) => unknown;
+
+/** The socket's counterpart of the route table: each command has a schema and a handler. */
+export class CommandTable {
+  private readonly handlers = new Map<string, Run>();
+  private readonly log: Context['log'];
+
+  constructor(log: Context['log']) {
+    this.log = log;
+  }
+
+  get names(): string[] {
+    return [...this.handlers.keys()];
+  }
+
+  on<Name extends CommandName>(
+    name: Name,
+    schema: z.ZodMiniType<Input<Name>>,
+    handle: (
+      input: Input<Name>,
+      socket: DeskSocket,
+    ) => Output<Name> | Promise<Output<Name>>,
+  ): void {
+    this.handlers.set(name, (input, socket) =>
+      handle(parseInput(schema, input), socket),
+    );
+  }
+
+  serve(socket: DeskSocket): void {
+    socket.onAny(async (name: string, ...args: unknown[]) => {
+      const last = args.at(-1);
+      const reply = await this.run(name, args[0], socket);
+      if (typeof last === 'function') {
+        last(reply);
+      }
+    });
+  }
+
+  private async run(
+    name: string,
+    input: unknown,
+    socket: DeskSocket,
+  ): Promise<Reply<unknown>> {
+    try {
+      const handle = this.handlers.get(name);
+      if (!handle) {
+        throw new Refusal('invalid_input', 'There is no such command.');
+      }
+      return { ok: true, data: await handle(input, socket) };
+    } catch (error) {
+      return { ok: false, ...refusalFor(error, this.log).body };
+    }
+  }
+}

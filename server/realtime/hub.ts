@@ -1,0 +1,90 @@
+import type { DefaultEventsMap, Server, Socket } from 'socket.io';
+import type { Events } from '../../protocol/events';
+import type { Principal } from '../auth/principal';
+
+type SocketData = { principal: Principal };
+type Untyped = DefaultEventsMap;
+export type DeskServer = Server<Untyped, Untyped, Untyped, SocketData>;
+export type DeskSocket = Socket<Untyped, Untyped, Untyped, SocketData>;
+
+/** Socket.IO rooms. Being in one is also what permits signalling, with no query per message. */
+export const audience = {
+  user: (userId: string): string => `user:${userId}`,
+  agents: (orgId: string): string => `agents:${orgId}`,
+  /** Everyone seated in a session. */
+  session: (sessionId: string): string => `session:${sessionId}`,
+  /** One person in a media room, ringing or seated. */
+  peer: (room: string, peerId: string): string => `peer:${room}:${peerId}`,
+};
+
+/** Longer than the heartbeat takes to drop a silent socket, so a late acknowledgement is still heard. */
+const ACKNOWLEDGEMENT_WINDOW_MS = 60_000;
+
+/** The media room that this socket is ringing or seated in, and who it is there. */
+export function peerOf(
+  socket: DeskSocket,
+): { room: string; id: string; seated: boolean } | null {
+  for (const name of socket.rooms) {
+    const [kind, room, id] = name.split(':');
+    if (kind === 'peer' && room && id) {
+      return { room, id, seated: socket.rooms.has(audience.session(room)) };
+    }
+  }
+  return null;
+}
+
+/** Typed sending to people, on whichever node they are connected. */
+export class Hub {
+  readonly io: DeskServer;
+
+  constructor(io: DeskServer) {
+    this.io = io;
+  }
+
+  emit<Name extends keyof Events>(
+    to: string | string[],
+    name: Name,
+    data: Events[Name],
+  ): void {
+    this.io.to(to).emit(name as string, data);
+  }
+
+  emitOffer(
+    to: string,
+    offer: Events['offer'],
+    onAcknowledged: () => void,
+  ): void {
+    this.io
+      .to(to)
+      .timeout(ACKNOWLEDGEMENT_WINDOW_MS)
+      .emit('offer', offer, (_timeout: Error | null, replies: unknown[]) => {
+        if (replies.length > 0) {
+          onAcknowledged();
+        }
+      });
+  }
+
+  // A cluster adapter applies these only when its own message comes back, too late for the next emit.
+  admit(userId: string, rooms: string[]): void {
+    this.io.local.in(audience.user(userId)).socketsJoin(rooms);
+    this.io.in(audience.user(userId)).socketsJoin(rooms);
+  }
+
+  expel(userId: string, rooms: string[]): void {
+    this.io.local.in(audience.user(userId)).socketsLeave(rooms);
+    this.io.in(audience.user(userId)).socketsLeave(rooms);
+  }
+
+  /** Closes sockets for good, and says why. */
+  dismiss(to: string, reason: Events['dismissed']['reason']): void {
+    this.emit(to, 'dismissed', { reason });
+    this.io.in(to).disconnectSockets(true);
+  }
+
+  /** Makes this node's clients reconnect, which gives each a fresh snapshot. */
+  resyncAll(): void {
+    for (const socket of this.io.sockets.sockets.values()) {
+      socket.conn.close();
+    }
+  }
+}

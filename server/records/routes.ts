@@ -1,0 +1,84 @@
+import * as z from 'zod/mini';
+import { Refusal } from '../../protocol/errors';
+import { Id, pageOf } from '../../protocol/fields';
+import {
+  CallRecord,
+  CallsQuery,
+  RecordQuery,
+  RecordSave,
+} from '../../protocol/records';
+import type { Context } from '../context';
+import { agentOf } from '../http/access';
+import type { Api } from '../http/api';
+import { deleteNotes, saveRecord } from './save';
+import { getRecord, listRecords } from './views';
+
+export function recordRoutes(api: Api, { db, desk }: Context): void {
+  const config = { access: 'agent' } as const;
+  const oneRecord = {
+    params: z.object({ sessionId: Id }),
+    response: { 200: CallRecord },
+  };
+
+  api.get(
+    '/calls',
+    {
+      config,
+      schema: {
+        summary: 'Call history, newest first',
+        querystring: CallsQuery,
+        response: { 200: pageOf(CallRecord) },
+      },
+    },
+    request => listRecords(db, agentOf(request), request.query),
+  );
+
+  api.get(
+    '/callrecords/:sessionId',
+    {
+      config,
+      schema: {
+        summary: 'One call record',
+        ...oneRecord,
+        querystring: RecordQuery,
+      },
+    },
+    request => {
+      const { id, orgId, role } = agentOf(request);
+      const { agentId = id } = request.query;
+      if (agentId !== id && role !== 'supervisor') {
+        throw new Refusal('forbidden');
+      }
+      return getRecord(db, orgId, request.params.sessionId, agentId);
+    },
+  );
+
+  api.put(
+    '/callrecords/:sessionId',
+    {
+      config,
+      schema: {
+        summary: 'Save your outcome and notes',
+        ...oneRecord,
+        body: RecordSave,
+      },
+    },
+    request => {
+      const { id, orgId } = agentOf(request);
+      return desk.run(orgId, change =>
+        saveRecord(change, id, request.params.sessionId, request.body),
+      );
+    },
+  );
+
+  api.delete(
+    '/callrecords/:sessionId/notes',
+    { config, schema: { summary: 'Delete your notes', ...oneRecord } },
+    request => {
+      const { id, orgId } = agentOf(request);
+      return desk.run(orgId, change =>
+        deleteNotes(change, id, request.params.sessionId),
+      );
+    },
+  );
+}

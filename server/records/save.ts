@@ -1,0 +1,63 @@
+import { Refusal } from '../../protocol/errors';
+import type { CallRecord, RecordSave } from '../../protocol/records';
+import { endWrapUp } from '../agents/status';
+import { getAgent } from '../agents/views';
+import type { Change } from '../desk/change';
+import { getRecord } from './views';
+
+async function write(
+  change: Change,
+  record: CallRecord,
+  content: Pick<CallRecord, 'outcome' | 'notes'>,
+): Promise<CallRecord> {
+  const update = {
+    ...content,
+    savedAt: change.now,
+    version: record.version + 1,
+  };
+  await change.tx
+    .updateTable('callRecords')
+    .set(update)
+    .where('sessionId', '=', record.sessionId)
+    .where('agentId', '=', record.agentId)
+    .execute();
+  return { ...record, ...update };
+}
+
+/** Stores a wrap-up. A repeat changes nothing, and a late one leaves the agent's status alone. */
+export async function saveRecord(
+  change: Change,
+  agentId: string,
+  sessionId: string,
+  { outcome, notes, baseVersion }: RecordSave,
+): Promise<CallRecord> {
+  const record = await getRecord(change.tx, change.org.id, sessionId, agentId);
+  const isRepeat = record.outcome === outcome && record.notes === notes;
+  if (
+    !isRepeat &&
+    baseVersion !== undefined &&
+    baseVersion !== record.version
+  ) {
+    throw new Refusal('record_conflict');
+  }
+  const saved = isRepeat
+    ? record
+    : await write(change, record, { outcome, notes });
+  const agent = await getAgent(change.tx, agentId);
+  if (agent.wrapUpSessionId === sessionId) {
+    await endWrapUp(change, agent);
+  }
+  return saved;
+}
+
+/** Erases an agent's own notes. The call and its outcome stay in the history. */
+export async function deleteNotes(
+  change: Change,
+  agentId: string,
+  sessionId: string,
+): Promise<CallRecord> {
+  const record = await getRecord(change.tx, change.org.id, sessionId, agentId);
+  return record.notes
+    ? write(change, record, { outcome: record.outcome, notes: '' })
+    : record;
+}

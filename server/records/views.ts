@@ -1,0 +1,104 @@
+import * as z from 'zod/mini';
+import { Refusal } from '../../protocol/errors';
+import { Id, type Page } from '../../protocol/fields';
+import type { CallRecord, CallsQuery } from '../../protocol/records';
+import type { AgentPrincipal } from '../auth/principal';
+import type { Db } from '../db/open';
+import { readPage } from '../db/paging';
+import type { Flag } from '../db/tables/desk';
+
+type RecordRow = Omit<CallRecord, 'answered' | 'dropped'> & {
+  answered: Flag;
+  dropped: Flag;
+};
+
+const recordView = (row: RecordRow): CallRecord => ({
+  ...row,
+  answered: row.answered === 1,
+  dropped: row.dropped === 1,
+});
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers it
+function selectRecords(db: Db) {
+  return db
+    .selectFrom('callRecords')
+    .innerJoin('sessions', 'sessions.id', 'callRecords.sessionId')
+    .innerJoin('agents', 'agents.id', 'callRecords.agentId')
+    .select([
+      'sessionId',
+      'agentId',
+      'displayName as agentName',
+      'direction',
+      'partyName',
+      'skillName',
+      'callRecords.startedAt',
+      'durationSec',
+      'answered',
+      'dropped',
+      'outcome',
+      'notes',
+      'savedAt',
+      'version',
+    ]);
+}
+
+export async function getRecord(
+  db: Db,
+  orgId: string,
+  sessionId: string,
+  agentId: string,
+): Promise<CallRecord> {
+  const row = await selectRecords(db)
+    .where('sessionId', '=', sessionId)
+    .where('agentId', '=', agentId)
+    .where('sessions.orgId', '=', orgId)
+    .executeTakeFirst();
+  if (!row) {
+    throw new Refusal('not_found');
+  }
+  return recordView(row);
+}
+
+/** Finished calls, newest first. */
+export async function listRecords(
+  db: Db,
+  agent: AgentPrincipal,
+  query: CallsQuery,
+): Promise<Page<CallRecord>> {
+  const isSupervisor = agent.role === 'supervisor';
+  const { scope = isSupervisor ? 'organisation' : 'mine' } = query;
+  if (scope === 'organisation' && !isSupervisor) {
+    throw new Refusal('forbidden');
+  }
+  const page = await readPage(query, {
+    key: z.tuple([z.int(), Id, Id]),
+    rows: (after, limit) =>
+      selectRecords(db)
+        .where(eb =>
+          scope === 'mine'
+            ? eb('agentId', '=', agent.id)
+            : eb('callRecords.orgId', '=', agent.orgId),
+        )
+        .where('callRecords.endedAt', 'is not', null)
+        .where(eb =>
+          after
+            ? eb(
+                eb.refTuple('callRecords.startedAt', 'sessionId', 'agentId'),
+                '<',
+                eb.tuple(...after),
+              )
+            : eb.lit(true),
+        )
+        .orderBy('callRecords.startedAt', 'desc')
+        .orderBy('sessionId', 'desc')
+        .orderBy('agentId', 'desc')
+        .limit(limit)
+        .execute(),
+    keyOf: ({ startedAt, sessionId, agentId }): [number, string, string] => [
+      startedAt,
+      sessionId,
+      agentId,
+    ],
+  });
+  return { ...page, items: page.items.map(recordView) };
+}

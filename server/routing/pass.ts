@@ -1,0 +1,177 @@
+import { randomUUID } from 'node:crypto';
+import type { Channel } from '../../protocol/queue';
+import type { TransferRow } from '../db/tables/desk';
+import type { Change } from '../desk/change';
+import { isReady, type NewOffer, openOffers } from '../offers/ring';
+import { isPending } from '../sessions/queries';
+import { match, type Waiting } from './match';
+
+const BATCH = 200;
+
+type Routable = Waiting & {
+  id: string;
+  customerName: string;
+  channel: Channel;
+  skillName: string;
+};
+
+/** The head of the queue, among callers who are present and whose skill has a ready agent. */
+async function readRoutable(
+  { tx, org }: Change,
+  offset: number,
+): Promise<Routable[]> {
+  const staffedSkills = tx
+    .selectFrom('skills')
+    .select('skills.id')
+    .where('skills.orgId', '=', org.id)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('agentSkills')
+          .innerJoin('agents', 'agents.id', 'agentSkills.agentId')
+          .select('agentId')
+          .whereRef('agentSkills.skillId', '=', 'skills.id')
+          .where(isReady),
+      ),
+    );
+  const rows = await tx
+    .selectFrom('requests')
+    .innerJoin('visitors', 'visitors.id', 'requests.id')
+    .innerJoin('skills', 'skills.id', 'requests.skillId')
+    .select([
+      'requests.id',
+      'skills.id as skillId',
+      'skills.name as skillName',
+      'customerName',
+      'channel',
+      'passedBy',
+      'heldUntil',
+    ])
+    .where('requests.orgId', '=', org.id)
+    .where('state', '=', 'waiting')
+    .where('dropped', '=', 0)
+    .where('requests.skillId', 'in', staffedSkills)
+    .orderBy('priority', 'desc')
+    .orderBy('arrival')
+    .limit(BATCH)
+    .offset(offset)
+    .execute();
+  return rows.map(({ passedBy, heldUntil, ...request }) => ({
+    ...request,
+    passedBy: JSON.parse(passedBy) as string[],
+    held: heldUntil !== null,
+  }));
+}
+
+/** Highest level first, then longest idle; only as many as these requests could use up. */
+async function rankAgents(
+  { tx }: Change,
+  requests: Routable[],
+): Promise<Map<string, string[]>> {
+  const enough =
+    requests.length +
+    Math.max(...requests.map(({ passedBy }) => passedBy.length));
+  const ranked = new Map<string, string[]>();
+  for (const skillId of new Set(requests.map(request => request.skillId))) {
+    const agents = await tx
+      .selectFrom('agentSkills')
+      .innerJoin('agents', 'agents.id', 'agentSkills.agentId')
+      .select('agentId')
+      .where('skillId', '=', skillId)
+      .where(isReady)
+      .orderBy('level', 'desc')
+      .orderBy('lastStatusAt')
+      .orderBy('agentId')
+      .limit(enough)
+      .execute();
+    ranked.set(
+      skillId,
+      agents.map(({ agentId }) => agentId),
+    );
+  }
+  return ranked;
+}
+
+/** The transfers that put any of these requests in the queue, by request. */
+async function readTransfers(
+  { tx }: Change,
+  requests: Routable[],
+): Promise<Map<string | null, TransferRow>> {
+  const sentBack = requests
+    .filter(({ passedBy }) => passedBy.length > 0)
+    .map(({ id }) => id);
+  if (sentBack.length === 0) {
+    return new Map();
+  }
+  const transfers = await tx
+    .selectFrom('transfers')
+    .innerJoin('sessions', 'sessions.id', 'transfers.sessionId')
+    .selectAll('transfers')
+    .select('requestId')
+    .where(isPending('transfers'))
+    .where('requestId', 'in', sentBack)
+    .execute();
+  return new Map(transfers.map(transfer => [transfer.requestId, transfer]));
+}
+
+function offerFor(
+  { now, org }: Change,
+  request: Routable,
+  agentId: string,
+  transfer?: TransferRow,
+): NewOffer {
+  const { customerName, skillName, channel } = request;
+  return {
+    agentId,
+    kind: transfer ? 'transfer' : 'call',
+    requestId: request.id,
+    sessionId: transfer?.sessionId ?? randomUUID(),
+    transferId: transfer?.id ?? null,
+    expiresAt: Math.min(
+      now + org.offerSeconds * 1000,
+      transfer?.expiresAt ?? Infinity,
+    ),
+    card: {
+      customerName,
+      skillName,
+      channel,
+      fromName: transfer?.fromName ?? null,
+      note: transfer?.note ?? null,
+      warm: transfer?.warm === 1,
+    },
+  };
+}
+
+/** Offers every waiting request that someone can take. */
+export async function routeWaitingCalls(change: Change): Promise<void> {
+  // Requests that stay waiting because of a hold are stepped over in later batches.
+  for (let offset = 0; ; ) {
+    const requests = await readRoutable(change, offset);
+    if (requests.length === 0) {
+      return;
+    }
+    const pairs = match(requests, await rankAgents(change, requests));
+    if (pairs.length > 0) {
+      const offered = pairs.map(({ request }) => request);
+      const transfers = await readTransfers(change, offered);
+      await change.tx
+        .updateTable('requests')
+        .set({ state: 'offered' })
+        .where(
+          'id',
+          'in',
+          offered.map(({ id }) => id),
+        )
+        .execute();
+      await openOffers(
+        change,
+        pairs.map(({ request, agentId }) =>
+          offerFor(change, request, agentId, transfers.get(request.id)),
+        ),
+      );
+    }
+    if (requests.length < BATCH) {
+      return;
+    }
+    offset = pairs.length > 0 ? 0 : offset + BATCH;
+  }
+}

@@ -1,0 +1,146 @@
+import type { Updateable } from 'kysely';
+import { Refusal } from '../../protocol/errors';
+import { limits, periods } from '../../protocol/limits';
+import type { Channel, RequestState } from '../../protocol/queue';
+import type { Db } from '../db/open';
+import type { Tables } from '../db/tables';
+import type { RequestRow } from '../db/tables/desk';
+import type { Change } from '../desk/change';
+
+type RequestUpdate = Updateable<Tables['requests']>;
+
+export const QUEUED_STATES: readonly RequestState[] = ['waiting', 'offered'];
+
+export function findRequest(
+  db: Db,
+  id: string,
+): Promise<RequestRow | undefined> {
+  return db
+    .selectFrom('requests')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+}
+
+export async function getRequest(db: Db, id: string): Promise<RequestRow> {
+  const request = await findRequest(db, id);
+  if (!request) {
+    throw new Refusal('not_found');
+  }
+  return request;
+}
+
+export function isQueued(
+  request: Pick<RequestRow, 'state'> | undefined,
+): boolean {
+  return request !== undefined && QUEUED_STATES.includes(request.state);
+}
+
+export async function getActiveSkill(
+  { tx, org }: Change,
+  skillId: string,
+): Promise<{ id: string; name: string }> {
+  const skill = await tx
+    .selectFrom('skills')
+    .select(['id', 'name'])
+    .where('id', '=', skillId)
+    .where('orgId', '=', org.id)
+    .where('active', '=', 1)
+    .executeTakeFirst();
+  if (!skill) {
+    throw new Refusal('unknown_skill');
+  }
+  return skill;
+}
+
+export async function updateRequest(
+  change: Change,
+  id: string,
+  update: RequestUpdate,
+): Promise<void> {
+  await change.tx
+    .updateTable('requests')
+    .set(update)
+    .where('id', '=', id)
+    .execute();
+  change.visits.add(id);
+  change.reroute();
+}
+
+export async function enqueue(
+  change: Change,
+  request: {
+    id: string;
+    skillId: string;
+    customerName: string;
+    channel: Channel;
+    priority: number;
+    origin: string | null;
+  },
+): Promise<void> {
+  const { tx, org, now } = change;
+  await tx
+    .insertInto('requests')
+    .values({
+      ...request,
+      orgId: org.id,
+      createdAt: now,
+      arrival: org.revision,
+      state: 'waiting',
+      expiresAt: now + periods.queueExpiry,
+    })
+    .execute();
+  change.reroute();
+}
+
+/** Back in the queue: one priority higher, in its first-come place, with its 15 minutes afresh. */
+export function requeue(
+  change: Change,
+  request: RequestRow,
+  skillId: string,
+  sentBy: string | null,
+): Promise<void> {
+  return updateRequest(change, request.id, {
+    state: 'waiting',
+    skillId,
+    priority: Math.min(limits.priority, request.priority + 1),
+    passedBy: JSON.stringify(sentBy ? [sentBy] : []),
+    expiresAt: change.now + periods.queueExpiry,
+  });
+}
+
+export async function leaveQueue(
+  change: Change,
+  id: string,
+  update: RequestUpdate & { state: RequestState },
+): Promise<void> {
+  await updateRequest(change, id, {
+    expiresAt: null,
+    heldUntil: null,
+    origin: null,
+    ...update,
+  });
+  await change.tx
+    .updateTable('visitors')
+    .set({ placeLostAt: null })
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function holdAfterDecline(
+  change: Change,
+  id: string,
+  agentId: string,
+): Promise<void> {
+  const passedBy = JSON.parse(
+    (await getRequest(change.tx, id)).passedBy,
+  ) as string[];
+  await updateRequest(change, id, {
+    passedBy: JSON.stringify([...new Set([...passedBy, agentId])]),
+    heldUntil: change.now + periods.declinedHold,
+  });
+}
+
+export function releaseHold(change: Change, { id }: RequestRow): Promise<void> {
+  return updateRequest(change, id, { heldUntil: null });
+}

@@ -1,0 +1,101 @@
+import { Refusal } from '../../protocol/errors';
+import type { VisitorPass } from '../../protocol/queue';
+import type { Context } from '../context';
+import type { Db } from '../db/open';
+import type { InvitationRow } from '../db/tables/desk';
+import { deliverLink } from '../delivery/courier';
+import type { Change } from '../desk/change';
+import { createVisitor } from '../visitors/arrive';
+import { acceptInvitation, type Issued } from './invitations';
+import { getInvitation } from './queries';
+import { seatVisitor } from './seats';
+
+/** The invitation behind a link that still works. */
+export async function getOpenLink(
+  db: Db,
+  code: string,
+  now: number,
+): Promise<InvitationRow & { organisationName: string }> {
+  const invitation = await db
+    .selectFrom('invitations')
+    .innerJoin('organisations', 'organisations.id', 'invitations.orgId')
+    .selectAll('invitations')
+    .select('organisations.name as organisationName')
+    .where('code', '=', code)
+    .executeTakeFirst();
+  if (!invitation) {
+    throw new Refusal('link_unknown');
+  }
+  if (invitation.state === 'accepted') {
+    throw new Refusal('link_used');
+  }
+  if (invitation.expiresAt === null || invitation.expiresAt <= now) {
+    throw new Refusal('link_expired');
+  }
+  return invitation;
+}
+
+export async function redeemLink(
+  change: Change,
+  code: string,
+): Promise<VisitorPass> {
+  const invitation = await getOpenLink(change.tx, code, change.now);
+  const { sessionId, displayName, kind, contactId } = invitation;
+  const pass = await createVisitor(change, displayName);
+  await acceptInvitation(change, invitation);
+  await seatVisitor(change, sessionId, pass.id, { kind, refId: contactId });
+  return pass;
+}
+
+async function deliver(
+  { db, desk, config, log }: Context,
+  id: string,
+  link: string,
+  address: string,
+): Promise<void> {
+  const { orgId, sessionId, inviterName, displayName, expiresAt } =
+    await getInvitation(db, id);
+  const org = await db
+    .selectFrom('organisations')
+    .selectAll()
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+  const delivery = await deliverLink(config, org, {
+    address,
+    link,
+    inviterName,
+    displayName,
+    expiresAt,
+  }).then(
+    () => 'sent' as const,
+    (error: Error & { code?: string }) => {
+      // Only the code is logged: a mail server's reply quotes the address.
+      log.warn(
+        { invitationId: id, cause: error.code ?? error.name },
+        'a link was not delivered',
+      );
+      return 'failed' as const;
+    },
+  );
+  await desk.run(orgId, async change => {
+    await change.tx
+      .updateTable('invitations')
+      .set({ delivery })
+      .where('id', '=', id)
+      .execute();
+    change.sessions.add(sessionId);
+  });
+}
+
+/** Sends a link in the background; the session then shows whether it went. */
+export function sendLink(
+  context: Context,
+  { invitation, sendTo }: Issued,
+): void {
+  if (invitation.link && sendTo) {
+    deliver(context, invitation.id, invitation.link, sendTo).catch(
+      (error: unknown) =>
+        context.log.error({ err: error }, 'a delivery was not recorded'),
+    );
+  }
+}

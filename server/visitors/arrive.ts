@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '../../protocol/errors';
+import type { NewRequest, VisitorPass } from '../../protocol/queue';
+import type { Change } from '../desk/change';
+import {
+  enqueue,
+  findRequest,
+  getActiveSkill,
+  isQueued,
+  requeue,
+} from '../routing/requests';
+import { fingerprint, randomToken } from '../secrets';
+import { holdPlace } from './presence';
+import { endedByFault, getVisitor } from './views';
+
+export async function createVisitor(
+  { tx, org }: Change,
+  displayName: string,
+): Promise<VisitorPass> {
+  const pass = { id: randomUUID(), token: randomToken() };
+  await tx
+    .insertInto('visitors')
+    .values({
+      id: pass.id,
+      orgId: org.id,
+      tokenHash: fingerprint(pass.token),
+      displayName,
+    })
+    .execute();
+  return pass;
+}
+
+async function assertRoomFor(
+  { tx, config }: Change,
+  origin: string,
+): Promise<void> {
+  const { waiting } = await tx
+    .selectFrom('requests')
+    .select(({ fn }) => fn.countAll<number>().as('waiting'))
+    .where('origin', '=', origin)
+    .executeTakeFirstOrThrow();
+  if (waiting >= config.waitingPerAddress) {
+    throw new Refusal('too_many_waiting');
+  }
+}
+
+/** `address` is null for a caller whose waiting requests are not limited. */
+export async function createRequest(
+  change: Change,
+  { skillId, customerName, channel, priority = 0 }: NewRequest,
+  address: string | null,
+): Promise<VisitorPass> {
+  await getActiveSkill(change, skillId);
+  const origin = address && fingerprint(`${change.org.id} ${address}`);
+  if (origin) {
+    await assertRoomFor(change, origin);
+  }
+  const pass = await createVisitor(change, customerName);
+  await enqueue(change, {
+    id: pass.id,
+    skillId,
+    customerName,
+    channel,
+    priority,
+    origin,
+  });
+  return pass;
+}
+
+/** Queues a customer again after a failed connection ended their call. */
+export async function reconnectVisitor(
+  change: Change,
+  id: string,
+): Promise<void> {
+  const { tx } = change;
+  const request = await findRequest(tx, id);
+  if (isQueued(request)) {
+    return;
+  }
+  const visitor = await getVisitor(tx, id);
+  if (!request?.skillId || !endedByFault(visitor.ending)) {
+    throw new Refusal('cannot_reconnect');
+  }
+  await tx
+    .updateTable('visitors')
+    .set({ ending: null })
+    .where('id', '=', id)
+    .execute();
+  await requeue(change, request, request.skillId, null);
+  if (visitor.dropped) {
+    await holdPlace(change, id);
+  }
+}

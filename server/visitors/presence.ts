@@ -1,0 +1,62 @@
+import { periods } from '../../protocol/limits';
+import type { Change } from '../desk/change';
+import { closeOfferWhere } from '../offers/ring';
+import { findRequest, isQueued } from '../routing/requests';
+import { holdSeat, resumeSeat } from '../sessions/seats';
+import { getVisitor } from './views';
+
+/** Returns the socket that this one replaces. */
+export async function visitorConnected(
+  change: Change,
+  id: string,
+  presence: { socketId: string; nodeId: string },
+): Promise<string | null> {
+  const { socketId } = await getVisitor(change.tx, id);
+  await change.tx
+    .updateTable('visitors')
+    .set({ ...presence, dropped: 0, placeLostAt: null })
+    .where('id', '=', id)
+    .execute();
+  await resumeSeat(change, id);
+  change.reroute();
+  return socketId;
+}
+
+export async function holdPlace(
+  { tx, now }: Change,
+  id: string,
+): Promise<void> {
+  await tx
+    .updateTable('visitors')
+    .set({ placeLostAt: now + periods.queuePlaceGrace })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Starts the grace periods. An open offer stays, since the fault may be the server's. */
+export async function visitorSocketLost(
+  change: Change,
+  id: string,
+): Promise<void> {
+  const { tx } = change;
+  await tx
+    .updateTable('visitors')
+    .set({ socketId: null, nodeId: null, dropped: 1 })
+    .where('id', '=', id)
+    .execute();
+  if (isQueued(await findRequest(tx, id))) {
+    await holdPlace(change, id);
+  }
+  await holdSeat(change, id);
+}
+
+export async function visitorDisconnected(
+  change: Change,
+  id: string,
+  socketId: string,
+): Promise<void> {
+  if ((await getVisitor(change.tx, id)).socketId === socketId) {
+    await visitorSocketLost(change, id);
+    await closeOfferWhere(change, 'requestId', id, 'caller_left');
+  }
+}

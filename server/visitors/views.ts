@@ -1,0 +1,66 @@
+import type { Visit, VisitEnding } from '../../protocol/visits';
+import type { Db } from '../db/open';
+import type { VisitorRow } from '../db/tables/desk';
+import type { Change } from '../desk/change';
+import { isOpen } from '../offers/ring';
+import { ringingRoom } from '../offers/views';
+import { isQueued } from '../routing/requests';
+
+export function getVisitor(db: Db, id: string): Promise<VisitorRow> {
+  return db
+    .selectFrom('visitors')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+}
+
+export function endedByFault(ending: VisitEnding | null): boolean {
+  return ending === 'agent_lost' || ending === 'connection_lost';
+}
+
+/** The visits of those among `ids` who have a socket to hear of them. */
+export async function readVisits(
+  change: Change,
+  ids: string[],
+): Promise<Visit[]> {
+  const { tx, org } = change;
+  if (ids.length === 0) {
+    return [];
+  }
+  const rows = await tx
+    .selectFrom('visitors')
+    .leftJoin('requests', 'requests.id', 'visitors.id')
+    .leftJoin('skills', 'skills.id', 'requests.skillId')
+    .select([
+      'visitors.id',
+      'displayName',
+      'ending',
+      'state',
+      'skills.name as skillName',
+    ])
+    .where('visitors.id', 'in', ids)
+    .where('socketId', 'is not', null)
+    .execute();
+  const offered = rows
+    .filter(({ state }) => state === 'offered')
+    .map(({ id }) => id);
+  const offers = offered.length
+    ? await tx
+        .selectFrom('offers')
+        .selectAll()
+        .where('requestId', 'in', offered)
+        .where(isOpen)
+        .execute()
+    : [];
+  const offerOf = new Map(offers.map(offer => [offer.requestId, offer]));
+  return rows.map(({ state, ...visit }) => {
+    const offer = offerOf.get(visit.id);
+    return {
+      ...visit,
+      organisationName: org.name,
+      waiting: state !== null && isQueued({ state }),
+      ringing: offer ? ringingRoom(change, offer, 'customer') : null,
+      canReconnect: endedByFault(visit.ending) && visit.skillName !== null,
+    };
+  });
+}
