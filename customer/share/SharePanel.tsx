@@ -1,0 +1,6 @@
+import type { JSX } from 'preact';
+import type { PanelProps } from '../panels/contract';
+
+export function SharePanel(_props: PanelProps): JSX.Element | null {
+  return null;
+}
