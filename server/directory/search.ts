@@ -1,0 +1,71 @@
+import { type Expression, sql, type SqlBool } from 'kysely';
+import { dialledDigits } from '../../protocol/callAddress';
+import { westernDigits } from '../../protocol/search';
+
+// Neither database folds case or accents outside ASCII in the same way as the other, so text is
+// folded here, both when it is stored and when it is looked for.
+
+/** Accents and optional vowel points, but not the vowel signs that Indic scripts spell with. */
+const ACCENTS = /(?=\p{M})[\p{Diacritic}\p{Script=Inherited}]|[\p{Cf}\u0640]/gu;
+const PUNCTUATION = /[\p{P}\p{Cc}+ʼʻ`]/gu;
+const KATAKANA = /[\u30a1-\u30f6]/g;
+const KATAKANA_OFFSET = 0x60;
+
+/** Letters that Unicode does not take apart. */
+const PLAIN_LETTERS: Record<string, string> = {
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  þ: 'th',
+  ə: 'e',
+  ς: 'σ',
+};
+
+/** Short enough for a cursor and for an index entry, in any script. */
+const KEY_LENGTH = 160;
+
+function fold(text: string): string {
+  // Through upper case and back, "ß" becomes "ss" and the Turkish "ı" becomes "i".
+  return westernDigits(text.normalize('NFKD'))
+    .toLowerCase()
+    .toUpperCase()
+    .toLowerCase()
+    .replace(ACCENTS, '')
+    .replace(/\P{ASCII}/gu, letter => PLAIN_LETTERS[letter] ?? letter)
+    .replace(KATAKANA, kana =>
+      String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET),
+    );
+}
+
+/** What is stored to be searched: folded, with "O'Brien" as "obrien". */
+export function searchText(text: string): string {
+  return fold(text).replace(PUNCTUATION, '');
+}
+
+/** What a name is sorted by. */
+export function nameKeyOf(name: string): string {
+  return [...searchText(name)].slice(0, KEY_LENGTH).join('');
+}
+
+/** A number is one term, however it is spaced. Anything else is one term for each word. */
+function searchTerms(query: string): string[] {
+  const digits = dialledDigits(query);
+  return digits
+    ? [digits.replace('+', '')]
+    : fold(query).replace(PUNCTUATION, ' ').split(/\s+/).filter(Boolean);
+}
+
+/** True where `text` holds every term. LIKE's wildcards are punctuation, so no term has one. */
+export function matches(
+  text: Expression<string>,
+  query = '',
+): Expression<SqlBool> {
+  const tests = searchTerms(query).map(
+    term => sql`${text} like ${`%${term}%`}`,
+  );
+  return sql`(${sql.join([sql.lit(true), ...tests], sql` and `)})`;
+}
