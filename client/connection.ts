@@ -44,6 +44,8 @@ const PROBE_TIMEOUT_MS = 1500;
 export class Connection {
   private readonly socket: Socket;
   private readonly options: ConnectionOptions;
+  private readonly watchers = new Set<(online: boolean) => void>();
+  private online = false;
   private claim: Claim = 'start';
   private wanted = false;
   private attempt = 0;
@@ -72,7 +74,10 @@ export class Connection {
     this.on('dismissed', ({ reason }) =>
       this.refuse(reason === 'replaced' ? 'replaced' : 'unauthenticated'),
     );
-    this.socket.on('disconnect', reason => this.retry(reason));
+    this.socket.on('disconnect', reason => {
+      this.setOnline(false);
+      this.retry(reason);
+    });
     this.socket.on('connect_error', error => this.handleRefusedConnect(error));
   }
 
@@ -125,6 +130,15 @@ export class Connection {
     this.socket.on(name as string, untyped);
     return () => {
       this.socket.off(name as string, untyped);
+    };
+  }
+
+  /** Calls the watcher now, and whenever the socket is lost or has resynced. */
+  watchOnline(watcher: (online: boolean) => void): () => void {
+    this.watchers.add(watcher);
+    watcher(this.online);
+    return () => {
+      this.watchers.delete(watcher);
     };
   }
 
@@ -191,7 +205,13 @@ export class Connection {
       this.failures = 0;
       this.tokenRejected = false;
       this.options.onLink({ status: 'online' });
+      this.setOnline(true);
     }
+  }
+
+  private setOnline(online: boolean): void {
+    this.online = online;
+    this.watchers.forEach(watcher => watcher(online));
   }
 
   private handleRefusedConnect(

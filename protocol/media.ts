@@ -1,0 +1,72 @@
+import type { IceConfig, IncomingSignal, OutgoingSignal } from './rooms';
+import type { ParticipantKind } from './sessions';
+
+export type Quality = 'unknown' | 'good' | 'fair' | 'poor';
+
+/** Why a camera or microphone did not open. `unsupported` is a page without https. */
+export type DeviceFault = 'denied' | 'missing' | 'busy' | 'unsupported';
+
+/** `paused` is the system's doing, and `off` the person's. */
+export type CameraState = 'on' | 'off' | 'paused' | 'unavailable';
+
+export type PathState = 'connecting' | 'connected' | 'reconnecting' | 'failed';
+
+/** One of the other people in the call. */
+export type Tile = {
+  id: string;
+  displayName: string;
+  kind: ParticipantKind;
+  path: PathState;
+  muted: boolean;
+  camera: CameraState;
+  sharingScreen: boolean;
+  quality: Quality;
+};
+
+/** `display` is the browser's own capture; `frames` are pictures that the host pushes. */
+export type ScreenSource = 'display' | 'frames';
+
+export type MediaState = {
+  /** Empty until the call is live. The self-view is not among them. */
+  tiles: Tile[];
+  muted: boolean;
+  cameraOn: boolean;
+  /** The camera and microphone are being opened, perhaps behind a permission prompt. */
+  opening: boolean;
+  cameraFault: DeviceFault | null;
+  microphoneFault: DeviceFault | null;
+  canSwitchCamera: boolean;
+  canShareDisplay: boolean;
+  screen: ScreenSource | null;
+  /** This person's own link. The others' are on their tiles. */
+  quality: Quality;
+};
+
+export const idleMediaState: MediaState = {
+  tiles: [],
+  muted: false,
+  cameraOn: true,
+  opening: false,
+  cameraFault: null,
+  microphoneFault: null,
+  canSwitchCamera: false,
+  canShareDisplay: false,
+  screen: null,
+  quality: 'unknown',
+};
+
+/** `fullscreen` draws the speaker alone, edge to edge; `hidden` asks the others for no video. */
+export type StageLayout = 'tiles' | 'fullscreen' | 'hidden';
+
+/** The engine's way to the server. Whatever is sent while offline is lost. */
+export type Signalling = {
+  send(signal: OutgoingSignal): void;
+  renewIce(): Promise<IceConfig>;
+  /** Media has stalled, so the socket may be dead too. */
+  probe(): void;
+  /** `onOnline` is also called at once, with the present state. */
+  listen(
+    onSignal: (signal: IncomingSignal) => void,
+    onOnline: (online: boolean) => void,
+  ): () => void;
+};

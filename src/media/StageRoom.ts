@@ -1,0 +1,156 @@
+import {
+  idleMediaState,
+  type ScreenSource,
+  type Signalling,
+  type StageLayout,
+} from '../../protocol/media';
+import type { Room } from '../../protocol/rooms';
+import {
+  type FromStage,
+  STAGE_VERSION,
+  type StageWishes,
+  type ToStage,
+} from '../../protocol/stage';
+import type { MediaRoom } from './MediaRoom';
+import { RoomEvents } from './RoomEvents';
+
+export type StageStatus =
+  | 'loading'
+  | 'ready'
+  | 'appOutdated'
+  | 'serverOutdated';
+
+const FRESH_DEVICES = { muted: false, cameraOn: true };
+
+/** `MediaRoom` over the bridge to /stage/. It remembers what was asked, for a stage that loads late or again. */
+export class StageRoom extends RoomEvents implements MediaRoom {
+  private wishes: StageWishes = {
+    ...FRESH_DEVICES,
+    room: null,
+    preview: false,
+    layout: 'tiles',
+    online: false,
+  };
+  private post: ((json: string) => void) | null = null;
+  private signalling: Signalling | null = null;
+  private stopListening: (() => void) | undefined;
+
+  signalThrough(signalling: Signalling | null): void {
+    this.stopListening?.();
+    this.signalling = signalling;
+    this.stopListening = signalling?.listen(
+      signal => this.send({ type: 'signal', signal }),
+      online => this.wish({ online }),
+    );
+  }
+
+  join(room: Room): void {
+    this.wish({ room });
+  }
+
+  leave(): void {
+    if (this.wishes.room) {
+      this.wish({ ...FRESH_DEVICES, room: null });
+      this.update({ ...FRESH_DEVICES, tiles: [], screen: null });
+    }
+  }
+
+  preview(on: boolean): void {
+    this.wish({ preview: on });
+  }
+
+  mute(muted: boolean): void {
+    this.wish({ muted });
+    this.update({ muted });
+  }
+
+  camera(cameraOn: boolean): void {
+    this.wish({ cameraOn });
+    this.update({ cameraOn });
+  }
+
+  switchCamera(): void {
+    this.send({ type: 'switchCamera' });
+  }
+
+  layout(layout: StageLayout): void {
+    this.wish({ layout });
+  }
+
+  shareScreen(source: ScreenSource | null): void {
+    this.send({ type: 'shareScreen', source });
+  }
+
+  pushScreenFrame(dataUrl: string): void {
+    this.send({ type: 'screenFrame', dataUrl });
+  }
+
+  /** Takes a message from the frame, and says so if it changes the stage's status. */
+  receive(json: string, reply: (json: string) => void): StageStatus | null {
+    const message = JSON.parse(json) as FromStage;
+    if (message.type === 'ready') {
+      return this.greet(message.version, reply);
+    }
+    if (this.post) {
+      this.handle(message);
+    }
+    return null;
+  }
+
+  /** The frame is gone, and the call's media with it. */
+  detach(cause: string): void {
+    this.post = null;
+    this.emit('log', `stage ${cause}`);
+    this.update({ ...idleMediaState, ...this.deviceWishes() });
+  }
+
+  private greet(version: number, reply: (json: string) => void): StageStatus {
+    if (version !== STAGE_VERSION) {
+      this.detach(`version ${version}, app version ${STAGE_VERSION}`);
+      return version > STAGE_VERSION ? 'appOutdated' : 'serverOutdated';
+    }
+    this.post = reply;
+    this.emit('log', 'stage ready');
+    this.wish({});
+    return 'ready';
+  }
+
+  private handle(message: FromStage): void {
+    switch (message.type) {
+      case 'state':
+        // A report can cross a newer press of Mute on the bridge.
+        return this.update({ ...message.state, ...this.deviceWishes() });
+      case 'signal':
+        return this.signalling?.send(message.signal);
+      case 'renewIce':
+        this.renewIce();
+        return;
+      case 'probe':
+        return this.signalling?.probe();
+      case 'tap':
+        return this.emit('tap', undefined);
+      case 'log':
+        return this.emit('log', message.line);
+    }
+  }
+
+  private async renewIce(): Promise<void> {
+    const ice = await this.signalling?.renewIce().catch(() => null);
+    this.send({ type: 'ice', ice: ice ?? null });
+  }
+
+  private deviceWishes(): typeof FRESH_DEVICES {
+    return { muted: this.wishes.muted, cameraOn: this.wishes.cameraOn };
+  }
+
+  private wish(change: Partial<StageWishes>): void {
+    this.wishes = { ...this.wishes, ...change };
+    this.send({ type: 'wishes', wishes: this.wishes });
+  }
+
+  private send(message: ToStage): void {
+    this.post?.(JSON.stringify(message));
+  }
+}
+
+export const stageRoom = new StageRoom();

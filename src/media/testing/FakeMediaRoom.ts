@@ -1,0 +1,65 @@
+import { idleMediaState } from '../../../protocol/media';
+import type { ScreenSource, StageLayout } from '../../../protocol/media';
+import type { Room } from '../../../protocol/rooms';
+import type { MediaRoom } from '../MediaRoom';
+import { RoomEvents } from '../RoomEvents';
+
+/** Yields a connected tile for each peer. Tests script the rest with `update` and `emit`. */
+export class FakeMediaRoom extends RoomEvents implements MediaRoom {
+  room: Room | null = null;
+  previewing = false;
+  shownAs: StageLayout = 'tiles';
+  cameraSwitches = 0;
+  screenFrames: string[] = [];
+
+  signalThrough() {}
+
+  join(room: Room) {
+    this.room = room;
+    this.update({
+      canSwitchCamera: true,
+      quality: room.live ? 'good' : 'unknown',
+      tiles: (room.live ? room.peers : []).map(({ connected, ...peer }) => ({
+        ...peer,
+        path: connected ? 'connected' : 'reconnecting',
+        muted: false,
+        camera: 'on',
+        sharingScreen: false,
+        quality: 'good',
+      })),
+    });
+  }
+
+  leave() {
+    this.room = null;
+    this.update(idleMediaState);
+  }
+
+  preview(on: boolean) {
+    this.previewing = on;
+  }
+
+  mute(muted: boolean) {
+    this.update({ muted });
+  }
+
+  camera(cameraOn: boolean) {
+    this.update({ cameraOn });
+  }
+
+  switchCamera() {
+    this.cameraSwitches += 1;
+  }
+
+  layout(layout: StageLayout) {
+    this.shownAs = layout;
+  }
+
+  shareScreen(screen: ScreenSource | null) {
+    this.update({ screen });
+  }
+
+  pushScreenFrame(dataUrl: string) {
+    this.screenFrames.push(dataUrl);
+  }
+}
