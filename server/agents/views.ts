@@ -19,7 +19,7 @@ async function readWrapUp(
   }
   const record = await db
     .selectFrom('callRecords')
-    .innerJoin('sessions', 'sessions.id', 'callRecords.sessionId')
+
     .select(['sessionId', 'partyName', 'durationSec', 'dropped', 'version'])
     .where('sessionId', '=', wrapUpSessionId)
     .where('agentId', '=', id)

@@ -61,11 +61,11 @@ export async function acceptOffer(
         offer,
       );
     } else if (offer.invitationId) {
-      await acceptInvitation(
-        change,
-        await getInvitation(tx, offer.invitationId),
-      );
-      await seatAgent(change, offer.sessionId, agentId, offer.id);
+      const invitation = await getInvitation(tx, offer.invitationId);
+      const calledBy =
+        offer.kind === 'colleague' ? invitation.inviterName : undefined;
+      await acceptInvitation(change, invitation);
+      await seatAgent(change, offer.sessionId, agentId, offer.id, calledBy);
     } else if (offer.requestId) {
       await startSession(change, offer, offer.requestId);
     }

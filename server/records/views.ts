@@ -28,8 +28,8 @@ function selectRecords(db: Db) {
       'sessionId',
       'agentId',
       'displayName as agentName',
-      'direction',
-      'partyName',
+      'callRecords.direction',
+      'callRecords.partyName',
       'skillName',
       'callRecords.startedAt',
       'durationSec',
@@ -51,7 +51,7 @@ export async function getRecord(
   const row = await selectRecords(db)
     .where('sessionId', '=', sessionId)
     .where('agentId', '=', agentId)
-    .where('sessions.orgId', '=', orgId)
+    .where('callRecords.orgId', '=', orgId)
     .executeTakeFirst();
   if (!row) {
     throw new Refusal('not_found');

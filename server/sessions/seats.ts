@@ -7,7 +7,7 @@ import type { ParticipantRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { audience } from '../realtime/hub';
 import { getVisitor } from '../visitors/views';
-import { findSeat } from './queries';
+import { findSeat, getSession } from './queries';
 import { participantView } from './views';
 
 type Newcomer = Pick<
@@ -44,13 +44,18 @@ async function takeSeat(
   });
 }
 
+/** `calledBy` names the colleague, for an agent who answers a colleague's call. */
 export async function seatAgent(
   change: Change,
   sessionId: string,
   agentId: string,
   seatId: string,
+  calledBy?: string,
 ): Promise<void> {
   const { tx, org, now } = change;
+  const { direction, partyName } = calledBy
+    ? { direction: 'inbound' as const, partyName: calledBy }
+    : await getSession(tx, sessionId);
   const { displayName, socketId } = await getAgent(tx, agentId);
   await takeSeat(
     change,
@@ -66,7 +71,14 @@ export async function seatAgent(
   );
   await tx
     .insertInto('callRecords')
-    .values({ sessionId, agentId, orgId: org.id, startedAt: now })
+    .values({
+      sessionId,
+      agentId,
+      orgId: org.id,
+      direction,
+      partyName,
+      startedAt: now,
+    })
     // An agent who comes back to a session carries on with the same record.
     .onConflict(conflict =>
       conflict.columns(['sessionId', 'agentId']).doNothing(),

@@ -194,6 +194,8 @@ export const desk = migrationOf(`
     "sessionId" TEXT NOT NULL REFERENCES sessions,
     "agentId" TEXT NOT NULL REFERENCES agents,
     "orgId" TEXT NOT NULL REFERENCES organisations,
+    direction TEXT NOT NULL,
+    "partyName" TEXT NOT NULL,
     "startedAt" BIGINT NOT NULL,
     "endedAt" BIGINT,
     "durationSec" INTEGER NOT NULL DEFAULT 0,

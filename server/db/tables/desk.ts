@@ -172,6 +172,9 @@ export type DeskTables = {
     sessionId: string;
     agentId: string;
     orgId: string;
+    /** As this agent saw it: a colleague's call is outbound for one and inbound for the other. */
+    direction: Direction;
+    partyName: string;
     startedAt: number;
     endedAt: number | null;
     durationSec: Generated<number>;

@@ -1,0 +1,223 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import type { TestClient } from '../testing/client';
+import { TestServer } from '../testing/server';
+import { brokenInvariants } from './testing/invariants';
+
+type World = {
+  server: TestServer;
+  agents: TestClient[];
+  visitors: TestClient[];
+  skills: string[];
+};
+type Choose = <Item>(items: Item[]) => Item | undefined;
+
+const sessionPath = (agent: TestClient) =>
+  `/sessions/${agent.state.seat!.session.id}`;
+const seated = ({ agents }: World) => agents.filter(({ state }) => state.seat);
+const rung = ({ agents }: World) => agents.filter(({ state }) => state.offer);
+const everyone = ({ agents, visitors }: World) => [...agents, ...visitors];
+
+/** Someone acts on what their own screen last showed, which may be stale. Refusals are allowed. */
+const move = (
+  weight: number,
+  who: (world: World) => TestClient[],
+  act: (client: TestClient, world: World, choose: Choose) => unknown,
+) => ({ weight, who, act });
+
+const moves = {
+  call: move(
+    3,
+    ({ agents }) => agents,
+    async (_, { server, visitors }, choose) => {
+      visitors.push(
+        await server.caller('Caller', { skill: choose(['Billing', 'Loans']) }),
+      );
+    },
+  ),
+  accept: move(9, rung, agent =>
+    agent.http('POST', `/offers/${agent.state.offer!.id}/accept`),
+  ),
+  decline: move(1, rung, agent =>
+    agent.http('POST', `/offers/${agent.state.offer!.id}/decline`),
+  ),
+  status: move(
+    4,
+    ({ agents }) => agents.filter(({ state }) => !state.seat),
+    (agent, _, choose) =>
+      agent.state.me!.wrapUp
+        ? agent.http(
+            'PUT',
+            `/callrecords/${agent.state.me!.wrapUp.sessionId}`,
+            { outcome: 'resolved', notes: '' },
+          )
+        : agent.http('PUT', '/agents/me/status', {
+            status: choose(['available', 'available', 'available', 'away']),
+          }),
+  ),
+  dial: move(
+    1,
+    ({ agents }) => agents,
+    (agent, { agents }, choose) =>
+      agent.http('POST', '/calls/outbound', { agentId: choose(agents)!.id }),
+  ),
+  inviteColleague: move(3, seated, (agent, { agents }, choose) =>
+    agent.http('POST', `${sessionPath(agent)}/invite`, {
+      agentId: choose(agents)!.id,
+    }),
+  ),
+  inviteGuest: move(6, seated, agent =>
+    agent.http('POST', `${sessionPath(agent)}/invite`, { name: 'Guest' }),
+  ),
+  redeem: move(4, seated, async (agent, { server, visitors }, choose) => {
+    const link = choose(
+      agent.state.seat!.session.invitations.filter(each => each.link),
+    )?.link;
+    const reply = link
+      ? await server
+          .client()
+          .http('POST', '/invitations/redeem', { code: link.split('=')[1] })
+      : undefined;
+    if (reply?.status === 201) {
+      visitors.push(
+        await server.client(reply.body.id, reply.body.token).connect(),
+      );
+    }
+    return reply;
+  }),
+  transfer: move(6, seated, (agent, { agents, skills }, choose) =>
+    agent.http('POST', `${sessionPath(agent)}/transfer`, {
+      ...choose([
+        { toAgentId: choose(agents)!.id },
+        { toSkillId: choose(skills) },
+      ]),
+      warm: choose([true, false]),
+    }),
+  ),
+  cancel: move(2, seated, (agent, _, choose) => {
+    const { invitations, participants } = agent.state.seat!.session;
+    const parts = [
+      'transfer',
+      ...invitations.map(({ id }) => `invitations/${id}`),
+      ...participants.map(({ id }) => `participants/${id}`),
+    ];
+    return agent.http('DELETE', `${sessionPath(agent)}/${choose(parts)}`);
+  }),
+  end: move(2, seated, agent =>
+    agent.http('POST', `${sessionPath(agent)}/leave`),
+  ),
+  hangUp: move(
+    1,
+    ({ visitors }) => visitors,
+    visitor => visitor.http('DELETE', `/requests/${visitor.id}`),
+  ),
+  requeue: move(
+    2,
+    ({ visitors }) => visitors.filter(({ state }) => state.visit!.ending),
+    visitor => visitor.http('POST', `/requests/${visitor.id}/reconnect`),
+  ),
+  disconnect: move(2, everyone, (client, { server }) =>
+    server.disconnect(client),
+  ),
+  reconnect: move(
+    2,
+    world => everyone(world).filter(({ socket }) => !socket!.connected),
+    async client => {
+      await client.connect();
+    },
+  ),
+  wait: move(
+    3,
+    ({ agents }) => agents,
+    (_, { server }, choose) =>
+      server.advance(choose([3, 10, 20, 30, 30, 60, 900])! * 1000),
+  ),
+};
+
+const scripts = fc.array(
+  fc.record({
+    name: fc.oneof(
+      ...Object.entries(moves).map(([name, { weight }]) => ({
+        weight,
+        arbitrary: fc.constant(name),
+      })),
+    ),
+    dice: fc.array(fc.nat(419), { minLength: 5, maxLength: 5 }),
+  }),
+  { minLength: 70, maxLength: 90 },
+);
+
+/** Each connected client must show the seat and the offer that the database holds. */
+async function expectScreensToAgree(world: World) {
+  const { db } = world.server;
+  const seats = await db
+    .selectFrom('participants')
+    .select(['userId', 'id'])
+    .where('leftAt', 'is', null)
+    .execute();
+  const offers = await db
+    .selectFrom('offers')
+    .select(['agentId', 'id'])
+    .where('state', '=', 'open')
+    .execute();
+  const connected = everyone(world).filter(({ socket }) => socket!.connected);
+  expect(
+    connected.map(({ state }) => [state.seat?.id, state.offer?.id]),
+  ).toEqual(
+    connected.map(({ id }) => [
+      seats.find(seat => seat.userId === id)?.id,
+      offers.find(offer => offer.agentId === id)?.id,
+    ]),
+  );
+}
+
+async function play(script, seen: Set<string>) {
+  const server = await TestServer.start();
+  try {
+    const world: World = {
+      server,
+      agents: [],
+      visitors: [],
+      skills: [await server.skillId('Billing'), await server.skillId('Loans')],
+    };
+    for (const skills of [
+      { Billing: 5 },
+      { Billing: 4, Loans: 1 },
+      { Billing: 1, Loans: 2 },
+      { Loans: 3 },
+      { Loans: 5 },
+    ]) {
+      world.agents.push(await server.availableAgent('Agent', { skills }));
+    }
+    for (const { name, dice } of script) {
+      const rolls = [...dice];
+      const choose: Choose = items => items[rolls.pop() % items.length];
+      const client = choose(moves[name].who(world));
+      const reply: any =
+        client && (await moves[name].act(client, world, choose));
+      await server.settle();
+      expect(reply?.status ?? 0, name).toBeLessThan(500);
+      expect(await brokenInvariants(server.db), name).toEqual([]);
+      await expectScreensToAgree(world);
+      seen.add(reply?.body?.code).add(reply?.body?.transfer?.state);
+    }
+  } finally {
+    await server.stop();
+  }
+}
+
+test('invitations, transfers, departures and disconnects in any order leave nobody stranded', async () => {
+  const seen = new Set<string>();
+  await fc.assert(
+    fc.asyncProperty(scripts, script => play(script, seen)),
+    {
+      seed: 2027,
+      numRuns: Number(process.env.PROPERTY_RUNS ?? 12),
+      endOnFailure: true,
+    },
+  );
+  // The scripts reach the states that matter.
+  expect([...seen]).toEqual(
+    expect.arrayContaining(['session_full', 'transfer_pending', 'accepted']),
+  );
+}, 600_000);
