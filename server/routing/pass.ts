@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Channel } from '../../protocol/queue';
 import type { TransferRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
-import { isReady, type NewOffer, openOffers } from '../offers/ring';
+import { type NewOffer, openOffers } from '../offers/ring';
 import { isPending } from '../sessions/queries';
 import { match, type Waiting } from './match';
+import { bestAgents, refreshRanks } from './ranking';
 
-const BATCH = 200;
+/** Most passes make one offer, so the first batch is small; a backlog makes them grow. */
+const BATCH = { first: 8, growth: 8, largest: 1000 };
 
 type Routable = Waiting & {
   id: string;
@@ -19,20 +22,13 @@ type Routable = Waiting & {
 async function readRoutable(
   { tx, org }: Change,
   offset: number,
+  limit: number,
 ): Promise<Routable[]> {
   const staffedSkills = tx
     .selectFrom('skills')
     .select('skills.id')
     .where('skills.orgId', '=', org.id)
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('agentSkills')
-          .innerJoin('agents', 'agents.id', 'agentSkills.agentId')
-          .select('agentId')
-          .whereRef('agentSkills.skillId', '=', 'skills.id')
-          .where(isReady),
-      ),
-    );
+    .where(sql<boolean>`(${bestAgents(sql.ref('skills.id'), 1)}) is not null`);
   const rows = await tx
     .selectFrom('requests')
     .innerJoin('visitors', 'visitors.id', 'requests.id')
@@ -52,7 +48,7 @@ async function readRoutable(
     .where('requests.skillId', 'in', staffedSkills)
     .orderBy('priority', 'desc')
     .orderBy('arrival')
-    .limit(BATCH)
+    .limit(limit)
     .offset(offset)
     .execute();
   return rows.map(({ passedBy, heldUntil, ...request }) => ({
@@ -62,7 +58,7 @@ async function readRoutable(
   }));
 }
 
-/** Highest level first, then longest idle; only as many as these requests could use up. */
+/** For each skill, only as many agents as these requests could use up. */
 async function rankAgents(
   { tx }: Change,
   requests: Routable[],
@@ -72,17 +68,9 @@ async function rankAgents(
     Math.max(...requests.map(({ passedBy }) => passedBy.length));
   const ranked = new Map<string, string[]>();
   for (const skillId of new Set(requests.map(request => request.skillId))) {
-    const agents = await tx
-      .selectFrom('agentSkills')
-      .innerJoin('agents', 'agents.id', 'agentSkills.agentId')
-      .select('agentId')
-      .where('skillId', '=', skillId)
-      .where(isReady)
-      .orderBy('level', 'desc')
-      .orderBy('lastStatusAt')
-      .orderBy('agentId')
-      .limit(enough)
-      .execute();
+    const { rows: agents } = await bestAgents(sql.val(skillId), enough).execute(
+      tx,
+    );
     ranked.set(
       skillId,
       agents.map(({ agentId }) => agentId),
@@ -143,9 +131,10 @@ function offerFor(
 
 /** Offers every waiting request that someone can take. */
 export async function routeWaitingCalls(change: Change): Promise<void> {
+  await refreshRanks(change);
   // Requests that stay waiting because of a hold are stepped over in later batches.
-  for (let offset = 0; ; ) {
-    const requests = await readRoutable(change, offset);
+  for (let offset = 0, size = BATCH.first; ; ) {
+    const requests = await readRoutable(change, offset, size);
     if (requests.length === 0) {
       return;
     }
@@ -169,9 +158,10 @@ export async function routeWaitingCalls(change: Change): Promise<void> {
         ),
       );
     }
-    if (requests.length < BATCH) {
+    if (requests.length < size) {
       return;
     }
-    offset = pairs.length > 0 ? 0 : offset + BATCH;
+    offset = pairs.length > 0 ? 0 : offset + size;
+    size = Math.min(size * BATCH.growth, BATCH.largest);
   }
 }

@@ -36,6 +36,7 @@ export const desk = migrationOf(`
     "authSubject" TEXT,
     email TEXT NOT NULL UNIQUE,
     "displayName" TEXT NOT NULL,
+    "nameKey" TEXT NOT NULL DEFAULT '',
     role TEXT NOT NULL,
     active INTEGER NOT NULL DEFAULT 1,
     status TEXT NOT NULL DEFAULT 'offline',
@@ -53,6 +54,7 @@ export const desk = migrationOf(`
     "offlineAt" BIGINT,
     UNIQUE ("authIssuer", "authSubject")
   );
+  CREATE INDEX agents_by_name ON agents ("orgId", "nameKey", id);
   CREATE INDEX agents_by_status ON agents ("orgId", status);
 
   CREATE TABLE skills (
@@ -68,9 +70,12 @@ export const desk = migrationOf(`
     "agentId" TEXT NOT NULL REFERENCES agents,
     "skillId" TEXT NOT NULL REFERENCES skills ON DELETE CASCADE,
     level INTEGER NOT NULL CHECK (level BETWEEN 1 AND 5),
+    "availableSince" BIGINT,
     PRIMARY KEY ("agentId", "skillId")
   );
-  CREATE INDEX agent_skills_by_skill ON "agentSkills" ("skillId", level);
+  CREATE INDEX agent_skills_by_skill ON "agentSkills" ("skillId");
+  CREATE INDEX agents_in_rank ON "agentSkills" ("skillId", level DESC, "availableSince", "agentId")
+    WHERE "availableSince" IS NOT NULL;
 
   CREATE TABLE visitors (
     id TEXT PRIMARY KEY,

@@ -47,6 +47,8 @@ export type DeskTables = {
       authSubject: string | null;
       email: string;
       displayName: string;
+      /** The name folded for sorting and search. */
+      nameKey: Generated<string>;
       role: Role;
       active: Generated<Flag>;
       status: Generated<Status>;
@@ -68,7 +70,13 @@ export type DeskTables = {
     nameKey: string;
     active: Generated<Flag>;
   };
-  agentSkills: { agentId: string; skillId: string; level: number };
+  agentSkills: {
+    agentId: string;
+    skillId: string;
+    level: number;
+    /** The agent's `lastStatusAt` while Available, copied here so that one index ranks a skill's agents. */
+    availableSince: number | null;
+  };
   /** Customers and guests. A visitor's request, if there is one, has the same id. */
   visitors: Owned &
     Presence & {
