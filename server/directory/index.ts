@@ -1,9 +1,12 @@
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import type { CommandTable } from '../realtime/commands';
+import { contactRoutes } from './contactRoutes';
 
 export async function serveDirectory(
-  _api: Api,
+  api: Api,
   _commands: CommandTable,
-  _context: Context,
-): Promise<void> {}
+  context: Context,
+): Promise<void> {
+  contactRoutes(api, context);
+}

@@ -1,9 +1,6 @@
+import type { Contact } from '../../../protocol/contacts';
+
 export type DirectoryTables = {
-  contacts: {
-    id: string;
-    ownerAgentId: string;
-    kind: 'customer' | 'associate' | 'partner';
-    name: string;
-    callAddress: string;
-  };
+  /** `nameKey` and `searchText` are folded copies; see `directory/search.ts`. */
+  contacts: Contact & { nameKey: string; searchText: string };
 };

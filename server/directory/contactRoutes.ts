@@ -1,0 +1,88 @@
+import { Contact, ContactFields } from '../../protocol/contacts';
+import { IdParams, pageOf } from '../../protocol/fields';
+import { SearchQuery } from '../../protocol/search';
+import type { Context } from '../context';
+import { agentOf } from '../http/access';
+import type { Api } from '../http/api';
+import {
+  addContact,
+  deleteContact,
+  editContact,
+  getContact,
+  listContacts,
+} from './contacts';
+
+export function contactRoutes(api: Api, { db, clock }: Context): void {
+  const config = { access: 'agent' } as const;
+
+  api.get(
+    '/contacts',
+    {
+      config,
+      schema: {
+        summary: 'Your contacts, by name',
+        querystring: SearchQuery,
+        response: { 200: pageOf(Contact) },
+      },
+    },
+    request => listContacts(db, agentOf(request).id, request.query),
+  );
+
+  api.post(
+    '/contacts',
+    {
+      config,
+      schema: {
+        summary: 'Add a contact',
+        body: ContactFields,
+        response: { 201: Contact },
+      },
+    },
+    async (request, reply) =>
+      reply
+        .status(201)
+        .send(
+          await addContact(db, agentOf(request).id, request.body, clock.now()),
+        ),
+  );
+
+  api.get(
+    '/contacts/:id',
+    {
+      config,
+      schema: {
+        summary: 'One of your contacts',
+        params: IdParams,
+        response: { 200: Contact },
+      },
+    },
+    request => getContact(db, agentOf(request).id, request.params.id),
+  );
+
+  api.put(
+    '/contacts/:id',
+    {
+      config,
+      schema: {
+        summary: 'Edit one of your contacts',
+        params: IdParams,
+        body: ContactFields,
+        response: { 200: Contact },
+      },
+    },
+    request =>
+      editContact(db, agentOf(request).id, request.params.id, request.body),
+  );
+
+  api.delete(
+    '/contacts/:id',
+    {
+      config,
+      schema: { summary: 'Delete one of your contacts', params: IdParams },
+    },
+    async (request, reply) => {
+      await deleteContact(db, agentOf(request).id, request.params.id);
+      return reply.status(204).send();
+    },
+  );
+}

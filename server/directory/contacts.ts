@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import type { Contact, ContactFields } from '../../protocol/contacts';
+import { Refusal } from '../../protocol/errors';
+import type { Page } from '../../protocol/fields';
+import type { SearchQuery } from '../../protocol/search';
+import type { Db } from '../db/open';
+import type { Tables } from '../db/tables';
+import { readPageByName } from './byName';
+import { matches, nameKeyOf, searchText } from './search';
+
+type Columns = Omit<Tables['contacts'], 'id' | 'ownerAgentId' | 'createdAt'>;
+
+/** A number as it is dialled at home, such as 020 7946 0958 for +44 20 7946 0958. */
+function nationalDigits(address: string): string | undefined {
+  return parsePhoneNumberFromString(address, { extract: false })
+    ?.formatNational()
+    .replace(/\D/g, '');
+}
+
+function columnsOf(fields: ContactFields): Columns {
+  const { kind, name, organisation, callAddress, email, notes } = fields;
+  return {
+    kind,
+    name,
+    callAddress,
+    organisation: organisation || null,
+    email: email || null,
+    notes: notes || null,
+    nameKey: nameKeyOf(name),
+    searchText: searchText(
+      [
+        name,
+        organisation,
+        email,
+        callAddress,
+        nationalDigits(callAddress),
+      ].join(' '),
+    ),
+  };
+}
+
+const notFound = (): Refusal => new Refusal('not_found');
+
+export function listContacts(
+  db: Db,
+  ownerAgentId: string,
+  query: SearchQuery,
+): Promise<Page<Contact>> {
+  return readPageByName(
+    db
+      .selectFrom('contacts')
+      .selectAll()
+      .where('ownerAgentId', '=', ownerAgentId)
+      .where(matches(sql.ref('searchText'), query.q)),
+    query,
+  );
+}
+
+export function getContact(
+  db: Db,
+  ownerAgentId: string,
+  id: string,
+): Promise<Contact> {
+  return db
+    .selectFrom('contacts')
+    .selectAll()
+    .where('id', '=', id)
+    .where('ownerAgentId', '=', ownerAgentId)
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export function addContact(
+  db: Db,
+  ownerAgentId: string,
+  fields: ContactFields,
+  createdAt: number,
+): Promise<Contact> {
+  return db
+    .insertInto('contacts')
+    .values({ id: randomUUID(), ownerAgentId, createdAt, ...columnsOf(fields) })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function editContact(
+  db: Db,
+  ownerAgentId: string,
+  id: string,
+  fields: ContactFields,
+): Promise<Contact> {
+  return db
+    .updateTable('contacts')
+    .set(columnsOf(fields))
+    .where('id', '=', id)
+    .where('ownerAgentId', '=', ownerAgentId)
+    .returningAll()
+    .executeTakeFirstOrThrow(notFound);
+}
+
+export async function deleteContact(
+  db: Db,
+  ownerAgentId: string,
+  id: string,
+): Promise<void> {
+  await db
+    .deleteFrom('contacts')
+    .where('id', '=', id)
+    .where('ownerAgentId', '=', ownerAgentId)
+    .returning('id')
+    .executeTakeFirstOrThrow(notFound);
+}
