@@ -1,0 +1,55 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState, Platform } from 'react-native';
+import BackgroundFetch from 'react-native-background-fetch';
+import type { Lifecycle } from './types';
+
+// By default NetInfo polls a Google address, and a clinic's network may have no internet.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+// `inactive` is a permission prompt, Control Centre or the app switcher.
+const isForeground = (): boolean => AppState.currentState !== 'background';
+
+export const lifecycle: Lifecycle = {
+  suspendsInBackground: Platform.OS === 'ios',
+  isForeground,
+
+  onForegroundChange(listener) {
+    let foreground = isForeground();
+    const subscription = AppState.addEventListener('change', state => {
+      if (foreground !== (state !== 'background')) {
+        foreground = !foreground;
+        listener(foreground);
+      }
+    });
+    return () => subscription.remove();
+  },
+
+  onNetworkChange(listener) {
+    let last: string | undefined;
+    // Android also reports every change of signal strength.
+    return NetInfo.addEventListener(({ isConnected, type, details }) => {
+      const online = isConnected !== false;
+      const address = details && 'ipAddress' in details && details.ipAddress;
+      const network = online ? `${type} ${address}` : 'offline';
+      const changed = last ? network !== last : !online;
+      last = network;
+      if (changed) {
+        listener(online);
+      }
+    });
+  },
+
+  onBackgroundFetch(task) {
+    const finish = (taskId: string): void => BackgroundFetch.finish(taskId);
+    BackgroundFetch.configure(
+      {
+        minimumFetchInterval: 15,
+        requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
+      },
+      taskId => task().finally(() => finish(taskId)),
+      finish,
+      // It is refused where Background App Refresh is off; a return still resyncs.
+    ).catch(() => {});
+    return () => void BackgroundFetch.stop();
+  },
+};

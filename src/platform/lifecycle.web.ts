@@ -1,0 +1,25 @@
+import type { Lifecycle } from './types';
+
+export const lifecycle: Lifecycle = {
+  suspendsInBackground: false,
+  isForeground: () => !document.hidden,
+
+  onForegroundChange(listener) {
+    const report = (): void => listener(!document.hidden);
+    document.addEventListener('visibilitychange', report);
+    return () => document.removeEventListener('visibilitychange', report);
+  },
+
+  onNetworkChange(listener) {
+    const report = (): void => listener(navigator.onLine);
+    addEventListener('online', report);
+    addEventListener('offline', report);
+    return () => {
+      removeEventListener('online', report);
+      removeEventListener('offline', report);
+    };
+  },
+
+  // A hidden tab keeps its socket, so it has nothing to catch up on.
+  onBackgroundFetch: () => () => {},
+};

@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import EncryptedStorage from 'react-native-encrypted-storage';
+import type { TokenStorage } from './types';
+
+const KEY = 'video-desk.tokens';
+/** The Keychain outlives an uninstall, and this mark does not. */
+const WRITTEN_BY_THIS_INSTALL = 'video-desk.has-tokens';
+
+let lastTask: Promise<unknown> = Promise.resolve();
+
+export const tokenStorage: TokenStorage = {
+  async read() {
+    const ours = await AsyncStorage.getItem(WRITTEN_BY_THIS_INSTALL);
+    return ours ? (await EncryptedStorage.getItem(KEY)) ?? null : null;
+  },
+  async write(value) {
+    await EncryptedStorage.setItem(KEY, value);
+    await AsyncStorage.setItem(WRITTEN_BY_THIS_INSTALL, 'yes');
+  },
+  async erase() {
+    await AsyncStorage.removeItem(WRITTEN_BY_THIS_INSTALL);
+    await EncryptedStorage.removeItem(KEY);
+  },
+  exclusively(task) {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => {});
+    return result;
+  },
+};
