@@ -1,0 +1,26 @@
+import type { ComponentType } from 'react';
+import type { Seat } from '../../../protocol/events';
+import type { PanelId } from '../../store/callView';
+import type { IconName } from '../kit';
+
+export type PanelProps = { seat: Seat; isOpen: boolean; close: () => void };
+
+/**
+ * A tool that opens beside the video. The call screen draws its button, and a header with its
+ * label and Close. It opens itself with `dispatch(panelOpened(id))`.
+ */
+export type CallPanel = {
+  id: PanelId;
+  icon: IconName;
+  label: () => string;
+  /** Takes most of the screen, for a page or a document. */
+  wide?: boolean;
+  /** Once opened, the body stays mounted and hidden until the call ends. */
+  keepMounted?: boolean;
+  Body: ComponentType<PanelProps>;
+  /** Mounted for the whole call, above the video: the place to listen, and to show a `Banner`. */
+  Presence?: ComponentType<PanelProps>;
+  /** A count, or `true` for a dot. */
+  useBadge?: (seat: Seat) => number | boolean;
+  useDisabled?: (seat: Seat) => boolean;
+};

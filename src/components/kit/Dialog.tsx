@@ -1,0 +1,119 @@
+import { Portal } from '@gorhom/portal';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useBackButton } from '../../hooks/useBackButton';
+import { colors, radius, space } from '../../theme';
+import { ErrorBanner } from './Banner';
+import { Button } from './Button';
+import { Text } from './Text';
+
+export const DIALOG_HOST = 'dialogs';
+
+type Props = { title: string; onClose: () => void; children: ReactNode };
+
+/**
+ * Open while it is rendered. It is drawn in the root's overlay, since a native modal would
+ * cover a ringing call. Its children get there a render late, so a form in it must keep its
+ * state in one of those children, or the caret jumps.
+ */
+export function Dialog({ title, onClose, children }: Props): ReactElement {
+  useBackButton(true, onClose);
+  return (
+    <Portal hostName={DIALOG_HOST}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+/** A dialog's row of buttons, the main one last. */
+export function DialogActions({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return <View style={styles.actions}>{children}</View>;
+}
+
+type ConfirmProps = {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  busy?: boolean;
+  error?: unknown;
+  onConfirm: () => void;
+  onClose: () => void;
+};
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  busy,
+  error,
+  onConfirm,
+  onClose,
+}: ConfirmProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog title={title} onClose={onClose}>
+      {message ? <Text color="label">{message}</Text> : null}
+      <ErrorBanner error={error} style={styles.error} />
+      <DialogActions>
+        <Button
+          variant="secondary"
+          label={cancelLabel ?? t('cancel')}
+          onPress={onClose}
+        />
+        <Button
+          variant={destructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          busy={busy}
+          onPress={onConfirm}
+        />
+      </DialogActions>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    width: '90%',
+    maxWidth: 480,
+    maxHeight: '88%',
+    borderRadius: radius.dialog,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: space.lg, padding: space.xl },
+  error: { borderRadius: radius.control },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+  },
+});

@@ -1,0 +1,19 @@
+import {
+  Ionicons,
+  type IoniconsIconName,
+} from '@react-native-vector-icons/ionicons/static';
+import type { ReactElement } from 'react';
+import { type ColorName, colors } from '../../theme';
+
+export type IconName = IoniconsIconName;
+
+type Props = { name: IconName; size?: number; color?: ColorName };
+
+/** Decoration only: the control or text beside it carries the accessible name. */
+export function Icon({
+  name,
+  size = 20,
+  color = 'label',
+}: Props): ReactElement {
+  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+}

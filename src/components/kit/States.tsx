@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { errorText } from '../../i18n';
+import { colors, space } from '../../theme';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export type EmptyStateProps = {
+  icon: IconName;
+  title: string;
+  hint?: string;
+  action?: ReactNode;
+};
+
+export function EmptyState({
+  icon,
+  title,
+  hint,
+  action,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.state}>
+      <Icon name={icon} size={36} color="placeholder" />
+      <Text variant="title" style={styles.words}>
+        {title}
+      </Text>
+      {hint ? (
+        <Text variant="detail" color="secondary" style={styles.words}>
+          {hint}
+        </Text>
+      ) : null}
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+export function Loading(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator aria-label={t('loading')} color={colors.ink} />
+    </View>
+  );
+}
+
+export function LoadFailed({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title={t('loadFailed')}
+      hint={errorText(error)}
+      action={
+        <Button variant="secondary" label={t('retry')} onPress={onRetry} />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.xl,
+  },
+  words: { maxWidth: 380, textAlign: 'center' },
+  action: { marginTop: space.sm },
+});

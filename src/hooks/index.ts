@@ -1,0 +1,5 @@
+export { type Action, useAction } from './useAction';
+export { useBackButton } from './useBackButton';
+export { useConnection, useNow, useServerEvent } from './useConnection';
+export { useDebounced } from './useDebounced';
+export { useAppDispatch, useAppSelector, useMe, useToast } from './useStore';

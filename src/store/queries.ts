@@ -1,0 +1,45 @@
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import { type ErrorBody, Refusal } from '../../protocol/errors';
+import { codeOf } from '../utils/refusals';
+
+const callEndpoint: BaseQueryFn<
+  () => Promise<unknown>,
+  unknown,
+  ErrorBody
+> = request =>
+  request().then(
+    data => ({ data: data ?? null }),
+    (error: unknown) => ({
+      error: (error instanceof Refusal ? error : new Refusal(codeOf(error)))
+        .body,
+    }),
+  );
+
+/**
+ * The cache of what the API returns. Each subject injects its endpoints, whose `query` returns
+ * a call to one of the functions in `api/`. All that is on screen is read again after a reconnect.
+ */
+export const queries = createApi({
+  baseQuery: callEndpoint,
+  tagTypes: [
+    'Queue',
+    'Calls',
+    'Contacts',
+    'Agents',
+    'Skills',
+    'Content',
+    'QueueStats',
+  ],
+  refetchOnMountOrArgChange: true,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});
+
+export type Cursor = string | undefined;
+
+/** The `infiniteQueryOptions` of every `{items, next}` list. */
+export const byCursor = {
+  initialPageParam: undefined as Cursor,
+  getNextPageParam: ({ next }: { next: string | null }): Cursor =>
+    next ?? undefined,
+};
