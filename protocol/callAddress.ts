@@ -14,7 +14,6 @@ const EXTENSION = /\d ?(x|ext\.?|#|,|;ext=) ?\d{1,6}$/i;
 export function dialledDigits(text: string): string | null {
   const digits = westernDigits(text.normalize('NFKC'))
     .replace(/^\s*tel:/i, '')
-    .replace(/(\d\)?\s*)\(0\)/, '$1')
     .replace(/[\s\p{Pd}\p{Cf}−()./]/gu, '')
     .replace(/^00/, '+');
   return /^\+?\d+$/.test(digits) ? digits : null;
@@ -52,7 +51,7 @@ function readAddress(text: string): Reading {
 export const CallAddress = z.pipe(
   z.string('address_blank'),
   z.transform((input: string, { issues }) => {
-    const reading = readAddress(tidyLine(input));
+    const reading = readAddress(tidyLine(input.normalize('NFKC')));
     if ('fault' in reading) {
       issues.push({ code: 'custom', message: reading.fault, input });
       return z.NEVER;

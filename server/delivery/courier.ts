@@ -1,27 +1,46 @@
+import { isEmail } from '../../protocol/email';
 import type { Config } from '../config';
 import type { OrgRow } from '../db/tables/desk';
+import { sendEmail } from './email';
+import type { LinkMessage } from './message';
+import { postWebhook } from './webhook';
 
-export type LinkMessage = {
-  /** An email address or an E.164 number. */
-  address: string;
-  link: string;
-  inviterName: string;
-  displayName: string;
-  expiresAt: number | null;
-};
+type Carrier = (message: LinkMessage) => Promise<void>;
 
-export function canDeliver(
-  _config: Config,
-  _org: OrgRow,
-  _address: string,
-): boolean {
-  return false;
+/** Mail for an email address and the organisation's webhook for a number, where each is set up. */
+function carrierFor(
+  { mail }: Config,
+  org: OrgRow,
+  address: string,
+): Carrier | null {
+  if (isEmail(address)) {
+    return mail && (message => sendEmail(mail, org, message));
+  }
+  const { webhookUrl: url, webhookSecret: secret } = org;
+  return url && secret
+    ? message => postWebhook({ url, secret }, org, message)
+    : null;
 }
 
+export function canDeliver(
+  config: Config,
+  org: OrgRow,
+  address: string,
+): boolean {
+  return Boolean(carrierFor(config, org, address));
+}
+
+/** Tries once: a link is short-lived, and the agent sees a failure and can pass it on themselves. */
 export async function deliverLink(
-  _config: Config,
-  _org: OrgRow,
-  _message: LinkMessage,
+  config: Config,
+  org: OrgRow,
+  message: LinkMessage,
 ): Promise<void> {
-  throw new Error('No way to deliver is set up.');
+  const carry = carrierFor(config, org, message.address);
+  if (!carry) {
+    throw Object.assign(new Error('Delivery is no longer set up.'), {
+      code: 'NOT_SET_UP',
+    });
+  }
+  await carry(message);
 }

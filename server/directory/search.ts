@@ -53,7 +53,8 @@ export function nameKeyOf(name: string): string {
 
 /** A number is one term, however it is spaced. Anything else is one term for each word. */
 function searchTerms(query: string): string[] {
-  const digits = dialledDigits(query);
+  // The zero of "+44 (0)20" is not dialled from abroad.
+  const digits = dialledDigits(query.replace('(0)', ''));
   return digits
     ? [digits.replace('+', '')]
     : fold(query).replace(PUNCTUATION, ' ').split(/\s+/).filter(Boolean);
