@@ -46,7 +46,7 @@ export const lifecycle: Lifecycle = {
         minimumFetchInterval: 15,
         requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
       },
-      taskId => task().finally(() => finish(taskId)),
+      taskId => Promise.allSettled([task()]).then(() => finish(taskId)),
       finish,
       // It is refused where Background App Refresh is off; a return still resyncs.
     ).catch(() => {});
