@@ -6,6 +6,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { Server } from 'socket.io';
 import { agentRoutes } from './agents/routes';
+import { serveAuth } from './auth';
 import { type Clock, systemClock } from './clock';
 import { serveCobrowse } from './cobrowse';
 import type { Config } from './config';
@@ -37,7 +38,8 @@ export async function buildApp(
   clock: Clock = systemClock,
 ): Promise<App> {
   const api = Fastify({
-    logger: { level: 'error' },
+    logger: { level: config.logLevel },
+    trustProxy: config.trustedProxies,
     forceCloseConnections: true,
   }).withTypeProvider<ZodTypeProvider>();
   api.setValidatorCompiler(validatorCompiler);
@@ -61,6 +63,7 @@ export async function buildApp(
 
   answerErrors(api);
   guardRoutes(api, context);
+  await serveAuth(api, context);
   for (const routes of [
     agentRoutes,
     visitorRoutes,

@@ -18,15 +18,21 @@ const bundles = {
   server: { part: 'server', inputs: [] },
   stage: { part: 'media', inputs: [] },
   cobrowse: { part: 'cobrowse', inputs: [] },
-  customer: { part: 'customer', inputs: ['client', 'media', 'cobrowse'] },
-  agent: { part: 'web', inputs: ['App.tsx', 'src', 'client'] },
+  customer: {
+    part: 'customer',
+    inputs: ['client', 'media', 'cobrowse', 'pdf'],
+  },
+  agent: { part: 'web', inputs: ['App.tsx', 'src', 'client', 'pdf', 'assets'] },
 };
 
 export type BundleName = keyof typeof bundles;
 export const bundleNames = Object.keys(bundles) as BundleName[];
 
 function lastChange(path: string): number {
-  const stats = statSync(path);
+  const stats = statSync(path, { throwIfNoEntry: false });
+  if (!stats) {
+    return 0;
+  }
   return stats.isDirectory()
     ? Math.max(
         stats.mtimeMs,

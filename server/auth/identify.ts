@@ -5,20 +5,26 @@ import type { Principal } from './principal';
 
 /** Who holds this bearer token. */
 export async function identify(
-  { db, clock }: Context,
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
   token: string,
 ): Promise<Principal> {
   const tokenHash = fingerprint(token);
-  const agent = await db
-    .selectFrom('scriptTokens')
-    .innerJoin('agents', 'agents.id', 'scriptTokens.agentId')
-    .select(['agents.id', 'orgId', 'role'])
-    .where('tokenHash', '=', tokenHash)
-    .where('scriptTokens.expiresAt', '>', clock.now())
-    .where('active', '=', 1)
+  const account = await db
+    .selectFrom('credentials')
+    .leftJoin('agents', join =>
+      join.onRef('agents.id', '=', 'accountId').on('active', '=', 1),
+    )
+    .select(['agents.id', 'orgId', 'role', 'signInId'])
+    .where('idHash', '=', tokenHash)
+    .where('kind', '=', 'AccessToken')
+    .where('credentials.expiresAt', '>', clock.now())
     .executeTakeFirst();
-  if (agent) {
-    return { kind: 'agent', ...agent };
+  if (account) {
+    const { id, orgId, role, signInId } = account;
+    if (!id || !orgId || !role || !signInId) {
+      throw new Refusal('not_an_agent');
+    }
+    return { kind: 'agent', id, orgId, role, signInId };
   }
   const visitor = await db
     .selectFrom('visitors')

@@ -5,6 +5,7 @@ export type AgentPrincipal = {
   id: string;
   orgId: string;
   role: Role;
+  signInId: string;
 };
 
 /** A customer or an invited guest. */

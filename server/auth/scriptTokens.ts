@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { Db } from '../db/open';
 import { fingerprint, randomToken } from '../secrets';
 
+/** A bearer token that is a sign-in of its own, with nothing to refresh it. */
 export async function issueScriptToken(
   db: Db,
   agentId: string,
@@ -8,8 +10,15 @@ export async function issueScriptToken(
 ): Promise<string> {
   const token = randomToken();
   await db
-    .insertInto('scriptTokens')
-    .values({ tokenHash: fingerprint(token), agentId, expiresAt })
+    .insertInto('credentials')
+    .values({
+      idHash: fingerprint(token),
+      kind: 'AccessToken',
+      payload: '{}',
+      signInId: randomUUID(),
+      accountId: agentId,
+      expiresAt,
+    })
     .execute();
   return token;
 }

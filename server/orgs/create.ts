@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Role } from '../../protocol/agents';
+import { Refusal } from '../../protocol/errors';
+import { tidyLine } from '../../protocol/fields';
 import type { Db } from '../db/open';
+import { nameKeyOf } from '../directory/search';
 
 export async function createOrganisation(
   db: Db,
@@ -19,13 +22,21 @@ export async function createOrganisation(
   return id;
 }
 
+/** Names that differ only in case, spacing or Unicode form are one skill. Accents tell two apart. */
+export function skillKeyOf(name: string): string {
+  return tidyLine(name.normalize('NFKC'))
+    .toLowerCase()
+    .toUpperCase()
+    .toLowerCase();
+}
+
 /** The skill of this name, made if it is missing. */
 export async function ensureSkill(
   db: Db,
   orgId: string,
   name: string,
 ): Promise<string> {
-  const nameKey = name.toLowerCase();
+  const nameKey = skillKeyOf(name);
   const { id } = await db
     .insertInto('skills')
     .values({ id: randomUUID(), orgId, name, nameKey })
@@ -57,9 +68,12 @@ export async function createAgent(
       ...fields,
       authIssuer: 'local',
       authSubject: id,
+      nameKey: nameKeyOf(agent.displayName),
       lastStatusAt: now,
     })
-    .execute();
+    .onConflict(conflict => conflict.column('email').doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new Refusal('email_taken'));
   for (const [name, level] of Object.entries(skills)) {
     const skillId = await ensureSkill(db, agent.orgId, name);
     await db

@@ -5,6 +5,7 @@ import {
   assertMayClaim,
 } from '../agents/presence';
 import { identify } from '../auth/identify';
+import { takeWorkstation } from '../auth/signOut';
 import type { Context } from '../context';
 import type { Change } from '../desk/change';
 import { parseInput, refusalFor } from '../http/refusals';
@@ -40,6 +41,9 @@ async function welcome(
 ): Promise<void> {
   const { principal } = socket.data;
   const presence = { socketId: socket.id, nodeId };
+  if (principal.kind === 'agent') {
+    await takeWorkstation(change, principal);
+  }
   const replacedSocketId =
     principal.kind === 'agent'
       ? await agentConnected(change, principal.id, {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { distDir } from '../../scripts/lib/bundles';
 import { type App, buildApp } from '../app';
+import { randomPassword, storePassword } from '../auth/passwords';
 import { issueScriptToken } from '../auth/scriptTokens';
 import type { Config } from '../config';
 import { createAgent, createOrganisation, ensureSkill } from '../orgs/create';
@@ -53,7 +54,17 @@ export class TestServer {
       dataDir: null,
       databaseUrl: database.url,
       distDir,
+      redisUrl: null,
+      trustedProxies: ['loopback'],
+      logLevel: 'error',
+      issuer: null,
       relay: null,
+      mail: null,
+      cobrowse: {
+        gatewayUrl: `http://localhost:${port}`,
+        intranet: [],
+        ca: null,
+      },
       waitingPerAddress: 200,
       ...overrides,
     };
@@ -121,6 +132,13 @@ export class TestServer {
     );
     const token = await issueScriptToken(this.db, id, now + YEAR);
     return Object.assign(this.client(id, token), { email }) as TestAgent;
+  }
+
+  /** Gives the agent a password, for the sign-in page. */
+  async passwordFor(agent: { id: string }) {
+    const { password, hash } = await randomPassword();
+    await storePassword(this.db, agent.id, hash);
+    return password;
   }
 
   async availableAgent(displayName: string, options?: AgentOptions) {

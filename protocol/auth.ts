@@ -1,0 +1,33 @@
+import * as z from 'zod/mini';
+
+export const passwordLength = { min: 12, max: 256 } as const;
+
+/** Where the tablet app takes over again after sign-in: its release and development identities. */
+export const appRedirects = [
+  'videodesk://signed-in',
+  'videodesk.dev://signed-in',
+] as const;
+
+/** GET /auth/config */
+export const AuthConfig = z.object({
+  issuer: z.string(),
+  clientId: z.string(),
+  scopes: z.array(z.string()),
+  version: z.string(),
+  /** False where the organisation's own provider keeps the passwords. */
+  passwords: z.boolean(),
+});
+export type AuthConfig = z.infer<typeof AuthConfig>;
+
+const withinLength = z.maxLength(passwordLength.max, 'password_too_long');
+
+/** PUT /agents/me/password */
+export const PasswordChange = z.object({
+  currentPassword: z
+    .string()
+    .check(z.minLength(1, 'password_blank'), withinLength),
+  newPassword: z
+    .string()
+    .check(z.minLength(passwordLength.min, 'password_too_short'), withinLength),
+});
+export type PasswordChange = z.infer<typeof PasswordChange>;

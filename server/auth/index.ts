@@ -1,0 +1,61 @@
+import { errors } from 'oidc-provider';
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import { HTML } from '../http/html';
+import { refusalFor } from '../http/refusals';
+import { pagePolicy, problemPage } from './page';
+import { servePasswordForm } from './passwordForm';
+import { createProvider, ISSUER_PATH } from './provider';
+import { authRoutes } from './routes';
+import { t } from './strings';
+import { sweepSignIns } from './sweep';
+
+/** The OpenID provider, its sign-in page, and the routes that go with them. */
+export async function serveAuth(api: Api, context: Context): Promise<void> {
+  const provider = await createProvider(context);
+  const handle = provider.callback();
+  const { host, protocol } = new URL(context.config.publicUrl);
+
+  authRoutes(api, context);
+  api.addHook('preClose', sweepSignIns(context));
+
+  await api.register(async (pages: Api) => {
+    pages.addHook('onRoute', route => {
+      route.config = { ...route.config, access: 'public' };
+      route.schema = { ...route.schema, hide: true };
+    });
+    pages.addHook('onRequest', async ({ raw }, reply) => {
+      // The provider builds its addresses from these, so they must not be the caller's to choose.
+      raw.headers['x-forwarded-host'] = host;
+      raw.headers['x-forwarded-proto'] = protocol.slice(0, -1);
+      reply.raw.setHeader('content-security-policy', pagePolicy);
+    });
+    pages.setErrorHandler((error, request, reply) => {
+      const { status, code } = refusalFor(error, request.log);
+      const problem =
+        error instanceof errors.SessionNotFound
+          ? t('expired')
+          : t(code, { ns: 'errors' });
+      return reply.status(status).type(HTML).send(problemPage(problem));
+    });
+
+    await pages.register(async issuer => {
+      // The provider reads bodies itself.
+      issuer.removeAllContentTypeParsers();
+      issuer.addContentTypeParser('*', (_request, _body, done) => done(null));
+      issuer.route({
+        method: ['GET', 'POST', 'OPTIONS'],
+        url: `${ISSUER_PATH}/*`,
+        handler({ raw, url }, reply) {
+          reply.hijack();
+          const mounted = {
+            originalUrl: url,
+            url: url.slice(ISSUER_PATH.length),
+          };
+          return handle(Object.assign(raw, mounted), reply.raw);
+        },
+      });
+    });
+    await servePasswordForm(pages, provider, context);
+  });
+}
