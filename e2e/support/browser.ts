@@ -7,6 +7,7 @@ import {
   chromium,
   type Page,
 } from 'playwright-core';
+import { type Capture, probeMedia, SMALL_CAPTURE } from './mediaProbe';
 
 export const screens = {
   landscape: { viewport: { width: 1180, height: 820 }, hasTouch: true },
@@ -25,15 +26,23 @@ export function chromiumPath() {
   );
 }
 
-/** Chromium with a fake camera and microphone. Without `allowMedia`, each context decides. */
-export function launchBrowser({
+/**
+ * Chromium with fake cameras and a microphone, and the media probe in every context.
+ * Without `allowMedia`, each context decides.
+ */
+export async function launchBrowser({
   allowMedia = true,
+  capture = SMALL_CAPTURE as Capture | null,
+  cameras = 1,
   args = [] as string[],
+  executablePath = chromiumPath(),
 } = {}): Promise<Browser> {
-  return chromium.launch({
-    executablePath: chromiumPath(),
+  const browser = await chromium.launch({
+    executablePath,
     args: [
-      '--use-fake-device-for-media-stream=fps=15',
+      `--use-fake-device-for-media-stream=fps=${
+        capture?.frameRate ?? 30
+      },device-count=${cameras}`,
       ...(allowMedia ? ['--use-fake-ui-for-media-stream'] : []),
       '--allow-loopback-in-peer-connection',
       '--disable-background-networking',
@@ -42,6 +51,13 @@ export function launchBrowser({
       ...args,
     ],
   });
+  const newContext = browser.newContext.bind(browser);
+  browser.newContext = async options => {
+    const context = await newContext(options);
+    await probeMedia(context, capture);
+    return context;
+  };
+  return browser;
 }
 
 /** Saves a picture when SCREENSHOTS names a folder, for a person to look at. */

@@ -1,0 +1,208 @@
+import type { Quality, Signalling, Tile } from '../protocol/media';
+import type { IceConfig, IncomingSignal, Peer, Room } from '../protocol/rooms';
+import { ActiveSpeaker } from './ActiveSpeaker';
+import type { FailureCause } from './peer/diagnose';
+import type { Size, VideoSource } from './peer/messages';
+import { type Outgoing, PeerLink } from './peer/PeerLink';
+import type { Tracks } from './peer/Senders';
+import { TICK_MS } from './peer/Watchdog';
+import { attribute, isBad } from './quality';
+import { ServerEcho } from './ServerEcho';
+
+/** A tile with what it takes to draw it. */
+export type Person = {
+  tile: Tile;
+  tracks: Tracks;
+  uncropped: boolean;
+  failure: FailureCause | null;
+};
+
+export type MeshView = {
+  people: Person[];
+  speakerId: string | null;
+  quality: Quality;
+};
+
+export type MeshOptions = {
+  /** Null while the socket is down. */
+  signalling(): Signalling | null;
+  capture(): { tracks: Tracks; status: Omit<Outgoing['status'], 'echoMs'> };
+  log(line: string): void;
+  onChange(): void;
+};
+
+const RENEWAL_PATIENCE_MS = 1000;
+
+/** One room: a link to each of the others, all closed together. */
+export class Mesh {
+  private readonly links = new Map<string, PeerLink>();
+  private readonly speaker = new ActiveSpeaker();
+  private readonly echo = new ServerEcho(data =>
+    this.send(this.room.selfId, data),
+  );
+  private readonly timer = setInterval(() => this.tick(), TICK_MS);
+  private ice: IceConfig;
+  private renewal: Promise<void> | null = null;
+  private linksMade = 0;
+
+  constructor(private room: Room, private readonly options: MeshOptions) {
+    this.ice = room.ice;
+  }
+
+  /** Nobody is shown, and so nothing is played, until the server has confirmed the call. */
+  get view(): MeshView {
+    const seated = (this.room.live ? this.room.peers : []).flatMap(peer => {
+      const link = this.links.get(peer.id);
+      return link ? [{ peer, link }] : [];
+    });
+    const { own, others } = attribute(
+      seated.map(({ peer, link }) => ({
+        id: peer.id,
+        quality: link.quality,
+        echoMs: link.status.echoMs,
+      })),
+      this.echo.meanMs,
+    );
+    return {
+      people: seated.map(({ peer, link }) =>
+        personOf(peer, link, others[peer.id]),
+      ),
+      speakerId: this.speaker.id,
+      quality: own,
+    };
+  }
+
+  isFor({ name, selfId }: Room): boolean {
+    return name === this.room.name && selfId === this.room.selfId;
+  }
+
+  setRoom(room: Room): void {
+    if (JSON.stringify(room.ice) !== JSON.stringify(this.room.ice)) {
+      this.ice = room.ice;
+    }
+    this.room = room;
+    const ids = room.peers.map(({ id }) => id);
+    for (const [id, link] of this.links) {
+      if (!ids.includes(id)) {
+        link.close();
+        this.links.delete(id);
+      }
+    }
+    for (const peer of room.peers) {
+      if (!this.links.has(peer.id)) {
+        this.links.set(peer.id, this.linkTo(peer));
+      }
+    }
+    this.speaker.keepAmong(ids);
+    this.update();
+  }
+
+  receive({ room, from, data }: IncomingSignal): void {
+    if (room !== this.room.name) {
+      return;
+    }
+    if (from === this.room.selfId) {
+      this.echo.receive(data);
+    } else {
+      this.links.get(from)?.receive(data);
+    }
+  }
+
+  want(id: string, source: VideoSource, size: Size): void {
+    this.links.get(id)?.want(source, size);
+  }
+
+  /** Call when what is captured has changed. */
+  update(): void {
+    this.links.forEach(link => link.update());
+  }
+
+  resume(): void {
+    this.renewal = null;
+    this.links.forEach(link => link.resume());
+  }
+
+  close(): void {
+    clearInterval(this.timer);
+    this.links.forEach(link => link.close());
+    this.links.clear();
+  }
+
+  private linkTo({ id, kind }: Peer): PeerLink {
+    const label = `${kind} ${++this.linksMade}`;
+    return new PeerLink({
+      offers: this.room.selfId < id,
+      firstSize: this.room.peers.length > 1 ? 'thumbnail' : 'large',
+      ice: () => this.ice,
+      renewIce: () => (this.renewal ??= this.renewIce()),
+      send: signal => this.send(id, signal),
+      outgoing: () => {
+        const { tracks, status } = this.options.capture();
+        return {
+          live: this.room.live,
+          tracks,
+          status: { ...status, echoMs: this.echo.meanMs },
+        };
+      },
+      log: line => this.options.log(`${label}: ${line}`),
+      onStall: () => this.options.signalling()?.probe(),
+      onChange: this.options.onChange,
+    });
+  }
+
+  private send(to: string, data: Record<string, unknown>): void {
+    this.options.signalling()?.send({ room: this.room.name, to, data });
+  }
+
+  /** A dead socket must not hold up a restart, so the old credentials serve if no new ones come. */
+  private async renewIce(): Promise<void> {
+    const renewed = await Promise.race([
+      this.options
+        .signalling()
+        ?.renewIce()
+        .catch(() => null),
+      new Promise<null>(resolve =>
+        setTimeout(resolve, RENEWAL_PATIENCE_MS, null),
+      ),
+    ]);
+    this.ice = renewed ?? this.ice;
+    this.renewal = null;
+  }
+
+  private tick(): void {
+    const online = this.options.signalling() !== null;
+    const links = [...this.links];
+    this.speaker.tick(new Map(links.map(([id, link]) => [id, link.level])));
+    this.echo.tick(online && links.some(([, link]) => isBad(link.quality)));
+    // A connection that closes meanwhile refuses to give statistics.
+    Promise.allSettled(links.map(([, link]) => link.tick(online))).then(
+      this.options.onChange,
+    );
+  }
+}
+
+function personOf(
+  { id, displayName, kind, connected }: Peer,
+  link: PeerLink,
+  quality: Quality = 'unknown',
+): Person {
+  const { muted, camera, sharingScreen, uncropped } = link.status;
+  // Media does not need the socket, so a lost one matters only once the path is lost too.
+  const path =
+    connected || link.path === 'connected' ? link.path : 'reconnecting';
+  return {
+    tile: {
+      id,
+      displayName,
+      kind,
+      path,
+      muted,
+      camera,
+      sharingScreen,
+      quality,
+    },
+    tracks: link.tracks,
+    uncropped,
+    failure: path === 'failed' ? link.failure : null,
+  };
+}

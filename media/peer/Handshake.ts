@@ -1,0 +1,215 @@
+import type { IceConfig } from '../../protocol/rooms';
+import { TaskQueue } from '../TaskQueue';
+import type { HandshakeSignal } from './messages';
+import { tuneRemoteSdp } from './sdp';
+
+export type HandshakeOptions = {
+  /** Exactly one of each pair makes the offers, so they never collide. */
+  offers: boolean;
+  ice(): IceConfig;
+  renewIce(): Promise<void>;
+  send(signal: HandshakeSignal): void;
+  log(line: string): void;
+  /** A new connection, which replaces any before it. */
+  onConnection(connection: RTCPeerConnection): void;
+  onNegotiated(): void;
+};
+
+/** Microphone, camera and screen, in this order. Tracks come and go without renegotiation. */
+const TRANSCEIVERS = ['audio', 'video', 'video'];
+
+const randomId = (): string => Math.random().toString(36).slice(2);
+
+/** Negotiates one RTCPeerConnection over signalling that may lose or repeat anything. */
+export class Handshake {
+  connection!: RTCPeerConnection;
+  localCandidates: RTCIceCandidateInit[] = [];
+  readonly remoteCandidates = new Set<string | undefined>();
+  private readonly instance = randomId();
+  private readonly queue: TaskQueue;
+  private connectionId: string | null = null;
+  private answeredBy: string | null = null;
+  private round = 0;
+
+  constructor(private readonly options: HandshakeOptions) {
+    this.queue = new TaskQueue(name =>
+      options.log(`handshake failed: ${name}`),
+    );
+    this.createConnection();
+    this.queue.add(() => (options.offers ? this.offer() : this.sendState()));
+  }
+
+  get awaitingAnswer(): boolean {
+    return this.connection.signalingState === 'have-local-offer';
+  }
+
+  receive(signal: HandshakeSignal): void {
+    this.queue.add(() =>
+      this.options.offers
+        ? this.hearAnswerer(signal)
+        : this.hearOfferer(signal),
+    );
+  }
+
+  /** Says everything again, in case it was lost. */
+  repeat(): void {
+    this.queue.add(() => this.sendState());
+  }
+
+  /** Looks for a new path, and keeps the connection. */
+  restartIce(): void {
+    this.queue.add(() =>
+      this.options.offers
+        ? this.offerRestart()
+        : this.sendState({ restart: true }),
+    );
+  }
+
+  /** The last resort. The answerer follows when the new offer arrives. */
+  startOver(): void {
+    if (this.options.offers) {
+      this.queue.add(() => this.offerAfresh());
+    }
+  }
+
+  close(): void {
+    this.queue.stop();
+    this.connection.close();
+  }
+
+  private createConnection(): void {
+    this.connection?.close();
+    this.connection = new RTCPeerConnection(this.configuration());
+    this.connection.onicecandidate = ({ candidate }) => {
+      if (candidate?.candidate) {
+        this.localCandidates.push(candidate.toJSON());
+        this.queue.add(() => this.sendState({ sdp: undefined }));
+      }
+    };
+    this.answeredBy = null;
+    this.round = 0;
+    if (this.options.offers) {
+      this.connectionId = randomId();
+      TRANSCEIVERS.forEach(kind => this.connection.addTransceiver(kind));
+    }
+    this.options.onConnection(this.connection);
+  }
+
+  private configuration(): RTCConfiguration {
+    return { ...this.options.ice(), bundlePolicy: 'max-bundle' };
+  }
+
+  private async renewCredentials(): Promise<void> {
+    await this.options.renewIce();
+    this.connection.setConfiguration(this.configuration());
+  }
+
+  private beginRound(round: number): void {
+    this.round = round;
+    this.localCandidates = [];
+    this.remoteCandidates.clear();
+  }
+
+  private async offer(options?: RTCOfferOptions): Promise<void> {
+    const offer = await this.connection.createOffer(options);
+    this.beginRound(this.round + 1);
+    await this.connection.setLocalDescription(offer);
+    this.sendState();
+  }
+
+  private async offerRestart(): Promise<void> {
+    this.options.log('restarting ICE');
+    await this.renewCredentials();
+    await this.offer({ iceRestart: true });
+  }
+
+  private offerAfresh(): Promise<void> {
+    this.options.log('starting over');
+    this.createConnection();
+    return this.offer();
+  }
+
+  private async hearAnswerer(signal: HandshakeSignal): Promise<void> {
+    if (this.answeredBy && signal.by !== this.answeredBy) {
+      return this.offerAfresh();
+    }
+    if (!this.isCurrent(signal)) {
+      // They lack the latest offer, or it is still on its way.
+      return signal.connection === null || signal.restart
+        ? this.sendState()
+        : undefined;
+    }
+    if (signal.sdp && this.awaitingAnswer) {
+      this.answeredBy = signal.by;
+      await this.describeRemote('answer', signal.sdp);
+      this.options.onNegotiated();
+    }
+    if (signal.restart) {
+      await this.offerRestart();
+    } else if (!this.awaitingAnswer) {
+      this.addCandidates(signal);
+    }
+  }
+
+  private async hearOfferer(signal: HandshakeSignal): Promise<void> {
+    const isNew =
+      signal.connection !== this.connectionId || signal.round > this.round;
+    if (signal.sdp && isNew) {
+      await this.answer(signal, signal.sdp);
+    }
+    if (this.isCurrent(signal)) {
+      if (signal.sdp) {
+        this.sendState();
+      }
+      this.addCandidates(signal);
+    }
+  }
+
+  private async answer(signal: HandshakeSignal, sdp: string): Promise<void> {
+    if (signal.connection === this.connectionId) {
+      await this.renewCredentials();
+    } else if (this.connectionId) {
+      this.createConnection();
+    }
+    this.connectionId = signal.connection;
+    await this.describeRemote('offer', sdp);
+    for (const transceiver of this.connection.getTransceivers()) {
+      transceiver.direction = 'sendrecv';
+    }
+    this.beginRound(signal.round);
+    await this.connection.setLocalDescription();
+    this.options.onNegotiated();
+  }
+
+  private describeRemote(type: RTCSdpType, sdp: string): Promise<void> {
+    return this.connection.setRemoteDescription({
+      type,
+      sdp: tuneRemoteSdp(sdp),
+    });
+  }
+
+  private isCurrent({ connection, round }: HandshakeSignal): boolean {
+    return connection === this.connectionId && round === this.round;
+  }
+
+  private addCandidates({ candidates }: HandshakeSignal): void {
+    for (const candidate of candidates) {
+      if (!this.remoteCandidates.has(candidate.candidate)) {
+        this.remoteCandidates.add(candidate.candidate);
+        // One gathered just before a restart is refused, and the rest still serve.
+        this.connection.addIceCandidate(candidate).catch(() => {});
+      }
+    }
+  }
+
+  private sendState(overrides?: Partial<HandshakeSignal>): void {
+    this.options.send({
+      by: this.instance,
+      connection: this.connectionId,
+      round: this.round,
+      sdp: this.connection.localDescription?.sdp,
+      candidates: [...this.localCandidates],
+      ...overrides,
+    });
+  }
+}

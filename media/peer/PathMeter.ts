@@ -1,0 +1,99 @@
+import type { Quality } from '../../protocol/media';
+
+type Reading = {
+  /** Counters, each under its report's id. */
+  pairBytes: Map<string, number>;
+  received: number;
+  lost: number;
+  audioEnergy: number;
+  audioSeconds: number;
+  roundTripSeconds: number;
+  /** The estimate of the uplink, while it is what holds video back. */
+  starvedBitrate: number;
+};
+
+const WINDOW = 10;
+const MIN_PACKETS = 30;
+const THRESHOLDS = [
+  { quality: 'poor', loss: 0.05, roundTripSeconds: 0.7, bitrate: 350_000 },
+  { quality: 'fair', loss: 0.02, roundTripSeconds: 0.35, bitrate: 600_000 },
+] as const;
+
+function read(report: RTCStatsReport): Reading {
+  const reading: Reading = {
+    pairBytes: new Map(),
+    received: 0,
+    lost: 0,
+    audioEnergy: 0,
+    audioSeconds: 0,
+    roundTripSeconds: 0,
+    starvedBitrate: Infinity,
+  };
+  let estimate = Infinity;
+  let starved = false;
+  report.forEach(stats => {
+    if (stats.type === 'candidate-pair') {
+      reading.pairBytes.set(stats.id, stats.bytesReceived ?? 0);
+      // Only the pair in use has an estimate. Firefox has none, and marks that pair instead.
+      if (stats.availableOutgoingBitrate || stats.selected) {
+        estimate = stats.availableOutgoingBitrate ?? Infinity;
+        reading.roundTripSeconds = stats.currentRoundTripTime ?? 0;
+      }
+    } else if (stats.type === 'inbound-rtp') {
+      // A packet that came only when resent was lost all the same.
+      const resent = stats.retransmittedPacketsReceived ?? 0;
+      reading.received += (stats.packetsReceived ?? 0) - resent;
+      reading.lost += Math.max(
+        stats.packetsLost ?? 0,
+        Math.min(resent, stats.nackCount ?? 0),
+      );
+      reading.audioEnergy += stats.totalAudioEnergy ?? 0;
+      reading.audioSeconds += stats.totalSamplesDuration ?? 0;
+    } else if (stats.type === 'outbound-rtp') {
+      starved ||=
+        stats.qualityLimitationReason === 'bandwidth' &&
+        stats.framesPerSecond > 0;
+    }
+  });
+  return { ...reading, starvedBitrate: starved ? estimate : Infinity };
+}
+
+/** Turns one connection's statistics, read once a tick, into what the call needs to know. */
+export class PathMeter {
+  /** Something arrived since the reading before. */
+  heard = false;
+  /** The peer's loudness since the reading before, from 0 to 1. */
+  level = 0;
+  quality: Quality = 'unknown';
+  private readings: Reading[] = [];
+
+  add(report: RTCStatsReport): void {
+    const now = read(report);
+    const before = this.readings.at(-1) ?? now;
+    this.readings = [...this.readings.slice(1 - WINDOW), now];
+    this.heard = [...now.pairBytes].some(
+      ([id, bytes]) => bytes > (before.pairBytes.get(id) ?? 0),
+    );
+    const seconds = now.audioSeconds - before.audioSeconds;
+    this.level =
+      seconds > 0
+        ? Math.sqrt((now.audioEnergy - before.audioEnergy) / seconds)
+        : 0;
+    this.quality = this.grade(this.readings[0] ?? now, now);
+  }
+
+  /** Delay and bandwidth count only when bad for the last few readings, so that a blip does not show. */
+  private grade(first: Reading, last: Reading): Quality {
+    const lost = last.lost - first.lost;
+    const packets = lost + last.received - first.received;
+    const loss = packets < MIN_PACKETS ? 0 : lost / packets;
+    const recent = this.readings.slice(-4);
+    const crossed = THRESHOLDS.find(
+      limit =>
+        loss >= limit.loss ||
+        recent.every(each => each.roundTripSeconds >= limit.roundTripSeconds) ||
+        recent.every(each => each.starvedBitrate < limit.bitrate),
+    );
+    return crossed?.quality ?? 'good';
+  }
+}

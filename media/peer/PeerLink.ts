@@ -1,0 +1,235 @@
+import type { PathState, Quality } from '../../protocol/media';
+import { worst } from '../quality';
+import { diagnose, type FailureCause } from './diagnose';
+import { Handshake, type HandshakeOptions } from './Handshake';
+import {
+  readSignal,
+  readStatus,
+  type Size,
+  type Status,
+  type VideoSource,
+} from './messages';
+import { PathMeter } from './PathMeter';
+import { Senders, type Tracks } from './Senders';
+import { Watchdog } from './Watchdog';
+
+/** What this side offers every peer alike. */
+export type Outgoing = {
+  live: boolean;
+  tracks: Tracks;
+  status: Omit<Status, 'wants' | 'quality'>;
+};
+
+export type PeerLinkOptions = Omit<
+  HandshakeOptions,
+  'onConnection' | 'onNegotiated'
+> & {
+  /** What both sides assume that the other draws, until it says. */
+  firstSize: Size;
+  outgoing(): Outgoing;
+  onStall(): void;
+  onChange(): void;
+};
+
+const NO_TRACKS: Tracks = { microphone: null, camera: null, screen: null };
+
+/** The link to one other person. It outlives the connections that it makes. */
+export class PeerLink {
+  tracks = NO_TRACKS;
+  status: Status;
+  /** Why the path has failed, while it has. */
+  failure: FailureCause | null = null;
+  private readonly wants: Record<VideoSource, Size>;
+  private readonly watchdog = new Watchdog();
+  private readonly handshake: Handshake;
+  private meter = new PathMeter();
+  private channel!: RTCDataChannel;
+  private senders: Senders | null = null;
+  private sentStatus = '';
+  private loggedPath: PathState = 'connecting';
+
+  constructor(private readonly options: PeerLinkOptions) {
+    this.wants = { camera: options.firstSize, screen: 'large' };
+    this.status = {
+      muted: false,
+      camera: 'on',
+      uncropped: false,
+      sharingScreen: false,
+      wants: { ...this.wants },
+      quality: 'unknown',
+      echoMs: null,
+    };
+    this.handshake = new Handshake({
+      ...options,
+      onConnection: connection => this.adopt(connection),
+      onNegotiated: () => this.startSending(),
+    });
+  }
+
+  get path(): PathState {
+    return this.watchdog.path;
+  }
+
+  /** The worse of the two directions. */
+  get quality(): Quality {
+    return this.path === 'connected'
+      ? worst(this.meter.quality, this.status.quality)
+      : 'unknown';
+  }
+
+  get level(): number {
+    return this.path === 'connected' && !this.status.muted
+      ? this.meter.level
+      : 0;
+  }
+
+  receive(data: Record<string, unknown>): void {
+    const signal = readSignal(data);
+    if (signal) {
+      this.handshake.receive(signal);
+    }
+  }
+
+  want(source: VideoSource, size: Size): void {
+    this.wants[source] = size;
+    this.sendStatus();
+  }
+
+  /** Call when `outgoing` has changed. */
+  update(): void {
+    this.senders?.update();
+    this.sendStatus();
+  }
+
+  /** The socket is back, perhaps from another address. */
+  resume(): void {
+    if (this.path === 'connecting') {
+      this.handshake.repeat();
+    } else if (this.path !== 'connected' || !this.meter.heard) {
+      this.watchdog.restarted();
+      this.handshake.restartIce();
+    }
+  }
+
+  async tick(online: boolean): Promise<void> {
+    // Repeating the status proves the path even when no media flows.
+    this.sentStatus = '';
+    this.update();
+    const { meter } = this;
+    meter.add(await this.handshake.connection.getStats());
+    if (meter.heard) {
+      this.watchdog.heard();
+      if (this.handshake.awaitingAnswer) {
+        this.handshake.repeat();
+      }
+    } else {
+      this.recover(online);
+    }
+    this.notePath();
+  }
+
+  close(): void {
+    this.senders?.stop();
+    this.handshake.close();
+  }
+
+  private recover(online: boolean): void {
+    const remedy = this.watchdog.silentTick();
+    if (!remedy || !online) {
+      return;
+    }
+    if (this.path === 'failed') {
+      // Read before the next attempt clears the evidence.
+      this.failure ??= this.diagnose();
+    }
+    this.options.onStall();
+    this.handshake[remedy]();
+  }
+
+  private diagnose(): FailureCause {
+    const { connection, localCandidates, remoteCandidates } = this.handshake;
+    const cause = diagnose({
+      ice: this.options.ice(),
+      replied: connection.remoteDescription !== null,
+      localCandidates: localCandidates.map(({ candidate }) => candidate),
+      remoteCandidates: [...remoteCandidates],
+    });
+    this.options.log(`cannot connect: ${cause}`);
+    return cause;
+  }
+
+  private notePath(): void {
+    if (this.path !== this.loggedPath) {
+      this.loggedPath = this.path;
+      this.options.log(this.path);
+    }
+    if (this.path !== 'failed') {
+      this.failure = null;
+    }
+  }
+
+  private adopt(connection: RTCPeerConnection): void {
+    this.senders?.stop();
+    this.senders = null;
+    this.tracks = NO_TRACKS;
+    this.meter = new PathMeter();
+    this.watchdog.restarted();
+    this.channel = connection.createDataChannel('status', {
+      negotiated: true,
+      id: 0,
+    });
+    this.channel.onopen = () => this.sendStatus();
+    this.channel.onmessage = ({ data }) => {
+      this.status = readStatus(data) ?? this.status;
+      this.hear();
+    };
+    connection.onconnectionstatechange = () => {
+      if (connection.connectionState === 'connected') {
+        this.hear();
+      }
+    };
+  }
+
+  private hear(): void {
+    this.watchdog.heard();
+    this.notePath();
+    this.senders?.update();
+    this.options.onChange();
+  }
+
+  private startSending(): void {
+    if (this.senders) {
+      return;
+    }
+    const { connection } = this.handshake;
+    const transceivers = connection.getTransceivers();
+    const [microphone = null, camera = null, screen = null] = transceivers.map(
+      ({ receiver }) => receiver.track,
+    );
+    this.tracks = { microphone, camera, screen };
+    this.senders = new Senders(
+      transceivers.map(({ sender }) => sender),
+      () => ({
+        ...this.options.outgoing(),
+        connected: connection.connectionState === 'connected',
+        wants: this.status.wants,
+      }),
+      this.options.log,
+    );
+    this.senders.update();
+    this.options.onChange();
+  }
+
+  private sendStatus(): void {
+    const status: Status = {
+      ...this.options.outgoing().status,
+      wants: this.wants,
+      quality: this.meter.quality,
+    };
+    const json = JSON.stringify(status);
+    if (json !== this.sentStatus && this.channel.readyState === 'open') {
+      this.sentStatus = json;
+      this.channel.send(json);
+    }
+  }
+}

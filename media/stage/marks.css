@@ -1,0 +1,210 @@
+.stage-icon {
+  flex: none;
+  width: 16px;
+  height: 16px;
+  fill: currentColor;
+}
+.stage-icon svg {
+  display: block;
+}
+.stage-icon-micOff {
+  color: #fca5a5;
+}
+
+.stage-mark {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  place-content: center;
+  justify-items: center;
+  gap: 12px;
+  padding: 4px;
+  background: #1e293b;
+  color: #cbd5e1;
+  font-size: 15px;
+  text-align: center;
+}
+.stage-initials {
+  display: grid;
+  place-content: center;
+  width: 88px;
+  height: 88px;
+  border-radius: 50%;
+  background: #334155;
+  color: #fff;
+  font-size: 30px;
+}
+[data-source='self'] .stage-initials {
+  display: none;
+}
+
+.stage-label {
+  position: absolute;
+  bottom: 12px;
+  left: 12px;
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  max-width: calc(100% - 24px);
+  padding: 5px 10px;
+  border-radius: 999px;
+  background: var(--veil);
+  white-space: nowrap;
+}
+[data-several='false'] > [data-source='camera'] .stage-label {
+  max-width: calc(100% - 36px - clamp(96px, 24cqmax, 220px));
+}
+.stage-name {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  font-weight: 600;
+}
+.stage-role {
+  color: #cbd5e1;
+}
+
+@container tile (max-height: 200px) {
+  .stage-initials {
+    display: none;
+  }
+  .stage-mark {
+    padding-bottom: 22px;
+    font-size: 12px;
+  }
+  .stage-label {
+    bottom: 4px;
+    left: 4px;
+    gap: 4px;
+    max-width: calc(100% - 8px);
+    padding: 2px 7px;
+    font-size: 12px;
+  }
+}
+@container tile (max-width: 180px) {
+  /* Above the name, where there is no room beside it. */
+  .stage-role {
+    position: absolute;
+    bottom: calc(100cqh - 26px);
+    left: 0;
+    padding: 1px 6px;
+    border-radius: 999px;
+    background: var(--veil);
+    font-size: 11px;
+  }
+}
+@container tile (max-height: 64px) {
+  .stage-role {
+    display: none;
+  }
+}
+
+.stage-bars {
+  display: flex;
+  flex: none;
+  align-items: flex-end;
+  gap: 2px;
+  color: #4ade80;
+}
+.stage-bars i {
+  width: 3px;
+  height: 5px;
+  border-radius: 1px;
+  background: currentColor;
+}
+.stage-bars i:nth-child(2) {
+  height: 8px;
+}
+.stage-bars i:nth-child(3) {
+  height: 11px;
+}
+.stage-bars[data-quality='fair'] {
+  color: #fbbf24;
+}
+.stage-bars[data-quality='poor'] {
+  color: #f87171;
+}
+.stage-bars[data-quality='fair'] i:nth-child(3),
+.stage-bars[data-quality='poor'] i:nth-child(n + 2) {
+  background: #64748b;
+}
+
+.stage-level {
+  width: 96px;
+  height: 6px;
+  overflow: hidden;
+  border-radius: 3px;
+  background: #475569;
+}
+.stage-level i {
+  display: block;
+  height: 100%;
+  background: #4ade80;
+  transform-origin: left;
+}
+
+.stage-pin {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  border-radius: inherit;
+  background: none;
+}
+.stage-pin:active {
+  background: rgb(255 255 255 / 12%);
+}
+[data-speaking='true'][data-featured='false'] .stage-pin {
+  box-shadow: inset 0 0 0 2px #4ade80;
+}
+
+.stage-notices {
+  position: absolute;
+  inset: calc(16px + env(safe-area-inset-top)) 16px auto;
+  display: grid;
+  justify-items: center;
+  gap: 6px;
+  pointer-events: none;
+}
+.stage-notices p {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  max-width: 520px;
+  margin: 0;
+  padding: 8px 14px;
+  border-radius: 12px;
+  background: rgb(15 23 42 / 90%);
+  font-size: 14px;
+  overflow-wrap: anywhere;
+}
+.stage .stage-notices button {
+  flex: none;
+  min-height: 44px;
+  margin: -8px -8px -8px 0;
+  padding: 0 8px;
+  background: none;
+  color: #93c5fd;
+  font-weight: 600;
+  pointer-events: auto;
+}
+
+.stage .stage-play {
+  position: absolute;
+  top: 50%;
+  left: 50%;
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  min-height: 48px;
+  padding: 0 20px;
+  border-radius: 999px;
+  background: #fff;
+  color: #0f172a;
+  font-size: 16px;
+  font-weight: 600;
+  white-space: nowrap;
+  transform: translate(-50%, -50%);
+}
+.stage-play:active,
+.stage-notices button:active {
+  opacity: 0.7;
+}
