@@ -40,3 +40,10 @@ export async function request<Reply = void>(
   }
   return reply as Reply;
 }
+
+/** Whether the same request might succeed in a moment. */
+export function isPassing(error: unknown): boolean {
+  return (
+    error instanceof Refusal && (error.status >= 500 || error.status === 429)
+  );
+}

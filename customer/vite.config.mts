@@ -1,3 +1,8 @@
 import { defineConfig } from 'vite';
 
-export default defineConfig({ root: import.meta.dirname, base: '/customer/' });
+export default defineConfig({
+  root: import.meta.dirname,
+  base: '/customer/',
+  oxc: { jsx: { runtime: 'automatic', importSource: 'preact' } },
+  build: { assetsInlineLimit: 0 },
+});

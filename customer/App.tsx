@@ -1,0 +1,65 @@
+import { videocamOutline } from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { useState } from 'preact/hooks';
+import type { Address } from './address';
+import { CustomerEntry } from './entry/CustomerEntry';
+import { GuestEntry } from './entry/GuestEntry';
+import { t } from './strings';
+import { Message } from './ui/Message';
+import { Sheet } from './ui/Sheet';
+import { PassStore } from './visit/PassStore';
+import { VisitPage } from './visit/VisitPage';
+
+type Props = { address: Address };
+
+export function App({ address }: Props): JSX.Element {
+  const [store] = useState(() => new PassStore(address.invite ?? address.slug));
+  const [pass, setPass] = useState(() => store.ofThisTab());
+  const [passElsewhere, setPassElsewhere] = useState(() => store.ofAnyTab());
+  const [name, setName] = useState(address.name);
+
+  function startAgain(lastName = name): void {
+    if (pass) {
+      store.forget(pass);
+    }
+    setName(lastName);
+    setPass(null);
+    setPassElsewhere(null);
+  }
+
+  if (pass) {
+    return (
+      <VisitPage
+        key={pass.id}
+        pass={pass}
+        store={store}
+        onStartAgain={address.invite === null ? startAgain : null}
+      />
+    );
+  }
+  if (passElsewhere) {
+    return (
+      <Sheet>
+        <Message
+          icon={videocamOutline}
+          title={t('returnTitle')}
+          text={t('returnText')}
+        >
+          <button class="button primary" onClick={() => setPass(passElsewhere)}>
+            {t('continueHere')}
+          </button>
+          {address.invite === null && (
+            <button class="button" onClick={() => startAgain()}>
+              {t('newCall')}
+            </button>
+          )}
+        </Message>
+      </Sheet>
+    );
+  }
+  return address.invite === null ? (
+    <CustomerEntry address={{ ...address, name }} onQueued={setPass} />
+  ) : (
+    <GuestEntry code={address.invite} onJoined={setPass} />
+  );
+}

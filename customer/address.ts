@@ -1,0 +1,39 @@
+import { tidyLine } from '../protocol/fields';
+import type { Channel, Topics } from '../protocol/queue';
+
+/** What `/join/{slug}?channel=&topic=&name=#invite=` asks for. */
+export type Address = {
+  slug: string;
+  channel: Channel;
+  topic: string;
+  name: string;
+  invite: string | null;
+};
+
+export function readAddress(href: string): Address {
+  const { pathname, searchParams, hash } = new URL(href);
+  const read = (key: string): string => tidyLine(searchParams.get(key) ?? '');
+  const invite = new URLSearchParams(hash.slice(1)).get('invite');
+  return {
+    slug: (pathname.split('/')[2] ?? '').toLowerCase(),
+    channel: read('channel').toLowerCase() === 'mobile' ? 'mobile' : 'web',
+    topic: read('topic'),
+    name: read('name'),
+    // A link copied out of a sentence often brings its punctuation along.
+    invite: invite?.replace(/[^\w-]+$/, '') ?? null,
+  };
+}
+
+const sameWords = new Intl.Collator('en', {
+  sensitivity: 'base',
+  ignorePunctuation: true,
+});
+
+/** The id of the topic that `wanted` names, by id or by name, or of the only one. */
+export function topicIdFor(topics: Topics['items'], wanted: string): string {
+  const topic =
+    topics.find(({ id, name }) => id === wanted || name === wanted) ??
+    topics.find(({ name }) => sameWords.compare(name, wanted) === 0) ??
+    (topics.length === 1 ? topics[0] : undefined);
+  return topic?.id ?? '';
+}

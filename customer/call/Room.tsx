@@ -1,0 +1,101 @@
+import './room.css';
+import { call } from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { useEffect, useRef } from 'preact/hooks';
+import { Stage } from '../../media/stage/Stage';
+import type { Visit } from '../../protocol/visits';
+import { engine } from '../engine';
+import { PanelButtons, Panels } from '../panels/Panels';
+import { usePanels } from '../panels/usePanels';
+import { t } from '../strings';
+import { Masthead } from '../ui/Masthead';
+import type { VisitClient } from '../visit/VisitClient';
+import { CallStatus } from './CallStatus';
+import { chime } from './chime';
+import { Control } from './Control';
+import { DeviceControls } from './DeviceControls';
+import { Elapsed } from './Elapsed';
+import { useNotice } from './useNotice';
+import { useWakeLock } from './useWakeLock';
+import { Waiting } from './Waiting';
+
+type Props = { client: VisitClient; visit: Visit };
+
+/** Chimes when an agent comes to someone who was without one. */
+function useChime(attended: boolean): void {
+  const was = useRef(attended);
+  useEffect(() => {
+    if (attended && !was.current) {
+      chime();
+    }
+    was.current = attended;
+  }, [attended]);
+}
+
+/** The wait and the call. They are one tree, so that the stage stays mounted from one to the other. */
+export function Room({ client, visit }: Props): JSX.Element {
+  const { connection, pass, state } = client;
+  const { seat } = state.desk;
+  const panels = usePanels();
+  const [notice, notify] = useNotice(connection);
+  const leave = (): void => client.leave();
+  useWakeLock();
+  useChime(
+    seat?.session.participants.some(({ kind }) => kind === 'agent') ?? false,
+  );
+
+  return (
+    <div class={seat ? 'frame live' : 'frame'}>
+      <Masthead organisation={visit.organisationName}>
+        {seat && (
+          <Elapsed connection={connection} since={seat.session.startedAt} />
+        )}
+      </Masthead>
+      <main class={seat ? 'room' : 'sheet'}>
+        {seat ? (
+          <h1 class="visually-hidden">{t('pageTitle')}</h1>
+        ) : (
+          <Waiting visit={visit} state={state} />
+        )}
+        <div class={seat ? 'call' : 'mirror'} data-panel={panels.open?.size}>
+          {seat && (
+            <CallStatus session={seat.session} state={state} notice={notice} />
+          )}
+          <div class="picture">
+            <Stage engine={engine} />
+          </div>
+          {seat && (
+            <Panels
+              panels={panels}
+              connection={connection}
+              token={pass.token}
+              seat={seat}
+              online={state.link.status === 'online'}
+              notify={notify}
+            />
+          )}
+          <div class="controls" role="group" aria-label={t('controls')}>
+            <DeviceControls />
+            {seat && <PanelButtons panels={panels} />}
+            {seat && (
+              <Control
+                icon={call}
+                label={t('end')}
+                name={t('endCall')}
+                tone="danger"
+                onPress={leave}
+              />
+            )}
+          </div>
+        </div>
+        {!seat && (
+          <div class="actions">
+            <button class="button" onClick={leave}>
+              {t('leaveQueue')}
+            </button>
+          </div>
+        )}
+      </main>
+    </div>
+  );
+}

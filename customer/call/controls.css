@@ -1,0 +1,57 @@
+.controls {
+  display: flex;
+  justify-content: center;
+  padding: 10px 4px 8px;
+  color: var(--surface);
+}
+
+.control {
+  display: flex;
+  flex: 0 1 76px;
+  flex-direction: column;
+  align-items: center;
+  gap: 4px;
+  min-width: 0;
+  border-radius: 10px;
+  font-size: 0.75rem;
+  white-space: nowrap;
+}
+
+.control > .disc {
+  position: relative;
+  display: grid;
+  place-items: center;
+  width: 48px;
+  max-width: 100%;
+  aspect-ratio: 1;
+  border-radius: 50%;
+  background: #ffffff24;
+  font-size: 18px;
+}
+
+.control.lit > .disc {
+  background: var(--surface);
+  color: var(--ink);
+}
+
+.control.danger > .disc {
+  background: var(--danger);
+}
+
+.control.danger .icon {
+  rotate: 135deg;
+}
+
+.control .count {
+  position: absolute;
+  top: -4px;
+  right: -4px;
+  min-width: 20px;
+  padding: 0 5px;
+  border-radius: 10px;
+  background: var(--link);
+  color: var(--surface);
+  font-size: 12px;
+  font-weight: 700;
+  line-height: 20px;
+}

@@ -1,0 +1,159 @@
+.eyebrow {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  color: var(--label);
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+
+.pulse {
+  flex: none;
+  width: 8px;
+  height: 8px;
+  border-radius: 50%;
+  background: var(--ink);
+  animation: pulse 1.2s steps(2, jump-none) infinite alternate;
+}
+
+@keyframes pulse {
+  to {
+    opacity: 0.25;
+  }
+}
+
+.frame.live {
+  height: 100dvh;
+  background: var(--ink);
+}
+
+.live > .masthead {
+  border: 0;
+  background: none;
+  color: var(--surface);
+}
+
+.elapsed {
+  color: var(--border);
+  font-size: 0.9375rem;
+  font-variant-numeric: tabular-nums;
+}
+
+.room {
+  flex: 1;
+  min-height: 0;
+}
+
+.call {
+  display: grid;
+  height: 100%;
+  grid-template:
+    'status' auto
+    'picture' minmax(0, var(--picture, 1fr))
+    'panel' minmax(0, var(--panel, 0fr))
+    'controls' auto / minmax(0, 1fr);
+}
+
+.call[data-panel='narrow'] {
+  --panel: 1.8fr;
+}
+
+.call[data-panel='wide'] {
+  --panel: 3.4fr;
+}
+
+.call > .picture {
+  grid-area: picture;
+}
+
+.call > .controls {
+  grid-area: controls;
+}
+
+.call-status {
+  grid-area: status;
+}
+
+.call-status p {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  max-width: 520px;
+  margin: 0 auto 8px;
+  width: calc(100% - 16px);
+  padding: 10px 14px;
+  border-radius: 10px;
+  background: var(--surface);
+  font-size: 0.9375rem;
+  font-weight: 600;
+}
+
+.call-status small {
+  display: block;
+  color: var(--secondary);
+  font-size: 0.8125rem;
+  font-weight: 400;
+}
+
+.panel {
+  display: flex;
+  flex-direction: column;
+  grid-area: panel;
+  overflow: hidden;
+  border-radius: 12px;
+  background: var(--surface);
+}
+
+.panel > header {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  padding: 0 4px 0 16px;
+  border-bottom: 1px solid var(--hairline);
+}
+
+.panel-body {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-height: 0;
+  overflow: auto;
+}
+
+.panel-body > :is(.spinner, .note) {
+  margin: auto;
+}
+
+/* By width, since an open keyboard makes an upright phone wider than it is tall. */
+@media (min-width: 600px) and (orientation: landscape) {
+  .call[data-panel] {
+    grid-template:
+      'status status' auto
+      'picture panel' minmax(0, 1fr)
+      'controls controls' auto / var(--columns);
+    padding-right: 8px;
+  }
+
+  .call[data-panel='narrow'] {
+    --columns: minmax(0, 1fr) min(380px, 55%);
+  }
+
+  .call[data-panel='wide'] {
+    --columns: min(340px, 28%) minmax(0, 1fr);
+  }
+}
+
+@media (max-height: 480px) {
+  .live > .masthead {
+    padding-block: 4px;
+  }
+
+  .call > .controls {
+    padding-block: 4px;
+  }
+
+  .call .control {
+    gap: 0;
+    font-size: 0;
+  }
+}

@@ -1,0 +1,20 @@
+import { useEffect } from 'preact/hooks';
+
+/** Keeps the screen on, since a locked phone drops the connection. */
+export function useWakeLock(): void {
+  useEffect(() => {
+    let lock: Promise<WakeLockSentinel | null> | undefined;
+    // The browser releases the lock whenever the page is hidden, and refuses it on low battery.
+    function hold(): void {
+      if (!document.hidden) {
+        lock = navigator.wakeLock?.request('screen').catch(() => null);
+      }
+    }
+    hold();
+    document.addEventListener('visibilitychange', hold);
+    return () => {
+      document.removeEventListener('visibilitychange', hold);
+      void lock?.then(held => held?.release());
+    };
+  }, []);
+}

@@ -1,0 +1,83 @@
+import { timeOutline } from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { useCallback, useState } from 'preact/hooks';
+import type { NewRequest, Topics, VisitorPass } from '../../protocol/queue';
+import { type Address, topicIdFor } from '../address';
+import { engine } from '../engine';
+import { request } from '../http';
+import { t } from '../strings';
+import { ActionButton } from '../ui/ActionButton';
+import { Message } from '../ui/Message';
+import { Sheet } from '../ui/Sheet';
+import { type Details, DetailsForm } from './DetailsForm';
+import { DeviceCheck } from './DeviceCheck';
+import { Fetched } from './Fetched';
+
+type Props = { address: Address; onQueued: (pass: VisitorPass) => void };
+
+/** Name and topic, then the device check, then a place in the queue. */
+export function CustomerEntry({ address, onQueued }: Props): JSX.Element {
+  const { slug, channel, name, topic } = address;
+  const [details, setDetails] = useState<Details | null>(null);
+  const [checking, setChecking] = useState(false);
+  const loadTopics = useCallback(
+    () => request<Topics>('GET', `/orgs/${slug}/topics`),
+    [slug],
+  );
+
+  async function joinQueue(chosen: Details): Promise<void> {
+    const body: NewRequest = { ...chosen, channel };
+    onQueued(await request('POST', `/orgs/${slug}/requests`, { body }));
+  }
+
+  function step(topics: Topics['items'], reload: () => void): JSX.Element {
+    if (topics.length === 0) {
+      return (
+        <Message
+          icon={timeOutline}
+          title={t('closedTitle')}
+          text={t('closedText')}
+        />
+      );
+    }
+    if (!details || !checking) {
+      return (
+        <DetailsForm
+          topics={topics}
+          initial={{
+            customerName: details?.customerName ?? name,
+            skillId: topicIdFor(topics, details?.skillId ?? topic),
+          }}
+          onDone={chosen => {
+            setDetails(chosen);
+            setChecking(true);
+          }}
+        />
+      );
+    }
+    return (
+      <DeviceCheck title={t('checkTitle')} text={t('checkText')}>
+        <ActionButton label={t('joinQueue')} act={() => joinQueue(details)} />
+        <button
+          class="button"
+          onClick={() => {
+            engine.setPreview(false);
+            setChecking(false);
+            // The topic may have been withdrawn meanwhile.
+            reload();
+          }}
+        >
+          {t('back')}
+        </button>
+      </DeviceCheck>
+    );
+  }
+
+  return (
+    <Fetched load={loadTopics} refusedTitle={t('cannotOpen')}>
+      {({ organisationName, items }, reload) => (
+        <Sheet organisation={organisationName}>{step(items, reload)}</Sheet>
+      )}
+    </Fetched>
+  );
+}

@@ -1,0 +1,82 @@
+import type { JSX } from 'preact';
+import { useRef, useState } from 'preact/hooks';
+import type { ErrorCode } from '../../protocol/errors';
+import { Name } from '../../protocol/fields';
+import type { NewRequest, Topics } from '../../protocol/queue';
+import { errorText } from '../i18n';
+import { t } from '../strings';
+import { Title } from '../ui/Title';
+
+export type Details = Pick<NewRequest, 'customerName' | 'skillId'>;
+
+type Props = {
+  topics: Topics['items'];
+  initial: Details;
+  onDone: (details: Details) => void;
+};
+
+export function DetailsForm({ topics, initial, onDone }: Props): JSX.Element {
+  const [typedName, setTypedName] = useState(initial.customerName);
+  const [skillId, setSkillId] = useState(initial.skillId);
+  const [tried, setTried] = useState(false);
+  const nameField = useRef<HTMLInputElement>(null);
+  const name = Name.safeParse(typedName);
+  const nameFault = tried ? name.error?.issues[0]?.message : undefined;
+
+  function submit(event: Event): void {
+    event.preventDefault();
+    setTried(true);
+    if (!name.success) {
+      nameField.current?.focus();
+    } else if (skillId) {
+      onDone({ customerName: name.data, skillId });
+    }
+  }
+
+  return (
+    <form noValidate onSubmit={submit}>
+      <div class="intro">
+        <Title text={t('detailsTitle')} />
+        <p class="lead">{t('detailsText')}</p>
+      </div>
+      <div class="field">
+        <label for="name">{t('yourName')}</label>
+        <input
+          id="name"
+          ref={nameField}
+          class="input"
+          dir="auto"
+          autocomplete="name"
+          autocapitalize="words"
+          value={typedName}
+          aria-invalid={Boolean(nameFault)}
+          aria-describedby="name-fault"
+          onInput={event => setTypedName(event.currentTarget.value)}
+        />
+        <p id="name-fault" class="error" role="alert">
+          {nameFault && errorText(nameFault as ErrorCode)}
+        </p>
+      </div>
+      <fieldset class="field">
+        <legend>{t('topic')}</legend>
+        <p class="error" role="alert">
+          {tried && !skillId && t('topicMissing')}
+        </p>
+        {topics.map(topic => (
+          <label key={topic.id} class="choice">
+            <input
+              type="radio"
+              name="topic"
+              checked={topic.id === skillId}
+              onChange={() => setSkillId(topic.id)}
+            />
+            {topic.name}
+          </label>
+        ))}
+      </fieldset>
+      <div class="actions">
+        <button class="button primary">{t('continue')}</button>
+      </div>
+    </form>
+  );
+}

@@ -1,0 +1,56 @@
+import { alertCircleOutline } from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { useEffect, useState } from 'preact/hooks';
+import { isPassing } from '../http';
+import { explain } from '../i18n';
+import { t } from '../strings';
+import { Message } from '../ui/Message';
+import { Loading, Sheet } from '../ui/Sheet';
+
+type Props<Data> = {
+  load: () => Promise<Data>;
+  /** The heading when the server says no. */
+  refusedTitle: string;
+  children: (data: Data, reload: () => void) => JSX.Element;
+};
+
+/** Shows its child once what the page is about has loaded, or else why it has not. */
+export function Fetched<Data>({
+  load,
+  refusedTitle,
+  children,
+}: Props<Data>): JSX.Element {
+  const [result, setResult] = useState<{ data: Data } | { error: unknown }>();
+
+  function reload(): void {
+    setResult(undefined);
+    load().then(
+      data => setResult({ data }),
+      (error: unknown) => setResult({ error }),
+    );
+  }
+  useEffect(reload, [load]);
+
+  if (!result) {
+    return <Loading />;
+  }
+  if ('data' in result) {
+    return children(result.data, reload);
+  }
+  const passing = isPassing(result.error);
+  return (
+    <Sheet>
+      <Message
+        icon={alertCircleOutline}
+        title={passing ? t('cannotOpen') : refusedTitle}
+        text={explain(result.error)}
+      >
+        {passing && (
+          <button class="button primary" onClick={reload}>
+            {t('tryAgain')}
+          </button>
+        )}
+      </Message>
+    </Sheet>
+  );
+}

@@ -1,0 +1,87 @@
+import { close } from 'ionicons/icons';
+import type { ComponentType, JSX } from 'preact';
+import { useEffect, useErrorBoundary, useState } from 'preact/hooks';
+import { Control } from '../call/Control';
+import { t } from '../strings';
+import { Icon } from '../ui/Icon';
+import type { PanelProps } from './contract';
+import type { Panel } from './registry';
+import type { PanelSet } from './usePanels';
+
+type Props = { panels: PanelSet };
+type CallProps = Pick<
+  PanelProps,
+  'connection' | 'token' | 'seat' | 'online' | 'notify'
+>;
+
+/** A panel that fails to load, or throws, leaves the call running. */
+function PanelBody({
+  load,
+  ...props
+}: PanelProps & Pick<Panel, 'load'>): JSX.Element {
+  const [Body, setBody] = useState<ComponentType<PanelProps> | 'failed'>();
+  const [crash] = useErrorBoundary(reportError);
+  useEffect(() => {
+    load().then(
+      loaded => setBody(() => loaded),
+      () => setBody('failed'),
+    );
+  }, [load]);
+  if (crash || Body === 'failed') {
+    return <p class="note danger">{t('panelFailed')}</p>;
+  }
+  return Body ? <Body {...props} /> : <span class="spinner" />;
+}
+
+export function Panels({ panels, ...call }: Props & CallProps): JSX.Element {
+  return (
+    <>
+      {panels.all.map(({ id, load, handles }) => {
+        const open = panels.open?.id === id;
+        return (
+          <section key={id} class="panel" aria-label={t(id)} hidden={!open}>
+            <header>
+              <h2>{t(id)}</h2>
+              <button
+                class="icon-button"
+                aria-label={t('close')}
+                onClick={handles.hide}
+              >
+                <Icon src={close} />
+              </button>
+            </header>
+            <div class="panel-body">
+              <PanelBody load={load} open={open} {...call} {...handles} />
+            </div>
+          </section>
+        );
+      })}
+    </>
+  );
+}
+
+export function PanelButtons({ panels }: Props): JSX.Element {
+  const { all, open, badges, offered } = panels;
+  return (
+    <>
+      {all
+        .filter(({ id }) => offered[id] !== false)
+        .map(({ id, icon, handles }) => {
+          const count = badges[id] ?? 0;
+          const shown = open?.id === id;
+          return (
+            <Control
+              key={id}
+              icon={icon}
+              label={t(id)}
+              name={count ? t('withBadge', { label: t(id), count }) : undefined}
+              tone={shown ? 'lit' : 'plain'}
+              badge={count}
+              expanded={shown}
+              onPress={shown ? handles.hide : handles.show}
+            />
+          );
+        })}
+    </>
+  );
+}

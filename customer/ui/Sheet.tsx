@@ -1,0 +1,27 @@
+import './sheet.css';
+import type { ComponentChildren, JSX } from 'preact';
+import { t } from '../strings';
+import { Masthead } from './Masthead';
+
+type Props = { organisation?: string; children: ComponentChildren };
+
+/** The white page around every step outside the call. */
+export function Sheet({ organisation, children }: Props): JSX.Element {
+  return (
+    <div class="frame">
+      <Masthead organisation={organisation} />
+      <main class="sheet">{children}</main>
+    </div>
+  );
+}
+
+export function Loading({ text = t('loading') }): JSX.Element {
+  return (
+    <Sheet>
+      <div class="message" role="status">
+        <span class="spinner" />
+        <p class="lead">{text}</p>
+      </div>
+    </Sheet>
+  );
+}

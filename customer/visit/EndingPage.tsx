@@ -1,0 +1,72 @@
+import {
+  checkmarkCircleOutline,
+  cloudOfflineOutline,
+  copyOutline,
+  exitOutline,
+  timeOutline,
+} from 'ionicons/icons';
+import type { JSX } from 'preact';
+import { t } from '../strings';
+import { ActionButton } from '../ui/ActionButton';
+import { Message } from '../ui/Message';
+import { Sheet } from '../ui/Sheet';
+import { canResume, type Ending } from './state';
+import type { VisitClient } from './VisitClient';
+
+type Props = {
+  client: VisitClient;
+  ending: Ending;
+  onStartAgain: ((name?: string) => void) | null;
+};
+
+const icons: Record<Ending, string> = {
+  completed: checkmarkCircleOutline,
+  left: checkmarkCircleOutline,
+  left_queue: exitOutline,
+  removed: exitOutline,
+  expired: timeOutline,
+  place_lost: timeOutline,
+  unknown: timeOutline,
+  agent_lost: cloudOfflineOutline,
+  connection_lost: cloudOfflineOutline,
+  elsewhere: copyOutline,
+};
+
+export function EndingPage({
+  client,
+  ending,
+  onStartAgain,
+}: Props): JSX.Element {
+  const { visit } = client.state.desk;
+  const resumable = canResume(client.state);
+  const dropped = icons[ending] === cloudOfflineOutline;
+  return (
+    <Sheet organisation={visit?.organisationName}>
+      <Message
+        icon={icons[ending]}
+        title={t(`${ending}Title`)}
+        text={t(`${ending}Text`)}
+      >
+        {resumable && (
+          <ActionButton
+            label={t(ending === 'elsewhere' ? 'continueHere' : 'reconnect')}
+            act={() => client.resume()}
+          />
+        )}
+        {!resumable && onStartAgain && (
+          <button
+            class="button"
+            onClick={() => onStartAgain(visit?.displayName)}
+          >
+            {t('newCall')}
+          </button>
+        )}
+        <p class="hint">
+          {visit?.canReconnect && `${t('reconnectHint')} `}
+          {dropped && !resumable && !onStartAgain && `${t('askForLink')} `}
+          {t('devicesOff')}
+        </p>
+      </Message>
+    </Sheet>
+  );
+}

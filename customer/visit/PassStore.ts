@@ -1,0 +1,75 @@
+import { periods } from '../../protocol/limits';
+import type { VisitorPass } from '../../protocol/queue';
+
+/** A pass, with the choices that must outlive a reload: nobody comes back unmuted. */
+export type KeptPass = VisitorPass & { muted?: boolean; cameraOn?: boolean };
+type Entry = KeptPass & { keptAt: number };
+type Scope = 'sessionStorage' | 'localStorage';
+
+const SCOPES: Scope[] = ['sessionStorage', 'localStorage'];
+
+/** A hidden tab's timers run once a minute at worst. */
+export const KEEP_EVERY_MS = 60_000;
+
+/**
+ * Keeps a pass for this tab, which resumes by itself, and for the browser's other
+ * tabs, which offer to. The offer lapses with the place in the queue, so the next
+ * person at a shared computer finds nothing.
+ */
+export class PassStore {
+  private readonly key: string;
+
+  constructor(name: string) {
+    this.key = `video-desk.pass.${name}`;
+  }
+
+  ofThisTab(): KeptPass | null {
+    return this.read('sessionStorage');
+  }
+
+  ofAnyTab(): KeptPass | null {
+    const entry = this.read('localStorage');
+    const lapse = periods.queuePlaceGrace + KEEP_EVERY_MS;
+    if (entry && Date.now() - entry.keptAt > lapse) {
+      this.forget(entry, ['localStorage']);
+      return null;
+    }
+    return entry;
+  }
+
+  keep(pass: KeptPass): void {
+    const entry: Entry = { ...pass, keptAt: Date.now() };
+    for (const scope of SCOPES) {
+      this.use(scope, storage =>
+        storage.setItem(this.key, JSON.stringify(entry)),
+      );
+    }
+  }
+
+  /** Leaves another tab's pass alone. */
+  forget(pass: VisitorPass, scopes = SCOPES): void {
+    for (const scope of scopes) {
+      if (this.read(scope)?.id === pass.id) {
+        this.use(scope, storage => storage.removeItem(this.key));
+      }
+    }
+  }
+
+  private read(scope: Scope): Entry | null {
+    return this.use(scope, storage =>
+      JSON.parse(storage.getItem(this.key) ?? 'null'),
+    );
+  }
+
+  /** With site data blocked, storage throws; the call still works, but for a reload. */
+  private use<Result>(
+    scope: Scope,
+    act: (storage: Storage) => Result,
+  ): Result | null {
+    try {
+      return act(window[scope]);
+    } catch {
+      return null;
+    }
+  }
+}

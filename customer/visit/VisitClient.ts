@@ -1,0 +1,99 @@
+import { Connection } from '../../client/connection';
+import { applyStateEvent, emptyDeskState } from '../../client/deskState';
+import { periods } from '../../protocol/limits';
+import type { VisitorPass } from '../../protocol/queue';
+import { isPassing, request } from '../http';
+import { endingOf, type VisitState } from './state';
+
+const LEAVE_RETRY_MS = 2000;
+
+const fresh: VisitState = {
+  desk: emptyDeskState,
+  link: { status: 'connecting' },
+  place: null,
+  ownEnding: null,
+};
+
+/** One customer's or guest's line to the server, from the queue to the ending. */
+export class VisitClient {
+  readonly connection: Connection;
+  readonly pass: VisitorPass;
+  state = fresh;
+  private readonly onChange: (state: VisitState) => void;
+  private giveUpTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(pass: VisitorPass, onChange: (state: VisitState) => void) {
+    this.pass = pass;
+    this.onChange = onChange;
+    this.connection = new Connection({
+      url: location.origin,
+      token: async () => pass.token,
+      onState: event => {
+        const desk = applyStateEvent(this.state.desk, event);
+        const place = desk.visit?.waiting ? this.state.place : null;
+        this.update({ desk, place });
+      },
+      onLink: link => this.update({ link }),
+    });
+    this.connection.on('queue.place', place => this.update({ place }));
+  }
+
+  open(): void {
+    this.update(fresh);
+    this.connection.open();
+  }
+
+  /** Hangs up at once, online or not. */
+  leave(): void {
+    this.update({ ownEnding: this.state.desk.seat ? 'left' : 'left_queue' });
+    this.sayLeft(Date.now() + periods.queuePlaceGrace);
+  }
+
+  /** Goes back to the queue after a failed call, or to a seat that is still held. */
+  async resume(): Promise<void> {
+    if (endingOf(this.state) !== 'elsewhere') {
+      const { id, token } = this.pass;
+      await request('POST', `/requests/${id}/reconnect`, { token }).catch(
+        (error: unknown) => {
+          // After any other refusal, the snapshot tells how things stand.
+          if (isPassing(error)) {
+            throw error;
+          }
+        },
+      );
+    }
+    this.open();
+  }
+
+  private sayLeft(until: number): void {
+    const { id, token } = this.pass;
+    request('DELETE', `/requests/${id}`, { token })
+      .catch((error: unknown) => {
+        if (isPassing(error) && Date.now() < until) {
+          setTimeout(() => this.sayLeft(until), LEAVE_RETRY_MS);
+        }
+      })
+      // Closing first would show the others a dropped connection.
+      .finally(() => this.connection.close());
+  }
+
+  private update(change: Partial<VisitState>): void {
+    this.state = { ...this.state, ...change };
+    this.watchOutage();
+    this.onChange(this.state);
+  }
+
+  /** The server frees a seat after its grace, so the page stops promising the call then too. */
+  private watchOutage(): void {
+    const { desk, link } = this.state;
+    if (desk.seat && link.status === 'reconnecting' && !endingOf(this.state)) {
+      this.giveUpTimer ??= setTimeout(() => {
+        this.connection.close();
+        this.update({ ownEnding: 'connection_lost' });
+      }, periods.seatGrace);
+    } else {
+      clearTimeout(this.giveUpTimer);
+      this.giveUpTimer = undefined;
+    }
+  }
+}
