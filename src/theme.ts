@@ -52,22 +52,21 @@ export const radius = {
 
 export const sizes = { touch: 44, form: 640 } as const;
 
-/** Each weight is a family of its own, which both platforms find by its file's name. */
-export const fonts = {
-  regular: 'Inter-Regular',
-  semibold: 'Inter-SemiBold',
-  bold: 'Inter-Bold',
+const fonts = {
+  regular: { fontFamily: 'Inter', fontWeight: '400' },
+  semibold: { fontFamily: 'Inter', fontWeight: '600' },
+  bold: { fontFamily: 'Inter', fontWeight: '700' },
 } as const;
 
 export const type = {
-  headline: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28 },
-  title: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
-  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
-  rowTitle: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 20 },
-  detail: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
-  label: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
-  meta: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
-  badge: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
+  headline: { ...fonts.bold, fontSize: 22, lineHeight: 28 },
+  title: { ...fonts.bold, fontSize: 18, lineHeight: 24 },
+  body: { ...fonts.regular, fontSize: 16, lineHeight: 22 },
+  rowTitle: { ...fonts.semibold, fontSize: 15, lineHeight: 20 },
+  detail: { ...fonts.regular, fontSize: 14, lineHeight: 20 },
+  label: { ...fonts.regular, fontSize: 13, lineHeight: 18 },
+  meta: { ...fonts.regular, fontSize: 12, lineHeight: 16 },
+  badge: { ...fonts.semibold, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
 export const opacity = { pressed: 0.7, disabled: 0.4 } as const;

@@ -9,23 +9,49 @@ export type PanelId =
   | 'addParticipant'
   | 'transfer';
 
-type CallView = { panel: PanelId | null; fullscreen: boolean };
+export type Frame = {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+};
 
-const initialState: CallView = { panel: null, fullscreen: false };
+type CallView = {
+  panel: PanelId | null;
+  fullscreen: boolean;
+  /** Where a screen wants the camera's picture, outside a call. */
+  previewFrame: Frame | null;
+};
+
+const initialState: CallView = {
+  panel: null,
+  fullscreen: false,
+  previewFrame: null,
+};
 
 export const callViewSlice = createSlice({
   name: 'callView',
   initialState,
   reducers: {
-    panelOpened: (_state, { payload }: PayloadAction<PanelId>) => ({
+    panelOpened: (state, { payload }: PayloadAction<PanelId>) => ({
+      ...state,
       panel: payload,
       fullscreen: false,
+    }),
+    previewPlaced: (state, { payload }: PayloadAction<Frame | null>) => ({
+      ...state,
+      previewFrame: payload,
     }),
     panelClosed: state => ({ ...state, panel: null }),
     fullscreenToggled: state => ({ ...state, fullscreen: !state.fullscreen }),
   },
-  extraReducers: builder => builder.addCase(seatChanged, () => initialState),
+  extraReducers: builder =>
+    builder.addCase(seatChanged, state => ({
+      ...state,
+      panel: null,
+      fullscreen: false,
+    })),
 });
 
-export const { panelOpened, panelClosed, fullscreenToggled } =
+export const { panelOpened, panelClosed, fullscreenToggled, previewPlaced } =
   callViewSlice.actions;

@@ -1,0 +1,58 @@
+import type { Page } from '../../protocol/fields';
+import type {
+  CallRecord,
+  CallsQuery,
+  RecordSave,
+} from '../../protocol/records';
+import { byCursor, type Cursor, queries } from '../store/queries';
+import { http } from './client';
+
+export type CallScope = NonNullable<CallsQuery['scope']>;
+type RecordKey = Pick<CallRecord, 'sessionId' | 'agentId'>;
+
+/** GET /calls */
+async function getCalls(params: CallsQuery): Promise<Page<CallRecord>> {
+  return (await http.get('/calls', { params })).data;
+}
+
+/** GET /callrecords/{sessionId} */
+async function getRecord({
+  sessionId,
+  agentId,
+}: RecordKey): Promise<CallRecord> {
+  return (await http.get(`/callrecords/${sessionId}`, { params: { agentId } }))
+    .data;
+}
+
+/** PUT /callrecords/{sessionId} */
+export async function putRecord(
+  sessionId: string,
+  save: RecordSave,
+): Promise<CallRecord> {
+  return (await http.put(`/callrecords/${sessionId}`, save)).data;
+}
+
+/** DELETE /callrecords/{sessionId}/notes */
+export async function deleteNotes(sessionId: string): Promise<CallRecord> {
+  return (await http.delete(`/callrecords/${sessionId}/notes`)).data;
+}
+
+export const { useCallsInfiniteQuery, useRecordQuery } =
+  queries.injectEndpoints({
+    endpoints: build => ({
+      calls: build.infiniteQuery<Page<CallRecord>, CallScope, Cursor>({
+        infiniteQueryOptions: byCursor,
+        query:
+          ({ queryArg, pageParam }) =>
+          () =>
+            getCalls({ scope: queryArg, cursor: pageParam }),
+        providesTags: ['Calls'],
+      }),
+      record: build.query<CallRecord, RecordKey>({
+        query: key => () => getRecord(key),
+        providesTags: ['Calls'],
+        // A kept copy would be older than the row that opens it next.
+        keepUnusedDataFor: 0,
+      }),
+    }),
+  });

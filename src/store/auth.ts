@@ -1,0 +1,150 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Me } from '../../protocol/agents';
+import { serverUrl, setBearer, setServerUrl } from '../api/client';
+import { getAuthConfig, getMe, postSignOut } from '../api/desk';
+import * as credentials from '../platform/credentials';
+import { device } from '../platform/device';
+import { SignInError } from '../platform/SignInError';
+import { connectionLog } from '../utils/connectionLog';
+import { codeOf, isTransient } from '../utils/refusals';
+import { storage } from '../utils/storage';
+import type { AppThunk } from '.';
+import { signedOut, type SignInProblem } from './actions';
+import { restoreDevice } from './device';
+import { restoreNotes } from './notesStorage';
+
+type Auth = {
+  phase: 'restoring' | 'signedOut' | 'signedIn' | 'signingOut';
+  /** The agent as of sign-in, which stands in until the socket has resynced. */
+  profile: Me | null;
+  problem: SignInProblem | null;
+};
+
+export const authSlice = createSlice({
+  name: 'auth',
+  initialState: { phase: 'restoring', profile: null, problem: null } as Auth,
+  reducers: {
+    signedIn: (_state, { payload }: PayloadAction<Me>): Auth => ({
+      phase: 'signedIn',
+      profile: payload,
+      problem: null,
+    }),
+    signOutBegan: (state): Auth => ({ ...state, phase: 'signingOut' }),
+  },
+  extraReducers: builder =>
+    builder.addCase(signedOut, (_state, { payload }) => ({
+      phase: 'signedOut',
+      profile: null,
+      problem: payload,
+    })),
+});
+
+const { signedIn, signOutBegan } = authSlice.actions;
+
+function problemOf(error: unknown): SignInProblem {
+  if (error instanceof SignInError) {
+    return error.reason;
+  }
+  switch (codeOf(error)) {
+    case 'not_an_agent':
+      return 'notAnAgent';
+    case 'unauthenticated':
+      return 'expired';
+    default:
+      return 'unreachable';
+  }
+}
+
+/** Forgets the sign-in on this device alone. The agent's unsent notes stay, for them. */
+export const forgetAgent =
+  (problem: SignInProblem | null): AppThunk<Promise<void>> =>
+  async dispatch => {
+    connectionLog.add('device', `signed out${problem ? `: ${problem}` : ''}`);
+    setBearer(null);
+    dispatch(signedOut(problem));
+    await Promise.all([
+      credentials.forgetSignIn(),
+      storage.write('profile', null),
+    ]);
+  };
+
+/** The server no longer accepts this sign-in. It also says so in the middle of a sign-out. */
+export const expireSignIn =
+  (problem: SignInProblem = 'expired'): AppThunk =>
+  (dispatch, getState) => {
+    if (getState().auth.phase === 'signedIn') {
+      void dispatch(forgetAgent(problem));
+    }
+  };
+
+/** Without a network, the last profile lets the agent in to their notes. */
+async function loadProfile(): Promise<Me> {
+  try {
+    const me = await getMe();
+    await storage.write('profile', me);
+    return me;
+  } catch (error) {
+    const known = isTransient(error) && (await storage.read<Me>('profile'));
+    if (!known) {
+      throw error;
+    }
+    return known;
+  }
+}
+
+const enter =
+  (obtainToken: () => Promise<string | null>): AppThunk<Promise<void>> =>
+  async dispatch => {
+    try {
+      const token = await obtainToken();
+      if (!token) {
+        dispatch(signedOut(null));
+        return;
+      }
+      setBearer({ token, onExpired: () => dispatch(expireSignIn()) });
+      const profile = await loadProfile();
+      await dispatch(restoreNotes(profile.id));
+      dispatch(signedIn(profile));
+    } catch (error) {
+      const problem = problemOf(error);
+      if (problem === 'unreachable') {
+        connectionLog.add('device', 'sign-in could not reach the server');
+        setBearer(null);
+        dispatch(signedOut(problem));
+      } else {
+        await dispatch(forgetAgent(problem));
+      }
+    }
+  };
+
+export const restoreSignIn = (): AppThunk<Promise<void>> => dispatch =>
+  dispatch(
+    enter(async () => {
+      setServerUrl(
+        (await storage.read<string>('server')) ?? device.defaultServerUrl,
+      );
+      await Promise.all([dispatch(restoreDevice()), connectionLog.restore()]);
+      connectionLog.add('device', `app ${device.version} started`);
+      return credentials.restoreSignIn();
+    }),
+  );
+
+export const signIn = (origin: string): AppThunk<Promise<void>> =>
+  enter(async () => {
+    if (origin !== serverUrl()) {
+      // The last server's tokens must never be sent to this one.
+      await credentials.forgetSignIn();
+      setServerUrl(origin);
+      await storage.write('server', origin);
+    }
+    await storage.write('profile', null);
+    const { issuer, clientId, scopes } = await getAuthConfig();
+    return credentials.signIn({ issuer, clientId, scopes });
+  });
+
+/** Works offline too: the server then sets the agent Offline by its own timer. */
+export const signOut = (): AppThunk<Promise<void>> => async dispatch => {
+  dispatch(signOutBegan());
+  await postSignOut().catch(() => {});
+  await dispatch(forgetAgent(null));
+};

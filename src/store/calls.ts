@@ -1,0 +1,93 @@
+import { t } from 'i18next';
+import type { ChosenStatus } from '../../protocol/agents';
+import { postOfferAnswer, putStatus } from '../api/desk';
+import { errorText } from '../i18n';
+import { ringer } from '../platform/ringer';
+import { connectionLog } from '../utils/connectionLog';
+import { codeOf, isTransient } from '../utils/refusals';
+import type { AppThunk } from '.';
+import { offerDismissed } from './desk';
+import { requestCapture, requestNotifications } from './device';
+import { callLeft } from './notes';
+import { flushOutbox } from './outbox';
+import { selectMe, selectSeat } from './selectors';
+import { toastShown } from './toast';
+
+/** Dispatch it straight from the tap, which is what lets a browser play the ringtone later. */
+export const chooseStatus =
+  (status: ChosenStatus): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    if (status === 'available') {
+      ringer.unlock();
+      if (!(await dispatch(requestCapture()))) {
+        dispatch(toastShown(t('permissions.blocked', { ns: 'desk' })));
+        return;
+      }
+      if (getState().device.permissions.notifications === 'unasked') {
+        void dispatch(requestNotifications());
+      }
+    }
+    await putStatus({ status });
+  };
+
+/** Rejects only when trying again could help. */
+export const acceptOffer =
+  (id: string): AppThunk<Promise<void>> =>
+  async dispatch => {
+    try {
+      await postOfferAnswer(id, 'accept');
+    } catch (error) {
+      if (isTransient(error)) {
+        throw error;
+      }
+      if (codeOf(error) !== 'offer_accepted') {
+        dispatch(offerDismissed(id));
+        dispatch(toastShown(errorText(error)));
+      }
+    }
+  };
+
+/** A decline that is lost needs no retry: the offer runs out, and both count as a miss. */
+export const declineOffer =
+  (id: string): AppThunk<Promise<void>> =>
+  async dispatch => {
+    dispatch(offerDismissed(id));
+    await postOfferAnswer(id, 'decline').catch(() => {});
+  };
+
+/** End, with or without a connection. `now` is the server's clock. */
+export const leaveCall =
+  (now: number, { dropped = false } = {}): AppThunk =>
+  (dispatch, getState) => {
+    const seat = selectSeat(getState());
+    const me = selectMe(getState());
+    if (!seat || !me) {
+      return;
+    }
+    const {
+      id: sessionId,
+      state,
+      startedAt,
+      partyName,
+      participants,
+    } = seat.session;
+    const joinedAt =
+      participants.find(({ id }) => id === seat.id)?.joinedAt ?? startedAt;
+    const wrapUp = {
+      sessionId,
+      partyName,
+      dropped,
+      durationSec: Math.round((now - Math.max(startedAt, joinedAt)) / 1000),
+      endsAt: now + me.organisation.wrapUpSeconds * 1000,
+      version: 0,
+    };
+    connectionLog.add('call', dropped ? 'gave up reconnecting' : 'ended here');
+    dispatch(
+      callLeft({
+        sessionId,
+        dropped,
+        wrapUp: state === 'live' ? wrapUp : null,
+      }),
+    );
+    void dispatch(flushOutbox());
+  };

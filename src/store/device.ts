@@ -1,0 +1,77 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { device } from '../platform/device';
+import { lifecycle } from '../platform/lifecycle';
+import { permissions } from '../platform/permissions';
+import type { PermissionStatuses, Ringtone } from '../platform/types';
+import { storage } from '../utils/storage';
+import type { AppThunk } from '.';
+
+type Device = {
+  id: string;
+  foreground: boolean;
+  permissions: PermissionStatuses;
+  ringtone: Ringtone;
+};
+
+const initialState: Device = {
+  id: '',
+  foreground: true,
+  permissions: {
+    camera: 'unasked',
+    microphone: 'unasked',
+    notifications: 'unasked',
+  },
+  ringtone: 'chime',
+};
+
+/** What belongs to the device, whoever is signed in. */
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState,
+  reducers: {
+    deviceChanged: (state, { payload }: PayloadAction<Partial<Device>>) => ({
+      ...state,
+      ...payload,
+    }),
+  },
+});
+
+export const { deviceChanged } = deviceSlice.actions;
+
+export const restoreDevice = (): AppThunk<Promise<void>> => async dispatch => {
+  dispatch(
+    deviceChanged({
+      id: await device.id(),
+      foreground: lifecycle.isForeground(),
+      ringtone:
+        (await storage.read<Ringtone>('ringtone')) ?? initialState.ringtone,
+    }),
+  );
+};
+
+export const chooseRingtone =
+  (ringtone: Ringtone): AppThunk<Promise<void>> =>
+  dispatch => {
+    dispatch(deviceChanged({ ringtone }));
+    return storage.write('ringtone', ringtone);
+  };
+
+export const checkPermissions =
+  (): AppThunk<Promise<void>> => async dispatch => {
+    dispatch(deviceChanged({ permissions: await permissions.check() }));
+  };
+
+/** Asks for the camera and microphone if need be. Resolves to whether both may be used. */
+export const requestCapture =
+  (): AppThunk<Promise<boolean>> => async dispatch => {
+    const statuses = await permissions.requestCapture();
+    dispatch(deviceChanged({ permissions: statuses }));
+    return statuses.camera !== 'denied' && statuses.microphone !== 'denied';
+  };
+
+export const requestNotifications =
+  (): AppThunk<Promise<void>> => async dispatch => {
+    dispatch(
+      deviceChanged({ permissions: await permissions.requestNotifications() }),
+    );
+  };

@@ -1,0 +1,87 @@
+import { Connection } from '../../../client/connection';
+import { accessToken, serverUrl } from '../../api/client';
+import { connectionLog } from '../../utils/connectionLog';
+import type { AppStore } from '..';
+import { seatChanged } from '../actions';
+import { expireSignIn } from '../auth';
+import { linkChanged, stateReceived } from '../desk';
+import { queries } from '../queries';
+import { selectSeat } from '../selectors';
+import { toastShown } from '../toast';
+import { driveMedia } from './media';
+import { logLineOf, newsOf } from './news';
+import { followDevice } from './presence';
+import { keepNotes, recoverFromOutages } from './recovery';
+import { ringForOffers } from './ringing';
+import { Scope } from './Scope';
+
+/** A connection, not yet open, that feeds the store. */
+export function connectionFor({ dispatch, getState }: AppStore): Connection {
+  let lastLine = '';
+  return new Connection({
+    url: serverUrl(),
+    deviceId: getState().device.id,
+    token: accessToken,
+    onState(event) {
+      const news = newsOf(event, getState());
+      dispatch(stateReceived(event));
+      connectionLog.add('call', logLineOf(event));
+      if (news) {
+        dispatch(toastShown(news));
+      }
+    },
+    onLink(link, detail) {
+      const code = link.status === 'refused' ? link.code : undefined;
+      // Retries would otherwise push the cause of an outage out of the log.
+      const line = [link.status, code ?? detail].filter(Boolean).join(': ');
+      if (line !== lastLine) {
+        connectionLog.add('socket', (lastLine = line));
+      }
+      if (
+        link.status !== 'reconnecting' ||
+        getState().desk.link.status !== 'reconnecting'
+      ) {
+        dispatch(linkChanged(link));
+      }
+      if (code === 'unauthenticated') {
+        dispatch(expireSignIn());
+      } else if (code === 'not_an_agent' || code === 'forbidden') {
+        dispatch(expireSignIn('notAnAgent'));
+      }
+    },
+  });
+}
+
+/** Starts all that runs for a signed-in agent. Returns the function that stops it. */
+export function openDesk(store: AppStore, connection: Connection): () => void {
+  const scope = new Scope(store, connection);
+  const { invalidateTags, resetApiState } = queries.util;
+
+  // First, since it is on the path from Accept to the first frame.
+  driveMedia(scope);
+  keepNotes(scope);
+  ringForOffers(scope);
+  recoverFromOutages(scope);
+  followDevice(scope);
+  scope.watch(
+    state => selectSeat(state)?.session.id,
+    () => void store.dispatch(seatChanged()),
+  );
+  scope.onClose(
+    connection.on('queue.counts', () =>
+      store.dispatch(invalidateTags(['Queue'])),
+    ),
+  );
+  scope.onClose(
+    connection.on('session.left', () =>
+      store.dispatch(invalidateTags(['Calls'])),
+    ),
+  );
+  scope.onClose(() => {
+    connection.close();
+    store.dispatch(resetApiState());
+  });
+
+  connection.open();
+  return () => scope.close();
+}

@@ -1,0 +1,36 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { roomOf } from '../../../client/deskState';
+import { signallingOver } from '../../../client/signalling';
+import { mediaRoom } from '../../media';
+import { connectionLog } from '../../utils/connectionLog';
+import { selectOffer, selectSeat } from '../selectors';
+import type { Scope } from './Scope';
+
+const selectRoom = createSelector(selectSeat, selectOffer, (seat, offer) =>
+  roomOf({ seat, offer, me: null, visit: null }),
+);
+
+/** Keeps the camera and the peers in step with the store, ahead of any render. */
+export function driveMedia(scope: Scope): void {
+  mediaRoom.signalThrough(signallingOver(scope.connection));
+  scope.onClose(mediaRoom.on('log', line => connectionLog.add('video', line)));
+  scope.watch(selectRoom, room =>
+    room ? mediaRoom.join(room) : mediaRoom.leave(),
+  );
+  // A transfer or an invitation has no room while it rings, yet shows the agent their picture.
+  scope.watch(
+    state =>
+      selectOffer(state)?.room === null ||
+      (state.callView.previewFrame !== null && !selectSeat(state)),
+    wanted => mediaRoom.preview(wanted),
+  );
+  scope.watch(
+    state => state.callView.fullscreen,
+    fullscreen => mediaRoom.layout(fullscreen ? 'fullscreen' : 'tiles'),
+  );
+  scope.onClose(() => {
+    mediaRoom.preview(false);
+    mediaRoom.leave();
+    mediaRoom.signalThrough(null);
+  });
+}
