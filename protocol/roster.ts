@@ -41,6 +41,9 @@ const SkillLevels = z
   );
 export type SkillLevels = z.infer<typeof SkillLevels>;
 
+/** GET /agents/{id}/skills */
+export const AgentSkills = z.pick(Agent, { skills: true });
+
 /** PUT /agents/{id}/skills, which replaces them all. */
 export const SkillAssignment = z.object({ skills: SkillLevels });
 

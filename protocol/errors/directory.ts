@@ -20,6 +20,7 @@ export const directoryErrors = {
   skill_missing: [409, 'One of these skills has been deleted.'],
   skill_repeated: [400, 'Each skill can be given only once.'],
   level_invalid: [400, 'A level is a whole number from 1 to 5.'],
+  own_password: [409, 'Change your own password in Settings.'],
   last_supervisor: [
     409,
     'This is the last supervisor. Make someone else a supervisor first.',

@@ -2,6 +2,8 @@ import type { Context } from '../context';
 import type { Api } from '../http/api';
 import type { CommandTable } from '../realtime/commands';
 import { contactRoutes } from './contactRoutes';
+import { rosterRoutes } from './rosterRoutes';
+import { skillRoutes } from './skillRoutes';
 
 export async function serveDirectory(
   api: Api,
@@ -9,4 +11,6 @@ export async function serveDirectory(
   context: Context,
 ): Promise<void> {
   contactRoutes(api, context);
+  skillRoutes(api, context);
+  rosterRoutes(api, context);
 }

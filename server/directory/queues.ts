@@ -1,0 +1,31 @@
+import type { QueueStatistics } from '../../protocol/skills';
+import type { Db } from '../db/open';
+import { readSkillCounts } from '../routing/counts';
+
+/** Each skill's live counts, with the calls that arrived from `since` on and were lost. */
+export async function readQueueStatistics(
+  db: Db,
+  orgId: string,
+  since: number,
+): Promise<QueueStatistics[]> {
+  const losses = await db
+    .selectFrom('requests')
+    .select(({ fn }) => [
+      'skillId',
+      fn
+        .countAll<number>()
+        .filterWhere('state', '=', 'abandoned')
+        .as('abandoned'),
+      fn.countAll<number>().filterWhere('state', '=', 'expired').as('expired'),
+    ])
+    .where('orgId', '=', orgId)
+    .where('createdAt', '>=', since)
+    .groupBy('skillId')
+    .execute();
+  const lossOf = new Map(losses.map(loss => [loss.skillId, loss]));
+  return (await readSkillCounts(db, orgId)).map(counts => ({
+    ...counts,
+    abandoned: lossOf.get(counts.skillId)?.abandoned ?? 0,
+    expired: lossOf.get(counts.skillId)?.expired ?? 0,
+  }));
+}

@@ -1,0 +1,134 @@
+import { Refusal } from '../../protocol/errors';
+import { IdParams, pageOf } from '../../protocol/fields';
+import {
+  Agent,
+  AgentAccess,
+  AgentChange,
+  AgentsQuery,
+  AgentSkills,
+  NewAgent,
+  SkillAssignment,
+} from '../../protocol/roster';
+import { randomPassword } from '../auth/passwords';
+import type { Context } from '../context';
+import { agentOf } from '../http/access';
+import type { Api } from '../http/api';
+import { listAgents, readAgent } from './roster';
+import { addAgent, editAgent, resetPassword } from './staffing';
+
+export function rosterRoutes(api: Api, context: Context): void {
+  const { db, desk } = context;
+  const config = { access: 'supervisor' } as const;
+  const keepsPasswords = !context.config.issuer;
+
+  async function edit(
+    orgId: string,
+    id: string,
+    fields: AgentChange,
+  ): Promise<Agent> {
+    await desk.run(orgId, change => editAgent(change, id, fields));
+    return readAgent(db, orgId, id);
+  }
+
+  api.get(
+    '/agents',
+    {
+      config: { access: 'agent' },
+      schema: {
+        summary: 'Your colleagues and their status, by name',
+        querystring: AgentsQuery,
+        response: { 200: pageOf(Agent) },
+      },
+    },
+    request => listAgents(db, agentOf(request), request.query),
+  );
+
+  api.post(
+    '/agents',
+    {
+      config,
+      schema: {
+        summary: 'Add an agent',
+        body: NewAgent,
+        response: { 201: AgentAccess },
+      },
+    },
+    async (request, reply) => {
+      const { orgId } = agentOf(request);
+      const secret = keepsPasswords ? await randomPassword() : null;
+      const id = await desk.run(orgId, change =>
+        addAgent(change, request.body, secret?.hash),
+      );
+      return reply.status(201).send({
+        agent: await readAgent(db, orgId, id),
+        password: secret?.password ?? null,
+      });
+    },
+  );
+
+  api.put(
+    '/agents/:id',
+    {
+      config,
+      schema: {
+        summary: "Change an agent's name, role or skills, or deactivate them",
+        params: IdParams,
+        body: AgentChange,
+        response: { 200: Agent },
+      },
+    },
+    request => edit(agentOf(request).orgId, request.params.id, request.body),
+  );
+
+  api.get(
+    '/agents/:id/skills',
+    {
+      config: { access: 'agent' },
+      schema: {
+        summary: "An agent's skills",
+        params: IdParams,
+        response: { 200: AgentSkills },
+      },
+    },
+    request => readAgent(db, agentOf(request).orgId, request.params.id),
+  );
+
+  api.put(
+    '/agents/:id/skills',
+    {
+      config,
+      schema: {
+        summary: "Replace an agent's skills",
+        params: IdParams,
+        body: SkillAssignment,
+        response: { 200: AgentSkills },
+      },
+    },
+    request => edit(agentOf(request).orgId, request.params.id, request.body),
+  );
+
+  api.post(
+    '/agents/:id/password',
+    {
+      config,
+      schema: {
+        summary: 'Give an agent a new password, and sign them out',
+        params: IdParams,
+        response: { 200: AgentAccess },
+      },
+    },
+    async request => {
+      const { id } = request.params;
+      const { id: ownId, orgId } = agentOf(request);
+      if (!keepsPasswords) {
+        throw new Refusal('passwords_elsewhere');
+      }
+      if (id === ownId) {
+        throw new Refusal('own_password');
+      }
+      const { password, hash } = await randomPassword();
+      await desk.run(orgId, change => resetPassword(change, id, hash));
+      return { agent: await readAgent(db, orgId, id), password };
+    },
+  );
+}

@@ -1,0 +1,101 @@
+import { IdParams, pageOf, PageQuery } from '../../protocol/fields';
+import {
+  QueuesQuery,
+  QueueStatistics,
+  Skill,
+  SkillFields,
+} from '../../protocol/skills';
+import type { Context } from '../context';
+import { agentOf } from '../http/access';
+import type { Api } from '../http/api';
+import { readQueueStatistics } from './queues';
+import { addSkill, deleteSkill, editSkill, listSkills } from './skills';
+
+export function skillRoutes(api: Api, { db, desk, clock }: Context): void {
+  const config = { access: 'supervisor' } as const;
+
+  api.get(
+    '/skills',
+    {
+      config: { access: 'agent' },
+      schema: {
+        summary: "The organisation's skills, by name",
+        querystring: PageQuery,
+        response: { 200: pageOf(Skill) },
+      },
+    },
+    request => listSkills(db, agentOf(request).orgId, request.query),
+  );
+
+  api.post(
+    '/skills',
+    {
+      config,
+      schema: {
+        summary: 'Add a skill',
+        body: SkillFields,
+        response: { 201: Skill },
+      },
+    },
+    async (request, reply) => {
+      const skill = await desk.run(agentOf(request).orgId, change =>
+        addSkill(change, request.body),
+      );
+      return reply.status(201).send(skill);
+    },
+  );
+
+  api.put(
+    '/skills/:id',
+    {
+      config,
+      schema: {
+        summary: 'Rename a skill, or make it active or inactive',
+        params: IdParams,
+        body: SkillFields,
+        response: { 200: Skill },
+      },
+    },
+    request =>
+      desk.run(agentOf(request).orgId, change =>
+        editSkill(change, request.params.id, request.body),
+      ),
+  );
+
+  api.delete(
+    '/skills/:id',
+    {
+      config,
+      schema: {
+        summary: 'Delete a skill that no call is waiting for',
+        params: IdParams,
+      },
+    },
+    async (request, reply) => {
+      await desk.run(agentOf(request).orgId, change =>
+        deleteSkill(change, request.params.id),
+      );
+      return reply.status(204).send();
+    },
+  );
+
+  api.get(
+    '/queues',
+    {
+      config,
+      schema: {
+        summary: "Each skill's live counts, and today's lost calls",
+        querystring: QueuesQuery,
+        response: { 200: pageOf(QueueStatistics) },
+      },
+    },
+    async request => {
+      const { since = new Date(clock.now()).setUTCHours(0, 0, 0, 0) } =
+        request.query;
+      return {
+        items: await readQueueStatistics(db, agentOf(request).orgId, since),
+        next: null,
+      };
+    },
+  );
+}

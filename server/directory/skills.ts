@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import type { Selectable } from 'kysely';
+import { Refusal } from '../../protocol/errors';
+import type { Page, PageQuery } from '../../protocol/fields';
+import type { Skill, SkillFields } from '../../protocol/skills';
+import type { Db } from '../db/open';
+import type { Tables } from '../db/tables';
+import type { Change } from '../desk/change';
+import { skillKeyOf } from '../orgs/create';
+import { QUEUED_STATES } from '../routing/requests';
+import { readPageByName } from './byName';
+
+type SkillRow = Selectable<Tables['skills']>;
+
+const skillView = (row: SkillRow): Skill => ({
+  ...row,
+  active: row.active === 1,
+});
+
+export async function listSkills(
+  db: Db,
+  orgId: string,
+  query: PageQuery,
+): Promise<Page<Skill>> {
+  const { items, next } = await readPageByName(
+    db.selectFrom('skills').selectAll().where('orgId', '=', orgId),
+    query,
+  );
+  return { items: items.map(skillView), next };
+}
+
+function getSkill({ tx, org }: Change, id: string): Promise<SkillRow> {
+  return tx
+    .selectFrom('skills')
+    .selectAll()
+    .where('id', '=', id)
+    .where('orgId', '=', org.id)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+}
+
+/** The columns for this name, unless another skill has it. */
+async function claimName(
+  { tx, org }: Change,
+  id: string,
+  name: string,
+): Promise<Pick<SkillRow, 'name' | 'nameKey'>> {
+  const nameKey = skillKeyOf(name);
+  const namesake = await tx
+    .selectFrom('skills')
+    .select('id')
+    .where('orgId', '=', org.id)
+    .where('nameKey', '=', nameKey)
+    .where('id', '!=', id)
+    .executeTakeFirst();
+  if (namesake) {
+    throw new Refusal('skill_exists');
+  }
+  return { name, nameKey };
+}
+
+async function refreshHolders(change: Change, skillId: string): Promise<void> {
+  const holders = await change.tx
+    .selectFrom('agentSkills')
+    .select('agentId')
+    .where('skillId', '=', skillId)
+    .execute();
+  holders.forEach(({ agentId }) => change.agents.add(agentId));
+  change.reroute();
+}
+
+export async function addSkill(
+  change: Change,
+  { name, active = true }: SkillFields,
+): Promise<Skill> {
+  const id = randomUUID();
+  const row: SkillRow = {
+    id,
+    orgId: change.org.id,
+    ...(await claimName(change, id, name)),
+    active: active ? 1 : 0,
+  };
+  await change.tx.insertInto('skills').values(row).execute();
+  change.reroute();
+  return skillView(row);
+}
+
+/** Calls that already wait for a skill are still routed once it is inactive. */
+export async function editSkill(
+  change: Change,
+  id: string,
+  fields: SkillFields,
+): Promise<Skill> {
+  const skill = await getSkill(change, id);
+  const row = await change.tx
+    .updateTable('skills')
+    .set({
+      ...(await claimName(change, id, fields.name)),
+      active: fields.active ?? skill.active ? 1 : 0,
+    })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await refreshHolders(change, id);
+  return skillView(row);
+}
+
+/** A call that is ringing, or being transferred to the skill, counts as waiting. */
+export async function deleteSkill(change: Change, id: string): Promise<void> {
+  const { tx, org } = change;
+  await getSkill(change, id);
+  const waiting = await tx
+    .selectFrom('requests')
+    .select('id')
+    .where('orgId', '=', org.id)
+    .where('state', 'in', QUEUED_STATES)
+    .where('skillId', '=', id)
+    .limit(1)
+    .executeTakeFirst();
+  if (waiting) {
+    throw new Refusal('skill_has_waiting');
+  }
+  await refreshHolders(change, id);
+  await tx.deleteFrom('skills').where('id', '=', id).execute();
+}
