@@ -1,2 +1,33 @@
-export type ChatEvents = Record<never, never>;
-export type ChatCommands = Record<never, never>;
+import * as z from 'zod/mini';
+import { freeText, Id } from './fields';
+
+export const chatLimits = { textLength: 2000, messagesPerPerson: 500 } as const;
+
+export const ChatText = freeText(chatLimits.textLength, 'chat_too_long').check(
+  z.trim(),
+  z.minLength(1, 'chat_blank'),
+);
+
+/** The sender chooses `id`, so a message sent again after a lost reply is stored once. */
+export const NewChatMessage = z.object({
+  sessionId: Id,
+  id: z.string().check(z.regex(/^[\w-]{8,64}$/)),
+  text: ChatText,
+});
+export type NewChatMessage = z.infer<typeof NewChatMessage>;
+
+export type ChatMessage = NewChatMessage & {
+  /** The participant's id. */
+  senderId: string;
+  senderName: string;
+  sentAt: number;
+  /** The organisation's revision, which is the order that everyone sees. */
+  rev: number;
+};
+
+export type ChatEvents = { chat: ChatMessage };
+
+export type ChatCommands = {
+  chat: { input: NewChatMessage; output: ChatMessage };
+  'chat.sync': { input: { sessionId: string }; output: ChatMessage[] };
+};

@@ -1,9 +1,41 @@
+import multipart from '@fastify/multipart';
+import { MAX_FILE_BYTES } from '../../protocol/content';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import type { CommandTable } from '../realtime/commands';
+import { chatCommands, eraseEndedChats } from './chat';
+import { libraryRoutes } from './libraryRoutes';
+import { shareCommands } from './shareCommands';
+import { sharedRoutes } from './sharedRoutes';
 
+const CHAT_SWEEP_MS = 60_000;
+
+/** The content library, what is shared in calls, and chat. */
 export async function serveContent(
-  _api: Api,
-  _commands: CommandTable,
-  _context: Context,
-): Promise<void> {}
+  api: Api,
+  commands: CommandTable,
+  context: Context,
+): Promise<void> {
+  await api.register(async scope => {
+    await scope.register(multipart, {
+      limits: {
+        fileSize: MAX_FILE_BYTES,
+        files: 1,
+        fields: 4,
+        fieldSize: 4096,
+      },
+    });
+    libraryRoutes(scope, context);
+    sharedRoutes(scope, context);
+  });
+  shareCommands(commands, context);
+  chatCommands(commands, context);
+
+  const { clock, db, log } = context;
+  const stopSweeping = clock.repeat(CHAT_SWEEP_MS, () =>
+    eraseEndedChats(db).catch((error: unknown) =>
+      log.error({ err: error }, 'ended chats were not erased'),
+    ),
+  );
+  api.addHook('preClose', () => stopSweeping());
+}

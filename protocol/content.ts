@@ -1,0 +1,74 @@
+import * as z from 'zod/mini';
+import { Id, Time, tidyLine } from './fields';
+import { WebAddress } from './webAddress';
+
+export const contentLimits = {
+  fileMegabytes: 25,
+  titleLength: 120,
+  /** What one customer or guest may add to one call. */
+  sharesPerVisitor: 20,
+  pages: 100_000,
+} as const;
+
+export const MAX_FILE_BYTES = contentLimits.fileMegabytes * 1024 * 1024;
+
+/** The files that every client can draw. */
+export const mediaTypes: readonly string[] = [
+  'application/pdf',
+  'image/jpeg',
+  'image/png',
+  'image/gif',
+  'image/webp',
+];
+
+export const ContentType = z.enum(['pdf', 'image', 'link']);
+export type ContentType = z.infer<typeof ContentType>;
+
+export const Title = z
+  .string()
+  .check(
+    z.overwrite(tidyLine),
+    z.minLength(1, 'title_blank'),
+    z.maxLength(contentLimits.titleLength, 'title_too_long'),
+  );
+
+/** A file's name as a title, which may be empty. */
+export function titleFromFileName(name: string): string {
+  const tidy = tidyLine(name.replace(/\.\w{1,5}$/, ''));
+  // A cut must not leave half of a surrogate pair.
+  return tidy
+    .slice(0, contentLimits.titleLength)
+    .replace(/[\ud800-\udbff]$/, '');
+}
+
+/** What a library item and a shared item both are. */
+export const Viewable = z.object({
+  id: Id,
+  title: z.string(),
+  type: ContentType,
+  /** Another site's address, or this server's for an upload. */
+  url: z.string(),
+  /** A PDF or image is read from `/files/{fileId}`, wherever it is kept. Null for a link. */
+  fileId: z.nullable(Id),
+  uploaded: z.boolean(),
+});
+export type Viewable = z.infer<typeof Viewable>;
+
+export const ContentItem = z.extend(Viewable, {
+  orgId: Id,
+  createdBy: Id,
+  updatedAt: Time,
+});
+export type ContentItem = z.infer<typeof ContentItem>;
+
+/** POST /content */
+export const NewContent = z.object({
+  title: Title,
+  type: ContentType,
+  url: WebAddress,
+});
+export type NewContent = z.infer<typeof NewContent>;
+
+/** PUT /content/{id}. Only the title of an upload can change. */
+export const ContentEdit = z.partial(NewContent);
+export type ContentEdit = z.infer<typeof ContentEdit>;

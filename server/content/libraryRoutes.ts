@@ -1,0 +1,109 @@
+import type { FastifyRequest } from 'fastify';
+import * as z from 'zod/mini';
+import { ContentEdit, ContentItem, NewContent } from '../../protocol/content';
+import { IdParams, pageOf, PageQuery } from '../../protocol/fields';
+import type { Context } from '../context';
+import { agentOf } from '../http/access';
+import type { Api } from '../http/api';
+import { addContent, deleteContent, editContent, listContent } from './library';
+import { readUpload, type Upload } from './uploads';
+import { contentView } from './views';
+
+export function libraryRoutes(api: Api, { db, desk, config }: Context): void {
+  const supervisors = { access: 'supervisor' } as const;
+
+  async function add(
+    request: FastifyRequest,
+    source: Upload | NewContent,
+  ): Promise<ContentItem> {
+    const { id: createdBy, orgId } = agentOf(request);
+    const row = await desk.run(orgId, ({ tx, now }) =>
+      addContent(tx, { orgId, createdBy }, source, now),
+    );
+    return contentView(config, row);
+  }
+
+  api.get(
+    '/content',
+    {
+      config: { access: 'agent' },
+      schema: {
+        summary: 'The content library, by title',
+        querystring: PageQuery,
+        response: { 200: pageOf(ContentItem) },
+      },
+    },
+    async request => {
+      const page = await listContent(db, agentOf(request).orgId, request.query);
+      return {
+        ...page,
+        items: page.items.map(row => contentView(config, row)),
+      };
+    },
+  );
+
+  api.post(
+    '/content',
+    {
+      config: supervisors,
+      schema: {
+        summary: 'Add a PDF, image or link by its address',
+        body: NewContent,
+        response: { 201: ContentItem },
+      },
+    },
+    async (request, reply) =>
+      reply.status(201).send(await add(request, request.body)),
+  );
+
+  api.post(
+    '/content/uploads',
+    {
+      config: supervisors,
+      schema: {
+        summary: 'Upload a PDF or image: multipart `title`, then `file`',
+        response: { 201: ContentItem },
+      },
+    },
+    async (request, reply) =>
+      reply.status(201).send(await add(request, await readUpload(request))),
+  );
+
+  api.put(
+    '/content/:id',
+    {
+      config: supervisors,
+      schema: {
+        summary: 'Edit a library item',
+        params: IdParams,
+        body: ContentEdit,
+        response: { 200: ContentItem },
+      },
+    },
+    request =>
+      desk.run(agentOf(request).orgId, async change =>
+        contentView(
+          config,
+          await editContent(change, request.params.id, request.body),
+        ),
+      ),
+  );
+
+  api.delete(
+    '/content/:id',
+    {
+      config: supervisors,
+      schema: {
+        summary: 'Delete a library item; calls that it was shared in keep it',
+        params: IdParams,
+        response: { 204: z.void() },
+      },
+    },
+    async (request, reply) => {
+      await desk.run(agentOf(request).orgId, change =>
+        deleteContent(change, request.params.id),
+      );
+      return reply.status(204).send();
+    },
+  );
+}

@@ -1,0 +1,96 @@
+import { expect, test } from 'vitest';
+import { guardedAgent } from '../cobrowse/gateway/upstream';
+import { fetchRemoteFile, headersAllowFraming } from './remote';
+import { callWithLibrary } from './testing/call';
+import { download, guide } from './testing/files';
+import { startOtherSite } from './testing/site';
+
+test('a PDF added by its address is relayed, and a call keeps the address it was shown', async () => {
+  const site = await startOtherSite();
+  const { boss, agent, customer, sessionId } = await callWithLibrary({
+    cobrowse: site.cobrowse,
+  });
+  const url = `${site.url}/moved.pdf`;
+  const item = await boss.must('POST', '/content', {
+    title: 'Far',
+    type: 'pdf',
+    url,
+  });
+  await agent.ask('share.item', { sessionId, contentId: item.id });
+  await boss.must('PUT', `/content/${item.id}`, { url: `${site.url}/prices` });
+
+  const [shared] = (await customer.ask('share.sync', { sessionId })).data.items;
+  expect(shared.url).toBe(url);
+  expect((await download(customer, shared.fileId)).bytes).toEqual(guide);
+});
+
+test.each([
+  ['/missing.pdf', 'file_elsewhere'],
+  ['/loop.pdf', 'file_elsewhere'],
+  ['/prices', 'file_elsewhere'],
+  ['/huge.pdf', 'file_too_large'],
+])('%s is refused as %s', async (path, code) => {
+  const site = await startOtherSite();
+  await expect(
+    fetchRemoteFile(guardedAgent(site.cobrowse), site.url + path),
+  ).rejects.toMatchObject({ code });
+});
+
+test('a private address that is not listed, or an unknown certificate, gets no request', async () => {
+  const site = await startOtherSite();
+  for (const change of [{ intranet: [] }, { ca: null }]) {
+    await expect(
+      fetchRemoteFile(
+        guardedAgent({ ...site.cobrowse, ...change }),
+        `${site.url}/guide.pdf`,
+      ),
+    ).rejects.toMatchObject({ code: 'file_elsewhere' });
+  }
+  expect(site.requests).toEqual([]);
+});
+
+test("the server says whether a link may be framed, and follows no customer's link into the intranet", async () => {
+  const site = await startOtherSite();
+  const { boss, agent, customer, sessionId } = await callWithLibrary({
+    cobrowse: site.cobrowse,
+  });
+  for (const path of ['/prices', '/account', '/guide.pdf']) {
+    const { id } = await boss.must('POST', '/content', {
+      title: path,
+      type: 'link',
+      url: site.url + path,
+    });
+    await agent.ask('share.item', { sessionId, contentId: id });
+  }
+  await customer.ask('share.link', { sessionId, url: `${site.url}/prices` });
+
+  const allowed = [];
+  for (const { id } of (await agent.ask('share.sync', { sessionId })).data
+    .items) {
+    allowed.push((await customer.must('GET', `/shared/${id}/framing`)).allowed);
+  }
+  expect(allowed).toEqual([true, false, false, false]);
+  expect(site.requests).toHaveLength(3);
+});
+
+test.each([
+  [undefined, undefined, true],
+  ['SAMEORIGIN', "default-src 'self'", false],
+  ['DENY', 'frame-ancestors *', true],
+  [undefined, "img-src *; Frame-Ancestors 'self'", false],
+  [undefined, "frame-ancestors 'self' https://desk.example.com", true],
+  [undefined, 'frame-ancestors *.example.com', true],
+  [undefined, 'frame-ancestors https://*.ample.com', false],
+  [undefined, "frame-ancestors https:, frame-ancestors 'none'", false],
+])(
+  'X-Frame-Options %s with the policy %s allows framing: %s',
+  (option, policy, allowed) => {
+    const headers = {
+      'x-frame-options': option,
+      'content-security-policy': policy,
+    };
+    expect(headersAllowFraming(headers, 'https://desk.example.com')).toBe(
+      allowed,
+    );
+  },
+);

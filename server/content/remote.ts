@@ -1,0 +1,97 @@
+import type { IncomingHttpHeaders, IncomingMessage } from 'node:http';
+import type { Agent } from 'node:https';
+import { MAX_FILE_BYTES } from '../../protocol/content';
+import { Refusal } from '../../protocol/errors';
+import { getUpstream } from '../cobrowse/gateway/upstream';
+import { type CheckedFile, identifyFile } from './inspect';
+
+const HEADERS = { 'user-agent': 'Mozilla/5.0 (compatible; VideoDesk)' };
+const MAX_REDIRECTS = 5;
+const FILE_TIMEOUT_MS = 30_000;
+const PAGE_TIMEOUT_MS = 5000;
+
+/** Follows redirects, over https alone. The agent checks the address of every hop. */
+async function open(
+  agent: Agent,
+  url: string,
+  timeoutMs: number,
+): Promise<IncomingMessage> {
+  const signal = AbortSignal.timeout(timeoutMs);
+  let target = url;
+  for (let hop = 0; hop <= MAX_REDIRECTS; hop += 1) {
+    const response = await getUpstream(agent, target, HEADERS, signal);
+    const { statusCode, headers } = response;
+    if (statusCode === 200) {
+      return response;
+    }
+    response.destroy();
+    if (!headers.location) {
+      break;
+    }
+    target = new URL(headers.location, target).href;
+  }
+  throw new Refusal('file_elsewhere');
+}
+
+/** Relays a library file from its own site, since few sites let a browser read theirs from ours. */
+export async function fetchRemoteFile(
+  agent: Agent,
+  url: string,
+): Promise<CheckedFile> {
+  try {
+    const chunks: Buffer[] = [];
+    let size = 0;
+    for await (const chunk of await open(agent, url, FILE_TIMEOUT_MS)) {
+      size += chunk.length;
+      if (size > MAX_FILE_BYTES) {
+        throw new Refusal('file_too_large');
+      }
+      chunks.push(chunk);
+    }
+    return await identifyFile(Buffer.concat(chunks));
+  } catch (error) {
+    const tooLarge =
+      error instanceof Refusal && error.code === 'file_too_large';
+    throw tooLarge ? error : new Refusal('file_elsewhere');
+  }
+}
+
+/** As browsers read them: every `frame-ancestors` must admit us, and replaces the older header. */
+export function headersAllowFraming(
+  headers: IncomingHttpHeaders,
+  origin: string,
+): boolean {
+  const { protocol, host } = new URL(origin);
+  const admitsUs = (source: string): boolean => {
+    const pattern = source.replace(`${protocol}//`, '').replace(/\/$/, '');
+    return (
+      ['*', protocol, host].includes(pattern) ||
+      (pattern.startsWith('*.') && host.endsWith(pattern.slice(1)))
+    );
+  };
+  const ancestorLists = String(headers['content-security-policy'] ?? '')
+    .toLowerCase()
+    .split(/[;,]/)
+    .map(directive => directive.trim().split(/\s+/))
+    .filter(([name]) => name === 'frame-ancestors');
+  return ancestorLists.length > 0
+    ? ancestorLists.every(sources => sources.some(admitsUs))
+    : !/deny|sameorigin/i.test(String(headers['x-frame-options']));
+}
+
+/** A browser cannot tell that a frame was refused, so the server looks. */
+export function allowsFraming(
+  agent: Agent,
+  url: string,
+  origin: string,
+): Promise<boolean> {
+  return open(agent, url, PAGE_TIMEOUT_MS).then(
+    response => {
+      response.destroy();
+      const { headers } = response;
+      const isPage = /^text\/html/i.test(headers['content-type'] ?? '');
+      return isPage && headersAllowFraming(headers, origin);
+    },
+    () => false,
+  );
+}

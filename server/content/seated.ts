@@ -1,0 +1,17 @@
+import type { Principal } from '../auth/principal';
+import type { ParticipantRow } from '../db/tables/desk';
+import type { Change } from '../desk/change';
+import type { Desk } from '../desk/desk';
+import { getOwnSeat } from '../sessions/queries';
+
+/** Runs a command for someone who is in that call now. */
+export function runSeated<Result>(
+  desk: Desk,
+  { id, orgId }: Principal,
+  sessionId: string,
+  command: (change: Change, seat: ParticipantRow) => Promise<Result>,
+): Promise<Result> {
+  return desk.run(orgId, async change =>
+    command(change, await getOwnSeat(change.tx, id, sessionId)),
+  );
+}

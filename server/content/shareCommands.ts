@@ -1,0 +1,86 @@
+import { contentLimits } from '../../protocol/content';
+import { Refusal } from '../../protocol/errors';
+import {
+  InSession,
+  ItemInSession,
+  LibraryShare,
+  LinkShare,
+  PageTurn,
+} from '../../protocol/share';
+import type { Principal } from '../auth/principal';
+import type { Context } from '../context';
+import type { CommandTable } from '../realtime/commands';
+import type { DeskSocket } from '../realtime/hub';
+import { getOwnSeat } from '../sessions/queries';
+import { listShared } from './access';
+import { runSeated } from './seated';
+import {
+  closeForAll,
+  getItemInCall,
+  shareAsVisitor,
+  shareFromLibrary,
+  showToAll,
+  turnPage,
+} from './sharing';
+import { sharedView } from './views';
+
+function agentOn({ data: { principal } }: DeskSocket): Principal {
+  if (principal.kind !== 'agent') {
+    throw new Refusal('forbidden');
+  }
+  return principal;
+}
+
+export function shareCommands(
+  commands: CommandTable,
+  { db, desk, config }: Context,
+): void {
+  commands.on('share.sync', InSession, async ({ sessionId }, { data }) => {
+    await getOwnSeat(db, data.principal.id, sessionId);
+    // Read first, so that the items are at least as new as the revision says.
+    const { revision } = await db
+      .selectFrom('organisations')
+      .select('revision')
+      .where('id', '=', data.principal.orgId)
+      .executeTakeFirstOrThrow();
+    const rows = await listShared(db, data.principal, sessionId);
+    return {
+      sessionId,
+      rev: revision,
+      items: rows.map(row => sharedView(config, row)),
+      shownId: rows.find(({ shown }) => shown)?.id ?? null,
+    };
+  });
+
+  commands.on('share.item', LibraryShare, ({ sessionId, contentId }, socket) =>
+    runSeated(desk, agentOn(socket), sessionId, (change, seat) =>
+      shareFromLibrary(change, seat, contentId),
+    ),
+  );
+
+  for (const [name, act] of [
+    ['share.open', showToAll],
+    ['share.close', closeForAll],
+  ] as const) {
+    commands.on(name, ItemInSession, ({ sessionId, id }, socket) =>
+      runSeated(desk, agentOn(socket), sessionId, async (change, seat) =>
+        act(change, await getItemInCall(change.tx, seat, id)),
+      ),
+    );
+  }
+
+  commands.on('share.link', LinkShare, async ({ sessionId, url }, { data }) => {
+    const title = url
+      .replace(/^https:\/\/|\/$/g, '')
+      .slice(0, contentLimits.titleLength);
+    await runSeated(desk, data.principal, sessionId, (change, seat) =>
+      shareAsVisitor(change, seat, { title, type: 'link', url }),
+    );
+  });
+
+  commands.on('share.page', PageTurn, ({ sessionId, id, page }, { data }) =>
+    runSeated(desk, data.principal, sessionId, async (change, seat) =>
+      turnPage(change, await getItemInCall(change.tx, seat, id), page),
+    ),
+  );
+}

@@ -1,0 +1,137 @@
+import * as z from 'zod/mini';
+import { Refusal } from '../../protocol/errors';
+import { IdParams } from '../../protocol/fields';
+import { Framing, SharedItem } from '../../protocol/share';
+import { guardedAgent } from '../cobrowse/gateway/upstream';
+import type { Context } from '../context';
+import { agentOf, memberOf } from '../http/access';
+import type { Api } from '../http/api';
+import { getOwnSeat } from '../sessions/queries';
+import { assertMayReadFile, getShared, listShared } from './access';
+import { allowsFraming, fetchRemoteFile } from './remote';
+import { runSeated } from './seated';
+import { assertMayShareMore, deleteShared, shareAsVisitor } from './sharing';
+import { readUpload } from './uploads';
+import { sharedView } from './views';
+
+export function sharedRoutes(api: Api, { db, desk, config }: Context): void {
+  const members = { access: 'member' } as const;
+  const forLibrary = guardedAgent(config.cobrowse);
+  // A customer's link is never a way into the intranet.
+  const forVisitors = guardedAgent({ ...config.cobrowse, intranet: [] });
+
+  api.get(
+    '/files/:id',
+    {
+      config: members,
+      schema: {
+        summary: 'A PDF or image from your library or your call',
+        params: IdParams,
+      },
+    },
+    async (request, reply) => {
+      await assertMayReadFile(db, memberOf(request), request.params.id);
+      const row = await db
+        .selectFrom('files')
+        .selectAll()
+        .where('id', '=', request.params.id)
+        .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+      const { mediaType, bytes } = row.sourceUrl
+        ? await fetchRemoteFile(forLibrary, row.sourceUrl)
+        : row;
+      return reply
+        .headers({
+          'content-type': mediaType ?? undefined,
+          'content-disposition': 'attachment',
+          'cache-control': 'no-store',
+          'x-content-type-options': 'nosniff',
+        })
+        .send(bytes);
+    },
+  );
+
+  api.get(
+    '/sessions/:id/shared',
+    {
+      config: { access: 'agent' },
+      schema: {
+        summary: 'What was shared in a call that you may see',
+        params: IdParams,
+        response: { 200: z.object({ items: z.array(SharedItem) }) },
+      },
+    },
+    async request => {
+      const rows = await listShared(db, agentOf(request), request.params.id);
+      return { items: rows.map(row => sharedView(config, row)) };
+    },
+  );
+
+  api.post(
+    '/sessions/:id/uploads',
+    {
+      config: members,
+      schema: {
+        summary: 'A customer or guest shares a PDF or image: multipart `file`',
+        params: IdParams,
+        response: { 201: SharedItem },
+      },
+    },
+    async (request, reply) => {
+      const visitor = memberOf(request);
+      const sessionId = request.params.id;
+      // Also checked before the body is read, so that a stranger's file is never decoded.
+      await assertMayShareMore(db, await getOwnSeat(db, visitor.id, sessionId));
+      const upload = await readUpload(request);
+      const item = await runSeated(desk, visitor, sessionId, (change, seat) =>
+        shareAsVisitor(change, seat, upload),
+      );
+      return reply.status(201).send(item);
+    },
+  );
+
+  api.get(
+    '/shared/:id/framing',
+    {
+      config: members,
+      schema: {
+        summary: 'Whether a shared link lets itself be shown inside our pages',
+        params: IdParams,
+        response: { 200: Framing },
+      },
+    },
+    async request => {
+      const { id } = request.params;
+      const { url, contentId } = await getShared(
+        db,
+        memberOf(request),
+        'id',
+        id,
+      );
+      const agent = contentId ? forLibrary : forVisitors;
+      return {
+        allowed:
+          url !== null && (await allowsFraming(agent, url, config.publicUrl)),
+      };
+    },
+  );
+
+  api.delete(
+    '/shared/:id',
+    {
+      config: { access: 'supervisor' },
+      schema: {
+        summary: 'Erase what a customer or guest shared',
+        params: IdParams,
+        response: { 204: z.void() },
+      },
+    },
+    async (request, reply) => {
+      const supervisor = agentOf(request);
+      const { id } = request.params;
+      await desk.run(supervisor.orgId, async change =>
+        deleteShared(change, await getShared(change.tx, supervisor, 'id', id)),
+      );
+      return reply.status(204).send();
+    },
+  );
+}

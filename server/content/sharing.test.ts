@@ -1,0 +1,165 @@
+import { expect, test } from 'vitest';
+import { contentLimits } from '../../protocol/content';
+import { callWithLibrary } from './testing/call';
+import { download, guide, rotatedPhoto, upload } from './testing/files';
+
+test('acceptance check 5: the customer receives the URL, and page 3 syncs, to a late joiner too', async () => {
+  const { server, pdf, agent, customer, sessionId } = await callWithLibrary();
+  await agent.ask('share.item', { sessionId, contentId: pdf.id });
+  await server.settle();
+  const [item] = customer.received('share.item');
+  expect(item).toMatchObject({
+    sessionId,
+    sharedBy: agent.state.seat!.id,
+    contentId: pdf.id,
+    url: pdf.url,
+    page: 1,
+    shown: true,
+  });
+  expect(item.url).toBe(`${server.url}/files/${item.fileId}`);
+  expect((await download(customer, item.fileId)).bytes).toEqual(guide);
+
+  await agent.ask('share.page', { sessionId, id: item.id, page: 3 });
+  await server.settle();
+  expect(customer.received('share.page')).toMatchObject([
+    { id: item.id, page: 3 },
+  ]);
+
+  const guest = await server.guest(agent, 'Gil');
+  const synced = async () =>
+    (await guest.ask('share.sync', { sessionId })).data;
+  expect(await synced()).toMatchObject({
+    shownId: item.id,
+    items: [{ id: item.id, page: 3 }],
+  });
+
+  await agent.ask('share.close', { sessionId, id: item.id });
+  expect((await synced()).shownId).toBeNull();
+  await agent.ask('share.item', { sessionId, contentId: pdf.id });
+  expect(await synced()).toMatchObject({
+    shownId: item.id,
+    items: [{ id: item.id, page: 3 }],
+  });
+});
+
+test('deleted content leaves the library, and still opens from the call', async () => {
+  const { server, boss, pdf, agent, customer, sessionId } =
+    await callWithLibrary();
+  const colleague = await server.addAgent('Bo');
+  await agent.ask('share.item', { sessionId, contentId: pdf.id });
+  await boss.must('DELETE', `/content/${pdf.id}`);
+
+  expect((await agent.must('GET', '/content')).items).toEqual([]);
+  expect(
+    (await agent.ask('share.item', { sessionId, contentId: pdf.id })).code,
+  ).toBe('not_found');
+  expect((await download(customer, pdf.fileId)).bytes).toEqual(guide);
+  expect((await download(colleague, pdf.fileId)).status).toBe(404);
+
+  await server.act(agent, 'POST', `/sessions/${sessionId}/leave`);
+  const { items } = await agent.must('GET', `/sessions/${sessionId}/shared`);
+  expect(items).toMatchObject([{ title: 'Guide', contentId: pdf.id }]);
+  expect((await download(agent, pdf.fileId)).bytes).toEqual(guide);
+  expect((await boss.http('DELETE', `/shared/${items[0].id}`)).status).toBe(
+    403,
+  );
+});
+
+test("a customer's upload is for that call's people, and a supervisor can erase it", async () => {
+  const { server, boss, agent, customer, sessionId } = await callWithLibrary();
+  const other = await server.liveCall({ agentName: 'Bo', skill: 'Sales' });
+  const org = await server.addOrg('bank');
+  const rival = await server.addAgent('Rex', { role: 'supervisor', org });
+  const guest = await server.guest(agent, 'Gil');
+  const path = `/sessions/${sessionId}/uploads`;
+  const photo = await rotatedPhoto();
+
+  expect((await upload(other.customer, path, photo)).body.code).toBe(
+    'not_in_session',
+  );
+  const { body: item } = await upload(customer, path, photo, 'Meter.jpg');
+  await server.settle();
+  expect(agent.received('share.item')).toMatchObject([
+    { title: 'Meter', type: 'image', sharedByName: 'Carmen', shown: false },
+  ]);
+  for (const reader of [agent, customer, guest, boss]) {
+    expect((await download(reader, item.fileId)).bytes).toEqual(photo);
+  }
+  await server.act(guest, 'DELETE', `/requests/${guest.id}`);
+  for (const stranger of [other.agent, other.customer, rival, guest]) {
+    expect([401, 404]).toContain(
+      (await download(stranger, item.fileId)).status,
+    );
+  }
+  for (const stranger of [other.agent, rival]) {
+    expect(
+      (await stranger.must('GET', `/sessions/${sessionId}/shared`)).items,
+    ).toEqual([]);
+  }
+
+  expect((await agent.http('DELETE', `/shared/${item.id}`)).status).toBe(403);
+  expect((await rival.http('DELETE', `/shared/${item.id}`)).status).toBe(404);
+  await server.act(boss, 'DELETE', `/shared/${item.id}`);
+  expect(customer.received('share.removed')).toMatchObject([{ id: item.id }]);
+  expect(
+    await server.db
+      .selectFrom('files')
+      .select('id')
+      .where('id', '=', item.fileId)
+      .execute(),
+  ).toEqual([]);
+});
+
+test('commands check the role, the call and the page', async () => {
+  const { server, pdf, agent, customer, sessionId } = await callWithLibrary();
+  const other = await server.liveCall({ agentName: 'Bo', skill: 'Sales' });
+  await agent.ask('share.item', { sessionId, contentId: pdf.id });
+  const [{ id }] = agent.received('share.item');
+  const input = {
+    sessionId,
+    id,
+    contentId: pdf.id,
+    page: 2,
+    url: 'example.com',
+  };
+
+  for (const name of ['item', 'open', 'close']) {
+    expect((await customer.ask(`share.${name}`, input)).code).toBe('forbidden');
+  }
+  for (const name of ['sync', 'item', 'open', 'close', 'page', 'link']) {
+    expect((await other.agent.ask(`share.${name}`, input)).code).toBe(
+      'not_in_session',
+    );
+  }
+  for (const name of ['open', 'close', 'page']) {
+    const elsewhere = { ...input, sessionId: other.session.id };
+    expect((await other.agent.ask(`share.${name}`, elsewhere)).code).toBe(
+      'not_found',
+    );
+  }
+  for (const page of [0, 1.5, 1e9]) {
+    expect((await customer.ask('share.page', { ...input, page })).code).toBe(
+      'invalid_input',
+    );
+  }
+  await server.settle();
+  expect(other.customer.received('share.item')).toEqual([]);
+});
+
+test('a customer shares links as typed, up to a limit', async () => {
+  const { server, agent, customer, sessionId } = await callWithLibrary();
+  const share = (url: string) => customer.ask('share.link', { sessionId, url });
+  for (let count = 0; count < contentLimits.sharesPerVisitor; count += 1) {
+    await share('WWW.Example.com:8443/order');
+  }
+  await server.settle();
+  expect(agent.received('share.item')[0]).toMatchObject({
+    title: 'www.example.com:8443/order',
+    url: 'https://www.example.com:8443/order',
+    type: 'link',
+  });
+  expect((await share('example.com')).code).toBe('too_many_shares');
+  expect(
+    (await upload(customer, `/sessions/${sessionId}/uploads`, guide)).body.code,
+  ).toBe('too_many_shares');
+});

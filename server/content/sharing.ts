@@ -1,0 +1,179 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { contentLimits, type NewContent } from '../../protocol/content';
+import { Refusal } from '../../protocol/errors';
+import type { SharedItem } from '../../protocol/share';
+import type { Db } from '../db/open';
+import type { DescribedRow, SharedRow } from '../db/tables/content';
+import type { ParticipantRow } from '../db/tables/desk';
+import type { Change } from '../desk/change';
+import { audience } from '../realtime/hub';
+import { releaseFile, storeSource } from './files';
+import { getContent } from './library';
+import type { Upload } from './uploads';
+import { sharedView } from './views';
+
+function announce(change: Change, row: SharedRow, shown: boolean): SharedItem {
+  const item = sharedView(change.config, row);
+  change.emit(audience.session(row.sessionId), 'share.item', {
+    ...item,
+    shown,
+    rev: change.org.revision,
+  });
+  return item;
+}
+
+function announceEnd(
+  change: Change,
+  name: 'share.closed' | 'share.removed',
+  { id, sessionId }: SharedRow,
+): void {
+  const rev = change.org.revision;
+  change.emit(audience.session(sessionId), name, { id, sessionId, rev });
+}
+
+function insertShared(
+  { tx, org, now }: Change,
+  seat: ParticipantRow,
+  { title, type, url, fileId }: Omit<DescribedRow, 'id'>,
+  contentId: string | null,
+): Promise<SharedRow> {
+  return tx
+    .insertInto('sharedItems')
+    .values({
+      id: randomUUID(),
+      orgId: org.id,
+      sessionId: seat.sessionId,
+      sharedBy: seat.id,
+      sharedByName: seat.displayName,
+      contentId,
+      title,
+      type,
+      url,
+      fileId,
+      page: 1,
+      shown: 0,
+      sharedAt: now,
+      arrival: org.revision,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function getItemInCall(
+  db: Db,
+  { sessionId }: ParticipantRow,
+  id: string,
+): Promise<SharedRow> {
+  return db
+    .selectFrom('sharedItems')
+    .selectAll()
+    .where('id', '=', id)
+    .where('sessionId', '=', sessionId)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+}
+
+export async function showToAll(change: Change, row: SharedRow): Promise<void> {
+  await change.tx
+    .updateTable('sharedItems')
+    .set({ shown: sql`CASE WHEN id = ${row.id} THEN 1 ELSE 0 END` })
+    .where('sessionId', '=', row.sessionId)
+    .execute();
+  announce(change, row, true);
+}
+
+export async function closeForAll(
+  change: Change,
+  row: SharedRow,
+): Promise<void> {
+  await change.tx
+    .updateTable('sharedItems')
+    .set({ shown: 0 })
+    .where('id', '=', row.id)
+    .execute();
+  announceEnd(change, 'share.closed', row);
+}
+
+/** An item that the call already has opens again at the page it was left on. */
+export async function shareFromLibrary(
+  change: Change,
+  seat: ParticipantRow,
+  contentId: string,
+): Promise<void> {
+  const content = await getContent(change.tx, change.org.id, contentId);
+  const earlier = await change.tx
+    .selectFrom('sharedItems')
+    .selectAll()
+    .where('sessionId', '=', seat.sessionId)
+    .where('contentId', '=', contentId)
+    .execute();
+  const same = earlier.find(
+    ({ fileId, url }) => fileId === content.fileId && url === content.url,
+  );
+  await showToAll(
+    change,
+    same ?? (await insertShared(change, seat, content, contentId)),
+  );
+}
+
+export async function assertMayShareMore(
+  db: Db,
+  seat: ParticipantRow,
+): Promise<void> {
+  if (seat.kind === 'agent') {
+    throw new Refusal('forbidden');
+  }
+  const own = await db
+    .selectFrom('sharedItems')
+    .select('id')
+    .where('sessionId', '=', seat.sessionId)
+    .where('sharedBy', '=', seat.id)
+    .execute();
+  if (own.length >= contentLimits.sharesPerVisitor) {
+    throw new Refusal('too_many_shares');
+  }
+}
+
+/** What a customer or guest sends joins the list, and opens only when someone chooses it. */
+export async function shareAsVisitor(
+  change: Change,
+  seat: ParticipantRow,
+  source: Upload | NewContent,
+): Promise<SharedItem> {
+  await assertMayShareMore(change.tx, seat);
+  const described = await storeSource(change.tx, change.org.id, source);
+  const row = await insertShared(change, seat, described, null);
+  return announce(change, row, false);
+}
+
+export async function turnPage(
+  change: Change,
+  { id, sessionId }: SharedRow,
+  page: number,
+): Promise<void> {
+  await change.tx
+    .updateTable('sharedItems')
+    .set({ page })
+    .where('id', '=', id)
+    .execute();
+  const rev = change.org.revision;
+  change.emit(audience.session(sessionId), 'share.page', {
+    id,
+    sessionId,
+    page,
+    rev,
+  });
+}
+
+/** Erases what a customer or guest shared, name and all. */
+export async function deleteShared(
+  change: Change,
+  row: SharedRow,
+): Promise<void> {
+  if (row.contentId) {
+    throw new Refusal('forbidden');
+  }
+  await change.tx.deleteFrom('sharedItems').where('id', '=', row.id).execute();
+  await releaseFile(change.tx, row.fileId);
+  announceEnd(change, 'share.removed', row);
+}

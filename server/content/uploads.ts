@@ -1,0 +1,27 @@
+import type { FastifyRequest } from 'fastify';
+import { Title, titleFromFileName } from '../../protocol/content';
+import { Refusal } from '../../protocol/errors';
+import { parseInput } from '../http/refusals';
+import { type CheckedFile, checkFile } from './inspect';
+
+export type Upload = CheckedFile & { title: string };
+
+/** Reads a multipart form: `file`, after an optional `title` that defaults to the file's name. */
+export async function readUpload(request: FastifyRequest): Promise<Upload> {
+  const part = request.isMultipart()
+    ? await request.file().catch(() => undefined)
+    : undefined;
+  if (!part) {
+    throw new Refusal('file_missing');
+  }
+  const bytes = await part.toBuffer().catch(() => {
+    throw new Refusal(part.file.truncated ? 'file_too_large' : 'file_missing');
+  });
+  const file = await checkFile(bytes);
+  const field = part.fields.title;
+  const title =
+    field && 'value' in field
+      ? field.value
+      : titleFromFileName(part.filename ?? '') || file.mediaType;
+  return { ...file, title: parseInput(Title, title) };
+}
