@@ -1,0 +1,3 @@
+<resources>
+    <color name="ink">#0f172a</color>
+</resources>
