@@ -1,0 +1,26 @@
+import axe from 'axe-core';
+import type { Page } from 'playwright-core';
+import { expect } from 'vitest';
+import { screenshot } from './browser';
+
+/** Checks the screen against WCAG 2.2 AA and for sideways scrolling, and saves its picture. */
+export async function inspect(page: Page, name: string) {
+  await screenshot(page, name);
+  await page.evaluate(axe.source);
+  const faults = await page.evaluate(async () => {
+    const { violations } = await (window as any).axe.run({
+      runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+      iframes: false,
+      // Live video has no captions to give.
+      rules: { 'video-caption': { enabled: false } },
+    });
+    const { scrollWidth, clientWidth } = document.documentElement;
+    return [
+      ...violations.flatMap(({ id, nodes }: any) =>
+        nodes.map(({ html }: any) => `${id}: ${html}`),
+      ),
+      ...(scrollWidth > clientWidth ? ['scrolls sideways'] : []),
+    ];
+  });
+  expect(faults, name).toEqual([]);
+}
