@@ -15,6 +15,8 @@ const firebase = {
 };
 
 module.exports = {
+  // `npm run dev` and `npm run build` install the pods.
+  project: { ios: { automaticPodsInstallation: false } },
   dependencies: {
     '@react-native-firebase/app': firebase,
     '@react-native-firebase/crashlytics': firebase,
