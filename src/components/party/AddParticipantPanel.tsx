@@ -1,0 +1,68 @@
+import { t as translate } from 'i18next';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Invitation } from '../../../protocol/sessions';
+import { useAppDispatch, useToast } from '../../hooks';
+import { panelOpened } from '../../store/callView';
+import type { CallPanel, PanelProps } from '../call/CallPanel';
+import { Banner } from '../kit';
+import { Invite } from './Invite';
+import { People } from './People';
+import { isFull, isPending, missOf } from './rules';
+
+function Body({ seat }: PanelProps): ReactElement {
+  const { session } = seat;
+  const [adding, setAdding] = useState(
+    !isFull(session) && !session.invitations.some(isPending),
+  );
+  return adding && !isFull(session) ? (
+    <Invite session={session} onShowPeople={() => setAdding(false)} />
+  ) : (
+    <People seat={seat} onAdd={() => setAdding(true)} />
+  );
+}
+
+/** Says so when an invitation that was open comes to nothing. */
+function useMissNews(invitations: Invitation[]): void {
+  const { t } = useTranslation('party');
+  const toast = useToast();
+  const open = useRef<string[]>([]);
+  useEffect(() => {
+    for (const invitation of invitations) {
+      const miss = missOf(invitation);
+      if (miss && open.current.includes(invitation.id)) {
+        toast(t(`invitation.news.${miss}`, { name: invitation.displayName }));
+      }
+    }
+    open.current = invitations.filter(isPending).map(({ id }) => id);
+  }, [invitations, t, toast]);
+}
+
+/** At six the panel's button is disabled, so this says why and leads to the people. */
+function Presence({ seat, isOpen }: PanelProps): ReactElement | null {
+  const { t } = useTranslation('party');
+  const dispatch = useAppDispatch();
+  useMissNews(seat.session.invitations);
+  return isFull(seat.session) && !isOpen ? (
+    <Banner
+      icon="people-outline"
+      text={t('add.full')}
+      actions={[
+        {
+          label: t('people.title'),
+          onPress: () => dispatch(panelOpened('addParticipant')),
+        },
+      ]}
+    />
+  ) : null;
+}
+
+export const addParticipantPanel: CallPanel = {
+  id: 'addParticipant',
+  icon: 'person-add-outline',
+  label: () => translate('add.title', { ns: 'party' }),
+  Body,
+  Presence,
+  useBadge: ({ session }) => session.invitations.some(isPending),
+  useDisabled: ({ session }) => isFull(session),
+};

@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { NewInvitation, Session } from '../../../protocol/sessions';
+import { invite } from '../../api/sessions';
+import { useAction } from '../../hooks';
+import { Button, ErrorBanner, Icon, ListRow, Segmented } from '../kit';
+import { ColleagueList } from './ColleagueList';
+import { ContactList } from './ContactList';
+import { GuestForm } from './GuestForm';
+import { inset } from './inset';
+import { isPending } from './rules';
+
+type Props = { session: Session; onShowPeople: () => void };
+
+const SOURCES = ['colleagues', 'contacts', 'guest'] as const;
+
+/** Choosing whom to add. The list of people then shows how the invitation goes. */
+export function Invite({ session, onShowPeople }: Props): ReactElement {
+  const { t } = useTranslation('party');
+  const [source, setSource] = useState<(typeof SOURCES)[number]>('colleagues');
+  const send = useAction(async (invitee: NewInvitation) => {
+    await invite(session.id, invitee);
+    onShowPeople();
+  });
+  const involved = new Set([
+    ...session.participants.map(({ refId }) => refId),
+    ...session.invitations.filter(isPending).map(({ agentId }) => agentId),
+  ]);
+
+  function addButton(
+    name: string,
+    invitee: NewInvitation,
+    possible: boolean,
+  ): ReactElement {
+    return (
+      <Button
+        variant="secondary"
+        label={t('add.add')}
+        accessibilityLabel={t('add.addNamed', { name })}
+        disabled={!possible || send.busy}
+        onPress={() => send.run(invitee)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="people-outline"
+        title={t('people.title')}
+        subtitle={t('people.seats', { taken: session.seatsTaken })}
+        trailing={<Icon name="chevron-forward" color="secondary" />}
+        onPress={onShowPeople}
+      />
+      <Segmented
+        label={t('add.who')}
+        value={source}
+        options={SOURCES.map(value => ({ value, label: t(`add.${value}`) }))}
+        onChange={setSource}
+        style={inset}
+      />
+      <ErrorBanner error={send.error} onDismiss={send.clear} style={inset} />
+      {source === 'colleagues' && (
+        <ColleagueList
+          renderAction={({ id, displayName, status }) =>
+            addButton(
+              displayName,
+              { agentId: id },
+              status === 'available' && !involved.has(id),
+            )
+          }
+        />
+      )}
+      {source === 'contacts' && (
+        <ContactList
+          renderAction={({ id, name }) =>
+            addButton(name, { contactId: id }, !involved.has(id))
+          }
+        />
+      )}
+      {source === 'guest' && <GuestForm onInvite={send.run} />}
+    </>
+  );
+}

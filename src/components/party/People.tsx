@@ -1,0 +1,99 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Seat } from '../../../protocol/events';
+import type { Participant } from '../../../protocol/sessions';
+import { removeGuest } from '../../api/sessions';
+import { useAction } from '../../hooks';
+import { space } from '../../theme';
+import { Button, ConfirmDialog, ListRow, Text } from '../kit';
+import { InvitationRow } from './InvitationRow';
+import { invitationsToShow, isFull, isRemovable } from './rules';
+
+type Props = { seat: Seat; onAdd: () => void };
+
+/** Who is invited and who is in the call. */
+export function People({ seat, onAdd }: Props): ReactElement {
+  const { t } = useTranslation('party');
+  const [toRemove, setToRemove] = useState<Participant | null>(null);
+  const { session } = seat;
+  const full = isFull(session);
+  const remove = useAction(async ({ id }: Participant) => {
+    await removeGuest(session.id, id);
+    setToRemove(null);
+  });
+
+  function renderPerson(person: Participant): ReactElement {
+    const { id, displayName: name, kind, connected } = person;
+    return (
+      <ListRow
+        key={id}
+        icon={kind === 'agent' ? 'headset-outline' : 'person-outline'}
+        title={id === seat.id ? t('people.you', { name }) : name}
+        subtitle={t(connected ? `people.role.${kind}` : 'people.reconnecting')}
+        actions={
+          isRemovable(session, person) && (
+            <Button
+              variant="dangerText"
+              label={t('people.remove')}
+              accessibilityLabel={t('people.removeNamed', { name })}
+              onPress={() => setToRemove(person)}
+            />
+          )
+        }
+      />
+    );
+  }
+
+  return (
+    <ScrollView>
+      <View style={styles.summary}>
+        <Text variant="detail" color="label" style={styles.seats}>
+          {full
+            ? t('add.full')
+            : t('people.seats', { taken: session.seatsTaken })}
+        </Text>
+        <Button
+          variant="secondary"
+          label={t('people.addSomeone')}
+          disabled={full}
+          onPress={onAdd}
+        />
+      </View>
+      {invitationsToShow(session).map(invitation => (
+        <InvitationRow
+          key={invitation.id}
+          sessionId={session.id}
+          invitation={invitation}
+        />
+      ))}
+      {session.participants.map(renderPerson)}
+      {toRemove && (
+        <ConfirmDialog
+          title={t('people.removeTitle', { name: toRemove.displayName })}
+          message={t('people.removeHint')}
+          confirmLabel={t('people.remove')}
+          destructive
+          busy={remove.busy}
+          error={remove.error}
+          onConfirm={() => remove.run(toRemove)}
+          onClose={() => {
+            remove.clear();
+            setToRemove(null);
+          }}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  seats: { flex: 1 },
+});
