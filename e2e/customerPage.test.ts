@@ -98,6 +98,8 @@ test('a customer gives a name and topic, checks the camera, waits through a relo
   await inspect(page, 'customer-details');
   await button(page, 'Continue').click();
   await page.getByLabel('Microphone level').waitFor();
+  const selfView = await (await tileOf(page, 'You')).boundingBox();
+  expect(selfView!.height).toBeGreaterThan(200);
   await button(page, 'Switch camera').click();
   await inspect(page, 'customer-device-check');
   await button(page, 'Join the queue').click();

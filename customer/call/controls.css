@@ -11,9 +11,10 @@
   flex-direction: column;
   align-items: center;
   gap: 4px;
-  min-width: 0;
+  min-width: min-content;
+  padding: 0 2px;
   border-radius: 10px;
-  font-size: 0.75rem;
+  font-size: clamp(10px, 3vw, 12px);
   white-space: nowrap;
 }
 
@@ -21,8 +22,7 @@
   position: relative;
   display: grid;
   place-items: center;
-  width: 48px;
-  max-width: 100%;
+  width: clamp(36px, 11.4vw, 48px);
   aspect-ratio: 1;
   border-radius: 50%;
   background: #ffffff24;

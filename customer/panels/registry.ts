@@ -1,4 +1,4 @@
-import { chatbubble, documentAttach, globeOutline } from 'ionicons/icons';
+import { chatbubble, share, globeOutline } from 'ionicons/icons';
 import type { ComponentType } from 'preact';
 import type { PanelProps } from './contract';
 
@@ -19,7 +19,7 @@ export const registry: Panel[] = [
   },
   {
     id: 'share',
-    icon: documentAttach,
+    icon: share,
     size: 'wide',
     load: async () => (await import('../share/SharePanel')).SharePanel,
   },

@@ -75,7 +75,7 @@ button:disabled {
   cursor: default;
 }
 
-:focus-visible:not(h1) {
+:focus-visible:where(:not(h1)) {
   outline: 2px solid var(--link);
   outline-offset: 2px;
 }
@@ -156,8 +156,13 @@ button:disabled {
   background: var(--surface);
 }
 
+.input:focus-visible {
+  outline-offset: -1px;
+}
+
 .input[aria-invalid='true'] {
   border-color: var(--danger);
+  outline-color: var(--danger);
 }
 
 .hint,

@@ -131,7 +131,7 @@
   position: relative;
 }
 
-.picture > * {
+.picture > .stage {
   position: absolute;
   inset: 0;
 }
