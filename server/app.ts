@@ -1,10 +1,3 @@
-import Fastify from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
-import { Server } from 'socket.io';
 import { agentRoutes } from './agents/routes';
 import { serveAuth } from './auth';
 import { type Clock, systemClock } from './clock';
@@ -17,13 +10,20 @@ import { Desk } from './desk/desk';
 import { keepTime } from './desk/timekeeper';
 import { serveDirectory } from './directory';
 import { guardRoutes } from './http/access';
-import type { Api } from './http/api';
+import { type Api, createApi } from './http/api';
+import { drainOnClose } from './http/drain';
+import { setSafeHeaders } from './http/headers';
+import { logRequests } from './http/log';
+import { describeRoutes, healthRoute } from './http/operations';
+import { Rates } from './http/rates';
 import { answerErrors } from './http/refusals';
 import { offerRoutes } from './offers/routes';
+import { joinCluster } from './realtime/cluster';
 import { CommandTable } from './realtime/commands';
 import { Hub } from './realtime/hub';
 import { signallingCommands } from './realtime/signalling';
 import { serveSockets } from './realtime/sockets';
+import { createSocketServer } from './realtime/transport';
 import { recordRoutes } from './records/routes';
 import { queueRoutes } from './routing/routes';
 import { sessionRoutes } from './sessions/routes';
@@ -37,32 +37,27 @@ export async function buildApp(
   config: Config,
   clock: Clock = systemClock,
 ): Promise<App> {
-  const api = Fastify({
-    logger: { level: config.logLevel },
-    trustProxy: config.trustedProxies,
-    forceCloseConnections: true,
-  }).withTypeProvider<ZodTypeProvider>();
-  api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(serializerCompiler);
-
-  const io = new Server(api.server, {
-    transports: ['websocket'],
-    serveClient: false,
-    pingInterval: 5000,
-    pingTimeout: 5000,
-  });
+  const api = createApi(config);
+  const rates = new Rates();
   const parts = {
     config,
     clock,
+    rates,
     db: await openDatabase(config),
-    hub: new Hub(io),
+    hub: new Hub(createSocketServer(api.server, config, rates)),
     log: api.log,
   };
   const context: Context = { ...parts, desk: new Desk(parts) };
-  const commands = new CommandTable(api.log);
+  const commands = new CommandTable(context);
+  const cluster = await joinCluster(context);
 
+  drainOnClose(api);
+  setSafeHeaders(api, config);
+  logRequests(api);
   answerErrors(api);
   guardRoutes(api, context);
+  await describeRoutes(api, context);
+  healthRoute(api, context, cluster.isConnected);
   await serveAuth(api, context);
   for (const routes of [
     agentRoutes,
@@ -84,10 +79,11 @@ export async function buildApp(
   const stopTime = await keepTime(context);
   api.addHook('preClose', async () => {
     await stopTime();
-    context.hub.resyncAll();
+    context.hub.io.engine.close();
   });
   api.addHook('onClose', async () => {
     await context.desk.idle();
+    cluster.leave();
     await context.db.destroy();
   });
   return { api, context, commands };

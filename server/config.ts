@@ -12,7 +12,13 @@ export type Config = {
   trustedProxies: string[];
   logLevel: 'debug' | 'info' | 'warn' | 'error' | 'silent';
   /** The organisation's own OpenID provider, in place of passwords. */
-  issuer: { url: string; clientId: string; clientSecret: string | null } | null;
+  issuer: {
+    url: string;
+    clientId: string;
+    clientSecret: string | null;
+    /** Believe an email address that the provider does not mark as verified. */
+    trustEmail: boolean;
+  } | null;
   relay: { urls: string[]; secret: string } | null;
   mail: { smtpUrl: string; from: string } | null;
   cobrowse: {
@@ -24,4 +30,6 @@ export type Config = {
     ca: string | null;
   };
   waitingPerAddress: number;
+  /** Socket commands, for each person. */
+  commandsPerSecond: number;
 };

@@ -13,6 +13,7 @@ export const commonErrors = {
   forbidden: [403, 'You are not allowed to do that.'],
   not_found: [404, 'That was not found. It may have been deleted.'],
   not_an_agent: [404, "Your account isn't set up as an agent"],
+  too_deep: [400, 'The input is nested too deeply.'],
   too_large: [413, 'That is too large to send.'],
   rate_limited: [429, 'Too many requests. Wait a moment and try again.'],
   internal: [500, 'Something went wrong on the server. Try again.'],

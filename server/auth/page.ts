@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { appRedirects } from '../../protocol/auth';
 import { escapeHtml } from '../http/html';
+import { styleHash } from '../web/policy';
 import { language, t } from './strings';
 
 const STYLE = `
@@ -25,7 +25,7 @@ const STYLE = `
 /** No script runs on these pages. A browser also holds the redirects after a form to `form-action`. */
 export const pagePolicy = [
   "default-src 'none'",
-  `style-src 'sha256-${createHash('sha256').update(STYLE).digest('base64')}'`,
+  `style-src ${styleHash(STYLE)}`,
   `form-action 'self' ${appRedirects
     .map(uri => new URL(uri).protocol)
     .join(' ')}`,

@@ -4,6 +4,8 @@ import { identify } from '../auth/identify';
 import type { AgentPrincipal, Principal } from '../auth/principal';
 import type { Context } from '../context';
 import type { Api } from './api';
+import { assertShallow } from './nesting';
+import { assertOwnOrigin } from './origin';
 
 /** Who may call a route. `member` is any agent, customer or guest. Ownership is the route's to check. */
 export type Access = 'public' | 'member' | 'agent' | 'supervisor';
@@ -36,20 +38,46 @@ export function agentOf(request: FastifyRequest): AgentPrincipal {
   return principal;
 }
 
-/** Checks each route's `config.access`. A route that states none is for supervisors. */
+/** The caller, if the request bears a token that is good. */
+async function callerOf(
+  request: FastifyRequest,
+  context: Context,
+): Promise<Principal | Refusal> {
+  const token = bearerToken(request);
+  try {
+    return token
+      ? await identify(context, token)
+      : new Refusal('unauthenticated');
+  } catch (error) {
+    if (error instanceof Refusal) {
+      return error;
+    }
+    throw error;
+  }
+}
+
+/** Checks each request's origin and rate, and its route's `config.access`: supervisors, if it states none. */
 export function guardRoutes(api: Api, context: Context): void {
+  const { config, rates } = context;
   api.decorateRequest('principal', null);
+
   api.addHook('onRequest', async request => {
     const { access = 'supervisor' } = request.routeOptions.config;
+    const writes = !['GET', 'HEAD'].includes(request.method);
+    if (writes) {
+      assertOwnOrigin(config.publicUrl, request.headers);
+    }
+    const caller = await callerOf(request, context);
+    request.principal = caller instanceof Refusal ? null : caller;
+    await rates.countRequest(request.ip, request.principal);
+
     if (access === 'public' || request.is404) {
-      return;
-    }
-    const token = bearerToken(request);
-    if (!token) {
-      throw new Refusal('unauthenticated');
-    }
-    request.principal = await identify(context, token);
-    if (
+      if (writes && request.principal?.kind !== 'agent') {
+        await rates.count('anonymousWrites', request.ip);
+      }
+    } else if (caller instanceof Refusal) {
+      throw caller;
+    } else if (
       access !== 'member' &&
       agentOf(request).role !== 'supervisor' &&
       access === 'supervisor'
@@ -57,4 +85,6 @@ export function guardRoutes(api: Api, context: Context): void {
       throw new Refusal('forbidden');
     }
   });
+
+  api.addHook('preValidation', async request => assertShallow(request.body));
 }

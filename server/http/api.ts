@@ -1,11 +1,21 @@
-import type {
-  FastifyBaseLogger,
-  FastifyInstance,
-  RawReplyDefaultExpression,
-  RawRequestDefaultExpression,
-  RawServerDefault,
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  LogController,
+  type RawReplyDefaultExpression,
+  type RawRequestDefaultExpression,
+  type RawServerDefault,
 } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import type { Config } from '../config';
+import { loggerOptions } from './log';
+import { sendRefusal } from './refusals';
+
+export const MAX_BODY_BYTES = 64 * 1024;
 
 /** Fastify, with requests and replies typed by their zod schemas. */
 export type Api = FastifyInstance<
@@ -15,3 +25,20 @@ export type Api = FastifyInstance<
   FastifyBaseLogger,
   ZodTypeProvider
 >;
+
+export function createApi(config: Config): Api {
+  const api = Fastify({
+    logger: loggerOptions(config),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
+    // Long enough for the largest upload from a phone.
+    requestTimeout: 5 * 60 * 1000,
+    http: { headersTimeout: 15_000, connectionsCheckingInterval: 5000 },
+    forceCloseConnections: true,
+    frameworkErrors: sendRefusal,
+  }).withTypeProvider<ZodTypeProvider>();
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  return api;
+}

@@ -1,8 +1,14 @@
-import type { FastifyBaseLogger, FastifyError } from 'fastify';
+import type {
+  FastifyBaseLogger,
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+} from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
 import { isErrorCode, Refusal } from '../../protocol/errors';
 import type { Api } from './api';
+import { RATE_WINDOW_SECONDS } from './rates';
 
 z.config(z.locales.en());
 
@@ -48,11 +54,20 @@ export function refusalFor(error: unknown, log: FastifyBaseLogger): Refusal {
   return new Refusal('internal');
 }
 
+export function sendRefusal(
+  error: unknown,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const { status, code, body } = refusalFor(error, request.log);
+  if (code === 'rate_limited') {
+    reply.header('retry-after', RATE_WINDOW_SECONDS);
+  }
+  return reply.status(status).send(body);
+}
+
 export function answerErrors(api: Api): void {
-  api.setErrorHandler((error, request, reply) => {
-    const { status, body } = refusalFor(error, request.log);
-    return reply.status(status).send(body);
-  });
+  api.setErrorHandler(sendRefusal);
   api.setNotFoundHandler(() => {
     throw new Refusal('not_found');
   });

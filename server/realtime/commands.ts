@@ -1,19 +1,35 @@
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type * as z from 'zod/mini';
 import { Refusal } from '../../protocol/errors';
 import type { CommandName, Input, Output, Reply } from '../../protocol/events';
 import type { Context } from '../context';
+import { assertShallow } from '../http/nesting';
+import { RATE_WINDOW_SECONDS, spend } from '../http/rates';
 import { parseInput, refusalFor } from '../http/refusals';
 import type { DeskSocket } from './hub';
 
 type Run = (input: unknown, socket: DeskSocket) => unknown;
 
+/** These are passed on or answered from memory. Any other may use the database, and counts for more. */
+const LIGHT_COMMANDS: string[] = [
+  'heartbeat',
+  'signal',
+  'cobrowse.move',
+] satisfies CommandName[];
+const HEAVY_COST = 5;
+
 /** The socket's counterpart of the route table: each command has a schema and a handler. */
 export class CommandTable {
   private readonly handlers = new Map<string, Run>();
   private readonly log: Context['log'];
+  private readonly limiter: RateLimiterMemory;
 
-  constructor(log: Context['log']) {
+  constructor({ config, log }: Context) {
     this.log = log;
+    this.limiter = new RateLimiterMemory({
+      points: config.commandsPerSecond * RATE_WINDOW_SECONDS,
+      duration: RATE_WINDOW_SECONDS,
+    });
   }
 
   get names(): string[] {
@@ -49,6 +65,12 @@ export class CommandTable {
     socket: DeskSocket,
   ): Promise<Reply<unknown>> {
     try {
+      await spend(
+        this.limiter,
+        socket.data.principal.id,
+        LIGHT_COMMANDS.includes(name) ? 1 : HEAVY_COST,
+      );
+      assertShallow(input);
       const handle = this.handlers.get(name);
       if (!handle) {
         throw new Refusal('invalid_input', 'There is no such command.');

@@ -13,6 +13,7 @@ import { visitorConnected, visitorDisconnected } from '../visitors/presence';
 import type { CommandTable } from './commands';
 import { audience, type DeskSocket } from './hub';
 import { readSnapshot, roomsFor } from './snapshot';
+import { addressOf } from './transport';
 
 function deviceOf(socket: DeskSocket): Required<Omit<Handshake, 'token'>> {
   const { deviceId = socket.id, claim = 'start' } = parseInput(
@@ -28,6 +29,11 @@ async function authenticate(
 ): Promise<void> {
   const { token } = parseInput(Handshake, socket.handshake.auth);
   const principal = await identify(context, token);
+  await context.rates.count(
+    'connections',
+    addressOf(socket.request, context.config),
+    principal,
+  );
   if (principal.kind === 'agent') {
     await assertMayClaim(context.db, principal.id, deviceOf(socket));
   }

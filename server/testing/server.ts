@@ -66,6 +66,7 @@ export class TestServer {
         ca: null,
       },
       waitingPerAddress: 200,
+      commandsPerSecond: 100_000,
       ...overrides,
     };
     const server = new TestServer(config, clock, port, database.drop);

@@ -1,0 +1,35 @@
+import { createHash } from 'node:crypto';
+import type { Config } from '../config';
+
+export function styleHash(style: string): string {
+  return `'sha256-${createHash('sha256').update(style).digest('base64')}'`;
+}
+
+/** The Content-Security-Policy of a built page: its own scripts, and only the inline styles in `html`. */
+export function policyFor(
+  { publicUrl, cobrowse }: Config,
+  html: string,
+): string {
+  const styles = [...html.matchAll(/<style[^>]*>(.*?)<\/style>/gs)].map(
+    ([, style]) => style ?? '',
+  );
+  const gateway = cobrowse.gatewayUrl?.replace('://', '://*.') ?? '';
+  return [
+    "default-src 'none'",
+    // pdf.js decodes scanned pages in WebAssembly.
+    "script-src 'self' 'wasm-unsafe-eval'",
+    // react-native-web adds an empty element, and fills it through the CSSOM.
+    `style-src 'self' ${['', ...styles].map(styleHash).join(' ')}`,
+    "img-src 'self' blob: data:",
+    "font-src 'self' data:",
+    "media-src 'self' blob: data:",
+    `connect-src 'self' blob: ${publicUrl.replace(/^http/, 'ws')}`,
+    "worker-src 'self'",
+    "manifest-src 'self'",
+    // Shared links and co-browsed sites.
+    `frame-src 'self' https: ${gateway}`.trim(),
+    "frame-ancestors 'self'",
+    "form-action 'none'",
+    "base-uri 'none'",
+  ].join('; ');
+}
