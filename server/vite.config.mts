@@ -3,7 +3,7 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   root: import.meta.dirname,
   build: {
-    ssr: 'app.ts',
+    ssr: 'cli/main.ts',
     target: 'node20',
     rolldownOptions: {
       output: { entryFileNames: '[name].mjs', chunkFileNames: '[name].mjs' },

@@ -1,12 +1,16 @@
 import {
   existsSync,
+  mkdirSync,
   readdirSync,
+  readFileSync,
   rmSync,
   statSync,
+  symlinkSync,
   utimesSync,
   writeFileSync,
 } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { join, resolve, sep } from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 export const root = resolve(__dirname, '../..');
 export const distDir = resolve(root, process.env.VIDEO_DESK_DIST ?? 'dist');
@@ -41,10 +45,33 @@ function lastChange(path: string): number {
     : stats.mtimeMs;
 }
 
+/** The server sends these copies as they are, so no request waits for compression. */
+function compress(folder: string): void {
+  for (const name of readdirSync(folder, {
+    recursive: true,
+    encoding: 'utf8',
+  })) {
+    if (/\.(m?js|css|svg|ttf|wasm)$/.test(name)) {
+      const file = join(folder, name);
+      writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+    }
+  }
+}
+
+/** A server built outside the checkout must still find its dependencies. */
+function linkDependencies(): void {
+  const link = join(distDir, 'node_modules');
+  if (!distDir.startsWith(root + sep) && !existsSync(link)) {
+    mkdirSync(distDir, { recursive: true });
+    symlinkSync(join(root, 'node_modules'), link);
+  }
+}
+
 /** Builds those of the named bundles that are missing or older than their sources. */
 export async function buildStale(
   names: BundleName[] = bundleNames,
 ): Promise<void> {
+  linkDependencies();
   for (const name of names) {
     const { part, inputs } = bundles[name];
     const outDir = join(distDir, name);
@@ -70,6 +97,9 @@ export async function buildStale(
       build: { outDir, emptyOutDir: false },
     });
     process.env.NODE_ENV = NODE_ENV;
+    if (name !== 'server') {
+      compress(outDir);
+    }
     writeFileSync(stamp, '');
     utimesSync(stamp, startedAt, startedAt);
   }

@@ -1,3 +1,5 @@
+import { chmodSync, mkdirSync } from 'node:fs';
+import { join, resolve } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -29,6 +31,9 @@ class TransactionalAdapter extends SqliteAdapter {
 
 export function sqliteDialect(file: string): Dialect {
   const sqlite = new Sqlite(file, { timeout: 10_000 });
+  if (!sqlite.memory) {
+    chmodSync(file, 0o600);
+  }
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
@@ -53,4 +58,19 @@ export function sqliteDialect(file: string): Dialect {
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: db => new SqliteIntrospector(db),
   };
+}
+
+/** Holds the folder for one server until its process ends, however it ends. */
+export function lockDataDir(dataDir: string): void {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const lock = new Sqlite(join(dataDir, 'server.lock'), { timeout: 1000 });
+  try {
+    lock.exec('begin exclusive');
+  } catch (cause) {
+    throw new Error(
+      `Another server is already running on ${resolve(dataDir)}.`,
+      { cause },
+    );
+  }
+  process.on('exit', () => lock.close());
 }

@@ -1,0 +1,148 @@
+import { Argument, type Command, InvalidArgumentError } from 'commander';
+import { Email } from '../../protocol/email';
+import { Refusal } from '../../protocol/errors';
+import { Name } from '../../protocol/fields';
+import { randomPassword, storePassword } from '../auth/passwords';
+import { revokeTokens } from '../auth/revoke';
+import { issueScriptToken } from '../auth/scriptTokens';
+import type { Db } from '../db/open';
+import { createAgent, skillKeyOf } from '../orgs/create';
+import {
+  type DataOption,
+  dataOption,
+  parsedBy,
+  wholeNumber,
+  withDatabase,
+} from './options';
+import { getOrg, parseSlug } from './org';
+
+const TOKEN_MS = 60 * 60 * 1000;
+
+type Skills = Record<string, number>;
+type NewAgent = {
+  org: string;
+  name: string;
+  supervisor?: true;
+  skill?: Skills;
+};
+
+function addSkill(text: string, earlier: Skills = {}): Skills {
+  const [, typedName, level] = /^(.*):([^:]*)$/s.exec(text) ?? [];
+  if (typedName === undefined || level === undefined) {
+    throw new InvalidArgumentError(
+      'Write it as NAME:LEVEL, such as Billing:3.',
+    );
+  }
+  const name = parsedBy(Name)(typedName);
+  if (
+    Object.keys(earlier).some(other => skillKeyOf(other) === skillKeyOf(name))
+  ) {
+    throw new InvalidArgumentError(`${name} is given twice.`);
+  }
+  return { ...earlier, [name]: wholeNumber(1, 5)(level) };
+}
+
+async function activeAgentId(db: Db, email: string): Promise<string> {
+  const { id, active } = await db
+    .selectFrom('agents')
+    .select(['id', 'active'])
+    .where('email', '=', email)
+    .executeTakeFirstOrThrow(
+      () => new Error(`No agent has the address ${email}.`),
+    );
+  if (!active) {
+    throw new Error(
+      `${email} is deactivated. A supervisor can reactivate them in Admin.`,
+    );
+  }
+  return id;
+}
+
+function addAgent(
+  email: string,
+  options: DataOption & NewAgent,
+): Promise<void> {
+  return withDatabase(options, async (db, { issuer }) => {
+    const org = await getOrg(db, options.org);
+    const role = options.supervisor ? 'supervisor' : 'agent';
+    const secret = issuer ? null : await randomPassword();
+    await db.transaction().execute(async tx => {
+      const id = await createAgent(
+        tx,
+        {
+          orgId: org.id,
+          email,
+          displayName: options.name,
+          role,
+          skills: options.skill ?? {},
+        },
+        Date.now(),
+      );
+      if (secret) {
+        await storePassword(tx, id, secret.hash);
+      }
+    });
+    console.log(`Added ${options.name} (${email}) to ${org.name} as ${role}.`);
+    if (secret) {
+      console.log(`Password (shown once): ${secret.password}`);
+    }
+  });
+}
+
+function resetPassword(email: string, options: DataOption): Promise<void> {
+  return withDatabase(options, async (db, { issuer }) => {
+    if (issuer) {
+      throw new Refusal('passwords_elsewhere');
+    }
+    const id = await activeAgentId(db, email);
+    const { password, hash } = await randomPassword();
+    await db.transaction().execute(async tx => {
+      await storePassword(tx, id, hash);
+      await revokeTokens(tx, id);
+    });
+    console.log(`Signed ${email} out everywhere.`);
+    console.log(`Password (shown once): ${password}`);
+  });
+}
+
+function printToken(email: string, options: DataOption): Promise<void> {
+  return withDatabase(options, async db => {
+    const id = await activeAgentId(db, email);
+    console.log(await issueScriptToken(db, id, Date.now() + TOKEN_MS));
+  });
+}
+
+export function agentCommands(program: Command): void {
+  const agent = program
+    .command('agent')
+    .description('add agents and reset their passwords');
+  const command = (parent: Command, name: string): Command =>
+    parent
+      .command(name)
+      .addArgument(new Argument('<email>').argParser(parsedBy(Email)))
+      .addOption(dataOption());
+
+  command(agent, 'add')
+    .description('create an agent, and any skill that is missing')
+    .requiredOption('--org <slug>', 'their organisation', parseSlug)
+    .requiredOption(
+      '--name <name>',
+      'the name that customers see',
+      parsedBy(Name),
+    )
+    .option('--supervisor', 'also let them manage skills, agents and content')
+    .option(
+      '--skill <name:level>',
+      'a skill, at a level from 1 to 5; repeatable',
+      addSkill,
+    )
+    .action(addAgent);
+
+  command(agent, 'password')
+    .description('reset a password, and sign the agent out')
+    .action(resetPassword);
+
+  command(program, 'token')
+    .description('print a bearer token that lasts an hour, for scripts')
+    .action(printToken);
+}

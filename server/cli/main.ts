@@ -1,0 +1,20 @@
+import { program } from 'commander';
+import { version } from '../version';
+import { agentCommands } from './agent';
+import { backupCommand } from './backup';
+import { orgCommands } from './org';
+import { serveCommand } from './serve';
+
+program
+  .name('video-desk')
+  .description('A self-hosted video contact centre.')
+  .version(version);
+
+for (const addTo of [serveCommand, orgCommands, agentCommands, backupCommand]) {
+  addTo(program);
+}
+
+program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  // A refused connection to several addresses has a code and no message.
+  program.error(`error: ${error.message || error.code}`);
+});

@@ -1,0 +1,172 @@
+import { type Command, InvalidArgumentError, Option } from 'commander';
+import { Name } from '../../protocol/fields';
+import type { Db } from '../db/open';
+import type { OrgRow } from '../db/tables/desk';
+import { createOrganisation } from '../orgs/create';
+import { randomToken } from '../secrets';
+import {
+  type DataOption,
+  dataOption,
+  parsedBy,
+  wholeNumber,
+  withDatabase,
+} from './options';
+
+type Timers = { offerSeconds?: number; wrapUpSeconds?: number };
+type Changes = Timers & {
+  name?: string;
+  cobrowseSite?: string[];
+  cobrowseSites: boolean;
+  webhook?: string | false;
+};
+
+export function parseSlug(text: string): string {
+  const slug = text.trim().toLowerCase();
+  if (!/^[a-z\d]([a-z\d-]{0,38}[a-z\d])?$/.test(slug)) {
+    throw new InvalidArgumentError(
+      'Use up to 40 letters (a to z), digits and dashes, such as "riverside-clinic".',
+    );
+  }
+  return slug;
+}
+
+function addSite(text: string, earlier: string[] = []): string[] {
+  const url = URL.parse(text.includes('://') ? text : `https://${text.trim()}`);
+  if (url?.protocol !== 'https:' || url.host.includes('*')) {
+    throw new InvalidArgumentError(
+      'Give one https:// site, without a wildcard.',
+    );
+  }
+  return [...new Set([...earlier, url.origin])];
+}
+
+function parseWebhook(text: string): string {
+  const url = URL.parse(text);
+  if (!url || !['https:', 'http:'].includes(url.protocol) || url.username) {
+    throw new InvalidArgumentError(
+      'Give an https:// or http:// address, without a user name.',
+    );
+  }
+  return url.href;
+}
+
+function findOrg(db: Db, slug: string): Promise<OrgRow | undefined> {
+  return db
+    .selectFrom('organisations')
+    .selectAll()
+    .where('slug', '=', slug)
+    .executeTakeFirst();
+}
+
+export async function getOrg(db: Db, slug: string): Promise<OrgRow> {
+  const org = await findOrg(db, slug);
+  if (!org) {
+    throw new Error(
+      `There is no organisation "${slug}". Create it with "video-desk org add".`,
+    );
+  }
+  return org;
+}
+
+function describe(org: OrgRow): void {
+  const sites = JSON.parse(org.cobrowseSites) as string[];
+  console.log(`${org.name} (${org.slug})
+  Customers' page  /join/${org.slug}
+  Offer            ${org.offerSeconds} s
+  Wrap-up          ${org.wrapUpSeconds} s
+  Co-browse sites  ${sites.join(', ') || 'none'}
+  Webhook          ${org.webhookUrl ?? 'none'}`);
+}
+
+function addOrg(
+  slug: string,
+  { data, ...fields }: DataOption & Timers & { name: string },
+): Promise<void> {
+  return withDatabase({ data, create: true }, async db => {
+    if (await findOrg(db, slug)) {
+      throw new Error(
+        `The organisation "${slug}" already exists. Change it with "video-desk org set".`,
+      );
+    }
+    await createOrganisation(db, { slug, ...fields });
+    describe(await getOrg(db, slug));
+  });
+}
+
+function setOrg(
+  slug: string,
+  {
+    data,
+    cobrowseSite,
+    cobrowseSites,
+    webhook,
+    ...fields
+  }: DataOption & Changes,
+): Promise<void> {
+  const sites = cobrowseSites ? cobrowseSite : [];
+  const webhookSecret = webhook ? randomToken() : null;
+  return withDatabase({ data }, async db => {
+    const { id } = await getOrg(db, slug);
+    await db
+      .updateTable('organisations')
+      .set(eb => ({
+        ...fields,
+        ...(sites && { cobrowseSites: JSON.stringify(sites) }),
+        ...(webhook !== undefined && {
+          webhookUrl: webhook || null,
+          webhookSecret,
+        }),
+        revision: eb('revision', '+', 1),
+      }))
+      .where('id', '=', id)
+      .execute();
+    describe(await getOrg(db, slug));
+    if (webhookSecret) {
+      console.log(`Webhook secret (shown once): ${webhookSecret}`);
+    }
+  });
+}
+
+export function orgCommands(program: Command): void {
+  const org = program
+    .command('org')
+    .description('create and change organisations');
+  const command = (name: string): Command =>
+    org
+      .command(name)
+      .argument('<slug>', "the name in the customers' link", parseSlug)
+      .addOption(dataOption())
+      .addOption(
+        new Option('--name <name>', 'the name that customers see')
+          .argParser(parsedBy(Name))
+          .makeOptionMandatory(name === 'add'),
+      )
+      .option(
+        '--offer-seconds <n>',
+        'how long a call rings; 20 at first',
+        wholeNumber(1, 600),
+      )
+      .option(
+        '--wrap-up-seconds <n>',
+        'how long wrap-up lasts; 120 at first',
+        wholeNumber(1, 3600),
+      );
+
+  command('add').description('create an organisation').action(addOrg);
+
+  command('set')
+    .description('change an organisation, and show its settings')
+    .option(
+      '--cobrowse-site <url>',
+      'a site that carries the co-browse script; repeat it to give the whole list',
+      addSite,
+    )
+    .option('--no-cobrowse-sites', 'empty that list')
+    .option(
+      '--webhook <url>',
+      'where links for phone numbers are sent; prints a new secret',
+      parseWebhook,
+    )
+    .option('--no-webhook', 'remove the webhook')
+    .action(setOrg);
+}
