@@ -1,6 +1,106 @@
+import { arrowUp } from 'ionicons/icons';
 import type { JSX } from 'preact';
+import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
+import { type Bubble, CallChat } from '../../client/chat';
+import { errorText, explain, translator } from '../i18n';
 import type { PanelProps } from '../panels/contract';
+import { useCallStore } from '../panels/useCallStore';
+import { Icon } from '../ui/Icon';
+import './chat.css';
 
-export function ChatPanel(_props: PanelProps): JSX.Element | null {
-  return null;
+const t = translator('chat', {
+  empty: 'Messages go to everyone in this call.',
+  messages: 'Messages',
+  message: 'Message',
+  send: 'Send',
+  sending: 'Sending…',
+  you: 'You',
+});
+
+function ChatBubble({ bubble }: { bubble: Bubble }): JSX.Element {
+  const { own, senderName, text, pending, refusal } = bubble;
+  return (
+    <div class={own ? 'chat-message own' : 'chat-message'}>
+      {own && <span class="visually-hidden">{t('you')}</span>}
+      {senderName && <span class="hint">{senderName}</span>}
+      <p dir="auto">{text}</p>
+      {refusal && <span class="error">{errorText(refusal)}</span>}
+      {pending && <span class="hint">{t('sending')}</span>}
+    </div>
+  );
+}
+
+export function ChatPanel({
+  connection,
+  seat,
+  open,
+  setBadge,
+}: PanelProps): JSX.Element {
+  const chat = useCallStore(() => new CallChat(connection, seat));
+  const { bubbles, unread } = chat.state;
+  const [draft, setDraft] = useState('');
+  const [error, setError] = useState<string | null>(null);
+  const log = useRef<HTMLDivElement>(null);
+
+  useLayoutEffect(() => chat.setReading(open), [chat, open]);
+  useEffect(() => setBadge(unread), [setBadge, unread]);
+
+  function send(event: Event): void {
+    event.preventDefault();
+    try {
+      chat.send(draft);
+      setDraft('');
+      log.current?.scrollTo({ top: 0 });
+    } catch (refusal) {
+      setError(explain(refusal));
+    }
+  }
+
+  return (
+    <>
+      <div
+        ref={log}
+        class="chat-log"
+        role="log"
+        aria-label={t('messages')}
+        tabIndex={0}
+      >
+        {bubbles.length === 0 && <p class="hint">{t('empty')}</p>}
+        <div>
+          {bubbles.map(bubble => (
+            <ChatBubble key={bubble.key} bubble={bubble} />
+          ))}
+        </div>
+      </div>
+      {error && (
+        <p class="note danger" role="alert">
+          {error}
+        </p>
+      )}
+      <form class="chat-composer" onSubmit={send}>
+        <input
+          class="input"
+          dir="auto"
+          aria-label={t('message')}
+          placeholder={t('message')}
+          autocomplete="off"
+          enterkeyhint="send"
+          value={draft}
+          onInput={({ currentTarget }) => {
+            setDraft(currentTarget.value);
+            setError(null);
+          }}
+        />
+        <button
+          class="icon-button"
+          aria-label={t('send')}
+          disabled={!draft.trim()}
+          // Keeps the focus in the field, and so a phone's keyboard open.
+          onMouseDown={event => event.preventDefault()}
+        >
+          <Icon src={arrowUp} />
+        </button>
+      </form>
+    </>
+  );
 }

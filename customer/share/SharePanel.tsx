@@ -1,6 +1,49 @@
 import type { JSX } from 'preact';
+import { useEffect } from 'preact/hooks';
+import { CallShare } from '../../client/share';
 import type { PanelProps } from '../panels/contract';
+import { useCallStore } from '../panels/useCallStore';
+import { ItemList } from './ItemList';
+import { SendForm } from './SendForm';
+import { Viewer } from './Viewer';
+import './share.css';
 
-export function SharePanel(_props: PanelProps): JSX.Element | null {
-  return null;
+export function SharePanel({
+  connection,
+  token,
+  seat,
+  open,
+  show,
+  setBadge,
+}: PanelProps): JSX.Element {
+  const share = useCallStore(() => new CallShare(connection, seat));
+  const { items, open: item, showings, unseen } = share.state;
+  const listed = open && !item;
+
+  useEffect(() => {
+    if (showings > 0) {
+      show();
+    }
+  }, [show, showings]);
+  useEffect(() => {
+    if (listed) {
+      share.markSeen();
+    }
+  }, [share, listed, items.length]);
+  useEffect(() => setBadge(unseen.length), [setBadge, unseen.length]);
+
+  return (
+    <>
+      {item && <Viewer key={item.id} item={item} share={share} token={token} />}
+      {/* Kept mounted, so that an upload or a half-typed link outlasts what an agent opens. */}
+      <div class="share-list" hidden={!!item}>
+        <SendForm share={share} token={token} sessionId={seat.session.id} />
+        <ItemList
+          items={items}
+          selfId={seat.id}
+          onOpen={id => share.view(id)}
+        />
+      </div>
+    </>
+  );
 }

@@ -1,0 +1,133 @@
+import type { Seat } from '../protocol/events';
+import type { Shared, SharedItem } from '../protocol/share';
+import { CallStore, type Line } from './callStore';
+import {
+  replay,
+  type ShareEvent,
+  shareEventNames,
+  withPage,
+} from './shareEvents';
+
+export type ShareState = Shared & {
+  /** What this person's viewer holds. */
+  open: SharedItem | null;
+  /** Goes up each time an agent opens something for everyone: the cue to show the panel. */
+  showings: number;
+  /** What other customers and guests sent that this person has not yet seen listed. */
+  unseen: SharedItem[];
+};
+
+/** A linked page may run, but not steer the call's page, download, or use the camera. */
+export const LINK_SANDBOX = 'allow-scripts allow-same-origin allow-forms';
+
+/** One call's shared items, and which of them this person is looking at. */
+export class CallShare extends CallStore<ShareState> {
+  private synced: Shared & { rev: number } = {
+    items: [],
+    shownId: null,
+    rev: 0,
+  };
+  private readonly events: ShareEvent[] = [];
+  private readonly seen = new Set<string>();
+  private openId: string | null = null;
+  /** This person's latest turn, drawn before the server confirms it. */
+  private turn: { id: string; page: number } | null = null;
+
+  constructor(line: Line, seat: Seat) {
+    super(line, seat, {
+      items: [],
+      shownId: null,
+      open: null,
+      showings: 0,
+      unseen: [],
+    });
+  }
+
+  /** Opens an item for this person alone; null goes back to the list. */
+  view(id: string | null): void {
+    this.openId = id;
+    this.publish();
+  }
+
+  markSeen(): void {
+    this.state.unseen.forEach(({ id }) => this.seen.add(id));
+    this.publish();
+  }
+
+  shareContent(contentId: string): Promise<void> {
+    const { sessionId } = this;
+    return this.line.ask('share.item', { sessionId, contentId });
+  }
+
+  shareLink(url: string): Promise<void> {
+    return this.line.ask('share.link', { sessionId: this.sessionId, url });
+  }
+
+  openForAll(id: string): Promise<void> {
+    return this.line.ask('share.open', { sessionId: this.sessionId, id });
+  }
+
+  closeForAll(id: string): Promise<void> {
+    return this.line.ask('share.close', { sessionId: this.sessionId, id });
+  }
+
+  /** If the server does not confirm it, the page goes back to the one that the others see. */
+  turnPage(id: string, page: number): void {
+    const turn = { id, page };
+    const settle = (): void => {
+      if (this.turn === turn) {
+        this.turn = null;
+        this.publish();
+      }
+    };
+    this.turn = turn;
+    this.publish();
+    this.line
+      .ask('share.page', { sessionId: this.sessionId, ...turn })
+      .then(settle, settle);
+  }
+
+  protected listen(): (() => void)[] {
+    return shareEventNames.map(name =>
+      this.line.on(name, data => {
+        if (data.sessionId === this.sessionId) {
+          this.events.push({ name, data } as ShareEvent);
+          this.publish('shown' in data && data.shown ? data.id : null);
+        }
+      }),
+    );
+  }
+
+  protected async catchUp(): Promise<void> {
+    const { sessionId } = this;
+    this.synced = await this.line.ask('share.sync', { sessionId });
+    this.publish();
+  }
+
+  private publish(justShownId: string | null = null): void {
+    const before = this.state;
+    const confirmed = replay(this.synced, this.events);
+    const { items, shownId } = this.turn
+      ? withPage(confirmed, this.turn.id, this.turn.page)
+      : confirmed;
+    const showing =
+      shownId !== null &&
+      (shownId !== before.shownId || shownId === justShownId);
+    if (showing) {
+      this.openId = shownId;
+      this.seen.add(shownId);
+    } else if (shownId === null && this.openId === before.shownId) {
+      this.openId = null;
+    }
+    this.update({
+      items,
+      shownId,
+      open: items.find(({ id }) => id === this.openId) ?? null,
+      showings: before.showings + Number(showing),
+      unseen: items.filter(
+        ({ id, contentId, sharedBy }) =>
+          !contentId && sharedBy !== this.selfId && !this.seen.has(id),
+      ),
+    });
+  }
+}

@@ -1,0 +1,97 @@
+import type {
+  ContentEdit,
+  ContentItem,
+  NewContent,
+} from '../../protocol/content';
+import { Refusal } from '../../protocol/errors';
+import type { Page, PageQuery } from '../../protocol/fields';
+import type { Framing, SharedItem } from '../../protocol/share';
+import { downloadFile } from '../platform/fileDownload';
+import type { LocalFile, PickedFile } from '../platform/sharing.types';
+import { byCursor, type Cursor, queries } from '../store/queries';
+import { accessToken, http, serverUrl } from './client';
+
+const UPLOAD_TIMEOUT_MS = 5 * 60_000;
+
+/** GET /content */
+async function getContent(params: PageQuery): Promise<Page<ContentItem>> {
+  return (await http.get('/content', { params })).data;
+}
+
+/** POST /content */
+export async function postContent(content: NewContent): Promise<void> {
+  await http.post('/content', content);
+}
+
+/** POST /content/uploads */
+export async function uploadContent(
+  title: string,
+  file: PickedFile,
+): Promise<void> {
+  const form = new FormData();
+  form.append('title', title);
+  form.append('file', file.part as Blob);
+  await http.postForm('/content/uploads', form, { timeout: UPLOAD_TIMEOUT_MS });
+}
+
+/** PUT /content/{id} */
+export async function putContent(id: string, edit: ContentEdit): Promise<void> {
+  await http.put(`/content/${id}`, edit);
+}
+
+/** DELETE /content/{id} */
+export async function deleteContent(id: string): Promise<void> {
+  await http.delete(`/content/${id}`);
+}
+
+/** GET /sessions/{id}/shared */
+async function getShared(sessionId: string): Promise<SharedItem[]> {
+  return (await http.get(`/sessions/${sessionId}/shared`)).data.items;
+}
+
+/** GET /shared/{id}/framing */
+async function getFraming(id: string): Promise<Framing> {
+  return (await http.get(`/shared/${id}/framing`)).data;
+}
+
+/** DELETE /shared/{id} */
+export async function deleteShared(id: string): Promise<void> {
+  await http.delete(`/shared/${id}`);
+}
+
+/** GET /files/{id} */
+export async function getFile(
+  id: string,
+  type: 'pdf' | 'image',
+): Promise<LocalFile> {
+  const url = `${serverUrl()}/files/${id}`;
+  try {
+    return await downloadFile(url, await accessToken(), type);
+  } catch (error) {
+    if (error instanceof Refusal && error.code === 'unauthenticated') {
+      return downloadFile(url, await accessToken(true), type);
+    }
+    throw error;
+  }
+}
+
+export const { useContentInfiniteQuery, useSharedQuery, useFramingQuery } =
+  queries.injectEndpoints({
+    endpoints: build => ({
+      content: build.infiniteQuery<Page<ContentItem>, void, Cursor>({
+        infiniteQueryOptions: byCursor,
+        query:
+          ({ pageParam }) =>
+          () =>
+            getContent({ cursor: pageParam }),
+        providesTags: ['Content'],
+      }),
+      shared: build.query<SharedItem[], string>({
+        query: sessionId => () => getShared(sessionId),
+        providesTags: ['Content'],
+      }),
+      framing: build.query<Framing, string>({
+        query: id => () => getFraming(id),
+      }),
+    }),
+  });

@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { assertUploadable } from '../../../client/files';
+import { type ContentItem, contentLimits } from '../../../protocol/content';
+import { deleteContent, useContentInfiniteQuery } from '../../api/content';
+import { useAction } from '../../hooks';
+import { pickFile } from '../../platform/filePicker';
+import type { PickedFile } from '../../platform/sharing.types';
+import { Button, ErrorBanner, PagedList, Screen, Text } from '../kit';
+import { Toolbar } from '../Toolbar';
+import { AddressForm, UploadForm } from './ContentDialogs';
+import { Deletion } from './Deletion';
+import { ContentRow } from './ItemRows';
+
+export function ContentTab(): ReactElement {
+  const { t } = useTranslation('share');
+  const library = useContentInfiniteQuery();
+  const [form, setForm] = useState<{
+    item?: ContentItem;
+    file?: PickedFile;
+  } | null>(null);
+  const close = (): void => setForm(null);
+  const choose = useAction(async () => {
+    const file = await pickFile();
+    if (file) {
+      assertUploadable(file.size);
+      setForm({ file });
+    }
+  });
+
+  return (
+    <Screen>
+      <Toolbar
+        main={
+          <Text variant="detail" color="secondary">
+            {t('content.about')}
+          </Text>
+        }
+      >
+        <Button
+          variant="secondary"
+          icon="link-outline"
+          label={t('content.addByAddress')}
+          onPress={() => setForm({})}
+        />
+        <Button
+          icon="cloud-upload-outline"
+          label={t('content.upload')}
+          onPress={choose.run}
+        />
+      </Toolbar>
+      <ErrorBanner error={choose.error} onDismiss={choose.clear} />
+      <PagedList
+        query={library}
+        keyOf={({ id }) => id}
+        renderRow={item => (
+          <ContentRow
+            item={item}
+            onPress={() => setForm({ item })}
+            actions={
+              <Deletion
+                title={item.title}
+                message={t('content.deleteMessage')}
+                remove={() => deleteContent(item.id)}
+              />
+            }
+          />
+        )}
+        empty={{
+          icon: 'library-outline',
+          title: t('content.empty'),
+          hint: t('content.emptyHint', {
+            megabytes: contentLimits.fileMegabytes,
+          }),
+        }}
+      />
+      {form?.file && <UploadForm file={form.file} onClose={close} />}
+      {form?.item?.uploaded && <UploadForm item={form.item} onClose={close} />}
+      {form && !form.file && !form.item?.uploaded && (
+        <AddressForm item={form.item} onClose={close} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, Linking, StyleSheet } from 'react-native';
+import { Refusal } from '../../../protocol/errors';
+import type { SharedItem } from '../../../protocol/share';
+import { getFile, useFramingQuery } from '../../api/content';
+import { errorText } from '../../i18n';
+import { LINKS_ARE_FRAMED, LinkView } from '../../platform/LinkView';
+import { PdfView } from '../../platform/PdfView';
+import type { PdfViewProps } from '../../platform/sharing.types';
+import { isTransient } from '../../utils/refusals';
+import { Button, EmptyState, LoadFailed, Loading } from '../kit';
+
+type Props = { item: SharedItem } & Pick<PdfViewProps, 'onLoad' | 'onTurn'>;
+
+function NotShown({
+  item,
+  why,
+}: {
+  item: SharedItem;
+  why: string;
+}): ReactElement {
+  const { t } = useTranslation('share');
+  return (
+    <EmptyState
+      icon={item.uploaded ? 'alert-circle-outline' : 'open-outline'}
+      title={t('viewer.notShown')}
+      hint={why}
+      action={
+        !item.uploaded && (
+          <Button
+            label={t('viewer.inBrowser')}
+            onPress={() => Linking.openURL(item.url)}
+          />
+        )
+      }
+    />
+  );
+}
+
+function LinkBody({ item }: Props): ReactElement {
+  const { t } = useTranslation('share');
+  const { data, isLoading } = useFramingQuery(item.id, {
+    skip: !LINKS_ARE_FRAMED,
+  });
+  const [failed, setFailed] = useState(false);
+  if (isLoading) {
+    return <Loading />;
+  }
+  return failed || (LINKS_ARE_FRAMED && !data?.allowed) ? (
+    <NotShown
+      item={item}
+      why={t('viewer.notFramed', { host: new URL(item.url).host })}
+    />
+  ) : (
+    <LinkView
+      url={item.url}
+      title={item.title}
+      onError={() => setFailed(true)}
+    />
+  );
+}
+
+function FileBody({
+  item,
+  onError,
+  ...pdf
+}: Props & { onError: (error: unknown) => void }): ReactElement {
+  const { fileId, title, page } = item;
+  const type = item.type === 'pdf' ? 'pdf' : 'image';
+  const [uri, setUri] = useState<string | null>(null);
+  useEffect(() => {
+    const loading = getFile(fileId!, type);
+    loading.then(file => setUri(file.uri), onError);
+    return () => {
+      loading.then(
+        file => file.erase(),
+        () => {},
+      );
+    };
+  }, [fileId, type, onError]);
+
+  if (!uri) {
+    return <Loading />;
+  }
+  return type === 'pdf' ? (
+    <PdfView uri={uri} title={title} page={page} onError={onError} {...pdf} />
+  ) : (
+    <Image
+      source={{ uri }}
+      accessibilityLabel={title}
+      resizeMode="contain"
+      resizeMethod="resize"
+      onError={() => onError(new Refusal('file_corrupt'))}
+      style={styles.image}
+    />
+  );
+}
+
+/** A shared item itself, or the reason why it cannot be shown. */
+export function ItemBody(props: Props): ReactElement {
+  const [error, setError] = useState<unknown>(null);
+  if (props.item.type === 'link') {
+    return <LinkBody {...props} />;
+  }
+  if (!error) {
+    return <FileBody {...props} onError={setError} />;
+  }
+  return isTransient(error) ? (
+    <LoadFailed error={error} onRetry={() => setError(null)} />
+  ) : (
+    <NotShown item={props.item} why={errorText(error)} />
+  );
+}
+
+const styles = StyleSheet.create({ image: { flex: 1 } });

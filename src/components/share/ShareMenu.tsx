@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { SharedItem } from '../../../protocol/share';
+import { useContentInfiniteQuery } from '../../api/content';
+import { space } from '../../theme';
+import { Button, PagedList, Text } from '../kit';
+import { ContentRow, SharedRow } from './ItemRows';
+import type { ScreenShare } from './useScreenShare';
+
+type Props = {
+  items: SharedItem[];
+  screen: ScreenShare;
+  onOpen: (id: string) => void;
+  onShare: (contentId: string) => void;
+};
+
+function Heading({ text }: { text: string }): ReactElement {
+  return (
+    <Text
+      variant="label"
+      color="secondary"
+      role="heading"
+      style={styles.heading}
+    >
+      {text}
+    </Text>
+  );
+}
+
+/** All that an agent can show: their screen, what the call already has, and the library. */
+export function ShareMenu({
+  items,
+  screen,
+  onOpen,
+  onShare,
+}: Props): ReactElement {
+  const { t } = useTranslation('share');
+  const library = useContentInfiniteQuery();
+  const header = (
+    <>
+      {screen.source && (
+        <View style={styles.screen}>
+          <Button
+            variant="secondary"
+            icon="desktop-outline"
+            label={t(screen.active ? 'screen.stop' : 'screen.start')}
+            onPress={screen.toggle}
+          />
+          {screen.source === 'frames' && (
+            <Text variant="meta" color="secondary">
+              {t('screen.panelOnly')}
+            </Text>
+          )}
+        </View>
+      )}
+      {items.length > 0 && <Heading text={t('sharedInCall')} />}
+      {[...items].reverse().map(item => (
+        <SharedRow key={item.id} item={item} onOpen={() => onOpen(item.id)} />
+      ))}
+      <Heading text={t('library')} />
+    </>
+  );
+  return (
+    <>
+      {!library.data && header}
+      <PagedList
+        query={library}
+        ListHeaderComponent={header}
+        keyOf={({ id }) => id}
+        renderRow={item => (
+          <ContentRow
+            item={item}
+            trailing={
+              <Text variant="rowTitle" color="ink">
+                {t('shareWithAll')}
+              </Text>
+            }
+            onPress={() => onShare(item.id)}
+          />
+        )}
+        empty={{
+          icon: 'library-outline',
+          title: t('libraryEmpty'),
+          hint: t('libraryEmptyHint'),
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.lg },
+  heading: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.lg,
+    paddingBottom: space.xs,
+  },
+});

@@ -1,0 +1,18 @@
+import { mediaTypes } from '../../protocol/content';
+import type { PickFile } from './sharing.types';
+
+export const pickFile: PickFile = () =>
+  new Promise(resolve => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = mediaTypes.join();
+    input.hidden = true;
+    input.onchange = input.oncancel = () => {
+      const file = input.files?.[0];
+      input.remove();
+      resolve(file ? { name: file.name, size: file.size, part: file } : null);
+    };
+    // Safari may collect an input outside the document before it reports the choice.
+    document.body.append(input);
+    input.click();
+  });

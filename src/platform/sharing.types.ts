@@ -1,0 +1,38 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+import type { Refusal } from '../../protocol/errors';
+
+/** `part` is what this platform's `FormData` takes. */
+export type PickedFile = { name: string; size: number; part: unknown };
+
+/** Null if the agent chose nothing. */
+export type PickFile = () => Promise<PickedFile | null>;
+
+export type LocalFile = { uri: string; erase(): void };
+
+/** Copies a file from our own server to this device; rejects with a `Refusal`. */
+export type DownloadFile = (
+  url: string,
+  token: string,
+  type: 'pdf' | 'image',
+) => Promise<LocalFile>;
+
+/** A picture of one view of this app, as a data URL. */
+export type CaptureView = (view: RefObject<View | null>) => Promise<string>;
+
+export type PdfViewProps = {
+  uri: string;
+  title: string;
+  page: number;
+  onLoad: (pages: number) => void;
+  /** The agent swiped to another page. */
+  onTurn: (page: number) => void;
+  onError: (refusal: Refusal) => void;
+};
+
+export type LinkViewProps = {
+  url: string;
+  title: string;
+  /** The page did not load. A browser cannot tell. */
+  onError: () => void;
+};
