@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Delivery, Invitation } from '../../../protocol/sessions';
-import { useAction, useToast } from '../../hooks';
-import { device } from '../../platform/device';
 import { type ColorName, colors, radius, space } from '../../theme';
-import { Button, ErrorBanner, Icon, type IconName, Text } from '../kit';
+import { CopyButton } from '../CopyButton';
+import { Icon, type IconName, Text } from '../kit';
 
 type Props = { invitation: Invitation };
 
@@ -18,13 +17,8 @@ const looks: Record<Delivery, { name: IconName; color: ColorName }> = {
 
 /** The one-time link with Copy, and whether it was sent. A colleague has none. */
 export function InvitationLink({ invitation }: Props): ReactElement | null {
-  const { t } = useTranslation(['party', 'common']);
-  const toast = useToast();
+  const { t } = useTranslation('party');
   const { link, delivery, displayName: name } = invitation;
-  const copy = useAction(async (text: string) => {
-    await device.copyText(text);
-    toast(t('common:copied'));
-  });
   if (!link || !delivery) {
     return null;
   }
@@ -45,15 +39,11 @@ export function InvitationLink({ invitation }: Props): ReactElement | null {
         <Text selectable variant="meta" color="label" style={styles.words}>
           {link}
         </Text>
-        <Button
-          variant="secondary"
-          icon="copy-outline"
-          label={t('common:copy')}
+        <CopyButton
+          value={link}
           accessibilityLabel={t('link.copyNamed', { name })}
-          onPress={() => copy.run(link)}
         />
       </View>
-      <ErrorBanner error={copy.error} />
     </View>
   );
 }
