@@ -1,1 +1,62 @@
-export {};
+import { PortalProvider } from '@gorhom/portal';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { CrashBoundary } from './src/components/CrashBoundary';
+import { Loading } from './src/components/kit';
+import { SafeFrame } from './src/components/SafeFrame';
+import { Toast } from './src/components/Toast';
+import { Workstation } from './src/components/Workstation';
+import { useAppDispatch, useAppSelector } from './src/hooks';
+import './src/i18n';
+import { SystemBars } from './src/platform/SystemBars';
+import { SignInScreen } from './src/screens/SignInScreen';
+import { createStore } from './src/store';
+import { restoreSignIn } from './src/store/auth';
+import { colors } from './src/theme';
+
+function Gate(): ReactElement {
+  const dispatch = useAppDispatch();
+  const phase = useAppSelector(state => state.auth.phase);
+  useEffect(() => void dispatch(restoreSignIn()), [dispatch]);
+
+  if (phase === 'signedIn' || phase === 'signingOut') {
+    return <Workstation />;
+  }
+  return (
+    <SafeFrame>
+      <SystemBars hidden={false} overDark={false} />
+      {phase === 'restoring' ? <Loading /> : <SignInScreen />}
+    </SafeFrame>
+  );
+}
+
+export default function App(): ReactElement {
+  const [store] = useState(createStore);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <Provider store={store}>
+            <PortalProvider>
+              <CrashBoundary>
+                <Gate />
+              </CrashBoundary>
+              <Toast />
+            </PortalProvider>
+          </Provider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.surface },
+});

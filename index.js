@@ -1,9 +1,7 @@
-/**
- * @format
- */
-
+// First, since other modules use its polyfills as they load.
+import './src/platform/setUp';
 import { AppRegistry } from 'react-native';
 import App from './App';
-import { name as appName } from './app.json';
+import { name } from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+AppRegistry.registerComponent(name, () => App);

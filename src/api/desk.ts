@@ -59,15 +59,17 @@ export async function postLeave(
   );
 }
 
-export const { useQueueInfiniteQuery } = queries.injectEndpoints({
-  endpoints: build => ({
-    queue: build.infiniteQuery<Page<CallRequest>, void, Cursor>({
-      infiniteQueryOptions: byCursor,
-      query:
-        ({ pageParam }) =>
-        () =>
-          getQueue(pageParam),
-      providesTags: ['Queue'],
+export const { useAuthConfigQuery, useQueueInfiniteQuery } =
+  queries.injectEndpoints({
+    endpoints: build => ({
+      authConfig: build.query<AuthConfig, void>({ query: () => getAuthConfig }),
+      queue: build.infiniteQuery<Page<CallRequest>, void, Cursor>({
+        infiniteQueryOptions: byCursor,
+        query:
+          ({ pageParam }) =>
+          () =>
+            getQueue(pageParam),
+        providesTags: ['Queue'],
+      }),
     }),
-  }),
-});
+  });

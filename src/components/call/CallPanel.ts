@@ -13,6 +13,8 @@ export type CallPanel = {
   id: PanelId;
   icon: IconName;
   label: () => string;
+  /** Under its button, where the label is too long for one line. */
+  caption?: () => string;
   /** Takes most of the screen, for a page or a document. */
   wide?: boolean;
   /** Once opened, the body stays mounted and hidden until the call ends. */

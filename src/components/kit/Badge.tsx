@@ -15,6 +15,7 @@ export function Badge({ label, tone = 'neutral', icon }: Props): ReactElement {
       {icon && <Icon name={icon} size={13} color={color} />}
       <Text
         variant="badge"
+        tabular
         color={color}
         numberOfLines={1}
         style={styles.label}

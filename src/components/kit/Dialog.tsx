@@ -1,5 +1,11 @@
-import { Portal } from '@gorhom/portal';
-import type { ReactElement, ReactNode } from 'react';
+import { Portal, PortalHost } from '@gorhom/portal';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useId,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,19 +15,34 @@ import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { Text } from './Text';
 
-export const DIALOG_HOST = 'dialogs';
+const HostName = createContext<string | undefined>(undefined);
+
+/** Draws its children's dialogs over them, and so under whatever the root stacks above. */
+export function DialogLayer({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const name = useId();
+  return (
+    <HostName value={name}>
+      {children}
+      <PortalHost name={name} />
+    </HostName>
+  );
+}
 
 type Props = { title: string; onClose: () => void; children: ReactNode };
 
 /**
- * Open while it is rendered. It is drawn in the root's overlay, since a native modal would
+ * Open while it is rendered. It is drawn by the nearest layer, since a native modal would
  * cover a ringing call. Its children get there a render late, so a form in it must keep its
  * state in one of those children, or the caret jumps.
  */
 export function Dialog({ title, onClose, children }: Props): ReactElement {
   useBackButton(true, onClose);
   return (
-    <Portal hostName={DIALOG_HOST}>
+    <Portal hostName={useContext(HostName)}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
           <ScrollView

@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
   },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

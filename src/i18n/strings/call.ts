@@ -6,7 +6,6 @@ export const call = {
     missed: 'Missed call from {{name}}',
     secondsLeft_one: '{{count}} second left',
     secondsLeft_other: '{{count}} seconds left',
-    seconds: '{{seconds}} s',
     private: "They can't see or hear you until you accept.",
     kind: {
       call: 'Incoming call',
@@ -17,8 +16,6 @@ export const call = {
     },
   },
   channel: { web: 'Web', mobile: 'Mobile' },
-  title: 'Call with {{name}}',
-  elapsed: 'Call time',
   people: '{{count}} people',
   controls: {
     label: 'Call controls',
@@ -33,7 +30,6 @@ export const call = {
     exitFullscreenShort: 'Exit',
     end: 'End',
     unread: '{{label}}, {{count}} new',
-    active: '{{label}}, active',
   },
   quality: {
     unknown: 'Connecting',

@@ -44,7 +44,6 @@ export const desk = {
         "You were set to Away because calls can't ring while the app is in the background.",
     },
     offline: "You're offline, so calls can't reach you. Reconnecting…",
-    connecting: 'Connecting…',
     finishWrapUp: 'Finish wrap-up',
   },
   skills: {
@@ -58,7 +57,8 @@ export const desk = {
     emptyHint: 'Calls for your skills appear here as they come in.',
     priority: 'Priority {{priority}}',
     ringing: 'Ringing',
-    waited: 'Waiting for {{time}}',
+    offline: 'No connection',
+    offlineHint: 'Waiting calls will show again once you are back online.',
   },
   permissions: {
     camera:
@@ -99,7 +99,6 @@ export const desk = {
   },
   crash: {
     title: 'Something went wrong',
-    hint: 'Your notes are kept, and a call can be rejoined for 30 seconds.',
-    action: 'Continue',
+    hint: 'Your notes are kept.',
   },
 } as const;

@@ -20,12 +20,9 @@ export const records = {
     "This device couldn't store your notes. Save them before you close the app.",
   wrapUp: {
     title: 'Wrap-up',
-    later: 'Later',
     dropped: 'The connection was lost, so this call ended.',
     countdown: { available: 'Available in {{time}}', away: 'Away in {{time}}' },
     goAway: 'Go Away afterwards',
-    goAwayHint: 'Take a break instead of the next call.',
-    overtime: 'Wrap-up time is over. Your notes are kept until you save them.',
   },
   refused: {
     banner: "Your notes for {{name}} weren't saved.",

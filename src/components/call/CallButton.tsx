@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../theme';
+import { Icon, type IconName, Text, Touchable } from '../kit';
+
+const MOST_SHOWN = 99;
+
+type Props = {
+  icon: IconName;
+  caption: string;
+  /** Where the caption is short for it. */
+  label?: string;
+  look?: 'plain' | 'on' | 'danger';
+  expanded?: boolean;
+  badge?: number | boolean;
+  disabled?: boolean;
+  onPress: () => void;
+};
+
+export function CallButton({
+  icon,
+  caption,
+  label = caption,
+  look = 'plain',
+  expanded,
+  badge,
+  disabled,
+  onPress,
+}: Props): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      aria-expanded={expanded}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <View style={[styles.disc, styles[look]]}>
+        <Icon name={icon} size={22} color={look === 'on' ? 'ink' : 'onInk'} />
+        {badge === true && <View style={styles.dot} />}
+        {typeof badge === 'number' && badge > 0 && (
+          <View style={styles.count}>
+            <Text variant="badge" color="onInk">
+              {Math.min(badge, MOST_SHOWN)}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text
+        variant="meta"
+        color="onInkSecondary"
+        numberOfLines={2}
+        style={styles.caption}
+      >
+        {caption}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: 68, alignItems: 'center', gap: space.xs },
+  disc: {
+    width: 48,
+    height: 48,
+    borderRadius: radius.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  plain: { backgroundColor: colors.onInkRaised },
+  on: { backgroundColor: colors.surface },
+  danger: { width: 64, backgroundColor: colors.danger },
+  caption: { textAlign: 'center' },
+  dot: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: 12,
+    height: 12,
+    borderRadius: radius.full,
+    backgroundColor: colors.onInkGood,
+  },
+  count: {
+    position: 'absolute',
+    top: -4,
+    right: -6,
+    minWidth: 20,
+    paddingHorizontal: 5,
+    paddingVertical: 2,
+    alignItems: 'center',
+    borderRadius: radius.full,
+    backgroundColor: colors.danger,
+  },
+});

@@ -1,0 +1,127 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Seat } from '../../../protocol/events';
+import { useAppDispatch, useAppSelector, useConnection } from '../../hooks';
+import { mediaRoom, useMediaState } from '../../media';
+import { leaveCall } from '../../store/calls';
+import {
+  fullscreenToggled,
+  panelClosed,
+  panelOpened,
+} from '../../store/callView';
+import { space } from '../../theme';
+import { CallButton } from './CallButton';
+import type { CallPanel } from './CallPanel';
+import { panels } from './panels';
+
+type Props = { seat: Seat };
+
+function DeviceButtons(): ReactElement {
+  const { t } = useTranslation('call', { keyPrefix: 'controls' });
+  const { muted, cameraOn, canSwitchCamera } = useMediaState(mediaRoom);
+  return (
+    <>
+      <CallButton
+        icon={muted ? 'mic-off' : 'mic'}
+        caption={t(muted ? 'unmute' : 'mute')}
+        look={muted ? 'on' : 'plain'}
+        onPress={() => mediaRoom.mute(!muted)}
+      />
+      <CallButton
+        icon={cameraOn ? 'videocam' : 'videocam-off'}
+        caption={t(cameraOn ? 'cameraOff' : 'cameraOn')}
+        look={cameraOn ? 'plain' : 'on'}
+        onPress={() => mediaRoom.camera(!cameraOn)}
+      />
+      {canSwitchCamera && (
+        <CallButton
+          icon="camera-reverse"
+          caption={t('switchCameraShort')}
+          label={t('switchCamera')}
+          disabled={!cameraOn}
+          onPress={() => mediaRoom.switchCamera()}
+        />
+      )}
+    </>
+  );
+}
+
+function PanelButton({
+  seat,
+  panel,
+}: Props & { panel: CallPanel }): ReactElement {
+  const { t } = useTranslation('call', { keyPrefix: 'controls' });
+  const dispatch = useAppDispatch();
+  const isOpen = useAppSelector(
+    ({ callView }) => callView.panel === panel.id && !callView.fullscreen,
+  );
+  const badge = panel.useBadge?.(seat);
+  const disabled = panel.useDisabled?.(seat);
+  const label = panel.label();
+  return (
+    <CallButton
+      icon={panel.icon}
+      caption={panel.caption?.() ?? label}
+      label={
+        typeof badge === 'number' && badge > 0
+          ? t('unread', { label, count: badge })
+          : label
+      }
+      look={isOpen ? 'on' : 'plain'}
+      expanded={isOpen}
+      badge={badge}
+      disabled={disabled}
+      onPress={() => dispatch(isOpen ? panelClosed() : panelOpened(panel.id))}
+    />
+  );
+}
+
+export function CallControls({ seat }: Props): ReactElement {
+  const { t } = useTranslation('call', { keyPrefix: 'controls' });
+  const dispatch = useAppDispatch();
+  const connection = useConnection();
+  const fullscreen = useAppSelector(state => state.callView.fullscreen);
+  return (
+    <View role="toolbar" aria-label={t('label')} style={styles.bar}>
+      <View style={styles.group}>
+        <DeviceButtons />
+        <CallButton
+          icon={fullscreen ? 'contract' : 'expand'}
+          caption={t(fullscreen ? 'exitFullscreenShort' : 'fullscreen')}
+          label={t(fullscreen ? 'exitFullscreen' : 'fullscreen')}
+          onPress={() => dispatch(fullscreenToggled())}
+        />
+      </View>
+      <View style={styles.group}>
+        {panels.map(panel => (
+          <PanelButton key={panel.id} seat={seat} panel={panel} />
+        ))}
+      </View>
+      <CallButton
+        icon="call"
+        caption={t('end')}
+        look="danger"
+        onPress={() => dispatch(leaveCall(connection.now()))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: space.sm,
+    paddingHorizontal: space.sm,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+  },
+  group: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.sm,
+  },
+});

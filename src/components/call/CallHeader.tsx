@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Seat } from '../../../protocol/events';
+import type { Quality } from '../../../protocol/media';
+import { useAppSelector } from '../../hooks';
+import { mediaRoom, useMediaState } from '../../media';
+import { selectOnline, selectStatus } from '../../store/selectors';
+import { type ColorName, space } from '../../theme';
+import { Clock } from '../Clock';
+import { Icon, StatusBadge, Text } from '../kit';
+
+const qualityColors: Record<Quality, ColorName> = {
+  unknown: 'onInkSecondary',
+  good: 'onInkGood',
+  fair: 'onInkWarning',
+  poor: 'onInkDanger',
+};
+
+function QualityMeter(): ReactElement {
+  const { t } = useTranslation('call');
+  const { quality } = useMediaState(mediaRoom);
+  return (
+    <View style={styles.quality}>
+      <Icon
+        name={quality === 'good' ? 'cellular' : 'cellular-outline'}
+        size={16}
+        color={qualityColors[quality]}
+      />
+      <Text variant="label" color={qualityColors[quality]}>
+        {t(`quality.${quality}`)}
+      </Text>
+    </View>
+  );
+}
+
+export function CallHeader({
+  seat: { session },
+}: {
+  seat: Seat;
+}): ReactElement {
+  const { t } = useTranslation('call');
+  const status = useAppSelector(selectStatus);
+  const online = useAppSelector(selectOnline);
+  const count = session.participants.length;
+  const facts = [session.skillName, count > 2 && t('people', { count })]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.words}>
+        <Text variant="title" color="onInk" role="heading" numberOfLines={1}>
+          {session.partyName}
+        </Text>
+        {facts ? (
+          <Text variant="label" color="onInkSecondary" numberOfLines={1}>
+            {facts}
+          </Text>
+        ) : null}
+      </View>
+      {online && <QualityMeter />}
+      <Clock
+        since={session.startedAt}
+        variant="rowTitle"
+        color="onInk"
+        testID="call-time"
+      />
+      <StatusBadge status={status} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1 },
+  quality: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

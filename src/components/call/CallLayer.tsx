@@ -1,0 +1,164 @@
+import { memo, type ReactElement, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Seat } from '../../../protocol/events';
+import type { Offer } from '../../../protocol/offers';
+import { serverUrl } from '../../api/client';
+import { useAppSelector, useLandscape } from '../../hooks';
+import { Stage } from '../../media';
+import { SystemBars } from '../../platform/SystemBars';
+import { selectOffer, selectSeat } from '../../store/selectors';
+import { colors, radius, space } from '../../theme';
+import { DialogLayer } from '../kit';
+import { DiallingView } from '../party/DiallingView';
+import { CallControls } from './CallControls';
+import { CallHeader } from './CallHeader';
+import { CallNotices } from './CallNotices';
+import { IncomingSheet, SHEET_WIDTH } from './IncomingSheet';
+import { PanelHost } from './PanelHost';
+import { useCallChrome } from './useCallChrome';
+
+type Props = { seat: Seat | null; offer: Offer | null };
+
+const KeptStage = memo(Stage);
+
+/** The stage keeps its place in this tree in every state, since unmounting it would end the call. */
+const CallLayout = memo(function CallLayout({
+  seat,
+  offer,
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const landscape = useLandscape();
+  const previewFrame = useAppSelector(state => state.callView.previewFrame);
+  const { fullscreen, shown, reveal } = useCallChrome(
+    seat !== null,
+    offer !== null,
+  );
+  const [sheetHeight, setSheetHeight] = useState(0);
+
+  const dialling = seat?.session.state === 'connecting';
+  const live = dialling ? null : seat;
+  const idle = !seat && !offer;
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+  const bar = [sides, fullscreen && styles.floating, !shown && styles.hidden];
+  const preview = previewFrame ? [styles.preview, previewFrame] : styles.parked;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={seat !== null}
+      style={[
+        styles.layer,
+        seat ? styles.inCall : offer ? styles.ringing : styles.idle,
+      ]}
+    >
+      <SystemBars hidden={fullscreen} overDark={!idle} />
+      {live && (
+        <View
+          key={live.session.id}
+          style={[bar, styles.top, { paddingTop: insets.top }]}
+        >
+          <CallHeader seat={live} />
+          <CallNotices seat={live} />
+        </View>
+      )}
+      <View
+        style={[
+          styles.body,
+          seat && landscape && styles.sideBySide,
+          seat && !fullscreen && sides,
+          dialling && {
+            paddingTop: insets.top + space.sm,
+            paddingBottom: insets.bottom + space.sm,
+          },
+          offer && [
+            styles.aboveSheet,
+            {
+              paddingTop: insets.top + space.lg,
+              paddingBottom: sheetHeight + space.md,
+            },
+          ],
+        ]}
+      >
+        <View
+          aria-hidden={idle && !previewFrame}
+          collapsable={false}
+          style={seat ? styles.stage : offer ? styles.selfView : preview}
+        >
+          <KeptStage serverUrl={serverUrl()} />
+        </View>
+        {live && <PanelHost key={live.session.id} seat={live} />}
+        {seat && dialling && (
+          <View style={styles.body}>
+            <DiallingView seat={seat} />
+          </View>
+        )}
+      </View>
+      {live && (
+        <View
+          onTouchStart={reveal}
+          onPointerMove={reveal}
+          style={[bar, styles.bottom, { paddingBottom: insets.bottom }]}
+        >
+          <CallControls seat={live} />
+        </View>
+      )}
+      {offer && (
+        <IncomingSheet key={offer.id} offer={offer} onHeight={setSheetHeight} />
+      )}
+    </KeyboardAvoidingView>
+  );
+});
+
+/** The render that follows Accept is deferred, so that the first frame does not wait for it. */
+export function CallLayer(): ReactElement {
+  const seat = useDeferredValue(useAppSelector(selectSeat));
+  const offer = useDeferredValue(useAppSelector(selectOffer));
+  return (
+    <DialogLayer>
+      <CallLayout seat={seat} offer={offer} />
+    </DialogLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0 },
+  idle: { pointerEvents: 'none' },
+  ringing: { backgroundColor: colors.scrim },
+  inCall: { backgroundColor: colors.ink },
+  top: { top: 0 },
+  bottom: { bottom: 0 },
+  floating: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    backgroundColor: colors.onInkScrim,
+  },
+  hidden: { display: 'none' },
+  body: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  aboveSheet: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.lg,
+  },
+  stage: { flex: 1 },
+  selfView: {
+    flex: 1,
+    width: '100%',
+    maxWidth: SHEET_WIDTH,
+    maxHeight: (SHEET_WIDTH * 9) / 16,
+    borderRadius: radius.dialog,
+    overflow: 'hidden',
+    backgroundColor: colors.ink,
+  },
+  preview: {
+    position: 'absolute',
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: colors.ink,
+  },
+  parked: { position: 'absolute', width: 1, height: 1, opacity: 0 },
+});

@@ -1,0 +1,84 @@
+import { type ReactElement, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Seat } from '../../../protocol/events';
+import { useAppDispatch, useAppSelector, useLandscape } from '../../hooks';
+import { panelClosed } from '../../store/callView';
+import { colors, radius, space } from '../../theme';
+import { CrashBoundary } from '../CrashBoundary';
+import { Header, IconButton } from '../kit';
+import type { CallPanel } from './CallPanel';
+import { panels } from './panels';
+
+type Props = { seat: Seat };
+
+function Panel({
+  seat,
+  panel,
+}: Props & { panel: CallPanel }): ReactElement | null {
+  const { t } = useTranslation('call');
+  const dispatch = useAppDispatch();
+  const landscape = useLandscape();
+  const chosen = useAppSelector(state => state.callView.panel === panel.id);
+  const fullscreen = useAppSelector(state => state.callView.fullscreen);
+  const close = useCallback(() => void dispatch(panelClosed()), [dispatch]);
+  const [wasOpened, setWasOpened] = useState(false);
+  if (chosen && !wasOpened) {
+    setWasOpened(true);
+  }
+  if (!chosen && !(wasOpened && panel.keepMounted)) {
+    return null;
+  }
+
+  const label = panel.label();
+  const isOpen = chosen && !fullscreen;
+  const narrow = landscape ? styles.narrowBeside : styles.narrowBelow;
+  return (
+    <View
+      role="region"
+      aria-label={label}
+      style={[
+        styles.panel,
+        landscape ? styles.beside : styles.below,
+        panel.wide ? styles.wide : narrow,
+        !isOpen && styles.hidden,
+      ]}
+    >
+      <Header title={label}>
+        <IconButton
+          icon="close"
+          label={t('closePanel', { label })}
+          onPress={close}
+        />
+      </Header>
+      <CrashBoundary>
+        <panel.Body seat={seat} isOpen={isOpen} close={close} />
+      </CrashBoundary>
+    </View>
+  );
+}
+
+/** The open panel: beside the video in landscape, and below it in portrait. */
+export function PanelHost({ seat }: Props): ReactElement {
+  return (
+    <>
+      {panels.map(panel => (
+        <Panel key={panel.id} seat={seat} panel={panel} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+  },
+  beside: { marginRight: space.sm, marginVertical: space.sm },
+  below: { marginHorizontal: space.sm, marginBottom: space.sm },
+  narrowBeside: { width: 400 },
+  narrowBelow: { flex: 1.2 },
+  wide: { flex: 2.8 },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { CallRequest } from '../../../protocol/queue';
+import { useQueueInfiniteQuery } from '../../api/desk';
+import { useAppSelector } from '../../hooks';
+import { space } from '../../theme';
+import { Clock } from '../Clock';
+import { Badge, EmptyState, ListRow, PagedList, Text } from '../kit';
+
+function WaitingRow({ request }: { request: CallRequest }): ReactElement {
+  const { t } = useTranslation(['desk', 'call']);
+  const { channel, priority } = request;
+  return (
+    <ListRow
+      icon={channel === 'web' ? 'globe-outline' : 'phone-portrait-outline'}
+      title={request.customerName}
+      subtitle={`${request.skillName} · ${t(`call:channel.${channel}`)}`}
+      trailing={
+        <>
+          {request.state === 'offered' && (
+            <Badge tone="good" icon="call" label={t('queue.ringing')} />
+          )}
+          <Badge
+            tone={priority > 0 ? 'warning' : 'neutral'}
+            icon={priority > 0 ? 'flag' : undefined}
+            label={t('queue.priority', { priority })}
+          />
+          <Clock
+            since={request.createdAt}
+            variant="rowTitle"
+            style={styles.wait}
+          />
+        </>
+      }
+    />
+  );
+}
+
+export function WaitingCalls(): ReactElement {
+  const { t } = useTranslation('desk');
+  const query = useQueueInfiniteQuery();
+  // A queue that is no longer live would show callers who have gone.
+  const stale = useAppSelector(
+    state => state.desk.link.status === 'reconnecting',
+  );
+  return (
+    <View style={styles.pane}>
+      <Text variant="rowTitle" role="heading" style={styles.title}>
+        {t('queue.title')}
+      </Text>
+      {stale ? (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t('queue.offline')}
+          hint={t('queue.offlineHint')}
+        />
+      ) : (
+        <PagedList
+          query={query}
+          keyOf={request => request.id}
+          renderRow={request => <WaitingRow request={request} />}
+          empty={{
+            icon: 'people-outline',
+            title: t('queue.empty'),
+            hint: t('queue.emptyHint'),
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  title: { padding: space.lg, paddingBottom: space.sm },
+  wait: { minWidth: 48, textAlign: 'right' },
+});

@@ -1,0 +1,39 @@
+import i18next from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BLANK_DRAFT, useDraft } from '../../hooks/useDraft';
+import { space } from '../../theme';
+import type { CallPanel, PanelProps } from '../call/CallPanel';
+import { Text } from '../kit';
+import { NotesField } from './NotesField';
+
+function NotesBody({ seat }: PanelProps): ReactElement {
+  const { t } = useTranslation('records');
+  const [{ notes }, change] = useDraft(seat.session.id, BLANK_DRAFT);
+  return (
+    <View style={styles.body}>
+      <NotesField
+        value={notes}
+        onChangeText={text => change({ notes: text })}
+        containerStyle={styles.fill}
+        style={styles.fill}
+      />
+      <Text variant="meta" color="secondary">
+        {t('notes.private')}
+      </Text>
+    </View>
+  );
+}
+
+export const notesPanel: CallPanel = {
+  id: 'notes',
+  icon: 'create',
+  label: () => i18next.t('notes.label', { ns: 'records' }),
+  Body: NotesBody,
+};
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: space.xs, padding: space.lg },
+  fill: { flex: 1, minHeight: 0 },
+});

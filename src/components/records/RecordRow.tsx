@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatDuration } from '../../../client/duration';
+import { tidyLine } from '../../../protocol/fields';
+import type { CallRecord, Outcome } from '../../../protocol/records';
+import { useAppSelector, useConnection } from '../../hooks';
+import type { Draft, Save } from '../../store/notes';
+import { space, type Tone } from '../../theme';
+import { formatTime } from '../../utils/formatTime';
+import { Badge, ListRow, Text } from '../kit';
+
+const SNIPPET_LENGTH = 200;
+
+const outcomeTones: Record<Outcome, Tone> = {
+  resolved: 'good',
+  followup: 'neutral',
+  escalated: 'neutral',
+  dropped: 'danger',
+};
+
+type BadgeProps = { record: CallRecord; queued?: Save; draft?: Draft };
+
+/** Where a record stands: what this device still holds of it comes before what the server has. */
+export function RecordBadge({
+  record,
+  queued,
+  draft,
+}: BadgeProps): ReactElement {
+  const { t } = useTranslation('records');
+  if (queued) {
+    return queued.refusal ? (
+      <Badge tone="danger" icon="alert-circle" label={t('recent.notSaved')} />
+    ) : (
+      <Badge tone="warning" icon="cloud-upload" label={t('willSync')} />
+    );
+  }
+  if (record.outcome) {
+    return draft &&
+      (draft.notes !== record.notes || draft.outcome !== record.outcome) ? (
+      <Badge tone="warning" icon="create" label={t('recent.draft')} />
+    ) : (
+      <Badge
+        tone={outcomeTones[record.outcome]}
+        label={t(`outcome.${record.outcome}`)}
+      />
+    );
+  }
+  return record.answered ? (
+    <Badge tone="warning" icon="create" label={t('recent.needsWrapUp')} />
+  ) : (
+    <Badge label={t('recent.noAnswer')} />
+  );
+}
+
+type Props = { record: CallRecord; isOwn: boolean };
+
+export const RecordRow = memo(function RecordRow({
+  record,
+  isOwn,
+}: Props): ReactElement {
+  const { t } = useTranslation('records');
+  const navigation = useNavigation();
+  const connection = useConnection();
+  const queued = useAppSelector(({ notes }) =>
+    isOwn ? notes.outbox[record.sessionId] : undefined,
+  );
+  const draft = useAppSelector(({ notes }) =>
+    isOwn ? notes.drafts[record.sessionId] : undefined,
+  );
+  const facts = [
+    t(`direction.${record.direction}`),
+    record.skillName,
+    formatTime(record.startedAt, connection.now()),
+    !isOwn && record.agentName,
+  ];
+  return (
+    <ListRow
+      icon={record.direction === 'inbound' ? 'arrow-down' : 'arrow-up'}
+      title={record.partyName}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      snippet={tidyLine(
+        (draft ?? queued ?? record).notes.slice(0, SNIPPET_LENGTH),
+      )}
+      onPress={() => navigation.navigate('CallDetail', { record })}
+      trailing={
+        <View style={styles.trailing}>
+          <RecordBadge record={record} queued={queued} draft={draft} />
+          <Text
+            variant="detail"
+            color="secondary"
+            tabular
+            style={styles.duration}
+          >
+            {formatDuration(record.durationSec)}
+          </Text>
+        </View>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  duration: { minWidth: 44, textAlign: 'right' },
+});

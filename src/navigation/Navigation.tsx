@@ -1,0 +1,57 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo, type ReactElement, useState } from 'react';
+import { CallDetailScreen } from '../screens/CallDetailScreen';
+import { ConnectionLogScreen } from '../screens/ConnectionLogScreen';
+import { ContactEditScreen } from '../screens/ContactEditScreen';
+import { WrapUpScreen } from '../screens/WrapUpScreen';
+import { colors } from '../theme';
+import { Main } from './Main';
+import type { Routes } from './routes';
+import { WrapUpOpener } from './WrapUpOpener';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const theme: Theme = {
+  ...DefaultTheme,
+  colors: {
+    primary: colors.ink,
+    background: colors.surface,
+    card: colors.surface,
+    text: colors.text,
+    border: colors.hairline,
+    notification: colors.danger,
+  },
+};
+
+export const Navigation = memo(function Navigation(): ReactElement {
+  const [ready, setReady] = useState(false);
+  return (
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Main} />
+        <Stack.Screen
+          name="WrapUp"
+          component={WrapUpScreen}
+          options={{ animation: 'none' }}
+        />
+        <Stack.Screen name="CallDetail" component={CallDetailScreen} />
+        <Stack.Screen name="ContactEdit" component={ContactEditScreen} />
+        <Stack.Screen name="ConnectionLog">
+          {({ navigation }) => (
+            <ConnectionLogScreen onBack={navigation.goBack} />
+          )}
+        </Stack.Screen>
+      </Stack.Navigator>
+      {ready && <WrapUpOpener />}
+    </NavigationContainer>
+  );
+});

@@ -1,0 +1,20 @@
+import type { MaterialTopTabNavigationOptions } from '@react-navigation/material-top-tabs';
+import { colors, space, type } from '../theme';
+
+/** The look of every row of top tabs. A tab loads when it is first opened. */
+export const topTabOptions: MaterialTopTabNavigationOptions = {
+  lazy: true,
+  tabBarScrollEnabled: true,
+  tabBarActiveTintColor: colors.ink,
+  tabBarInactiveTintColor: colors.secondary,
+  tabBarLabelStyle: { ...type.rowTitle, margin: 0 },
+  tabBarItemStyle: { width: 112, paddingHorizontal: space.sm },
+  tabBarIndicatorStyle: { backgroundColor: colors.ink },
+  tabBarStyle: {
+    elevation: 0,
+    boxShadow: 'none',
+    shadowOpacity: 0,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+};

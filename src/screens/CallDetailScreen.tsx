@@ -1,0 +1,178 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatDuration } from '../../client/duration';
+import type { CallRecord } from '../../protocol/records';
+import { deleteNotes, useRecordQuery } from '../api/records';
+import {
+  Button,
+  ConfirmDialog,
+  ErrorBanner,
+  FormScroll,
+  Header,
+  Screen,
+  Text,
+} from '../components/kit';
+import { RecordForm } from '../components/records/RecordForm';
+import { RecordBadge } from '../components/records/RecordRow';
+import {
+  useAction,
+  useAppDispatch,
+  useAppSelector,
+  useConnection,
+  useMe,
+  useToast,
+} from '../hooks';
+import type { ScreenProps } from '../navigation/routes';
+import { draftDiscarded } from '../store/notes';
+import { queries } from '../store/queries';
+import { colors, radius, space } from '../theme';
+import { formatTime } from '../utils/formatTime';
+
+type Props = { record: CallRecord };
+
+function Facts({ record }: Props): ReactElement {
+  const { t } = useTranslation('records');
+  const connection = useConnection();
+  const facts = [
+    [t('detail.direction'), t(`direction.${record.direction}`)],
+    [t('detail.started'), formatTime(record.startedAt, connection.now())],
+    [t('detail.duration'), formatDuration(record.durationSec)],
+    [t('detail.skill'), record.skillName],
+    [t('detail.agent'), record.agentName],
+  ];
+  return (
+    <View style={styles.facts}>
+      {facts.map(
+        ([label, value]) =>
+          value && (
+            <View key={label} style={styles.fact}>
+              <Text variant="meta" color="secondary">
+                {label}
+              </Text>
+              <Text variant="rowTitle">{value}</Text>
+            </View>
+          ),
+      )}
+    </View>
+  );
+}
+
+function DeleteNotes({ record: { sessionId } }: Props): ReactElement {
+  const { t } = useTranslation(['records', 'common']);
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const [asking, setAsking] = useState(false);
+  const remove = useAction(async () => {
+    await deleteNotes(sessionId);
+    dispatch(queries.util.invalidateTags(['Calls']));
+    setAsking(false);
+    toast(t('detail.deleted'));
+  });
+  return (
+    <>
+      <Button
+        variant="dangerText"
+        label={t('detail.deleteNotes')}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <ConfirmDialog
+          destructive
+          title={t('detail.deleteTitle')}
+          message={t('detail.deleteMessage')}
+          confirmLabel={t('common:delete')}
+          busy={remove.busy}
+          error={remove.error}
+          onConfirm={remove.run}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function CallDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'CallDetail'>): ReactElement {
+  const { t } = useTranslation('records');
+  const dispatch = useAppDispatch();
+  const { sessionId, agentId } = route.params.record;
+  const {
+    data: record = route.params.record,
+    error,
+    refetch,
+  } = useRecordQuery({ sessionId, agentId });
+  const isOwn = useMe().id === agentId;
+  const queued = useAppSelector(({ notes }) =>
+    isOwn ? notes.outbox[sessionId] : undefined,
+  );
+  const draft = useAppSelector(({ notes }) =>
+    isOwn ? notes.drafts[sessionId] : undefined,
+  );
+  const { outcome, notes, version, dropped } = record;
+
+  return (
+    <Screen>
+      <Header
+        title={record.partyName}
+        subtitle={t('detail.title')}
+        onBack={navigation.goBack}
+      >
+        <RecordBadge record={record} queued={queued} draft={draft} />
+      </Header>
+      <ErrorBanner error={error} onRetry={refetch} />
+      <FormScroll>
+        <Facts record={record} />
+        {isOwn ? (
+          <RecordForm
+            sessionId={sessionId}
+            partyName={record.partyName}
+            start={{
+              outcome: outcome ?? (dropped ? 'dropped' : null),
+              notes,
+              baseVersion: version,
+            }}
+            onDone={() => navigation.isFocused() && navigation.goBack()}
+          >
+            {draft && (
+              <Button
+                variant="text"
+                label={t('detail.discardChanges')}
+                onPress={() => dispatch(draftDiscarded(sessionId))}
+              />
+            )}
+            {!draft && !queued && notes ? (
+              <DeleteNotes record={record} />
+            ) : null}
+          </RecordForm>
+        ) : (
+          <View style={styles.fact}>
+            <Text variant="label" color="label">
+              {t('notes.label')}
+            </Text>
+            <Text selectable color={notes ? 'text' : 'secondary'}>
+              {notes || t('notes.none')}
+            </Text>
+          </View>
+        )}
+      </FormScroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.lg,
+    padding: space.lg,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radius.card,
+    backgroundColor: colors.raised,
+  },
+  fact: { maxWidth: '100%', gap: space.xs },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Screen } from '../components/kit';
+import {
+  CaptureBanner,
+  NotificationsBanner,
+} from '../components/PermissionBanners';
+import { StatusCard } from '../components/queue/StatusCard';
+import { WaitingCalls } from '../components/queue/WaitingCalls';
+import { useLandscape } from '../hooks';
+import { colors } from '../theme';
+
+export function QueueScreen(): ReactElement {
+  const landscape = useLandscape();
+  return (
+    <Screen>
+      <CaptureBanner />
+      <NotificationsBanner />
+      <View style={[styles.panes, landscape && styles.sideBySide]}>
+        <View style={landscape ? styles.beside : styles.above}>
+          <ScrollView>
+            <StatusCard />
+          </ScrollView>
+        </View>
+        <WaitingCalls />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  beside: {
+    width: 448,
+    borderRightWidth: 1,
+    borderRightColor: colors.hairline,
+  },
+  above: {
+    maxHeight: '55%',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+});

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDuration } from '../../client/duration';
+import { putAfterWrapUp } from '../api/desk';
+import {
+  Banner,
+  ErrorBanner,
+  FormScroll,
+  Header,
+  Screen,
+  StatusBadge,
+  Toggle,
+} from '../components/kit';
+import { RecordForm } from '../components/records/RecordForm';
+import { WrapUpCountdown } from '../components/records/WrapUpCountdown';
+import { useAction, useAppSelector, useMe } from '../hooks';
+import { BLANK_DRAFT } from '../hooks/useDraft';
+import type { ScreenProps } from '../navigation/routes';
+import { selectOnline, selectStatus, selectWrapUp } from '../store/selectors';
+
+/** It stays open when the time runs out, so that nobody is cut off in mid-sentence. */
+export function WrapUpScreen({
+  navigation,
+  route,
+}: ScreenProps<'WrapUp'>): ReactElement {
+  const { t } = useTranslation('records');
+  const { sessionId, partyName, durationSec, dropped } = route.params;
+  const { afterWrapUp } = useMe();
+  const status = useAppSelector(selectStatus);
+  const online = useAppSelector(selectOnline);
+  const wrapUp = useAppSelector(selectWrapUp);
+  const running = online && wrapUp?.sessionId === sessionId ? wrapUp : null;
+  const chooseAfter = useAction(putAfterWrapUp);
+
+  return (
+    <Screen>
+      <Header
+        title={t('wrapUp.title')}
+        subtitle={
+          durationSec === undefined
+            ? partyName
+            : `${partyName} · ${formatDuration(durationSec)}`
+        }
+        onBack={navigation.goBack}
+      >
+        {running ? (
+          <WrapUpCountdown endsAt={running.endsAt} />
+        ) : (
+          <StatusBadge status={status} />
+        )}
+      </Header>
+      {dropped && <Banner text={t('wrapUp.dropped')} />}
+      <ErrorBanner
+        error={chooseAfter.error}
+        onRetry={chooseAfter.retry}
+        onDismiss={chooseAfter.clear}
+      />
+      <FormScroll>
+        <RecordForm
+          key={sessionId}
+          sessionId={sessionId}
+          partyName={partyName}
+          start={{ ...BLANK_DRAFT, outcome: dropped ? 'dropped' : null }}
+          onDone={() =>
+            navigation.isFocused() &&
+            navigation.popTo('Tabs', { screen: 'Home' })
+          }
+        >
+          {running && (
+            <Toggle
+              label={t('wrapUp.goAway')}
+              value={afterWrapUp === 'away'}
+              onChange={away => chooseAfter.run(away ? 'away' : 'available')}
+            />
+          )}
+        </RecordForm>
+      </FormScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import '../src/platform/setUp';
+import { AppRegistry } from 'react-native';
+import App from '../App';
+import { name } from '../app.json';
+import './page.css';
+
+AppRegistry.registerComponent(name, () => App);
+AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });

@@ -1,0 +1,16 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+:focus-visible {
+  outline: 2px solid #2563eb;
+  outline-offset: -1px;
+}
