@@ -70,7 +70,7 @@ export function renewAccessToken(rejected: string): Promise<string> {
 
 export function forgetSignIn(): Promise<void> {
   return tokenStorage.exclusively(async () => {
-    if (await loadOwn()) {
+    if (ownId === undefined || (await loadOwn())) {
       await tokenStorage.erase();
     }
   });

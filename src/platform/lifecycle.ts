@@ -50,6 +50,6 @@ export const lifecycle: Lifecycle = {
       finish,
       // It is refused where Background App Refresh is off; a return still resyncs.
     ).catch(() => {});
-    return () => void BackgroundFetch.stop();
+    return () => BackgroundFetch.stop();
   },
 };

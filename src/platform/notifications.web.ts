@@ -7,7 +7,7 @@ async function nothing(): Promise<void> {}
 // A hidden tab keeps its socket and its capture, so only offers need a notice.
 export const notifications: Notifications = {
   async showOffer({ title, body }) {
-    if (Notification.permission === 'granted') {
+    if (globalThis.Notification?.permission === 'granted') {
       offer = new Notification(title, {
         body,
         tag: 'offer',

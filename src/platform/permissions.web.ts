@@ -17,7 +17,11 @@ export const permissions: Permissions = {
   check: async () => ({
     camera: await statusOf('camera', captureAnswer),
     microphone: await statusOf('microphone', captureAnswer),
-    notifications: await statusOf('notifications', 'unasked'),
+    // Safari on an iPad has none.
+    notifications:
+      'Notification' in globalThis
+        ? await statusOf('notifications', 'unasked')
+        : 'denied',
   }),
   async requestCapture() {
     const { camera, microphone } = await permissions.check();
@@ -38,7 +42,7 @@ export const permissions: Permissions = {
     return permissions.check();
   },
   async requestNotifications() {
-    await Notification.requestPermission();
+    await globalThis.Notification?.requestPermission();
     return permissions.check();
   },
   onChange(listener) {

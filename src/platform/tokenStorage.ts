@@ -18,8 +18,11 @@ export const tokenStorage: TokenStorage = {
     await AsyncStorage.setItem(WRITTEN_BY_THIS_INSTALL, 'yes');
   },
   async erase() {
-    await AsyncStorage.removeItem(WRITTEN_BY_THIS_INSTALL);
-    await EncryptedStorage.removeItem(KEY);
+    // The Keychain fails to remove what it does not hold.
+    if (await AsyncStorage.getItem(WRITTEN_BY_THIS_INSTALL)) {
+      await AsyncStorage.removeItem(WRITTEN_BY_THIS_INSTALL);
+      await EncryptedStorage.removeItem(KEY);
+    }
   },
   exclusively(task) {
     const result = lastTask.then(task);
