@@ -1,35 +1,32 @@
+import { NavigationContext } from '@react-navigation/native';
 import dayjs from 'dayjs';
+import { useCallback, useContext, useEffect } from 'react';
+import type { AuthConfig } from '../../protocol/auth';
 import type { Contact } from '../../protocol/contacts';
 import type { Page } from '../../protocol/fields';
 import type { Agent, AgentsQuery } from '../../protocol/roster';
 import type { QueueStatistics, Skill } from '../../protocol/skills';
-import {
-  fetchAgents,
-  fetchContacts,
-  fetchQueueStatistics,
-  fetchSkills,
-} from '../api/directory';
+import { getAgents, getContacts, getQueues, getSkills } from '../api/directory';
 import type { PagedQuery } from '../components/kit';
 import {
   type Action,
   useAction,
   useAppDispatch,
   useDebounced,
-  useNow,
   useServerEvent,
 } from '../hooks';
 import { byCursor, type Cursor, queries } from './queries';
 
-type List = 'Contacts' | 'Agents' | 'Skills' | 'QueueStats';
+type List = 'Contacts' | 'Agents' | 'Skills' | 'Content' | 'QueueStats';
 
-const lists = queries.injectEndpoints({
+const endpoints = queries.injectEndpoints({
   endpoints: build => ({
     contacts: build.infiniteQuery<Page<Contact>, string, Cursor>({
       infiniteQueryOptions: byCursor,
       query:
         ({ queryArg: q, pageParam: cursor }) =>
         () =>
-          fetchContacts({ q, cursor }),
+          getContacts({ q, cursor }),
       providesTags: ['Contacts'],
     }),
     agents: build.infiniteQuery<Page<Agent>, AgentsQuery, Cursor>({
@@ -37,7 +34,7 @@ const lists = queries.injectEndpoints({
       query:
         ({ queryArg, pageParam: cursor }) =>
         () =>
-          fetchAgents({ ...queryArg, cursor }),
+          getAgents({ ...queryArg, cursor }),
       providesTags: ['Agents'],
     }),
     skills: build.infiniteQuery<Page<Skill>, void, Cursor>({
@@ -45,7 +42,7 @@ const lists = queries.injectEndpoints({
       query:
         ({ pageParam: cursor }) =>
         () =>
-          fetchSkills({ cursor }),
+          getSkills({ cursor }),
       providesTags: ['Skills'],
     }),
     queueStatistics: build.infiniteQuery<Page<QueueStatistics>, number, Cursor>(
@@ -54,24 +51,34 @@ const lists = queries.injectEndpoints({
         query:
           ({ queryArg: since }) =>
           () =>
-            fetchQueueStatistics(since),
+            getQueues(since),
         providesTags: ['QueueStats'],
       },
     ),
   }),
 });
 
-/** `queue.counts` follows every change of a status, a skill or a queue. */
+/**
+ * `queue.counts` follows every change of a status, a skill or a queue. A list on a screen that
+ * is out of sight catches up when it comes back; one in a call's panel has no screen.
+ */
 function useLive(list: List): void {
   const dispatch = useAppDispatch();
-  useServerEvent('queue.counts', () => {
-    dispatch(queries.util.invalidateTags([list]));
-  });
+  const screen = useContext(NavigationContext);
+  const refresh = useCallback(
+    () => dispatch(queries.util.invalidateTags([list])),
+    [dispatch, list],
+  );
+  useServerEvent(
+    'queue.counts',
+    () => screen?.isFocused() !== false && refresh(),
+  );
+  useEffect(() => screen?.addListener('focus', refresh), [screen, refresh]);
 }
 
 /** The agent's own contacts. Like the other searches, it waits for a pause in typing. */
 export function useContacts(search: string): PagedQuery<Contact> {
-  return lists.useContactsInfiniteQuery(useDebounced(search.trim()));
+  return endpoints.useContactsInfiniteQuery(useDebounced(search.trim()));
 }
 
 function useAgents(
@@ -79,7 +86,7 @@ function useAgents(
   scope: AgentsQuery['scope'],
 ): PagedQuery<Agent> {
   useLive('Agents');
-  return lists.useAgentsInfiniteQuery({
+  return endpoints.useAgentsInfiniteQuery({
     q: useDebounced(search.trim()),
     scope,
   });
@@ -97,15 +104,20 @@ export function useRoster(search: string): PagedQuery<Agent> {
 
 /** Every skill, inactive ones too. */
 export function useSkills(): PagedQuery<Skill> {
-  return lists.useSkillsInfiniteQuery();
+  return endpoints.useSkillsInfiniteQuery();
 }
 
 /** Today begins at midnight in this device's time zone. */
-export function useQueueStatistics(): PagedQuery<QueueStatistics> {
+export function useQueueStatistics(now: number): PagedQuery<QueueStatistics> {
   useLive('QueueStats');
-  return lists.useQueueStatisticsInfiniteQuery(
-    dayjs(useNow()).startOf('day').valueOf(),
+  return endpoints.useQueueStatisticsInfiniteQuery(
+    dayjs(now).startOf('day').valueOf(),
   );
+}
+
+/** False where the organisation's own sign-in service keeps the passwords. */
+export function useKeepsPasswords(): boolean {
+  return endpoints.useAuthConfigQuery().data?.passwords ?? false;
 }
 
 /** A command that changes a list, which is then read again. */

@@ -1,0 +1,59 @@
+import { Formik, type FormikProps, type FormikValues } from 'formik';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type * as z from 'zod/mini';
+import type { Action } from '../../hooks';
+import { validateWith } from '../../utils/validate';
+import { Button, Dialog, DialogActions, ErrorBanner } from '../kit';
+
+type Props<Values> = {
+  title: string;
+  /** The schema that the server checks the same values with. */
+  schema: z.ZodMiniType;
+  initialValues: Values;
+  save: Action<[Values]>;
+  onClose: () => void;
+  children: (form: FormikProps<Values>) => ReactNode;
+};
+
+/** A short form that closes once it is saved, and keeps what was typed if it is not. */
+export function FormDialog<Values extends FormikValues>({
+  title,
+  schema,
+  initialValues,
+  save,
+  onClose,
+  children,
+}: Props<Values>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Formik
+        initialValues={initialValues}
+        validate={validateWith(schema)}
+        onSubmit={async values =>
+          !save.busy && (await save.run(values)) && onClose()
+        }
+      >
+        {form => (
+          <>
+            {children(form)}
+            <ErrorBanner error={save.error} />
+            <DialogActions>
+              <Button
+                variant="secondary"
+                label={t('cancel')}
+                onPress={onClose}
+              />
+              <Button
+                label={t('save')}
+                busy={save.busy}
+                onPress={form.handleSubmit}
+              />
+            </DialogActions>
+          </>
+        )}
+      </Formik>
+    </Dialog>
+  );
+}

@@ -1,0 +1,46 @@
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { serverUrl } from '../api/client';
+import { AgentsTab } from '../components/admin/AgentsTab';
+import { CopyRow } from '../components/admin/CopyRow';
+import { QueuesTab } from '../components/admin/QueuesTab';
+import { SkillsTab } from '../components/admin/SkillsTab';
+import { Header, Screen } from '../components/kit';
+import { ContentTab } from '../components/share/ContentTab';
+import { useMe } from '../hooks';
+import { topTabOptions } from '../navigation/topTabs';
+
+const tabs = [
+  ['Skills', SkillsTab],
+  ['Agents', AgentsTab],
+  ['Content', ContentTab],
+  ['Queues', QueuesTab],
+] as const;
+
+const Tabs = createMaterialTopTabNavigator();
+
+export function AdminScreen(): ReactElement {
+  const { t } = useTranslation('directory');
+  const { organisation } = useMe();
+  return (
+    <Screen>
+      <Header title={t('admin.title')} subtitle={organisation.name} />
+      <CopyRow
+        label={t('admin.link')}
+        value={`${serverUrl()}/join/${organisation.slug}`}
+        copyLabel={t('admin.copyLink')}
+      />
+      <Tabs.Navigator screenOptions={topTabOptions}>
+        {tabs.map(([name, component]) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title: t(`admin.tabs.${name}`) }}
+          />
+        ))}
+      </Tabs.Navigator>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ColleagueList } from '../components/contacts/ColleagueList';
+import { ContactList } from '../components/contacts/ContactList';
+import { Button, Screen, SearchField, Segmented } from '../components/kit';
+import { Toolbar } from '../components/Toolbar';
+
+export function ContactsScreen(): ReactElement {
+  const { t } = useTranslation(['directory', 'common']);
+  const navigation = useNavigation();
+  const [list, setList] = useState<'contacts' | 'colleagues'>('contacts');
+  const [search, setSearch] = useState('');
+
+  return (
+    <Screen>
+      <Toolbar
+        before={
+          <Segmented
+            label={t('contacts.lists')}
+            value={list}
+            options={[
+              { value: 'contacts', label: t('contacts.mine') },
+              { value: 'colleagues', label: t('colleagues.title') },
+            ]}
+            onChange={setList}
+          />
+        }
+        main={
+          <SearchField
+            label={t(`${list}.search`)}
+            value={search}
+            onChangeText={setSearch}
+          />
+        }
+      >
+        {list === 'contacts' && (
+          <Button
+            icon="add"
+            label={t('common:add')}
+            accessibilityLabel={t('contacts.add')}
+            onPress={() => navigation.navigate('ContactEdit', {})}
+          />
+        )}
+      </Toolbar>
+      {list === 'contacts' ? (
+        <ContactList search={search} />
+      ) : (
+        <ColleagueList search={search} />
+      )}
+    </Screen>
+  );
+}

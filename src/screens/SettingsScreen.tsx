@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  FormScroll,
+  Header,
+  Icon,
+  Labelled,
+  ListRow,
+  Screen,
+  Segmented,
+  Text,
+} from '../components/kit';
+import { DeviceTest } from '../components/settings/DeviceTest';
+import { PasswordForm } from '../components/settings/PasswordForm';
+import { useAction, useAppDispatch, useAppSelector, useMe } from '../hooks';
+import { device } from '../platform/device';
+import { ringer } from '../platform/ringer';
+import { type Ringtone, RINGTONES } from '../platform/types';
+import { signOut } from '../store/auth';
+import { chooseRingtone, requestCapture } from '../store/device';
+import { useKeepsPasswords } from '../store/directory';
+import { selectRingtone } from '../store/selectors';
+import { colors, radius } from '../theme';
+
+const chevron = <Icon name="chevron-forward" color="secondary" />;
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation('directory');
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const me = useMe();
+  const ringtone = useAppSelector(selectRingtone);
+  const keepsPasswords = useKeepsPasswords();
+  const leave = useAction(() => dispatch(signOut()));
+  const [open, setOpen] = useState<'test' | 'password' | null>(null);
+  const close = useCallback(() => setOpen(null), []);
+
+  async function testDevices(): Promise<void> {
+    // Whatever the answer, the test opens: it still shows the device that was allowed.
+    await dispatch(requestCapture());
+    setOpen('test');
+  }
+
+  function tryRingtone(tone: Ringtone): void {
+    ringer.preview(tone);
+    void dispatch(chooseRingtone(tone));
+  }
+
+  if (open === 'test') {
+    return <DeviceTest onClose={close} />;
+  }
+  return (
+    <Screen>
+      <Header title={t('settings.title')} />
+      <FormScroll>
+        <View>
+          <Text variant="headline">{me.displayName}</Text>
+          <Text variant="detail" color="secondary">
+            {[
+              t(`agents.roles.${me.role}`),
+              me.organisation.name,
+              me.email,
+            ].join(' · ')}
+          </Text>
+        </View>
+        <Labelled label={t('settings.ringtone')}>
+          <Segmented
+            label={t('settings.ringtone')}
+            value={ringtone}
+            options={RINGTONES.map(value => ({
+              value,
+              label: t(`settings.ringtones.${value}`),
+            }))}
+            onChange={tryRingtone}
+          />
+        </Labelled>
+        <View style={styles.rows}>
+          <ListRow
+            icon="videocam-outline"
+            title={t('settings.test')}
+            subtitle={t('settings.testHint')}
+            trailing={chevron}
+            onPress={testDevices}
+          />
+          {keepsPasswords && (
+            <ListRow
+              icon="key-outline"
+              title={t('settings.password')}
+              subtitle={t('settings.passwordHint')}
+              trailing={chevron}
+              onPress={() => setOpen('password')}
+            />
+          )}
+          <ListRow
+            icon="pulse-outline"
+            title={t('settings.log')}
+            subtitle={t('settings.logHint')}
+            trailing={chevron}
+            onPress={() => navigation.navigate('ConnectionLog')}
+          />
+        </View>
+        <Button
+          variant="secondary"
+          icon="log-out-outline"
+          label={t('settings.signOut')}
+          busy={leave.busy}
+          onPress={leave.run}
+        />
+        <Text variant="meta" color="secondary" style={styles.version}>
+          {t('settings.version', { version: device.version })}
+        </Text>
+      </FormScroll>
+      {open === 'password' && <PasswordForm onClose={close} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: {
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
+  version: { textAlign: 'center' },
+});
