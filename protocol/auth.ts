@@ -28,6 +28,10 @@ export const PasswordChange = z.object({
     .check(z.minLength(1, 'password_blank'), withinLength),
   newPassword: z
     .string()
-    .check(z.minLength(passwordLength.min, 'password_too_short'), withinLength),
+    .check(
+      z.trim(),
+      z.minLength(passwordLength.min, 'password_too_short'),
+      withinLength,
+    ),
 });
 export type PasswordChange = z.infer<typeof PasswordChange>;

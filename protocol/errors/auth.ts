@@ -11,6 +11,10 @@ export const authErrors = {
     `A password can have at most ${passwordLength.max} characters.`,
   ],
   password_wrong: [403, "That isn't your current password."],
+  issuer_failed: [
+    403,
+    "Your organisation's sign-in service did not confirm who you are.",
+  ],
   origin_refused: [403, 'Requests from that site are not accepted.'],
   email_taken: [409, 'An agent with that email address already exists.'],
   passwords_elsewhere: [

@@ -10,14 +10,20 @@ export async function identify(
 ): Promise<Principal> {
   const tokenHash = fingerprint(token);
   const account = await db
-    .selectFrom('credentials')
-    .leftJoin('agents', join =>
-      join.onRef('agents.id', '=', 'accountId').on('active', '=', 1),
+    .selectFrom('credentials as access')
+    // A token that was being issued while its sign-in ended has no grant.
+    .innerJoin('credentials as signIn', join =>
+      join
+        .onRef('signIn.signInId', '=', 'access.signInId')
+        .on('signIn.kind', '=', 'Grant'),
     )
-    .select(['agents.id', 'orgId', 'role', 'signInId'])
-    .where('idHash', '=', tokenHash)
-    .where('kind', '=', 'AccessToken')
-    .where('credentials.expiresAt', '>', clock.now())
+    .leftJoin('agents', join =>
+      join.onRef('agents.id', '=', 'access.accountId').on('active', '=', 1),
+    )
+    .select(['agents.id', 'orgId', 'role', 'access.signInId'])
+    .where('access.idHash', '=', tokenHash)
+    .where('access.kind', '=', 'AccessToken')
+    .where('access.expiresAt', '>', clock.now())
     .executeTakeFirst();
   if (account) {
     const { id, orgId, role, signInId } = account;

@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { HTML } from '../http/html';
 import { refusalFor } from '../http/refusals';
+import { serveOwnIssuer } from './ownIssuer';
 import { pagePolicy, problemPage } from './page';
 import { servePasswordForm } from './passwordForm';
 import { createProvider, ISSUER_PATH } from './provider';
@@ -56,6 +57,10 @@ export async function serveAuth(api: Api, context: Context): Promise<void> {
         },
       });
     });
-    await servePasswordForm(pages, provider, context);
+    if (context.config.issuer) {
+      serveOwnIssuer(pages, provider, context.config.issuer, context);
+    } else {
+      await servePasswordForm(pages, provider, context);
+    }
   });
 }

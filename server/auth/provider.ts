@@ -40,7 +40,11 @@ export async function createProvider(context: Context): Promise<Provider> {
     jwks: {
       keys: [JSON.parse(await serverKey(db, 'signing', signingKey)) as JWK],
     },
-    cookies: { keys: [await serverKey(db, 'cookies')] },
+    cookies: {
+      keys: [await serverKey(db, 'cookies')],
+      // Another provider returns to one fixed address, which must get the cookie too.
+      ...(config.issuer && { short: { path: '/sign-in' } }),
+    },
     responseTypes: ['code'],
     clientAuthMethods: ['none'],
     pkce: { required: () => true },

@@ -9,16 +9,14 @@ export async function issueScriptToken(
   expiresAt: number,
 ): Promise<string> {
   const token = randomToken();
+  const signInId = randomUUID();
+  const signIn = { payload: '{}', signInId, accountId: agentId, expiresAt };
   await db
     .insertInto('credentials')
-    .values({
-      idHash: fingerprint(token),
-      kind: 'AccessToken',
-      payload: '{}',
-      signInId: randomUUID(),
-      accountId: agentId,
-      expiresAt,
-    })
+    .values([
+      { ...signIn, kind: 'Grant', idHash: fingerprint(signInId) },
+      { ...signIn, kind: 'AccessToken', idHash: fingerprint(token) },
+    ])
     .execute();
   return token;
 }

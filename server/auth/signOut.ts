@@ -15,7 +15,7 @@ export async function takeWorkstation(
     .selectFrom('credentials')
     .select('kind')
     .where('signInId', '=', signInId)
-    .limit(1)
+    .where('kind', '=', 'Grant')
     .executeTakeFirstOrThrow(() => new Refusal('unauthenticated'));
   await tx
     .insertInto('workstations')

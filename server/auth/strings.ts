@@ -12,8 +12,6 @@ const signIn = {
   wrong: "That email and password don't match. Check both and try again.",
   problemTitle: "Sign-in didn't finish",
   expired: 'This page has expired, or the browser is blocking its cookies.',
-  issuerFailed:
-    "Your organisation's sign-in service did not confirm who you are.",
   startAgain: 'Go back to Video Desk and sign in again.',
 };
 

@@ -29,7 +29,7 @@ export const auth = migrationOf(`
     "expiresAt" BIGINT NOT NULL,
     PRIMARY KEY ("idHash", kind)
   );
-  CREATE INDEX credentials_by_sign_in ON credentials ("signInId");
+  CREATE INDEX credentials_by_sign_in ON credentials ("signInId", kind);
   CREATE INDEX credentials_by_account ON credentials ("accountId");
   CREATE INDEX credentials_by_expiry ON credentials ("expiresAt");
 
