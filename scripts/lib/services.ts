@@ -17,14 +17,18 @@ import { delimiter, join } from 'node:path';
 import { freePort } from '../../server/testing/ports';
 import { isRoot } from './machine';
 
-export type Service = { url: string; stop(): Promise<void> };
+export type Service = {
+  url: string;
+  /** An outage: it comes back on the same port, with whatever it had stored. */
+  restart(whileDown: () => Promise<void>): Promise<void>;
+  stop(): Promise<void>;
+};
 
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 
 async function launch(
   command: string,
   args: string[],
-  readyText: string,
   options: SpawnOptions = {},
 ): Promise<ChildProcess> {
   const child = spawn(command, args, {
@@ -36,7 +40,7 @@ async function launch(
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', function watch(text) {
         output += text;
-        if (output.toLowerCase().includes(readyText)) {
+        if (/ready to accept connections/i.test(output)) {
           stream.off('data', watch);
           resolve();
         }
@@ -54,6 +58,26 @@ async function interrupt(child: ChildProcess): Promise<void> {
   if (child.kill('SIGINT')) {
     await once(child, 'close');
   }
+}
+
+async function serve(
+  url: string,
+  start: () => Promise<ChildProcess>,
+  tidyUp = (): void => {},
+): Promise<Service> {
+  let child = await start();
+  return {
+    url,
+    async restart(whileDown) {
+      await interrupt(child);
+      await whileDown();
+      child = await start();
+    },
+    async stop() {
+      await interrupt(child);
+      tidyUp();
+    },
+  };
 }
 
 /** PostgreSQL refuses to run as root. */
@@ -90,39 +114,27 @@ export async function startPostgres(): Promise<Service> {
     options,
   );
   const port = await freePort();
-  const child = await launch(
-    'postgres',
-    [
-      '-D',
-      folder,
-      '-k',
-      folder,
-      '-h',
-      '127.0.0.1',
-      '-p',
-      String(port),
-      '-N',
-      '200',
-    ],
-    'ready to accept connections',
-    options,
+  const args = [
+    '-D',
+    folder,
+    '-k',
+    folder,
+    '-h',
+    '127.0.0.1',
+    '-p',
+    String(port),
+    '-N',
+    '200',
+  ];
+  return serve(
+    `postgres://desk@127.0.0.1:${port}/postgres`,
+    () => launch('postgres', args, options),
+    () => rmSync(folder, { recursive: true, force: true }),
   );
-  return {
-    url: `postgres://desk@127.0.0.1:${port}/postgres`,
-    async stop() {
-      await interrupt(child);
-      rmSync(folder, { recursive: true, force: true });
-    },
-  };
 }
 
-/** Give the port of one that was stopped to bring it back. */
-export async function startRedis(earlierPort?: number): Promise<Service> {
-  const port = earlierPort ?? (await freePort());
-  const child = await launch(
-    'redis-server',
-    ['--bind', '127.0.0.1', '--port', String(port), '--save', ''],
-    'ready to accept connections',
-  );
-  return { url: `redis://127.0.0.1:${port}`, stop: () => interrupt(child) };
+export async function startRedis(): Promise<Service> {
+  const port = await freePort();
+  const args = ['--bind', '127.0.0.1', '--port', String(port), '--save', ''];
+  return serve(`redis://127.0.0.1:${port}`, () => launch('redis-server', args));
 }
