@@ -45,8 +45,12 @@ export class TestServer {
 
   static async start({
     clock = manualClock(),
+    cobrowse,
     ...overrides
-  }: Partial<Config> & { clock?: TestClock } = {}) {
+  }: Partial<Omit<Config, 'cobrowse'>> & {
+    clock?: TestClock;
+    cobrowse?: Partial<Config['cobrowse']>;
+  } = {}) {
     const port = await freePort();
     const database = await scratchDatabase();
     const config: Config = {
@@ -64,6 +68,7 @@ export class TestServer {
         gatewayUrl: `http://localhost:${port}`,
         intranet: [],
         ca: null,
+        ...cobrowse,
       },
       waitingPerAddress: 200,
       commandsPerSecond: 100_000,
