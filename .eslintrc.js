@@ -75,6 +75,11 @@ module.exports = {
     ),
     ...mayImport('src', ['protocol', 'client']),
     {
+      // The browser twin shows the page in the same frame as the customer's page does.
+      files: ['src/platform/CobrowsePage.web.tsx'],
+      rules: { 'no-restricted-imports': 'off' },
+    },
+    {
       // Tablets run on Hermes, which has no DOM and lacks some of the newer built-ins.
       files: ['App.tsx', 'src/**', 'client/**', 'protocol/**'],
       excludedFiles: [...TESTS, '**/*.web.*'],

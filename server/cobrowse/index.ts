@@ -1,9 +1,34 @@
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import type { CommandTable } from '../realtime/commands';
+import { controlCommands, mirrorCommands } from './commands';
+import { Control } from './control';
+import { serveGateway } from './gateway/serve';
+import { Mirror } from './mirror';
+
+const SWEEP_MS = 60_000;
 
 export async function serveCobrowse(
-  _api: Api,
-  _commands: CommandTable,
-  _context: Context,
-): Promise<void> {}
+  api: Api,
+  commands: CommandTable,
+  context: Context,
+): Promise<void> {
+  const { desk, clock, log } = context;
+  const mirror = new Mirror(context);
+  const control = new Control(context, mirror);
+  controlCommands(commands, control);
+  mirrorCommands(commands, control, mirror);
+  serveGateway(api, context);
+
+  const replaceLeaders = (sessionId?: string): Promise<void> =>
+    control.replaceLeaders(sessionId).catch((error: unknown) => {
+      log.error({ err: error }, 'a co-browse leader was not replaced');
+    });
+  desk.on('departure', ({ sessionId }) => {
+    if (!desk.closing) {
+      void replaceLeaders(sessionId);
+    }
+  });
+  // The sweep covers a node that died between a departure and its hand-over.
+  api.addHook('preClose', clock.repeat(SWEEP_MS, replaceLeaders));
+}

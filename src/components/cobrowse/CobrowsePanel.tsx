@@ -1,8 +1,147 @@
-import type { CallPanel } from '../call/CallPanel';
+import i18next from 'i18next';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Cobrowsing } from '../../../client/cobrowse/cobrowsing';
+import { type Wording, wordingOf } from '../../../client/cobrowse/wording';
+import { viewportOwner } from '../../../protocol/cobrowse';
+import type { Seat } from '../../../protocol/events';
+import { useAppDispatch } from '../../hooks';
+import { callStoreHook } from '../../hooks/callStoreHook';
+import { errorText } from '../../i18n';
+import { panelOpened } from '../../store/callView';
+import { colors } from '../../theme';
+import type { CallPanel, PanelProps } from '../call/CallPanel';
+import { Banner, EmptyState } from '../kit';
+import { AddressBar } from './AddressBar';
+import { LeadBar } from './LeadBar';
+import { PageRoom } from './PageRoom';
+
+const coverIcons = {
+  failed: 'cloud-offline-outline',
+  private: 'eye-off-outline',
+} as const;
+
+const useCobrowsing = callStoreHook(
+  (connection, seat) => new Cobrowsing(connection, seat),
+);
+
+function useWording({ state }: Cobrowsing, seat: Seat): Wording {
+  const { t } = useTranslation('cobrowse');
+  return wordingOf(
+    {
+      t: (key, values) => t(key, { replace: values }),
+      refusal: code => errorText({ code }),
+    },
+    state,
+    seat,
+  );
+}
+
+/** Listens for the whole call, and asks about a new site whichever panel is open. */
+function CobrowsePresence({ seat, isOpen }: PanelProps): ReactElement | null {
+  const { t } = useTranslation('cobrowse');
+  const dispatch = useAppDispatch();
+  const cobrowsing = useCobrowsing(seat);
+  const { question } = useWording(cobrowsing, seat);
+  const started = cobrowsing.state.shared !== null;
+
+  useEffect(() => cobrowsing.start(), [cobrowsing]);
+  useEffect(() => cobrowsing.page.setVisible(isOpen), [cobrowsing, isOpen]);
+  useEffect(() => {
+    if (started) {
+      dispatch(panelOpened('cobrowse'));
+    }
+  }, [dispatch, started]);
+
+  return (
+    question && (
+      <Banner
+        tone="warning"
+        icon="globe-outline"
+        text={question.text}
+        actions={[false, true].map(allow => ({
+          label: t(allow ? 'allow' : 'decline'),
+          onPress: () =>
+            cobrowsing.command('cobrowse.answer', { url: question.url, allow }),
+        }))}
+      />
+    )
+  );
+}
+
+function CobrowseBody({ seat }: PanelProps): ReactElement {
+  const { t } = useTranslation('cobrowse');
+  const cobrowsing = useCobrowsing(seat);
+  const wording = useWording(cobrowsing, seat);
+  const { shared, leading, progress, hitch } = cobrowsing.state;
+  const { cover } = wording;
+  const notice = wording.notice && (
+    <Banner
+      {...wording.notice}
+      onDismiss={hitch ? () => cobrowsing.dismissHitch() : undefined}
+      style={shared && styles.notice}
+    />
+  );
+
+  return (
+    <View style={styles.body}>
+      <AddressBar cobrowsing={cobrowsing} view={cobrowsing.state} />
+      {shared ? (
+        <>
+          <PageRoom
+            cobrowsing={cobrowsing}
+            viewport={shared.viewport}
+            ownsViewport={
+              viewportOwner(seat.session.participants)?.id === seat.id
+            }
+            progress={progress}
+          >
+            {cover && (
+              <View role="alert" style={styles.cover}>
+                <EmptyState
+                  icon={coverIcons[cover.kind]}
+                  title={cover.title}
+                  hint={cover.hint}
+                />
+              </View>
+            )}
+            {notice}
+          </PageRoom>
+          <LeadBar
+            cobrowsing={cobrowsing}
+            selfId={seat.id}
+            leading={leading}
+            wording={wording}
+          />
+        </>
+      ) : (
+        <>
+          {notice}
+          <EmptyState
+            icon="globe-outline"
+            title={t('emptyTitle')}
+            hint={`${t('emptyHint')} ${t('notShared')}`}
+          />
+        </>
+      )}
+    </View>
+  );
+}
 
 export const cobrowsePanel: CallPanel = {
   id: 'cobrowse',
-  icon: 'globe',
-  label: () => 'Co-browse',
-  Body: () => null,
+  icon: 'globe-outline',
+  label: () => i18next.t('title', { ns: 'cobrowse' }),
+  wide: true,
+  keepMounted: true,
+  Body: CobrowseBody,
+  Presence: CobrowsePresence,
+  useBadge: seat => useCobrowsing(seat).state.shared !== null,
 };
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  cover: { position: 'absolute', inset: 0, backgroundColor: colors.surface },
+  notice: { position: 'absolute', top: 0, left: 0, right: 0 },
+});

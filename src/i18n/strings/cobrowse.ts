@@ -1,1 +1,1 @@
-export const cobrowse = {} as const;
+export { cobrowseStrings as cobrowse } from '../../../client/cobrowse/strings';

@@ -1,1 +1,0 @@
-<!DOCTYPE html><title>Video Desk</title>

@@ -1,0 +1,66 @@
+import type { ComponentChildren, JSX } from 'preact';
+import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
+import { type Cobrowsing, scaleToFit } from '../../client/cobrowse/cobrowsing';
+import { FrameSurface } from '../../cobrowse/frame';
+import type { Viewport } from '../../protocol/cobrowse';
+import { t } from './words';
+
+type Props = {
+  cobrowsing: Cobrowsing;
+  viewport: Viewport;
+  ownsViewport: boolean;
+  covered: boolean;
+  /** Drawn over the page, since taking room from it would lay it out anew for everyone. */
+  children: ComponentChildren;
+};
+
+export function PageFrame({
+  cobrowsing,
+  viewport,
+  ownsViewport,
+  covered,
+  children,
+}: Props): JSX.Element {
+  const outer = useRef<HTMLDivElement>(null);
+  const inner = useRef<HTMLDivElement>(null);
+  const [room, setRoom] = useState<Viewport | null>(null);
+
+  useLayoutEffect(() => {
+    const sizes = new ResizeObserver(([entry]) => {
+      const { width, height } = entry!.contentRect;
+      // A closed panel measures nothing, and keeps its last size.
+      if (width > 0 && height > 0) {
+        setRoom({ width, height });
+      }
+    });
+    sizes.observe(outer.current!);
+    return () => sizes.disconnect();
+  }, []);
+
+  useLayoutEffect(() => {
+    const { page } = cobrowsing;
+    const surface = new FrameSurface(inner.current!, t('page'), page);
+    page.attach(surface);
+    return () => {
+      page.attach(null);
+      surface.close();
+    };
+  }, [cobrowsing]);
+
+  useEffect(
+    () => cobrowsing.offerRoom(ownsViewport ? room : null),
+    [cobrowsing, ownsViewport, room],
+  );
+
+  const style = {
+    width: `${viewport.width}px`,
+    height: `${viewport.height}px`,
+    scale: String(room ? scaleToFit(viewport, room) : 1),
+  };
+  return (
+    <div ref={outer} class="cobrowse-room">
+      <div ref={inner} class="cobrowse-page" style={style} inert={covered} />
+      {children}
+    </div>
+  );
+}

@@ -1,0 +1,141 @@
+import type { Shared, SiteRequest, Visited } from '../../protocol/cobrowse';
+import { cobrowseLimits } from '../../protocol/cobrowsePlace';
+import { Refusal } from '../../protocol/errors';
+import type { Config } from '../config';
+import type { Db } from '../db/open';
+import type { CobrowseRow } from '../db/tables/cobrowse';
+import type { OrgRow } from '../db/tables/desk';
+import { gatewayOrigin, labelFor } from './hosts';
+
+/** A row with its JSON read. */
+export type Cobrowse = Omit<CobrowseRow, 'history' | 'request'> & {
+  history: Visited[];
+  request: SiteRequest | null;
+};
+
+export function isListed(org: OrgRow, origin: string): boolean {
+  return (JSON.parse(org.cobrowseSites) as string[]).includes(origin);
+}
+
+export const showing = ({ history, position }: Cobrowse): Visited =>
+  history[position]!;
+
+export async function findCobrowse(
+  db: Db,
+  sessionId: string,
+): Promise<Cobrowse | undefined> {
+  const row = await db
+    .selectFrom('cobrowses')
+    .selectAll()
+    .where('sessionId', '=', sessionId)
+    .executeTakeFirst();
+  return (
+    row && {
+      ...row,
+      history: JSON.parse(row.history),
+      request: JSON.parse(row.request ?? 'null'),
+    }
+  );
+}
+
+export async function saveCobrowse(db: Db, cobrowse: Cobrowse): Promise<void> {
+  const row = {
+    ...cobrowse,
+    history: JSON.stringify(cobrowse.history),
+    request: cobrowse.request && JSON.stringify(cobrowse.request),
+  };
+  await db
+    .insertInto('cobrowses')
+    .values(row)
+    .onConflict(conflict => conflict.column('sessionId').doUpdateSet(row))
+    .execute();
+}
+
+export async function deleteCobrowse(db: Db, sessionId: string): Promise<void> {
+  await db.deleteFrom('cobrowses').where('sessionId', '=', sessionId).execute();
+}
+
+export async function listOpened(db: Db, sessionId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('cobrowseOrigins')
+    .select('origin')
+    .where('sessionId', '=', sessionId)
+    .execute();
+  return rows.map(({ origin }) => origin);
+}
+
+/** Notes the site that is showing as opened, which is what lets the gateway serve it. */
+export async function admitSite(db: Db, cobrowse: Cobrowse): Promise<void> {
+  const { sessionId, secret } = cobrowse;
+  const { origin } = new URL(showing(cobrowse).url);
+  const opened = await listOpened(db, sessionId);
+  if (opened.includes(origin)) {
+    return;
+  }
+  if (opened.length >= cobrowseLimits.sites) {
+    throw new Refusal('cobrowse_too_many_sites');
+  }
+  await db
+    .insertInto('cobrowseOrigins')
+    .values({ label: labelFor(secret, origin), sessionId, origin })
+    .execute();
+}
+
+/** The site behind a gateway host, while its session lasts. */
+export function findLiveSite(
+  db: Db,
+  label: string,
+): Promise<{ sessionId: string; origin: string } | undefined> {
+  return db
+    .selectFrom('cobrowseOrigins')
+    .innerJoin('sessions', 'sessions.id', 'cobrowseOrigins.sessionId')
+    .select(['sessionId', 'origin'])
+    .where('label', '=', label)
+    .where('sessions.endedAt', 'is', null)
+    .executeTakeFirst();
+}
+
+/** Those whose leader has no seat any more, in one session or in all. */
+export function listLeaderless(
+  db: Db,
+  sessionId?: string,
+): Promise<{ sessionId: string; orgId: string }[]> {
+  return db
+    .selectFrom('cobrowses')
+    .innerJoin('participants', join =>
+      join
+        .onRef('participants.sessionId', '=', 'cobrowses.sessionId')
+        .onRef('participants.id', '=', 'cobrowses.leaderId'),
+    )
+    .select(['cobrowses.sessionId', 'cobrowses.orgId'])
+    .where('participants.leftAt', 'is not', null)
+    .$if(sessionId !== undefined, query =>
+      query.where('cobrowses.sessionId', '=', sessionId!),
+    )
+    .execute();
+}
+
+export function sharedView(
+  config: Config,
+  org: OrgRow,
+  cobrowse: Cobrowse,
+): Shared {
+  const { sessionId, rev, turn, leaderId, request } = cobrowse;
+  const { history, position, width, height, secret } = cobrowse;
+  const { origin } = new URL(showing(cobrowse).url);
+  return {
+    sessionId,
+    rev,
+    turn,
+    leaderId,
+    request,
+    ...showing(cobrowse),
+    frameOrigin: isListed(org, origin)
+      ? origin
+      : gatewayOrigin(config, labelFor(secret, origin)),
+    viewport: { width, height },
+    paused: cobrowse.paused === 1,
+    canGoBack: position > 0,
+    canGoForward: position < history.length - 1,
+  };
+}

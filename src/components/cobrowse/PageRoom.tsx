@@ -1,0 +1,82 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  type Cobrowsing,
+  scaleToFit,
+} from '../../../client/cobrowse/cobrowsing';
+import type { Viewport } from '../../../protocol/cobrowse';
+import { fetchBridge } from '../../api/cobrowse';
+import { CobrowsePage } from '../../platform/CobrowsePage';
+import { colors } from '../../theme';
+
+type Props = {
+  cobrowsing: Cobrowsing;
+  viewport: Viewport;
+  ownsViewport: boolean;
+  progress: number | null;
+  /** Drawn over the page, since taking room from it would rescale it. */
+  children: ReactNode;
+};
+
+/** The page, laid out at the shared viewport and scaled to fit. */
+export function PageRoom({
+  cobrowsing,
+  viewport,
+  ownsViewport,
+  progress,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation('cobrowse');
+  const [room, setRoom] = useState<Viewport | null>(null);
+  useEffect(
+    () => cobrowsing.offerRoom(ownsViewport ? room : null),
+    [cobrowsing, ownsViewport, room],
+  );
+  const scale = room ? scaleToFit(viewport, room) : 1;
+
+  return (
+    <View
+      style={styles.room}
+      onLayout={({ nativeEvent: { layout } }) =>
+        // A closed panel measures nothing, and keeps its last size.
+        layout.width > 0 && layout.height > 0 && setRoom(layout)
+      }
+    >
+      <View style={[styles.page, viewport, { transform: [{ scale }] }]}>
+        <CobrowsePage
+          page={cobrowsing.page}
+          title={t('page')}
+          fetchBridge={fetchBridge}
+        />
+      </View>
+      {children}
+      {progress !== null && (
+        <View
+          role="progressbar"
+          aria-label={t('loading')}
+          aria-valuenow={progress * 100}
+          style={[styles.progress, { width: `${progress * 100}%` }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.divider,
+  },
+  page: { position: 'absolute', backgroundColor: colors.surface },
+  progress: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    height: 3,
+    backgroundColor: colors.link,
+  },
+});
