@@ -1,14 +1,14 @@
 /** Big enough to be slowed by a narrow link, and to meet loss on a lossy one. */
 const PADDING = 'x'.repeat(4000);
-const TICKS_BETWEEN = 2;
-const TICKS_UNTIL_LOST = 10;
-const SAMPLES = { least: 3, most: 12 };
+const SAMPLES = { least: 3, settled: 8, most: 12 };
+/** Once the picture is clear, echoes are rare: they cost the link, and the verdict should not waver. */
+const TICKS = { atFirst: 1, onceSettled: 10, forget: 20 };
 
 /** Times a signal that this client sends itself through the server: a measure of its own link alone. */
 export class ServerEcho {
   private samples: number[] = [];
   private sentAt: number | null = null;
-  private ticks = 0;
+  private ticksSinceSent = 0;
 
   constructor(
     private readonly sendToSelf: (data: Record<string, unknown>) => void,
@@ -22,13 +22,15 @@ export class ServerEcho {
   }
 
   tick(needed: boolean): void {
-    this.ticks += 1;
-    if (this.ticks >= TICKS_UNTIL_LOST) {
-      this.samples = needed ? this.samples : [];
+    this.ticksSinceSent += 1;
+    if (this.ticksSinceSent >= TICKS.forget) {
+      this.samples = [];
       this.sentAt = null;
     }
-    if (needed && this.sentAt === null && this.ticks >= TICKS_BETWEEN) {
-      this.ticks = 0;
+    const pause =
+      this.samples.length < SAMPLES.settled ? TICKS.atFirst : TICKS.onceSettled;
+    if (needed && this.sentAt === null && this.ticksSinceSent >= pause) {
+      this.ticksSinceSent = 0;
       this.sentAt = performance.now();
       this.sendToSelf({ sentAt: this.sentAt, padding: PADDING });
     }

@@ -101,7 +101,7 @@ export function installProbe(capture: Capture | null) {
   if (devices) {
     devices.getUserMedia = async ({ audio, video } = {}) => {
       const stream = await getUserMedia({
-        // With these on, a fake microphone's beep is soon taken for noise or echo.
+        // A fake microphone has no echo or noise, and looking for them costs much CPU.
         audio:
           audio &&
           (capture

@@ -13,6 +13,7 @@ type Reading = {
 };
 
 const WINDOW = 10;
+const SETTLING_READINGS = 4;
 const MIN_PACKETS = 30;
 const THRESHOLDS = [
   { quality: 'poor', loss: 0.05, roundTripSeconds: 0.7, bitrate: 350_000 },
@@ -40,13 +41,9 @@ function read(report: RTCStatsReport): Reading {
         reading.roundTripSeconds = stats.currentRoundTripTime ?? 0;
       }
     } else if (stats.type === 'inbound-rtp') {
-      // A packet that came only when resent was lost all the same.
       const resent = stats.retransmittedPacketsReceived ?? 0;
       reading.received += (stats.packetsReceived ?? 0) - resent;
-      reading.lost += Math.max(
-        stats.packetsLost ?? 0,
-        Math.min(resent, stats.nackCount ?? 0),
-      );
+      reading.lost += stats.packetsLost ?? 0;
       reading.audioEnergy += stats.totalAudioEnergy ?? 0;
       reading.audioSeconds += stats.totalSamplesDuration ?? 0;
     } else if (stats.type === 'outbound-rtp') {
@@ -66,20 +63,36 @@ export class PathMeter {
   level = 0;
   quality: Quality = 'unknown';
   private readings: Reading[] = [];
+  private settling = 0;
+
+  /** What an outage lost says nothing of the path that follows it. */
+  forget(): void {
+    this.settling = SETTLING_READINGS;
+  }
+
+  /** Whether anything has arrived since the last reading. */
+  hasNews(report: RTCStatsReport): boolean {
+    const before = this.readings.at(-1)?.pairBytes;
+    return [...read(report).pairBytes].some(
+      ([id, bytes]) => bytes > (before?.get(id) ?? 0),
+    );
+  }
 
   add(report: RTCStatsReport): void {
     const now = read(report);
     const before = this.readings.at(-1) ?? now;
-    this.readings = [...this.readings.slice(1 - WINDOW), now];
-    this.heard = [...now.pairBytes].some(
-      ([id, bytes]) => bytes > (before.pairBytes.get(id) ?? 0),
-    );
+    this.heard = this.hasNews(report);
+    this.settling -= 1;
+    this.readings =
+      this.settling > 0 ? [now] : [...this.readings.slice(1 - WINDOW), now];
+
     const seconds = now.audioSeconds - before.audioSeconds;
     this.level =
       seconds > 0
         ? Math.sqrt((now.audioEnergy - before.audioEnergy) / seconds)
         : 0;
-    this.quality = this.grade(this.readings[0] ?? now, now);
+    this.quality =
+      this.settling > 0 ? 'unknown' : this.grade(this.readings[0] ?? now, now);
   }
 
   /** Delay and bandwidth count only when bad for the last few readings, so that a blip does not show. */

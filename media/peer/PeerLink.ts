@@ -11,7 +11,7 @@ import {
 } from './messages';
 import { PathMeter } from './PathMeter';
 import { Senders, type Tracks } from './Senders';
-import { Watchdog } from './Watchdog';
+import { TICK_MS, Watchdog } from './Watchdog';
 
 /** What this side offers every peer alike. */
 export type Outgoing = {
@@ -31,6 +31,8 @@ export type PeerLinkOptions = Omit<
   onChange(): void;
 };
 
+const CLOSE_WATCH_MS = 80;
+const NOTHING = { camera: 'hidden', screen: 'hidden' } as const;
 const NO_TRACKS: Tracks = { microphone: null, camera: null, screen: null };
 
 /** The link to one other person. It outlives the connections that it makes. */
@@ -46,6 +48,7 @@ export class PeerLink {
   private channel!: RTCDataChannel;
   private senders: Senders | null = null;
   private sentStatus = '';
+  private measuring = false;
   private loggedPath: PathState = 'connecting';
 
   constructor(private readonly options: PeerLinkOptions) {
@@ -115,17 +118,27 @@ export class PeerLink {
     // Repeating the status proves the path even when no media flows.
     this.sentStatus = '';
     this.update();
+    // On a busy machine readings would otherwise arrive together, and look like silence.
+    if (this.measuring) {
+      return;
+    }
+    this.measuring = true;
     const { meter } = this;
-    meter.add(await this.handshake.connection.getStats());
+    meter.add(
+      await this.handshake.connection.getStats().finally(() => {
+        this.measuring = false;
+      }),
+    );
     if (meter.heard) {
-      this.watchdog.heard();
+      this.hear();
       if (this.handshake.awaitingAnswer) {
         this.handshake.repeat();
       }
     } else {
       this.recover(online);
+      this.notePath();
+      await this.watchClosely();
     }
-    this.notePath();
   }
 
   close(): void {
@@ -135,6 +148,13 @@ export class PeerLink {
 
   private recover(online: boolean): void {
     const remedy = this.watchdog.silentTick();
+    if (this.path !== 'connected') {
+      this.meter.forget();
+      this.senders?.update();
+    }
+    if (this.path !== 'connecting' || remedy) {
+      this.options.onStall();
+    }
     if (!remedy || !online) {
       return;
     }
@@ -142,8 +162,22 @@ export class PeerLink {
       // Read before the next attempt clears the evidence.
       this.failure ??= this.diagnose();
     }
-    this.options.onStall();
     this.handshake[remedy]();
+  }
+
+  /** Looks for the path's return between ticks, since no event tells of it. */
+  private async watchClosely(): Promise<void> {
+    const { meter, handshake } = this;
+    for (
+      let waited = CLOSE_WATCH_MS;
+      waited < TICK_MS && this.path === 'reconnecting';
+      waited += CLOSE_WATCH_MS
+    ) {
+      await new Promise(resolve => setTimeout(resolve, CLOSE_WATCH_MS));
+      if (meter.hasNews(await handshake.connection.getStats())) {
+        this.hear();
+      }
+    }
   }
 
   private diagnose(): FailureCause {
@@ -212,7 +246,9 @@ export class PeerLink {
       () => ({
         ...this.options.outgoing(),
         connected: connection.connectionState === 'connected',
-        wants: this.status.wants,
+        // Video sent into an outage only piles up. Resumed, it opens with a key frame,
+        // which the receiver would ask for only every 3 s.
+        wants: this.path === 'reconnecting' ? NOTHING : this.status.wants,
       }),
       this.options.log,
     );
