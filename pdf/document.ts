@@ -31,6 +31,8 @@ export function loadDocument(url: string): PDFDocumentLoadingTask {
   return getDocument({
     url,
     isEvalSupported: false,
+    // So that a page looks the same to everyone in the call.
+    useSystemFonts: false,
     BinaryDataFactory: BundledResources,
   });
 }

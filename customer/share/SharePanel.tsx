@@ -1,6 +1,8 @@
 import type { JSX } from 'preact';
-import { useEffect } from 'preact/hooks';
+import { useEffect, useRef } from 'preact/hooks';
 import { CallShare } from '../../client/share';
+import { useMediaState } from '../../media/stage/useMediaState';
+import { engine } from '../engine';
 import type { PanelProps } from '../panels/contract';
 import { useCallStore } from '../panels/useCallStore';
 import { ItemList } from './ItemList';
@@ -14,17 +16,34 @@ export function SharePanel({
   seat,
   open,
   show,
+  hide,
   setBadge,
 }: PanelProps): JSX.Element {
   const share = useCallStore(() => new CallShare(connection, seat));
-  const { items, open: item, showings, unseen } = share.state;
+  const { items, shownId, open: item, showings, unseen } = share.state;
   const listed = open && !item;
+  const following = useRef(false);
+  const screenInView = useMediaState(engine).tiles.some(
+    tile => tile.sharingScreen,
+  );
 
   useEffect(() => {
     if (showings > 0) {
       show();
     }
   }, [show, showings]);
+  useEffect(() => {
+    if (following.current && !shownId) {
+      hide();
+    }
+    following.current = item?.id === shownId;
+  }, [hide, item?.id, shownId]);
+  // Someone's screen needs the room that this panel takes.
+  useEffect(() => {
+    if (screenInView) {
+      hide();
+    }
+  }, [hide, screenInView]);
   useEffect(() => {
     if (listed) {
       share.markSeen();

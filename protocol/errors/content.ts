@@ -35,7 +35,7 @@ export const contentErrors = {
   file_too_complex: [422, 'That file is too big to draw. Use a smaller copy.'],
   file_elsewhere: [
     502,
-    "This file is on another site, and it can't be shown here.",
+    "This file is on another site, and couldn't be fetched from there.",
   ],
   too_many_shares: [
     429,

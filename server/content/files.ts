@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import type { Agent } from 'node:https';
 import type { NewContent } from '../../protocol/content';
+import { Refusal } from '../../protocol/errors';
 import type { Db } from '../db/open';
 import type { DescribedRow } from '../db/tables/content';
+import type { CheckedFile } from './inspect';
+import { fetchRemoteFile } from './remote';
 import type { Upload } from './uploads';
 
 /** Keeps an upload's bytes, or a remote file's address, and returns the columns that describe it. */
@@ -25,6 +29,22 @@ export async function storeSource(
     .values({ id: fileId, orgId, ...kept })
     .execute();
   return { orgId, title, type, url, fileId };
+}
+
+/** `agent` reaches the site of a file that is not an upload. */
+export async function readFile(
+  db: Db,
+  agent: Agent,
+  id: string,
+): Promise<Omit<CheckedFile, 'type'>> {
+  const { sourceUrl, mediaType, bytes } = await db
+    .selectFrom('files')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  return mediaType && bytes
+    ? { mediaType, bytes }
+    : fetchRemoteFile(agent, sourceUrl!);
 }
 
 /** Erases a file, unless the library or a call still has it. */

@@ -1,5 +1,8 @@
-import { expect, test } from 'vitest';
+import type { ServerResponse } from 'node:http';
+import { expect, onTestFinished, test } from 'vitest';
 import { guardedAgent } from '../cobrowse/gateway/upstream';
+import { loopbackIntranet, startSite } from '../cobrowse/testing/site';
+import { FILES_AT_ONCE } from './inFlight';
 import { fetchRemoteFile, headersAllowFraming } from './remote';
 import { callWithLibrary } from './testing/call';
 import { download, guide } from './testing/files';
@@ -94,3 +97,28 @@ test.each([
     );
   },
 );
+
+test('one person has only a few files on their way at once', async () => {
+  const waiting: ServerResponse[] = [];
+  const slow = await startSite((_request, response) => waiting.push(response));
+  onTestFinished(slow.close);
+  const { boss, agent, pdf } = await callWithLibrary({
+    cobrowse: loopbackIntranet(),
+  });
+  const far = await boss.must('POST', '/content', {
+    title: 'Far',
+    type: 'pdf',
+    url: slow.origin,
+  });
+  const statusFor = async (reader: typeof boss) =>
+    (await download(reader, pdf.fileId)).status;
+
+  const downloads = Array.from({ length: FILES_AT_ONCE }, () =>
+    download(boss, far.fileId),
+  );
+  await expect.poll(() => waiting.length).toBe(FILES_AT_ONCE);
+  expect([await statusFor(boss), await statusFor(agent)]).toEqual([429, 200]);
+  waiting.forEach(response => response.end(guide));
+  await Promise.all(downloads);
+  await expect.poll(() => statusFor(boss)).toBe(200);
+});

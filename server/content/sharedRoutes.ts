@@ -1,5 +1,4 @@
 import * as z from 'zod/mini';
-import { Refusal } from '../../protocol/errors';
 import { IdParams } from '../../protocol/fields';
 import { Framing, SharedItem } from '../../protocol/share';
 import { guardedAgent } from '../cobrowse/gateway/upstream';
@@ -8,7 +7,9 @@ import { agentOf, memberOf } from '../http/access';
 import type { Api } from '../http/api';
 import { getOwnSeat } from '../sessions/queries';
 import { assertMayReadFile, getShared, listShared } from './access';
-import { allowsFraming, fetchRemoteFile } from './remote';
+import { readFile } from './files';
+import { FilesInFlight } from './inFlight';
+import { allowsFraming } from './remote';
 import { runSeated } from './seated';
 import { assertMayShareMore, deleteShared, shareAsVisitor } from './sharing';
 import { readUpload } from './uploads';
@@ -16,6 +17,7 @@ import { sharedView } from './views';
 
 export function sharedRoutes(api: Api, { db, desk, config }: Context): void {
   const members = { access: 'member' } as const;
+  const inFlight = new FilesInFlight();
   const forLibrary = guardedAgent(config.cobrowse);
   // A customer's link is never a way into the intranet.
   const forVisitors = guardedAgent({ ...config.cobrowse, intranet: [] });
@@ -31,17 +33,12 @@ export function sharedRoutes(api: Api, { db, desk, config }: Context): void {
     },
     async (request, reply) => {
       await assertMayReadFile(db, memberOf(request), request.params.id);
-      const row = await db
-        .selectFrom('files')
-        .selectAll()
-        .where('id', '=', request.params.id)
-        .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-      const { mediaType, bytes } = row.sourceUrl
-        ? await fetchRemoteFile(forLibrary, row.sourceUrl)
-        : row;
+      const { mediaType, bytes } = await inFlight.hold(reply, () =>
+        readFile(db, forLibrary, request.params.id),
+      );
       return reply
         .headers({
-          'content-type': mediaType ?? undefined,
+          'content-type': mediaType,
           'content-disposition': 'attachment',
           'cache-control': 'no-store',
           'x-content-type-options': 'nosniff',
@@ -81,7 +78,7 @@ export function sharedRoutes(api: Api, { db, desk, config }: Context): void {
       const sessionId = request.params.id;
       // Also checked before the body is read, so that a stranger's file is never decoded.
       await assertMayShareMore(db, await getOwnSeat(db, visitor.id, sessionId));
-      const upload = await readUpload(request);
+      const upload = await inFlight.hold(reply, () => readUpload(request));
       const item = await runSeated(desk, visitor, sessionId, (change, seat) =>
         shareAsVisitor(change, seat, upload),
       );

@@ -18,6 +18,8 @@ export function LinkView({ url, title, onError }: LinkViewProps): ReactElement {
       onOpenWindow={() => {}}
       mediaCapturePermissionGrantType="deny"
       incognito
+      // Without a profile of its own, Android would clear every WebView's cookies.
+      profile="shared-links"
       startInLoadingState
       onError={onError}
       onRenderProcessGone={onError}

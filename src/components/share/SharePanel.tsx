@@ -1,11 +1,12 @@
 import i18next from 'i18next';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CallShare } from '../../../client/share';
 import { useAction, useAppDispatch, useToast } from '../../hooks';
 import { callStoreHook } from '../../hooks/callStoreHook';
 import { errorText } from '../../i18n';
+import { mediaRoom, useMediaState } from '../../media';
 import { panelOpened } from '../../store/callView';
 import { colors } from '../../theme';
 import type { CallPanel, PanelProps } from '../call/CallPanel';
@@ -18,7 +19,11 @@ const useShare = callStoreHook(
   (connection, seat) => new CallShare(connection, seat),
 );
 
-function SharePresence({ seat, isOpen }: PanelProps): ReactElement | null {
+function SharePresence({
+  seat,
+  isOpen,
+  close,
+}: PanelProps): ReactElement | null {
   const { t } = useTranslation('share');
   const dispatch = useAppDispatch();
   const toast = useToast();
@@ -26,6 +31,10 @@ function SharePresence({ seat, isOpen }: PanelProps): ReactElement | null {
   const { open, showings, unseen } = share.state;
   const listed = isOpen && !open;
   const newest = unseen.at(-1);
+  const screenInView = useMediaState(mediaRoom).tiles.some(
+    tile => tile.sharingScreen,
+  );
+  const makeRoom = useEffectEvent(() => isOpen && close());
 
   useEffect(() => share.start(), [share]);
   useEffect(() => {
@@ -33,6 +42,11 @@ function SharePresence({ seat, isOpen }: PanelProps): ReactElement | null {
       dispatch(panelOpened('share'));
     }
   }, [dispatch, showings]);
+  useEffect(() => {
+    if (screenInView) {
+      makeRoom();
+    }
+  }, [screenInView]);
   useEffect(() => {
     if (listed && newest) {
       share.markSeen();

@@ -1,0 +1,71 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { startServer } from '../server/testing/setup';
+import { CallChat } from './chat';
+import { seatedLine } from './testing/seatedLine';
+
+async function customerChat() {
+  const server = await startServer();
+  const { agent, customer, session } = await server.liveCall();
+  const line = await seatedLine(customer);
+  const load = () => {
+    const chat = new CallChat(line.connection, line.seat);
+    onTestFinished(chat.start());
+    return chat;
+  };
+  const agentSays = (text: string) =>
+    agent.ask('chat', { sessionId: session.id, id: `message-${text}`, text });
+  return { ...line, server, agent, agentSays, load };
+}
+
+const shown = (chat: CallChat) =>
+  chat.state.bubbles.map(({ text, pending }) => (pending ? `${text}…` : text));
+
+test('a reply lost with the connection, and messages typed or sent meanwhile, each arrive once and in order', async () => {
+  const { server, agent, agentSays, connection, open, load } =
+    await customerChat();
+  const chat = load();
+  chat.send('one');
+  connection.close();
+  await expect.poll(() => agent.received('chat')).toHaveLength(1);
+  chat.send('three');
+  chat.send('four');
+  await agentSays('two');
+  expect(shown(chat)).toEqual(['one…', 'three…', 'four…']);
+
+  await open();
+  const inOrder = ['one', 'two', 'three', 'four'];
+  await expect.poll(() => shown(chat)).toEqual(inOrder);
+  await server.settle();
+  expect(agent.received('chat').map(({ text }) => text)).toEqual(inOrder);
+  expect(chat.state.unread).toBe(1);
+});
+
+test("unread counts others' messages while the chat is out of view, and survives a reload", async () => {
+  const { agentSays, load } = await customerChat();
+  const chat = load();
+  await agentSays('a');
+  await agentSays('b');
+  await expect.poll(() => chat.state.unread).toBe(2);
+  expect(chat.state.bubbles.map(({ senderName }) => senderName)).toEqual([
+    'Ada',
+    null,
+  ]);
+
+  chat.setReading(true);
+  chat.send('c');
+  await expect.poll(() => shown(chat)).toEqual(['a', 'b', 'c']);
+  expect(chat.state.unread).toBe(0);
+  chat.setReading(false);
+  await agentSays('d');
+  await expect.poll(() => chat.state.unread).toBe(1);
+
+  const reloaded = load();
+  await expect.poll(() => shown(reloaded)).toEqual(['a', 'b', 'c', 'd']);
+  expect(reloaded.state.unread).toBe(1);
+});
+
+test('a message that is too long is refused before it is queued', async () => {
+  const chat = (await customerChat()).load();
+  expect(() => chat.send('x'.repeat(2001))).toThrow('at most 2000');
+  expect(shown(chat)).toEqual([]);
+});
