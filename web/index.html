@@ -7,7 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>Video Desk</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="../assets/icon.svg" />
   </head>
   <body>
     <div id="root"></div>

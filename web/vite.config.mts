@@ -77,7 +77,7 @@ export default defineConfig(({ command }) => ({
     chunkSizeWarningLimit: 3000,
     rolldownOptions: {
       moduleTypes,
-      checks: { moduleLevelDirective: false, pluginTimings: false },
+      checks: { moduleLevelDirective: false, bundlerTimings: false },
     },
   },
 }));

@@ -15,6 +15,7 @@ import {
 } from '../components/kit';
 import { RecordForm } from '../components/records/RecordForm';
 import { RecordBadge } from '../components/records/RecordRow';
+import { SharedInCall } from '../components/share/SharedInCall';
 import {
   useAction,
   useAppDispatch,
@@ -157,6 +158,7 @@ export function CallDetailScreen({
             </Text>
           </View>
         )}
+        <SharedInCall sessionId={sessionId} />
       </FormScroll>
     </Screen>
   );

@@ -37,14 +37,6 @@ export function CallButton({
     >
       <View style={[styles.disc, styles[look]]}>
         <Icon name={icon} size={22} color={look === 'on' ? 'ink' : 'onInk'} />
-        {badge === true && <View style={styles.dot} />}
-        {typeof badge === 'number' && badge > 0 && (
-          <View style={styles.count}>
-            <Text variant="badge" color="onInk">
-              {Math.min(badge, MOST_SHOWN)}
-            </Text>
-          </View>
-        )}
       </View>
       <Text
         variant="meta"
@@ -54,6 +46,14 @@ export function CallButton({
       >
         {caption}
       </Text>
+      {badge === true && <View style={styles.dot} />}
+      {typeof badge === 'number' && badge > 0 && (
+        <View style={styles.count}>
+          <Text variant="badge" color="onInk">
+            {Math.min(badge, MOST_SHOWN)}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   dot: {
     position: 'absolute',
     top: 0,
-    right: 0,
+    right: 10,
     width: 12,
     height: 12,
     borderRadius: radius.full,
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   count: {
     position: 'absolute',
     top: -4,
-    right: -6,
+    right: 4,
     minWidth: 20,
     paddingHorizontal: 5,
     paddingVertical: 2,
