@@ -92,9 +92,9 @@ export function ContactEditScreen({
           />
         )}
       </FormScroll>
-      {deleting && (
+      {contact && deleting && (
         <ActionDialog
-          title={t('contact.deleteTitle', { name: contact?.name })}
+          title={t('contact.deleteTitle', { name: contact.name })}
           message={t('contact.deleteMessage')}
           confirmLabel={t('common:delete')}
           action={remove}

@@ -1,11 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
 import dayjs from 'dayjs';
 import { useCallback, useContext, useEffect } from 'react';
-import type { AuthConfig } from '../../protocol/auth';
 import type { Contact } from '../../protocol/contacts';
 import type { Page } from '../../protocol/fields';
 import type { Agent, AgentsQuery } from '../../protocol/roster';
 import type { QueueStatistics, Skill } from '../../protocol/skills';
+import { useAuthConfigQuery } from '../api/desk';
 import { getAgents, getContacts, getQueues, getSkills } from '../api/directory';
 import type { PagedQuery } from '../components/kit';
 import {
@@ -117,7 +117,7 @@ export function useQueueStatistics(now: number): PagedQuery<QueueStatistics> {
 
 /** False where the organisation's own sign-in service keeps the passwords. */
 export function useKeepsPasswords(): boolean {
-  return endpoints.useAuthConfigQuery().data?.passwords ?? false;
+  return useAuthConfigQuery().data?.passwords ?? false;
 }
 
 /** A command that changes a list, which is then read again. */
