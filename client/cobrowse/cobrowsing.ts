@@ -20,6 +20,8 @@ export type CobrowseView = PageStatus & {
   leading: boolean;
   viewers: Viewers;
   hitch: Hitch | null;
+  /** The text of a notice that was closed on this page. */
+  dismissed: string | null;
 };
 
 const idle: CobrowseView = {
@@ -27,6 +29,7 @@ const idle: CobrowseView = {
   leading: false,
   viewers: {},
   hitch: null,
+  dismissed: null,
   viewing: 'away',
   progress: null,
   hasPassword: false,
@@ -71,7 +74,7 @@ export class Cobrowsing extends CallStore<CobrowseView> {
     name: Name,
     input: Input<Name>,
   ): Promise<boolean> {
-    this.dismissHitch();
+    this.change({ hitch: null });
     try {
       await this.connection.ask(name, input);
       return true;
@@ -81,8 +84,9 @@ export class Cobrowsing extends CallStore<CobrowseView> {
     }
   }
 
-  dismissHitch(): void {
-    this.change({ hitch: null });
+  /** A notice lies over the page, so any can be closed. */
+  dismiss(text: string): void {
+    this.change(this.state.hitch ? { hitch: null } : { dismissed: text });
   }
 
   /** The room that the viewport's owner has for the page; null from anyone else. */
@@ -121,7 +125,7 @@ export class Cobrowsing extends CallStore<CobrowseView> {
   }
 
   private receive(state: CobrowseState): void {
-    const { shared, hitch } = this.state;
+    const { shared } = this.state;
     if (shared && state.rev < shared.rev) {
       return;
     }
@@ -129,7 +133,7 @@ export class Cobrowsing extends CallStore<CobrowseView> {
       this.change({
         shared: state,
         leading: state.leaderId === this.selfId,
-        hitch: state.url === shared?.url ? hitch : null,
+        ...(state.url !== shared?.url && { hitch: null, dismissed: null }),
       });
     }
     this.page.update(state);

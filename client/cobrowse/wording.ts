@@ -112,6 +112,7 @@ export function wordingOf(
   const isAgent = session.participants.some(
     ({ id, kind }) => id === selfId && kind === 'agent',
   );
+  const notice = noticeOf(words, view, others);
   const request = isAgent && !shared?.request?.declined && shared?.request;
   return {
     leader: leading ? t('youLead') : t('leads', { name }),
@@ -120,7 +121,7 @@ export function wordingOf(
       ...followerLine(words, person, viewers[person.id]),
     })),
     cover: coverOf(words, view, name),
-    notice: noticeOf(words, view, others),
+    notice: notice?.text === view.dismissed ? null : notice,
     question: request
       ? {
           url: request.url,

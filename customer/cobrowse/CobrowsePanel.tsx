@@ -24,7 +24,7 @@ export function CobrowsePanel({
   notify,
 }: PanelProps): JSX.Element | null {
   const cobrowsing = useCallStore(() => new Cobrowsing(connection, seat));
-  const { shared, leading, progress, hitch } = cobrowsing.state;
+  const { shared, leading, progress } = cobrowsing.state;
   const turn = shared?.turn;
   const wasStarted = useRef(false);
 
@@ -75,15 +75,13 @@ export function CobrowsePanel({
         {notice && (
           <div class={`cobrowse-notice ${notice.tone}`} role="status">
             <p>{notice.text}</p>
-            {hitch && (
-              <button
-                class="icon-button"
-                aria-label={t('dismiss')}
-                onClick={() => cobrowsing.dismissHitch()}
-              >
-                <Icon src={close} />
-              </button>
-            )}
+            <button
+              class="icon-button"
+              aria-label={t('dismiss')}
+              onClick={() => cobrowsing.dismiss(notice.text)}
+            >
+              <Icon src={close} />
+            </button>
           </div>
         )}
       </PageFrame>

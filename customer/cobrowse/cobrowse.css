@@ -114,16 +114,11 @@
   background: var(--raised);
   color: var(--label);
   font-size: 0.8125rem;
-  pointer-events: none;
 }
 
 .cobrowse-notice > p {
   flex: 1;
   padding: 8px 12px;
-}
-
-.cobrowse-notice > button {
-  pointer-events: auto;
 }
 
 .cobrowse-notice.warning {

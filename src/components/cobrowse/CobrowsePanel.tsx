@@ -74,12 +74,12 @@ function CobrowseBody({ seat }: PanelProps): ReactElement {
   const { t } = useTranslation('cobrowse');
   const cobrowsing = useCobrowsing(seat);
   const wording = useWording(cobrowsing, seat);
-  const { shared, leading, progress, hitch } = cobrowsing.state;
-  const { cover } = wording;
-  const notice = wording.notice && (
+  const { shared, leading, progress } = cobrowsing.state;
+  const { cover, notice } = wording;
+  const banner = notice && (
     <Banner
-      {...wording.notice}
-      onDismiss={hitch ? () => cobrowsing.dismissHitch() : undefined}
+      {...notice}
+      onDismiss={() => cobrowsing.dismiss(notice.text)}
       style={shared && styles.notice}
     />
   );
@@ -106,7 +106,7 @@ function CobrowseBody({ seat }: PanelProps): ReactElement {
                 />
               </View>
             )}
-            {notice}
+            {banner}
           </PageRoom>
           <LeadBar
             cobrowsing={cobrowsing}
@@ -117,7 +117,7 @@ function CobrowseBody({ seat }: PanelProps): ReactElement {
         </>
       ) : (
         <>
-          {notice}
+          {banner}
           <EmptyState
             icon="globe-outline"
             title={t('emptyTitle')}
@@ -143,5 +143,5 @@ export const cobrowsePanel: CallPanel = {
 const styles = StyleSheet.create({
   body: { flex: 1 },
   cover: { position: 'absolute', inset: 0, backgroundColor: colors.surface },
-  notice: { position: 'absolute', top: 0, left: 0, right: 0 },
+  notice: { position: 'absolute', bottom: 0, left: 0, right: 0 },
 });

@@ -1,0 +1,36 @@
+import { expect } from 'vitest';
+import type { TestClient } from '../../testing/client';
+import type { TestServer } from '../../testing/server';
+
+export const HELP = 'https://shop.example/help';
+
+export const seatId = (client: TestClient) => client.state.seat!.id;
+export const stateOf = (client: TestClient) =>
+  client.received('cobrowse.state').at(-1);
+
+export const scrolledTo = (top: number) => ['', 0, top, 9000, 'body/p:3', 0.5];
+
+/** What a leader's client sends at rest. */
+export function reportOf(leader: TestClient, top: number, changes = {}) {
+  const { turn, url, document } = stateOf(leader);
+  const place = { scrolls: [scrolledTo(top)], pointer: null };
+  return { turn, url, document, replace: false, ...place, ...changes };
+}
+
+/** A command that must be accepted, followed by all the events that it causes. */
+export async function does(
+  server: TestServer,
+  client: TestClient,
+  command: string,
+  input: unknown = {},
+) {
+  expect(await client.ask(`cobrowse.${command}`, input)).toEqual({ ok: true });
+  await server.settle();
+}
+
+/** A live call in which the agent has opened a page. */
+export async function browsingCall(server: TestServer, url = HELP, call = {}) {
+  const { agent, customer, session } = await server.liveCall(call);
+  await does(server, agent, 'open', { url });
+  return { agent, customer, session };
+}
