@@ -37,7 +37,8 @@ const FINAL_REFUSALS: readonly ErrorCode[] = [
   'in_call_elsewhere',
 ];
 const RETRY_MS = { first: 200, longest: 5000, longestInCall: 500 };
-const CONNECT_TIMEOUT_MS = 4000;
+/** In a call most attempts are brief, to catch the network's return; a slow link needs the others. */
+const CONNECT_TIMEOUT_MS = { patient: 4000, brief: 1900, patientEvery: 3 };
 const PROBE_TIMEOUT_MS = 1500;
 
 /** The socket to the server: it reconnects with backoff, resyncs, and keeps the server's time. */
@@ -63,7 +64,6 @@ export class Connection {
       autoConnect: false,
       reconnection: false,
       forceNew: true,
-      timeout: CONNECT_TIMEOUT_MS,
     });
     for (const name of stateEventNames) {
       this.socket.on(name, (data: StateEvent['data'], ack?: () => void) => {
@@ -178,6 +178,7 @@ export class Connection {
         if (attempt === this.attempt) {
           const { deviceId } = this.options;
           this.socket.auth = { token, deviceId, claim: this.claim };
+          this.socket.io.timeout(this.connectTimeout());
           this.socket.connect();
         }
       },
@@ -192,6 +193,11 @@ export class Connection {
         }
       },
     );
+  }
+
+  private connectTimeout(): number {
+    const { patient, brief, patientEvery } = CONNECT_TIMEOUT_MS;
+    return this.inCall && this.attempt % patientEvery !== 0 ? brief : patient;
   }
 
   private receive(event: StateEvent): void {
@@ -223,6 +229,8 @@ export class Connection {
       this.connect();
     } else if (isErrorCode(code) && FINAL_REFUSALS.includes(code)) {
       this.refuse(code);
+    } else if (this.inCall && error.message === 'timeout') {
+      this.connect();
     } else {
       this.retry(error.message);
     }

@@ -31,7 +31,7 @@ export type MeshOptions = {
   onChange(): void;
 };
 
-const RENEWAL_PATIENCE_MS = 1000;
+const RENEWAL_PATIENCE_MS = 1500;
 
 /** One room: a link to each of the others, all closed together. */
 export class Mesh {
@@ -42,7 +42,7 @@ export class Mesh {
   );
   private readonly timer = setInterval(() => this.tick(), TICK_MS);
   private ice: IceConfig;
-  private renewal: Promise<void> | null = null;
+  private renewal: Promise<boolean> | null = null;
   private linksMade = 0;
 
   constructor(private room: Room, private readonly options: MeshOptions) {
@@ -154,8 +154,7 @@ export class Mesh {
     this.options.signalling()?.send({ room: this.room.name, to, data });
   }
 
-  /** A dead socket must not hold up a restart, so the old credentials serve if no new ones come. */
-  private async renewIce(): Promise<void> {
+  private async renewIce(): Promise<boolean> {
     const renewed = await Promise.race([
       this.options
         .signalling()
@@ -167,6 +166,7 @@ export class Mesh {
     ]);
     this.ice = renewed ?? this.ice;
     this.renewal = null;
+    return Boolean(renewed);
   }
 
   private tick(): void {

@@ -41,13 +41,19 @@ export class Site {
     return `10.77.${this.number}.${this.host}`;
   }
 
-  /** The core drops this site's packets that match, both ways and without a word. */
+  get ends() {
+    return [
+      { namespace: this.core, device: this.port },
+      { namespace: this.namespace, device: 'eth0' },
+    ];
+  }
+
+  /** Drops the packets that match, both ways. Each end drops on arrival, so no sender is told. */
   drop(match = '') {
-    this.core.run(`nft -f - <<END
-      table ip ${this.port} {
-        chain up { type filter hook prerouting priority 0; iifname ${this.port} ${match} drop; }
-        chain down { type filter hook postrouting priority 0; oifname ${this.port} ${match} drop; }
-      }\nEND`);
+    for (const { namespace, device } of this.ends) {
+      namespace.run(`nft 'table ip ${this.port} { chain arriving {
+        type filter hook prerouting priority 0; iifname ${device} ${match} drop; }; }'`);
+    }
   }
 
   lose(percent: number) {
@@ -55,17 +61,19 @@ export class Site {
   }
 
   throttle(kbit: number) {
-    const bucket = `root tbf rate ${kbit}kbit burst 3000 latency 200ms`;
-    this.core.run(`tc qdisc replace dev ${this.port} ${bucket}`);
-    this.namespace.run(`tc qdisc replace dev eth0 ${bucket}`);
+    for (const { namespace, device } of this.ends) {
+      namespace.run(
+        `tc qdisc replace dev ${device} root tbf rate ${kbit}kbit burst 3000 latency 200ms`,
+      );
+    }
   }
 
   mend() {
-    this.core.run(`tc qdisc replace dev ${this.port} root pfifo`);
-    this.namespace.run('tc qdisc replace dev eth0 root pfifo');
-    this.core.run(
-      `nft 'add table ip ${this.port}; delete table ip ${this.port}'`,
-    );
+    for (const { namespace, device } of this.ends) {
+      namespace.run(`
+        nft 'add table ip ${this.port}; delete table ip ${this.port}'
+        tc qdisc replace dev ${device} root pfifo`);
+    }
   }
 
   /** As when Wi-Fi goes: the machine knows that it has no network. */
@@ -195,11 +203,7 @@ export class Network {
 
   /** Through vde, since not every kernel has netem. */
   private wireWithDelay(site: Site, delayMs: number) {
-    const ends = [
-      { namespace: this.core, device: site.port },
-      { namespace: site.namespace, device: 'eth0' },
-    ];
-    const plugs = ends.map(({ namespace, device }) => {
+    const plugs = site.ends.map(({ namespace, device }) => {
       const plug = join(this.folder, `${site.number}-${device}`);
       namespace.spawn('vde_switch', '--hub', '--sock', plug, '--tap', device);
       namespace.run(until(`ip link show ${device} && test -S ${plug}/ctl`));

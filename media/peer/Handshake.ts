@@ -7,7 +7,8 @@ export type HandshakeOptions = {
   /** Exactly one of each pair makes the offers, so they never collide. */
   offers: boolean;
   ice(): IceConfig;
-  renewIce(): Promise<void>;
+  /** Resolves to false if the server did not reply. */
+  renewIce(): Promise<boolean>;
   send(signal: HandshakeSignal): void;
   log(line: string): void;
   /** A new connection, which replaces any before it. */
@@ -99,9 +100,10 @@ export class Handshake {
     return { ...this.options.ice(), bundlePolicy: 'max-bundle' };
   }
 
-  private async renewCredentials(): Promise<void> {
-    await this.options.renewIce();
+  private async renewCredentials(): Promise<boolean> {
+    const renewed = await this.options.renewIce();
     this.connection.setConfiguration(this.configuration());
+    return renewed;
   }
 
   private beginRound(round: number): void {
@@ -118,9 +120,11 @@ export class Handshake {
   }
 
   private async offerRestart(): Promise<void> {
-    this.options.log('restarting ICE');
-    await this.renewCredentials();
-    await this.offer({ iceRestart: true });
+    // With a dead socket the offer would reach nobody, and only disturb the old path.
+    if (await this.renewCredentials()) {
+      this.options.log('restarting ICE');
+      await this.offer({ iceRestart: true });
+    }
   }
 
   private offerAfresh(): Promise<void> {
