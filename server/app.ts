@@ -38,7 +38,7 @@ export async function buildApp(
   clock: Clock = systemClock,
 ): Promise<App> {
   const api = createApi(config);
-  const rates = new Rates();
+  const rates = new Rates(clock);
   const parts = {
     config,
     clock,

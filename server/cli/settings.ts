@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import ipaddr from 'ipaddr.js';
+import { getDomain } from 'tldts';
 import * as z from 'zod/mini';
 import { isEmail, tidyEmail } from '../../protocol/email';
 import type { Config } from '../config';
@@ -112,13 +113,11 @@ const NEEDS: [keyof Environment, keyof Environment][] = [
   ['MAIL_FROM', 'SMTP_URL'],
 ];
 
-/** A relayed page could set cookies for any name that it is under, or that is under it. */
+/** A relayed page can set cookies for the whole of its registered domain. */
 function overlap(publicUrl: string, gatewayUrl: string): boolean {
+  const domain = getDomain(gatewayUrl, { allowPrivateDomains: true });
   const app = `.${new URL(publicUrl).hostname}`;
-  const gateway = `.${new URL(gatewayUrl).hostname}`;
-  return (
-    gateway !== '.localhost' && (app.endsWith(gateway) || gateway.endsWith(app))
-  );
+  return domain !== null && app.endsWith(`.${domain}`);
 }
 
 function readEnvironment(variables: NodeJS.ProcessEnv): Environment {

@@ -69,11 +69,11 @@ export function guardRoutes(api: Api, context: Context): void {
     }
     const caller = await callerOf(request, context);
     request.principal = caller instanceof Refusal ? null : caller;
-    await rates.countRequest(request.ip, request.principal);
+    rates.countRequest(request.ip, request.principal);
 
     if (access === 'public' || request.is404) {
       if (writes && request.principal?.kind !== 'agent') {
-        await rates.count('anonymousWrites', request.ip);
+        rates.count('anonymousWrites', request.ip);
       }
     } else if (caller instanceof Refusal) {
       throw caller;

@@ -1,6 +1,6 @@
-import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Refusal } from '../../protocol/errors';
 import type { Principal } from '../auth/principal';
+import type { Clock } from '../clock';
 import { limitedAddress } from './address';
 
 export const RATE_WINDOW_SECONDS = 10;
@@ -19,46 +19,43 @@ export const rates = {
   connections: 20,
 } as const;
 
-type Allowance = keyof typeof rates;
-
-export async function spend(
-  limiter: RateLimiterMemory,
-  key: string,
-  points = 1,
-): Promise<void> {
-  await limiter.consume(key, points).catch(() => {
-    throw new Refusal('rate_limited');
-  });
-}
-
-/** Agents are counted one by one, so an office that shares an address is never counted together. */
+/** Counts what is used in each window. Agents are counted one by one, never by their office's address. */
 export class Rates {
-  private readonly limiters = Object.fromEntries(
-    Object.entries(rates).map(([name, points]) => [
-      name,
-      new RateLimiterMemory({ points, duration: RATE_WINDOW_SECONDS }),
-    ]),
-  ) as Record<Allowance, RateLimiterMemory>;
+  private readonly used = new Map<string, number>();
+  private readonly clock: Clock;
+  private window = 0;
 
-  /** Counts against the address, or against the person at it. */
-  async count(
-    allowance: Allowance,
-    ip: string,
-    person?: Principal,
-  ): Promise<void> {
+  constructor(clock: Clock) {
+    this.clock = clock;
+  }
+
+  /** Adds to a count, and returns the window's total. */
+  add(key: string, points = 1): number {
+    const window = Math.floor(this.clock.now() / (RATE_WINDOW_SECONDS * 1000));
+    if (window !== this.window) {
+      this.window = window;
+      this.used.clear();
+    }
+    const total = (this.used.get(key) ?? 0) + points;
+    this.used.set(key, total);
+    return total;
+  }
+
+  /** Counts against the address, or against the person at it, and refuses past the rate. */
+  count(name: keyof typeof rates, ip: string, person?: Principal): void {
     const address = limitedAddress(ip);
-    if (address) {
-      await spend(this.limiters[allowance], person?.id ?? address);
+    if (address && this.add(`${name} ${person?.id ?? address}`) > rates[name]) {
+      throw new Refusal('rate_limited');
     }
   }
 
   /** Anyone can get a customer's token, so those count against their address as well. */
-  async countRequest(ip: string, caller: Principal | null): Promise<void> {
+  countRequest(ip: string, caller: Principal | null): void {
     if (caller) {
-      await this.count('person', ip, caller);
+      this.count('person', ip, caller);
     }
     if (caller?.kind !== 'agent') {
-      await this.count('address', ip);
+      this.count('address', ip);
     }
   }
 }

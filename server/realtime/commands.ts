@@ -1,10 +1,9 @@
-import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type * as z from 'zod/mini';
 import { Refusal } from '../../protocol/errors';
 import type { CommandName, Input, Output, Reply } from '../../protocol/events';
 import type { Context } from '../context';
 import { assertShallow } from '../http/nesting';
-import { RATE_WINDOW_SECONDS, spend } from '../http/rates';
+import { RATE_WINDOW_SECONDS } from '../http/rates';
 import { parseInput, refusalFor } from '../http/refusals';
 import type { DeskSocket } from './hub';
 
@@ -21,15 +20,10 @@ const HEAVY_COST = 5;
 /** The socket's counterpart of the route table: each command has a schema and a handler. */
 export class CommandTable {
   private readonly handlers = new Map<string, Run>();
-  private readonly log: Context['log'];
-  private readonly limiter: RateLimiterMemory;
+  private readonly context: Context;
 
-  constructor({ config, log }: Context) {
-    this.log = log;
-    this.limiter = new RateLimiterMemory({
-      points: config.commandsPerSecond * RATE_WINDOW_SECONDS,
-      duration: RATE_WINDOW_SECONDS,
-    });
+  constructor(context: Context) {
+    this.context = context;
   }
 
   get names(): string[] {
@@ -59,17 +53,22 @@ export class CommandTable {
     });
   }
 
+  private countAgainstRate(name: string, { data }: DeskSocket): void {
+    const { rates, config } = this.context;
+    const cost = LIGHT_COMMANDS.includes(name) ? 1 : HEAVY_COST;
+    const used = rates.add(`commands ${data.principal.id}`, cost);
+    if (used > config.commandsPerSecond * RATE_WINDOW_SECONDS) {
+      throw new Refusal('rate_limited');
+    }
+  }
+
   private async run(
     name: string,
     input: unknown,
     socket: DeskSocket,
   ): Promise<Reply<unknown>> {
     try {
-      await spend(
-        this.limiter,
-        socket.data.principal.id,
-        LIGHT_COMMANDS.includes(name) ? 1 : HEAVY_COST,
-      );
+      this.countAgainstRate(name, socket);
       assertShallow(input);
       const handle = this.handlers.get(name);
       if (!handle) {
@@ -77,7 +76,7 @@ export class CommandTable {
       }
       return { ok: true, data: await handle(input, socket) };
     } catch (error) {
-      return { ok: false, ...refusalFor(error, this.log).body };
+      return { ok: false, ...refusalFor(error, this.context.log).body };
     }
   }
 }

@@ -29,7 +29,7 @@ async function authenticate(
 ): Promise<void> {
   const { token } = parseInput(Handshake, socket.handshake.auth);
   const principal = await identify(context, token);
-  await context.rates.count(
+  context.rates.count(
     'connections',
     addressOf(socket.request, context.config),
     principal,

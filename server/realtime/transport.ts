@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { IncomingMessage, Server as HttpServer } from 'node:http';
 import proxyAddress from '@fastify/proxy-addr';
 import { Server, type Socket } from 'socket.io';
@@ -27,16 +28,13 @@ export function addressOf(
 function dropWhenFlooding(
   connection: Connection,
   { commandsPerSecond }: Config,
+  rates: Rates,
 ): void {
-  let windowEndsAt = 0;
-  let left = 0;
+  const key = randomUUID();
+  const limit = commandsPerSecond * RATE_WINDOW_SECONDS * FLOOD_FACTOR;
   connection.on('packet', ({ data }: Packet) => {
-    if (performance.now() > windowEndsAt) {
-      windowEndsAt = performance.now() + RATE_WINDOW_SECONDS * 1000;
-      left = commandsPerSecond * RATE_WINDOW_SECONDS * FLOOD_FACTOR;
-    }
-    left -= 1 + Math.floor((data?.length ?? 0) / BYTES_PER_MESSAGE);
-    if (left < 0) {
+    const points = 1 + Math.floor((data?.length ?? 0) / BYTES_PER_MESSAGE);
+    if (rates.add(key, points) > limit) {
       cut(connection);
     }
   });
@@ -68,11 +66,6 @@ export function createSocketServer(
   config: Config,
   rates: Rates,
 ): DeskServer {
-  async function admit(request: IncomingMessage): Promise<void> {
-    assertOwnOrigin(config.publicUrl, request.headers);
-    await rates.count('sockets', addressOf(request, config));
-  }
-
   const io: DeskServer = new Server(server, {
     transports: ['websocket'],
     serveClient: false,
@@ -81,14 +74,17 @@ export function createSocketServer(
     connectTimeout: 10_000,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     allowRequest(request, answer) {
-      admit(request).then(
-        () => answer(null, true),
-        ({ message }: Error) => answer(message, false),
-      );
+      try {
+        assertOwnOrigin(config.publicUrl, request.headers);
+        rates.count('sockets', addressOf(request, config));
+      } catch (refusal) {
+        return answer(String(refusal), false);
+      }
+      answer(null, true);
     },
   });
   io.engine.on('connection', (connection: Connection) => {
-    dropWhenFlooding(connection, config);
+    dropWhenFlooding(connection, config, rates);
     dropWhenStalled(connection);
   });
   return io;
