@@ -23,7 +23,11 @@ async function main(): Promise<void> {
     await runAlone({
       name: 'Server tests on PostgreSQL',
       command: 'vitest run --project unit server/',
-      env: { TEST_DATABASE_URL: postgres.url },
+      // None of these tests stops the database, so none need wait for its disk.
+      env: {
+        TEST_DATABASE_URL: postgres.url,
+        PGOPTIONS: '-c synchronous_commit=off',
+      },
     });
     const redis = await startRedis();
     await runAlone({

@@ -10,6 +10,8 @@ export class TestClient {
   url: string;
   id: string;
   token: string | null;
+  /** Sent with every request and handshake. */
+  headers: Record<string, string> = {};
   socket: Socket | null = null;
   state = emptyDeskState;
   events: { name: string; data: any }[] = [];
@@ -27,6 +29,7 @@ export class TestClient {
     const response = await fetch(this.url + path, {
       method,
       headers: {
+        ...this.headers,
         ...(this.token ? { authorization: `Bearer ${this.token}` } : {}),
         ...(body === undefined ? {} : { 'content-type': 'application/json' }),
       },
@@ -52,6 +55,7 @@ export class TestClient {
     const socket = io(this.url, {
       transports: ['websocket'],
       forceNew: true,
+      extraHeaders: this.headers,
       reconnection: false,
       auth: { token: this.token, ...auth },
     });

@@ -1,0 +1,287 @@
+import { randomUUID } from 'node:crypto';
+import { guide } from '../../content/testing/files';
+import { type Caller, SITE, type World } from './world';
+
+/** A request that is valid in the world. Whoever is not allowed must be refused, and change nothing. */
+export type Sample = {
+  params?: Record<string, string>;
+  query?: Record<string, string>;
+  body?: any;
+  file?: Buffer;
+};
+export type Row = [
+  allowed: Caller[],
+  sample?: (world: World) => Sample | Promise<Sample>,
+];
+
+const colleagues: Caller[] = ['agent', 'otherAgent', 'supervisor'];
+/** Where the outsider is allowed, it is on their own organisation's data. */
+const agents: Caller[] = [...colleagues, 'outsider'];
+const supervisors: Caller[] = ['supervisor', 'outsider'];
+const seated: Caller[] = ['agent', 'customer', 'guest'];
+const connected: Caller[] = [
+  ...agents,
+  'customer',
+  'guest',
+  'removedGuest',
+  'otherCustomer',
+];
+const anyone: Caller[] = [...connected, 'none', 'signedOut', 'deactivated'];
+
+const at = (id: string, body?: unknown): Sample => ({ params: { id }, body });
+const record = ({ sessionId }: World): Sample => ({ params: { sessionId } });
+const contact = {
+  kind: 'customer',
+  name: 'Cy',
+  organisation: 'Acme',
+  callAddress: 'cy@example.com',
+  email: 'cy@example.com',
+  notes: 'Hi',
+};
+
+/** A record can be written once its agent has left the call. */
+async function afterCall(world: World) {
+  await world.server.act(
+    world.callers.agent,
+    'POST',
+    `/sessions/${world.sessionId}/leave`,
+  );
+  return record(world);
+}
+
+async function freeColleague({ server, org }: World) {
+  return (await server.availableAgent('Fay', { org, skills: {} })).id;
+}
+
+/** Pages and sign-in, which are for anyone and are no part of the API. */
+export const publicPages = [
+  'GET /',
+  'GET /openapi.json',
+  'GET /join/:slug',
+  ...['agent', 'stage', 'cobrowse', 'customer'].flatMap(name => [
+    `GET /${name}`,
+    `GET /${name}/*`,
+  ]),
+  ...['GET', 'POST', 'OPTIONS'].map(method => `${method} /oidc/*`),
+  'GET /sign-in/:uid',
+  'POST /sign-in/:uid',
+];
+
+export const routes: Record<string, Row> = {
+  'GET /healthz': [anyone],
+  'GET /auth/config': [anyone],
+  'POST /auth/sign-out': [agents],
+  'GET /me': [agents],
+  'PUT /agents/me/password': [
+    agents,
+    async ({ server, callers }) => ({
+      body: {
+        currentPassword: await server.passwordFor(callers.agent),
+        newPassword: 'a long enough one',
+      },
+    }),
+  ],
+  'PUT /agents/me/status': [agents, () => ({ body: { status: 'away' } })],
+  'PUT /agents/me/after-wrap-up': [
+    agents,
+    () => ({ body: { status: 'away' } }),
+  ],
+
+  'GET /orgs/:slug/topics': [
+    anyone,
+    ({ org }) => ({ params: { slug: org.slug } }),
+  ],
+  'POST /orgs/:slug/requests': [
+    ['supervisor'],
+    ({ org, skillId }) => ({
+      params: { slug: org.slug },
+      body: { skillId, customerName: 'Vip', channel: 'web', priority: 5 },
+    }),
+  ],
+  'GET /requests/:id': [colleagues, w => at(w.callers.customer.id)],
+  'DELETE /requests/:id': [['customer'], w => at(w.callers.customer.id)],
+  'POST /requests/:id/reconnect': [
+    ['customer'],
+    async ({ server, callers, sessionId }) => {
+      await server.act(callers.agent, 'POST', `/sessions/${sessionId}/leave`, {
+        reason: 'connection_lost',
+      });
+      return at(callers.customer.id);
+    },
+  ],
+  'GET /queue': [agents],
+  'POST /offers/:id/accept': [['otherAgent'], w => at(w.offerId)],
+  'POST /offers/:id/decline': [['otherAgent'], w => at(w.offerId)],
+
+  'POST /calls/outbound': [
+    colleagues,
+    async w => ({ body: { agentId: await freeColleague(w) } }),
+  ],
+  'POST /sessions/:id/leave': [['agent'], w => at(w.sessionId)],
+  'POST /sessions/:id/transfer': [
+    ['agent'],
+    async w =>
+      at(w.sessionId, {
+        toAgentId: await freeColleague(w),
+        warm: true,
+        note: 'Hi',
+      }),
+  ],
+  'DELETE /sessions/:id/transfer': [['agent'], w => at(w.sessionId)],
+  'POST /sessions/:id/invite': [
+    ['agent'],
+    w => at(w.sessionId, { name: 'Jo', callAddress: 'jo@example.com' }),
+  ],
+  'DELETE /sessions/:id/invitations/:invitationId': [
+    ['agent'],
+    w => ({ params: { id: w.sessionId, invitationId: w.invitationId } }),
+  ],
+  'DELETE /sessions/:id/participants/:participantId': [
+    ['agent'],
+    w => ({ params: { id: w.sessionId, participantId: w.guestSeatId } }),
+  ],
+  'POST /invitations/preview': [anyone, w => ({ body: { code: w.linkCode } })],
+  'POST /invitations/redeem': [anyone, w => ({ body: { code: w.linkCode } })],
+
+  'GET /calls': [agents],
+  'GET /callrecords/:sessionId': [
+    ['agent', 'supervisor'],
+    async w => ({
+      ...(await afterCall(w)),
+      query: { agentId: w.callers.agent.id },
+    }),
+  ],
+  'PUT /callrecords/:sessionId': [
+    ['agent'],
+    async w => ({
+      ...(await afterCall(w)),
+      body: { outcome: 'resolved', notes: 'Hi', baseVersion: 0 },
+    }),
+  ],
+  'DELETE /callrecords/:sessionId/notes': [['agent'], afterCall],
+
+  'GET /contacts': [agents],
+  'POST /contacts': [agents, () => ({ body: contact })],
+  'GET /contacts/:id': [['agent'], w => at(w.contactId)],
+  'PUT /contacts/:id': [['agent'], w => at(w.contactId, contact)],
+  'DELETE /contacts/:id': [['agent'], w => at(w.contactId)],
+
+  'GET /skills': [agents],
+  'POST /skills': [
+    supervisors,
+    () => ({ body: { name: 'Claims', active: true } }),
+  ],
+  'PUT /skills/:id': [
+    ['supervisor'],
+    w => at(w.skillId, { name: 'Claims', active: true }),
+  ],
+  'DELETE /skills/:id': [['supervisor'], w => at(w.skillId)],
+  'GET /queues': [supervisors],
+  'GET /agents': [agents],
+  'POST /agents': [
+    supervisors,
+    () => ({
+      body: {
+        displayName: 'Nia',
+        email: `${randomUUID()}@example.com`,
+        role: 'agent',
+        skills: [],
+      },
+    }),
+  ],
+  'PUT /agents/:id': [
+    ['supervisor'],
+    w =>
+      at(w.callers.otherAgent.id, { displayName: 'Bea', role: 'supervisor' }),
+  ],
+  'GET /agents/:id/skills': [colleagues, w => at(w.callers.otherAgent.id)],
+  'PUT /agents/:id/skills': [
+    ['supervisor'],
+    w =>
+      at(w.callers.otherAgent.id, {
+        skills: [{ skillId: w.skillId, level: 5 }],
+      }),
+  ],
+  'POST /agents/:id/password': [
+    ['supervisor'],
+    w => at(w.callers.otherAgent.id),
+  ],
+
+  'GET /content': [agents],
+  'POST /content': [
+    supervisors,
+    () => ({ body: { title: 'Site', type: 'link', url: SITE } }),
+  ],
+  'POST /content/uploads': [supervisors, () => ({ file: guide })],
+  'PUT /content/:id': [
+    ['supervisor'],
+    w => at(w.contentId, { title: 'Renamed' }),
+  ],
+  'DELETE /content/:id': [['supervisor'], w => at(w.contentId)],
+  'GET /files/:id': [[...colleagues, 'customer', 'guest'], w => at(w.fileId!)],
+  'GET /sessions/:id/shared': [['agent', 'supervisor'], w => at(w.sessionId)],
+  'POST /sessions/:id/uploads': [
+    ['customer', 'guest'],
+    w => ({ ...at(w.sessionId), file: guide }),
+  ],
+  'GET /shared/:id/framing': [
+    [...seated, 'supervisor'],
+    w => at(w.sharedPdfId),
+  ],
+  'DELETE /shared/:id': [['supervisor'], w => at(w.sharedLinkId)],
+};
+
+const inCall =
+  (more = (_world: World) => ({})) =>
+  (world: World) => ({ body: { sessionId: world.sessionId, ...more(world) } });
+const just = (body: unknown) => () => ({ body });
+
+/** In the world, the agent leads the co-browse. */
+export const commands: Record<string, Row> = {
+  heartbeat: [connected],
+  signal: [
+    seated,
+    w => ({
+      body: {
+        room: w.sessionId,
+        to: w.customerSeatId,
+        data: { candidate: '' },
+      },
+    }),
+  ],
+  'ice.renew': [[...seated, 'otherAgent', 'otherCustomer']],
+  chat: [seated, inCall(() => ({ id: randomUUID(), text: 'Hi' }))],
+  'chat.sync': [seated, inCall()],
+  'share.sync': [seated, inCall()],
+  'share.item': [['agent'], inCall(w => ({ contentId: w.contentId }))],
+  'share.open': [['agent'], inCall(w => ({ id: w.sharedLinkId }))],
+  'share.close': [['agent'], inCall(w => ({ id: w.sharedPdfId }))],
+  'share.link': [['customer', 'guest'], inCall(() => ({ url: `${SITE}more` }))],
+  'share.page': [seated, inCall(w => ({ id: w.sharedPdfId, page: 2 }))],
+  'cobrowse.join': [seated],
+  'cobrowse.open': [['agent'], just({ url: `${SITE}more` })],
+  'cobrowse.answer': [['agent'], just({ url: SITE, allow: true })],
+  'cobrowse.step': [['agent'], just({ by: 0 })],
+  'cobrowse.lead': [
+    ['agent', 'customer'],
+    w => ({ body: { leaderId: w.customerSeatId } }),
+  ],
+  'cobrowse.pause': [['agent'], ({ turn }) => ({ body: { turn } })],
+  'cobrowse.viewport': [['customer'], just({ width: 400, height: 700 })],
+  'cobrowse.status': [seated, just({ viewing: 'following' })],
+  'cobrowse.move': [['agent'], ({ turn }) => ({ body: [turn, null] })],
+  'cobrowse.state': [
+    ['agent'],
+    ({ turn }) => ({
+      body: {
+        turn,
+        url: SITE,
+        document: 'one',
+        replace: false,
+        scrolls: [],
+        pointer: null,
+      },
+    }),
+  ],
+  'cobrowse.stop': [seated],
+};
