@@ -1,18 +1,24 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppDispatch, useAppSelector } from '../hooks';
+import { selectOffer, selectSeat } from '../store/selectors';
 import { toastHidden } from '../store/toast';
 import { colors, radius, space } from '../theme';
 import { Text } from './kit';
 
 const SHOWN_MS = 4000;
+const ABOVE_TABS = 72;
 
-/** At the top, where neither the keyboard nor the Incoming sheet covers it. */
+/** Above the tabs or the keyboard. In a call it moves to the top, clear of the buttons. */
 export function Toast(): ReactElement {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast);
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const atTop = useAppSelector(
+    state => (selectSeat(state) ?? selectOffer(state)) !== null,
+  );
 
   useEffect(() => {
     if (toast) {
@@ -23,7 +29,14 @@ export function Toast(): ReactElement {
   }, [dispatch, toast]);
 
   return (
-    <View role="status" style={[styles.place, { top: top + space.sm }]}>
+    <KeyboardStickyView
+      role="status"
+      enabled={!atTop}
+      style={[
+        styles.place,
+        atTop ? { top: top + space.sm } : { bottom: bottom + ABOVE_TABS },
+      ]}
+    >
       {toast && (
         <View style={styles.toast}>
           <Text variant="rowTitle" color="onInk">
@@ -31,7 +44,7 @@ export function Toast(): ReactElement {
           </Text>
         </View>
       )}
-    </View>
+    </KeyboardStickyView>
   );
 }
 

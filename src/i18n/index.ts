@@ -11,6 +11,7 @@ import { directory } from './strings/directory';
 import { party } from './strings/party';
 import { records } from './strings/records';
 import { share } from './strings/share';
+import { stage } from './strings/stage';
 
 const en = {
   common,
@@ -22,6 +23,7 @@ const en = {
   share,
   chat,
   cobrowse,
+  stage,
   errors: errorTexts,
 };
 

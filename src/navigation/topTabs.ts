@@ -1,9 +1,13 @@
 import type { MaterialTopTabNavigationOptions } from '@react-navigation/material-top-tabs';
+import { Platform } from 'react-native';
 import { colors, space, type } from '../theme';
 
 /** The look of every row of top tabs. A tab loads when it is first opened. */
 export const topTabOptions: MaterialTopTabNavigationOptions = {
   lazy: true,
+  // A slide would pass through tabs that are still empty, and a mouse drags to select text.
+  animationEnabled: false,
+  swipeEnabled: Platform.OS !== 'web',
   tabBarScrollEnabled: true,
   tabBarActiveTintColor: colors.ink,
   tabBarInactiveTintColor: colors.secondary,

@@ -3,19 +3,18 @@ import { type ReactElement, useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CopyButton } from '../components/CopyButton';
 import {
   Banner,
   Button,
   EmptyState,
-  ErrorBanner,
   Header,
   Screen,
   Text,
 } from '../components/kit';
-import { useAction, useToast } from '../hooks';
-import { device } from '../platform/device';
+
 import { colors, space } from '../theme';
-import { connectionLog, type LogEntry } from '../utils/connectionLog';
+import { connectionLog, type LogEntry, logText } from '../utils/connectionLog';
 
 function LogLine({
   entry: { at, source, text },
@@ -42,18 +41,15 @@ export function ConnectionLogScreen({
 }: {
   onBack: () => void;
 }): ReactElement {
-  const { t } = useTranslation(['desk', 'common']);
-  const toast = useToast();
+  const { t } = useTranslation('desk');
+
   const { bottom } = useSafeAreaInsets();
   const entries = useSyncExternalStore(
     connectionLog.subscribe,
     connectionLog.entries,
   );
   const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
-  const copy = useAction(async () => {
-    await device.copyText(connectionLog.asText());
-    toast(t('common:copied'));
-  });
+  const text = useMemo(() => logText(entries), [entries]);
   const empty = entries.length === 0;
 
   return (
@@ -65,16 +61,12 @@ export function ConnectionLogScreen({
           disabled={empty}
           onPress={connectionLog.clear}
         />
-        <Button
-          variant="text"
-          icon="copy-outline"
-          label={t('common:copy')}
-          disabled={empty}
-          onPress={copy.run}
-        />
+        {!empty && (
+          <CopyButton value={text} accessibilityLabel={t('log.copy')} />
+        )}
       </Header>
       <Banner text={t('log.hint')} />
-      <ErrorBanner error={copy.error} onDismiss={copy.clear} />
+
       <FlatList
         data={newestFirst}
         initialNumToRender={30}

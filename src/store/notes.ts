@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { WrapUp } from '../../protocol/agents';
 import type { ErrorCode } from '../../protocol/errors';
 import type { Outcome } from '../../protocol/records';
-import { stateReceived } from './desk';
+import { linkChanged, stateReceived } from './desk';
 
 /** What is being typed for one call, and the version of its record that it started from. */
 export type Draft = {
@@ -89,16 +89,24 @@ export const notesSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(stateReceived, (state, { payload: event }) => {
-      const sessionId = state.leaving?.sessionId;
-      const released =
-        (event.name === 'session.left' && event.data.sessionId === sessionId) ||
-        (event.name === 'snapshot' &&
-          event.data.seat?.session.id !== sessionId);
-      if (released) {
-        state.leaving = null;
-      }
-    }),
+    builder
+      .addCase(stateReceived, (state, { payload: event }) => {
+        const sessionId = state.leaving?.sessionId;
+        const released =
+          (event.name === 'session.left' &&
+            event.data.sessionId === sessionId) ||
+          (event.name === 'snapshot' &&
+            event.data.seat?.session.id !== sessionId);
+        if (released) {
+          state.leaving = null;
+        }
+      })
+      .addCase(linkChanged, (state, { payload: link }) => {
+        // Another device may have picked the call up, and a late End from here must not reach it.
+        if (link.status === 'refused') {
+          state.leaving = null;
+        }
+      }),
 });
 
 export const {

@@ -45,12 +45,14 @@ export const connectionLog = {
     listeners.add(listener);
     return () => listeners.delete(listener);
   },
-
-  asText: (): string =>
-    entries
-      .map(
-        ({ at, source, text }) =>
-          `${dayjs(at).format('YYYY-MM-DD HH:mm:ss.SSSZ')} ${source} ${text}`,
-      )
-      .join('\n'),
 };
+
+/** The log as it is copied, with the device's offset from UTC for matching it to the server's. */
+export function logText(lines: readonly LogEntry[]): string {
+  return lines
+    .map(
+      ({ at, source, text }) =>
+        `${dayjs(at).format('YYYY-MM-DD HH:mm:ss.SSSZ')} ${source} ${text}`,
+    )
+    .join('\n');
+}

@@ -10,7 +10,7 @@ type Props = {
   caption: string;
   /** Where the caption is short for it. */
   label?: string;
-  look?: 'plain' | 'on' | 'danger';
+  look?: 'plain' | 'on' | 'hangUp';
   expanded?: boolean;
   badge?: number | boolean;
   disabled?: boolean;
@@ -69,7 +69,8 @@ const styles = StyleSheet.create({
   },
   plain: { backgroundColor: colors.onInkRaised },
   on: { backgroundColor: colors.surface },
-  danger: { width: 64, backgroundColor: colors.danger },
+  // A handset on its side is the sign for hanging up.
+  hangUp: { backgroundColor: colors.danger, transform: [{ rotate: '135deg' }] },
   caption: { textAlign: 'center' },
   dot: {
     position: 'absolute',

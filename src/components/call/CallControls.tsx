@@ -101,7 +101,7 @@ export function CallControls({ seat }: Props): ReactElement {
       <CallButton
         icon="call"
         caption={t('end')}
-        look="danger"
+        look="hangUp"
         onPress={() => dispatch(leaveCall(connection.now()))}
       />
     </View>

@@ -84,7 +84,13 @@ const CallLayout = memo(function CallLayout({
         <View
           aria-hidden={idle && !previewFrame}
           collapsable={false}
-          style={seat ? styles.stage : offer ? styles.selfView : preview}
+          style={
+            seat
+              ? [styles.stage, !fullscreen && styles.framed]
+              : offer
+              ? styles.selfView
+              : preview
+          }
         >
           <KeptStage serverUrl={serverUrl()} />
         </View>
@@ -145,6 +151,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   stage: { flex: 1 },
+  framed: {
+    marginHorizontal: space.sm,
+    marginVertical: space.xs,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
   selfView: {
     flex: 1,
     width: '100%',

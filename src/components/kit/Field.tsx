@@ -7,6 +7,7 @@ type Props = TextInputProps & LabelledProps & { ref?: Ref<TextInput> };
 
 export function Field({
   label,
+  labelHidden,
   error,
   hint,
   containerStyle,
@@ -16,6 +17,7 @@ export function Field({
   return (
     <Labelled
       label={label}
+      labelHidden={labelHidden}
       error={error}
       hint={hint}
       containerStyle={containerStyle}

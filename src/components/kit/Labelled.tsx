@@ -6,6 +6,8 @@ import { Text } from './Text';
 
 export type LabelledProps = {
   label: string;
+  /** Where a heading just above already says it. */
+  labelHidden?: boolean;
   /** A text, or the error code that a schema gave. */
   error?: string | false | null;
   hint?: string;
@@ -15,6 +17,7 @@ export type LabelledProps = {
 /** A form control with its label above, and its error or hint below. */
 export function Labelled({
   label,
+  labelHidden,
   error,
   hint,
   containerStyle,
@@ -22,9 +25,11 @@ export function Labelled({
 }: LabelledProps & { children: ReactNode }): ReactElement {
   return (
     <View style={[styles.labelled, containerStyle]}>
-      <Text variant="label" color="label" aria-hidden>
-        {label}
-      </Text>
+      {!labelHidden && (
+        <Text variant="label" color="label" aria-hidden>
+          {label}
+        </Text>
+      )}
       {children}
       {error ? (
         <Text variant="label" color="danger" role="alert">

@@ -11,8 +11,10 @@ type Props = {
   disabled?: boolean;
 };
 
-// react-native-web colours the thumb of a switch that is on through a prop of its own.
-const webThumb = Platform.select({ web: { activeThumbColor: colors.ink } });
+// The browser's switch is small, and turns teal unless told otherwise.
+const webThumb = Platform.select({
+  web: { activeThumbColor: colors.surface, style: { width: 48, height: 28 } },
+});
 
 export function Toggle({
   label,
@@ -38,8 +40,8 @@ export function Toggle({
         disabled={disabled}
         hitSlop={space.md}
         trackColor={{
-          false: colors.inputBorder,
-          true: Platform.OS === 'web' ? colors.placeholder : colors.ink,
+          false: colors.placeholder,
+          true: colors.ink,
         }}
         thumbColor={colors.surface}
         {...webThumb}

@@ -6,7 +6,7 @@ import { Field } from '../kit';
 
 type Props = Pick<
   ComponentProps<typeof Field>,
-  'onChangeText' | 'style' | 'containerStyle'
+  'onChangeText' | 'labelHidden' | 'style' | 'containerStyle'
 > & { value: string };
 
 /** A long paste is kept whole and flagged, where `maxLength` would cut it without a word. */

@@ -14,6 +14,7 @@ function NotesBody({ seat }: PanelProps): ReactElement {
   return (
     <View style={styles.body}>
       <NotesField
+        labelHidden
         value={notes}
         onChangeText={text => change({ notes: text })}
         containerStyle={styles.fill}
@@ -28,7 +29,7 @@ function NotesBody({ seat }: PanelProps): ReactElement {
 
 export const notesPanel: CallPanel = {
   id: 'notes',
-  icon: 'create',
+  icon: 'create-outline',
   label: () => i18next.t('notes.label', { ns: 'records' }),
   Body: NotesBody,
 };

@@ -95,6 +95,7 @@ export const desk = {
     title: 'Connection log',
     hint: 'Requests, connection and call events. It holds no names, notes, chat or tokens.',
     clear: 'Clear',
+    copy: 'Copy the log',
     empty: 'Nothing logged yet',
   },
   crash: {

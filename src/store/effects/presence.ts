@@ -90,8 +90,9 @@ export function followDevice(scope: Scope): void {
 
   scope.watch(
     state =>
-      ['available', 'wrapup'].includes(state.desk.server.me?.status ?? '') ||
-      selectSeat(state) !== null,
+      state.desk.link.status !== 'refused' &&
+      (['available', 'wrapup'].includes(state.desk.server.me?.status ?? '') ||
+        selectSeat(state) !== null),
     onDuty => device.keepAwake(onDuty),
   );
   scope.onClose(() => device.keepAwake(false));
