@@ -1,4 +1,4 @@
-import { MAX_FILE_BYTES } from '../protocol/content';
+import { MAX_FILE_BYTES } from '../protocol/contentLimits';
 import { isErrorCode, Refusal } from '../protocol/errors';
 
 /** The refusal in a failed download's body. A proxy's own page has none. */

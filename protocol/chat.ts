@@ -1,7 +1,6 @@
 import * as z from 'zod/mini';
+import { chatLimits } from './contentLimits';
 import { freeText, Id } from './fields';
-
-export const chatLimits = { textLength: 2000, messagesPerPerson: 500 } as const;
 
 export const ChatText = freeText(chatLimits.textLength, 'chat_too_long').check(
   z.trim(),

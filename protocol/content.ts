@@ -1,16 +1,7 @@
 import * as z from 'zod/mini';
+import { contentLimits } from './contentLimits';
 import { Id, Time, tidyLine } from './fields';
 import { WebAddress } from './webAddress';
-
-export const contentLimits = {
-  fileMegabytes: 25,
-  titleLength: 120,
-  /** What one customer or guest may add to one call. */
-  sharesPerVisitor: 20,
-  pages: 100_000,
-} as const;
-
-export const MAX_FILE_BYTES = contentLimits.fileMegabytes * 1024 * 1024;
 
 /** The files that every client can draw. */
 export const mediaTypes: readonly string[] = [

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
-import { contentLimits, Viewable } from './content';
+import { Viewable } from './content';
+import { contentLimits } from './contentLimits';
 import { Id, Time } from './fields';
 import { WebAddress } from './webAddress';
 

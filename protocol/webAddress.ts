@@ -1,7 +1,6 @@
 import * as z from 'zod/mini';
+import { contentLimits } from './contentLimits';
 import { tidyLine } from './fields';
-
-export const WEB_ADDRESS_LENGTH = 2000;
 
 const SCHEME = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))/i;
 const SCHEME_AND_HOST = /^(?:[^/／]*[:：][/／]{2})?[^/／?#]*／?/;
@@ -41,7 +40,7 @@ export const WebAddress = z
   .string()
   .check(
     z.overwrite(complete),
-    z.maxLength(WEB_ADDRESS_LENGTH, 'url_too_long'),
+    z.maxLength(contentLimits.addressLength, 'url_too_long'),
     z.refine(isSite, 'url_invalid'),
     z.startsWith('https://', 'url_not_https'),
     z.refine(hasNoCredentials, 'url_credentials'),

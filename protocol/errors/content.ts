@@ -1,6 +1,4 @@
-import { chatLimits } from '../chat';
-import { contentLimits } from '../content';
-import { WEB_ADDRESS_LENGTH } from '../webAddress';
+import { chatLimits, contentLimits } from '../contentLimits';
 
 export const contentErrors = {
   title_blank: [400, 'Enter a title.'],
@@ -13,7 +11,7 @@ export const contentErrors = {
   url_not_https: [400, 'Only https addresses can be used.'],
   url_too_long: [
     400,
-    `An address can have at most ${WEB_ADDRESS_LENGTH} characters.`,
+    `An address can have at most ${contentLimits.addressLength} characters.`,
   ],
   upload_fixed: [409, 'Only the title of an uploaded file can be changed.'],
   file_missing: [400, 'Choose a file.'],

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { chatLimits } from '../../protocol/chat';
+import { chatLimits } from '../../protocol/contentLimits';
 import type { TestClient } from '../testing/client';
 import { startServer } from '../testing/setup';
 

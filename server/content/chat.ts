@@ -1,8 +1,5 @@
-import {
-  chatLimits,
-  type ChatMessage,
-  NewChatMessage,
-} from '../../protocol/chat';
+import { type ChatMessage, NewChatMessage } from '../../protocol/chat';
+import { chatLimits } from '../../protocol/contentLimits';
 import { Refusal } from '../../protocol/errors';
 import { InSession } from '../../protocol/share';
 import type { Context } from '../context';

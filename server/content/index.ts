@@ -1,5 +1,5 @@
 import multipart from '@fastify/multipart';
-import { MAX_FILE_BYTES } from '../../protocol/content';
+import { MAX_FILE_BYTES } from '../../protocol/contentLimits';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import type { CommandTable } from '../realtime/commands';

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { MAX_FILE_BYTES } from '../../protocol/content';
+import { MAX_FILE_BYTES } from '../../protocol/contentLimits';
 import { startServer } from '../testing/setup';
 import { seedSampleContent } from './sample';
 import { callWithLibrary } from './testing/call';

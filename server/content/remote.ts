@@ -1,6 +1,6 @@
 import type { IncomingHttpHeaders, IncomingMessage } from 'node:http';
 import type { Agent } from 'node:https';
-import { MAX_FILE_BYTES } from '../../protocol/content';
+import { MAX_FILE_BYTES } from '../../protocol/contentLimits';
 import { Refusal } from '../../protocol/errors';
 import { getUpstream } from '../cobrowse/gateway/upstream';
 import { type CheckedFile, identifyFile } from './inspect';

@@ -1,4 +1,4 @@
-import { contentLimits } from '../../protocol/content';
+import { contentLimits } from '../../protocol/contentLimits';
 import { Refusal } from '../../protocol/errors';
 import {
   InSession,

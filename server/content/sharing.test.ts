@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { contentLimits } from '../../protocol/content';
+import { contentLimits } from '../../protocol/contentLimits';
 import { callWithLibrary } from './testing/call';
 import { download, guide, rotatedPhoto, upload } from './testing/files';
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { contentLimits, type NewContent } from '../../protocol/content';
+import type { NewContent } from '../../protocol/content';
+import { contentLimits } from '../../protocol/contentLimits';
 import { Refusal } from '../../protocol/errors';
 import type { SharedItem } from '../../protocol/share';
 import type { Db } from '../db/open';

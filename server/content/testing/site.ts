@@ -1,5 +1,5 @@
 import { onTestFinished } from 'vitest';
-import { MAX_FILE_BYTES } from '../../../protocol/content';
+import { MAX_FILE_BYTES } from '../../../protocol/contentLimits';
 import { loopbackIntranet, startSite } from '../../cobrowse/testing/site';
 import { guide } from './files';
 

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { assertUploadable } from '../../../client/files';
-import { type ContentItem, contentLimits } from '../../../protocol/content';
+import type { ContentItem } from '../../../protocol/content';
+import { contentLimits } from '../../../protocol/contentLimits';
 import { deleteContent, useContentInfiniteQuery } from '../../api/content';
 import { useAction } from '../../hooks';
 import { pickFile } from '../../platform/filePicker';
