@@ -176,7 +176,7 @@ export class MediaEngine {
         opening,
         cameraFault: faults.video,
         microphoneFault: faults.audio,
-        canSwitchCamera: cameraOn && !faults.video && cameraIds.length > 1,
+        canSwitchCamera: !faults.video && cameraIds.length > 1,
         canShareDisplay: this.screen.canShareDisplay,
         screen: this.screen.source,
       },

@@ -33,7 +33,7 @@ export function chromiumPath() {
 export async function launchBrowser({
   allowMedia = true,
   capture = SMALL_CAPTURE as Capture | null,
-  cameras = 1,
+  cameras = 1 as 1 | 2,
   args = [] as string[],
   executablePath = chromiumPath(),
 } = {}): Promise<Browser> {
@@ -42,7 +42,7 @@ export async function launchBrowser({
     args: [
       `--use-fake-device-for-media-stream=fps=${
         capture?.frameRate ?? 30
-      },device-count=${cameras}`,
+      },device-count=${cameras === 1 ? 1 : 3}`,
       ...(allowMedia ? ['--use-fake-ui-for-media-stream'] : []),
       '--allow-loopback-in-peer-connection',
       '--disable-background-networking',

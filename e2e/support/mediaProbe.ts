@@ -27,6 +27,7 @@ declare global {
   /** What `installProbe` leaves in each page and frame. */
   var probe: {
     tracks: MediaStreamTrack[];
+    inMemory(): RTCPeerConnection[];
     open(): RTCPeerConnection[];
     flows(): Promise<Flow[]>;
   };
@@ -76,12 +77,11 @@ export function installProbe(capture: Capture | null) {
 
   globalThis.probe = {
     tracks: [],
+    inMemory: () => connections.flatMap(reference => reference.deref() ?? []),
     open: () =>
-      connections
-        .map(reference => reference.deref()!)
-        .filter(
-          connection => connection && connection.signalingState !== 'closed',
-        ),
+      probe
+        .inMemory()
+        .filter(({ signalingState }) => signalingState !== 'closed'),
     flows: async () =>
       (await Promise.allSettled(probe.open().map(flowOf))).flatMap(result =>
         result.status === 'fulfilled' ? [result.value] : [],
@@ -99,6 +99,10 @@ export function installProbe(capture: Capture | null) {
   const devices = navigator.mediaDevices;
   const getUserMedia = devices?.getUserMedia.bind(devices);
   if (devices) {
+    // Chromium's second fake camera gives depth, which no call can carry. Its third gives a picture.
+    const enumerate = devices.enumerateDevices.bind(devices);
+    devices.enumerateDevices = async () =>
+      (await enumerate()).filter(({ label }) => label !== 'fake_device_1');
     devices.getUserMedia = async ({ audio, video } = {}) => {
       const stream = await getUserMedia({
         // A fake microphone has no echo or noise, and looking for them costs much CPU.

@@ -14,11 +14,7 @@ import {
 import type { MediaRoom } from './MediaRoom';
 import { RoomEvents } from './RoomEvents';
 
-export type StageStatus =
-  | 'loading'
-  | 'ready'
-  | 'appOutdated'
-  | 'serverOutdated';
+export type StageGreeting = 'ready' | 'appOutdated' | 'serverOutdated';
 
 const FRESH_DEVICES = { muted: false, cameraOn: true };
 
@@ -85,8 +81,8 @@ export class StageRoom extends RoomEvents implements MediaRoom {
     this.send({ type: 'screenFrame', dataUrl });
   }
 
-  /** Takes a message from the frame, and says so if it changes the stage's status. */
-  receive(json: string, reply: (json: string) => void): StageStatus | null {
+  /** Takes a message from the frame, and returns the outcome if it was the page's greeting. */
+  receive(json: string, reply: (json: string) => void): StageGreeting | null {
     const message = JSON.parse(json) as FromStage;
     if (message.type === 'ready') {
       return this.greet(message.version, reply);
@@ -104,7 +100,7 @@ export class StageRoom extends RoomEvents implements MediaRoom {
     this.update({ ...idleMediaState, ...this.deviceWishes() });
   }
 
-  private greet(version: number, reply: (json: string) => void): StageStatus {
+  private greet(version: number, reply: (json: string) => void): StageGreeting {
     if (version !== STAGE_VERSION) {
       this.detach(`version ${version}, app version ${STAGE_VERSION}`);
       return version > STAGE_VERSION ? 'appOutdated' : 'serverOutdated';
