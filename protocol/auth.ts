@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
+import { passwordLength } from './passwordLength';
 
-export const passwordLength = { min: 12, max: 256 } as const;
+export { passwordLength };
 
 /** Where the tablet app takes over again after sign-in: its release and development identities. */
 export const appRedirects = [

@@ -1,4 +1,4 @@
-import { passwordLength } from '../auth';
+import { passwordLength } from '../passwordLength';
 
 export const authErrors = {
   password_blank: [400, 'Enter your current password.'],

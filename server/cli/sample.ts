@@ -1,3 +1,4 @@
+import { relative } from 'node:path';
 import { randomPassword, storePassword } from '../auth/passwords';
 import { seedSampleContent } from '../content/sample';
 import type { Db } from '../db/open';
@@ -68,7 +69,10 @@ export function sampleWelcome(
   data: string,
   passwords: Map<string, string>,
 ): string {
-  const command = process.env.npm_command ? 'npx video-desk' : 'video-desk';
+  // What npm started is not on the terminal's own PATH.
+  const command = process.env.npm_command
+    ? `node ${relative('.', process.argv[1] ?? '')}`
+    : 'video-desk';
   const dataFlag = data === 'data' ? '' : ` --data "${data}"`;
   const accounts = AGENTS.map(({ email, role }) =>
     `  ${email}  ${role.padEnd(10)}  ${

@@ -12,6 +12,8 @@ const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const RUNS = Number(process.env.FUZZ_RUNS ?? 20);
 const QUERY_NAMES = ['cursor', 'limit', 'q', 'scope', 'since', 'agentId'];
 
+const NO_ID = '00000000-0000-4000-8000-000000000000';
+
 const cursorOf = (key: unknown) =>
   Buffer.from(JSON.stringify(key)).toString('base64url');
 
@@ -39,8 +41,8 @@ const awkwardText = fc.oneof(
       'ß'.repeat(100),
       'x'.repeat(5000),
     ],
-    ...[['\0', '\0'], [1e300, 'a', 'b'], [0.5, 'a'], {}].map(cursorOf),
-    '00000000-0000-4000-8000-000000000000',
+    ...[['\0', NO_ID], [1e300, NO_ID, NO_ID], [2 ** 40, 0.5], {}].map(cursorOf),
+    NO_ID,
   ),
 );
 const awkwardValue = fc.oneof(
