@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql } from 'kysely';
 import type { Context } from '../context';
+import type { Db } from '../db/open';
 import type { OfferRow, ParticipantRow } from '../db/tables/desk';
 import { acknowledgeOffers } from '../offers/acknowledge';
 import { routeWaitingCalls } from '../routing/pass';
 import { announcements } from './announce';
 import { Change } from './change';
+import { Lines } from './lines';
 
 type DeskEvents = {
   /** Someone's seat ended, in a command that has committed on this node. */
@@ -14,90 +16,134 @@ type DeskEvents = {
   queueChanged: [orgId: string];
 };
 
-/** Runs every command that changes calls or status, one at a time for each organisation. */
+type Job = {
+  command(change: Change): Promise<unknown>;
+  resolve(result: unknown): void;
+  reject(error: unknown): void;
+};
+
+/** What is left to do for a command once its transaction has committed. */
+type Conclusion = () => void;
+
+const COMMANDS_PER_COMMIT = 32;
+const ACKNOWLEDGEMENTS_PER_COMMAND = 1000;
+
+/**
+ * Runs every command that changes calls or status, one after another for each organisation.
+ * Commands that had to wait share a commit, so a slow disk delays calls without limiting them.
+ */
 export class Desk extends EventEmitter<DeskEvents> {
   readonly nodeId = randomUUID();
   closing = false;
 
   private readonly parts: Omit<Context, 'desk'>;
-  private readonly lastInLine = new Map<string, Promise<unknown>>();
-  private readonly acknowledged = new Map<string, OfferRow[]>();
+
+  private readonly commands = new Lines<Job>(
+    COMMANDS_PER_COMMIT,
+    (orgId, jobs) => this.commit(orgId, jobs),
+  );
+
+  private readonly acknowledgements = new Lines<OfferRow>(
+    ACKNOWLEDGEMENTS_PER_COMMAND,
+    (orgId, offers) =>
+      this.run(orgId, change => acknowledgeOffers(change, offers)).catch(
+        (error: unknown) =>
+          this.parts.log.error(
+            { err: error },
+            'acknowledgements were not stored',
+          ),
+      ),
+  );
 
   constructor(parts: Omit<Context, 'desk'>) {
     super();
     this.parts = parts;
   }
 
-  /** One transaction: the command, then routing if it is called for. Events follow the commit. */
+  /** All or nothing: the command, then routing if it is called for. Events follow the commit. */
   run<Result>(
     orgId: string,
     command: (change: Change) => Promise<Result>,
   ): Promise<Result> {
-    const previous = this.lastInLine.get(orgId) ?? Promise.resolve();
-    const result = previous.then(() => this.commit(orgId, command));
-    // SQLite's queries never yield, so a long line would otherwise starve sockets and timers.
-    const yielded = (): Promise<void> => nextTurn();
-    this.lastInLine.set(orgId, result.then(yielded, yielded));
-    return result;
+    return new Promise((resolve, reject) =>
+      this.commands.add(orgId, { command, resolve, reject }),
+    );
   }
 
   /** Resolves once every command asked for so far has finished. */
   async idle(): Promise<void> {
-    await Promise.all(this.lastInLine.values());
+    await this.acknowledgements.idle();
+    await this.commands.idle();
   }
 
-  private async commit<Result>(
+  private async commit(orgId: string, jobs: Job[]): Promise<void> {
+    try {
+      const conclusions = await this.parts.db
+        .transaction()
+        .execute(tx => this.performAll(tx, orgId, jobs));
+      conclusions.forEach(conclude => conclude());
+    } catch (error) {
+      jobs.forEach(job => job.reject(error));
+    }
+  }
+
+  private async performAll(
+    tx: Db,
     orgId: string,
-    command: (change: Change) => Promise<Result>,
-  ): Promise<Result> {
-    const { db, clock, config, hub } = this.parts;
-    const done = await db.transaction().execute(async tx => {
-      const org = await tx
-        .updateTable('organisations')
-        .set(eb => ({ revision: eb('revision', '+', 1) }))
-        .where('id', '=', orgId)
-        .returningAll()
-        .executeTakeFirstOrThrow();
-      const change = new Change(tx, org, clock.now(), config);
-      const result = await command(change);
-      if (change.needsRouting) {
-        await routeWaitingCalls(change);
-      }
-      const effects = await announcements(change, offer =>
-        this.acknowledge(offer),
+    jobs: Job[],
+  ): Promise<Conclusion[]> {
+    const { clock, config } = this.parts;
+    // Takes the organisation's lock, and a revision for each command.
+    const org = await tx
+      .updateTable('organisations')
+      .set(eb => ({ revision: eb('revision', '+', jobs.length) }))
+      .where('id', '=', orgId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    const conclusions: Conclusion[] = [];
+    for (const [index, job] of jobs.entries()) {
+      const revision = org.revision - jobs.length + index + 1;
+      const change = new Change(tx, { ...org, revision }, clock.now(), config);
+      conclusions.push(
+        await (jobs.length > 1
+          ? this.performAmongOthers(change, job)
+          : this.perform(change, job)),
       );
-      return { change, result, effects };
-    });
-    done.effects.forEach(effect => effect(hub));
-    done.change.departed.forEach(participant =>
-      this.emit('departure', participant),
-    );
-    if (done.change.needsRouting) {
-      this.emit('queueChanged', orgId);
     }
-    return done.result;
+    return conclusions;
   }
 
-  /** Acknowledgements that arrive while one waits its turn share its commit. */
-  private acknowledge(offer: OfferRow): void {
-    const waiting = this.acknowledged.get(offer.orgId);
-    if (waiting || this.closing) {
-      waiting?.push(offer);
-      return;
+  /** A command that fails is undone alone. */
+  private async performAmongOthers(
+    change: Change,
+    job: Job,
+  ): Promise<Conclusion> {
+    await sql`savepoint command`.execute(change.tx);
+    try {
+      return await this.perform(change, job);
+    } catch (error) {
+      await sql`rollback to savepoint command`.execute(change.tx);
+      return () => job.reject(error);
     }
-    const batch = [offer];
-    const closeBatch = (): void => {
-      if (this.acknowledged.get(offer.orgId) === batch) {
-        this.acknowledged.delete(offer.orgId);
+  }
+
+  private async perform(change: Change, job: Job): Promise<Conclusion> {
+    const result = await job.command(change);
+    if (change.needsRouting) {
+      await routeWaitingCalls(change);
+    }
+    const effects = await announcements(change, offer => {
+      if (!this.closing) {
+        this.acknowledgements.add(offer.orgId, offer);
       }
-    };
-    this.acknowledged.set(offer.orgId, batch);
-    this.run(offer.orgId, change => {
-      closeBatch();
-      return acknowledgeOffers(change, batch);
-    }).catch((error: unknown) => {
-      closeBatch();
-      this.parts.log.error({ err: error }, 'acknowledgements were not stored');
     });
+    return () => {
+      effects.forEach(effect => effect(this.parts.hub));
+      change.departed.forEach(seat => this.emit('departure', seat));
+      if (change.needsRouting) {
+        this.emit('queueChanged', change.org.id);
+      }
+      job.resolve(result);
+    };
   }
 }

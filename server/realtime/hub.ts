@@ -78,6 +78,7 @@ export class Hub {
   /** Closes sockets for good, and says why. */
   dismiss(to: string, reason: Events['dismissed']['reason']): void {
     this.emit(to, 'dismissed', { reason });
+    this.io.local.in(to).disconnectSockets(true);
     this.io.in(to).disconnectSockets(true);
   }
 

@@ -1,0 +1,45 @@
+import { expect, test } from 'vitest';
+import { Refusal } from '../../protocol/errors';
+import { setStatus } from '../agents/status';
+import { startServer } from '../testing/setup';
+
+test('among commands that share a commit, one that fails is undone alone and announces nothing', async () => {
+  const server = await startServer();
+  const agents = [
+    await server.availableAgent('Ada'),
+    await server.availableAgent('Ben'),
+    await server.availableAgent('Cleo'),
+  ];
+  const outcomes = await Promise.allSettled(
+    agents.map((agent, index) =>
+      server.app.context.desk.run(server.org.id, async change => {
+        await setStatus(change, agent.id, 'away');
+        if (index === 1) {
+          throw new Refusal('forbidden');
+        }
+        return change.org.revision;
+      }),
+    ),
+  );
+  await server.settle();
+
+  const first = (outcomes[0] as PromiseFulfilledResult<number>).value;
+  expect(outcomes).toMatchObject([
+    { value: first },
+    { reason: { code: 'forbidden' } },
+    { value: first + 2 },
+  ]);
+  const stored = await Promise.all(
+    agents.map(agent => agent.must('GET', '/me')),
+  );
+  expect(stored.map(({ status }) => status)).toEqual([
+    'away',
+    'available',
+    'away',
+  ]);
+  expect(agents.map(({ state }) => state.me?.status)).toEqual([
+    'away',
+    'available',
+    'away',
+  ]);
+});

@@ -1,0 +1,45 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+type Line<Job> = { waiting: Job[]; drained: Promise<void> };
+
+/** One line for each key, served in order. Whatever gathers during a turn is served together in the next. */
+export class Lines<Job> {
+  private readonly lines = new Map<string, Line<Job>>();
+  private readonly mostAtOnce: number;
+  private readonly serve: (key: string, jobs: Job[]) => Promise<void>;
+
+  /** `serve` must not reject. */
+  constructor(
+    mostAtOnce: number,
+    serve: (key: string, jobs: Job[]) => Promise<void>,
+  ) {
+    this.mostAtOnce = mostAtOnce;
+    this.serve = serve;
+  }
+
+  add(key: string, job: Job): void {
+    const line = this.lines.get(key);
+    if (line) {
+      line.waiting.push(job);
+    } else {
+      const waiting = [job];
+      this.lines.set(key, {
+        waiting,
+        drained: Promise.resolve().then(() => this.drain(key, waiting)),
+      });
+    }
+  }
+
+  async idle(): Promise<void> {
+    await Promise.all([...this.lines.values()].map(({ drained }) => drained));
+  }
+
+  private async drain(key: string, waiting: Job[]): Promise<void> {
+    while (waiting.length > 0) {
+      await this.serve(key, waiting.splice(0, this.mostAtOnce));
+      // SQLite's queries never yield, so a long line would otherwise starve sockets and timers.
+      await nextTurn();
+    }
+    this.lines.delete(key);
+  }
+}
