@@ -9,6 +9,7 @@ export const t = translator('page', {
   loading: 'Loading…',
   tryAgain: 'Try again',
   back: 'Back',
+  cancel: 'Cancel',
   close: 'Close',
   cannotOpen: "We can't open this page",
 

@@ -8,6 +8,7 @@ import {
   test,
 } from 'vitest';
 import { periods } from '../protocol/limits';
+import { audience } from '../server/realtime/hub';
 import { skippingClock } from '../server/testing/clocks';
 import { type TestAgent, TestServer } from '../server/testing/server';
 import { inspect } from './support/access';
@@ -135,7 +136,7 @@ test('a customer gives a name and topic, checks the camera, waits through a relo
   );
 });
 
-test('V3, V5: a reload or a second tab returns to the same seat, still muted, and a removed guest stays out', async () => {
+test('V3, V5: another app, a reload or a second tab returns to the same seat, still muted, and a removed guest stays out', async () => {
   const ada = await server.availableAgent('Ada Okafor');
   const phone = await browser.newContext(screens.phone);
   const page = await call(await phone.newPage());
@@ -146,12 +147,26 @@ test('V3, V5: a reload or a second tab returns to the same seat, still muted, an
   await heading(guest, 'Ada Okafor invites you').waitFor();
   await inspect(guest, 'guest-device-check');
   await guest.goto('about:blank');
-  await joinByLink(guest, `${link}.`);
-  await says(page, 'Ines Duarte joined');
+  await Promise.all([
+    says(page, 'Ines Duarte joined'),
+    joinByLink(guest, `${link}.`),
+  ]);
   await expectMediaToFlow(page);
   await inspect(page, 'customer-call');
   await inspect(guest, 'guest-call');
   const seats = ada.state.seat!.session.participants;
+
+  // Switching apps freezes the page, and its socket dies meanwhile.
+  const devTools = await phone.newCDPSession(page);
+  await devTools.send('Page.setWebLifecycleState', { state: 'frozen' });
+  const { id } = seats.find(({ kind }) => kind === 'customer')!;
+  server.app.context.hub.io.in(audience.user(id)).disconnectSockets(true);
+  await expect
+    .poll(() => ada.state.seat!.session.participants)
+    .not.toEqual(seats);
+  await devTools.send('Page.setWebLifecycleState', { state: 'active' });
+  await expect.poll(() => ada.state.seat!.session.participants).toEqual(seats);
+  await expectMediaToFlow(guest);
 
   await button(page, 'Mute').click();
   await page.reload();
@@ -169,15 +184,20 @@ test('V3, V5: a reload or a second tab returns to the same seat, still muted, an
   await heading(page, 'Your call continues in another window').waitFor();
   await expectMediaToEnd(page);
   await expectMediaToFlow(guest);
+  await button(second, 'Turn camera off').click();
+  await button(second, 'Turn camera on').waitFor();
   await button(page, 'Continue here').click();
+  await button(page, 'Turn camera on').click();
   await expectMediaToEnd(second);
   await expectMediaToFlow(page);
   expect(await seen.count()).toBe(1);
   await expect.poll(() => ada.state.seat!.session.participants).toEqual(seats);
 
   const guestPath = `${sessionPath(ada)}/participants/${seats[2].id}`;
-  await server.act(ada, 'DELETE', guestPath);
-  await says(page, 'Ines Duarte left');
+  await Promise.all([
+    says(page, 'Ines Duarte left'),
+    server.act(ada, 'DELETE', guestPath),
+  ]);
   await heading(guest, 'You were removed from the call').waitFor();
   await expectMediaToEnd(guest);
   await guest.reload();
@@ -211,8 +231,7 @@ test('the customer is told each step of a transfer, and reconnects when the agen
   await says(page, 'Transferring the call to Claims.');
   await says(page, "You're next");
   await inspect(page, 'customer-transfer');
-  await answer(ben, page);
-  await says(page, 'Ben Adler joined');
+  await Promise.all([says(page, 'Ben Adler joined'), answer(ben, page)]);
   await page.getByText('Transferring').waitFor({ state: 'detached' });
 
   await server.disconnect(ben);
@@ -226,6 +245,7 @@ test('the customer is told each step of a transfer, and reconnects when the agen
   await button(page, 'Reconnect').click();
   await answer(cy, page);
   expect(namesSeenBy(cy)).toContain('Carmen Ruiz');
+  expect(cy.received('offer')).toHaveLength(1);
 });
 
 test('V8: offline, the page says Reconnecting, gives up after 30 s, can reconnect, and End still works', async () => {

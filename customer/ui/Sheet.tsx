@@ -15,13 +15,19 @@ export function Sheet({ organisation, children }: Props): JSX.Element {
   );
 }
 
-export function Loading({ text = t('loading') }): JSX.Element {
+type LoadingProps = { text?: string; children?: ComponentChildren };
+
+export function Loading({
+  text = t('loading'),
+  children,
+}: LoadingProps): JSX.Element {
   return (
     <Sheet>
       <div class="message" role="status">
         <span class="spinner" />
         <p class="lead">{text}</p>
       </div>
+      {children}
     </Sheet>
   );
 }

@@ -32,6 +32,10 @@ export class VisitClient {
         const desk = applyStateEvent(this.state.desk, event);
         const place = desk.visit?.waiting ? this.state.place : null;
         this.update({ desk, place });
+        if (desk.visit?.ending) {
+          // Once the event is handled. Reconnect then starts from a new socket.
+          queueMicrotask(() => this.connection.close());
+        }
       },
       onLink: link => this.update({ link }),
     });

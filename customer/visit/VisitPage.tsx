@@ -1,14 +1,15 @@
 import type { JSX } from 'preact';
+import type { VisitorPass } from '../../protocol/queue';
 import { Room } from '../call/Room';
 import { t } from '../strings';
 import { Loading } from '../ui/Sheet';
 import { EndingPage } from './EndingPage';
-import type { KeptPass, PassStore } from './PassStore';
+import type { PassStore } from './PassStore';
 import { endingOf } from './state';
 import { useVisit } from './useVisit';
 
 type Props = {
-  pass: KeptPass;
+  pass: VisitorPass;
   store: PassStore;
   /** Null for a guest, who has no queue to call. */
   onStartAgain: ((name?: string) => void) | null;
@@ -23,9 +24,17 @@ export function VisitPage({ pass, store, onStartAgain }: Props): JSX.Element {
       <EndingPage client={client} ending={ending} onStartAgain={onStartAgain} />
     );
   }
-  if (!desk.visit) {
-    const retrying = link.status === 'reconnecting';
-    return <Loading text={t(retrying ? 'reconnecting' : 'loading')} />;
+  if (desk.visit && (desk.seat || desk.visit.waiting)) {
+    return <Room client={client} visit={desk.visit} />;
   }
-  return <Room client={client} visit={desk.visit} />;
+  if (link.status !== 'reconnecting') {
+    return <Loading />;
+  }
+  return (
+    <Loading text={t('reconnecting')}>
+      <button class="button" onClick={() => client.leave()}>
+        {t('cancel')}
+      </button>
+    </Loading>
+  );
 }

@@ -1,9 +1,9 @@
 import { useEffect, useLayoutEffect, useState } from 'preact/hooks';
 import { roomOf } from '../../client/deskState';
 import { signallingOver } from '../../client/signalling';
-import { useMediaState } from '../../media/stage/useMediaState';
+import type { VisitorPass } from '../../protocol/queue';
 import { engine } from '../engine';
-import { KEEP_EVERY_MS, type KeptPass, type PassStore } from './PassStore';
+import { KEEP_EVERY_MS, type PassStore } from './PassStore';
 import { canResume, endingOf, type VisitState } from './state';
 import { VisitClient } from './VisitClient';
 
@@ -17,12 +17,24 @@ function steerEngine(state: VisitState): void {
   }
 }
 
+/** Whoever was muted or unseen, before a reload or in another tab, stays so. */
+function restoreChoices(store: PassStore, { id }: VisitorPass): void {
+  const kept = [store.ofAnyTab(), store.ofThisTab()].find(
+    pass => pass?.id === id,
+  );
+  if (kept?.muted) {
+    engine.mute(true);
+  }
+  if (kept?.cameraOn === false) {
+    engine.camera(false);
+  }
+}
+
 function useKeptPass(
   store: PassStore,
-  pass: KeptPass,
+  pass: VisitorPass,
   state: VisitState,
 ): void {
-  const { muted, cameraOn } = useMediaState(engine);
   const ending = endingOf(state);
   const resumable = canResume(state);
   useLayoutEffect(() => {
@@ -32,28 +44,31 @@ function useKeptPass(
       }
       return undefined;
     }
-    const keep = (): void => store.keep({ ...pass, muted, cameraOn });
+    function keep(): void {
+      const { muted, cameraOn } = engine.state;
+      store.keep({ ...pass, muted, cameraOn });
+    }
+    restoreChoices(store, pass);
     keep();
     const timer = setInterval(keep, KEEP_EVERY_MS);
-    return () => clearInterval(timer);
-  }, [store, pass, ending, resumable, muted, cameraOn]);
+    const unsubscribe = engine.subscribe(keep);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [store, pass, ending, resumable]);
 }
 
 /** Connects a pass to the server, the media engine and storage. */
-export function useVisit(pass: KeptPass, store: PassStore): VisitClient {
+export function useVisit(pass: VisitorPass, store: PassStore): VisitClient {
   const [, setState] = useState<VisitState>();
-  const [client] = useState(() => {
-    if (pass.muted) {
-      engine.mute(true);
-    }
-    if (pass.cameraOn === false) {
-      engine.camera(false);
-    }
-    return new VisitClient(pass, state => {
-      steerEngine(state);
-      setState(state);
-    });
-  });
+  const [client] = useState(
+    () =>
+      new VisitClient(pass, state => {
+        steerEngine(state);
+        setState(state);
+      }),
+  );
   useKeptPass(store, pass, client.state);
 
   useEffect(() => {
