@@ -54,11 +54,11 @@ async function callWithColleagueNearby() {
   const benAgent = await server.addAgent('Ben Adler', {
     skills: { Claims: 4 },
   });
-  const [ada, ben, customer] = await Promise.all([
+  const [ada, ben] = await Promise.all([
     AgentApp.available(browser, server, adaAgent),
     AgentApp.signedIn(browser, server, benAgent, screens.portrait),
-    callAsCustomer(browser, server.url, server.org.slug),
   ]);
+  const customer = await callAsCustomer(browser, server.url, server.org.slug);
   await ada.accept();
   return { adaAgent, benAgent, ada, ben, customer };
 }

@@ -61,6 +61,7 @@ export const addParticipantPanel: CallPanel = {
   id: 'addParticipant',
   icon: 'person-add-outline',
   label: () => translate('add.title', { ns: 'party' }),
+  caption: () => translate('add.add', { ns: 'party' }),
   Body,
   Presence,
   useBadge: ({ session }) => session.invitations.some(isPending),

@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
 });

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import type { NewInvitation, Session } from '../../../protocol/sessions';
 import { invite } from '../../api/sessions';
 import { useAction } from '../../hooks';
+import { Colleagues } from '../Colleagues';
 import { Button, ErrorBanner, Icon, ListRow, Segmented } from '../kit';
-import { ColleagueList } from './ColleagueList';
 import { ContactList } from './ContactList';
 import { GuestForm } from './GuestForm';
 import { inset } from './inset';
 import { isPending } from './rules';
+import { Searched } from './Searched';
 
 type Props = { session: Session; onShowPeople: () => void };
 
@@ -61,22 +62,32 @@ export function Invite({ session, onShowPeople }: Props): ReactElement {
       />
       <ErrorBanner error={send.error} onDismiss={send.clear} style={inset} />
       {source === 'colleagues' && (
-        <ColleagueList
-          renderAction={({ id, displayName, status }) =>
-            addButton(
-              displayName,
-              { agentId: id },
-              status === 'available' && !involved.has(id),
-            )
-          }
-        />
+        <Searched label={t('searchColleagues')}>
+          {search => (
+            <Colleagues
+              search={search}
+              renderAction={({ id, displayName, status }) =>
+                addButton(
+                  displayName,
+                  { agentId: id },
+                  status === 'available' && !involved.has(id),
+                )
+              }
+            />
+          )}
+        </Searched>
       )}
       {source === 'contacts' && (
-        <ContactList
-          renderAction={({ id, name }) =>
-            addButton(name, { contactId: id }, !involved.has(id))
-          }
-        />
+        <Searched label={t('add.searchContacts')}>
+          {search => (
+            <ContactList
+              search={search}
+              renderAction={({ id, name }) =>
+                addButton(name, { contactId: id }, !involved.has(id))
+              }
+            />
+          )}
+        </Searched>
       )}
       {source === 'guest' && <GuestForm onInvite={send.run} />}
     </>

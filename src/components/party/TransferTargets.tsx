@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSkills } from '../../store/directory';
+import { Colleagues } from '../Colleagues';
 import { Button, ListRow, PagedList, Segmented } from '../kit';
-import { ColleagueList } from './ColleagueList';
 import { inset } from './inset';
+import { Searched } from './Searched';
 
 export type Target = { kind: 'colleague' | 'skill'; id: string; name: string };
 
@@ -71,15 +72,20 @@ export function TransferTargets({ onChoose }: Props): ReactElement {
       {kind === 'skill' ? (
         <SkillList onChoose={onChoose} />
       ) : (
-        <ColleagueList
-          renderAction={({ id, displayName: name, status }) => (
-            <ChooseButton
-              target={{ kind, id, name }}
-              disabled={status !== 'available'}
-              onChoose={onChoose}
+        <Searched label={t('searchColleagues')}>
+          {search => (
+            <Colleagues
+              search={search}
+              renderAction={({ id, displayName: name, status }) => (
+                <ChooseButton
+                  target={{ kind, id, name }}
+                  disabled={status !== 'available'}
+                  onChoose={onChoose}
+                />
+              )}
             />
           )}
-        />
+        </Searched>
       )}
     </>
   );

@@ -4,5 +4,6 @@ import { space } from '../../theme';
 /** Lines a control up with the rows of the list below it. */
 export const inset: ViewStyle = {
   marginHorizontal: space.lg,
-  marginTop: space.md,
+  marginTop: space.sm,
+  marginBottom: space.xs,
 };

@@ -1,11 +1,7 @@
 import { limits } from '../../../protocol/limits';
 
 export const party = {
-  colleagues: {
-    search: 'Search colleagues',
-    none: 'No colleagues found',
-    noneHint: 'Agents in your organisation appear here with their status.',
-  },
+  searchColleagues: 'Search colleagues',
   add: {
     title: 'Add participant',
     who: 'Who to add',
