@@ -1,14 +1,27 @@
 import type { Me, WrapUp } from '../../protocol/agents';
 import type { Db } from '../db/open';
+import { allRows, oneRow } from '../db/prepared';
 import type { AgentRow } from '../db/tables/desk';
 
-export function getAgent(db: Db, agentId: string): Promise<AgentRow> {
-  return db
-    .selectFrom('agents')
-    .selectAll()
-    .where('id', '=', agentId)
-    .executeTakeFirstOrThrow();
-}
+export const getAgent = oneRow((db, agentId: string) =>
+  db.selectFrom('agents').selectAll().where('id', '=', agentId),
+);
+
+const getOrganisation = oneRow((db, id: string) =>
+  db
+    .selectFrom('organisations')
+    .select(['id', 'slug', 'name', 'offerSeconds', 'wrapUpSeconds'])
+    .where('id', '=', id),
+);
+
+const listSkillsOf = allRows((db, agentId: string) =>
+  db
+    .selectFrom('agentSkills')
+    .innerJoin('skills', 'skills.id', 'agentSkills.skillId')
+    .select(['skillId', 'name', 'level'])
+    .where('agentId', '=', agentId)
+    .orderBy('nameKey'),
+);
 
 async function readWrapUp(
   db: Db,
@@ -19,7 +32,6 @@ async function readWrapUp(
   }
   const record = await db
     .selectFrom('callRecords')
-
     .select(['sessionId', 'partyName', 'durationSec', 'dropped', 'version'])
     .where('sessionId', '=', wrapUpSessionId)
     .where('agentId', '=', id)
@@ -29,18 +41,8 @@ async function readWrapUp(
 
 export async function readMe(db: Db, agentId: string): Promise<Me> {
   const agent = await getAgent(db, agentId);
-  const organisation = await db
-    .selectFrom('organisations')
-    .select(['id', 'slug', 'name', 'offerSeconds', 'wrapUpSeconds'])
-    .where('id', '=', agent.orgId)
-    .executeTakeFirstOrThrow();
-  const skills = await db
-    .selectFrom('agentSkills')
-    .innerJoin('skills', 'skills.id', 'agentSkills.skillId')
-    .select(['skillId', 'name', 'level'])
-    .where('agentId', '=', agentId)
-    .orderBy('nameKey')
-    .execute();
+  const organisation = await getOrganisation(db, agent.orgId);
+  const skills = await listSkillsOf(db, agentId);
   return {
     id: agent.id,
     orgId: agent.orgId,

@@ -80,9 +80,6 @@ export async function openOffers(
   await change.tx.insertInto('offers').values(rows).execute();
   for (const offer of rows) {
     change.opened.push(offer);
-    if (offer.requestId) {
-      change.visits.add(offer.requestId);
-    }
     for (const { userId, peerId } of ringingPeers(offer)) {
       change.beforeEvents(hub =>
         hub.admit(userId, [audience.peer(offer.sessionId, peerId)]),

@@ -3,10 +3,11 @@ import { sql } from 'kysely';
 import type { Channel } from '../../protocol/queue';
 import type { TransferRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
+import { allRows } from '../db/prepared';
 import { type NewOffer, openOffers } from '../offers/ring';
 import { isPending } from '../sessions/queries';
 import { match, type Waiting } from './match';
-import { bestAgents, refreshRanks } from './ranking';
+import { listBestAgents, rankedAgents, refreshRanks } from './ranking';
 
 /** Most passes make one offer, so the first batch is small; a backlog makes them grow. */
 const BATCH = { first: 8, growth: 8, largest: 1000 };
@@ -16,41 +17,48 @@ type Routable = Waiting & {
   customerName: string;
   channel: Channel;
   skillName: string;
+  socketId: string | null;
 };
 
 /** The head of the queue, among callers who are present and whose skill has a ready agent. */
+const listRoutable = allRows(
+  (db, orgId: string, offset: number, limit: number) => {
+    const staffedSkills = db
+      .selectFrom('skills')
+      .select('skills.id')
+      .where('skills.orgId', '=', orgId)
+      .where(rankedAgents(db, sql.ref('skills.id')).limit(1), 'is not', null);
+    return db
+      .selectFrom('requests')
+      .innerJoin('visitors', 'visitors.id', 'requests.id')
+      .innerJoin('skills', 'skills.id', 'requests.skillId')
+      .select([
+        'requests.id',
+        'skills.id as skillId',
+        'skills.name as skillName',
+        'customerName',
+        'channel',
+        'passedBy',
+        'heldUntil',
+        'socketId',
+      ])
+      .where('requests.orgId', '=', orgId)
+      .where('state', '=', 'waiting')
+      .where('dropped', '=', 0)
+      .where('requests.skillId', 'in', staffedSkills)
+      .orderBy('priority', 'desc')
+      .orderBy('arrival')
+      .limit(limit)
+      .offset(offset);
+  },
+);
+
 async function readRoutable(
   { tx, org }: Change,
   offset: number,
   limit: number,
 ): Promise<Routable[]> {
-  const staffedSkills = tx
-    .selectFrom('skills')
-    .select('skills.id')
-    .where('skills.orgId', '=', org.id)
-    .where(sql<boolean>`(${bestAgents(sql.ref('skills.id'), 1)}) is not null`);
-  const rows = await tx
-    .selectFrom('requests')
-    .innerJoin('visitors', 'visitors.id', 'requests.id')
-    .innerJoin('skills', 'skills.id', 'requests.skillId')
-    .select([
-      'requests.id',
-      'skills.id as skillId',
-      'skills.name as skillName',
-      'customerName',
-      'channel',
-      'passedBy',
-      'heldUntil',
-    ])
-    .where('requests.orgId', '=', org.id)
-    .where('state', '=', 'waiting')
-    .where('dropped', '=', 0)
-    .where('requests.skillId', 'in', staffedSkills)
-    .orderBy('priority', 'desc')
-    .orderBy('arrival')
-    .limit(limit)
-    .offset(offset)
-    .execute();
+  const rows = await listRoutable(tx, org.id, offset, limit);
   return rows.map(({ passedBy, heldUntil, ...request }) => ({
     ...request,
     passedBy: JSON.parse(passedBy) as string[],
@@ -68,9 +76,7 @@ async function rankAgents(
     Math.max(...requests.map(({ passedBy }) => passedBy.length));
   const ranked = new Map<string, string[]>();
   for (const skillId of new Set(requests.map(request => request.skillId))) {
-    const { rows: agents } = await bestAgents(sql.val(skillId), enough).execute(
-      tx,
-    );
+    const agents = await listBestAgents(tx, skillId, enough);
     ranked.set(
       skillId,
       agents.map(({ agentId }) => agentId),
@@ -151,6 +157,9 @@ export async function routeWaitingCalls(change: Change): Promise<void> {
           offered.map(({ id }) => id),
         )
         .execute();
+      offered
+        .filter(({ socketId }) => socketId)
+        .forEach(({ id }) => change.visits.add(id));
       await openOffers(
         change,
         pairs.map(({ request, agentId }) =>

@@ -1,4 +1,7 @@
-import { type Expression, sql, type RawBuilder } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
+import type { Db } from '../db/open';
+import { allRows } from '../db/prepared';
+import type { Tables } from '../db/tables';
 import type { Change } from '../desk/change';
 import { isReady } from '../offers/ring';
 
@@ -12,11 +15,22 @@ export async function refreshRanks({ tx, agents }: Change): Promise<void> {
 }
 
 /** The agents who can be rung for a skill now: highest level first, then longest idle. */
-export function bestAgents(
-  skillId: Expression<string>,
-  limit: number,
-): RawBuilder<{ agentId: string }> {
-  return sql`select "agentId" from "agentSkills" join agents on agents.id = "agentSkills"."agentId"
-    where "agentSkills"."skillId" = ${skillId} and "availableSince" is not null and ${isReady}
-    order by level desc, "availableSince", "agentId" limit ${limit}`;
+export function rankedAgents(
+  db: Db,
+  skillId: Expression<string> | string,
+): SelectQueryBuilder<Tables, 'agentSkills' | 'agents', { agentId: string }> {
+  return db
+    .selectFrom('agentSkills')
+    .innerJoin('agents', 'agents.id', 'agentSkills.agentId')
+    .select('agentId')
+    .where('agentSkills.skillId', '=', skillId)
+    .where('availableSince', 'is not', null)
+    .where(isReady)
+    .orderBy('level', 'desc')
+    .orderBy('availableSince')
+    .orderBy('agentId');
 }
+
+export const listBestAgents = allRows((db, skillId: string, limit: number) =>
+  rankedAgents(db, skillId).limit(limit),
+);

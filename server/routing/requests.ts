@@ -3,6 +3,7 @@ import { Refusal } from '../../protocol/errors';
 import { limits, periods } from '../../protocol/limits';
 import type { Channel, RequestState } from '../../protocol/queue';
 import type { Db } from '../db/open';
+import { maybeRow } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import type { RequestRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
@@ -11,16 +12,9 @@ type RequestUpdate = Updateable<Tables['requests']>;
 
 export const QUEUED_STATES: readonly RequestState[] = ['waiting', 'offered'];
 
-export function findRequest(
-  db: Db,
-  id: string,
-): Promise<RequestRow | undefined> {
-  return db
-    .selectFrom('requests')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
-}
+export const findRequest = maybeRow((db, id: string) =>
+  db.selectFrom('requests').selectAll().where('id', '=', id),
+);
 
 export async function getRequest(db: Db, id: string): Promise<RequestRow> {
   const request = await findRequest(db, id);
@@ -36,17 +30,20 @@ export function isQueued(
   return request !== undefined && QUEUED_STATES.includes(request.state);
 }
 
+const findActiveSkill = maybeRow((db, orgId: string, skillId: string) =>
+  db
+    .selectFrom('skills')
+    .select(['id', 'name'])
+    .where('id', '=', skillId)
+    .where('orgId', '=', orgId)
+    .where('active', '=', 1),
+);
+
 export async function getActiveSkill(
   { tx, org }: Change,
   skillId: string,
 ): Promise<{ id: string; name: string }> {
-  const skill = await tx
-    .selectFrom('skills')
-    .select(['id', 'name'])
-    .where('id', '=', skillId)
-    .where('orgId', '=', org.id)
-    .where('active', '=', 1)
-    .executeTakeFirst();
+  const skill = await findActiveSkill(tx, org.id, skillId);
   if (!skill) {
     throw new Refusal('unknown_skill');
   }

@@ -1,12 +1,8 @@
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import { Refusal } from '../../protocol/errors';
 import type { Db } from '../db/open';
-import type {
-  InvitationRow,
-  ParticipantRow,
-  SessionRow,
-  TransferRow,
-} from '../db/tables/desk';
+import { allRows, maybeRow, oneRow } from '../db/prepared';
+import type { ParticipantRow, TransferRow } from '../db/tables/desk';
 
 export function isPending(
   table: 'transfers' | 'invitations',
@@ -14,42 +10,26 @@ export function isPending(
   return sql`${sql.table(table)}.state = 'pending'`;
 }
 
-export function getSession(db: Db, id: string): Promise<SessionRow> {
-  return db
-    .selectFrom('sessions')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-}
+export const getSession = oneRow((db, id: string) =>
+  db.selectFrom('sessions').selectAll().where('id', '=', id),
+);
 
-export function getTransfer(db: Db, id: string): Promise<TransferRow> {
-  return db
-    .selectFrom('transfers')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-}
+export const getTransfer = oneRow((db, id: string) =>
+  db.selectFrom('transfers').selectAll().where('id', '=', id),
+);
 
-export function getInvitation(db: Db, id: string): Promise<InvitationRow> {
-  return db
-    .selectFrom('invitations')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-}
+export const getInvitation = oneRow((db, id: string) =>
+  db.selectFrom('invitations').selectAll().where('id', '=', id),
+);
 
 /** The seat that an agent or visitor has now. Nobody has two. */
-export function findSeat(
-  db: Db,
-  userId: string,
-): Promise<ParticipantRow | undefined> {
-  return db
+export const findSeat = maybeRow((db, userId: string) =>
+  db
     .selectFrom('participants')
     .selectAll()
     .where('userId', '=', userId)
-    .where('leftAt', 'is', null)
-    .executeTakeFirst();
-}
+    .where('leftAt', 'is', null),
+);
 
 /** The ownership check for anything done inside a session. */
 export async function getOwnSeat(
@@ -65,44 +45,32 @@ export async function getOwnSeat(
 }
 
 /** Those seated now, in the order they joined. */
-export function listSeated(
-  db: Db,
-  sessionId: string,
-): Promise<ParticipantRow[]> {
-  return db
+export const listSeated = allRows((db, sessionId: string) =>
+  db
     .selectFrom('participants')
     .selectAll()
     .where('sessionId', '=', sessionId)
     .where('leftAt', 'is', null)
     .orderBy('arrival')
-    .orderBy('kind', 'desc')
-    .execute();
-}
+    .orderBy('kind', 'desc'),
+);
 
-export function listInvitations(
-  db: Db,
-  sessionId: string,
-): Promise<InvitationRow[]> {
-  return db
+export const listInvitations = allRows((db, sessionId: string) =>
+  db
     .selectFrom('invitations')
     .selectAll()
     .where('sessionId', '=', sessionId)
-    .orderBy('arrival')
-    .execute();
-}
+    .orderBy('arrival'),
+);
 
-export function findLatestTransfer(
-  db: Db,
-  sessionId: string,
-): Promise<TransferRow | undefined> {
-  return db
+export const findLatestTransfer = maybeRow((db, sessionId: string) =>
+  db
     .selectFrom('transfers')
     .selectAll()
     .where('sessionId', '=', sessionId)
     .orderBy('arrival', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-}
+    .limit(1),
+);
 
 export async function findPendingTransfer(
   db: Db,

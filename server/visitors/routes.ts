@@ -6,6 +6,7 @@ import { NewRequest, Topics, VisitorPass } from '../../protocol/queue';
 import { identify } from '../auth/identify';
 import type { Principal } from '../auth/principal';
 import type { Context } from '../context';
+import { maybeRow } from '../db/prepared';
 import { bearerToken, memberOf } from '../http/access';
 import { limitedAddress } from '../http/address';
 import type { Api } from '../http/api';
@@ -21,6 +22,13 @@ const SlugParams = z.object({
       z.regex(/^[a-z0-9-]{1,64}$/, 'unknown_organisation'),
     ),
 });
+
+const findOrganisation = maybeRow((db, slug: string) =>
+  db
+    .selectFrom('organisations')
+    .select(['id', 'name'])
+    .where('slug', '=', slug),
+);
 
 /** A visitor's token is good for their own request alone. */
 function ownerOf(
@@ -39,11 +47,7 @@ export function visitorRoutes(api: Api, context: Context): void {
   async function getOrganisation(
     slug: string,
   ): Promise<{ id: string; name: string }> {
-    const org = await db
-      .selectFrom('organisations')
-      .select(['id', 'name'])
-      .where('slug', '=', slug)
-      .executeTakeFirst();
+    const org = await findOrganisation(db, slug);
     if (!org) {
       throw new Refusal('unknown_organisation');
     }

@@ -1,18 +1,13 @@
 import type { Visit, VisitEnding } from '../../protocol/visits';
-import type { Db } from '../db/open';
-import type { VisitorRow } from '../db/tables/desk';
+import { oneRow } from '../db/prepared';
 import type { Change } from '../desk/change';
 import { isOpen } from '../offers/ring';
 import { ringingRoom } from '../offers/views';
 import { isQueued } from '../routing/requests';
 
-export function getVisitor(db: Db, id: string): Promise<VisitorRow> {
-  return db
-    .selectFrom('visitors')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-}
+export const getVisitor = oneRow((db, id: string) =>
+  db.selectFrom('visitors').selectAll().where('id', '=', id),
+);
 
 export function endedByFault(ending: VisitEnding | null): boolean {
   return ending === 'agent_lost' || ending === 'connection_lost';
