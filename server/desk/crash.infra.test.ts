@@ -19,13 +19,11 @@ async function work(desk, agent, skillId) {
   } else if (offer) {
     await agent.http('POST', `/offers/${offer.id}/accept`);
   } else if (skillId) {
-    await desk
-      .client()
-      .must('POST', '/orgs/clinic/requests', {
-        skillId,
-        customerName: 'Caller',
-        channel: 'web',
-      });
+    await desk.client().must('POST', '/orgs/clinic/requests', {
+      skillId,
+      customerName: 'Caller',
+      channel: 'web',
+    });
   }
 }
 
