@@ -122,7 +122,7 @@ test('acceptance check 7: a sixth person joins, all six see and hear the other f
   await says(ben.page, 'The call is full');
   await ben.button('People').click();
   await ben.button('Remove Tom Ruiz').click();
-  await ben.button('Remove').click();
+  await ben.button('Remove from call').click();
   await heading(guests[1], 'You were removed from the call').waitFor();
   await expect.poll(() => add.isDisabled()).toBe(false);
   await expectMediaToFlow(customer, { peers: 4 });

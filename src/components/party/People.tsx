@@ -72,7 +72,7 @@ export function People({ seat, onAdd }: Props): ReactElement {
         <ConfirmDialog
           title={t('people.removeTitle', { name: toRemove.displayName })}
           message={t('people.removeHint')}
-          confirmLabel={t('people.remove')}
+          confirmLabel={t('people.removeConfirm')}
           destructive
           busy={remove.busy}
           error={remove.error}

@@ -29,6 +29,7 @@ export const party = {
     reconnecting: 'Reconnecting…',
     remove: 'Remove',
     removeNamed: 'Remove {{name}}',
+    removeConfirm: 'Remove from call',
     removeTitle: 'Remove {{name}}?',
     removeHint: 'They leave the call at once, and their link no longer works.',
   },
