@@ -53,7 +53,7 @@ export function EndingPage({
             act={() => client.resume()}
           />
         )}
-        {!resumable && onStartAgain && (
+        {ending !== 'elsewhere' && onStartAgain && (
           <button
             class="button"
             onClick={() => onStartAgain(visit?.displayName)}
