@@ -14,16 +14,14 @@ export async function clinicWithRecord(desk: DeskProcess) {
     'Asked about a biopsy',
   ];
   const { items } = await desk.client().must('GET', '/orgs/clinic/topics');
-  const pass = await desk
-    .client()
-    .must('POST', '/orgs/clinic/requests', {
-      skillId: items[0].id,
-      customerName,
-      channel: 'web',
-    });
   const offered = new Promise<any>(resolve =>
     agent.socket!.once('offer', resolve),
   );
+  const pass = await desk.client().must('POST', '/orgs/clinic/requests', {
+    skillId: items[0].id,
+    customerName,
+    channel: 'web',
+  });
   const customer = await desk.client(pass.id, pass.token).connect();
   const { id: sessionId } = await agent.must(
     'POST',
