@@ -1,4 +1,4 @@
-import { tidyLine } from '../protocol/fields';
+import { tidyLine } from '../protocol/names';
 import type { Channel, Topics } from '../protocol/queue';
 
 /** What `/join/{slug}?channel=&topic=&name=#invite=` asks for. */

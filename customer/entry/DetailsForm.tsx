@@ -1,7 +1,6 @@
 import type { JSX } from 'preact';
 import { useRef, useState } from 'preact/hooks';
-import type { ErrorCode } from '../../protocol/errors';
-import { Name } from '../../protocol/fields';
+import { nameFault, tidyLine } from '../../protocol/names';
 import type { NewRequest, Topics } from '../../protocol/queue';
 import { errorText } from '../i18n';
 import { t } from '../strings';
@@ -20,16 +19,16 @@ export function DetailsForm({ topics, initial, onDone }: Props): JSX.Element {
   const [skillId, setSkillId] = useState(initial.skillId);
   const [tried, setTried] = useState(false);
   const nameField = useRef<HTMLInputElement>(null);
-  const name = Name.safeParse(typedName);
-  const nameFault = tried ? name.error?.issues[0]?.message : undefined;
+  const customerName = tidyLine(typedName);
+  const fault = nameFault(customerName);
 
   function submit(event: Event): void {
     event.preventDefault();
     setTried(true);
-    if (!name.success) {
+    if (fault) {
       nameField.current?.focus();
     } else if (skillId) {
-      onDone({ customerName: name.data, skillId });
+      onDone({ customerName, skillId });
     }
   }
 
@@ -49,12 +48,12 @@ export function DetailsForm({ topics, initial, onDone }: Props): JSX.Element {
           autocomplete="name"
           autocapitalize="words"
           value={typedName}
-          aria-invalid={Boolean(nameFault)}
+          aria-invalid={tried && fault !== null}
           aria-describedby="name-fault"
           onInput={event => setTypedName(event.currentTarget.value)}
         />
         <p id="name-fault" class="error" role="alert">
-          {nameFault && errorText(nameFault as ErrorCode)}
+          {tried && fault && errorText(fault)}
         </p>
       </div>
       <fieldset class="field">

@@ -39,7 +39,8 @@ function Body({ seat, isOpen, close }: PanelProps): ReactElement | null {
   }
   const { kind, name } = target;
   const limit = limits.transferNoteLength;
-  const tooLong = note.length > limit;
+  const { length } = [...note];
+  const tooLong = length > limit;
   const hint = warm ? t('transfer.warmHint') : t(`transfer.coldHint.${kind}`);
   return (
     <>
@@ -69,7 +70,7 @@ function Body({ seat, isOpen, close }: PanelProps): ReactElement | null {
         <Field
           multiline
           label={t('transfer.note')}
-          hint={t('transfer.noteHint', { length: note.length, limit })}
+          hint={t('transfer.noteHint', { length, limit })}
           error={tooLong ? 'transfer_note_too_long' : undefined}
           value={note}
           onChangeText={setNote}
