@@ -5,16 +5,24 @@ import type { Ringer, Ringtone } from './types';
 
 const FILES: Record<Ringtone, string> = { chime, classic, pulse };
 
+const RETRY_MS = 500;
+
 // Safari allows playback element by element, so every tone goes through this one.
 const player = new Audio();
 let ringing = false;
+let retry: ReturnType<typeof setTimeout> | undefined;
 
 function play(tone: Ringtone, loop: boolean): void {
+  clearTimeout(retry);
   ringing = loop;
   player.loop = loop;
   player.src = FILES[tone];
-  // It fails when stopped early, or before any tap; the sheet shows regardless.
-  player.play().catch(() => {});
+  player.play().catch(({ name }: DOMException) => {
+    // A reloaded tab has had no tap, but may play once the offer has opened the camera.
+    if (ringing && name === 'NotAllowedError') {
+      retry = setTimeout(() => play(tone, loop), RETRY_MS);
+    }
+  });
 }
 
 export const ringer: Ringer = {
@@ -27,6 +35,7 @@ export const ringer: Ringer = {
   ring: tone => play(tone, true),
   preview: tone => play(tone, false),
   stop() {
+    clearTimeout(retry);
     ringing = false;
     player.pause();
   },
