@@ -36,6 +36,8 @@ export type HostMessage =
   | { type: 'place'; leading: boolean; place: Place }
   /** Another address in the same document. */
   | { type: 'route'; url: string }
+  /** For a WebView, which keeps its cookies only as long as it is not replaced. */
+  | { type: 'load'; url: string }
   /** Asks the bridge to say again which page it is in. */
   | { type: 'ping' };
 
@@ -57,6 +59,11 @@ export const BRIDGE_PATH = '/cobrowse/bridge.js';
 export function bridgeWith(settings: BridgeSettings, source: string): string {
   const json = JSON.stringify(settings).replace(/</g, '\\u003c');
   return `(function(videoDeskSettings){${source}\n})(${json});true;`;
+}
+
+/** What a tablet injects into every page, given the bridge as the server serves it. */
+export function injectedBridge(source: string): string {
+  return bridgeWith({ setting: 'webview' }, source);
 }
 
 /** Sent by the gateway and by tablets, so that a site gives everyone the same page. */

@@ -29,7 +29,7 @@ function listenFor(
       if (
         isFromHost(event) &&
         typeof event.data === 'string' &&
-        /^\{"type":"(place|route|ping)"/.test(event.data)
+        /^\{"type":"(place|route|load|ping)"/.test(event.data)
       ) {
         event.stopImmediatePropagation();
         handle(JSON.parse(event.data));

@@ -3,7 +3,7 @@ import { Announcer, isPrivate } from './announce';
 import { findHost, type Host } from './host';
 import { pinLayout } from './layout';
 import { Mirror } from './mirror';
-import { route, watchAddress, watchDepartures } from './navigation';
+import { load, route, watchAddress, watchDepartures } from './navigation';
 import { relayOwnRequests, standInForStorage } from './relayed';
 
 /** Passed by `bridgeWith`, and absent where a site includes the script by itself. */
@@ -64,6 +64,8 @@ function run(host: Host, settings: BridgeSettings | undefined): void {
       mirror.take(message.leading, message.place);
     } else if (message.type === 'route') {
       route(host, message.url);
+    } else if (message.type === 'load') {
+      load(message.url);
     } else {
       announcer.repeat();
     }

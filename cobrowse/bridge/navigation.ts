@@ -19,6 +19,21 @@ export type Departures = {
 const STAYS_PUT = /^(javascript|blob|data|about):/i;
 const withoutHash = (url: string): string => url.replace(/#.*/, '');
 
+const isWithinPage = (url: string): boolean =>
+  url.includes('#') && withoutHash(url) === withoutHash(location.href);
+
+/** The one address on another site that the host has asked for. */
+let commanded: string | undefined;
+
+export function load(url: string): void {
+  const onlyScrolls = isWithinPage(url);
+  commanded = url;
+  location.replace(url);
+  if (onlyScrolls) {
+    location.reload();
+  }
+}
+
 function linkIn(event: Event): HTMLAnchorElement | undefined {
   return event
     .composedPath()
@@ -72,7 +87,7 @@ export function watchDepartures(host: Host, on: Departures): void {
     url.startsWith(`${location.origin}/`);
 
   function depart(event: Event, url: string, replace: boolean): void {
-    if (STAYS_PUT.test(url)) {
+    if (STAYS_PUT.test(url) || url === commanded) {
       return;
     }
     if (isLocal(url)) {
@@ -95,9 +110,7 @@ export function watchDepartures(host: Host, on: Departures): void {
 
   function onClick(event: Event): void {
     const url = linkIn(event)?.href ?? '';
-    const isWithinPage =
-      url.includes('#') && withoutHash(url) === withoutHash(location.href);
-    if (!event.defaultPrevented && !isWithinPage) {
+    if (!event.defaultPrevented && !isWithinPage(url)) {
       depart(event, url, false);
     }
   }
@@ -201,10 +214,7 @@ export function route(host: Host, url: string): void {
   if (realAddress(host, location.href) === url) {
     return;
   }
-  if (
-    local.includes('#') &&
-    withoutHash(local) === withoutHash(location.href)
-  ) {
+  if (isWithinPage(local)) {
     location.replace(local);
     return;
   }

@@ -1,8 +1,12 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { WebView } from 'react-native-webview';
-import { injectedBridge, loadScript } from '../../client/cobrowse/webView';
+
 import type { Failure } from '../../protocol/cobrowse';
-import { COBROWSE_USER_AGENT } from '../../protocol/cobrowseBridge';
+import {
+  COBROWSE_USER_AGENT,
+  type HostMessage,
+  injectedBridge,
+} from '../../protocol/cobrowseBridge';
 import { siteOf } from '../../protocol/cobrowsePlace';
 import type { CobrowsePageProps } from './CobrowsePage.types';
 
@@ -26,16 +30,19 @@ export function CobrowsePage({
 }: CobrowsePageProps): ReactElement | null {
   const view = useRef<WebView>(null);
   const [mount, setMount] = useState<Mount | null>(null);
-  /** `runsScripts` is false until a page speaks, and after an error: then only a new WebView loads. */
-  const now = useRef({ url: '', runsScripts: false }).current;
+  /** Unless a bridge is `speaking`, only a new WebView can load. `left` is the address before. */
+  const now = useRef({ url: '', speaking: false, left: '' }).current;
 
   useEffect(() => {
+    const post = (message: HostMessage): void =>
+      view.current?.postMessage(JSON.stringify(message));
     page.attach({
-      post: message => view.current?.postMessage(JSON.stringify(message)),
+      post,
       load({ url }) {
-        now.url = url;
-        if (now.runsScripts) {
-          view.current?.injectJavaScript(loadScript(url));
+        const { speaking } = now;
+        Object.assign(now, { url, speaking: false, left: now.url });
+        if (speaking) {
+          post({ type: 'load', url });
           return;
         }
         fetchBridge().then(
@@ -57,7 +64,7 @@ export function CobrowsePage({
   function fail(failure: Failure): void {
     // iOS also reports termination on an ordinary unmount, by when the ref is empty.
     if (view.current) {
-      now.runsScripts = false;
+      now.speaking = false;
       page.failed(failure);
     }
   }
@@ -84,8 +91,11 @@ export function CobrowsePage({
         injectedJavaScriptBeforeContentLoaded={mount.script}
         injectedJavaScript={mount.script}
         onMessage={({ nativeEvent: { data, url } }) => {
-          now.runsScripts ||= isOpened(url);
-          page.heard(data, siteOf(url));
+          // Frames within the page can post too.
+          if (isOpened(url)) {
+            now.speaking = true;
+            page.heard(data, siteOf(url));
+          }
         }}
         // What fails the whitelist opens in the system browser, so the next prop does the refusing.
         originWhitelist={['*']}
@@ -94,8 +104,11 @@ export function CobrowsePage({
         }
         // Android goes ahead when the answer above takes 250 ms, and never asks about a POST.
         onLoadStart={({ nativeEvent: { url } }) => {
-          if (!EMBEDDED.test(url) && !isOpened(url)) {
-            now.runsScripts = false;
+          const isKnown =
+            isOpened(url) ||
+            (!now.speaking && siteOf(url) === siteOf(now.left));
+          if (!isKnown && !EMBEDDED.test(url)) {
+            now.speaking = false;
             setMount(null);
             page.diverted(url);
           }
