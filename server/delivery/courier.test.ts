@@ -58,7 +58,7 @@ async function startGateway(server: TestServer, status: number) {
       .end();
   }).listen(0, '127.0.0.1');
   await once(gateway, 'listening');
-  onTestFinished(() => void gateway.close());
+  onTestFinished(() => gateway[Symbol.asyncDispose]());
   await server.db
     .updateTable('organisations')
     .set({

@@ -130,6 +130,22 @@ it('pages by name, whatever the case or accent, with no contact missed or repeat
   );
 });
 
+it('stores a contact whose every field is at its limit, in a script of wide letters', async () => {
+  const ada = await server.addAgent('Ada');
+  const letters = (from: number, length: number) =>
+    String.fromCodePoint(
+      ...Array.from({ length }, (_, n) => 0xac00 + ((from + n * 977) % 11_000)),
+    );
+  const fields = {
+    name: letters(1, 100),
+    organisation: letters(2, 100),
+    callAddress: `${letters(3, 242)}@example.com`,
+    email: `${letters(4, 242)}@example.com`,
+    notes: letters(5, 4000),
+  };
+  expect(await add(ada, fields)).toMatchObject(fields);
+});
+
 describe('search', () => {
   const searches = {
     'José Muñoz': ['jose', 'MUÑOZ', 'munoz  jos', 'Jose\u0301', 'ｊｏｓｅ'],

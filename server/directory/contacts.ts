@@ -33,9 +33,10 @@ function columnsOf(fields: ContactFields): Columns {
       [
         name,
         organisation,
-        email,
+
         callAddress,
         nationalDigits(callAddress),
+        email,
       ].join(' '),
     ),
   };

@@ -25,8 +25,9 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: 'σ',
 };
 
-/** Short enough for a cursor and for an index entry, in any script. */
+// In any script, a key fits a cursor, and the two together fit one entry of a PostgreSQL index.
 const KEY_LENGTH = 160;
+const TEXT_LENGTH = 450;
 
 function fold(text: string): string {
   // Through upper case and back, "ß" becomes "ss" and the Turkish "ı" becomes "i".
@@ -42,13 +43,13 @@ function fold(text: string): string {
 }
 
 /** What is stored to be searched: folded, with "O'Brien" as "obrien". */
-export function searchText(text: string): string {
-  return fold(text).replace(PUNCTUATION, '');
+export function searchText(text: string, length = TEXT_LENGTH): string {
+  return [...fold(text).replace(PUNCTUATION, '')].slice(0, length).join('');
 }
 
 /** What a name is sorted by. */
 export function nameKeyOf(name: string): string {
-  return [...searchText(name)].slice(0, KEY_LENGTH).join('');
+  return searchText(name, KEY_LENGTH);
 }
 
 /** A number is one term, however it is spaced. Anything else is one term for each word. */

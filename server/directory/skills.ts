@@ -91,11 +91,12 @@ export async function editSkill(
   fields: SkillFields,
 ): Promise<Skill> {
   const skill = await getSkill(change, id);
+  const { name, active = skill.active === 1 } = fields;
   const row = await change.tx
     .updateTable('skills')
     .set({
-      ...(await claimName(change, id, fields.name)),
-      active: fields.active ?? skill.active ? 1 : 0,
+      ...(await claimName(change, id, name)),
+      active: active ? 1 : 0,
     })
     .where('id', '=', id)
     .returningAll()

@@ -1,5 +1,6 @@
 import { migrationOf } from './sql';
 
+// The index holds `searchText` so that a search reads no row that it does not return.
 export const directory = migrationOf(`
   CREATE TABLE contacts (
     id TEXT PRIMARY KEY,
@@ -14,5 +15,5 @@ export const directory = migrationOf(`
     notes TEXT,
     "createdAt" BIGINT NOT NULL
   );
-  CREATE INDEX contacts_by_name ON contacts ("ownerAgentId", "nameKey", id);
+  CREATE INDEX contacts_by_name ON contacts ("ownerAgentId", "nameKey", id, "searchText");
 `);
