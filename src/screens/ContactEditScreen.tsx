@@ -5,6 +5,7 @@ import {
 import { FormikProvider, useFormik } from 'formik';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { formatAddress } from '../../protocol/callAddress';
 import { type Contact, ContactFields } from '../../protocol/contacts';
 import { deleteContact, postContact, putContact } from '../api/directory';
@@ -76,7 +77,11 @@ export function ContactEditScreen({
         <Button
           label={t('common:save')}
           busy={save.busy}
-          onPress={form.handleSubmit}
+          onPress={() => {
+            // The keyboard could hide a field's error.
+            Keyboard.dismiss();
+            form.handleSubmit();
+          }}
         />
       </Header>
       <ErrorBanner error={save.error} onRetry={form.handleSubmit} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ColleagueList } from '../components/contacts/ColleagueList';
 import { ContactList } from '../components/contacts/ContactList';
 import { Button, Screen, SearchField, Segmented } from '../components/kit';
+import { CaptureBanner } from '../components/PermissionBanners';
 import { Toolbar } from '../components/Toolbar';
 
 export function ContactsScreen(): ReactElement {
@@ -14,6 +15,7 @@ export function ContactsScreen(): ReactElement {
 
   return (
     <Screen>
+      <CaptureBanner />
       <Toolbar
         before={
           <Segmented
@@ -39,7 +41,11 @@ export function ContactsScreen(): ReactElement {
             icon="add"
             label={t('common:add')}
             accessibilityLabel={t('contacts.add')}
-            onPress={() => navigation.navigate('ContactEdit', {})}
+            onPress={() => {
+              // A search would hide the new contact.
+              setSearch('');
+              navigation.navigate('ContactEdit', {});
+            }}
           />
         )}
       </Toolbar>

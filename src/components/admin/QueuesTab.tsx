@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    rowGap: space.md,
+    gap: space.lg,
     padding: space.lg,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
@@ -90,7 +90,6 @@ const styles = StyleSheet.create({
     flexBasis: 140,
     alignItems: 'flex-start',
     gap: space.xs,
-    paddingRight: space.md,
   },
-  figure: { flexGrow: 1, flexBasis: 106, gap: 2 },
+  figure: { flexGrow: 1, gap: 2 },
 });

@@ -29,7 +29,9 @@ export function ContactCard({ contact, onEdit, onClose }: Props): ReactElement {
       {facts.map(([label, value]) =>
         value ? (
           <Labelled key={label} label={label}>
-            <Text selectable>{value}</Text>
+            <Text selectable numberOfLines={8}>
+              {value}
+            </Text>
           </Labelled>
         ) : null,
       )}

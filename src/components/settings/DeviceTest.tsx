@@ -3,8 +3,9 @@ import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBackButton } from '../../hooks';
-import { colors, space } from '../../theme';
+import { space } from '../../theme';
 import { Header, Screen, Text } from '../kit';
+import { CaptureBanner } from '../PermissionBanners';
 import { StageSlot } from '../StageSlot';
 
 /** It does not scroll, since the stage is drawn over the screen and would not be clipped. */
@@ -17,6 +18,7 @@ export function DeviceTest({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <Screen>
       <Header title={t('settings.test')} onBack={onClose} />
+      <CaptureBanner />
       <View style={styles.body}>
         <Text variant="detail" color="secondary">
           {t('settings.testInstructions')}
@@ -29,5 +31,5 @@ export function DeviceTest({ onClose }: { onClose: () => void }): ReactElement {
 
 const styles = StyleSheet.create({
   body: { flex: 1, gap: space.lg, padding: space.lg },
-  stage: { flex: 1, maxHeight: 600, backgroundColor: colors.ink },
+  stage: { flex: 1, maxHeight: 600 },
 });
