@@ -1,0 +1,118 @@
+import type { Browser } from 'playwright-core';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { skippingClock } from '../server/testing/clocks';
+import { TestServer } from '../server/testing/server';
+import { signIn } from '../server/testing/signIn';
+import { inspect } from './support/access';
+import { AgentApp } from './support/agent';
+import { launchBrowser, screens } from './support/browser';
+import { expectMediaToEnd, stageOf } from './support/media';
+
+let server: TestServer;
+let browser: Browser;
+beforeAll(async () => {
+  server = await TestServer.start({ clock: skippingClock() });
+  browser = await launchBrowser();
+});
+afterAll(async () => {
+  await browser.close();
+  await server.stop();
+});
+
+it('a supervisor sets up a skill and an agent, watches the queue, and goes through Settings', async () => {
+  const supervisor = await server.addAgent('Sam Rivera', {
+    role: 'supervisor',
+  });
+  const app = await AgentApp.signedIn(
+    browser,
+    server,
+    supervisor,
+    screens.portrait,
+  );
+  const { page } = app;
+  const dialog = page.getByRole('dialog');
+  const clipboard = () => page.evaluate(() => navigator.clipboard.readText());
+
+  await app.openTab('Admin');
+  await app.button('Copy customer link').click();
+  await expect.poll(clipboard).toBe(`${server.url}/join/clinic`);
+
+  await app.button('Add skill').click();
+  await dialog.getByLabel('Name').fill('Lab results');
+  await inspect(page, 'admin-skill-form');
+  await app.button('Save').click();
+  await app.text('Lab results').waitFor();
+  const customer = await server.caller('Carmen', { skill: 'Lab results' });
+  await app.button('Delete Lab results').click();
+  await app.button('Delete').click();
+  await dialog.getByText('Calls are waiting for this skill').waitFor();
+  await inspect(page, 'admin-skill-refused');
+  await app.button('Cancel').click();
+
+  await app.openTab('Agents');
+  await app.button('Add agent').click();
+  await dialog.getByLabel('Name').fill('Bo Lindqvist');
+  await dialog.getByLabel('Email').fill('Bo@Clinic.example');
+  await dialog
+    .getByRole('radiogroup', { name: 'Lab results' })
+    .getByRole('radio', { name: '4' })
+    .click();
+  await inspect(page, 'admin-agent-form');
+  await app.button('Save').click();
+  const password = await dialog.getByText(/^(\w{4}-){3}\w{4}$/).innerText();
+  await inspect(page, 'admin-agent-password');
+  await app.button('Done').click();
+
+  const { access_token } = await signIn(
+    server.url,
+    'bo@clinic.example',
+    password,
+  );
+  const bo = await server.client('', access_token).connect();
+  await server.act(bo, 'PUT', '/agents/me/status', { status: 'away' });
+  await app.button(/Bo Lindqvist.*Lab results 4.*Away/).waitFor();
+  await inspect(page, 'admin-agents');
+
+  await app.openTab('Queues');
+  const queue = page.getByRole('group', { name: 'Lab results' });
+  await queue.getByText(/^Waiting\s*1$/).waitFor();
+  await inspect(page, 'admin-queues');
+  await server.act(customer, 'DELETE', `/requests/${customer.id}`);
+  await queue.getByText(/^Abandoned today\s*1$/).waitFor();
+
+  await app.openTab('Settings');
+  await page.getByRole('radio', { name: 'Pulse' }).click();
+  await app.button(/Change password/).waitFor();
+  await inspect(page, 'settings');
+  await app.button(/Camera and microphone/).click();
+  const meter = (await stageOf(page)).getByRole('meter', {
+    name: 'Microphone level',
+  });
+  await expect
+    .poll(async () => Number(await meter.getAttribute('aria-valuenow')), {
+      interval: 20,
+      timeout: 20_000,
+    })
+    .toBeGreaterThan(0);
+  await inspect(page, 'settings-test');
+  await app.openTab('Home');
+  await expectMediaToEnd(page);
+
+  await page.reload();
+  await app.openTab('Settings');
+  await page.getByRole('radio', { name: 'Pulse', checked: true }).waitFor();
+  await app.button('Sign out').click();
+  await app.signIn('bo@clinic.example', password);
+  await app.openTab('Settings');
+  expect(await page.getByRole('tab', { name: 'Admin' }).count()).toBe(0);
+  await app.button(/Change password/).click();
+  await dialog.getByLabel('Current password').fill(password);
+  await dialog.getByLabel('New password').fill('a longer phrase of my own');
+  await inspect(page, 'settings-password');
+  await app.button('Save').click();
+  await app.text('Password changed').waitFor();
+  expect(
+    await signIn(server.url, 'bo@clinic.example', 'a longer phrase of my own'),
+  ).toHaveProperty('access_token');
+  expect(app.errors).toEqual([]);
+});
