@@ -257,7 +257,12 @@ export class SharedPage implements SurfaceListener {
     if (this.reporter && this.mayAsk()) {
       connection
         .ask('cobrowse.open', { url, replace, turn: this.state?.turn })
-        .catch((error: Refusal) => hitched({ refusal: error.code }));
+        .catch(({ code }: Refusal) => {
+          // A second tap on a link is simply too late.
+          if (code !== 'cobrowse_not_leader') {
+            hitched({ refusal: code });
+          }
+        });
     }
   }
 }

@@ -26,12 +26,12 @@ export const cobrowseStrings = {
   leads: '{{name}} is leading',
   someone: 'Someone',
 
-  viewer_following: '{{name}} is following',
-  viewer_loading: '{{name}} is loading the page',
-  viewer_elsewhere: '{{name}} is on a different address',
-  viewer_away: '{{name}} is not looking',
-  viewer_disconnected: '{{name}} is reconnecting',
-  viewer_failed: 'The page failed for {{name}}',
+  'viewer-following': '{{name}} is following',
+  'viewer-loading': '{{name}} is loading the page',
+  'viewer-elsewhere': '{{name}} is on a different address',
+  'viewer-away': '{{name}} is not looking',
+  'viewer-disconnected': '{{name}} is reconnecting',
+  'viewer-failed': 'The page failed for {{name}}',
   viewerFailure: 'The page failed for {{name}}. {{reason}}',
 
   password: 'Signing in is not shared. Nobody else sees what is typed here.',
@@ -42,31 +42,31 @@ export const cobrowseStrings = {
   awaiting: 'Waiting for an agent to allow {{site}}',
   declined: '{{site}} was not allowed.',
 
-  obstacle_form_post:
+  'obstacle-form_post':
     'This form cannot be sent while co-browsing. Use it in your own browser.',
-  obstacle_form_password:
+  'obstacle-form_password':
     'This form was not sent, because it would show your password to the others.',
-  obstacle_private_link: 'Other sites cannot be opened from a private page.',
+  'obstacle-private_link': 'Other sites cannot be opened from a private page.',
 
   failed: 'This page did not load',
-  failure_no_gateway:
+  'failure-no_gateway':
     'This server has no co-browse gateway domain, so browsers can show only the sites that the organisation lists.',
-  failure_no_bridge:
+  'failure-no_bridge':
     'This listed site lacks the co-browse script here, or does not allow our frame.',
-  failure_not_found: 'No site has this name. Check the spelling.',
-  failure_unreachable: 'The site could not be reached.',
-  failure_certificate: "The site's security certificate is not trusted.",
-  failure_private_address:
+  'failure-not_found': 'No site has this name. Check the spelling.',
+  'failure-unreachable': 'The site could not be reached.',
+  'failure-certificate': "The site's security certificate is not trusted.",
+  'failure-private_address':
     'The address is on a private network that this server may not reach.',
-  failure_insecure_redirect:
+  'failure-insecure_redirect':
     'The site redirects to an address that is not secure.',
-  failure_redirect_loop: 'The site keeps redirecting.',
-  failure_timeout: 'The site took too long to answer.',
-  failure_too_large: 'The page is too large.',
-  failure_not_a_page:
+  'failure-redirect_loop': 'The site keeps redirecting.',
+  'failure-timeout': 'The site took too long to answer.',
+  'failure-too_large': 'The page is too large.',
+  'failure-not_a_page':
     'This is a file, not a web page. Use Share for documents.',
-  failure_site_error: 'The site answered with an error.',
-  failure_get_only: 'Forms that send data do not work while co-browsing.',
-  failure_rate_limited: 'The page has made too many requests. Wait a minute.',
-  failure_crashed: 'The page stopped working.',
+  'failure-site_error': 'The site answered with an error.',
+  'failure-get_only': 'Forms that send data do not work while co-browsing.',
+  'failure-rate_limited': 'The page has made too many requests. Wait a minute.',
+  'failure-crashed': 'The page stopped working.',
 } as const;

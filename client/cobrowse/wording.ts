@@ -38,10 +38,10 @@ function followerLine(
   viewing: Viewing = 'loading',
 ): Line {
   if (!connected) {
-    return { text: t('viewer_disconnected', { name }), tone: 'warning' };
+    return { text: t('viewer-disconnected', { name }), tone: 'warning' };
   }
   if (isFailure(viewing)) {
-    return { text: t('viewer_failed', { name }), tone: 'danger' };
+    return { text: t('viewer-failed', { name }), tone: 'danger' };
   }
   const tones = {
     following: 'good',
@@ -49,7 +49,7 @@ function followerLine(
     elsewhere: 'warning',
     away: 'warning',
   } as const;
-  return { text: t(`viewer_${viewing}`, { name }), tone: tones[viewing] };
+  return { text: t(`viewer-${viewing}`, { name }), tone: tones[viewing] };
 }
 
 /** The one thing most worth saying about the page. */
@@ -61,7 +61,7 @@ function noticeOf(
   if (hitch) {
     return 'refusal' in hitch
       ? { text: refusal(hitch.refusal), tone: 'danger' }
-      : { text: t(`obstacle_${hitch.obstacle}`), tone: 'warning' };
+      : { text: t(`obstacle-${hitch.obstacle}`), tone: 'warning' };
   }
   if (isFailure(viewing) || (shared?.paused && !leading)) {
     return null;
@@ -77,7 +77,7 @@ function noticeOf(
   for (const { id, displayName: name } of leading ? others : []) {
     const theirs = viewers[id];
     if (isFailure(theirs)) {
-      const reason = t(`failure_${theirs}`);
+      const reason = t(`failure-${theirs}`);
       return { text: t('viewerFailure', { name, reason }), tone: 'danger' };
     }
   }
@@ -94,7 +94,7 @@ function coverOf(
     return { kind: 'private', title, hint: t('privateHint') };
   }
   return isFailure(viewing)
-    ? { kind: 'failed', title: t('failed'), hint: t(`failure_${viewing}`) }
+    ? { kind: 'failed', title: t('failed'), hint: t(`failure-${viewing}`) }
     : null;
 }
 

@@ -18,13 +18,19 @@ export function gatewayOrigin(
 }
 
 /** What stands before the gateway's domain in a host; null for any other host. */
-export function labelIn({ cobrowse }: Config, host = ''): string | null {
+export function labelIn(
+  { cobrowse, publicUrl }: Config,
+  host = '',
+): string | null {
   if (!cobrowse.gatewayUrl) {
     return null;
   }
   const suffix = `.${new URL(cobrowse.gatewayUrl).hostname}`;
   const name = nameOf(host);
-  return name.endsWith(suffix) ? name.slice(0, -suffix.length) : null;
+  // The app may itself be at a name such as `desk.localhost`.
+  return name.endsWith(suffix) && name !== new URL(publicUrl).hostname
+    ? name.slice(0, -suffix.length)
+    : null;
 }
 
 /** Relaying our own pages would put them on a gateway host, or the gateway in a loop. */

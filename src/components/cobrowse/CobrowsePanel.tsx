@@ -3,7 +3,11 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Cobrowsing } from '../../../client/cobrowse/cobrowsing';
-import { type Wording, wordingOf } from '../../../client/cobrowse/wording';
+import {
+  type Wording,
+  wordingOf,
+  type Words,
+} from '../../../client/cobrowse/wording';
 import { viewportOwner } from '../../../protocol/cobrowse';
 import type { Seat } from '../../../protocol/events';
 import { useAppDispatch } from '../../hooks';
@@ -30,7 +34,7 @@ function useWording({ state }: Cobrowsing, seat: Seat): Wording {
   const { t } = useTranslation('cobrowse');
   return wordingOf(
     {
-      t: (key, values) => t(key, { replace: values }),
+      t: t as Words['t'],
       refusal: code => errorText({ code }),
     },
     state,
