@@ -89,14 +89,15 @@ export async function buildStale(
     const { build } = await import('vite');
     rmSync(outDir, { recursive: true, force: true });
     // Vite reads this rather than its mode, and a test runner sets it.
-    const { NODE_ENV = 'production' } = process.env;
+    const { NODE_ENV } = process.env;
     process.env.NODE_ENV = 'production';
     await build({
       configFile: join(root, part, 'vite.config.mts'),
       logLevel: 'warn',
       build: { outDir, emptyOutDir: false },
     });
-    process.env.NODE_ENV = NODE_ENV;
+    delete process.env.NODE_ENV;
+    Object.assign(process.env, NODE_ENV && { NODE_ENV });
     if (name !== 'server') {
       compress(outDir);
     }
