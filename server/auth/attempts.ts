@@ -73,17 +73,20 @@ export async function attemptPassword(
     address: fingerprint(attempt.address),
   };
   await countAttempt(context, pair, known?.familiarAddress === pair.address);
-  if (!(await matchesHash(attempt.password, known?.hash))) {
+  if (!(await matchesHash(attempt.password, known?.hash)) || !known) {
     return null;
   }
   await db
     .deleteFrom('passwordAttempts')
     .where(eb => eb.and(pair))
     .execute();
-  await db
+  // Finds nothing if the password was reset during the slow check.
+  const current = await db
     .updateTable('passwords')
     .set({ familiarAddress: pair.address })
-    .where('agentId', '=', pair.account)
-    .execute();
-  return pair.account;
+    .where('agentId', '=', known.agentId)
+    .where('hash', '=', known.hash)
+    .returning('agentId')
+    .executeTakeFirst();
+  return current?.agentId ?? null;
 }

@@ -11,6 +11,8 @@ import { authRoutes } from './routes';
 import { t } from './strings';
 import { sweepSignIns } from './sweep';
 
+const DISCOVERY_PATH = `${ISSUER_PATH}/.well-known/`;
+
 /** The OpenID provider, its sign-in page, and the routes that go with them. */
 export async function serveAuth(api: Api, context: Context): Promise<void> {
   const provider = await createProvider(context);
@@ -47,7 +49,11 @@ export async function serveAuth(api: Api, context: Context): Promise<void> {
       issuer.route({
         method: ['GET', 'POST', 'OPTIONS'],
         url: `${ISSUER_PATH}/*`,
-        handler({ raw, url }, reply) {
+        handler({ raw, url, method, ip }, reply) {
+          // A step of sign-in stores something, though it is a GET.
+          if (method !== 'POST' && !url.startsWith(DISCOVERY_PATH)) {
+            context.rates.count('anonymousWrites', ip);
+          }
           reply.hijack();
           const mounted = {
             originalUrl: url,

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { expect, test } from 'vitest';
 import { startServer } from '../testing/setup';
 import { refresh, signIn } from '../testing/signIn';
@@ -95,4 +97,23 @@ test('changing the password needs the present one, and ends only the other sign-
   expect(
     await signIn(server.url, agent.email, newPassword.normalize('NFC')),
   ).toHaveProperty('access_token');
+});
+
+test('a request that was held back cannot undo the deactivation of its sender', async () => {
+  const server = await startServer();
+  const leaver = await server.addAgent('Lee', { role: 'supervisor' });
+  const boss = await server.addAgent('Sam', { role: 'supervisor' });
+  const held = request(`${server.url}/agents/${leaver.id}`, {
+    method: 'PUT',
+    headers: {
+      authorization: `Bearer ${leaver.token}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
+  });
+  await once(held, 'continue');
+  await boss.must('PUT', `/agents/${leaver.id}`, { active: false });
+
+  const [reply] = await once(held.end('{"active":true}'), 'response');
+  expect(reply.statusCode).toBe(401);
 });

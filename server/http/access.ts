@@ -10,6 +10,12 @@ import { assertOwnOrigin } from './origin';
 /** Who may call a route. `member` is any agent, customer or guest. Ownership is the route's to check. */
 export type Access = 'public' | 'member' | 'agent' | 'supervisor';
 
+const ADMITTED = {
+  member: ['visitor', 'agent', 'supervisor'],
+  agent: ['agent', 'supervisor'],
+  supervisor: ['supervisor'],
+};
+
 declare module 'fastify' {
   interface FastifyContextConfig {
     access?: Access;
@@ -38,6 +44,11 @@ export function agentOf(request: FastifyRequest): AgentPrincipal {
   return principal;
 }
 
+/** A route that states none is for supervisors. */
+function accessOf({ is404, routeOptions }: FastifyRequest): Access {
+  return is404 ? 'public' : routeOptions.config.access ?? 'supervisor';
+}
+
 /** The caller, if the request bears a token that is good. */
 async function callerOf(
   request: FastifyRequest,
@@ -56,35 +67,55 @@ async function callerOf(
   }
 }
 
-/** Checks each request's origin and rate, and its route's `config.access`: supervisors, if it states none. */
+/** Sets the request's principal, and says why the route is not for them, if it is not. */
+async function judge(
+  request: FastifyRequest,
+  context: Context,
+): Promise<Refusal | null> {
+  const caller = await callerOf(request, context);
+  request.principal = caller instanceof Refusal ? null : caller;
+  const access = accessOf(request);
+  if (access === 'public') {
+    return null;
+  }
+  if (caller instanceof Refusal) {
+    return caller;
+  }
+  const role = caller.kind === 'agent' ? caller.role : 'visitor';
+  return ADMITTED[access].includes(role) ? null : new Refusal('forbidden');
+}
+
+/** Checks each request's origin and rate, and its route's `config.access`. */
 export function guardRoutes(api: Api, context: Context): void {
   const { config, rates } = context;
   api.decorateRequest('principal', null);
 
   api.addHook('onRequest', async request => {
-    const { access = 'supervisor' } = request.routeOptions.config;
     const writes = !['GET', 'HEAD'].includes(request.method);
     if (writes) {
       assertOwnOrigin(config.publicUrl, request.headers);
     }
-    const caller = await callerOf(request, context);
-    request.principal = caller instanceof Refusal ? null : caller;
+    const refusal = await judge(request, context);
     rates.countRequest(request.ip, request.principal);
-
-    if (access === 'public' || request.is404) {
-      if (writes && request.principal?.kind !== 'agent') {
-        rates.count('anonymousWrites', request.ip);
-      }
-    } else if (caller instanceof Refusal) {
-      throw caller;
-    } else if (
-      access !== 'member' &&
-      agentOf(request).role !== 'supervisor' &&
-      access === 'supervisor'
+    if (refusal) {
+      throw refusal;
+    }
+    if (
+      writes &&
+      accessOf(request) === 'public' &&
+      request.principal?.kind !== 'agent'
     ) {
-      throw new Refusal('forbidden');
+      rates.count('anonymousWrites', request.ip);
     }
   });
 
-  api.addHook('preValidation', async request => assertShallow(request.body));
+  api.addHook('preValidation', async request => {
+    assertShallow(request.body);
+    // A body can be held back for minutes, until after its sender has been signed out or demoted.
+    const refusal =
+      request.body !== undefined && (await judge(request, context));
+    if (refusal) {
+      throw refusal;
+    }
+  });
 }

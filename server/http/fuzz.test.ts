@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { isErrorCode } from '../../protocol/errors';
 import { TestServer } from '../testing/server';
 import { SignInAttempt } from '../testing/signIn';
@@ -123,23 +123,27 @@ async function intactWorld() {
   return world;
 }
 
-test.each([
+describe.each([
   ['route', routes, sendRequest],
   ['command', commands, sendCommand],
 ])(
-  'every %s answers spoilt input with a refusal of its own, or takes it',
-  async (_kind, table, send) => {
-    const faults = [];
-    for (const [name, [[caller], sampleOf]] of Object.entries(table)) {
-      const { callers } = await intactWorld();
-      for (const variant of variantsOf(name, (await sampleOf?.(world)) ?? {})) {
-        const { code } = await send(callers[caller], name, variant);
-        if (code === 'internal' || (code !== null && !isErrorCode(code))) {
-          faults.push({ name, code, variant });
+  'spoilt input gets a refusal or is taken, by the %s',
+  (_kind, table, send) => {
+    test.each(Object.entries(table))(
+      '%s',
+      async (name, [[caller], sampleOf]) => {
+        const { callers } = await intactWorld();
+        for (const variant of variantsOf(
+          name,
+          (await sampleOf?.(world)) ?? {},
+        )) {
+          const { code } = await send(callers[caller], name, variant);
+          const isExpected =
+            code === null || (isErrorCode(code) && code !== 'internal');
+          expect(isExpected, `${code}: ${JSON.stringify(variant)}`).toBe(true);
         }
-      }
-    }
-    expect(faults).toEqual([]);
+      },
+    );
   },
 );
 

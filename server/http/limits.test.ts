@@ -101,6 +101,9 @@ describe('rate', () => {
     }
     expect((await viaProxy(server, OFFICE, guess)).statusCode).toBe(429);
     expect(
+      (await viaProxy(server, OFFICE, { url: '/oidc/auth' })).statusCode,
+    ).toBe(429);
+    expect(
       (await viaProxy(server, `127.0.0.1, ${OFFICE}`, guess)).statusCode,
     ).toBe(429);
     expect(

@@ -73,6 +73,7 @@ export class TestClient {
     });
     await new Promise((resolve, reject) => {
       socket.once('snapshot', resolve);
+      socket.once('disconnect', reason => reject(new Error(reason)));
       socket.once('connect_error', (error: any) => reject(error.data ?? error));
     });
     return this;
@@ -80,7 +81,10 @@ export class TestClient {
 
   /** A socket command's whole reply: `{ok, data}` or `{ok, code, message}`. */
   ask(name: string, input: unknown = {}) {
-    return this.socket!.emitWithAck(name, input);
+    // Socket.IO would hold the command for a reconnect that never comes.
+    return this.socket?.connected
+      ? this.socket.emitWithAck(name, input)
+      : Promise.reject(new Error(`${name}: the socket is disconnected`));
   }
 
   received(name: string) {
