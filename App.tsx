@@ -24,7 +24,9 @@ import { colors } from './src/theme';
 function Gate(): ReactElement {
   const dispatch = useAppDispatch();
   const phase = useAppSelector(state => state.auth.phase);
-  useEffect(() => void dispatch(restoreSignIn()), [dispatch]);
+  useEffect(() => {
+    void dispatch(restoreSignIn());
+  }, [dispatch]);
 
   if (phase === 'signedIn' || phase === 'signingOut') {
     return <Workstation />;

@@ -163,6 +163,23 @@ test('a lost connection shows Reconnecting, recovers within 30 seconds, and afte
   ]);
 });
 
+test('R8: a call that ended while the device slept still gets its wrap-up', async () => {
+  await inCall();
+  await server.setReachable(false);
+  server.seat = null;
+  server.me = {
+    ...server.me,
+    status: 'offline',
+    statusReason: 'connection_lost',
+  };
+  await server.setReachable(true);
+  expect(mediaRoom.room).toBeNull();
+  await press('Save');
+  expect(server.sent('PUT /callrecords/call-1')).toMatchObject([
+    { body: { outcome: 'dropped' } },
+  ]);
+});
+
 test('V8: End works while reconnecting, in fullscreen too', async () => {
   await inCall();
   await press('Fullscreen');

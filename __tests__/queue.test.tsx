@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Stage } from '../src/media/testing';
 import {
   atHome,
   button,
@@ -139,4 +140,15 @@ test('an iPad that goes to the background while Available goes Away and says so'
   expect(
     screen.getByText(/while the app is in the background/),
   ).toBeOnTheScreen();
+});
+
+test('an app too old for the server’s video says so, and takes no calls', async () => {
+  await atHome();
+  await act(async () =>
+    screen.UNSAFE_getByType(Stage).props.onOutdated('appOutdated'),
+  );
+  expect(screen.getByText(/Update the app/)).toBeOnTheScreen();
+  await server.update({ status: 'away' });
+  await press('Available', 'radio');
+  expect(server.sent(STATUS)).toMatchObject([{ body: { status: 'away' } }]);
 });

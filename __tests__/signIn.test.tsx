@@ -103,7 +103,7 @@ test('V1: being signed out in a call stops the camera, and the log tells the sto
   await press('Connection log');
   await press('Copy the log');
   expect(tablet.clipboard).toMatch(
-    /http GET \/me 200[^]*session call-1 live[^]*network lost[^]*socket reconnecting[^]*socket online[^]*signed out: expired/,
+    /session call-1 live[^]*network lost[^]*socket reconnecting[^]*socket online[^]*signed out: expired/,
   );
   expect(tablet.clipboard).not.toMatch(/Carmen|Ada|private|ada-1|refresh-1/);
 

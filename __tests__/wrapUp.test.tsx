@@ -284,3 +284,23 @@ test('Recent pages, and Call Detail edits and deletes only the agent’s own not
   await press('My calls', 'radio');
   expect(server.sent('GET /calls').at(-1)!.params.scope).toBe('mine');
 });
+
+test('a dialog that a call interrupted waits under wrap-up, and its screen comes back after it', async () => {
+  server.replies['GET /calls'] = () => ({
+    items: [record({ sessionId: 'earlier' })],
+    next: null,
+  });
+  server.replies['GET /callrecords/earlier'] = () =>
+    record({ sessionId: 'earlier' });
+  await atHome();
+  await press('Recent', 'tab');
+  await press(/Carmen Ruiz/);
+  await press('Delete notes');
+  await server.connectCall();
+  expect(screen.queryByText('Delete these notes?')).toBeNull();
+  await server.endCall();
+  expect(screen.queryByText('Delete these notes?')).toBeNull();
+  await chooseOutcome('resolved');
+  await press('Save');
+  expect(screen.getByText('Delete these notes?')).toBeOnTheScreen();
+});

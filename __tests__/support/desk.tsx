@@ -150,7 +150,9 @@ export const button = (name: string | RegExp) =>
   screen.getByRole('button', { name });
 
 export async function press(name: string | RegExp, role = 'button') {
-  await act(async () => void fireEvent.press(screen.getByRole(role, { name })));
+  await act(async () => {
+    fireEvent.press(screen.getByRole(role, { name }));
+  });
   await pass();
 }
 
@@ -165,7 +167,7 @@ let running: ReturnType<typeof render> | undefined;
 
 export async function chooseOutcome(outcome: string) {
   await act(async () =>
-    screen.UNSAFE_getByType(Picker).props.onValueChange(outcome),
+    screen.UNSAFE_getAllByType(Picker).at(-1)!.props.onValueChange(outcome),
   );
 }
 

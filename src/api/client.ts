@@ -13,6 +13,8 @@ type Sent = InternalAxiosRequestConfig & {
   renewed?: boolean;
 };
 
+const SLOW_MS = 1000;
+
 let bearer: Bearer | null = null;
 
 /** The API. It sends the bearer token, renews it once on a 401, and rejects with a `Refusal`. */
@@ -104,7 +106,11 @@ http.interceptors.request.use(
 
 http.interceptors.response.use(
   response => {
-    logReply(response.config, response.status);
+    const { method, sentAt = 0 }: Sent = response.config;
+    // Live lists are read so often that they would push all else out of the log.
+    if (method !== 'get' || Date.now() - sentAt > SLOW_MS) {
+      logReply(response.config, response.status);
+    }
     return response;
   },
   async (error: AxiosError<Partial<ErrorBody> | null>) => {

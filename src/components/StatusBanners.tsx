@@ -34,14 +34,18 @@ function OfflineBanner(): ReactElement | null {
 
 /** Says why calls are not reaching an agent who did not choose that. */
 export function StatusBanners(): ReactElement | null {
-  const { t } = useTranslation('desk');
+  const { t } = useTranslation(['desk', 'stage']);
   const dispatch = useAppDispatch();
   const online = useAppSelector(selectOnline);
+  const outdated = useAppSelector(state => state.device.outdated);
   const { statusReason } = useMe();
   const goAvailable = useAction(() => dispatch(chooseStatus('available')));
 
   if (!online) {
     return <OfflineBanner />;
+  }
+  if (outdated) {
+    return <Banner tone="danger" text={t(`stage:${outdated}`)} />;
   }
   return (
     statusReason && (

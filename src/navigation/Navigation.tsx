@@ -28,7 +28,7 @@ const theme: Theme = {
   },
 };
 
-export const Navigation = memo(function Navigation(): ReactElement {
+function RootStack(): ReactElement {
   const [ready, setReady] = useState(false);
   return (
     <NavigationContainer
@@ -54,4 +54,6 @@ export const Navigation = memo(function Navigation(): ReactElement {
       {ready && <WrapUpOpener />}
     </NavigationContainer>
   );
-});
+}
+
+export const Navigation = memo(RootStack);

@@ -7,7 +7,9 @@ import { selectSeat, selectWrapUp } from '../store/selectors';
 export function WrapUpOpener(): null {
   const navigation = useNavigation();
   const inCall = useAppSelector(state => selectSeat(state) !== null);
-  const wrapUp = useAppSelector(selectWrapUp);
+  const wrapUp = useAppSelector(
+    state => selectWrapUp(state) ?? state.desk.lostCall,
+  );
   // After a restart, the server may not have heard yet of notes that were already saved here.
   const saved = useAppSelector(
     ({ notes }) => wrapUp !== null && wrapUp.sessionId in notes.outbox,

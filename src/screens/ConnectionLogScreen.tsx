@@ -70,6 +70,7 @@ export function ConnectionLogScreen({
       <FlatList
         data={newestFirst}
         initialNumToRender={30}
+        tabIndex={0}
         renderItem={({ item }) => <LogLine entry={item} />}
         contentContainerStyle={[styles.list, { paddingBottom: bottom }]}
         ListEmptyComponent={

@@ -20,7 +20,9 @@ function CallList({ scope }: { scope: CallScope }): ReactElement {
   const refresh = useEffectEvent(
     () => focused && scope === 'organisation' && query.refetch(),
   );
-  useEffect(() => void refresh(), [focused]);
+  useEffect(() => {
+    refresh();
+  }, [focused]);
 
   return (
     <PagedList

@@ -32,6 +32,18 @@ export function WrapUpScreen({
   const running = online && wrapUp?.sessionId === sessionId ? wrapUp : null;
   const chooseAfter = useAction(putAfterWrapUp);
 
+  function leave(): void {
+    if (!navigation.isFocused()) {
+      return;
+    }
+    // A form that the call interrupted comes first, since going Home would close it.
+    if (navigation.getState().routes.at(-2)?.name === 'Tabs') {
+      navigation.popTo('Tabs', { screen: 'Home' });
+    } else {
+      navigation.goBack();
+    }
+  }
+
   return (
     <Screen>
       <Header
@@ -61,10 +73,7 @@ export function WrapUpScreen({
           sessionId={sessionId}
           partyName={partyName}
           start={{ ...BLANK_DRAFT, outcome: dropped ? 'dropped' : null }}
-          onDone={() =>
-            navigation.isFocused() &&
-            navigation.popTo('Tabs', { screen: 'Home' })
-          }
+          onDone={leave}
         >
           {running && (
             <Toggle

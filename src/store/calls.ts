@@ -19,6 +19,11 @@ export const chooseStatus =
   async (dispatch, getState) => {
     if (status === 'available') {
       ringer.unlock();
+      const { outdated } = getState().device;
+      if (outdated) {
+        dispatch(toastShown(t(outdated, { ns: 'stage' })));
+        return;
+      }
       if (!(await dispatch(requestCapture()))) {
         dispatch(toastShown(t('permissions.blocked', { ns: 'desk' })));
         return;

@@ -13,12 +13,15 @@ type Desk = {
   link: LinkState;
   /** An offer that was declined here, or ran out, before the server withdrew it. */
   dismissedOfferId: string | null;
+  /** A call whose end, and whose wrap-up time too, passed while this device slept. */
+  lostCall: { sessionId: string; partyName: string; dropped: true } | null;
 };
 
 const initialState: Desk = {
   server: emptyDeskState,
   link: { status: 'connecting' },
   dismissedOfferId: null,
+  lostCall: null,
 };
 
 export const deskSlice = createSlice({
@@ -26,7 +29,17 @@ export const deskSlice = createSlice({
   initialState,
   reducers: {
     stateReceived(state, { payload }: PayloadAction<StateEvent>) {
+      const before = state.server.seat?.session;
       state.server = applyStateEvent(state.server, payload);
+      if (state.server.seat) {
+        state.lostCall = null;
+      } else if (payload.name === 'snapshot' && before?.state === 'live') {
+        state.lostCall = {
+          sessionId: before.id,
+          partyName: before.partyName,
+          dropped: true,
+        };
+      }
       if (payload.name === 'snapshot') {
         // A server that was down gives an open offer its time back.
         state.dismissedOfferId = null;

@@ -11,6 +11,8 @@ type Device = {
   foreground: boolean;
   permissions: PermissionStatuses;
   ringtone: Ringtone;
+  /** Set when this app and the server's video stage cannot work together. */
+  outdated: 'appOutdated' | 'serverOutdated' | null;
 };
 
 const initialState: Device = {
@@ -22,6 +24,7 @@ const initialState: Device = {
     notifications: 'unasked',
   },
   ringtone: 'chime',
+  outdated: null,
 };
 
 /** What belongs to the device, whoever is signed in. */

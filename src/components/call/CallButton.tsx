@@ -59,7 +59,13 @@ export function CallButton({
 }
 
 const styles = StyleSheet.create({
-  button: { width: 68, alignItems: 'center', gap: space.xs },
+  button: {
+    flexGrow: 1,
+    flexBasis: 64,
+    maxWidth: 76,
+    alignItems: 'center',
+    gap: space.xs,
+  },
   disc: {
     width: 48,
     height: 48,
@@ -75,7 +81,8 @@ const styles = StyleSheet.create({
   dot: {
     position: 'absolute',
     top: 0,
-    right: 10,
+    left: '50%',
+    marginLeft: 12,
     width: 12,
     height: 12,
     borderRadius: radius.full,
@@ -84,7 +91,8 @@ const styles = StyleSheet.create({
   count: {
     position: 'absolute',
     top: -4,
-    right: 4,
+    left: '50%',
+    marginLeft: 10,
     minWidth: 20,
     paddingHorizontal: 5,
     paddingVertical: 2,

@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Seat } from '../../../protocol/events';
-import { useAppDispatch, useAppSelector, useConnection } from '../../hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useConnection,
+  useLandscape,
+} from '../../hooks';
 import { mediaRoom, useMediaState } from '../../media';
 import { leaveCall } from '../../store/calls';
 import {
@@ -82,22 +87,21 @@ export function CallControls({ seat }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const connection = useConnection();
   const fullscreen = useAppSelector(state => state.callView.fullscreen);
+  const gap = useLandscape() && <View style={styles.gap} />;
   return (
     <View role="toolbar" aria-label={t('label')} style={styles.bar}>
-      <View style={styles.group}>
-        <DeviceButtons />
-        <CallButton
-          icon={fullscreen ? 'contract' : 'expand'}
-          caption={t(fullscreen ? 'exitFullscreenShort' : 'fullscreen')}
-          label={t(fullscreen ? 'exitFullscreen' : 'fullscreen')}
-          onPress={() => dispatch(fullscreenToggled())}
-        />
-      </View>
-      <View style={styles.group}>
-        {panels.map(panel => (
-          <PanelButton key={panel.id} seat={seat} panel={panel} />
-        ))}
-      </View>
+      <DeviceButtons />
+      <CallButton
+        icon={fullscreen ? 'contract' : 'expand'}
+        caption={t(fullscreen ? 'exitFullscreenShort' : 'fullscreen')}
+        label={t(fullscreen ? 'exitFullscreen' : 'fullscreen')}
+        onPress={() => dispatch(fullscreenToggled())}
+      />
+      {gap}
+      {panels.map(panel => (
+        <PanelButton key={panel.id} seat={seat} panel={panel} />
+      ))}
+      {gap}
       <CallButton
         icon="call"
         caption={t('end')}
@@ -112,16 +116,11 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'center',
     rowGap: space.sm,
     paddingHorizontal: space.sm,
     paddingTop: space.sm,
     paddingBottom: space.md,
   },
-  group: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: space.sm,
-  },
+  gap: { flexGrow: 1 },
 });

@@ -1,13 +1,21 @@
-import { memo, type ReactElement, useDeferredValue, useState } from 'react';
+import {
+  memo,
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Seat } from '../../../protocol/events';
 import type { Offer } from '../../../protocol/offers';
 import { serverUrl } from '../../api/client';
-import { useAppSelector, useLandscape } from '../../hooks';
+import { useAppDispatch, useAppSelector, useLandscape } from '../../hooks';
 import { Stage } from '../../media';
 import { SystemBars } from '../../platform/SystemBars';
+import type { AppState } from '../../store';
+import { deviceChanged } from '../../store/device';
 import { selectOffer, selectSeat } from '../../store/selectors';
 import { colors, radius, space } from '../../theme';
 import { DialogLayer } from '../kit';
@@ -21,13 +29,20 @@ import { useCallChrome } from './useCallChrome';
 
 type Props = { seat: Seat | null; offer: Offer | null };
 
-const KeptStage = memo(Stage);
+function ReportingStage(): ReactElement {
+  const dispatch = useAppDispatch();
+  const report = useCallback(
+    (outdated: AppState['device']['outdated']) =>
+      dispatch(deviceChanged({ outdated })),
+    [dispatch],
+  );
+  return <Stage serverUrl={serverUrl()} onOutdated={report} />;
+}
+
+const KeptStage = memo(ReportingStage);
 
 /** The stage keeps its place in this tree in every state, since unmounting it would end the call. */
-const CallLayout = memo(function CallLayout({
-  seat,
-  offer,
-}: Props): ReactElement {
+function Layout({ seat, offer }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const landscape = useLandscape();
   const previewFrame = useAppSelector(state => state.callView.previewFrame);
@@ -92,7 +107,7 @@ const CallLayout = memo(function CallLayout({
               : preview
           }
         >
-          <KeptStage serverUrl={serverUrl()} />
+          <KeptStage />
         </View>
         {live && <PanelHost key={live.session.id} seat={live} />}
         {seat && dialling && (
@@ -115,7 +130,9 @@ const CallLayout = memo(function CallLayout({
       )}
     </KeyboardAvoidingView>
   );
-});
+}
+
+const CallLayout = memo(Layout);
 
 /** The render that follows Accept is deferred, so that the first frame does not wait for it. */
 export function CallLayer(): ReactElement {

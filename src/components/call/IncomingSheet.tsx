@@ -1,7 +1,12 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Offer } from '../../../protocol/offers';
 import { useAction, useAppDispatch } from '../../hooks';
@@ -27,6 +32,10 @@ export function IncomingSheet({ offer, onHeight }: Props): ReactElement {
   const bottomInset = useSafeAreaInsets().bottom + space.xl;
   const accept = useAction(() => dispatch(acceptOffer(offer.id)));
   const reason = describeOffer(offer);
+  const announcement = `${reason} ${offer.customerName}`;
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
 
   return (
     <BottomSheet

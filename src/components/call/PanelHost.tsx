@@ -21,7 +21,7 @@ function Panel({
   const landscape = useLandscape();
   const chosen = useAppSelector(state => state.callView.panel === panel.id);
   const fullscreen = useAppSelector(state => state.callView.fullscreen);
-  const close = useCallback(() => void dispatch(panelClosed()), [dispatch]);
+  const close = useCallback(() => dispatch(panelClosed()), [dispatch]);
   const [wasOpened, setWasOpened] = useState(false);
   if (chosen && !wasOpened) {
     setWasOpened(true);

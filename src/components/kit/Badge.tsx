@@ -6,16 +6,21 @@ import { radius, space, type Tone, tones } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-type Props = { label: string; tone?: Tone; icon?: IconName };
+type Props = { label: string; tone?: Tone; icon?: IconName; tabular?: boolean };
 
-export function Badge({ label, tone = 'neutral', icon }: Props): ReactElement {
+export function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  tabular,
+}: Props): ReactElement {
   const { color, tint } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor: tint }]}>
       {icon && <Icon name={icon} size={13} color={color} />}
       <Text
         variant="badge"
-        tabular
+        tabular={tabular}
         color={color}
         numberOfLines={1}
         style={styles.label}

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useInView } from '../../hooks/useInView';
 import { colors, radius, space } from '../../theme';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
@@ -40,10 +41,15 @@ type Props = { title: string; onClose: () => void; children: ReactNode };
  * state in one of those children, or the caret jumps.
  */
 export function Dialog({ title, onClose, children }: Props): ReactElement {
-  useBackButton(true, onClose);
+  // Wrap-up can open over a screen with a dialog, which then waits with what was typed in it.
+  const inView = useInView();
+  useBackButton(inView, onClose);
   return (
     <Portal hostName={useContext(HostName)}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, !inView && styles.hidden]}
+      >
         <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -122,6 +128,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.scrim,
   },
+  hidden: { display: 'none' },
   dialog: {
     width: '90%',
     maxWidth: 480,

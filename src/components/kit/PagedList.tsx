@@ -57,6 +57,8 @@ export function PagedList<Item>({
         keyExtractor={keyOf}
         renderItem={({ item }) => renderRow(item)}
         initialNumToRender={16}
+        // So that a keyboard can scroll rows that hold no button.
+        tabIndex={0}
         windowSize={7}
         onEndReached={() =>
           query.hasNextPage && !isFetching && query.fetchNextPage()

@@ -66,6 +66,7 @@ export function Segmented<Value extends string | number>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 2,
     borderRadius: radius.control + 2,
     backgroundColor: colors.divider,
@@ -75,7 +76,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: sizes.touch,
     minWidth: sizes.touch,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

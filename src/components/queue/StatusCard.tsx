@@ -54,7 +54,7 @@ export function StatusCard(): ReactElement {
         />
         {online && (
           <Text variant="detail" color="secondary">
-            {t(`status.hint.${status}`)}
+            {change.busy ? t('status.changing') : t(`status.hint.${status}`)}
           </Text>
         )}
         {online && wrapUp && (

@@ -56,10 +56,7 @@ export function RecordBadge({
 
 type Props = { record: CallRecord; isOwn: boolean };
 
-export const RecordRow = memo(function RecordRow({
-  record,
-  isOwn,
-}: Props): ReactElement {
+function Row({ record, isOwn }: Props): ReactElement {
   const { t } = useTranslation('records');
   const navigation = useNavigation();
   const connection = useConnection();
@@ -99,7 +96,9 @@ export const RecordRow = memo(function RecordRow({
       }
     />
   );
-});
+}
+
+export const RecordRow = memo(Row);
 
 const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', alignItems: 'center', gap: space.md },

@@ -14,6 +14,7 @@ export function WrapUpCountdown({
   const seconds = Math.round((endsAt - useNow()) / 1000);
   return seconds >= 0 ? (
     <Badge
+      tabular
       tone="warning"
       icon="timer-outline"
       label={t(`wrapUp.countdown.${afterWrapUp}`, {

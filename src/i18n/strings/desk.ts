@@ -28,6 +28,7 @@ export const desk = {
   },
   status: {
     label: 'Your status',
+    changing: 'Changing your status…',
     goAvailable: 'Go Available',
     hint: {
       available: 'Calls for your skills will ring here.',

@@ -47,6 +47,15 @@ export class Scope {
     });
   }
 
+  /** Runs the task each time the condition becomes true. */
+  when(condition: (state: AppState) => boolean, task: () => unknown): void {
+    this.watch(condition, holds => {
+      if (holds) {
+        task();
+      }
+    });
+  }
+
   close(): void {
     this.stops
       .splice(0)

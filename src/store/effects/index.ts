@@ -65,12 +65,17 @@ export function openDesk(store: AppStore, connection: Connection): () => void {
   followDevice(scope);
   scope.watch(
     state => selectSeat(state)?.session.id,
-    () => void store.dispatch(seatChanged()),
+    () => {
+      store.dispatch(seatChanged());
+    },
   );
   scope.onClose(
-    connection.on('queue.counts', () =>
-      store.dispatch(invalidateTags(['Queue'])),
-    ),
+    connection.on('queue.counts', () => {
+      // A call hides the queue, and its end changes a status, which sends this again.
+      if (!selectSeat(scope.state)) {
+        store.dispatch(invalidateTags(['Queue']));
+      }
+    }),
   );
   scope.onClose(
     connection.on('session.left', () =>

@@ -72,20 +72,20 @@ export function followDevice(scope: Scope): void {
     }),
   );
 
-  scope.watch(
+  scope.when(
     state =>
       lifecycle.suspendsInBackground &&
       !state.device.foreground &&
       selectStatus(state) === 'available',
-    cannotRing => void (cannotRing && stepAwayInBackground()),
+    stepAwayInBackground,
   );
 
-  // Wrap-up ends in Available by itself, and access can be withdrawn at any time.
-  scope.watch(
+  // Wrap-up ends in Available by itself, and video can stop being possible at any time.
+  scope.when(
     state =>
       selectStatus(state) === 'available' &&
-      selectCaptureDenied(state) !== null,
-    cannotAnswer => void (cannotAnswer && goAway()),
+      (selectCaptureDenied(state) ?? state.device.outdated) !== null,
+    goAway,
   );
 
   scope.watch(
@@ -102,14 +102,11 @@ export function followDevice(scope: Scope): void {
     inCall => (inCall ? notifications.hideCall : undefined),
   );
   // Android starts the call's service only for an app that is in view.
-  scope.watch(
+  scope.when(
     state => selectSeat(state) !== null && state.device.foreground,
-    inView =>
-      void (
-        inView &&
-        notifications.showCall(
-          t('callNotice', { ns: 'call', returnObjects: true }),
-        )
+    () =>
+      notifications.showCall(
+        t('callNotice', { ns: 'call', returnObjects: true }),
       ),
   );
 }
