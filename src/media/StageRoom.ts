@@ -11,12 +11,17 @@ import {
   type StageWishes,
   type ToStage,
 } from '../../protocol/stage';
+import { storage } from '../utils/storage';
 import type { MediaRoom } from './MediaRoom';
 import { RoomEvents } from './RoomEvents';
 
 export type StageGreeting = 'ready' | 'appOutdated' | 'serverOutdated';
 
 const FRESH_DEVICES = { muted: false, cameraOn: true };
+
+/** Kept on the device, so that an app which restarts in mid-call comes back still muted. */
+type KeptDevices = { roomName: string; devices: typeof FRESH_DEVICES };
+const KEPT_KEY = 'callDevices';
 
 /** `MediaRoom` over the bridge to /stage/. It remembers what was asked, for a stage that loads late or again. */
 export class StageRoom extends RoomEvents implements MediaRoom {
@@ -29,11 +34,16 @@ export class StageRoom extends RoomEvents implements MediaRoom {
   };
   private post: ((json: string) => void) | null = null;
   private signalling: Signalling | null = null;
+  private kept: KeptDevices | null = null;
   private stopListening: (() => void) | undefined;
 
   signalThrough(signalling: Signalling | null): void {
     this.stopListening?.();
     this.signalling = signalling;
+    // The socket has yet to connect, so this is read before any room is joined.
+    storage.read<KeptDevices>(KEPT_KEY).then(kept => {
+      this.kept = kept;
+    });
     this.stopListening = signalling?.listen(
       signal => this.send({ type: 'signal', signal }),
       online => this.wish({ online }),
@@ -41,6 +51,9 @@ export class StageRoom extends RoomEvents implements MediaRoom {
   }
 
   join(room: Room): void {
+    if (!this.wishes.room && this.kept?.roomName === room.name) {
+      this.setDevices(this.kept.devices);
+    }
     this.wish({ room });
   }
 
@@ -48,6 +61,7 @@ export class StageRoom extends RoomEvents implements MediaRoom {
     if (this.wishes.room) {
       this.wish({ ...FRESH_DEVICES, room: null });
       this.update({ ...FRESH_DEVICES, tiles: [], screen: null });
+      this.keep(null);
     }
   }
 
@@ -56,13 +70,11 @@ export class StageRoom extends RoomEvents implements MediaRoom {
   }
 
   mute(muted: boolean): void {
-    this.wish({ muted });
-    this.update({ muted });
+    this.setDevices({ muted });
   }
 
   camera(cameraOn: boolean): void {
-    this.wish({ cameraOn });
-    this.update({ cameraOn });
+    this.setDevices({ cameraOn });
   }
 
   switchCamera(): void {
@@ -133,6 +145,24 @@ export class StageRoom extends RoomEvents implements MediaRoom {
   private async renewIce(): Promise<void> {
     const ice = await this.signalling?.renewIce().catch(() => null);
     this.send({ type: 'ice', ice: ice ?? null });
+  }
+
+  private setDevices(change: Partial<typeof FRESH_DEVICES>): void {
+    this.wish(change);
+    this.update(change);
+    if (this.wishes.room) {
+      this.keep({
+        roomName: this.wishes.room.name,
+        devices: this.deviceWishes(),
+      });
+    }
+  }
+
+  private keep(kept: KeptDevices | null): void {
+    this.kept = kept;
+    storage
+      .write(KEPT_KEY, kept)
+      .catch(() => this.emit('log', 'mute was not stored'));
   }
 
   private deviceWishes(): typeof FRESH_DEVICES {
