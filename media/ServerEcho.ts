@@ -2,13 +2,14 @@
 const PADDING = 'x'.repeat(4000);
 const SAMPLES = { least: 3, settled: 8, most: 12 };
 /** Once the picture is clear, echoes are rare: they cost the link, and the verdict should not waver. */
-const TICKS = { atFirst: 1, onceSettled: 10, forget: 20 };
+const TICKS = { atFirst: 1, onceSettled: 4, untilLost: 20, untilForgotten: 6 };
 
 /** Times a signal that this client sends itself through the server: a measure of its own link alone. */
 export class ServerEcho {
   private samples: number[] = [];
   private sentAt: number | null = null;
   private ticksSinceSent = 0;
+  private calmTicks = 0;
 
   constructor(
     private readonly sendToSelf: (data: Record<string, unknown>) => void,
@@ -23,9 +24,13 @@ export class ServerEcho {
 
   tick(needed: boolean): void {
     this.ticksSinceSent += 1;
-    if (this.ticksSinceSent >= TICKS.forget) {
-      this.samples = [];
+    this.calmTicks = needed ? 0 : this.calmTicks + 1;
+    if (this.ticksSinceSent >= TICKS.untilLost) {
       this.sentAt = null;
+    }
+    // The next trouble may be someone else's.
+    if (this.calmTicks >= TICKS.untilForgotten) {
+      this.samples = [];
     }
     const pause =
       this.samples.length < SAMPLES.settled ? TICKS.atFirst : TICKS.onceSettled;

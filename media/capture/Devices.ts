@@ -94,21 +94,10 @@ export class Devices {
   }
 
   switchCamera(): void {
-    if (!this.tracks.video) {
-      return;
+    if (this.tracks.video) {
+      this.chosenCamera = this.cameraAfter(this.tracks.video.getSettings());
+      this.reopen(kind => kind === 'video');
     }
-    const { facingMode, deviceId = '' } = this.tracks.video.getSettings();
-    const next = (this.cameraIds.indexOf(deviceId) + 1) % this.cameraIds.length;
-    // A phone lists each of its lenses, where people expect only front and back.
-    this.chosenCamera =
-      facingMode && this.chosenCamera === FRONT_CAMERA
-        ? {
-            facingMode: {
-              exact: facingMode === 'user' ? 'environment' : 'user',
-            },
-          }
-        : this.cameraAfter(next);
-    this.reopen(kind => kind === 'video');
   }
 
   /** Tries again whatever failed to open. */
@@ -116,10 +105,21 @@ export class Devices {
     this.reopen(kind => this.faults[kind] !== null);
   }
 
-  private cameraAfter(index: number): MediaTrackConstraints {
-    return this.chosenCamera !== FRONT_CAMERA && this.chosenCamera.facingMode
-      ? FRONT_CAMERA
-      : { deviceId: { exact: this.cameraIds[index] } };
+  /** A phone lists each of its lenses, where people expect only front and back. */
+  private cameraAfter({
+    facingMode,
+    deviceId = '',
+  }: MediaTrackSettings): MediaTrackConstraints {
+    if (facingMode && this.chosenCamera === FRONT_CAMERA) {
+      return {
+        facingMode: { exact: facingMode === 'user' ? 'environment' : 'user' },
+      };
+    }
+    if (facingMode && this.chosenCamera.facingMode) {
+      return FRONT_CAMERA;
+    }
+    const next = (this.cameraIds.indexOf(deviceId) + 1) % this.cameraIds.length;
+    return { deviceId: { exact: this.cameraIds[next] } };
   }
 
   private wants(kind: Kind): boolean {

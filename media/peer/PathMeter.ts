@@ -15,9 +15,10 @@ type Reading = {
 const WINDOW = 10;
 const SETTLING_READINGS = 4;
 const MIN_PACKETS = 30;
+const LARGE_LINES = 360;
 const THRESHOLDS = [
   { quality: 'poor', loss: 0.05, roundTripSeconds: 0.7, bitrate: 350_000 },
-  { quality: 'fair', loss: 0.02, roundTripSeconds: 0.35, bitrate: 600_000 },
+  { quality: 'fair', loss: 0.02, roundTripSeconds: 0.35, bitrate: 500_000 },
 ] as const;
 
 function read(report: RTCStatsReport): Reading {
@@ -47,9 +48,11 @@ function read(report: RTCStatsReport): Reading {
       reading.audioEnergy += stats.totalAudioEnergy ?? 0;
       reading.audioSeconds += stats.totalSamplesDuration ?? 0;
     } else if (stats.type === 'outbound-rtp') {
-      starved ||=
-        stats.qualityLimitationReason === 'bandwidth' &&
-        stats.framesPerSecond > 0;
+      // A thumbnail asks for little, so a low estimate beside it proves nothing.
+      const wantsMore =
+        stats.qualityLimitationReason === 'bandwidth' ||
+        Math.min(stats.frameWidth, stats.frameHeight) >= LARGE_LINES;
+      starved ||= wantsMore && stats.framesPerSecond > 0;
     }
   });
   return { ...reading, starvedBitrate: starved ? estimate : Infinity };
