@@ -70,5 +70,8 @@ export function hitTest(x: number, y: number): Element | null {
   }
 }
 
+export const viewportBox = (): DOMRect =>
+  new DOMRect(0, 0, innerWidth, innerHeight);
+
 export const rounded = (value: number, places: number): number =>
   Number(value.toFixed(places));

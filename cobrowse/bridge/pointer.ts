@@ -1,5 +1,5 @@
 import type { Anchor } from '../../protocol/cobrowsePlace';
-import { elementAt, hitTest, pathOf, rounded } from './paths';
+import { elementAt, hitTest, pathOf, rounded, viewportBox } from './paths';
 
 export type Point = { x: number; y: number };
 
@@ -12,6 +12,12 @@ const ownText = (element: Element): Text[] =>
 
 const clamp = (value: number, least: number, most: number): number =>
   Math.min(Math.max(value, least), most);
+
+/** The root is hit wherever nothing else is, even outside its own box. */
+const boxOf = (element: Element): DOMRect =>
+  element === document.documentElement
+    ? viewportBox()
+    : element.getBoundingClientRect();
 
 function characterRect(element: Element, character: number): DOMRect | null {
   let offset = character;
@@ -78,8 +84,7 @@ export function anchorAt(point: Point): Anchor | null {
   }
   const character = characterAt(element, point);
   const { left, top, width, height } =
-    (character !== null && characterRect(element, character)) ||
-    element.getBoundingClientRect();
+    (character !== null && characterRect(element, character)) || boxOf(element);
   return [
     path,
     character,
@@ -127,7 +132,7 @@ export function locate([path, character, across, down]: Anchor): {
     return null;
   }
   const letter = character === null ? null : characterRect(element, character);
-  const rect = letter ?? element.getBoundingClientRect();
+  const rect = letter ?? boxOf(element);
   const exact = pointIn(rect, across, down);
   const hits = ({ x, y }: Point): boolean => hitTest(x, y) === element;
   if (hits(exact)) {

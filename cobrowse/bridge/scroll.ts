@@ -1,5 +1,12 @@
 import { type Scroll, WHOLE_PAGE } from '../../protocol/cobrowsePlace';
-import { elementAt, hitTest, parentOf, pathOf, rounded } from './paths';
+import {
+  elementAt,
+  hitTest,
+  parentOf,
+  pathOf,
+  rounded,
+  viewportBox,
+} from './paths';
 
 /** Where to look for an anchor, as fractions of the box's width and height, best first. */
 const PROBES = [
@@ -19,9 +26,7 @@ export const pageScroller = (): Element =>
   document.scrollingElement ?? document.documentElement;
 
 export function windowOnto(box: Element): DOMRect {
-  return box === pageScroller()
-    ? new DOMRect(0, 0, innerWidth, innerHeight)
-    : box.getBoundingClientRect();
+  return box === pageScroller() ? viewportBox() : box.getBoundingClientRect();
 }
 
 const middleOf = ({ top, height }: DOMRect): number => top + height / 2;

@@ -1,0 +1,188 @@
+import type { Frame, Locator, Page } from 'playwright-core';
+import { setTimeout as pause } from 'node:timers/promises';
+
+/** Test sites have a certificate of their own, which browsers meet when they load them directly. */
+export const TRUST_TEST_SITES = ['--ignore-certificate-errors'];
+
+/** Polls without a test runner, since the benchmark has none. */
+async function until(check: () => Promise<unknown>, what: string) {
+  const deadline = Date.now() + 30_000;
+  while (!(await check())) {
+    if (Date.now() > deadline) {
+      throw new Error(`Gave up waiting for ${what}.`);
+    }
+    await pause(50);
+  }
+}
+
+/** One person's copy of the co-browsed page. */
+export abstract class PageCopy {
+  /** The present document. A frame is replaced at each load, so never keep one. */
+  abstract frame(): Frame | undefined;
+
+  /** Undefined between two documents, so that it can be polled. */
+  read<Value, Argument>(
+    reader: (argument: Argument) => Value,
+    argument?: Argument,
+  ): Promise<Value | undefined> {
+    return Promise.resolve(
+      this.frame()?.evaluate(reader as never, argument) as Promise<Value>,
+    ).catch(() => undefined);
+  }
+
+  /** Waits until the page with this heading has loaded. */
+  async shows(heading: string) {
+    await until(
+      () =>
+        this.read(
+          wanted =>
+            document.readyState === 'complete' &&
+            document.querySelector('h1')?.textContent === wanted,
+          heading,
+        ),
+      `the heading "${heading}"`,
+    );
+  }
+
+  /** Waits until the page has loaded, and holds these words. */
+  async holds(words: string) {
+    await until(
+      () =>
+        this.read(
+          wanted =>
+            document.readyState === 'complete' &&
+            document.body.textContent!.includes(wanted),
+          words,
+        ),
+      `a page that says "${words}"`,
+    );
+  }
+
+  scrollY() {
+    return this.read(() => scrollY);
+  }
+
+  scrollTo(top: number, left = 0, box = 'html') {
+    return this.frame()!.evaluate(
+      to =>
+        document
+          .querySelector(to.box)!
+          .scrollTo({ ...to, behavior: 'instant' }),
+      { top, left, box },
+    );
+  }
+
+  /** Scrolls the paragraph that holds these words to the middle. */
+  centre(words: string) {
+    return this.frame()!.evaluate(
+      wanted =>
+        [...document.querySelectorAll('p')]
+          .find(({ textContent }) => textContent!.includes(wanted))!
+          .scrollIntoView({ block: 'center', behavior: 'instant' }),
+      words,
+    );
+  }
+
+  /** A point of the page's viewport, on this person's screen. */
+  async onScreen(x: number, y: number) {
+    const frame = this.frame()!;
+    const box = frame.parentFrame()
+      ? (await (await frame.frameElement()).boundingBox())!
+      : null;
+    const scale = box
+      ? box.width / (await frame.evaluate(() => innerWidth))
+      : 1;
+    return [(box?.x ?? 0) + x * scale, (box?.y ?? 0) + y * scale] as const;
+  }
+
+  /** Taps the middle of a text, as a finger would. Playwright's own taps misjudge a scaled frame. */
+  async tap(words: string) {
+    const frame = this.frame()!;
+    const { x, y } = await frame.evaluate(wanted => {
+      const texts = document.createTreeWalker(
+        document.body,
+        NodeFilter.SHOW_TEXT,
+      );
+      while (texts.nextNode()) {
+        const at = texts.currentNode.nodeValue!.indexOf(wanted);
+        if (at >= 0) {
+          const range = new Range();
+          range.setStart(texts.currentNode, at);
+          range.setEnd(texts.currentNode, at + wanted.length);
+          const [box] = range.getClientRects();
+          return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+        }
+      }
+      throw new Error(`The page does not say "${wanted}".`);
+    }, words);
+    await frame.page().touchscreen.tap(...(await this.onScreen(x, y)));
+  }
+
+  async wheel(by: number) {
+    const { mouse } = this.frame()!.page();
+    await mouse.move(...(await this.onScreen(150, 200)));
+    await mouse.wheel(0, by);
+  }
+
+  /** The word under the highlight ring. */
+  pointedWord() {
+    return this.read(() => {
+      const { x, y, width, height } = document
+        .querySelector('video-desk-pointer')!
+        .getBoundingClientRect();
+      const caret = document.caretRangeFromPoint(
+        x + width / 2,
+        y + height / 2,
+      )!;
+      const line = caret.startContainer.nodeValue!;
+      return (
+        /\w*$/.exec(line.slice(0, caret.startOffset))![0] +
+        /^\w*/.exec(line.slice(caret.startOffset))![0]
+      );
+    });
+  }
+}
+
+/** The co-browse panel of the agent app or of the customer's page. */
+export class Panel extends PageCopy {
+  page: Page;
+  region: Locator;
+
+  constructor(page: Page) {
+    super();
+    this.page = page;
+    this.region = page.getByRole('region', { name: 'Co-browse', exact: true });
+  }
+
+  frame() {
+    const { origin } = new URL(this.page.url());
+    return this.page
+      .mainFrame()
+      .childFrames()
+      .find(
+        frame => /^http/.test(frame.url()) && !frame.url().startsWith(origin),
+      );
+  }
+
+  get address() {
+    return this.region.getByRole('textbox', { name: 'Web address' });
+  }
+
+  async open(url: string) {
+    await this.address.fill(url);
+    await this.address.press('Enter');
+  }
+
+  press(name: string) {
+    return this.region.getByRole('button', { name, exact: true }).click();
+  }
+
+  says(words: string | RegExp) {
+    return this.region.getByText(words).first().waitFor();
+  }
+
+  async takeControl() {
+    await this.press('Take control');
+    await this.says('You are leading');
+  }
+}
