@@ -25,7 +25,10 @@ let browser: Browser;
 let server: TestServer;
 
 beforeAll(async () => {
-  browser = await launchBrowser();
+  // Six people are thirty encoders on one machine.
+  browser = await launchBrowser({
+    capture: { width: 160, height: 90, frameRate: 5 },
+  });
 });
 afterAll(() => browser.close());
 beforeEach(async () => {
@@ -115,9 +118,10 @@ test('acceptance check 7: a sixth person joins, all six see and hear the other f
   expect(await add.isDisabled()).toBe(true);
   const sixth = await joinByLink(browser, await copyLink(ada, 'Dr Priya Nair'));
 
-  for (const page of [ada.page, ben.page, customer, ...guests, sixth]) {
-    await expectMediaToFlow(page, { peers: 5 });
-  }
+  const everyone = [ada.page, ben.page, customer, ...guests, sixth];
+  await Promise.all(
+    everyone.map(page => expectMediaToFlow(page, { peers: 5 })),
+  );
   expect(await add.isDisabled()).toBe(true);
   await says(ben.page, 'The call is full');
   await ben.button('People').click();
