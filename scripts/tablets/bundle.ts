@@ -1,5 +1,5 @@
-// Makes each platform's release bundle and compiles it to Hermes bytecode, as Xcode and Gradle do.
-import { mkdirSync, statSync } from 'node:fs';
+// Makes each platform's release bundle and compiles it to Hermes bytecode.
+import { mkdirSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { root } from '../lib/bundles';
 import { reactNativeCli, run } from './tools';
@@ -14,7 +14,10 @@ const hermesc = join(
   HERMESC[process.platform] ?? 'linux64-bin/hermesc',
 );
 const folder = join(root, '.cache/tablets');
-mkdirSync(folder, { recursive: true });
+const transforms = join(folder, 'transforms');
+rmSync(folder, { recursive: true, force: true });
+mkdirSync(transforms, { recursive: true });
+process.env.SHARED_TRANSFORMS = transforms;
 
 for (const platform of ['ios', 'android']) {
   const bundle = join(folder, `${platform}.js`);
@@ -24,12 +27,14 @@ for (const platform of ['ios', 'android']) {
     'bundle',
     `--platform=${platform}`,
     '--entry-file=index.js',
+    `--config=${join(__dirname, 'metro.config.js')}`,
     '--dev=false',
     '--minify=false',
     '--max-workers=2',
     `--bundle-output=${bundle}`,
   ]);
-  run(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, bundle]);
+  // The optimiser takes most of the time, and rejects nothing.
+  run(hermesc, ['-O0', '-w', '-emit-binary', '-out', bytecode, bundle]);
   const megabytes = (statSync(bytecode).size / 1e6).toFixed(1);
   console.log(`${platform}: ${megabytes} MB of bytecode`);
 }
