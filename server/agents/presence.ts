@@ -50,7 +50,7 @@ export async function agentConnected(
     .where(isOpen)
     .execute();
   await resumeSeat(change, agentId);
-  change.reroute();
+  change.reroute(agentId);
   return socketId;
 }
 
@@ -68,7 +68,7 @@ export async function agentSocketLost(
     .where('id', '=', agentId)
     .execute();
   await holdSeat(change, agentId);
-  change.reroute();
+  change.reroute(agentId);
 }
 
 export async function agentDisconnected(

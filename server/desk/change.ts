@@ -17,6 +17,7 @@ export class Change {
   readonly config: Config;
 
   readonly agents = new Set<string>();
+  readonly reranked = new Set<string>();
   readonly visits = new Set<string>();
   readonly sessions = new Set<string>();
   readonly opened: OfferRow[] = [];
@@ -36,8 +37,9 @@ export class Change {
     return { rev: this.org.revision, at: this.now };
   }
 
-  /** Who could take what has changed: route, and refresh the queue's counts. */
-  reroute(): void {
+  /** Who could take what has changed. Name the agents concerned, unless they are in `agents`. */
+  reroute(...agentIds: string[]): void {
+    agentIds.forEach(id => this.reranked.add(id));
     this.needsRouting = true;
   }
 

@@ -19,16 +19,13 @@ export async function acknowledgeOffers(
     .where('acknowledgeBy', 'is not', null)
     .executeTakeFirst();
   if (onTime < offers.length) {
+    const agentIds = offers.map(({ agentId }) => agentId);
     await tx
       .updateTable('agents')
       .set({ responsive: 1 })
-      .where(
-        'id',
-        'in',
-        offers.map(({ agentId }) => agentId),
-      )
+      .where('id', 'in', agentIds)
       .execute();
-    change.reroute();
+    change.reroute(...agentIds);
   }
 }
 

@@ -78,6 +78,15 @@ export async function openOffers(
     }),
   );
   await change.tx.insertInto('offers').values(rows).execute();
+  await change.tx
+    .updateTable('agentSkills')
+    .set({ readySince: null })
+    .where(
+      'agentId',
+      'in',
+      rows.map(({ agentId }) => agentId),
+    )
+    .execute();
   for (const offer of rows) {
     change.opened.push(offer);
     for (const { userId, peerId } of ringingPeers(offer)) {
@@ -121,7 +130,7 @@ export async function closeOffer(
     id: offer.id,
     reason,
   });
-  change.reroute();
+  change.reroute(offer.agentId);
 }
 
 export async function closeOfferWhere(

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import type { Channel } from '../../protocol/queue';
 import type { TransferRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
@@ -7,7 +6,7 @@ import { allRows } from '../db/prepared';
 import { type NewOffer, openOffers } from '../offers/ring';
 import { isPending } from '../sessions/queries';
 import { match, type Waiting } from './match';
-import { listBestAgents, rankedAgents, refreshRanks } from './ranking';
+import { listBestAgents, refreshRanks } from './ranking';
 
 /** Most passes make one offer, so the first batch is small; a backlog makes them grow. */
 const BATCH = { first: 8, growth: 8, largest: 1000 };
@@ -27,7 +26,20 @@ const listRoutable = allRows(
       .selectFrom('skills')
       .select('skills.id')
       .where('skills.orgId', '=', orgId)
-      .where(rankedAgents(db, sql.ref('skills.id')).limit(1), 'is not', null);
+      .where(eb =>
+        eb(
+          eb
+            .selectFrom('agentSkills')
+            .select('agentId')
+            .whereRef('skillId', '=', 'skills.id')
+            .where('readySince', 'is not', null)
+            .orderBy('level', 'desc')
+            .limit(1),
+          'is not',
+          null,
+        ),
+      );
+    // Asked once, `exists` spares a walk through the whole backlog when everyone is busy.
     return db
       .selectFrom('requests')
       .innerJoin('visitors', 'visitors.id', 'requests.id')
@@ -45,6 +57,7 @@ const listRoutable = allRows(
       .where('requests.orgId', '=', orgId)
       .where('state', '=', 'waiting')
       .where('dropped', '=', 0)
+      .where(({ exists }) => exists(staffedSkills))
       .where('requests.skillId', 'in', staffedSkills)
       .orderBy('priority', 'desc')
       .orderBy('arrival')
@@ -137,7 +150,7 @@ function offerFor(
 
 /** Offers every waiting request that someone can take. */
 export async function routeWaitingCalls(change: Change): Promise<void> {
-  await refreshRanks(change);
+  await refreshRanks(change.tx, [...change.agents, ...change.reranked]);
   // Requests that stay waiting because of a hold are stepped over in later batches.
   for (let offset = 0, size = BATCH.first; ; ) {
     const requests = await readRoutable(change, offset, size);

@@ -70,12 +70,12 @@ export const desk = migrationOf(`
     "agentId" TEXT NOT NULL REFERENCES agents,
     "skillId" TEXT NOT NULL REFERENCES skills ON DELETE CASCADE,
     level INTEGER NOT NULL CHECK (level BETWEEN 1 AND 5),
-    "availableSince" BIGINT,
+    "readySince" BIGINT,
     PRIMARY KEY ("agentId", "skillId")
   );
   CREATE INDEX agent_skills_by_skill ON "agentSkills" ("skillId");
-  CREATE INDEX agents_in_rank ON "agentSkills" ("skillId", level DESC, "availableSince", "agentId")
-    WHERE "availableSince" IS NOT NULL;
+  CREATE INDEX agents_in_rank ON "agentSkills" ("skillId", level DESC, "readySince", "agentId")
+    WHERE "readySince" IS NOT NULL;
 
   CREATE TABLE visitors (
     id TEXT PRIMARY KEY,

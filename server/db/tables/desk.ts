@@ -74,8 +74,8 @@ export type DeskTables = {
     agentId: string;
     skillId: string;
     level: number;
-    /** The agent's `lastStatusAt` while Available, copied here so that one index ranks a skill's agents. */
-    availableSince: number | null;
+    /** The agent's `lastStatusAt` while they can be rung, copied here so that one index ranks a skill's agents. */
+    readySince: number | null;
   };
   /** Customers and guests. A visitor's request, if there is one, has the same id. */
   visitors: Owned &

@@ -9,6 +9,7 @@ const TABLES = [
   'offers',
   'invitations',
   'transfers',
+  'agentSkills',
 ] as const;
 
 /** What must hold after every command, as a list of whatever does not. */
@@ -22,6 +23,7 @@ export async function brokenInvariants(db: Db) {
     offers,
     invitations,
     transfers,
+    agentSkills,
   ]: any[][] = await db.transaction().execute(async tx => {
     await tx
       .updateTable('organisations')
@@ -93,6 +95,19 @@ export async function brokenInvariants(db: Db) {
     );
   }
   for (const agent of agents) {
+    const ready =
+      agent.status === 'available' &&
+      agent.socketId &&
+      agent.responsive &&
+      !ringing.some(offer => offer.agentId === agent.id);
+    demand(
+      agentSkills.every(
+        row =>
+          row.agentId !== agent.id ||
+          row.readySince === (ready ? agent.lastStatusAt : null),
+      ),
+      'ranked while not ready, or the reverse',
+    );
     demand(seatsOf(agent.id).length <= 1, 'an agent in two calls');
     demand(
       (agent.status === 'busy') === (seatsOf(agent.id).length === 1),
