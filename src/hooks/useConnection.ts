@@ -1,12 +1,7 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useState,
-} from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import type { Connection } from '../../client/connection';
 import type { Events } from '../../protocol/events';
+import { useLatest } from './useLatest';
 
 export const ConnectionContext = createContext<Connection | null>(null);
 
@@ -20,10 +15,10 @@ export function useServerEvent<Name extends keyof Events>(
   listener: (data: Events[Name]) => void,
 ): void {
   const connection = useConnection();
-  const handle = useEffectEvent(listener);
+  const latest = useLatest(listener);
   useEffect(
-    () => connection.on(name, data => handle(data)),
-    [connection, name],
+    () => connection.on(name, data => latest.current(data)),
+    [connection, name, latest],
   );
 }
 
