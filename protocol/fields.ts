@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { limits } from './limits';
+import { nameFault, tidyLine } from './names';
 
 // A check's message is an error code, so a form and the server report a fault in the same words.
 
@@ -9,27 +10,14 @@ export const IdParams = z.object({ id: Id });
 /** Milliseconds since the Unix epoch, on the server's clock. */
 export const Time = z.number();
 
-// Control characters and direction overrides would let a name disguise the text around it.
-const UNPRINTABLE = /[\p{Cc}\u200b\u202a-\u202e\u2066-\u2069\ufeff]/gu;
-const VISIBLE = /[\p{L}\p{N}\p{P}\p{S}]/u;
+export { tidyLine };
 
-/** One line of text as people type it, with its spacing and Unicode form tidied. */
-export function tidyLine(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/\s/g, ' ')
-    .replace(UNPRINTABLE, '')
-    .replace(/ +/g, ' ')
-    .trim();
-}
-
-export const Name = z
-  .string()
-  .check(
-    z.overwrite(tidyLine),
-    z.regex(VISIBLE, 'name_blank'),
-    z.maxLength(limits.nameLength, 'name_too_long'),
-  );
+export const Name = z.string().check(
+  z.overwrite(tidyLine),
+  z.refine(name => !nameFault(name), {
+    error: ({ input }) => nameFault(input as string) ?? undefined,
+  }),
+);
 
 /** Free text, kept as typed. NUL is refused because PostgreSQL cannot store it. */
 export function freeText(maxLength: number, tooLong: string): z.ZodMiniString {
