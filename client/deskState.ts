@@ -28,7 +28,7 @@ export const emptyDeskState: DeskState = {
   revs: { me: 0, visit: 0, offer: 0, seat: 0 },
 };
 
-function partsSetBy(state: DeskState, event: StateEvent): Partial<Snapshot> {
+function partsSetBy(event: StateEvent): Partial<Snapshot> {
   switch (event.name) {
     case 'snapshot': {
       const { me, visit, offer, seat } = event.data;
@@ -41,15 +41,11 @@ function partsSetBy(state: DeskState, event: StateEvent): Partial<Snapshot> {
     case 'offer':
       return { offer: event.data };
     case 'offer.withdrawn':
-      return state.offer && state.offer.id !== event.data.id
-        ? {}
-        : { offer: null };
+      return { offer: null };
     case 'session.update':
       return { seat: event.data.seat };
     case 'session.left':
-      return state.seat && state.seat.session.id !== event.data.sessionId
-        ? {}
-        : { seat: null };
+      return { seat: null };
   }
 }
 
@@ -60,7 +56,7 @@ export function applyStateEvent(
 ): DeskState {
   const { rev } = event.data;
   let next = state;
-  for (const [part, value] of Object.entries(partsSetBy(state, event))) {
+  for (const [part, value] of Object.entries(partsSetBy(event))) {
     if (rev >= state.revs[part as Part]) {
       next = { ...next, [part]: value, revs: { ...next.revs, [part]: rev } };
     }

@@ -6,6 +6,7 @@ import type { AgentRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { withdrawOfferOf } from '../offers/refuse';
 import { isOpen } from '../offers/ring';
+import type { DeskSocket } from '../realtime/hub';
 import { findSeat } from '../sessions/queries';
 import { holdSeat, resumeSeat } from '../sessions/seats';
 import { forceOffline } from './commands';
@@ -18,13 +19,14 @@ export async function assertMayClaim(
   { deviceId, claim }: Omit<Handshake, 'token'>,
 ): Promise<void> {
   const agent = await getAgent(db, agentId);
-  if (claim === 'force' || !agent.socketId || agent.deviceId === deviceId) {
+  if (claim === 'force' || agent.deviceId === deviceId) {
     return;
   }
-  if (claim === 'resume') {
+  // A device that is reconnecting still counts, but not against one that the agent has just opened.
+  if (claim === 'resume' && (agent.socketId || agent.offlineAt !== null)) {
     throw new Refusal('replaced');
   }
-  if (await findSeat(db, agentId)) {
+  if (agent.socketId && (await findSeat(db, agentId))) {
     throw new Refusal('in_call_elsewhere');
   }
 }
@@ -74,11 +76,13 @@ export async function agentSocketLost(
 export async function agentDisconnected(
   change: Change,
   agentId: string,
-  socketId: string,
+  socket: DeskSocket,
 ): Promise<void> {
-  if ((await getAgent(change.tx, agentId)).socketId === socketId) {
+  if ((await getAgent(change.tx, agentId)).socketId === socket.id) {
     await agentSocketLost(change, agentId);
-    await withdrawOfferOf(change, agentId);
+    if (!socket.data.resyncing) {
+      await withdrawOfferOf(change, agentId);
+    }
   }
 }
 

@@ -128,3 +128,17 @@ test('R7: during a call another device has to insist, and then gets the same sea
     { connected: true },
   ]);
 });
+
+test('R7: an old device that wakes while the new one is reconnecting does not take its call', async () => {
+  const server = await startServer();
+  const { agent } = await server.liveCall();
+  const desk = server.client(agent.id, agent.token);
+  await desk.connect({ deviceId: 'desk', claim: 'force' });
+  await server.disconnect(desk);
+
+  await expect(
+    agent.connect({ deviceId: 'tablet', claim: 'resume' }),
+  ).rejects.toMatchObject({ code: 'replaced' });
+  await desk.connect({ deviceId: 'desk', claim: 'resume' });
+  expect(desk.state.seat).not.toBeNull();
+});

@@ -1,6 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { type Dialect, Kysely, PostgresDialect } from 'kysely';
+import { CompiledQuery, type Dialect, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Config } from '../config';
 import { migrate } from './migrations';
@@ -18,7 +18,15 @@ function postgresDialect(connectionString: string): Dialect {
   // A lost connection fails its own query, and the pool replaces it. Unheard, it ends the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({
+    pool,
+    // A node that loses power in a transaction would keep its organisation locked for hours.
+    async onCreateConnection(connection) {
+      await connection.executeQuery(
+        CompiledQuery.raw("set idle_in_transaction_session_timeout = '15s'"),
+      );
+    },
+  });
 }
 
 function dialectFor({

@@ -1,10 +1,10 @@
 import { readMe } from '../agents/views';
-import type { OfferRow } from '../db/tables/desk';
 import { offerView } from '../offers/views';
 import { audience } from '../realtime/hub';
 import { readSession, seatView } from '../sessions/views';
 import { readVisits } from '../visitors/views';
 import type { Change, Effect } from './change';
+import type { Ringer } from './ringer';
 
 /**
  * Reads what a change's people now see, and returns what to send after the commit. Seats go out
@@ -12,7 +12,7 @@ import type { Change, Effect } from './change';
  */
 export async function announcements(
   change: Change,
-  onAcknowledged: (offer: OfferRow) => void,
+  ringer: Ringer,
 ): Promise<Effect[]> {
   const { tx, stamp } = change;
   const seats: Effect[] = [];
@@ -30,6 +30,15 @@ export async function announcements(
       );
     }
   }
+  for (const { offer, reason } of change.closed) {
+    const news = { ...stamp, id: offer.id, reason };
+    // The offer or its acknowledgement may have been lost, so a working app gets another chance.
+    people.push(hub =>
+      reason === 'unacknowledged'
+        ? ringer.ring(offer, 'offer.withdrawn', news)
+        : hub.emit(audience.user(offer.agentId), 'offer.withdrawn', news),
+    );
+  }
   for (const agentId of change.agents) {
     const me = await readMe(tx, agentId);
     people.push(hub =>
@@ -38,11 +47,7 @@ export async function announcements(
   }
   for (const offer of change.opened) {
     const view = { ...stamp, ...offerView(change, offer) };
-    people.push(hub =>
-      hub.emitOffer(audience.user(offer.agentId), view, () =>
-        onAcknowledged(offer),
-      ),
-    );
+    people.push(() => ringer.ring(offer, 'offer', view));
   }
   for (const visit of await readVisits(change, [...change.visits])) {
     people.push(hub =>

@@ -1,4 +1,5 @@
 import type { Events, Stamp } from '../../protocol/events';
+import type { WithdrawalReason } from '../../protocol/offers';
 import type { Config } from '../config';
 import type { Db } from '../db/open';
 import type { OfferRow, OrgRow, ParticipantRow } from '../db/tables/desk';
@@ -21,6 +22,7 @@ export class Change {
   readonly visits = new Set<string>();
   readonly sessions = new Set<string>();
   readonly opened: OfferRow[] = [];
+  readonly closed: { offer: OfferRow; reason: WithdrawalReason }[] = [];
   readonly departed: ParticipantRow[] = [];
   readonly preparations: Effect[] = [];
   readonly events: Effect[] = [];

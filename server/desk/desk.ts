@@ -3,12 +3,13 @@ import { EventEmitter } from 'node:events';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/open';
-import type { OfferRow, ParticipantRow } from '../db/tables/desk';
+import type { ParticipantRow } from '../db/tables/desk';
 import { acknowledgeOffers } from '../offers/acknowledge';
 import { routeWaitingCalls } from '../routing/pass';
 import { announcements } from './announce';
 import { Change } from './change';
 import { Lines } from './lines';
+import { type Receipt, Ringer } from './ringer';
 
 type DeskEvents = {
   /** Someone's seat ended, in a command that has committed on this node. */
@@ -37,13 +38,14 @@ export class Desk extends EventEmitter<DeskEvents> {
   closing = false;
 
   private readonly parts: Omit<Context, 'desk'>;
+  private readonly ringer: Ringer;
 
   private readonly commands = new Lines<Job>(
     COMMANDS_PER_COMMIT,
     (orgId, jobs) => this.commit(orgId, jobs),
   );
 
-  private readonly acknowledgements = new Lines<OfferRow>(
+  private readonly acknowledgements = new Lines<Receipt>(
     ACKNOWLEDGEMENTS_PER_COMMAND,
     (orgId, offers) =>
       this.run(orgId, change => acknowledgeOffers(change, offers)).catch(
@@ -58,6 +60,11 @@ export class Desk extends EventEmitter<DeskEvents> {
   constructor(parts: Omit<Context, 'desk'>) {
     super();
     this.parts = parts;
+    this.ringer = new Ringer(parts, receipt => {
+      if (!this.closing) {
+        this.acknowledgements.add(receipt.orgId, receipt);
+      }
+    });
   }
 
   /** All or nothing: the command, then routing if it is called for. Events follow the commit. */
@@ -132,11 +139,7 @@ export class Desk extends EventEmitter<DeskEvents> {
     if (change.needsRouting) {
       await routeWaitingCalls(change);
     }
-    const effects = await announcements(change, offer => {
-      if (!this.closing) {
-        this.acknowledgements.add(offer.orgId, offer);
-      }
-    });
+    const effects = await announcements(change, this.ringer);
     return () => {
       effects.forEach(effect => effect(this.parts.hub));
       change.departed.forEach(seat => this.emit('departure', seat));

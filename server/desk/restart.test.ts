@@ -74,3 +74,28 @@ test('those who never come back are released, and charged no miss', async () => 
     { dropped: true },
   ]);
 });
+
+test('when the server asks everyone to resync, whatever was ringing rings on', async () => {
+  const server = await startServer();
+  const rung = await server.availableAgent('Ada');
+  const customer = await server.caller('Carmen');
+  const dialling = await server.availableAgent('Ben');
+  const dialled = await server.availableAgent('Cleo');
+  await server.act(dialling, 'POST', '/calls/outbound', {
+    agentId: dialled.id,
+  });
+  const offerIds = () => [rung, dialled].map(({ state }) => state.offer?.id);
+  const before = offerIds();
+
+  const everyone = [customer, rung, dialling, dialled];
+  server.app.context.hub.resyncAll();
+  await expect
+    .poll(() => everyone.some(({ socket }) => socket!.connected))
+    .toBe(false);
+  for (const client of everyone) {
+    await client.connect();
+  }
+
+  expect(offerIds()).toEqual(before);
+  expect(await server.accept(dialled)).toMatchObject({ state: 'live' });
+});

@@ -1,10 +1,12 @@
 import type { Context } from '../context';
+import { eraseOldOffers } from '../offers/sweep';
 import { QueueBoard } from '../routing/board';
 import { type Due, findDue, meetDeadline } from './deadlines';
 import { beat, joinNodes, leaveNodes } from './nodes';
 
 const TICK_MS = 200;
 const BEAT_MS = 1000;
+const SWEEP_MS = 60_000;
 
 async function meetDueDeadlines({
   db,
@@ -31,7 +33,7 @@ async function meetDueDeadlines({
 
 /** Everything that happens because time passes. Resolves to the function that stops it. */
 export async function keepTime(context: Context): Promise<() => Promise<void>> {
-  const { clock, desk, log } = context;
+  const { clock, db, desk, log } = context;
   const board = new QueueBoard(context);
   let joined = false;
   let beatAt = 0;
@@ -60,10 +62,15 @@ export async function keepTime(context: Context): Promise<() => Promise<void>> {
       joined = false;
     }
   });
+  const stopSweeping = clock.repeat(SWEEP_MS, () =>
+    eraseOldOffers(db, clock.now()).catch((error: unknown) =>
+      log.error({ err: error }, 'old offers were not erased'),
+    ),
+  );
 
   return async () => {
     desk.closing = true;
-    await stopTicking();
+    await Promise.all([stopTicking(), stopSweeping()]);
     await desk.idle();
     await leaveNodes(context).catch((error: unknown) =>
       log.warn({ err: error }, 'sockets were not released'),

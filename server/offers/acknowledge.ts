@@ -1,11 +1,12 @@
 import type { OfferRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
+import type { Receipt } from '../desk/ringer';
 import { dropOffer } from './refuse';
 
 /** The apps have shown these offers. A late acknowledgement puts its agent back in routing. */
 export async function acknowledgeOffers(
   change: Change,
-  offers: OfferRow[],
+  offers: Receipt[],
 ): Promise<void> {
   const { tx } = change;
   const { numUpdatedRows: onTime } = await tx

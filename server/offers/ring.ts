@@ -125,11 +125,7 @@ export async function closeOffer(
       );
     }
   }
-  change.emit(audience.user(offer.agentId), 'offer.withdrawn', {
-    ...change.stamp,
-    id: offer.id,
-    reason,
-  });
+  change.closed.push({ offer, reason });
   change.reroute(offer.agentId);
 }
 

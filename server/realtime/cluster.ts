@@ -1,17 +1,9 @@
-import { RedisAdapter } from '@socket.io/redis-adapter';
+import { createAdapter } from '@socket.io/redis-adapter';
 import { Redis } from 'ioredis';
-import type { Namespace } from 'socket.io';
 import { serverKey } from '../auth/serverKeys';
 import type { Context } from '../context';
 
 export type Cluster = { isConnected(): boolean; leave(): void };
-
-/** Without Redis a node can still count itself, and hear the acknowledgements of its own sockets. */
-class TolerantAdapter extends RedisAdapter {
-  override serverCount(): Promise<number> {
-    return super.serverCount().catch(() => 1);
-  }
-}
 
 /**
  * Carries events between nodes through Redis. What is sent during an outage is dropped rather than
@@ -59,9 +51,7 @@ export async function joinCluster({
     publish(channel, message).catch(() => 0);
 
   const key = `video-desk:${await serverKey(db, 'cluster')}`;
-  hub.io.adapter(function adapterFor(namespace: Namespace) {
-    return new TolerantAdapter(namespace, publisher, subscriber, { key });
-  });
+  hub.io.adapter(createAdapter(publisher, subscriber, { key }));
   // Answered after the adapter's subscriptions, so nothing published from here on is missed.
   await subscriber.ping();
 

@@ -2,7 +2,11 @@ import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 import type { Events } from '../../protocol/events';
 import type { Principal } from '../auth/principal';
 
-type SocketData = { principal: Principal };
+type SocketData = {
+  principal: Principal;
+  /** The server closed this socket, and expects its client straight back. */
+  resyncing?: true;
+};
 type Untyped = DefaultEventsMap;
 export type DeskServer = Server<Untyped, Untyped, Untyped, SocketData>;
 export type DeskSocket = Socket<Untyped, Untyped, Untyped, SocketData>;
@@ -16,9 +20,6 @@ export const audience = {
   /** One person in a media room, ringing or seated. */
   peer: (room: string, peerId: string): string => `peer:${room}:${peerId}`,
 };
-
-/** Longer than the heartbeat takes to drop a silent socket, so a late acknowledgement is still heard. */
-const ACKNOWLEDGEMENT_WINDOW_MS = 60_000;
 
 /** The media room that this socket is ringing or seated in, and who it is there. */
 export function peerOf(
@@ -49,21 +50,6 @@ export class Hub {
     this.io.to(to).emit(name as string, data);
   }
 
-  emitOffer(
-    to: string,
-    offer: Events['offer'],
-    onAcknowledged: () => void,
-  ): void {
-    this.io
-      .to(to)
-      .timeout(ACKNOWLEDGEMENT_WINDOW_MS)
-      .emit('offer', offer, (_timeout: Error | null, replies: unknown[]) => {
-        if (replies.length > 0) {
-          onAcknowledged();
-        }
-      });
-  }
-
   // A cluster adapter applies these only when its own message comes back, too late for the next emit.
   admit(userId: string, rooms: string[]): void {
     this.io.local.in(audience.user(userId)).socketsJoin(rooms);
@@ -85,6 +71,7 @@ export class Hub {
   /** Makes this node's clients reconnect, which gives each a fresh snapshot. */
   resyncAll(): void {
     for (const socket of this.io.sockets.sockets.values()) {
+      socket.data.resyncing = true;
       socket.conn.close();
     }
   }

@@ -102,7 +102,7 @@ export function serveSockets(context: Context, commands: CommandTable): void {
         const disconnected =
           kind === 'agent' ? agentDisconnected : visitorDisconnected;
         desk
-          .run(orgId, change => disconnected(change, id, socket.id))
+          .run(orgId, change => disconnected(change, id, socket))
           .catch(closeOnError);
       }
     });

@@ -1,6 +1,7 @@
 import { periods } from '../../protocol/limits';
 import type { Change } from '../desk/change';
 import { closeOfferWhere } from '../offers/ring';
+import type { DeskSocket } from '../realtime/hub';
 import { findRequest, isQueued } from '../routing/requests';
 import { holdSeat, resumeSeat } from '../sessions/seats';
 import { getVisitor } from './views';
@@ -22,15 +23,18 @@ export async function visitorConnected(
   return socketId;
 }
 
+/** Returns the time until which it is held. */
 export async function holdPlace(
   { tx, now }: Change,
   id: string,
-): Promise<void> {
+): Promise<number> {
+  const placeLostAt = now + periods.queuePlaceGrace;
   await tx
     .updateTable('visitors')
-    .set({ placeLostAt: now + periods.queuePlaceGrace })
+    .set({ placeLostAt })
     .where('id', '=', id)
     .execute();
+  return placeLostAt;
 }
 
 /** Starts the grace periods. An open offer stays, since the fault may be the server's. */
@@ -53,10 +57,12 @@ export async function visitorSocketLost(
 export async function visitorDisconnected(
   change: Change,
   id: string,
-  socketId: string,
+  socket: DeskSocket,
 ): Promise<void> {
-  if ((await getVisitor(change.tx, id)).socketId === socketId) {
+  if ((await getVisitor(change.tx, id)).socketId === socket.id) {
     await visitorSocketLost(change, id);
-    await closeOfferWhere(change, 'requestId', id, 'caller_left');
+    if (!socket.data.resyncing) {
+      await closeOfferWhere(change, 'requestId', id, 'caller_left');
+    }
   }
 }
