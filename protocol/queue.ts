@@ -44,6 +44,8 @@ export const CallRequest = z.object({
   channel: Channel,
   priority: z.number(),
   createdAt: Time,
+  /** When this wait began, which a transfer or Reconnect starts afresh; null once it is over. */
+  queuedAt: z.nullable(Time),
   state: RequestState,
   /** The agent being rung, and once connected the one who has the call. */
   offeredAgentId: z.nullable(Id),

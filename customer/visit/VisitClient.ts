@@ -90,7 +90,11 @@ export class VisitClient {
   /** The server frees a seat after its grace, so the page stops promising the call then too. */
   private watchOutage(): void {
     const { desk, link } = this.state;
-    if (desk.seat && link.status === 'reconnecting' && !endingOf(this.state)) {
+    // Someone who is only waiting for a transfer keeps their place for longer.
+    const attended = desk.seat?.session.participants.some(
+      ({ kind }) => kind === 'agent',
+    );
+    if (attended && link.status === 'reconnecting' && !endingOf(this.state)) {
       this.giveUpTimer ??= setTimeout(() => {
         this.connection.close();
         this.update({ ownEnding: 'connection_lost' });

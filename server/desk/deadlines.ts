@@ -7,8 +7,8 @@ import { offerUnacknowledged } from '../offers/acknowledge';
 import { offerExpired } from '../offers/refuse';
 import { releaseHold } from '../routing/requests';
 import { endInvitation, endTransfer } from '../sessions/asks';
-import { leaveSession, settleSession } from '../sessions/leave';
-import { endWait } from '../visitors/leave';
+import { settleSession } from '../sessions/leave';
+import { endWait, releaseSeat, requestExpired } from '../visitors/leave';
 import type { Change } from './change';
 
 type Deadline = {
@@ -27,15 +27,11 @@ function deadline<Table extends keyof Tables>(
 
 /** Every timer is a column, so it survives a restart. Each handler clears its own. */
 const deadlines: Deadline[] = [
-  deadline('requests', 'expiresAt', (change, { id }) =>
-    endWait(change, id, 'expired'),
-  ),
+  deadline('requests', 'expiresAt', requestExpired),
   deadline('visitors', 'placeLostAt', (change, { id }) =>
     endWait(change, id, 'place_lost'),
   ),
-  deadline('participants', 'releaseAt', (change, seat) =>
-    leaveSession(change, seat, 'connection_lost'),
-  ),
+  deadline('participants', 'releaseAt', releaseSeat),
   deadline('transfers', 'expiresAt', (change, transfer) =>
     endTransfer(change, transfer, 'expired'),
   ),
@@ -85,6 +81,11 @@ export async function meetDeadline(
 
 /** Moves every deadline later, so that time without a server counts against nobody. */
 export async function postponeDeadlines(tx: Db, byMs: number): Promise<void> {
+  // Takes every organisation's lock, or this could deadlock with a command on another node.
+  await tx
+    .updateTable('organisations')
+    .set(eb => ({ revision: eb('revision', '+', 1) }))
+    .execute();
   for (const { table, column } of deadlines) {
     const due = sql.ref(column);
     await sql`update ${sql.table(

@@ -1,7 +1,7 @@
 import { sql, type SqlBool } from 'kysely';
 import type { SkillCounts } from '../../protocol/queue';
 import type { Db } from '../db/open';
-import { QUEUED_STATES } from './requests';
+import { QUEUED_STATES, queuedAt } from './requests';
 
 /** True of a row of `agents` that is at work: connected, and neither Away nor Offline. */
 export const isOnline = sql<SqlBool>`(
@@ -23,7 +23,7 @@ export async function readSkillCounts(
     .select(({ fn }) => [
       'skillId',
       fn.countAll<number>().as('waiting'),
-      fn.min('createdAt').as('since'),
+      fn.min(queuedAt).as('since'),
     ])
     .where('orgId', '=', orgId)
     .where('state', 'in', QUEUED_STATES)

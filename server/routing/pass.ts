@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import type { Channel } from '../../protocol/queue';
 import type { TransferRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { allRows } from '../db/prepared';
 import { type NewOffer, openOffers } from '../offers/ring';
-import { isPending } from '../sessions/queries';
 import { match, type Waiting } from './match';
 import { listBestAgents, refreshRanks } from './ranking';
 
@@ -114,7 +114,8 @@ async function readTransfers(
     .innerJoin('sessions', 'sessions.id', 'transfers.sessionId')
     .selectAll('transfers')
     .select('requestId')
-    .where(isPending('transfers'))
+    .where('transfers.state', '=', sql.lit('pending'))
+    .where('toSkillId', 'is not', null)
     .where('requestId', 'in', sentBack)
     .execute();
   return new Map(transfers.map(transfer => [transfer.requestId, transfer]));

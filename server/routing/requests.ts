@@ -1,4 +1,4 @@
-import type { Updateable } from 'kysely';
+import { sql, type Updateable } from 'kysely';
 import { Refusal } from '../../protocol/errors';
 import { limits, periods } from '../../protocol/limits';
 import type { Channel, RequestState } from '../../protocol/queue';
@@ -11,6 +11,11 @@ import type { Change } from '../desk/change';
 type RequestUpdate = Updateable<Tables['requests']>;
 
 export const QUEUED_STATES: readonly RequestState[] = ['waiting', 'offered'];
+
+/** When a waiting request last joined the queue, which is when its 15 minutes began. */
+export const queuedAt = sql<number | null>`(requests."expiresAt" - ${sql.lit(
+  periods.queueExpiry,
+)})`;
 
 export const findRequest = maybeRow((db, id: string) =>
   db.selectFrom('requests').selectAll().where('id', '=', id),
@@ -50,7 +55,7 @@ export async function getActiveSkill(
   return skill;
 }
 
-export async function updateRequest(
+async function updateRequest(
   change: Change,
   id: string,
   update: RequestUpdate,

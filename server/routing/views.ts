@@ -6,7 +6,7 @@ import type { AgentPrincipal } from '../auth/principal';
 import type { Db } from '../db/open';
 import { readPage } from '../db/paging';
 import { isOpen } from '../offers/ring';
-import { QUEUED_STATES } from './requests';
+import { QUEUED_STATES, queuedAt } from './requests';
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers it
 function selectRequests(db: Db, orgId: string) {
@@ -16,18 +16,25 @@ function selectRequests(db: Db, orgId: string) {
     .leftJoin('offers', join =>
       join.onRef('offers.requestId', '=', 'requests.id').on(isOpen),
     )
-    .select(({ fn }) => [
+    .select(eb => [
       'requests.id',
       'requests.orgId',
       'skillId',
-      fn.coalesce('skills.name', sql.lit('')).as('skillName'),
+      eb.fn.coalesce('skills.name', sql.lit('')).as('skillName'),
       'customerName',
       'channel',
       'priority',
       'requests.createdAt',
+      queuedAt.as('queuedAt'),
       'requests.state',
       'arrival',
-      fn.coalesce('offers.agentId', 'requests.agentId').as('offeredAgentId'),
+      eb
+        .case()
+        .when('requests.state', '=', 'connected')
+        .then(eb.ref('requests.agentId'))
+        .else(eb.ref('offers.agentId'))
+        .end()
+        .as('offeredAgentId'),
       'offers.expiresAt as offerExpiresAt',
     ])
     .where('requests.orgId', '=', orgId);

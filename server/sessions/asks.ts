@@ -30,7 +30,7 @@ export async function endTransfer(
   await closeOfferWhere(change, 'transferId', transfer.id, state);
   await tx
     .updateTable('transfers')
-    .set({ state, expiresAt: null })
+    .set({ state, expiresAt: null, note: null })
     .where('id', '=', transfer.id)
     .execute();
   announceTransfer(change, { ...transfer, state, expiresAt: null });

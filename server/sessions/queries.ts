@@ -1,14 +1,7 @@
-import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import { Refusal } from '../../protocol/errors';
 import type { Db } from '../db/open';
 import { allRows, maybeRow, oneRow } from '../db/prepared';
 import type { ParticipantRow, TransferRow } from '../db/tables/desk';
-
-export function isPending(
-  table: 'transfers' | 'invitations',
-): RawBuilder<SqlBool> {
-  return sql`${sql.table(table)}.state = 'pending'`;
-}
 
 export const getSession = oneRow((db, id: string) =>
   db.selectFrom('sessions').selectAll().where('id', '=', id),

@@ -138,7 +138,7 @@ export async function endVisit(
   change.visits.add(visitorId);
 }
 
-async function setReleaseAt(
+export async function setReleaseAt(
   change: Change,
   userId: string,
   releaseAt: number | null,

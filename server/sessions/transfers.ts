@@ -20,9 +20,19 @@ import {
 } from '../routing/requests';
 import { announceTransfer, endTransfer } from './asks';
 import { leaveSession, settleSession } from './leave';
-import { findPendingTransfer, findSeat, getSession } from './queries';
+import {
+  findPendingTransfer,
+  findSeat,
+  getOwnSeat,
+  getSession,
+} from './queries';
 import { seatAgent } from './seats';
-import { readSession, type SessionView, transferView } from './views';
+import {
+  readSession,
+  type SessionView,
+  swapsSeats,
+  transferView,
+} from './views';
 
 type Target = Pick<
   TransferRow,
@@ -191,7 +201,6 @@ export async function acceptTransfer(
 ): Promise<void> {
   const { tx } = change;
   const { sessionId } = transfer;
-  const sender = await findSeat(tx, transfer.fromAgentId);
   await endTransfer(change, transfer, 'accepted');
   const { requestId } = await getSession(tx, sessionId);
   // A customer who left a call that went on without them may be in another by now.
@@ -209,7 +218,8 @@ export async function acceptTransfer(
       .execute();
   }
   await seatAgent(change, sessionId, offer.agentId, offer.id);
-  if (!transfer.warm && sender?.sessionId === sessionId) {
+  if (swapsSeats(transfer)) {
+    const sender = await getOwnSeat(tx, transfer.fromAgentId, sessionId);
     await leaveSession(change, sender, 'transferred');
   }
 }

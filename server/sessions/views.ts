@@ -78,16 +78,9 @@ export function invitationView(
   return { id, displayName, agentId, state, expiresAt, delivery, link };
 }
 
-/** A transfer holds a seat of its own, unless its target will take the sender's. */
-function holdsSeat(
-  transfer: TransferRow | undefined,
-  seated: ParticipantRow[],
-): boolean {
-  return (
-    transfer?.state === 'pending' &&
-    (transfer.warm === 1 ||
-      !seated.some(({ userId }) => userId === transfer.fromAgentId))
-  );
+/** Whether the target takes the sender's seat. Any other transfer holds a seat of its own. */
+export function swapsSeats({ warm, toAgentId }: TransferRow): boolean {
+  return !warm && toAgentId !== null;
 }
 
 /** A session as its agents see it. */
@@ -101,10 +94,11 @@ export async function readSession(
   const invitations = await listInvitations(tx, sessionId);
   const transfer = await findLatestTransfer(tx, sessionId);
   const invited = invitations.filter(({ state }) => state === 'pending').length;
+  const awaited = transfer?.state === 'pending' && !swapsSeats(transfer);
   const session: Session = {
     ...row,
     participants: seated.map(participantView),
-    seatsTaken: seated.length + invited + Number(holdsSeat(transfer, seated)),
+    seatsTaken: seated.length + invited + Number(awaited),
     invitations: invitations.map(invitation =>
       invitationView(change, invitation),
     ),
@@ -113,7 +107,7 @@ export async function readSession(
   return { session, seated };
 }
 
-/** What one participant is sent. Links and the organisation's ids are for agents alone. */
+/** What one participant is sent. Invitations and each person's `refId` are for agents alone. */
 export function seatView(
   { config, now }: Change,
   { session }: SessionView,
