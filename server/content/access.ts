@@ -14,16 +14,16 @@ function visibleTo(principal: Principal): Expression<SqlBool> {
   if (principal.kind === 'agent' && principal.role === 'supervisor') {
     return eb('sharedItems.orgId', '=', principal.orgId);
   }
-  return eb.exists(
-    eb
-      .selectFrom('participants')
-      .select('participants.id')
-      .whereRef('participants.sessionId', '=', 'sharedItems.sessionId')
-      .where('userId', '=', principal.id)
-      .$if(principal.kind === 'visitor', seats =>
-        seats.where('leftAt', 'is', null),
-      ),
-  );
+  const seats = eb
+    .selectFrom('participants')
+    .select('participants.sessionId')
+    .where('userId', '=', principal.id);
+  // Starting from a visitor's one seat spares a walk through every call that ever shared the file.
+  return principal.kind === 'visitor'
+    ? eb('sharedItems.sessionId', 'in', seats.where('leftAt', 'is', null))
+    : eb.exists(
+        seats.whereRef('participants.sessionId', '=', 'sharedItems.sessionId'),
+      );
 }
 
 export function listShared(

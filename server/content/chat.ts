@@ -9,7 +9,7 @@ import type { Change } from '../desk/change';
 import type { CommandTable } from '../realtime/commands';
 import { audience } from '../realtime/hub';
 import { getOwnSeat } from '../sessions/queries';
-import { runSeated } from './seated';
+import { runSeated } from '../sessions/seated';
 
 async function postMessage(
   change: Change,

@@ -12,8 +12,8 @@ import type { Context } from '../context';
 import type { CommandTable } from '../realtime/commands';
 import type { DeskSocket } from '../realtime/hub';
 import { getOwnSeat } from '../sessions/queries';
+import { runSeated } from '../sessions/seated';
 import { listShared } from './access';
-import { runSeated } from './seated';
 import {
   closeForAll,
   getItemInCall,

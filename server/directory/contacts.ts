@@ -33,7 +33,6 @@ function columnsOf(fields: ContactFields): Columns {
       [
         name,
         organisation,
-
         callAddress,
         nationalDigits(callAddress),
         email,

@@ -22,7 +22,7 @@ import { endOwnPart, removeGuest } from './commands';
 import { cancelInvitation, invite } from './invitations';
 import { getOpenLink, redeemLink, sendLink } from './links';
 import { dial } from './outbound';
-import { getOwnSeat } from './queries';
+import { runSeated } from './seated';
 import { cancelTransfer, startTransfer } from './transfers';
 
 export function sessionRoutes(api: Api, context: Context): void {
@@ -34,10 +34,7 @@ export function sessionRoutes(api: Api, context: Context): void {
     request: FastifyRequest & { params: { id: string } },
     command: (change: Change, seat: ParticipantRow) => Promise<Result>,
   ): Promise<Result> {
-    const { id, orgId } = agentOf(request);
-    return desk.run(orgId, async change =>
-      command(change, await getOwnSeat(change.tx, id, request.params.id)),
-    );
+    return runSeated(desk, agentOf(request), request.params.id, command);
   }
 
   api.post(

@@ -2,7 +2,7 @@ import type { Principal } from '../auth/principal';
 import type { ParticipantRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import type { Desk } from '../desk/desk';
-import { getOwnSeat } from '../sessions/queries';
+import { getOwnSeat } from './queries';
 
 /** Runs a command for someone who is in that call now. */
 export function runSeated<Result>(
