@@ -13,17 +13,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.unmock('react-native/Libraries/AppState/AppState');
-jest.mock('react-native-webview/src/RNCWebViewNativeComponent', () => ({
-  __esModule: true,
-  default: 'RNCWebView',
-  Commands: {
-    postMessage: (_view, json) =>
-      require('./tablet').tablet.postedToPages.push(json),
-    injectJavaScript() {},
-    clearCache() {},
-    loadUrl() {},
-  },
-}));
 
 const { NativeModules, Platform } = require('react-native');
 const { version } = require('../../../package.json');

@@ -35,8 +35,6 @@ const factorySettings = () => ({
   notifications: new Map<string, any>(),
   finishedFetches: [] as string[],
   backPresses: 0,
-  /** What the app has sent to its WebViews. */
-  postedToPages: [] as string[],
   signInPage: unreachable as (request: SignInRequest) => Promise<Tokens>,
   tokenEndpoint: unreachable as (
     request: SignInRequest,
