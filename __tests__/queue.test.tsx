@@ -36,7 +36,8 @@ test('the queue goes from an error to empty to live rows, with waits on the serv
     channel: 'web',
     priority: 4,
     state: 'waiting',
-    createdAt: server.now() - 90_000,
+    createdAt: 0,
+    queuedAt: server.now() - 90_000,
   };
   server.replies['GET /queue'] = () => ({ items: [waiting], next: null });
   await server.emit('queue.counts', { skills: [] });

@@ -27,7 +27,7 @@ function WaitingRow({ request }: { request: CallRequest }): ReactElement {
             label={t('queue.priority', { priority })}
           />
           <Clock
-            since={request.createdAt}
+            since={request.queuedAt ?? request.createdAt}
             variant="rowTitle"
             style={styles.wait}
           />
