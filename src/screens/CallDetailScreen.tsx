@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../client/duration';
 import type { CallRecord } from '../../protocol/records';
 import { deleteNotes, useRecordQuery } from '../api/records';
+import { ActionDialog } from '../components/form/ActionDialog';
 import {
   Button,
-  ConfirmDialog,
   ErrorBanner,
   FormScroll,
   Header,
@@ -67,7 +67,6 @@ function DeleteNotes({ record: { sessionId } }: Props): ReactElement {
   const remove = useAction(async () => {
     await deleteNotes(sessionId);
     dispatch(queries.util.invalidateTags(['Calls']));
-    setAsking(false);
     toast(t('detail.deleted'));
   });
   return (
@@ -78,14 +77,11 @@ function DeleteNotes({ record: { sessionId } }: Props): ReactElement {
         onPress={() => setAsking(true)}
       />
       {asking && (
-        <ConfirmDialog
-          destructive
+        <ActionDialog
           title={t('detail.deleteTitle')}
           message={t('detail.deleteMessage')}
           confirmLabel={t('common:delete')}
-          busy={remove.busy}
-          error={remove.error}
-          onConfirm={remove.run}
+          action={remove}
           onClose={() => setAsking(false)}
         />
       )}
