@@ -100,19 +100,25 @@ export function listLeaderless(
   db: Db,
   sessionId?: string,
 ): Promise<{ sessionId: string; orgId: string }[]> {
-  return db
-    .selectFrom('cobrowses')
-    .innerJoin('participants', join =>
-      join
-        .onRef('participants.sessionId', '=', 'cobrowses.sessionId')
-        .onRef('participants.id', '=', 'cobrowses.leaderId'),
-    )
-    .select(['cobrowses.sessionId', 'cobrowses.orgId'])
-    .where('participants.leftAt', 'is not', null)
-    .$if(sessionId !== undefined, query =>
-      query.where('cobrowses.sessionId', '=', sessionId!),
-    )
-    .execute();
+  return (
+    db
+      .selectFrom('cobrowses')
+      .select(['sessionId', 'orgId'])
+      // A join here would let SQLite start from every seat there has ever been.
+      .where(
+        ({ selectFrom }) =>
+          selectFrom('participants')
+            .select('leftAt')
+            .whereRef('participants.sessionId', '=', 'cobrowses.sessionId')
+            .whereRef('participants.id', '=', 'cobrowses.leaderId'),
+        'is not',
+        null,
+      )
+      .$if(sessionId !== undefined, query =>
+        query.where('cobrowses.sessionId', '=', sessionId!),
+      )
+      .execute()
+  );
 }
 
 export function sharedView(
