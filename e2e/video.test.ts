@@ -177,8 +177,11 @@ test('V1, V3, V4, V5, V6: nothing is sent or played before Accept, and the call 
   await ada.button('Start video').click();
   await expectMediaToFlow(carmen);
 
+  await ada.button('Mute').click();
   await ada.page.reload();
   await expectMediaToFlow(ada.page, { audio: false });
+  await expect.poll(() => microphonesSent(ada.page)).toEqual([false]);
+  await ada.button('Unmute').click();
   await expectMediaToFlow(carmen);
   expect(await carmen.locator('.stage-tile').count()).toBe(2);
 

@@ -70,6 +70,7 @@ export function bridgedEngine(
   const signalling = new BridgedSignalling();
   const report = (): void => post({ type: 'state', state: engine.state });
   let online = false;
+  let layout: StageLayout | undefined;
 
   function grant(wishes: StageWishes): void {
     if (wishes.online !== online) {
@@ -84,7 +85,11 @@ export function bridgedEngine(
     engine.camera(wishes.cameraOn);
     engine.setRoom(wishes.room);
     engine.setPreview(wishes.preview);
-    onLayout(wishes.layout);
+    // Drawing at once on every wish would hold up the tracks at Accept.
+    if (wishes.layout !== layout) {
+      layout = wishes.layout;
+      onLayout(layout);
+    }
   }
 
   engine.signalThrough(signalling);

@@ -4,13 +4,13 @@ import { diagnose, type FailureCause } from './diagnose';
 import { Handshake, type HandshakeOptions } from './Handshake';
 import {
   readSignal,
-  readStatus,
   type Size,
   type Status,
   type VideoSource,
 } from './messages';
 import { PathMeter } from './PathMeter';
 import { Senders, type Tracks } from './Senders';
+import { StatusChannel } from './StatusChannel';
 import { TICK_MS, Watchdog } from './Watchdog';
 
 /** What this side offers every peer alike. */
@@ -38,35 +38,37 @@ const NO_TRACKS: Tracks = { microphone: null, camera: null, screen: null };
 /** The link to one other person. It outlives the connections that it makes. */
 export class PeerLink {
   tracks = NO_TRACKS;
-  status: Status;
   /** Why the path has failed, while it has. */
   failure: FailureCause | null = null;
   private readonly wants: Record<VideoSource, Size>;
   private readonly watchdog = new Watchdog();
   private readonly handshake: Handshake;
   private meter = new PathMeter();
-  private channel!: RTCDataChannel;
+  private readonly channel: StatusChannel;
   private senders: Senders | null = null;
-  private sentStatus = '';
   private measuring = false;
   private loggedPath: PathState = 'connecting';
 
   constructor(private readonly options: PeerLinkOptions) {
     this.wants = { camera: options.firstSize, screen: 'large' };
-    this.status = {
-      muted: false,
-      camera: 'on',
-      uncropped: false,
-      sharingScreen: false,
-      wants: { ...this.wants },
-      quality: 'unknown',
-      echoMs: null,
-    };
+    this.channel = new StatusChannel(
+      options.firstSize,
+      () => ({
+        ...options.outgoing().status,
+        wants: this.wants,
+        quality: this.meter.quality,
+      }),
+      () => this.hear(),
+    );
     this.handshake = new Handshake({
       ...options,
       onConnection: connection => this.adopt(connection),
       onNegotiated: () => this.startSending(),
     });
+  }
+
+  get status(): Status {
+    return this.channel.theirs;
   }
 
   get path(): PathState {
@@ -95,13 +97,13 @@ export class PeerLink {
 
   want(source: VideoSource, size: Size): void {
     this.wants[source] = size;
-    this.sendStatus();
+    this.channel.sendChanges();
   }
 
   /** Call when `outgoing` has changed. */
   update(): void {
     this.senders?.update();
-    this.sendStatus();
+    this.channel.sendChanges();
   }
 
   /** The socket is back, perhaps from another address. */
@@ -116,8 +118,7 @@ export class PeerLink {
 
   async tick(online: boolean): Promise<void> {
     // Repeating the status proves the path even when no media flows.
-    this.sentStatus = '';
-    this.update();
+    this.channel.repeat();
     // On a busy machine readings would otherwise arrive together, and look like silence.
     if (this.measuring) {
       return;
@@ -208,15 +209,8 @@ export class PeerLink {
     this.tracks = NO_TRACKS;
     this.meter = new PathMeter();
     this.watchdog.restarted();
-    this.channel = connection.createDataChannel('status', {
-      negotiated: true,
-      id: 0,
-    });
-    this.channel.onopen = () => this.sendStatus();
-    this.channel.onmessage = ({ data }) => {
-      this.status = readStatus(data) ?? this.status;
-      this.hear();
-    };
+    this.measuring = false;
+    this.channel.openOn(connection);
     connection.onconnectionstatechange = () => {
       if (connection.connectionState === 'connected') {
         this.hear();
@@ -254,18 +248,5 @@ export class PeerLink {
     );
     this.senders.update();
     this.options.onChange();
-  }
-
-  private sendStatus(): void {
-    const status: Status = {
-      ...this.options.outgoing().status,
-      wants: this.wants,
-      quality: this.meter.quality,
-    };
-    const json = JSON.stringify(status);
-    if (json !== this.sentStatus && this.channel.readyState === 'open') {
-      this.sentStatus = json;
-      this.channel.send(json);
-    }
   }
 }
