@@ -1,0 +1,81 @@
+import type { Frame } from 'playwright-core';
+import puppeteer from 'puppeteer-core';
+import { expect, onTestFinished, test } from 'vitest';
+import { skippingClock } from '../server/testing/clocks';
+import { freePort } from '../server/testing/ports';
+import { TestServer } from '../server/testing/server';
+import { AgentApp } from './support/agent';
+import {
+  expectMediaToEnd,
+  expectMediaToFlow,
+  installProbe,
+  SMALL_CAPTURE,
+  tileOf,
+} from './support/media';
+import { Network } from './support/network';
+
+test('a customer in Firefox and an agent in Chromium see and hear each other, also after the agent changes address', async () => {
+  const network = await Network.create();
+  const server = await TestServer.start({
+    clock: skippingClock(),
+    relay: network.startRelay(),
+  });
+  onTestFinished(async () => {
+    await network.close();
+    await server.stop();
+  });
+  const [office, home] = [await network.addSite(), await network.addMachine()];
+  const debuggingPort = await freePort();
+  await network.expose(server.port);
+  await network.forward(server.port, home.namespace, null);
+  await network.forward(debuggingPort, null, home.namespace);
+  const firefox = await puppeteer.launch({
+    browser: 'firefox',
+    executablePath: network.wrap(home, 'firefox-esr'),
+    debuggingPort,
+    extraPrefsFirefox: {
+      'media.navigator.streams.fake': true,
+      'media.navigator.permission.disabled': true,
+    },
+  });
+  onTestFinished(() => firefox.close());
+
+  const ada = await AgentApp.available(
+    office.browser,
+    server,
+    await server.addAgent('Ada Okafor'),
+  );
+  const page = await firefox.newPage();
+  await page.evaluateOnNewDocument(installProbe, SMALL_CAPTURE);
+  await page.goto(
+    `${server.url}/join/${server.org.slug}?name=Carmen&topic=Billing`,
+  );
+  const press = (text: string) =>
+    page.locator(`button::-p-text(${text})`).click();
+  await press('Continue');
+  await press('Join the queue');
+  await ada.accept();
+
+  // The probe needs only `evaluate`, which Puppeteer's frames have too.
+  const carmen = page.mainFrame() as unknown as Frame;
+  const expectBothToFlow = () =>
+    Promise.all([ada.page, carmen].map(each => expectMediaToFlow(each)));
+  await expectBothToFlow();
+  await expect
+    .poll(() =>
+      page.$eval('[aria-label="Ada Okafor"] video', video => video.videoHeight),
+    )
+    .toBe(180);
+
+  office.loseAddress();
+  office.takeNewAddress();
+  await page.waitForSelector(
+    '[aria-label="Ada Okafor"] ::-p-text(Reconnecting)',
+  );
+  await expectBothToFlow();
+
+  await press('Mute');
+  await (await tileOf(ada.page, 'Carmen')).getByLabel('Muted').waitFor();
+  await ada.end();
+  await expectMediaToEnd(carmen);
+});
