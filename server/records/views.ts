@@ -22,16 +22,15 @@ const recordView = (row: RecordRow): CallRecord => ({
 function selectRecords(db: Db) {
   return db
     .selectFrom('callRecords')
-    .innerJoin('sessions', 'sessions.id', 'callRecords.sessionId')
     .innerJoin('agents', 'agents.id', 'callRecords.agentId')
     .select([
       'sessionId',
       'agentId',
       'displayName as agentName',
-      'callRecords.direction',
-      'callRecords.partyName',
+      'direction',
+      'partyName',
       'skillName',
-      'callRecords.startedAt',
+      'startedAt',
       'durationSec',
       'answered',
       'dropped',
@@ -79,17 +78,17 @@ export async function listRecords(
             ? eb('agentId', '=', agent.id)
             : eb('callRecords.orgId', '=', agent.orgId),
         )
-        .where('callRecords.endedAt', 'is not', null)
+        .where('endedAt', 'is not', null)
         .where(eb =>
           after
             ? eb(
-                eb.refTuple('callRecords.startedAt', 'sessionId', 'agentId'),
+                eb.refTuple('startedAt', 'sessionId', 'agentId'),
                 '<',
                 eb.tuple(...after),
               )
             : eb.lit(true),
         )
-        .orderBy('callRecords.startedAt', 'desc')
+        .orderBy('startedAt', 'desc')
         .orderBy('sessionId', 'desc')
         .orderBy('agentId', 'desc')
         .limit(limit)

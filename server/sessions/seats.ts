@@ -53,8 +53,8 @@ export async function seatAgent(
   calledBy?: string,
 ): Promise<void> {
   const { tx, org, now } = change;
-  const { direction, partyName } = calledBy
-    ? { direction: 'inbound' as const, partyName: calledBy }
+  const { direction, partyName, skillName } = calledBy
+    ? { direction: 'inbound' as const, partyName: calledBy, skillName: null }
     : await getSession(tx, sessionId);
   const { displayName, socketId } = await getAgent(tx, agentId);
   await takeSeat(
@@ -77,6 +77,7 @@ export async function seatAgent(
       orgId: org.id,
       direction,
       partyName,
+      skillName,
       startedAt: now,
     })
     // An agent who comes back to a session carries on with the same record.

@@ -165,3 +165,19 @@ test('the note is not kept once the transfer is over', async () => {
     await server.db.selectFrom('transfers').select('note').execute(),
   ).toEqual([{ note: null }]);
 });
+
+test("each agent's record keeps the skill that they took the call for", async () => {
+  const { server, agent, session, lender, lenderIsFree, sendToLoans } =
+    await callBesideBusyQueue();
+  await sendToLoans();
+  await lenderIsFree();
+  await server.accept(lender);
+
+  const records = await Promise.all(
+    [agent, lender].map(each => each.must('GET', `/callrecords/${session.id}`)),
+  );
+  expect(records.map(({ skillName }) => skillName)).toEqual([
+    'Billing',
+    'Loans',
+  ]);
+});

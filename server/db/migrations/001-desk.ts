@@ -201,6 +201,7 @@ export const desk = migrationOf(`
     "orgId" TEXT NOT NULL REFERENCES organisations,
     direction TEXT NOT NULL,
     "partyName" TEXT NOT NULL,
+    "skillName" TEXT,
     "startedAt" BIGINT NOT NULL,
     "endedAt" BIGINT,
     "durationSec" INTEGER NOT NULL DEFAULT 0,

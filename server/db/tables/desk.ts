@@ -166,6 +166,7 @@ export type DeskTables = {
     toSkillId: string | null;
     toName: string;
     warm: Flag;
+    /** Kept only while the transfer is pending. */
     note: string | null;
     /** What the request goes back to if a warm transfer to a skill comes to nothing. */
     formerSkillId: string | null;
@@ -183,6 +184,8 @@ export type DeskTables = {
     /** As this agent saw it: a colleague's call is outbound for one and inbound for the other. */
     direction: Direction;
     partyName: string;
+    /** The session's skill when this agent joined; a transfer may change it later. */
+    skillName: string | null;
     startedAt: number;
     endedAt: number | null;
     durationSec: Generated<number>;
