@@ -166,7 +166,7 @@ function catalogue(openApi: string) {
       says: 'The HTML Presentation Framework',
       // On a phone its slides are a list in an inner scroller, which snaps to each.
       scroller: 'body',
-      link: 'a[href="#/2/3"]',
+      link: 'a[href="#/2/1"]',
     },
   ];
 }

@@ -62,8 +62,20 @@ export abstract class PageCopy {
     return this.read(() => scrollY);
   }
 
-  scrollTo(top: number, left = 0, box = 'html') {
-    return this.frame()!.evaluate(
+  /** The document once it has drawn twice more, by when it knows who leads and can be hit. */
+  async drawn() {
+    const frame = this.frame()!;
+    await frame.evaluate(async () => {
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+    });
+    return frame;
+  }
+
+  async scrollTo(top: number, left = 0, box = 'html') {
+    await (
+      await this.drawn()
+    ).evaluate(
       to =>
         document
           .querySelector(to.box)!
@@ -73,8 +85,10 @@ export abstract class PageCopy {
   }
 
   /** Scrolls the paragraph that holds these words to the middle. */
-  centre(words: string) {
-    return this.frame()!.evaluate(
+  async centre(words: string) {
+    await (
+      await this.drawn()
+    ).evaluate(
       wanted =>
         [...document.querySelectorAll('p')]
           .find(({ textContent }) => textContent!.includes(wanted))!
@@ -97,7 +111,7 @@ export abstract class PageCopy {
 
   /** Taps the middle of a text, as a finger would. Playwright's own taps misjudge a scaled frame. */
   async tap(words: string) {
-    const frame = this.frame()!;
+    const frame = await this.drawn();
     const { x, y } = await frame.evaluate(wanted => {
       const texts = document.createTreeWalker(
         document.body,
@@ -119,7 +133,7 @@ export abstract class PageCopy {
   }
 
   async wheel(by: number) {
-    const { mouse } = this.frame()!.page();
+    const { mouse } = (await this.drawn()).page();
     await mouse.move(...(await this.onScreen(150, 200)));
     await mouse.wheel(0, by);
   }
