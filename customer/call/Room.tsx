@@ -21,12 +21,15 @@ import { Waiting } from './Waiting';
 
 type Props = { client: VisitClient; visit: Visit };
 
+/** Opening an audio output blocks the page, which would hold up the first frame. */
+const CHIME_DELAY_MS = 300;
+
 /** Chimes when an agent comes to someone who was without one. */
 function useChime(attended: boolean): void {
   const was = useRef(attended);
   useEffect(() => {
     if (attended && !was.current) {
-      chime();
+      setTimeout(chime, CHIME_DELAY_MS);
     }
     was.current = attended;
   }, [attended]);

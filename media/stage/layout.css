@@ -110,3 +110,21 @@
     object-fit: contain;
   }
 }
+/* Nor may a tall tile cut a wide picture to a sliver. */
+[data-layout='tiles'] [data-upright='false'][data-uncropped='false'] video {
+  inset: 0;
+  max-height: 100cqw;
+  margin: auto;
+}
+@container tile (min-width: 360px) {
+  [data-layout='tiles'] [data-upright='false'][data-uncropped='false'] video {
+    max-height: 135cqw;
+  }
+}
+
+/* On a narrow stage the self-view floats above the name, not beside it. */
+@container stage (max-width: 480px) {
+  [data-several='false'] > .stage-tile[data-featured='false'] {
+    bottom: 48px;
+  }
+}

@@ -51,8 +51,10 @@
   background: var(--veil);
   white-space: nowrap;
 }
-[data-several='false'] > [data-source='camera'] .stage-label {
-  max-width: calc(100% - 36px - clamp(96px, 24cqmax, 220px));
+@container stage (min-width: 481px) {
+  [data-several='false'] > [data-source='camera'] .stage-label {
+    max-width: calc(100% - 256px);
+  }
 }
 .stage-name {
   overflow: hidden;
