@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { fingerprint } from '../secrets';
 import { startServer } from '../testing/setup';
 import { SignInAttempt } from '../testing/signIn';
-import { attemptLimits } from './attempts';
+import { attemptLimits, attemptPassword } from './attempts';
 
 const OFFICE = '203.0.113.7';
 const ELSEWHERE = '198.51.100.9';
@@ -68,4 +68,18 @@ test('a reset password works at once', async () => {
   expect(
     await attempt(OFFICE, agent.email, await server.passwordFor(agent)),
   ).toBe(SIGNED_IN);
+});
+
+test("a burst of guesses from one address does not hold up another's sign-in", async () => {
+  const { server, agent, password } = await setUp();
+  const answered: string[] = [];
+  const send = async (address: string, email: string) => {
+    await attemptPassword(server.app.context, { address, email, password });
+    answered.push(address);
+  };
+  await Promise.all([
+    ...[...'abcdefghij'].map(name => send(ELSEWHERE, `${name}@example.com`)),
+    send(OFFICE, agent.email),
+  ]);
+  expect(answered.slice(0, 6)).toContain(OFFICE);
 });

@@ -1,6 +1,7 @@
 import { Refusal } from '../../protocol/errors';
 import type { Context } from '../context';
 import type { Db } from '../db/open';
+import { Lines } from '../desk/lines';
 import { fingerprint } from '../secrets';
 import { matchesHash } from './passwords';
 
@@ -10,6 +11,20 @@ const WINDOW_MS = 15 * 60 * 1000;
 export const attemptLimits = { pair: 10, account: 50, address: 200 } as const;
 
 type Pair = { account: string; address: string };
+
+const checks = new Lines<() => Promise<void>>(1, async (_address, [check]) =>
+  check?.(),
+);
+
+/** Hashing uses the few threads that also read pages from disk, so an address gets one at a time. */
+function inTurn(
+  address: string,
+  check: () => Promise<boolean>,
+): Promise<boolean> {
+  return new Promise((resolve, reject) =>
+    checks.add(address, () => check().then(resolve, reject)),
+  );
+}
 
 async function attemptsBy(db: Db, key: Partial<Pair>): Promise<number> {
   const rows = await db
@@ -73,7 +88,10 @@ export async function attemptPassword(
     address: fingerprint(attempt.address),
   };
   await countAttempt(context, pair, known?.familiarAddress === pair.address);
-  if (!(await matchesHash(attempt.password, known?.hash)) || !known) {
+  const matches = await inTurn(pair.address, () =>
+    matchesHash(attempt.password, known?.hash),
+  );
+  if (!matches || !known) {
     return null;
   }
   await db

@@ -1,5 +1,10 @@
+import { once } from 'node:events';
+import { Manager } from 'socket.io-client';
 import { describe, expect, test } from 'vitest';
-import { MAX_MESSAGE_BYTES } from '../realtime/transport';
+import {
+  MAX_MESSAGE_BYTES,
+  MAX_UNIDENTIFIED_PACKETS,
+} from '../realtime/transport';
 import { startServer } from '../testing/setup';
 import { limitedAddress } from './address';
 import { MAX_BODY_BYTES } from './api';
@@ -199,6 +204,37 @@ describe('one bad socket', () => {
     ).toBeLessThan(200);
     expect(customer.socket!.connected).toBe(false);
     expect(await agent.ask('heartbeat')).toEqual({ ok: true });
+
+    await customer.connect();
+    await expect(customer.ask('heartbeat')).rejects.toThrow('disconnected');
+    await server.advance(RATE_WINDOW_SECONDS * 1000);
+    await customer.connect();
+    expect(await customer.ask('heartbeat')).toEqual({ ok: true });
+  });
+
+  test('is cut when it repeats its handshake, also after one that was good', async () => {
+    const server = await startServer();
+    const { token } = await server.addAgent('Ada');
+    const { io } = server.app.context.hub;
+    const { engine } = new Manager(server.url, {
+      transports: ['websocket'],
+      reconnection: false,
+    });
+    const connected = once(io, 'connection');
+    engine.send(`0${JSON.stringify({ token })}`);
+    const [socket] = await connected;
+    engine.send('1');
+    await once(socket, 'disconnect');
+
+    let read = 0;
+    socket.conn.on('data', () => (read += 1));
+    for (let sent = 0; sent < 100; sent += 1) {
+      engine.send('0{"token":"guess"}');
+    }
+    await expect
+      .poll(() => socket.conn.readyState === 'closed' || read === 100)
+      .toBe(true);
+    expect(read).toBeLessThanOrEqual(MAX_UNIDENTIFIED_PACKETS);
   });
 
   test('is cut when it stops reading, and holds up nobody meanwhile', async () => {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { IncomingMessage, Server as HttpServer } from 'node:http';
 import proxyAddress from '@fastify/proxy-addr';
 import { Server, type Socket } from 'socket.io';
@@ -8,6 +7,8 @@ import { RATE_WINDOW_SECONDS, type Rates } from '../http/rates';
 import type { DeskServer } from './hub';
 
 export const MAX_MESSAGE_BYTES = 128 * 1024;
+/** A handshake, and the answers to pings while it is judged. */
+export const MAX_UNIDENTIFIED_PACKETS = 5;
 const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
 /** Commands past the rate are refused. At this multiple of it, even refusing costs too much. */
 const FLOOD_FACTOR = 2;
@@ -24,19 +25,33 @@ export function addressOf(
   return proxyAddress(request, trustedProxies);
 }
 
-/** Counted below Socket.IO, so that repeated handshakes and stray acknowledgements count too. */
+/**
+ * Counted below Socket.IO, so that repeated handshakes and stray acknowledgements count too,
+ * and for each person, so that reconnecting gives no fresh allowance.
+ */
 function dropWhenFlooding(
-  connection: Connection,
+  io: DeskServer,
   { commandsPerSecond }: Config,
   rates: Rates,
 ): void {
-  const key = randomUUID();
   const limit = commandsPerSecond * RATE_WINDOW_SECONDS * FLOOD_FACTOR;
-  connection.on('packet', ({ data }: Packet) => {
-    const points = 1 + Math.floor((data?.length ?? 0) / BYTES_PER_MESSAGE);
-    if (rates.add(key, points) > limit) {
-      cut(connection);
-    }
+  const people = new WeakMap<Connection, string>();
+  io.on('connection', socket => {
+    people.set(socket.conn, socket.data.principal.id);
+    socket.on('disconnect', () => people.delete(socket.conn));
+  });
+  io.engine.on('connection', (connection: Connection) => {
+    let unidentified = 0;
+    connection.on('packet', ({ data }: Packet) => {
+      const person = people.get(connection);
+      const points = 1 + Math.floor((data?.length ?? 0) / BYTES_PER_MESSAGE);
+      const isFlooding = person
+        ? rates.add(`packets ${person}`, points) > limit
+        : ++unidentified > MAX_UNIDENTIFIED_PACKETS;
+      if (isFlooding) {
+        cut(connection);
+      }
+    });
   });
 }
 
@@ -83,9 +98,7 @@ export function createSocketServer(
       answer(null, true);
     },
   });
-  io.engine.on('connection', (connection: Connection) => {
-    dropWhenFlooding(connection, config, rates);
-    dropWhenStalled(connection);
-  });
+  dropWhenFlooding(io, config, rates);
+  io.engine.on('connection', dropWhenStalled);
   return io;
 }
