@@ -1,12 +1,16 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import Provider from 'oidc-provider';
 import { expect, onTestFinished, test } from 'vitest';
 import { randomToken } from '../secrets';
 import { freePort } from '../testing/ports';
 import { startServer } from '../testing/setup';
-import { refresh, SignInAttempt } from '../testing/signIn';
+import { refresh, signIn, SignInAttempt } from '../testing/signIn';
 
+const WORKING_DAY = 16 * 60 * 60 * 1000;
 const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
 /** The server, and a second provider with its own keys and accounts, at which `person` signs in. */
@@ -135,8 +139,34 @@ test('there are no passwords, and signing out or the end of the day ends the tok
   });
 
   const next = await signInAs(ada);
-  await server.advance(16 * 60 * 60 * 1000);
+  await next.app.connect();
+  await server.advance(WORKING_DAY + 1);
+  expect(next.app.received('dismissed')).toEqual([{ reason: 'signed_out' }]);
   expect(await refresh(server.url, next.tokens.refresh_token)).toMatchObject({
+    error: 'invalid_grant',
+  });
+});
+
+test('a sign-in from the time of passwords also ends with the day', async () => {
+  const dataDir = mkdtempSync(join(tmpdir(), 'video-desk-issuer-'));
+  onTestFinished(() => rmSync(dataDir, { recursive: true }));
+  const server = await startServer({ dataDir });
+  const agent = await server.addAgent('Ada');
+  const password = await server.passwordFor(agent);
+  const tokens = await signIn(server.url, agent.email, password);
+  const renew = () => refresh(server.url, tokens.refresh_token);
+
+  server.config.issuer = {
+    url: 'http://127.0.0.1:1',
+    clientId: 'desk',
+    clientSecret: null,
+    trustEmail: false,
+  };
+  await server.restart();
+  // The first tries may meet connections that the restart closed.
+  await expect.poll(renew).toHaveProperty('access_token');
+  await server.advance(WORKING_DAY);
+  expect(await renew()).toMatchObject({
     error: 'invalid_grant',
   });
 });

@@ -4,6 +4,7 @@ import { appRedirects } from '../../protocol/auth';
 import type { Context } from '../context';
 import { CredentialStore } from './credentialStore';
 import { problemPage } from './page';
+import { shortenSignIns } from './revoke';
 import { serverKey } from './serverKeys';
 
 export const CLIENT_ID = 'video-desk';
@@ -21,9 +22,15 @@ function signingKey(): string {
 
 /** The built-in OpenID provider, with the agent app as its one client. */
 export async function createProvider(context: Context): Promise<Provider> {
-  const { config, db, log } = context;
+  const { config, clock, db, log } = context;
   const workstation = `${config.publicUrl}/agent/`;
   const redirects: string[] = [workstation, ...appRedirects];
+  // Another provider's word on who may work is asked for again each working day.
+  const signInSeconds = config.issuer ? 16 * HOUR : 365 * DAY;
+  if (config.issuer) {
+    // Those made with a password, before the provider was set, would otherwise outlast that.
+    await shortenSignIns(db, clock.now() + signInSeconds * 1000);
+  }
 
   const provider = new Provider(config.publicUrl + ISSUER_PATH, {
     adapter: kind => new CredentialStore(context, kind),
@@ -69,8 +76,7 @@ export async function createProvider(context: Context): Promise<Provider> {
       Interaction: HOUR,
       Session: HOUR,
       RefreshToken: 30 * DAY,
-      // Another provider's word on who may work is asked for again each working day.
-      Grant: config.issuer ? 16 * HOUR : 365 * DAY,
+      Grant: signInSeconds,
     },
     renderError(ctx, { error, error_description: description }) {
       ctx.type = 'html';

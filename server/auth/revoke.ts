@@ -29,3 +29,13 @@ export async function revokeTokens(
     .where('signInId', '!=', keptSignInId)
     .execute();
 }
+
+/** Makes every sign-in end by this time. */
+export async function shortenSignIns(db: Db, expiresAt: number): Promise<void> {
+  await db
+    .updateTable('credentials')
+    .set({ expiresAt })
+    .where('kind', '=', 'Grant')
+    .where('expiresAt', '>', expiresAt)
+    .execute();
+}

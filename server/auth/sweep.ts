@@ -30,7 +30,8 @@ async function purgeExpired({ db, clock }: Context): Promise<void> {
         exists(
           selectFrom('credentials')
             .select('kind')
-            .whereRef('credentials.signInId', '=', 'workstations.signInId'),
+            .whereRef('credentials.signInId', '=', 'workstations.signInId')
+            .where('kind', '=', 'Grant'),
         ),
       ),
     )
