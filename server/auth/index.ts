@@ -1,5 +1,6 @@
 import { errors } from 'oidc-provider';
 import type { Context } from '../context';
+import { asPublicPage } from '../http/access';
 import type { Api } from '../http/api';
 import { HTML } from '../http/html';
 import { refusalFor } from '../http/refusals';
@@ -23,10 +24,7 @@ export async function serveAuth(api: Api, context: Context): Promise<void> {
   api.addHook('preClose', sweepSignIns(context));
 
   await api.register(async (pages: Api) => {
-    pages.addHook('onRoute', route => {
-      route.config = { ...route.config, access: 'public' };
-      route.schema = { ...route.schema, hide: true };
-    });
+    pages.addHook('onRoute', asPublicPage);
     pages.addHook('onRequest', async ({ raw }, reply) => {
       // The provider builds its addresses from these, so they must not be the caller's to choose.
       raw.headers['x-forwarded-host'] = host;

@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyRequest, RouteOptions } from 'fastify';
 import { Refusal } from '../../protocol/errors';
 import { identify } from '../auth/identify';
 import type { AgentPrincipal, Principal } from '../auth/principal';
@@ -23,6 +23,12 @@ declare module 'fastify' {
   interface FastifyRequest {
     principal: Principal | null;
   }
+}
+
+/** For an `onRoute` hook: open to anyone, and left out of OpenAPI. */
+export function asPublicPage(route: RouteOptions): void {
+  route.config = { ...route.config, access: 'public' };
+  route.schema = { ...route.schema, hide: true };
 }
 
 export function bearerToken(request: FastifyRequest): string | undefined {

@@ -56,6 +56,14 @@ test('every page has a policy that allows no inline script and no framing by oth
     expect(policy).not.toMatch(/'unsafe-(inline|eval)'/);
     expect(headers.get('x-content-type-options')).toBe('nosniff');
   }
+  // A shared or co-browsed site could otherwise send its frame to a second copy of the app.
+  expect(
+    pages
+      .filter(({ headers }) =>
+        headers.get('content-security-policy')!.includes("ancestors 'self'"),
+      )
+      .map(({ url }) => new URL(url).pathname),
+  ).toEqual(['/stage/']);
   expect(
     (await fetch(`${server.url}/agent/%2e%2e%2fstage/index.html`)).status,
   ).toBeGreaterThanOrEqual(400);

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { Config } from '../config';
 import type { Context } from '../context';
+import { asPublicPage } from '../http/access';
 import { isLoopback } from '../http/address';
 import type { Api } from '../http/api';
 import { policyFor } from './policy';
@@ -19,6 +20,7 @@ async function serveBundle(
   const policy = policyFor(
     config,
     existsSync(index) ? readFileSync(index, 'utf8') : '',
+    name === 'stage',
   );
 
   pages.addHook('onSend', async ({ url }, reply) => {
@@ -53,10 +55,7 @@ async function serveBundle(
 export async function servePages(api: Api, { config }: Context): Promise<void> {
   const own = new URL(config.publicUrl);
   await api.register(async (pages: Api) => {
-    pages.addHook('onRoute', route => {
-      route.config = { ...route.config, access: 'public' };
-      route.schema = { ...route.schema, hide: true };
-    });
+    pages.addHook('onRoute', asPublicPage);
     // Sign-in comes back to the public address, so it must not begin at another name for this machine.
     pages.addHook('onRequest', async ({ url, hostname }, reply) => {
       if (

@@ -9,6 +9,7 @@ export function styleHash(style: string): string {
 export function policyFor(
   { publicUrl, cobrowse }: Config,
   html: string,
+  isFramed: boolean,
 ): string {
   const styles = [...html.matchAll(/<style[^>]*>(.*?)<\/style>/gs)].map(
     ([, style]) => style ?? '',
@@ -28,7 +29,8 @@ export function policyFor(
     "manifest-src 'self'",
     // Shared links and co-browsed sites.
     `frame-src 'self' https: ${gateway}`.trim(),
-    "frame-ancestors 'self'",
+    // A site in one of our frames could otherwise send it to a second copy of the app.
+    `frame-ancestors ${isFramed ? "'self'" : "'none'"}`,
     "form-action 'none'",
     "base-uri 'none'",
   ].join('; ');
