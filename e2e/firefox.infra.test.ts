@@ -68,10 +68,10 @@ test('a customer in Firefox and an agent in Chromium see and hear each other, al
     .toBe(180);
 
   office.loseAddress();
-  office.takeNewAddress();
   await page.waitForSelector(
     '[aria-label="Ada Okafor"] ::-p-text(Reconnecting)',
   );
+  office.takeNewAddress();
   await expectBothToFlow();
 
   await press('Mute');

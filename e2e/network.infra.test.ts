@@ -54,7 +54,7 @@ const relayUser = async (page: Page) =>
   );
 
 test('V2, V5: through coturn over UDP, the call comes back after an outage and after each side changes address', async () => {
-  await serve(network.startRelay());
+  await serve(network.startRelay(['udp']));
   const [office, home] = await Promise.all([
     network.addSite(),
     network.addSite(),
@@ -89,10 +89,10 @@ test('V2, V5: through coturn over UDP, the call comes back after an outage and a
 
   await ada.button('Mute').click();
   office.loseAddress();
-  office.takeNewAddress();
   await (await tileOf(carmen, 'Ada Okafor'))
     .getByText('Reconnecting…')
     .waitFor();
+  office.takeNewAddress();
   await expectMediaToFlow(ada.page);
   await expectMediaToFlow(carmen, { audio: false });
   const microphoneIsOn = await (

@@ -74,7 +74,7 @@ export class Network {
   }
 
   /** Starts coturn, and returns the server's `relay` setting. */
-  startRelay() {
+  startRelay(transports = ['udp', 'tcp']) {
     const secret = randomUUID();
     this.core.spawn(
       'turnserver',
@@ -96,7 +96,7 @@ export class Network {
     );
     return {
       secret,
-      urls: ['udp', 'tcp'].map(over => `turn:${CORE}:3478?transport=${over}`),
+      urls: transports.map(over => `turn:${CORE}:3478?transport=${over}`),
     };
   }
 

@@ -159,9 +159,9 @@ export class PeerLink {
     if (!remedy || !online) {
       return;
     }
-    if (this.path === 'failed') {
-      // Read before the next attempt clears the evidence.
-      this.failure ??= this.diagnose();
+    // The evidence is fullest just before the next attempt clears it.
+    if (this.path === 'failed' && (!this.failure || remedy !== 'repeat')) {
+      this.failure = this.diagnose();
     }
     this.handshake[remedy]();
   }
@@ -189,7 +189,9 @@ export class PeerLink {
       localCandidates: localCandidates.map(({ candidate }) => candidate),
       remoteCandidates: [...remoteCandidates],
     });
-    this.options.log(`cannot connect: ${cause}`);
+    if (cause !== this.failure) {
+      this.options.log(`cannot connect: ${cause}`);
+    }
     return cause;
   }
 
