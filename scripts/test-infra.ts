@@ -1,7 +1,9 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { buildStale } from './lib/bundles';
 import { ensureChromium, ensurePackages } from './lib/machine';
-import { startPostgres, startRedis } from './lib/services';
-import { report, runAlone } from './lib/steps';
+import { offline, report, runAlone, runSideBySide } from './lib/steps';
 
 const PACKAGES = [
   'coturn',
@@ -14,30 +16,38 @@ const PACKAGES = [
   'vde-wirefilter',
 ];
 
+function withServices(command: string): string {
+  return offline(`tsx scripts/with-services.ts ${command}`);
+}
+
 async function main(): Promise<void> {
   ensurePackages(PACKAGES);
   await ensureChromium();
   await buildStale();
-  const postgres = await startPostgres();
-  try {
-    await runAlone({
+  const INSTALLATIONS = mkdtempSync(join(tmpdir(), 'video-desk-package-'));
+  await runAlone({
+    name: 'Third-party sites for co-browse',
+    command: 'tsx e2e/support/cobrowse/fetchSites.ts',
+  });
+  await runSideBySide([
+    {
+      name: 'Package installs',
+      command: 'tsx e2e/support/installPackage.ts',
+      env: { INSTALLATIONS },
+    },
+    {
       name: 'Server tests on PostgreSQL',
-      command: 'vitest run --project unit server/',
+      command: withServices('vitest run --project unit server/'),
       // None of these tests stops the database, so none need wait for its disk.
-      env: {
-        TEST_DATABASE_URL: postgres.url,
-        PGOPTIONS: '-c synchronous_commit=off',
-      },
-    });
-    const redis = await startRedis();
-    await runAlone({
-      name: 'Infrastructure tests',
-      command: 'vitest run --project infra',
-      env: { TEST_DATABASE_URL: postgres.url, TEST_REDIS_URL: redis.url },
-    }).finally(redis.stop);
-  } finally {
-    await postgres.stop();
-  }
+      env: { PGOPTIONS: '-c synchronous_commit=off' },
+    },
+  ]);
+  await runAlone({
+    name: 'Infrastructure tests',
+    command: withServices('vitest run --project infra'),
+    env: { INSTALLATIONS },
+  });
+  rmSync(INSTALLATIONS, { recursive: true, force: true });
   report();
 }
 
