@@ -4,7 +4,7 @@ import { request } from 'node:http';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { DeskProcess } from '../server/testing/process';
-import { refresh, signIn } from '../server/testing/signIn';
+import { refresh, signIn, SignInAttempt } from '../server/testing/signIn';
 import { clinicWithRecord } from './support/installation';
 
 function newDesk(options?: ConstructorParameters<typeof DeskProcess>[0]) {
@@ -127,6 +127,17 @@ test('a request that is under way at shutdown is answered', async () => {
   await expect.poll(() => desk.output).toContain('"stopping"');
   const [reply] = await once(slow.end('{"status":"away"}'), 'response');
   expect([reply.statusCode, await exitCode]).toEqual([200, 0]);
+});
+
+test("the sign-in page's fonts are in the build", async () => {
+  const { url } = await newDesk().serve();
+  const page = await (await new SignInAttempt(url).open()).text();
+  const statuses = await Promise.all(
+    [...page.matchAll(/url\((.*?)\)/g)].map(
+      async ([, path]) => (await fetch(url + path, { method: 'HEAD' })).status,
+    ),
+  );
+  expect(statuses).toEqual([200, 200, 200, 200]);
 });
 
 test('the sample shows its passwords once, and is never served beyond this machine', async () => {

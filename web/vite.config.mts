@@ -77,6 +77,13 @@ export default defineConfig(({ command }) => ({
     chunkSizeWarningLimit: 3000,
     rolldownOptions: {
       moduleTypes,
+      output: {
+        // The server's sign-in page names these files.
+        assetFileNames: ({ names }) =>
+          names[0]?.startsWith('inter-')
+            ? 'assets/[name][extname]'
+            : 'assets/[name]-[hash][extname]',
+      },
       checks: { moduleLevelDirective: false, bundlerTimings: false },
     },
   },

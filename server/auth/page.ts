@@ -3,7 +3,14 @@ import { escapeHtml } from '../http/html';
 import { styleHash } from '../web/policy';
 import { language, t } from './strings';
 
+/** The workstation's own files, which its build leaves under these names. */
+const FONTS = [400, 500, 600, 700].map(
+  weight => `@font-face { font-family: Inter; font-weight: ${weight}; font-display: swap;
+    src: url(/agent/assets/inter-latin-${weight}-normal.woff2) }`,
+);
+
 const STYLE = `
+  ${FONTS.join('\n  ')}
   * { box-sizing: border-box; margin: 0 }
   body { display: grid; place-items: center; min-height: 100dvh; padding: 16px; background: #f9fafb;
     color: #111827; font: 16px/1.45 Inter, system-ui, sans-serif; overflow-wrap: anywhere }
@@ -26,6 +33,7 @@ const STYLE = `
 export const pagePolicy = [
   "default-src 'none'",
   `style-src ${styleHash(STYLE)}`,
+  "font-src 'self'",
   `form-action 'self' ${appRedirects
     .map(uri => new URL(uri).protocol)
     .join(' ')}`,
