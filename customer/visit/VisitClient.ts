@@ -3,7 +3,7 @@ import { applyStateEvent, emptyDeskState } from '../../client/deskState';
 import { periods } from '../../protocol/limits';
 import type { VisitorPass } from '../../protocol/queue';
 import { isPassing, request } from '../http';
-import { endingOf, type VisitState } from './state';
+import { endingOf, isLosingSeat, type VisitState } from './state';
 
 const LEAVE_RETRY_MS = 2000;
 
@@ -89,12 +89,7 @@ export class VisitClient {
 
   /** The server frees a seat after its grace, so the page stops promising the call then too. */
   private watchOutage(): void {
-    const { desk, link } = this.state;
-    // Someone who is only waiting for a transfer keeps their place for longer.
-    const attended = desk.seat?.session.participants.some(
-      ({ kind }) => kind === 'agent',
-    );
-    if (attended && link.status === 'reconnecting' && !endingOf(this.state)) {
+    if (isLosingSeat(this.state)) {
       this.giveUpTimer ??= setTimeout(() => {
         this.connection.close();
         this.update({ ownEnding: 'connection_lost' });

@@ -41,3 +41,13 @@ export function canResume(state: VisitState): boolean {
   const ending = endingOf(state);
   return ending === 'connection_lost' || ending === 'elsewhere';
 }
+
+/** Whether the seat's short grace is running. Someone alone in a transfer has the queue's longer one. */
+export function isLosingSeat(state: VisitState): boolean {
+  const participants = state.desk.seat?.session.participants ?? [];
+  return (
+    state.link.status === 'reconnecting' &&
+    participants.some(({ kind }) => kind === 'agent') &&
+    !endingOf(state)
+  );
+}
