@@ -146,6 +146,24 @@ describe('Add participant', () => {
     expect(screen.queryByText(LINK)).toBeNull();
   });
 
+  test('a half-typed guest outlasts the other tabs and panels, and is gone once invited', async () => {
+    await inSession();
+    await press('Add participant');
+    await press('Guest', 'radio');
+    await type('Name', 'Ines Duarte');
+    await press('Contacts', 'radio');
+    await press('Chat');
+    await press('Add participant');
+    await press('Invite guest');
+    expect(bodiesOf(INVITE)).toEqual([
+      { name: 'Ines Duarte', callAddress: '' },
+    ]);
+
+    await press('Add someone');
+    await press('Guest', 'radio');
+    expect(screen.queryByDisplayValue('Ines Duarte')).toBeNull();
+  });
+
   test('is disabled at six, says why, and still lets a guest be removed', async () => {
     await inSession();
     await sessionBecomes({

@@ -6,20 +6,35 @@ import { useAppDispatch, useToast } from '../../hooks';
 import { panelOpened } from '../../store/callView';
 import type { CallPanel, PanelProps } from '../call/CallPanel';
 import { Banner } from '../kit';
+import { type GuestDraft, NO_GUEST } from './GuestForm';
 import { Invite } from './Invite';
 import { People } from './People';
 import { isFull, isPending, missOf } from './rules';
 
-function Body({ seat }: PanelProps): ReactElement {
+function InviteOrPeople({
+  seat,
+  ...draft
+}: Pick<PanelProps, 'seat'> & GuestDraft): ReactElement {
   const { session } = seat;
   const [adding, setAdding] = useState(
     !isFull(session) && !session.invitations.some(isPending),
   );
   return adding && !isFull(session) ? (
-    <Invite session={session} onShowPeople={() => setAdding(false)} />
+    <Invite
+      {...draft}
+      session={session}
+      onShowPeople={() => setAdding(false)}
+    />
   ) : (
     <People seat={seat} onAdd={() => setAdding(true)} />
   );
+}
+
+function Body({ seat, isOpen }: PanelProps): ReactElement | null {
+  const [guest, setGuest] = useState(NO_GUEST);
+  return isOpen ? (
+    <InviteOrPeople seat={seat} guest={guest} onGuestChange={setGuest} />
+  ) : null;
 }
 
 /** Says so when an invitation that was open comes to nothing. */
@@ -62,6 +77,8 @@ export const addParticipantPanel: CallPanel = {
   icon: 'person-add-outline',
   label: () => translate('add.title', { ns: 'party' }),
   caption: () => translate('add.add', { ns: 'party' }),
+  // A guest's number is often read out of the chat.
+  keepMounted: true,
   Body,
   Presence,
   useBadge: ({ session }) => session.invitations.some(isPending),

@@ -7,8 +7,17 @@ import { Name } from '../../../protocol/fields';
 import { validateWith } from '../../utils/validate';
 import { Button, Field, FormScroll } from '../kit';
 
-type Guest = { name: string; callAddress: string };
-type Props = { onInvite: (guest: Guest) => Promise<unknown> };
+export type Guest = { name: string; callAddress: string };
+
+/** What has been typed. The panel holds it, so that it outlasts the form. */
+export type GuestDraft = {
+  guest: Guest;
+  onGuestChange: (guest: Guest) => void;
+};
+
+type Props = GuestDraft & { onInvite: (guest: Guest) => Promise<unknown> };
+
+export const NO_GUEST: Guest = { name: '', callAddress: '' };
 
 const validateName = validateWith<Guest>(z.object({ name: Name }));
 const validateBoth = validateWith<Guest>(
@@ -16,15 +25,26 @@ const validateBoth = validateWith<Guest>(
 );
 
 /** Someone typed in on the spot, such as an interpreter or a relative. */
-export function GuestForm({ onInvite }: Props): ReactElement {
+export function GuestForm({
+  guest,
+  onGuestChange,
+  onInvite,
+}: Props): ReactElement {
   const { t } = useTranslation('party');
   const form = useFormik<Guest>({
-    initialValues: { name: '', callAddress: '' },
-    validate: guest =>
-      guest.callAddress.trim() ? validateBoth(guest) : validateName(guest),
-    onSubmit: guest => onInvite(guest),
+    initialValues: guest,
+    validate: values =>
+      values.callAddress.trim() ? validateBoth(values) : validateName(values),
+    onSubmit: values => onInvite(values),
   });
   const errors = form.submitCount > 0 ? form.errors : {};
+
+  function change(typed: Partial<Guest>): void {
+    const values = { ...form.values, ...typed };
+    void form.setValues(values);
+    onGuestChange(values);
+  }
+
   return (
     <FormScroll>
       <Field
@@ -32,7 +52,7 @@ export function GuestForm({ onInvite }: Props): ReactElement {
         hint={t('add.guestNameHint')}
         error={errors.name}
         value={form.values.name}
-        onChangeText={form.handleChange('name')}
+        onChangeText={name => change({ name })}
         autoCapitalize="words"
       />
       <Field
@@ -40,7 +60,7 @@ export function GuestForm({ onInvite }: Props): ReactElement {
         hint={t('add.guestAddressHint')}
         error={errors.callAddress}
         value={form.values.callAddress}
-        onChangeText={form.handleChange('callAddress')}
+        onChangeText={callAddress => change({ callAddress })}
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}

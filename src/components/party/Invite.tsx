@@ -6,21 +6,31 @@ import { useAction } from '../../hooks';
 import { Colleagues } from '../Colleagues';
 import { Button, ErrorBanner, Icon, ListRow, Segmented } from '../kit';
 import { ContactList } from './ContactList';
-import { GuestForm } from './GuestForm';
+import { type GuestDraft, GuestForm, NO_GUEST } from './GuestForm';
 import { inset } from './inset';
 import { isPending } from './rules';
 import { Searched } from './Searched';
 
-type Props = { session: Session; onShowPeople: () => void };
+type Props = GuestDraft & { session: Session; onShowPeople: () => void };
 
 const SOURCES = ['colleagues', 'contacts', 'guest'] as const;
 
 /** Choosing whom to add. The list of people then shows how the invitation goes. */
-export function Invite({ session, onShowPeople }: Props): ReactElement {
+export function Invite({
+  session,
+  guest,
+  onGuestChange,
+  onShowPeople,
+}: Props): ReactElement {
   const { t } = useTranslation('party');
-  const [source, setSource] = useState<(typeof SOURCES)[number]>('colleagues');
+  const [source, setSource] = useState<(typeof SOURCES)[number]>(
+    guest.name || guest.callAddress ? 'guest' : 'colleagues',
+  );
   const send = useAction(async (invitee: NewInvitation) => {
     await invite(session.id, invitee);
+    if ('name' in invitee) {
+      onGuestChange(NO_GUEST);
+    }
     onShowPeople();
   });
   const involved = new Set([
@@ -89,7 +99,13 @@ export function Invite({ session, onShowPeople }: Props): ReactElement {
           )}
         </Searched>
       )}
-      {source === 'guest' && <GuestForm onInvite={send.run} />}
+      {source === 'guest' && (
+        <GuestForm
+          guest={guest}
+          onGuestChange={onGuestChange}
+          onInvite={send.run}
+        />
+      )}
     </>
   );
 }
