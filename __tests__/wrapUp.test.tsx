@@ -275,6 +275,11 @@ test('Recent pages, and Call Detail edits and deletes only the agent’s own not
   await press('Delete notes');
   await press('Delete');
   expect(server.sent('DELETE /callrecords/call-1/notes')).toHaveLength(1);
+  await type('Notes', 'A slip');
+  await press('Discard changes');
+  expect(notesShown()).toBe('A slip');
+  await press('Discard');
+  expect(notesShown()).toBe(own.notes);
   await type('Notes', 'Corrected');
   await press('Save');
   expect(server.sent(SAVE)).toMatchObject([

@@ -13,6 +13,7 @@ import {
   Screen,
   Text,
 } from '../components/kit';
+import { DiscardNotes } from '../components/records/DiscardNotes';
 import { RecordForm } from '../components/records/RecordForm';
 import { RecordBadge } from '../components/records/RecordRow';
 import { SharedInCall } from '../components/share/SharedInCall';
@@ -134,10 +135,9 @@ export function CallDetailScreen({
             onDone={() => navigation.isFocused() && navigation.goBack()}
           >
             {draft && (
-              <Button
-                variant="text"
+              <DiscardNotes
                 label={t('detail.discardChanges')}
-                onPress={() => dispatch(draftDiscarded(sessionId))}
+                onDiscard={() => dispatch(draftDiscarded(sessionId))}
               />
             )}
             {!draft && !queued && notes ? (

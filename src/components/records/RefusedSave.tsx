@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ErrorCode } from '../../../protocol/errors';
@@ -8,7 +8,8 @@ import { errorText } from '../../i18n';
 import { type Draft, draftDiscarded, saveDiscarded } from '../../store/notes';
 import { colors, radius, space } from '../../theme';
 import { formatTime } from '../../utils/formatTime';
-import { Banner, Button, ConfirmDialog, ErrorBanner, Text } from '../kit';
+import { Banner, Button, ErrorBanner, Text } from '../kit';
+import { DiscardNotes } from './DiscardNotes';
 
 type Props = {
   sessionId: string;
@@ -31,7 +32,6 @@ export function RefusedSave({
   const { t } = useTranslation('records');
   const dispatch = useAppDispatch();
   const connection = useConnection();
-  const [asking, setAsking] = useState(false);
   const conflict = refusal === 'record_conflict';
   const {
     data: theirs,
@@ -72,11 +72,7 @@ export function RefusedSave({
         </View>
       ) : null}
       <View style={styles.actions}>
-        <Button
-          variant="dangerText"
-          label={t('refused.discard')}
-          onPress={() => setAsking(true)}
-        />
+        <DiscardNotes label={t('refused.discard')} onDiscard={discard} />
         {theirs && (
           <>
             <Button
@@ -91,16 +87,6 @@ export function RefusedSave({
           </>
         )}
       </View>
-      {asking && (
-        <ConfirmDialog
-          destructive
-          title={t('refused.discardTitle')}
-          message={t('refused.discardMessage')}
-          confirmLabel={t('refused.discardConfirm')}
-          onConfirm={discard}
-          onClose={() => setAsking(false)}
-        />
-      )}
     </View>
   );
 }

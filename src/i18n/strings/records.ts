@@ -24,13 +24,15 @@ export const records = {
     countdown: { available: 'Available in {{time}}', away: 'Away in {{time}}' },
     goAway: 'Go Away afterwards',
   },
+  discard: {
+    title: 'Discard your notes?',
+    message: 'The text that you typed on this device will be gone.',
+    confirm: 'Discard',
+  },
   refused: {
     banner: "Your notes for {{name}} weren't saved.",
     review: 'Review',
     discard: 'Discard mine',
-    discardTitle: 'Discard your notes?',
-    discardMessage: 'The text that you typed on this device will be gone.',
-    discardConfirm: 'Discard',
     conflict: 'Other notes were saved for this call before yours arrived.',
     theirs: 'Saved {{time}} · {{outcome}}',
     keepBoth: 'Keep both',
