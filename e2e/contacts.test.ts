@@ -1,4 +1,4 @@
-import type { Browser } from 'playwright-core';
+import type { Browser, Locator } from 'playwright-core';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { skippingClock } from '../server/testing/clocks';
 import { TestServer } from '../server/testing/server';
@@ -24,10 +24,17 @@ it('acceptance check 10: from an empty tab, an associate is added, called, edite
   const { page } = app;
   const field = (name: string) =>
     page.getByRole('textbox', { name, exact: true });
+  const hasFocus = (target: Locator) =>
+    target.and(page.locator(':focus')).waitFor();
 
   await app.openTab('Contacts');
   await app.text('No contacts yet').waitFor();
   await inspect(page, 'contacts-empty');
+  // The server has no page for a tab, so a link to one would open an error.
+  expect(await page.locator('[href][role=tab]').count()).toBe(0);
+  // Tab passes over the Queue tab, which is still mounted.
+  await page.getByRole('tab', { name: 'Contacts' }).press('Tab');
+  await hasFocus(page.getByRole('radio', { name: 'My contacts' }));
 
   await app.button('Add contact').click();
   await field('Name').fill('Zoë Müller');
@@ -65,8 +72,17 @@ it('acceptance check 10: from an empty tab, an associate is added, called, edite
   await app.button(/Zoë Müller.*Associate/).click();
   await app.button('Edit').click();
   await field('Name').fill('Zoë Brandt');
-  await app.button('Back').click();
-  await app.button('Keep editing').click();
+
+  // By keyboard: a dialog takes the focus, keeps Tab inside, and hands back on Escape.
+  await app.button('Back').press('Enter');
+  await hasFocus(page.getByRole('dialog'));
+  for (const name of ['Keep editing', 'Discard', 'Keep editing']) {
+    await page.keyboard.press('Tab');
+    await hasFocus(app.button(name));
+  }
+  await page.keyboard.press('Escape');
+  await hasFocus(app.button('Back'));
+
   await app.button('Save').click();
   await app.button(/Zoë Brandt/).click();
   await app.button('Edit').click();
@@ -75,7 +91,7 @@ it('acceptance check 10: from an empty tab, an associate is added, called, edite
   await app.text('No contacts yet').waitFor();
 
   const colleague = await server.addAgent('Bo Lindqvist');
-  await page.getByRole('radio', { name: 'Colleagues' }).click();
+  await page.getByRole('radio', { name: 'Colleagues' }).press('Space');
   await page
     .getByRole('button', { name: 'Call Bo Lindqvist', disabled: true })
     .waitFor();

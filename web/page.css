@@ -14,3 +14,8 @@ body,
   outline: 2px solid #2563eb;
   outline-offset: -1px;
 }
+
+/* A dialog or a panel holds the focus only so that Tab starts inside it. */
+[tabindex='-1']:is([role='dialog'], [role='alertdialog'], [role='region']) {
+  outline: none;
+}

@@ -9,6 +9,7 @@ import { QueueScreen } from '../screens/QueueScreen';
 import { RecentScreen } from '../screens/RecentScreen';
 import { selectMe, selectStatus } from '../store/selectors';
 import type { HomeTabs } from './routes';
+import { tabLayout } from './tabLayout';
 import { topTabOptions } from './topTabs';
 
 const Tabs = createMaterialTopTabNavigator<HomeTabs>();
@@ -32,6 +33,7 @@ export function Home(): ReactElement {
       <HomeHeader />
       <RefusedSaveBanners />
       <Tabs.Navigator
+        screenLayout={tabLayout}
         screenOptions={({ route }) => ({
           ...topTabOptions,
           title: t(`tabs.${route.name}`),

@@ -12,6 +12,7 @@ import { selectMe } from '../store/selectors';
 import { colors, type } from '../theme';
 import { Home } from './Home';
 import type { MainTabs } from './routes';
+import { tabLayout } from './tabLayout';
 
 const Tabs = createBottomTabNavigator<MainTabs>();
 
@@ -50,7 +51,7 @@ export function Main(): ReactElement {
     state => selectMe(state)?.role === 'supervisor',
   );
   return (
-    <Tabs.Navigator screenOptions={optionsOf}>
+    <Tabs.Navigator screenLayout={tabLayout} screenOptions={optionsOf}>
       <Tabs.Screen name="Home" component={Home} />
       {isSupervisor && <Tabs.Screen name="Admin" component={AdminScreen} />}
       <Tabs.Screen name="Settings" component={SettingsScreen} />

@@ -28,11 +28,15 @@ const theme: Theme = {
   },
 };
 
+// No screen has an address, so in a browser the tabs must not be links.
+const linking = { enabled: false, prefixes: [] };
+
 function RootStack(): ReactElement {
   const [ready, setReady] = useState(false);
   return (
     <NavigationContainer
       theme={theme}
+      linking={linking}
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >

@@ -9,6 +9,7 @@ import { SkillsTab } from '../components/admin/SkillsTab';
 import { Header, Screen } from '../components/kit';
 import { ContentTab } from '../components/share/ContentTab';
 import { useMe } from '../hooks';
+import { tabLayout } from '../navigation/tabLayout';
 import { topTabOptions } from '../navigation/topTabs';
 
 const tabs = [
@@ -31,7 +32,7 @@ export function AdminScreen(): ReactElement {
         value={`${serverUrl()}/join/${organisation.slug}`}
         copyLabel={t('admin.copyLink')}
       />
-      <Tabs.Navigator screenOptions={topTabOptions}>
+      <Tabs.Navigator screenLayout={tabLayout} screenOptions={topTabOptions}>
         {tabs.map(([name, component]) => (
           <Tabs.Screen
             key={name}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Seat } from '../../../protocol/events';
 import {
   useAppDispatch,
@@ -21,6 +21,8 @@ import type { CallPanel } from './CallPanel';
 import { panels } from './panels';
 
 type Props = { seat: Seat };
+
+const ONE_ROW_FROM = 720;
 
 function DeviceButtons(): ReactElement {
   const { t } = useTranslation('call', { keyPrefix: 'controls' });
@@ -88,8 +90,13 @@ export function CallControls({ seat }: Props): ReactElement {
   const connection = useConnection();
   const fullscreen = useAppSelector(state => state.callView.fullscreen);
   const gap = useLandscape() && <View style={styles.gap} />;
+  const narrow = useWindowDimensions().width < ONE_ROW_FROM;
   return (
-    <View role="toolbar" aria-label={t('label')} style={styles.bar}>
+    <View
+      role="toolbar"
+      aria-label={t('label')}
+      style={[styles.bar, narrow && styles.twoRows]}
+    >
       <DeviceButtons />
       <CallButton
         icon={fullscreen ? 'contract' : 'expand'}
@@ -122,5 +129,7 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: space.md,
   },
+  // Six to a row, so that End is not left alone on the second.
+  twoRows: { width: '100%', maxWidth: 448, alignSelf: 'center' },
   gap: { flexGrow: 1 },
 });

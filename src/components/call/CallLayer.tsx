@@ -5,7 +5,7 @@ import {
   useDeferredValue,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Seat } from '../../../protocol/events';
@@ -13,6 +13,7 @@ import type { Offer } from '../../../protocol/offers';
 import { serverUrl } from '../../api/client';
 import { useAppDispatch, useAppSelector, useLandscape } from '../../hooks';
 import { Stage } from '../../media';
+import { inertIf } from '../../platform/keys';
 import { SystemBars } from '../../platform/SystemBars';
 import type { AppState } from '../../store';
 import { deviceChanged } from '../../store/device';
@@ -46,6 +47,7 @@ function Layout({ seat, offer }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const landscape = useLandscape();
   const previewFrame = useAppSelector(state => state.callView.previewFrame);
+  const hasPanel = useAppSelector(state => state.callView.panel !== null);
   const { fullscreen, shown, reveal } = useCallChrome(
     seat !== null,
     offer !== null,
@@ -55,6 +57,7 @@ function Layout({ seat, offer }: Props): ReactElement {
   const dialling = seat?.session.state === 'connecting';
   const live = dialling ? null : seat;
   const idle = !seat && !offer;
+  const parked = idle && !previewFrame;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   const bar = [sides, fullscreen && styles.floating, !shown && styles.hidden];
   const preview = previewFrame ? [styles.preview, previewFrame] : styles.parked;
@@ -97,11 +100,16 @@ function Layout({ seat, offer }: Props): ReactElement {
         ]}
       >
         <View
-          aria-hidden={idle && !previewFrame}
+          aria-hidden={parked}
+          {...inertIf(parked)}
           collapsable={false}
           style={
             seat
-              ? [styles.stage, !fullscreen && styles.framed]
+              ? [
+                  styles.stage,
+                  !fullscreen && styles.framed,
+                  hasPanel && styles.byPanel,
+                ]
               : offer
               ? styles.selfView
               : preview
@@ -174,6 +182,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
+  // Chromium skips the ground under opaque video, which can leave its rounded corners white.
+  byPanel: Platform.select({ web: { opacity: 0.999 }, default: {} }),
   selfView: {
     flex: 1,
     width: '100%',

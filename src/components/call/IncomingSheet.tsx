@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Offer } from '../../../protocol/offers';
 import { useAction, useAppDispatch } from '../../hooks';
+import { useFocusWhile } from '../../platform/keys';
 import { acceptOffer, declineOffer } from '../../store/calls';
 import { colors, radius, space } from '../../theme';
 import { describeOffer } from '../../utils/describeOffer';
@@ -31,6 +32,7 @@ export function IncomingSheet({ offer, onHeight }: Props): ReactElement {
   const { width } = useWindowDimensions();
   const bottomInset = useSafeAreaInsets().bottom + space.xl;
   const accept = useAction(() => dispatch(acceptOffer(offer.id)));
+  const sheet = useFocusWhile(true, { loop: true });
   const reason = describeOffer(offer);
   const announcement = `${reason} ${offer.customerName}`;
   useEffect(() => {
@@ -55,6 +57,7 @@ export function IncomingSheet({ offer, onHeight }: Props): ReactElement {
     >
       <BottomSheetView>
         <View
+          ref={sheet}
           role="alertdialog"
           aria-label={t('offer.kind.call')}
           onLayout={({ nativeEvent }) =>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Seat } from '../../../protocol/events';
 import { useAppDispatch, useAppSelector, useLandscape } from '../../hooks';
+import { useFocusWhile } from '../../platform/keys';
 import { panelClosed } from '../../store/callView';
 import { colors, radius, space } from '../../theme';
 import { CrashBoundary } from '../CrashBoundary';
@@ -22,6 +23,8 @@ function Panel({
   const chosen = useAppSelector(state => state.callView.panel === panel.id);
   const fullscreen = useAppSelector(state => state.callView.fullscreen);
   const close = useCallback(() => dispatch(panelClosed()), [dispatch]);
+  const isOpen = chosen && !fullscreen;
+  const region = useFocusWhile(isOpen);
   const [wasOpened, setWasOpened] = useState(false);
   if (chosen && !wasOpened) {
     setWasOpened(true);
@@ -31,10 +34,10 @@ function Panel({
   }
 
   const label = panel.label();
-  const isOpen = chosen && !fullscreen;
   const narrow = landscape ? styles.narrowBeside : styles.narrowBelow;
   return (
     <View
+      ref={region}
       role="region"
       aria-label={label}
       style={[

@@ -9,7 +9,7 @@ const REVEAL_MS = 3000;
 
 type CallChrome = { fullscreen: boolean; shown: boolean; reveal: () => void };
 
-/** Whether the header and the controls show, and what Android's back button does to them. */
+/** Whether the header and the controls show, and what Back or Escape does to them. */
 export function useCallChrome(inCall: boolean, ringing: boolean): CallChrome {
   const dispatch = useAppDispatch();
   const fullscreen = useAppSelector(state => state.callView.fullscreen);

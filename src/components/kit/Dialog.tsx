@@ -11,6 +11,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useInView } from '../../hooks/useInView';
+import { useFocusWhile } from '../../platform/keys';
 import { colors, radius, space } from '../../theme';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
@@ -33,6 +34,36 @@ export function DialogLayer({
   );
 }
 
+type CardProps = { title: string; inView: boolean; children: ReactNode };
+
+function Card({ title, inView, children }: CardProps): ReactElement {
+  const card = useFocusWhile(inView, { loop: true });
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, !inView && styles.hidden]}
+    >
+      <View
+        ref={card}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={styles.dialog}
+      >
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          {children}
+        </ScrollView>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
 type Props = { title: string; onClose: () => void; children: ReactNode };
 
 /**
@@ -46,22 +77,9 @@ export function Dialog({ title, onClose, children }: Props): ReactElement {
   useBackButton(inView, onClose);
   return (
     <Portal hostName={useContext(HostName)}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, !inView && styles.hidden]}
-      >
-        <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            <Text variant="title" role="heading">
-              {title}
-            </Text>
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
+      <Card title={title} inView={inView}>
+        {children}
+      </Card>
     </Portal>
   );
 }

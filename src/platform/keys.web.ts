@@ -1,0 +1,84 @@
+import { type RefObject, useEffect, useMemo, useRef } from 'react';
+import type { View } from 'react-native';
+
+const TAB_STOPS = 'a[href], button, input, select, textarea, [tabindex]';
+
+const backListeners: (() => void)[] = [];
+
+// In the capture phase, since a text field keeps its keys to itself.
+addEventListener(
+  'keydown',
+  event => {
+    const target = event.target as HTMLElement;
+    if (event.key === 'Escape' && !event.isComposing) {
+      backListeners.at(-1)?.();
+    } else if (event.key === ' ' && /^(radio|tab)$/.test(target.role ?? '')) {
+      // react-native-web lets Space press only buttons.
+      event.preventDefault();
+      target.click();
+    }
+  },
+  { capture: true },
+);
+
+/** Escape. The newest listener alone hears it. */
+export function onBackKey(listener: () => void): () => void {
+  backListeners.push(listener);
+  return () => backListeners.splice(backListeners.indexOf(listener), 1);
+}
+
+function loopTab(scope: HTMLElement, event: KeyboardEvent): void {
+  const stops = [...scope.querySelectorAll<HTMLElement>(TAB_STOPS)].filter(
+    stop => stop.tabIndex >= 0 && !stop.matches(':disabled'),
+  );
+  const [first, last] = [stops[0], stops.at(-1)];
+  const edges = event.shiftKey ? [first, scope] : [last];
+  if (event.key === 'Tab' && edges.includes(event.target as HTMLElement)) {
+    event.preventDefault();
+    (event.shiftKey ? last : first)?.focus();
+  }
+}
+
+/**
+ * Gives the focus to a view as it opens, and hands it back afterwards. The view takes it, and
+ * not its first button, which someone in mid-sentence would press with their next space.
+ */
+export function useFocusWhile(
+  open: boolean,
+  { loop } = { loop: false },
+): RefObject<View | null> {
+  const view = useRef<View>(null);
+  // Read while rendering, before a field in the view can have focused itself.
+  const opener = useMemo(
+    () => (open ? (document.activeElement as HTMLElement | null) : null),
+    [open],
+  );
+
+  useEffect(() => {
+    const scope = view.current as HTMLElement | null;
+    if (!open || !scope) {
+      return;
+    }
+    scope.tabIndex = -1;
+    if (!scope.contains(document.activeElement)) {
+      scope.focus({ preventScroll: true });
+    }
+    const onKey = (event: KeyboardEvent): unknown =>
+      loop && loopTab(scope, event);
+    scope.addEventListener('keydown', onKey);
+    return () => {
+      scope.removeEventListener('keydown', onKey);
+      const { activeElement, body } = document;
+      if (activeElement === body || scope.contains(activeElement)) {
+        opener?.focus({ preventScroll: true });
+      }
+    };
+  }, [open, opener, loop]);
+
+  return view;
+}
+
+/** The props that keep Tab out of a view that is mounted but cannot be seen. */
+export function inertIf(unseen: boolean): object {
+  return { inert: unseen };
+}
