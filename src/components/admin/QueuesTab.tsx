@@ -42,16 +42,18 @@ function QueueRow({
           />
         )}
       </View>
-      {figures.map(([label, value]) => (
-        <View key={label} accessible style={styles.figure}>
-          <Text variant="meta" color="secondary">
-            {label}
-          </Text>
-          <Text variant="title" tabular>
-            {value}
-          </Text>
-        </View>
-      ))}
+      <View style={styles.figures}>
+        {figures.map(([label, value]) => (
+          <View key={label} accessible style={styles.figure}>
+            <Text variant="meta" color="secondary">
+              {label}
+            </Text>
+            <Text variant="title" tabular>
+              {value}
+            </Text>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
@@ -90,6 +92,14 @@ const styles = StyleSheet.create({
     flexBasis: 140,
     alignItems: 'flex-start',
     gap: space.xs,
+  },
+  figures: {
+    flexGrow: 6,
+    flexShrink: 1,
+    flexBasis: 480,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.lg,
   },
   figure: { flexGrow: 1, gap: 2 },
 });
