@@ -38,8 +38,6 @@ async function main(): Promise<void> {
     {
       name: 'Server tests on PostgreSQL',
       command: withServices('vitest run --project unit server/'),
-      // None of these tests stops the database, so none need wait for its disk.
-      env: { PGOPTIONS: '-c synchronous_commit=off' },
     },
   ]);
   await runAlone({

@@ -4,7 +4,11 @@ import { once } from 'node:events';
 import { startPostgres, startRedis } from './lib/services';
 
 async function main([command = '', ...args]: string[]): Promise<void> {
-  const [postgres, redis] = await Promise.all([startPostgres(), startRedis()]);
+  // A test that stops its database starts its own, so this one need not wait for the disk.
+  const [postgres, redis] = await Promise.all([
+    startPostgres({ durable: false }),
+    startRedis(),
+  ]);
   try {
     const env = {
       ...process.env,

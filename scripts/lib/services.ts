@@ -88,7 +88,7 @@ function postgresUser(): { uid?: number; gid?: number } {
 }
 
 /** An empty cluster on loopback that lasts until it is stopped. */
-export async function startPostgres(): Promise<Service> {
+export async function startPostgres({ durable = true } = {}): Promise<Service> {
   // Debian keeps the server's programs off the PATH.
   const versions = existsSync(DEBIAN_POSTGRES)
     ? readdirSync(DEBIAN_POSTGRES)
@@ -125,6 +125,7 @@ export async function startPostgres(): Promise<Service> {
     String(port),
     '-N',
     '200',
+    ...(durable ? [] : ['-c', 'fsync=off', '-c', 'full_page_writes=off']),
   ];
   return serve(
     `postgres://desk@127.0.0.1:${port}/postgres`,
