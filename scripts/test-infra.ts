@@ -39,10 +39,14 @@ async function main(): Promise<void> {
       name: 'Server tests on PostgreSQL',
       command: withServices('vitest run --project unit server/'),
     },
+    {
+      name: 'Crashes and several nodes',
+      command: withServices('vitest run --project infra server/'),
+    },
   ]);
   await runAlone({
-    name: 'Infrastructure tests',
-    command: withServices('vitest run --project infra'),
+    name: 'Networks, Firefox and installed packages',
+    command: withServices('vitest run --project infra e2e/'),
     env: { INSTALLATIONS },
   });
   rmSync(INSTALLATIONS, { recursive: true, force: true });
