@@ -48,7 +48,8 @@ test('the string that a tablet injects leads and follows in a top-level page, th
   await bothShow('Route /app');
   await customer.tap('Orders');
   await bothShow('Route /app/orders');
-  await customer.open(`${shop.host}/help#end`);
+  // A hash with no target: a smooth scroll to one would still be running at the next step.
+  await customer.open(`${shop.host}/help#nowhere`);
   await bothShow('Help');
   await tablet.page.evaluate(() => (document.title = 'Stale'));
   await customer.press('Reload');
