@@ -164,7 +164,7 @@ describe('an agent on a tablet-sized screen and a customer on a phone', () => {
       document.querySelector('#end')!.getBoundingClientRect().top < 1;
     await expect.poll(() => agent.read(endShows)).toBe(true);
     await expect.poll(() => customer.read(endShows)).toBe(true);
-    const left = await agent.scrollY();
+    const left = await agent.restingScrollY();
 
     await agent.frame()!.evaluate(() => {
       const [search] = document.forms;

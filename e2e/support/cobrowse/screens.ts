@@ -62,6 +62,18 @@ export abstract class PageCopy {
     return this.read(() => scrollY);
   }
 
+  /** Where a smooth scroll ends: its last pixel can take several frames. */
+  restingScrollY() {
+    return this.frame()!.evaluate(async () => {
+      for (let stillFrames = 0; stillFrames < 15; ) {
+        const before = scrollY;
+        await new Promise(requestAnimationFrame);
+        stillFrames = scrollY === before ? stillFrames + 1 : 0;
+      }
+      return scrollY;
+    });
+  }
+
   /** The document once it has drawn twice more, by when it knows who leads and can be hit. */
   async drawn() {
     const frame = this.frame()!;
