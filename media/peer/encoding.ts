@@ -17,7 +17,7 @@ const OPENING_LINES = 360;
 const LIMITS: Record<VideoSource, Record<'large' | 'thumbnail', Limits>> = {
   camera: {
     large: { lines: 720, maxFramerate: 30, maxBitrate: 1_700_000 },
-    thumbnail: { lines: 180, maxFramerate: 15, maxBitrate: 120_000 },
+    thumbnail: { lines: 180, maxFramerate: 15, maxBitrate: 90_000 },
   },
   screen: {
     large: { lines: 1440, maxFramerate: 15, maxBitrate: 1_700_000 },
