@@ -97,16 +97,19 @@ test('autolinking finds each native library, and Firebase only beside its config
   expect(autolinked().ios).toEqual(without(nativeLibraries, ...ANDROID_ONLY));
 });
 
-test.each(['react-native-webview', 'react-native-encrypted-storage'])(
-  'the security patch for %s is applied',
-  name => {
-    const patch = `patches/${name}+${manifest.devDependencies[name]}.patch`;
-    // Only a patch that is applied in full can be reversed.
-    const { status, stderr } = spawnSync(
-      'git',
-      ['apply', '--reverse', '--check', patch],
-      { cwd: root, encoding: 'utf8' },
-    );
-    expect(status, stderr).toBe(0);
-  },
-);
+test.each([
+  'react-native-webview',
+  'react-native-encrypted-storage',
+  '@gorhom/bottom-sheet',
+])('the patch for %s is applied', name => {
+  const patch = `patches/${name.replace('/', '+')}+${
+    manifest.devDependencies[name]
+  }.patch`;
+  // Only a patch that is applied in full can be reversed.
+  const { status, stderr } = spawnSync(
+    'git',
+    ['apply', '--reverse', '--check', patch],
+    { cwd: root, encoding: 'utf8' },
+  );
+  expect(status, stderr).toBe(0);
+});
