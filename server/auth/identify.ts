@@ -1,15 +1,11 @@
 import { Refusal } from '../../protocol/errors';
 import type { Context } from '../context';
+import { maybeRow } from '../db/prepared';
 import { fingerprint } from '../secrets';
 import type { Principal } from './principal';
 
-/** Who holds this bearer token. */
-export async function identify(
-  { db, clock }: Pick<Context, 'db' | 'clock'>,
-  token: string,
-): Promise<Principal> {
-  const tokenHash = fingerprint(token);
-  const account = await db
+const findAccount = maybeRow((db, tokenHash: string, now: number) =>
+  db
     .selectFrom('credentials as access')
     // A token that was being issued while its sign-in ended has no grant.
     .innerJoin('credentials as signIn', join =>
@@ -23,8 +19,23 @@ export async function identify(
     .select(['agents.id', 'orgId', 'role', 'access.signInId'])
     .where('access.idHash', '=', tokenHash)
     .where('access.kind', '=', 'AccessToken')
-    .where('access.expiresAt', '>', clock.now())
-    .executeTakeFirst();
+    .where('access.expiresAt', '>', now),
+);
+
+const findVisitor = maybeRow((db, tokenHash: string) =>
+  db
+    .selectFrom('visitors')
+    .select(['id', 'orgId'])
+    .where('tokenHash', '=', tokenHash),
+);
+
+/** Who holds this bearer token. */
+export async function identify(
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  token: string,
+): Promise<Principal> {
+  const tokenHash = fingerprint(token);
+  const account = await findAccount(db, tokenHash, clock.now());
   if (account) {
     const { id, orgId, role, signInId } = account;
     if (!id || !orgId || !role || !signInId) {
@@ -32,11 +43,7 @@ export async function identify(
     }
     return { kind: 'agent', id, orgId, role, signInId };
   }
-  const visitor = await db
-    .selectFrom('visitors')
-    .select(['id', 'orgId'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const visitor = await findVisitor(db, tokenHash);
   if (visitor) {
     return { kind: 'visitor', ...visitor };
   }

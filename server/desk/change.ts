@@ -18,7 +18,7 @@ export class Change {
   readonly config: Config;
 
   readonly agents = new Set<string>();
-  readonly reranked = new Set<string>();
+
   readonly visits = new Set<string>();
   readonly sessions = new Set<string>();
   readonly opened: OfferRow[] = [];
@@ -27,6 +27,7 @@ export class Change {
   readonly preparations: Effect[] = [];
   readonly events: Effect[] = [];
   needsRouting = false;
+  private readonly reranked = new Set<string>();
 
   constructor(tx: Db, org: OrgRow, now: number, config: Config) {
     this.tx = tx;
@@ -37,6 +38,11 @@ export class Change {
 
   get stamp(): Stamp {
     return { rev: this.org.revision, at: this.now };
+  }
+
+  /** The agents whose place in the ranking may have changed. */
+  get moved(): string[] {
+    return [...this.agents, ...this.reranked];
   }
 
   /** Who could take what has changed. Name the agents concerned, unless they are in `agents`. */

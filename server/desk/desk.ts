@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/open';
+import { oneRow } from '../db/prepared';
 import type { ParticipantRow } from '../db/tables/desk';
 import { acknowledgeOffers } from '../offers/acknowledge';
 import { routeWaitingCalls } from '../routing/pass';
@@ -28,6 +29,18 @@ type Conclusion = () => void;
 
 const COMMANDS_PER_COMMIT = 32;
 const ACKNOWLEDGEMENTS_PER_COMMAND = 1000;
+
+const SAVEPOINT = CompiledQuery.raw('savepoint command');
+const BACK_TO_SAVEPOINT = CompiledQuery.raw('rollback to savepoint command');
+
+/** The lock is that of the row, which this takes by using up some revisions. */
+const lockOrganisation = oneRow((db, id: string, revisions: number) =>
+  db
+    .updateTable('organisations')
+    .set(eb => ({ revision: eb('revision', '+', revisions) }))
+    .where('id', '=', id)
+    .returningAll(),
+);
 
 /**
  * Runs every command that changes calls or status, one after another for each organisation.
@@ -100,45 +113,55 @@ export class Desk extends EventEmitter<DeskEvents> {
     jobs: Job[],
   ): Promise<Conclusion[]> {
     const { clock, config } = this.parts;
-    // Takes the organisation's lock, and a revision for each command.
-    const org = await tx
-      .updateTable('organisations')
-      .set(eb => ({ revision: eb('revision', '+', jobs.length) }))
-      .where('id', '=', orgId)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    const conclusions: Conclusion[] = [];
-    for (const [index, job] of jobs.entries()) {
-      const revision = org.revision - jobs.length + index + 1;
-      const change = new Change(tx, { ...org, revision }, clock.now(), config);
-      conclusions.push(
-        await (jobs.length > 1
-          ? this.performAmongOthers(change, job)
-          : this.perform(change, job)),
-      );
-    }
-    return conclusions;
+    const revisions = jobs.length + Number(jobs.length > 1);
+    const org = await lockOrganisation(tx, orgId, revisions);
+    let revision = org.revision - revisions;
+    const nextChange = (): Change =>
+      new Change(tx, { ...org, revision: ++revision }, clock.now(), config);
+    return jobs.length > 1
+      ? this.performTogether(nextChange, jobs)
+      : [await this.performAlone(nextChange(), jobs[0] as Job)];
   }
 
-  /** A command that fails is undone alone. */
-  private async performAmongOthers(
-    change: Change,
-    job: Job,
-  ): Promise<Conclusion> {
-    await sql`savepoint command`.execute(change.tx);
-    try {
-      return await this.perform(change, job);
-    } catch (error) {
-      await sql`rollback to savepoint command`.execute(change.tx);
-      return () => job.reject(error);
-    }
-  }
-
-  private async perform(change: Change, job: Job): Promise<Conclusion> {
+  private async performAlone(change: Change, job: Job): Promise<Conclusion> {
     const result = await job.command(change);
-    if (change.needsRouting) {
-      await routeWaitingCalls(change);
+    await routeWaitingCalls(change);
+    return this.conclusionOf(change, () => job.resolve(result));
+  }
+
+  /** A command that fails is undone alone. One routing pass, with its own revision, follows them all. */
+  private async performTogether(
+    nextChange: () => Change,
+    jobs: Job[],
+  ): Promise<Conclusion[]> {
+    const conclusions: Conclusion[] = [];
+    const done: Change[] = [];
+    for (const job of jobs) {
+      const change = nextChange();
+      await change.tx.executeQuery(SAVEPOINT);
+      try {
+        const result = await job.command(change);
+        conclusions.push(
+          await this.conclusionOf(change, () => job.resolve(result)),
+        );
+        done.push(change);
+      } catch (error) {
+        await change.tx.executeQuery(BACK_TO_SAVEPOINT);
+        conclusions.push(() => job.reject(error));
+      }
     }
+    const pass = nextChange();
+    done
+      .filter(({ needsRouting }) => needsRouting)
+      .forEach(({ moved }) => pass.reroute(...moved));
+    await routeWaitingCalls(pass);
+    return [...conclusions, await this.conclusionOf(pass)];
+  }
+
+  private async conclusionOf(
+    change: Change,
+    answer?: () => void,
+  ): Promise<Conclusion> {
     const effects = await announcements(change, this.ringer);
     return () => {
       effects.forEach(effect => effect(this.parts.hub));
@@ -146,7 +169,7 @@ export class Desk extends EventEmitter<DeskEvents> {
       if (change.needsRouting) {
         this.emit('queueChanged', change.org.id);
       }
-      job.resolve(result);
+      answer?.();
     };
   }
 }

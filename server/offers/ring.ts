@@ -3,7 +3,9 @@ import { sql, type SqlBool } from 'kysely';
 import { Refusal } from '../../protocol/errors';
 import { periods } from '../../protocol/limits';
 import type { WithdrawalReason } from '../../protocol/offers';
+import { isAmong, selectList } from '../db/lists';
 import type { Db } from '../db/open';
+import { write } from '../db/prepared';
 import type { AgentRow, OfferRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { audience } from '../realtime/hub';
@@ -59,6 +61,36 @@ export async function getReadyColleague(
   return colleague;
 }
 
+const COLUMNS = [
+  'id',
+  'orgId',
+  'agentId',
+  'kind',
+  'sessionId',
+  'requestId',
+  'transferId',
+  'invitationId',
+  'card',
+  'state',
+  'createdAt',
+  'expiresAt',
+  'acknowledgeBy',
+] as const;
+
+const insertOffers = write((db, offers: OfferRow[]) =>
+  db
+    .insertInto('offers')
+    .columns(COLUMNS)
+    .expression(selectList(db, 'offers', COLUMNS, offers)),
+);
+
+const takeOutOfRanking = write((db, agentIds: string[]) =>
+  db
+    .updateTable('agentSkills')
+    .set({ readySince: null })
+    .where(isAmong(db, 'agentId', agentIds)),
+);
+
 export async function openOffers(
   change: Change,
   offers: NewOffer[],
@@ -77,16 +109,11 @@ export async function openOffers(
       acknowledgeBy: change.now + periods.offerAcknowledgement,
     }),
   );
-  await change.tx.insertInto('offers').values(rows).execute();
-  await change.tx
-    .updateTable('agentSkills')
-    .set({ readySince: null })
-    .where(
-      'agentId',
-      'in',
-      rows.map(({ agentId }) => agentId),
-    )
-    .execute();
+  await insertOffers(change.tx, rows);
+  await takeOutOfRanking(
+    change.tx,
+    rows.map(({ agentId }) => agentId),
+  );
   for (const offer of rows) {
     change.opened.push(offer);
     for (const { userId, peerId } of ringingPeers(offer)) {

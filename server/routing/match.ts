@@ -1,29 +1,90 @@
-export type Waiting = {
-  skillId: string;
-  /** Agents who declined the request, or sent it back to the queue. */
-  passedBy: string[];
-  /** Soon after a decline, those who passed are not rung at all. */
-  held: boolean;
+import { sql } from 'kysely';
+import { limits } from '../../protocol/limits';
+import type { Channel } from '../../protocol/queue';
+import { isAmong } from '../db/lists';
+import { allRows } from '../db/prepared';
+import type { Change } from '../desk/change';
+import { listStaffedSkills } from './ranking';
+import { pageAfter, ReadyAgents, type Waiting } from './readyAgents';
+import { isBehind } from './requests';
+
+export type Routable = Waiting & {
+  id: string;
+  customerName: string;
+  channel: Channel;
+  skillName: string;
+  socketId: string | null;
 };
 
-/**
- * Pairs requests, given in queue order, with agents, given best first for each skill.
- * Someone who passed on a request gets it only when nobody else is left.
- */
-export function match<Request extends Waiting>(
-  requests: Request[],
-  rankedAgents: Map<string, string[]>,
-): { request: Request; agentId: string }[] {
-  const taken = new Set<string>();
-  return requests.flatMap(request => {
-    const ranked = rankedAgents.get(request.skillId) ?? [];
-    const agentId =
-      ranked.find(id => !taken.has(id) && !request.passedBy.includes(id)) ??
-      (request.held ? undefined : ranked.find(id => !taken.has(id)));
-    if (agentId === undefined) {
-      return [];
+export type Match = { request: Routable; agentId: string };
+
+/** The queue from a place onwards, among callers who are present. */
+const listWaiting = allRows(
+  (
+    db,
+    orgId: string,
+    skillIds: string[],
+    priority: number,
+    arrival: number,
+    limit: number,
+  ) =>
+    db
+      .selectFrom('requests')
+      .innerJoin('visitors', 'visitors.id', 'requests.id')
+      .innerJoin('skills', 'skills.id', 'requests.skillId')
+      .select([
+        'requests.id',
+        'skills.id as skillId',
+        'skills.name as skillName',
+        'customerName',
+        'channel',
+        'passedBy',
+        'heldUntil',
+        'socketId',
+        'priority',
+        'arrival',
+      ])
+      .where('requests.orgId', '=', orgId)
+      .where('state', '=', sql.lit('waiting'))
+      .where('dropped', '=', sql.lit(0))
+      .where(isAmong(db, 'requests.skillId', skillIds))
+      .where(isBehind(priority, arrival))
+      .orderBy('priority', 'desc')
+      .orderBy('arrival')
+      .limit(limit),
+);
+
+/** Pairs waiting requests, in queue order, with the best agents. It reads only as far as it must. */
+export async function matchWaitingCalls({ tx, org }: Change): Promise<Match[]> {
+  const agents = new ReadyAgents(tx);
+  const matches: Match[] = [];
+  let skillIds = (await listStaffedSkills(tx, org.id)).map(({ id }) => id);
+  let place = { priority: limits.priority + 1, arrival: 0 };
+  for (let read = 0; skillIds.length > 0; ) {
+    const size = pageAfter(read);
+    const page = await listWaiting(
+      tx,
+      org.id,
+      skillIds,
+      place.priority,
+      place.arrival,
+      size,
+    );
+    for (const row of page) {
+      const request = {
+        ...row,
+        passedBy: JSON.parse(row.passedBy) as string[],
+        held: row.heldUntil !== null,
+      };
+      const agentId = await agents.takeFor(request);
+      if (agentId) {
+        matches.push({ request, agentId });
+      }
+      place = row;
     }
-    taken.add(agentId);
-    return [{ request, agentId }];
-  });
+    read += size;
+    skillIds =
+      page.length < size ? [] : skillIds.filter(id => !agents.isSpent(id));
+  }
+  return matches;
 }

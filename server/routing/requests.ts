@@ -1,4 +1,4 @@
-import { sql, type Updateable } from 'kysely';
+import { type RawBuilder, sql, type SqlBool, type Updateable } from 'kysely';
 import { Refusal } from '../../protocol/errors';
 import { limits, periods } from '../../protocol/limits';
 import type { Channel, RequestState } from '../../protocol/queue';
@@ -16,6 +16,14 @@ export const QUEUED_STATES: readonly RequestState[] = ['waiting', 'offered'];
 export const queuedAt = sql<number | null>`(requests."expiresAt" - ${sql.lit(
   periods.queueExpiry,
 )})`;
+
+/** True of a row of `requests` that comes after this place in the queue. */
+export function isBehind(
+  priority: number,
+  arrival: number,
+): RawBuilder<SqlBool> {
+  return sql`(priority <= ${priority} and (priority < ${priority} or arrival > ${arrival}))`;
+}
 
 export const findRequest = maybeRow((db, id: string) =>
   db.selectFrom('requests').selectAll().where('id', '=', id),

@@ -6,7 +6,7 @@ import type { AgentPrincipal } from '../auth/principal';
 import type { Db } from '../db/open';
 import { readPage } from '../db/paging';
 import { isOpen } from '../offers/ring';
-import { QUEUED_STATES, queuedAt } from './requests';
+import { isBehind, QUEUED_STATES, queuedAt } from './requests';
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers it
 function selectRequests(db: Db, orgId: string) {
@@ -66,13 +66,7 @@ export function readQueue(
       selectRequests(db, agent.orgId)
         .where('requests.state', 'in', QUEUED_STATES)
         .where('skillId', 'in', ownSkills)
-        .where(eb =>
-          after
-            ? eb('priority', '<', after[0]).or(
-                eb('priority', '=', after[0]).and('arrival', '>', after[1]),
-              )
-            : eb.lit(true),
-        )
+        .where(after ? isBehind(...after) : sql.lit(true))
         .orderBy('priority', 'desc')
         .orderBy('arrival')
         .limit(limit)

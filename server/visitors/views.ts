@@ -1,5 +1,6 @@
 import type { Visit, VisitEnding } from '../../protocol/visits';
-import { oneRow } from '../db/prepared';
+import { isAmong } from '../db/lists';
+import { allRows, oneRow } from '../db/prepared';
 import type { Change } from '../desk/change';
 import { isOpen } from '../offers/ring';
 import { ringingRoom } from '../offers/views';
@@ -13,16 +14,8 @@ export function endedByFault(ending: VisitEnding | null): boolean {
   return ending === 'agent_lost' || ending === 'connection_lost';
 }
 
-/** The visits of those among `ids` who have a socket to hear of them. */
-export async function readVisits(
-  change: Change,
-  ids: string[],
-): Promise<Visit[]> {
-  const { tx, org } = change;
-  if (ids.length === 0) {
-    return [];
-  }
-  const rows = await tx
+const listConnectedVisitors = allRows((db, ids: string[]) =>
+  db
     .selectFrom('visitors')
     .leftJoin('requests', 'requests.id', 'visitors.id')
     .leftJoin('skills', 'skills.id', 'requests.skillId')
@@ -33,20 +26,32 @@ export async function readVisits(
       'state',
       'skills.name as skillName',
     ])
-    .where('visitors.id', 'in', ids)
-    .where('socketId', 'is not', null)
-    .execute();
+    .where(isAmong(db, 'visitors.id', ids))
+    .where('socketId', 'is not', null),
+);
+
+const listOpenOffers = allRows((db, requestIds: string[]) =>
+  db
+    .selectFrom('offers')
+    .selectAll()
+    .where(isAmong(db, 'requestId', requestIds))
+    .where(isOpen),
+);
+
+/** The visits of those among `ids` who have a socket to hear of them. */
+export async function readVisits(
+  change: Change,
+  ids: string[],
+): Promise<Visit[]> {
+  const { tx, org } = change;
+  if (ids.length === 0) {
+    return [];
+  }
+  const rows = await listConnectedVisitors(tx, ids);
   const offered = rows
     .filter(({ state }) => state === 'offered')
     .map(({ id }) => id);
-  const offers = offered.length
-    ? await tx
-        .selectFrom('offers')
-        .selectAll()
-        .where('requestId', 'in', offered)
-        .where(isOpen)
-        .execute()
-    : [];
+  const offers = offered.length ? await listOpenOffers(tx, offered) : [];
   const offerOf = new Map(offers.map(offer => [offer.requestId, offer]));
   return rows.map(({ state, ...visit }) => {
     const offer = offerOf.get(visit.id);

@@ -1,0 +1,35 @@
+import { type RawBuilder, sql, type SqlBool, SqliteAdapter } from 'kysely';
+import type { Db } from './open';
+
+// Lists inside a prepared query, so that one statement serves any length.
+// This is the only SQL in which the two databases differ.
+
+const isSqlite = (db: Db): boolean =>
+  db.getExecutor().adapter instanceof SqliteAdapter;
+
+export function isAmong(
+  db: Db,
+  column: string,
+  ids: string[],
+): RawBuilder<SqlBool> {
+  const [id, list] = [sql.ref(column), sql.val(ids)];
+  return isSqlite(db)
+    ? sql`${id} in (select value from json_each(${list}))`
+    : sql`${id} = any(array(select json_array_elements_text(${list})))`;
+}
+
+/** Selects these columns of rows that are meant for this table. */
+export function selectList<Row>(
+  db: Db,
+  table: string,
+  columns: readonly (keyof Row & string)[],
+  rows: Row[],
+): RawBuilder<unknown> {
+  const list = sql.val(rows);
+  if (isSqlite(db)) {
+    const values = columns.map(column => sql`value ->> ${sql.lit(column)}`);
+    return sql`select ${sql.join(values)} from json_each(${list})`;
+  }
+  return sql`select ${sql.join(columns.map(sql.ref))}
+    from json_populate_recordset(null::${sql.table(table)}, ${list})`;
+}
