@@ -44,7 +44,10 @@ export async function buildApp(
     clock,
     rates,
     db: await openDatabase(config),
-    hub: new Hub(createSocketServer(api.server, config, rates)),
+    hub: new Hub(
+      createSocketServer(api.server, config, rates),
+      Boolean(config.redisUrl),
+    ),
     log: api.log,
   };
   const context: Context = { ...parts, desk: new Desk(parts) };

@@ -1,4 +1,5 @@
 import type { Me, WrapUp } from '../../protocol/agents';
+import { Refusal } from '../../protocol/errors';
 import type { Db } from '../db/open';
 import { allRows, oneRow } from '../db/prepared';
 import type { AgentRow } from '../db/tables/desk';
@@ -7,45 +8,70 @@ export const getAgent = oneRow((db, agentId: string) =>
   db.selectFrom('agents').selectAll().where('id', '=', agentId),
 );
 
-const getOrganisation = oneRow((db, id: string) =>
+/** One row for each of the agent's skills, or a single row if they have none. */
+const listProfile = allRows((db, agentId: string) =>
   db
-    .selectFrom('organisations')
-    .select(['id', 'slug', 'name', 'offerSeconds', 'wrapUpSeconds'])
-    .where('id', '=', id),
+    .selectFrom('agents')
+    .innerJoin('organisations', 'organisations.id', 'agents.orgId')
+    .leftJoin('agentSkills', 'agentSkills.agentId', 'agents.id')
+    .leftJoin('skills', 'skills.id', 'agentSkills.skillId')
+    .select([
+      'agents.orgId',
+      'displayName',
+      'email',
+      'role',
+      'status',
+      'statusReason',
+      'missedInRow',
+      'lastStatusAt',
+      'afterWrapUp',
+      'wrapUpSessionId',
+      'wrapUpEndsAt',
+      'slug',
+      'organisations.name as orgName',
+      'offerSeconds',
+      'wrapUpSeconds',
+      'skillId',
+      'skills.name',
+      'level',
+    ])
+    .where('agents.id', '=', agentId)
+    .orderBy('skills.nameKey'),
 );
 
-const listSkillsOf = allRows((db, agentId: string) =>
+const getRecordToWrapUp = oneRow((db, agentId: string, sessionId: string) =>
   db
-    .selectFrom('agentSkills')
-    .innerJoin('skills', 'skills.id', 'agentSkills.skillId')
-    .select(['skillId', 'name', 'level'])
-    .where('agentId', '=', agentId)
-    .orderBy('nameKey'),
+    .selectFrom('callRecords')
+    .select(['sessionId', 'partyName', 'durationSec', 'dropped', 'version'])
+    .where('sessionId', '=', sessionId)
+    .where('agentId', '=', agentId),
 );
 
 async function readWrapUp(
   db: Db,
-  { id, wrapUpSessionId, wrapUpEndsAt }: AgentRow,
+  agentId: string,
+  {
+    wrapUpSessionId,
+    wrapUpEndsAt,
+  }: Pick<AgentRow, 'wrapUpSessionId' | 'wrapUpEndsAt'>,
 ): Promise<WrapUp | null> {
   if (wrapUpSessionId === null || wrapUpEndsAt === null) {
     return null;
   }
-  const record = await db
-    .selectFrom('callRecords')
-    .select(['sessionId', 'partyName', 'durationSec', 'dropped', 'version'])
-    .where('sessionId', '=', wrapUpSessionId)
-    .where('agentId', '=', id)
-    .executeTakeFirstOrThrow();
+  const record = await getRecordToWrapUp(db, agentId, wrapUpSessionId);
   return { ...record, dropped: record.dropped === 1, endsAt: wrapUpEndsAt };
 }
 
 export async function readMe(db: Db, agentId: string): Promise<Me> {
-  const agent = await getAgent(db, agentId);
-  const organisation = await getOrganisation(db, agent.orgId);
-  const skills = await listSkillsOf(db, agentId);
+  const rows = await listProfile(db, agentId);
+  const [agent] = rows;
+  if (!agent) {
+    throw new Refusal('not_found');
+  }
+  const { orgId, slug, orgName, offerSeconds, wrapUpSeconds } = agent;
   return {
-    id: agent.id,
-    orgId: agent.orgId,
+    id: agentId,
+    orgId,
     displayName: agent.displayName,
     email: agent.email,
     role: agent.role,
@@ -55,8 +81,16 @@ export async function readMe(db: Db, agentId: string): Promise<Me> {
     missedInRow: agent.missedInRow,
     lastStatusAt: agent.lastStatusAt,
     afterWrapUp: agent.afterWrapUp,
-    wrapUp: await readWrapUp(db, agent),
-    skills,
-    organisation,
+    wrapUp: await readWrapUp(db, agentId, agent),
+    skills: rows.flatMap(({ skillId, name, level }) =>
+      skillId && name && level ? { skillId, name, level } : [],
+    ),
+    organisation: {
+      id: orgId,
+      slug,
+      name: orgName,
+      offerSeconds,
+      wrapUpSeconds,
+    },
   };
 }

@@ -46,7 +46,7 @@ export async function announcements(
     );
   }
   for (const offer of change.opened) {
-    const view = { ...stamp, ...offerView(change, offer) };
+    const view = Object.assign(offerView(change, offer), stamp);
     people.push(() => ringer.ring(offer, 'offer', view));
   }
   for (const visit of await readVisits(change, [...change.visits])) {

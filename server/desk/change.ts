@@ -27,6 +27,7 @@ export class Change {
   readonly preparations: Effect[] = [];
   readonly events: Effect[] = [];
   needsRouting = false;
+
   private readonly reranked = new Set<string>();
 
   constructor(tx: Db, org: OrgRow, now: number, config: Config) {

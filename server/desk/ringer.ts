@@ -1,7 +1,7 @@
 import type { Events } from '../../protocol/events';
-import type { Context } from '../context';
+
 import type { OfferRow } from '../db/tables/desk';
-import { audience, type DeskServer } from '../realtime/hub';
+import type { Hub } from '../realtime/hub';
 
 export type Receipt = Pick<OfferRow, 'id' | 'orgId' | 'agentId'>;
 type Ring = 'offer' | 'offer.withdrawn';
@@ -13,18 +13,13 @@ const BETWEEN_NODES = 'desk.ring';
  * answer itself: a broadcast's acknowledgement would wait for every node, dead ones included.
  */
 export class Ringer {
-  private readonly io: DeskServer;
-  private readonly clustered: boolean;
+  private readonly hub: Hub;
   private readonly onAcknowledged: (receipt: Receipt) => void;
 
-  constructor(
-    { hub, config }: Pick<Context, 'hub' | 'config'>,
-    onAcknowledged: (receipt: Receipt) => void,
-  ) {
-    this.io = hub.io;
-    this.clustered = Boolean(config.redisUrl);
+  constructor(hub: Hub, onAcknowledged: (receipt: Receipt) => void) {
+    this.hub = hub;
     this.onAcknowledged = onAcknowledged;
-    this.io.on(BETWEEN_NODES, (receipt: Receipt, name: Ring, data: unknown) =>
+    hub.io.on(BETWEEN_NODES, (receipt: Receipt, name: Ring, data: unknown) =>
       this.ringHere(receipt, name, data),
     );
   }
@@ -36,15 +31,14 @@ export class Ringer {
   ): void {
     const receipt = { id, orgId, agentId };
     this.ringHere(receipt, name, data);
-    if (this.clustered) {
-      this.io.serverSideEmit(BETWEEN_NODES, receipt, name, data);
+    if (this.hub.clustered) {
+      this.hub.io.serverSideEmit(BETWEEN_NODES, receipt, name, data);
     }
   }
 
   private ringHere(receipt: Receipt, name: Ring, data: unknown): void {
-    const { adapter, sockets } = this.io.sockets;
-    for (const id of adapter.rooms.get(audience.user(receipt.agentId)) ?? []) {
-      sockets.get(id)?.emit(name, data, () => this.onAcknowledged(receipt));
+    for (const socket of this.hub.socketsOf(receipt.agentId)) {
+      socket.emit(name, data, () => this.onAcknowledged(receipt));
     }
   }
 }

@@ -1,3 +1,4 @@
+import { sql, type SqlBool } from 'kysely';
 import type { QueueStatistics } from '../../protocol/skills';
 import type { Db } from '../db/open';
 import { readSkillCounts } from '../routing/counts';
@@ -20,6 +21,8 @@ export async function readQueueStatistics(
     ])
     .where('orgId', '=', orgId)
     .where('createdAt', '>=', since)
+    // Spelled out, as in the index.
+    .where(sql<SqlBool>`state in ('abandoned', 'expired')`)
     .groupBy('skillId')
     .execute();
   const lossOf = new Map(losses.map(loss => [loss.skillId, loss]));

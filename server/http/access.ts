@@ -1,5 +1,5 @@
 import type { FastifyRequest, RouteOptions } from 'fastify';
-import { Refusal } from '../../protocol/errors';
+import { type ErrorCode, Refusal } from '../../protocol/errors';
 import { identify } from '../auth/identify';
 import type { AgentPrincipal, Principal } from '../auth/principal';
 import type { Context } from '../context';
@@ -55,19 +55,17 @@ function accessOf({ is404, routeOptions }: FastifyRequest): Access {
   return is404 ? 'public' : routeOptions.config.access ?? 'supervisor';
 }
 
-/** The caller, if the request bears a token that is good. */
+/** Who bears the request's token, or why nobody does. */
 async function callerOf(
   request: FastifyRequest,
   context: Context,
-): Promise<Principal | Refusal> {
+): Promise<Principal | ErrorCode> {
   const token = bearerToken(request);
   try {
-    return token
-      ? await identify(context, token)
-      : new Refusal('unauthenticated');
+    return token ? await identify(context, token) : 'unauthenticated';
   } catch (error) {
     if (error instanceof Refusal) {
-      return error;
+      return error.code;
     }
     throw error;
   }
@@ -79,13 +77,13 @@ async function judge(
   context: Context,
 ): Promise<Refusal | null> {
   const caller = await callerOf(request, context);
-  request.principal = caller instanceof Refusal ? null : caller;
+  request.principal = typeof caller === 'string' ? null : caller;
   const access = accessOf(request);
   if (access === 'public') {
     return null;
   }
-  if (caller instanceof Refusal) {
-    return caller;
+  if (typeof caller === 'string') {
+    return new Refusal(caller);
   }
   const role = caller.kind === 'agent' ? caller.role : 'visitor';
   return ADMITTED[access].includes(role) ? null : new Refusal('forbidden');

@@ -1,4 +1,5 @@
 import type { Session } from '../../protocol/sessions';
+import { insertRow } from '../db/prepared';
 import type { OfferRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { getRequest, leaveQueue } from '../routing/requests';
@@ -19,20 +20,17 @@ async function startSession(
   const { tx, org, now } = change;
   const { sessionId, agentId } = offer;
   const request = await getRequest(tx, requestId);
-  await tx
-    .insertInto('sessions')
-    .values({
-      id: sessionId,
-      orgId: org.id,
-      roomName: sessionId,
-      direction: 'inbound',
-      requestId,
-      state: 'live',
-      partyName: request.customerName,
-      skillName: (JSON.parse(offer.card) as OfferCard).skillName,
-      startedAt: now,
-    })
-    .execute();
+  await insertRow(tx, 'sessions', {
+    id: sessionId,
+    orgId: org.id,
+    roomName: sessionId,
+    direction: 'inbound',
+    requestId,
+    state: 'live',
+    partyName: request.customerName,
+    skillName: (JSON.parse(offer.card) as OfferCard).skillName,
+    startedAt: now,
+  });
   await leaveQueue(change, requestId, { state: 'connected', agentId });
   await seatVisitor(change, sessionId, requestId, {
     kind: 'customer',

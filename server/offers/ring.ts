@@ -84,11 +84,8 @@ const insertOffers = write((db, offers: OfferRow[]) =>
     .expression(selectList(db, 'offers', COLUMNS, offers)),
 );
 
-const takeOutOfRanking = write((db, agentIds: string[]) =>
-  db
-    .updateTable('agentSkills')
-    .set({ readySince: null })
-    .where(isAmong(db, 'agentId', agentIds)),
+export const leaveRanks = write((db, agentIds: string[]) =>
+  db.deleteFrom('ranks').where(isAmong(db, 'agentId', agentIds)),
 );
 
 export async function openOffers(
@@ -110,7 +107,7 @@ export async function openOffers(
     }),
   );
   await insertOffers(change.tx, rows);
-  await takeOutOfRanking(
+  await leaveRanks(
     change.tx,
     rows.map(({ agentId }) => agentId),
   );

@@ -56,7 +56,7 @@ export function offerView(change: Change, offer: OfferRow): Offer {
   return {
     id: offer.id,
     kind: offer.kind,
-    ...(offer.requestId ? { requestId: offer.requestId } : {}),
+    requestId: offer.requestId ?? undefined,
     createdAt: offer.createdAt,
     expiresAt: offer.expiresAt ?? change.now,
     ...(JSON.parse(offer.card) as OfferCard),

@@ -37,9 +37,18 @@ export function peerOf(
 /** Typed sending to people, on whichever node they are connected. */
 export class Hub {
   readonly io: DeskServer;
+  readonly clustered: boolean;
 
-  constructor(io: DeskServer) {
+  constructor(io: DeskServer, clustered: boolean) {
     this.io = io;
+    this.clustered = clustered;
+  }
+
+  /** Those on this node. */
+  socketsOf(userId: string): DeskSocket[] {
+    const { adapter, sockets } = this.io.sockets;
+    const ids = adapter.rooms.get(audience.user(userId)) ?? [];
+    return [...ids].flatMap(id => sockets.get(id) ?? []);
   }
 
   emit<Name extends keyof Events>(
@@ -52,13 +61,19 @@ export class Hub {
 
   // A cluster adapter applies these only when its own message comes back, too late for the next emit.
   admit(userId: string, rooms: string[]): void {
-    this.io.local.in(audience.user(userId)).socketsJoin(rooms);
-    this.io.in(audience.user(userId)).socketsJoin(rooms);
+    this.socketsOf(userId).forEach(socket => socket.join(rooms));
+    if (this.clustered) {
+      this.io.in(audience.user(userId)).socketsJoin(rooms);
+    }
   }
 
   expel(userId: string, rooms: string[]): void {
-    this.io.local.in(audience.user(userId)).socketsLeave(rooms);
-    this.io.in(audience.user(userId)).socketsLeave(rooms);
+    this.socketsOf(userId).forEach(socket =>
+      rooms.forEach(room => socket.leave(room)),
+    );
+    if (this.clustered) {
+      this.io.in(audience.user(userId)).socketsLeave(rooms);
+    }
   }
 
   /** Closes sockets for good, and says why. */

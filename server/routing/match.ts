@@ -2,10 +2,10 @@ import { sql } from 'kysely';
 import { limits } from '../../protocol/limits';
 import type { Channel } from '../../protocol/queue';
 import { isAmong } from '../db/lists';
-import { allRows } from '../db/prepared';
+import { allRows, rowCount } from '../db/prepared';
 import type { Change } from '../desk/change';
 import { listStaffedSkills } from './ranking';
-import { pageAfter, ReadyAgents, type Waiting } from './readyAgents';
+import { ReadyAgents, type Waiting } from './readyAgents';
 import { isBehind } from './requests';
 
 export type Routable = Waiting & {
@@ -17,6 +17,9 @@ export type Routable = Waiting & {
 };
 
 export type Match = { request: Routable; agentId: string };
+
+/** Most passes make one offer, so the first pages are small. */
+const FIRST_PAGES = [4, 32];
 
 /** The queue from a place onwards, among callers who are present. */
 const listWaiting = allRows(
@@ -51,17 +54,20 @@ const listWaiting = allRows(
       .where(isBehind(priority, arrival))
       .orderBy('priority', 'desc')
       .orderBy('arrival')
-      .limit(limit),
+      .limit(rowCount(limit)),
 );
 
 /** Pairs waiting requests, in queue order, with the best agents. It reads only as far as it must. */
-export async function matchWaitingCalls({ tx, org }: Change): Promise<Match[]> {
+export async function matchWaitingCalls(
+  { tx, org }: Change,
+  most: number,
+): Promise<Match[]> {
   const agents = new ReadyAgents(tx);
   const matches: Match[] = [];
   let skillIds = (await listStaffedSkills(tx, org.id)).map(({ id }) => id);
   let place = { priority: limits.priority + 1, arrival: 0 };
-  for (let read = 0; skillIds.length > 0; ) {
-    const size = pageAfter(read);
+  for (let turn = 0; skillIds.length > 0 && matches.length < most; turn += 1) {
+    const size = Math.min(FIRST_PAGES[turn] ?? most, most - matches.length);
     const page = await listWaiting(
       tx,
       org.id,
@@ -82,7 +88,7 @@ export async function matchWaitingCalls({ tx, org }: Change): Promise<Match[]> {
       }
       place = row;
     }
-    read += size;
+
     skillIds =
       page.length < size ? [] : skillIds.filter(id => !agents.isSpent(id));
   }

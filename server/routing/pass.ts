@@ -8,6 +8,9 @@ import { type NewOffer, openOffers } from '../offers/ring';
 import { type Match, matchWaitingCalls, type Routable } from './match';
 import { refreshRanks } from './ranking';
 
+/** A backlog takes several commits, so that its first callers ring at once and other commands get a turn. */
+export const OFFERS_PER_PASS = 500;
+
 const markOffered = write((db, ids: string[]) =>
   db
     .updateTable('requests')
@@ -66,18 +69,19 @@ function offerFor(
   };
 }
 
-/** Offers every waiting request that someone can take, if the change calls for it. */
-export async function routeWaitingCalls(change: Change): Promise<void> {
+export type Routing = 'needless' | 'finished' | 'unfinished';
+
+/** Offers waiting requests to those who can take them. Another pass must follow an unfinished one. */
+export async function routeWaitingCalls(change: Change): Promise<Routing> {
   const { tx, moved, needsRouting } = change;
   if (!needsRouting) {
-    return;
+    return 'needless';
   }
-  if (moved.length > 0) {
-    await refreshRanks(tx, moved);
-  }
-  const matches = await matchWaitingCalls(change);
+  await refreshRanks(tx, moved);
+  const matches = await matchWaitingCalls(change, OFFERS_PER_PASS);
+
   if (matches.length === 0) {
-    return;
+    return 'finished';
   }
   const requests = matches.map(({ request }) => request);
   const transfers = await readTransfers(change, requests);
@@ -94,4 +98,5 @@ export async function routeWaitingCalls(change: Change): Promise<void> {
       offerFor(change, match, transfers.get(match.request.id)),
     ),
   );
+  return matches.length < OFFERS_PER_PASS ? 'finished' : 'unfinished';
 }

@@ -1,33 +1,43 @@
+import { sql } from 'kysely';
 import { isAmong } from '../db/lists';
-import { allRows, write } from '../db/prepared';
-import { isReady } from '../offers/ring';
+import type { Db } from '../db/open';
+import { allRows, rowCount, write } from '../db/prepared';
+import { isReady, leaveRanks } from '../offers/ring';
 
-/** Brings the ranking index in line with these agents: only those who can be rung are in it. */
-export const refreshRanks = write((db, agentIds: string[]) =>
+const enterRanks = write((db, agentIds: string[]) =>
   db
-    .updateTable('agentSkills')
-    .set('readySince', ({ selectFrom }) =>
-      selectFrom('agents')
-        .select('lastStatusAt')
-        .whereRef('agents.id', '=', 'agentSkills.agentId')
+    .insertInto('ranks')
+    .columns(['agentId', 'skillId', 'level', 'readySince'])
+    .expression(
+      db
+        .selectFrom('agents')
+        .innerJoin('agentSkills', 'agentSkills.agentId', 'agents.id')
+        .select(['agentId', 'skillId', 'level', 'lastStatusAt'])
+        .where(isAmong(db, 'agents.id', agentIds))
         .where(isReady),
-    )
-    .where(isAmong(db, 'agentId', agentIds)),
+    ),
 );
+
+/** Brings the ranks in line with these agents: only those who can be rung are in them. */
+export async function refreshRanks(tx: Db, agentIds: string[]): Promise<void> {
+  if (agentIds.length > 0) {
+    await leaveRanks(tx, agentIds);
+    await enterRanks(tx, agentIds);
+  }
+}
 
 /** The agents who can be rung for a skill now: highest level first, then longest idle. */
 export const listBestAgents = allRows(
   (db, skillId: string, offset: number, limit: number) =>
     db
-      .selectFrom('agentSkills')
+      .selectFrom('ranks')
       .select('agentId')
       .where('skillId', '=', skillId)
-      .where('readySince', 'is not', null)
       .orderBy('level', 'desc')
       .orderBy('readySince')
       .orderBy('agentId')
-      .limit(limit)
-      .offset(offset),
+      .limit(rowCount(limit))
+      .offset(rowCount(offset)),
 );
 
 export const listStaffedSkills = allRows((db, orgId: string) =>
@@ -38,12 +48,11 @@ export const listStaffedSkills = allRows((db, orgId: string) =>
     // Asked as `exists`, PostgreSQL may read every ready agent rather than the first of each skill.
     .where(
       ({ selectFrom }) =>
-        selectFrom('agentSkills')
+        selectFrom('ranks')
           .select('agentId')
           .whereRef('skillId', '=', 'skills.id')
-          .where('readySince', 'is not', null)
           .orderBy('level', 'desc')
-          .limit(1),
+          .limit(sql.lit(1)),
       'is not',
       null,
     ),

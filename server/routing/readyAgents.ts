@@ -12,9 +12,8 @@ export type Waiting = {
 /** A skill's ranking, as far as it has been read. */
 type Ranking = { free: Set<string>; read: number; complete: boolean };
 
-/** Most passes make one offer, so the first page is small; a backlog makes them grow. */
-export const pageAfter = (read: number): number =>
-  Math.min(1000, Math.max(4, 7 * read));
+/** Most passes make one offer, so the first page is small. */
+const PAGE = { first: 4, later: 128 };
 
 function firstExcept(ids: Set<string>, skipped: string[]): string | undefined {
   for (const id of ids) {
@@ -71,7 +70,7 @@ export class ReadyAgents {
   }
 
   private async readOn(skillId: string, ranking: Ranking): Promise<void> {
-    const size = pageAfter(ranking.read);
+    const size = this.taken.size + ranking.read === 0 ? PAGE.first : PAGE.later;
     const page = await listBestAgents(this.db, skillId, ranking.read, size);
     ranking.read += page.length;
     ranking.complete = page.length < size;

@@ -3,7 +3,7 @@ import { Refusal } from '../../protocol/errors';
 import { limits, periods } from '../../protocol/limits';
 import type { Channel, RequestState } from '../../protocol/queue';
 import type { Db } from '../db/open';
-import { maybeRow } from '../db/prepared';
+import { insertRow, maybeRow } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import type { RequestRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
@@ -89,17 +89,14 @@ export async function enqueue(
   },
 ): Promise<void> {
   const { tx, org, now } = change;
-  await tx
-    .insertInto('requests')
-    .values({
-      ...request,
-      orgId: org.id,
-      createdAt: now,
-      arrival: org.revision,
-      state: 'waiting',
-      expiresAt: now + periods.queueExpiry,
-    })
-    .execute();
+  await insertRow(tx, 'requests', {
+    ...request,
+    orgId: org.id,
+    createdAt: now,
+    arrival: org.revision,
+    state: 'waiting',
+    expiresAt: now + periods.queueExpiry,
+  });
   change.reroute();
 }
 

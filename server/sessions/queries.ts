@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { Refusal } from '../../protocol/errors';
 import type { Db } from '../db/open';
 import { allRows, maybeRow, oneRow } from '../db/prepared';
@@ -62,7 +63,7 @@ export const findLatestTransfer = maybeRow((db, sessionId: string) =>
     .selectAll()
     .where('sessionId', '=', sessionId)
     .orderBy('arrival', 'desc')
-    .limit(1),
+    .limit(sql.lit(1)),
 );
 
 export async function findPendingTransfer(

@@ -3,6 +3,7 @@ import type { Departure } from '../../protocol/sessions';
 import type { VisitEnding } from '../../protocol/visits';
 import { setStatus } from '../agents/status';
 import { getAgent } from '../agents/views';
+import { insertRow } from '../db/prepared';
 import type { ParticipantRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { audience } from '../realtime/hub';
@@ -35,7 +36,7 @@ async function takeSeat(
     leftAt: null,
     releaseAt: socketId ? null : now + periods.seatGrace,
   };
-  await tx.insertInto('participants').values(seat).execute();
+  await insertRow(tx, 'participants', seat);
   change.sessions.add(sessionId);
   change.beforeEvents(hub => hub.admit(userId, roomsOf(seat)));
   change.emit(audience.session(sessionId), 'participant.joined', {

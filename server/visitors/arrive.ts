@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../protocol/errors';
 import type { NewRequest, VisitorPass } from '../../protocol/queue';
+import { insertRow, oneRow } from '../db/prepared';
 import type { Change } from '../desk/change';
 import {
   enqueue,
@@ -13,20 +14,24 @@ import { fingerprint, randomToken } from '../secrets';
 import { holdPlace } from './presence';
 import { endedByFault, getVisitor } from './views';
 
+const countWaitingFrom = oneRow((db, origin: string) =>
+  db
+    .selectFrom('requests')
+    .select(({ fn }) => fn.countAll<number>().as('waiting'))
+    .where('origin', '=', origin),
+);
+
 export async function createVisitor(
   { tx, org }: Change,
   displayName: string,
 ): Promise<VisitorPass> {
   const pass = { id: randomUUID(), token: randomToken() };
-  await tx
-    .insertInto('visitors')
-    .values({
-      id: pass.id,
-      orgId: org.id,
-      tokenHash: fingerprint(pass.token),
-      displayName,
-    })
-    .execute();
+  await insertRow(tx, 'visitors', {
+    id: pass.id,
+    orgId: org.id,
+    tokenHash: fingerprint(pass.token),
+    displayName,
+  });
   return pass;
 }
 
@@ -34,11 +39,7 @@ async function assertRoomFor(
   { tx, config }: Change,
   origin: string,
 ): Promise<void> {
-  const { waiting } = await tx
-    .selectFrom('requests')
-    .select(({ fn }) => fn.countAll<number>().as('waiting'))
-    .where('origin', '=', origin)
-    .executeTakeFirstOrThrow();
+  const { waiting } = await countWaitingFrom(tx, origin);
   if (waiting >= config.waitingPerAddress) {
     throw new Refusal('too_many_waiting');
   }

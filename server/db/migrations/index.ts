@@ -5,14 +5,16 @@ import { auth } from './002-auth';
 import { directory } from './003-directory';
 import { content } from './004-content';
 import { cobrowse } from './005-cobrowse';
+import { lighterOffers } from './006-lighter-offers';
 
 // A released migration is never edited: add the next one.
-const migrations = {
+export const migrations = {
   '001-desk': desk,
   '002-auth': auth,
   '003-directory': directory,
   '004-content': content,
   '005-cobrowse': cobrowse,
+  '006-lighter-offers': lighterOffers,
 };
 
 export async function migrate(db: Kysely<Tables>): Promise<void> {

@@ -28,6 +28,8 @@ type Presence = { socketId: string | null; nodeId: string | null };
 
 type Owned = { id: string; orgId: string };
 
+type SkillHeld = { agentId: string; skillId: string; level: number };
+
 export type DeskTables = {
   organisations: {
     id: string;
@@ -70,13 +72,9 @@ export type DeskTables = {
     nameKey: string;
     active: Generated<Flag>;
   };
-  agentSkills: {
-    agentId: string;
-    skillId: string;
-    level: number;
-    /** The agent's `lastStatusAt` while they can be rung, copied here so that one index ranks a skill's agents. */
-    readySince: number | null;
-  };
+  agentSkills: SkillHeld;
+  /** The skills of those who can be rung, with their `lastStatusAt`, so that one index ranks a skill's agents. */
+  ranks: SkillHeld & { readySince: number };
   /** Customers and guests. A visitor's request, if there is one, has the same id. */
   visitors: Owned &
     Presence & {

@@ -10,6 +10,7 @@ const TABLES = [
   'invitations',
   'transfers',
   'agentSkills',
+  'ranks',
 ] as const;
 
 /** What must hold after every command, as a list of whatever does not. */
@@ -24,6 +25,7 @@ export async function brokenInvariants(db: Db) {
     invitations,
     transfers,
     agentSkills,
+    ranks,
   ]: any[][] = await db.transaction().execute(async tx => {
     await tx
       .updateTable('organisations')
@@ -101,11 +103,18 @@ export async function brokenInvariants(db: Db) {
       agent.responsive &&
       !ringing.some(offer => offer.agentId === agent.id);
     demand(
-      agentSkills.every(
-        row =>
-          row.agentId !== agent.id ||
-          row.readySince === (ready ? agent.lastStatusAt : null),
-      ),
+      agentSkills
+        .filter(({ agentId }) => agentId === agent.id)
+        .every(held => {
+          const rank = ranks.find(
+            ({ agentId, skillId }) =>
+              agentId === held.agentId && skillId === held.skillId,
+          );
+          return ready
+            ? rank?.readySince === agent.lastStatusAt &&
+                rank.level === held.level
+            : !rank;
+        }),
       'ranked while not ready, or the reverse',
     );
     demand(seatsOf(agent.id).length <= 1, 'an agent in two calls');
