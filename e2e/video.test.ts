@@ -90,6 +90,18 @@ test('V1, V3, V4, V5, V6: nothing is sent or played before Accept, and the call 
         (await stageOf(page)).evaluate(() => probe.tracks.length),
       )
       .toBe(2);
+    await expect
+      .poll(async () =>
+        (
+          await stageOf(page)
+        ).evaluate(() =>
+          probe
+            .open()[0]
+            .getSenders()
+            .map(({ track }) => track?.constructor.name ?? null),
+        ),
+      )
+      .toEqual([null, 'CanvasCaptureMediaStreamTrack', null]);
   }
   expect(await readFlows(carmen)).toMatchObject([
     { audioPacketsSent: 0, camera: { packetsSent: 0 } },
@@ -102,6 +114,9 @@ test('V1, V3, V4, V5, V6: nothing is sent or played before Accept, and the call 
       sender.replaceTrack(track);
       sender.replaceTrack = async () => {};
     }
+    const parameters = senders[1].getParameters();
+    parameters.encodings[0].active = true;
+    senders[1].setParameters(parameters);
     Object.assign(window, {
       restore: () => senders.forEach(each => delete (each as any).replaceTrack),
     });

@@ -1,3 +1,4 @@
+import { blankTrackLike } from '../capture/blankTrack';
 import { TaskQueue } from '../TaskQueue';
 import { type StartPhase, videoParameters } from './encoding';
 import type { Size, VideoSource } from './messages';
@@ -9,13 +10,13 @@ export type Tracks = Record<
 
 export type Sending = {
   tracks: Tracks;
-  /** Until then the encoders are made ready, but get no track. */
+  /** Until then no track of these is attached. */
   live: boolean;
   connected: boolean;
   wants: Record<VideoSource, Size>;
 };
 
-const PHASE_ENDS_MS = { opening: 700, held: 4000 };
+const PHASE_ENDS_MS = { opening: 400, held: 4000 };
 
 function shorterSide(track: MediaStreamTrack | null): number {
   const { width = 0, height = 0 } = track?.getSettings() ?? {};
@@ -26,6 +27,7 @@ function shorterSide(track: MediaStreamTrack | null): number {
 export class Senders {
   private readonly queue: TaskQueue;
   private readonly applied = { camera: '', screen: '' };
+  private blank: MediaStreamTrack | null = null;
   private phase: StartPhase = 'opening';
   private phaseTimers: ReturnType<typeof setTimeout>[] = [];
 
@@ -40,12 +42,21 @@ export class Senders {
   update(): void {
     const [microphone, camera, screen] = this.senders;
     this.queue.add(async () => {
+      if (camera && !this.wanted().live) {
+        await this.warmUp(camera);
+      }
       await Promise.all([
-        camera && this.sendVideo(camera, 'camera'),
-        microphone && this.sendTrack(microphone, 'microphone'),
-        screen && this.sendVideo(screen, 'screen'),
+        camera && this.attach(camera, 'camera'),
+        camera && this.configure(camera, 'camera'),
+        microphone && this.attach(microphone, 'microphone'),
+        screen && this.attach(screen, 'screen'),
+        screen && this.configure(screen, 'screen'),
       ]);
-      if (camera?.track && this.wanted().connected) {
+      if (camera?.track !== this.blank) {
+        this.blank?.stop();
+      }
+      const { live, connected } = this.wanted();
+      if (live && connected && camera?.track) {
         this.timeStart();
       }
     });
@@ -53,7 +64,20 @@ export class Senders {
 
   stop(): void {
     this.queue.stop();
+    this.blank?.stop();
     this.phaseTimers.forEach(clearTimeout);
+  }
+
+  /**
+   * An encoder is set up by its first frame, and drops it. So while the call rings it is switched
+   * off and shown a blank one: the camera's would leak if the peer's next offer switched it on.
+   */
+  private async warmUp(sender: RTCRtpSender): Promise<void> {
+    const { camera } = this.wanted().tracks;
+    if (camera && !this.blank) {
+      await this.configure(sender, 'camera');
+      this.blank = blankTrackLike(camera);
+    }
   }
 
   private timeStart(): void {
@@ -69,20 +93,21 @@ export class Senders {
     }
   }
 
-  private async sendVideo(
+  private async configure(
     sender: RTCRtpSender,
     source: VideoSource,
   ): Promise<void> {
-    const { tracks, wants } = this.wanted();
+    const { tracks, wants, live } = this.wanted();
     const wanted = videoParameters(
       source,
       wants[source],
       shorterSide(tracks[source]),
       this.phase,
     );
+    wanted.encoding.active &&= live;
     const key = JSON.stringify(wanted);
     if (tracks[source] && key !== this.applied[source]) {
-      // Noted first, so that parameters which a browser refuses hold up the track only once.
+      // Noted first, so that parameters which a browser refuses are tried only once.
       this.applied[source] = key;
       const parameters = sender.getParameters();
       await sender.setParameters({
@@ -94,15 +119,15 @@ export class Senders {
         degradationPreference: wanted.degradationPreference,
       });
     }
-    await this.sendTrack(sender, source);
   }
 
-  private async sendTrack(
+  private async attach(
     sender: RTCRtpSender,
     source: keyof Tracks,
   ): Promise<void> {
     const { live, tracks } = this.wanted();
-    const track = live ? tracks[source] : null;
+    const standIn = source === 'camera' ? this.blank : null;
+    const track = live ? tracks[source] : standIn;
     if (sender.track !== track) {
       await sender.replaceTrack(track);
     }

@@ -2,7 +2,7 @@ import type { Size, VideoSource } from './messages';
 
 /**
  * Left alone, a browser starts at 180p and takes 20 s to reach 720p. So the camera opens at
- * 360p for a quick first frame, is then held at full size, and is released to adapt after that.
+ * 180p for a quick first frame, is then held at full size, and is released to adapt after that.
  */
 export type StartPhase = 'opening' | 'held' | 'released';
 
@@ -13,7 +13,7 @@ export type VideoParameters = {
 
 type Limits = { lines: number; maxFramerate: number; maxBitrate: number };
 
-const OPENING_LINES = 360;
+const OPENING_LINES = 180;
 const LIMITS: Record<VideoSource, Record<'large' | 'thumbnail', Limits>> = {
   camera: {
     large: { lines: 720, maxFramerate: 30, maxBitrate: 1_700_000 },

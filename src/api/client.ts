@@ -22,6 +22,8 @@ export const http = axios.create({
   timeout: periods.requestTimeout,
   paramsSerializer: params => qs.stringify(params, { skipNulls: true }),
   transitional: { clarifyTimeoutError: true },
+  // There is no such cookie, and looking for one holds each request until after the next render.
+  withXSRFToken: false,
 });
 
 export function setServerUrl(url: string): void {
