@@ -97,7 +97,15 @@ export class Connection {
     this.socket.disconnect();
   }
 
-  /** Call when the network or the device may have changed: a dead socket is replaced at once. */
+  /** The device has joined a network. A call cannot wait to learn whether the old socket is dead. */
+  networkJoined(): void {
+    if (this.wanted && this.inCall) {
+      this.socket.disconnect();
+    }
+    this.wake();
+  }
+
+  /** Call when the network or the device may have changed: a dead socket is replaced. */
   wake(): void {
     if (!this.wanted) {
       return;

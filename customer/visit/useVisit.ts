@@ -76,7 +76,7 @@ export function useVisit(pass: VisitorPass, store: PassStore): VisitClient {
     const listening = new AbortController();
     const { signal } = listening;
     const wake = (): void => connection.wake();
-    addEventListener('online', wake, { signal });
+    addEventListener('online', () => connection.networkJoined(), { signal });
     addEventListener('offline', wake, { signal });
     document.addEventListener('visibilitychange', wake, { signal });
     engine.signalThrough(signallingOver(connection));

@@ -34,6 +34,7 @@ export async function launchBrowser({
   allowMedia = true,
   capture = SMALL_CAPTURE as Capture | null,
   cameras = 1 as 1 | 2,
+  overLoopback = true,
   args = [] as string[],
   executablePath = chromiumPath(),
 } = {}): Promise<Browser> {
@@ -44,7 +45,7 @@ export async function launchBrowser({
         capture?.frameRate ?? 30
       },device-count=${cameras === 1 ? 1 : 3}`,
       ...(allowMedia ? ['--use-fake-ui-for-media-stream'] : []),
-      '--allow-loopback-in-peer-connection',
+      ...(overLoopback ? ['--allow-loopback-in-peer-connection'] : []),
       '--disable-background-networking',
       '--disable-gpu',
       '--disable-quic',

@@ -108,6 +108,7 @@ export class Network {
     const site = await this.addMachine(delayMs);
     site.browser = await launchBrowser({
       ...options,
+      overLoopback: false,
       executablePath: this.wrap(site, chromiumPath()),
       args: [`--host-resolver-rules=MAP localhost ${CORE}`],
     });

@@ -119,6 +119,21 @@ test('an ICE restart asked by either side keeps the connection, and renews both 
   }
 });
 
+test('starting over, asked by either side or both, makes one new connection', async () => {
+  const [a, b] = [new Side(true), new Side(false)];
+  await drain(a, b);
+  for (const askers of [[a], [b], [a, b]]) {
+    const before = b.connection;
+    askers.forEach(side => side.handshake.startOver());
+    await drain(a, b);
+    expect(connected(a, b)).toBe(true);
+    expect([a.connection.id, b.connection.id]).toEqual([
+      before.id + 1,
+      before.id + 2,
+    ]);
+  }
+});
+
 test('a restart leaves the old path alone while the server does not reply', async () => {
   const [a, b] = [new Side(true), new Side(false)];
   await drain(a, b);

@@ -66,11 +66,13 @@ export class Handshake {
     );
   }
 
-  /** The last resort. The answerer follows when the new offer arrives. */
+  /** Makes a new connection. The answerer follows when the new offer arrives. */
   startOver(): void {
-    if (this.options.offers) {
-      this.queue.add(() => this.offerAfresh());
-    }
+    this.queue.add(() =>
+      this.options.offers
+        ? this.offerAfresh()
+        : this.sendState({ afresh: true }),
+    );
   }
 
   close(): void {
@@ -134,7 +136,11 @@ export class Handshake {
   }
 
   private async hearAnswerer(signal: HandshakeSignal): Promise<void> {
-    if (this.answeredBy && signal.by !== this.answeredBy) {
+    const reloaded = this.answeredBy && signal.by !== this.answeredBy;
+    if (
+      reloaded ||
+      (signal.afresh && signal.connection === this.connectionId)
+    ) {
       return this.offerAfresh();
     }
     if (!this.isCurrent(signal)) {

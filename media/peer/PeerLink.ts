@@ -108,11 +108,9 @@ export class PeerLink {
 
   /** The socket is back, perhaps from another address. */
   resume(): void {
-    if (this.path === 'connecting') {
-      this.handshake.repeat();
-    } else if (this.path !== 'connected' || !this.meter.heard) {
-      this.watchdog.restarted();
-      this.handshake.restartIce();
+    const remedy = this.watchdog.socketReturned();
+    if (remedy) {
+      this.handshake[remedy]();
     }
   }
 
@@ -131,6 +129,7 @@ export class PeerLink {
       }),
     );
     if (meter.heard) {
+      this.watchdog.heardTick();
       this.hear();
       if (this.handshake.awaitingAnswer) {
         this.handshake.repeat();

@@ -5,6 +5,8 @@ export const TICK_MS = 500;
 
 const TICKS = {
   stalled: 3,
+  inDoubt: 2,
+  routesDropped: 10,
   repeat: 2,
   restart: 10,
   startOver: 40,
@@ -18,6 +20,7 @@ export type Remedy = 'repeat' | 'restartIce' | 'startOver';
 export class Watchdog {
   private silentTicks = 0;
   private ticksSinceRestart = 0;
+  private ticksInDoubt = 0;
   private everHeard = false;
 
   get path(): PathState {
@@ -37,22 +40,47 @@ export class Watchdog {
     this.silentTicks = 0;
   }
 
+  /**
+   * The socket has been replaced, so a silent path may mean a new address. After a short outage an
+   * ICE restart goes on trying the dead routes for seconds, and a new connection is surer.
+   */
+  socketReturned(): Remedy | null {
+    if (this.path === 'connecting') {
+      return 'repeat';
+    }
+    if (this.silentTicks >= TICKS.routesDropped) {
+      this.restarted();
+      return 'restartIce';
+    }
+    this.ticksInDoubt = TICKS.inDoubt;
+    return null;
+  }
+
   /** A new attempt has begun, and needs time before the next. */
   restarted(): void {
     this.ticksSinceRestart = 0;
+    this.ticksInDoubt = 0;
+  }
+
+  heardTick(): void {
+    this.ticksSinceRestart += 1;
+    this.ticksInDoubt -= 1;
   }
 
   silentTick(): Remedy | null {
     this.silentTicks += 1;
     this.ticksSinceRestart += 1;
-    if (this.path === 'connected') {
-      return null;
-    }
-    if (this.silentTicks % TICKS.startOver === 0) {
+    if (this.ticksInDoubt > 0 || this.silentTicks % TICKS.startOver === 0) {
       this.restarted();
       return 'startOver';
     }
-    const justStalled = this.everHeard && this.silentTicks === TICKS.stalled;
+    if (this.path === 'connected') {
+      return null;
+    }
+    const justStalled =
+      this.everHeard &&
+      this.silentTicks === TICKS.stalled &&
+      this.ticksSinceRestart >= TICKS.stalled;
     if (justStalled || this.ticksSinceRestart >= TICKS.restart) {
       this.restarted();
       return 'restartIce';

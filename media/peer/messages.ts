@@ -16,6 +16,8 @@ export type HandshakeSignal = {
   candidates: RTCIceCandidateInit[];
   /** The answerer asks for an ICE restart. */
   restart?: boolean;
+  /** The answerer asks for a new connection. */
+  afresh?: boolean;
 };
 
 /** Sent peer to peer on each change and each tick, so it works while the server is down. */

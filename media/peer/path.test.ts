@@ -87,6 +87,34 @@ describe('the watchdog', () => {
     expect(watchdog.path).toBe('connected');
   });
 
+  test.each([
+    [0, [null, 'startOver']],
+    [4, [null, 'startOver']],
+    [10, ['restartIce', null]],
+  ])(
+    'when the socket returns after %i silent ticks and the path does not: %j',
+    (ticks, remedies) => {
+      const watchdog = new Watchdog();
+      watchdog.heard();
+      silence(watchdog, ticks);
+      expect([watchdog.socketReturned(), watchdog.silentTick()]).toEqual(
+        remedies,
+      );
+      expect(
+        silence(watchdog, 8).filter(remedy => remedy && remedy !== 'repeat'),
+      ).toEqual([]);
+    },
+  );
+
+  test('leaves alone a path that outlived the socket, as in a restart of the server', () => {
+    const watchdog = new Watchdog();
+    watchdog.heard();
+    expect(watchdog.socketReturned()).toBeNull();
+    watchdog.heardTick();
+    watchdog.heardTick();
+    expect(silence(watchdog, 2)).toEqual([null, null]);
+  });
+
   test('calls a path that never worked failed after 12 s, and goes on trying', () => {
     const watchdog = new Watchdog();
     expect(silence(watchdog, 23)).toContain('repeat');

@@ -35,7 +35,11 @@ export function followDevice(scope: Scope): void {
   scope.onClose(
     lifecycle.onNetworkChange(online => {
       connectionLog.add('device', online ? 'network changed' : 'network lost');
-      connection.wake();
+      if (online) {
+        connection.networkJoined();
+      } else {
+        connection.wake();
+      }
     }),
   );
 
