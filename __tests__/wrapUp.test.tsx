@@ -82,6 +82,25 @@ test('notes typed in the call carry into wrap-up, which checks them, counts down
   expect(await onDisk()).not.toContain('Refund sent.');
 });
 
+test('a second wrap-up of one session adds to the first, once, and saves over its version', async () => {
+  server.replies['GET /callrecords/call-1'] = () =>
+    record({ notes: 'Passed to Ben.', version: 1 });
+  await inCall();
+  await press('Notes');
+  await type('Notes', 'Came back to confirm.');
+  await server.endCall('session_ended', 1);
+  const notes = 'Passed to Ben.\n\nCame back to confirm.';
+  expect(notesShown()).toBe(notes);
+
+  await launch();
+  await chooseOutcome('resolved');
+  await press('Save');
+  expect(server.sent(SAVE)).toMatchObject([
+    { body: { notes, baseVersion: 1 } },
+  ]);
+  expect(await onDisk()).not.toContain('Passed to Ben.');
+});
+
 test('R9: a draft outlives the timer, a new call, a crash and a sign-out, for its own agent alone', async () => {
   await inWrapUp('Half a sente');
   await server.update({ status: 'available', wrapUp: null });

@@ -86,7 +86,7 @@ export const server = {
     await server.update({ status: 'busy', wrapUp: null });
   },
 
-  async endCall(reason = 'session_ended') {
+  async endCall(reason = 'session_ended', version = 0) {
     const { id: sessionId, partyName } = server.seat!.session;
     server.seat = null;
     await server.emit('session.left', { sessionId, reason });
@@ -99,7 +99,7 @@ export const server = {
         endsAt,
         durationSec: 75,
         dropped: false,
-        version: 0,
+        version,
       },
     });
   },

@@ -16,7 +16,7 @@ async function getCalls(params: CallsQuery): Promise<Page<CallRecord>> {
 }
 
 /** GET /callrecords/{sessionId} */
-async function getRecord({
+export async function getRecord({
   sessionId,
   agentId,
 }: RecordKey): Promise<CallRecord> {

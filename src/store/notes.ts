@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { WrapUp } from '../../protocol/agents';
 import type { ErrorCode } from '../../protocol/errors';
-import type { Outcome } from '../../protocol/records';
+import type { CallRecord, Outcome } from '../../protocol/records';
 import { linkChanged, stateReceived } from './desk';
 
 /** What is being typed for one call, and the version of its record that it started from. */
@@ -34,6 +34,10 @@ export type Notes = {
   leaving: Leaving | null;
 };
 
+export function joinNotes(earlier: string, later: string): string {
+  return [earlier, later].filter(Boolean).join('\n\n');
+}
+
 const initialState: Notes = { drafts: {}, outbox: {}, leaving: null };
 
 export const notesSlice = createSlice({
@@ -49,6 +53,17 @@ export const notesSlice = createSlice({
     },
     draftDiscarded(state, { payload: sessionId }: PayloadAction<string>) {
       delete state.drafts[sessionId];
+    },
+    recordResumed(state, { payload: record }: PayloadAction<CallRecord>) {
+      const draft = state.drafts[record.sessionId];
+      // Whatever has a base of its own, or is already on its way, is left to the server to judge.
+      if (!draft?.baseVersion && !state.outbox[record.sessionId]) {
+        state.drafts[record.sessionId] = {
+          outcome: draft?.outcome ?? null,
+          notes: joinNotes(record.notes, draft?.notes ?? ''),
+          baseVersion: record.version,
+        };
+      }
     },
     saveQueued(state, { payload }: PayloadAction<Save>) {
       state.outbox[payload.sessionId] = payload;
@@ -113,6 +128,7 @@ export const {
   notesRestored,
   draftChanged,
   draftDiscarded,
+  recordResumed,
   saveQueued,
   saveArrived,
   saveRefused,

@@ -5,7 +5,12 @@ import type { ErrorCode } from '../../../protocol/errors';
 import { useRecordQuery } from '../../api/records';
 import { useAppDispatch, useConnection, useMe } from '../../hooks';
 import { errorText } from '../../i18n';
-import { type Draft, draftDiscarded, saveDiscarded } from '../../store/notes';
+import {
+  type Draft,
+  draftDiscarded,
+  joinNotes,
+  saveDiscarded,
+} from '../../store/notes';
 import { colors, radius, space } from '../../theme';
 import { formatTime } from '../../utils/formatTime';
 import { Banner, Button, ErrorBanner, Text } from '../kit';
@@ -41,7 +46,7 @@ export function RefusedSave({
 
   function keepBoth(theirNotes: string, baseVersion: number): void {
     onMerge({
-      notes: [theirNotes, notes].filter(Boolean).join('\n\n'),
+      notes: joinNotes(theirNotes, notes),
       baseVersion,
     });
     dispatch(saveDiscarded(sessionId));

@@ -12,6 +12,7 @@ import { driveMedia } from './media';
 import { logLineOf, newsOf } from './news';
 import { followDevice } from './presence';
 import { keepNotes, recoverFromOutages } from './recovery';
+import { resumeRecords } from './rejoining';
 import { ringForOffers } from './ringing';
 import { Scope } from './Scope';
 
@@ -60,6 +61,7 @@ export function openDesk(store: AppStore, connection: Connection): () => void {
   // First, since it is on the path from Accept to the first frame.
   driveMedia(scope);
   keepNotes(scope);
+  resumeRecords(scope);
   ringForOffers(scope);
   recoverFromOutages(scope);
   followDevice(scope);
