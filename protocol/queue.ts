@@ -22,11 +22,15 @@ export const Topics = z.object({
 export type Topics = z.infer<typeof Topics>;
 
 /** POST /orgs/{slug}/requests */
+/** Random and secret. The same request with the same key gets the same pass, so a lost reply costs nothing. */
+export const RetryKey = z.optional(z.uuidv4());
+
 export const NewRequest = z.object({
   skillId: z.uuid('unknown_skill'),
   customerName: Name,
   channel: Channel,
   priority: z.optional(z.int().check(z.gte(0), z.lte(limits.priority))),
+  retryKey: RetryKey,
 });
 export type NewRequest = z.infer<typeof NewRequest>;
 

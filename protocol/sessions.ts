@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { freeText, Id, Name, Time } from './fields';
 import { limits } from './limits';
+import { RetryKey } from './queue';
 
 export const ParticipantKind = z.enum(['agent', 'customer', 'contact']);
 export type ParticipantKind = z.infer<typeof ParticipantKind>;
@@ -152,6 +153,9 @@ export type NewInvitation = z.infer<typeof NewInvitation>;
 export const LinkCode = z.object({
   code: z.string().check(z.regex(/^[\w-]{16,64}$/, 'link_unknown')),
 });
+
+export const Redemption = z.extend(LinkCode, { retryKey: RetryKey });
+export type Redemption = z.infer<typeof Redemption>;
 
 export const LinkPreview = z.object({
   organisationName: z.string(),

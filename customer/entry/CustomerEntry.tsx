@@ -20,13 +20,14 @@ export function CustomerEntry({ address, onQueued }: Props): JSX.Element {
   const { slug, channel, name, topic } = address;
   const [details, setDetails] = useState<Details | null>(null);
   const [checking, setChecking] = useState(false);
+  const [retryKey] = useState(() => crypto.randomUUID());
   const loadTopics = useCallback(
     () => request<Topics>('GET', `/orgs/${slug}/topics`),
     [slug],
   );
 
   async function joinQueue(chosen: Details): Promise<void> {
-    const body: NewRequest = { ...chosen, channel };
+    const body: NewRequest = { ...chosen, channel, retryKey };
     onQueued(await request('POST', `/orgs/${slug}/requests`, { body }));
   }
 

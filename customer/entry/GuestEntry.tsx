@@ -1,5 +1,5 @@
 import type { JSX } from 'preact';
-import { useCallback } from 'preact/hooks';
+import { useCallback, useState } from 'preact/hooks';
 import type { VisitorPass } from '../../protocol/queue';
 import type { LinkPreview } from '../../protocol/sessions';
 import { engine } from '../engine';
@@ -14,6 +14,7 @@ type Props = { code: string; onJoined: (pass: VisitorPass) => void };
 
 /** Who invites, the device check, and only then the step that uses the link up. */
 export function GuestEntry({ code, onJoined }: Props): JSX.Element {
+  const [retryKey] = useState(() => crypto.randomUUID());
   const loadPreview = useCallback(
     () =>
       request<LinkPreview>('POST', '/invitations/preview', { body: { code } }),
@@ -23,7 +24,9 @@ export function GuestEntry({ code, onJoined }: Props): JSX.Element {
   async function join(showRefusal: () => void): Promise<void> {
     try {
       onJoined(
-        await request('POST', '/invitations/redeem', { body: { code } }),
+        await request('POST', '/invitations/redeem', {
+          body: { code, retryKey },
+        }),
       );
     } catch (error) {
       if (isPassing(error)) {

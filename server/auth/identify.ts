@@ -22,7 +22,7 @@ const findAccount = maybeRow((db, tokenHash: string, now: number) =>
     .where('access.expiresAt', '>', now),
 );
 
-const findVisitor = maybeRow((db, tokenHash: string) =>
+export const findVisitorByHash = maybeRow((db, tokenHash: string) =>
   db
     .selectFrom('visitors')
     .select(['id', 'orgId'])
@@ -43,7 +43,7 @@ export async function identify(
     }
     return { kind: 'agent', id, orgId, role, signInId };
   }
-  const visitor = await findVisitor(db, tokenHash);
+  const visitor = await findVisitorByHash(db, tokenHash);
   if (visitor) {
     return { kind: 'visitor', ...visitor };
   }

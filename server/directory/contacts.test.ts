@@ -95,7 +95,7 @@ it.each([
 it('pages by name, whatever the case or accent, with no contact missed or repeated', async () => {
   const ada = await server.addAgent('Ada');
   const longest = '한'.repeat(100);
-  for (const name of [
+  for (const [index, name] of [
     'zoe',
     longest,
     'Émile',
@@ -105,8 +105,8 @@ it('pages by name, whatever the case or accent, with no contact missed or repeat
     'adam',
     longest,
     'Fay',
-  ]) {
-    await add(ada, { name });
+  ].entries()) {
+    await add(ada, { name, notes: `Number ${index}` });
   }
   const seen = [];
   for (let cursor = ''; cursor !== null; ) {
@@ -202,4 +202,13 @@ describe('search', () => {
       (await ada.http('GET', `/contacts?q=${'a'.repeat(201)}`)).body.code,
     ).toBe('search_too_long');
   });
+});
+
+it('adds the very same contact once, and a namesake apart', async () => {
+  const ada = await server.addAgent('Ada');
+  const first = await add(ada);
+  expect(await add(ada)).toEqual(first);
+  await add(ada, { notes: 'The other one' });
+  expect((await ada.must('GET', '/contacts')).items).toHaveLength(2);
+  expect((await add(await server.addAgent('Ben'))).id).not.toBe(first.id);
 });

@@ -71,17 +71,27 @@ export function getContact(
     .executeTakeFirstOrThrow(notFound);
 }
 
-export function addContact(
+/** Adding the very same contact again, as a retry does, makes no second one. */
+export async function addContact(
   db: Db,
   ownerAgentId: string,
   fields: ContactFields,
   createdAt: number,
 ): Promise<Contact> {
-  return db
-    .insertInto('contacts')
-    .values({ id: randomUUID(), ownerAgentId, createdAt, ...columnsOf(fields) })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const columns = { ownerAgentId, ...columnsOf(fields) };
+  const twin = await db
+    .selectFrom('contacts')
+    .selectAll()
+    .where(({ and }) => and(columns))
+    .executeTakeFirst();
+  return (
+    twin ??
+    db
+      .insertInto('contacts')
+      .values({ id: randomUUID(), createdAt, ...columns })
+      .returningAll()
+      .executeTakeFirstOrThrow()
+  );
 }
 
 export function editContact(

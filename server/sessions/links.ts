@@ -1,31 +1,35 @@
 import { Refusal } from '../../protocol/errors';
 import type { VisitorPass } from '../../protocol/queue';
+import type { Redemption } from '../../protocol/sessions';
 import type { Context } from '../context';
 import type { Db } from '../db/open';
 import type { InvitationRow } from '../db/tables/desk';
 import { deliverLink } from '../delivery/courier';
 import type { Change } from '../desk/change';
-import { createVisitor } from '../visitors/arrive';
+import { createVisitor, findPass, tokenFor } from '../visitors/passes';
 import { acceptInvitation, type Issued } from './invitations';
 import { getInvitation } from './queries';
 import { seatVisitor } from './seats';
+
+type Link = InvitationRow & { organisationName: string };
+
+export function getLink(db: Db, code: string): Promise<Link> {
+  return db
+    .selectFrom('invitations')
+    .innerJoin('organisations', 'organisations.id', 'invitations.orgId')
+    .selectAll('invitations')
+    .select('organisations.name as organisationName')
+    .where('code', '=', code)
+    .executeTakeFirstOrThrow(() => new Refusal('link_unknown'));
+}
 
 /** The invitation behind a link that still works. */
 export async function getOpenLink(
   db: Db,
   code: string,
   now: number,
-): Promise<InvitationRow & { organisationName: string }> {
-  const invitation = await db
-    .selectFrom('invitations')
-    .innerJoin('organisations', 'organisations.id', 'invitations.orgId')
-    .selectAll('invitations')
-    .select('organisations.name as organisationName')
-    .where('code', '=', code)
-    .executeTakeFirst();
-  if (!invitation) {
-    throw new Refusal('link_unknown');
-  }
+): Promise<Link> {
+  const invitation = await getLink(db, code);
   if (invitation.state === 'accepted') {
     throw new Refusal('link_used');
   }
@@ -37,11 +41,16 @@ export async function getOpenLink(
 
 export async function redeemLink(
   change: Change,
-  code: string,
+  redemption: Redemption,
 ): Promise<VisitorPass> {
-  const invitation = await getOpenLink(change.tx, code, change.now);
+  const token = tokenFor(redemption);
+  const repeated = await findPass(change, token);
+  if (repeated) {
+    return repeated;
+  }
+  const invitation = await getOpenLink(change.tx, redemption.code, change.now);
   const { sessionId, displayName, kind, contactId } = invitation;
-  const pass = await createVisitor(change, displayName);
+  const pass = await createVisitor(change, displayName, token);
   await acceptInvitation(change, invitation);
   await seatVisitor(change, sessionId, pass.id, { kind, refId: contactId });
   return pass;

@@ -7,6 +7,7 @@ import {
   Leave,
   LinkCode,
   LinkPreview,
+  Redemption,
   NewInvitation,
   NewOutboundCall,
   NewTransfer,
@@ -20,7 +21,7 @@ import { agentOf } from '../http/access';
 import type { Api } from '../http/api';
 import { endOwnPart, removeGuest } from './commands';
 import { cancelInvitation, invite } from './invitations';
-import { getOpenLink, redeemLink, sendLink } from './links';
+import { getLink, getOpenLink, redeemLink, sendLink } from './links';
 import { dial } from './outbound';
 import { runSeated } from './seated';
 import { cancelTransfer, startTransfer } from './transfers';
@@ -182,16 +183,17 @@ export function sessionRoutes(api: Api, context: Context): void {
       config: { access: 'public' },
       schema: {
         summary: 'Join with a link, once',
-        body: LinkCode,
+        body: Redemption,
         response: { 201: VisitorPass },
       },
     },
     async (request, reply) => {
-      const { code } = request.body;
-      const { orgId } = await getOpenLink(db, code, clock.now());
+      const { orgId } = await getLink(db, request.body.code);
       return reply
         .status(201)
-        .send(await desk.run(orgId, change => redeemLink(change, code)));
+        .send(
+          await desk.run(orgId, change => redeemLink(change, request.body)),
+        );
     },
   );
 }

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../protocol/errors';
 import type { NewRequest, VisitorPass } from '../../protocol/queue';
-import { insertRow, oneRow } from '../db/prepared';
+import { oneRow } from '../db/prepared';
 import type { Change } from '../desk/change';
 import {
   enqueue,
@@ -10,7 +9,8 @@ import {
   isQueued,
   requeue,
 } from '../routing/requests';
-import { fingerprint, randomToken } from '../secrets';
+import { fingerprint } from '../secrets';
+import { createVisitor, findPass, tokenFor } from './passes';
 import { holdPlace } from './presence';
 import { endedByFault, getVisitor } from './views';
 
@@ -20,20 +20,6 @@ const countWaitingFrom = oneRow((db, origin: string) =>
     .select(({ fn }) => fn.countAll<number>().as('waiting'))
     .where('origin', '=', origin),
 );
-
-export async function createVisitor(
-  { tx, org }: Change,
-  displayName: string,
-): Promise<VisitorPass> {
-  const pass = { id: randomUUID(), token: randomToken() };
-  await insertRow(tx, 'visitors', {
-    id: pass.id,
-    orgId: org.id,
-    tokenHash: fingerprint(pass.token),
-    displayName,
-  });
-  return pass;
-}
 
 async function assertRoomFor(
   { tx, config }: Change,
@@ -48,15 +34,21 @@ async function assertRoomFor(
 /** `address` is null for a caller whose waiting requests are not limited. */
 export async function createRequest(
   change: Change,
-  { skillId, customerName, channel, priority = 0 }: NewRequest,
+  request: NewRequest,
   address: string | null,
 ): Promise<VisitorPass> {
+  const { skillId, customerName, channel, priority = 0 } = request;
   await getActiveSkill(change, skillId);
+  const token = tokenFor(request);
+  const repeated = await findPass(change, token);
+  if (repeated) {
+    return repeated;
+  }
   const origin = address && fingerprint(`${change.org.id} ${address}`);
   if (origin) {
     await assertRoomFor(change, origin);
   }
-  const pass = await createVisitor(change, customerName);
+  const pass = await createVisitor(change, customerName, token);
   await enqueue(change, {
     id: pass.id,
     skillId,
