@@ -66,7 +66,9 @@ export function libraryRoutes(api: Api, { db, desk, config }: Context): void {
       },
     },
     async (request, reply) =>
-      reply.status(201).send(await add(request, await readUpload(request))),
+      reply
+        .status(201)
+        .send(await add(request, await readUpload(request, 'kept'))),
   );
 
   api.put(

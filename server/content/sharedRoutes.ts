@@ -78,7 +78,9 @@ export function sharedRoutes(api: Api, { db, desk, config }: Context): void {
       const sessionId = request.params.id;
       // Also checked before the body is read, so that a stranger's file is never decoded.
       await assertMayShareMore(db, await getOwnSeat(db, visitor.id, sessionId));
-      const upload = await inFlight.hold(reply, () => readUpload(request));
+      const upload = await inFlight.hold(reply, () =>
+        readUpload(request, 'removed'),
+      );
       const item = await runSeated(desk, visitor, sessionId, (change, seat) =>
         shareAsVisitor(change, seat, upload),
       );

@@ -1,5 +1,7 @@
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { contentLimits } from '../../protocol/contentLimits';
+import { startServer } from '../testing/setup';
 import { callWithLibrary } from './testing/call';
 import { download, guide, rotatedPhoto, upload } from './testing/files';
 
@@ -72,7 +74,7 @@ test("a customer's upload is for that call's people, and a supervisor can erase 
   const rival = await server.addAgent('Rex', { role: 'supervisor', org });
   const guest = await server.guest(agent, 'Gil');
   const path = `/sessions/${sessionId}/uploads`;
-  const photo = await rotatedPhoto();
+  const photo = await sharp(await rotatedPhoto()).toBuffer();
 
   expect((await upload(other.customer, path, photo)).body.code).toBe(
     'not_in_session',
@@ -162,4 +164,47 @@ test('a customer shares links as typed, up to a limit', async () => {
   expect(
     (await upload(customer, `/sessions/${sessionId}/uploads`, guide)).body.code,
   ).toBe('too_many_shares');
+});
+
+test.each(['jpeg', 'png', 'webp'] as const)(
+  "a customer's %s arrives upright, without saying where it was taken",
+  async format => {
+    const server = await startServer();
+    const { agent, customer, session } = await server.liveCall();
+    const photo = await sharp(await rotatedPhoto())
+      .keepExif()
+      .withExifMerge({ IFD3: { GPSMapDatum: 'Mill Lane' } })
+      .toFormat(format)
+      .toBuffer();
+    expect(photo.includes('Mill Lane')).toBe(true);
+
+    const { body } = await upload(
+      customer,
+      `/sessions/${session.id}/uploads`,
+      photo,
+    );
+
+    const { bytes } = await download(agent, body.fileId);
+    expect(bytes.includes('Mill Lane')).toBe(false);
+    expect(await sharp(bytes).metadata()).toMatchObject({
+      format,
+      width: 200,
+      height: 400,
+    });
+    const [red, , blue] = await sharp(bytes).raw().toBuffer();
+    expect([red > 240, blue < 15]).toEqual([true, true]);
+  },
+);
+
+test("a customer's PDF arrives unchanged, and a damaged photo is refused", async () => {
+  const server = await startServer();
+  const { agent, customer, session } = await server.liveCall();
+  const path = `/sessions/${session.id}/uploads`;
+
+  const { body } = await upload(customer, path, guide);
+  expect((await download(agent, body.fileId)).bytes).toEqual(guide);
+  const cutShort = (await rotatedPhoto()).subarray(0, -300);
+  expect((await upload(customer, path, cutShort)).body.code).toBe(
+    'file_corrupt',
+  );
 });

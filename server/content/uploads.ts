@@ -2,12 +2,15 @@ import type { FastifyRequest } from 'fastify';
 import { Title, titleFromFileName } from '../../protocol/content';
 import { Refusal } from '../../protocol/errors';
 import { parseInput } from '../http/refusals';
-import { type CheckedFile, checkFile } from './inspect';
+import { type CheckedFile, checkFile, type Metadata } from './inspect';
 
 export type Upload = CheckedFile & { title: string };
 
 /** Reads a multipart form: `file`, after an optional `title` that defaults to the file's name. */
-export async function readUpload(request: FastifyRequest): Promise<Upload> {
+export async function readUpload(
+  request: FastifyRequest,
+  metadata: Metadata,
+): Promise<Upload> {
   const part = request.isMultipart()
     ? await request.file().catch(() => undefined)
     : undefined;
@@ -17,7 +20,7 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
   const bytes = await part.toBuffer().catch(() => {
     throw new Refusal(part.file.truncated ? 'file_too_large' : 'file_missing');
   });
-  const file = await checkFile(bytes);
+  const file = await checkFile(bytes, metadata);
   const field = part.fields.title;
   const title =
     field && 'value' in field
