@@ -6,13 +6,14 @@ import type { Change } from '../desk/change';
 import type { DeskSocket } from '../realtime/hub';
 import { getOwnSeat, listSeated } from '../sessions/queries';
 import type { Mirror } from './mirror';
-import { nextTurn, successor } from './rules';
+import { nextTurn, successor, withNewSecret } from './rules';
 import {
   admitSite,
   type Cobrowse,
   deleteCobrowse,
   findCobrowse,
   listLeaderless,
+  relabelSites,
   saveCobrowse,
   sharedView,
 } from './store';
@@ -98,6 +99,18 @@ export class Control {
         }
       });
     }
+  }
+
+  /** Moves every opened site to a new host, so that someone who has left can read none of them. */
+  async changeHosts(orgId: string, sessionId: string): Promise<void> {
+    await this.context.desk.run(orgId, async change => {
+      const current = await findCobrowse(change.tx, sessionId);
+      if (current) {
+        const next = withNewSecret(change, current);
+        await relabelSites(change.tx, next);
+        await this.commit(change, sessionId, { next });
+      }
+    });
   }
 
   private async commit(

@@ -13,7 +13,7 @@ export async function serveCobrowse(
   commands: CommandTable,
   context: Context,
 ): Promise<void> {
-  const { desk, clock, log } = context;
+  const { desk, clock, config, log } = context;
   const mirror = new Mirror(context);
   const control = new Control(context, mirror);
   controlCommands(commands, control);
@@ -24,9 +24,16 @@ export async function serveCobrowse(
     control.replaceLeaders(sessionId).catch((error: unknown) => {
       log.error({ err: error }, 'a co-browse leader was not replaced');
     });
-  desk.on('departure', ({ sessionId }) => {
-    if (!desk.closing) {
-      void replaceLeaders(sessionId);
+  desk.on('departure', ({ orgId, sessionId, kind }) => {
+    if (desk.closing) {
+      return;
+    }
+    void replaceLeaders(sessionId);
+    // Anyone can read a public site without the gateway, and any agent can open a private one.
+    if (kind !== 'agent' && config.cobrowse.intranet.length > 0) {
+      control.changeHosts(orgId, sessionId).catch((error: unknown) => {
+        log.error({ err: error }, 'co-browse hosts were not changed');
+      });
     }
   });
   // The sweep covers a node that died between a departure and its hand-over.

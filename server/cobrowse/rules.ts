@@ -3,7 +3,7 @@ import { cobrowseLimits } from '../../protocol/cobrowsePlace';
 import type { ParticipantRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { randomToken } from '../secrets';
-import { type Cobrowse, showing } from './store';
+import { type Cobrowse, isListed, showing } from './store';
 
 /** A phone's, until the customer's page says what it has. */
 const FIRST_VIEWPORT = { width: 390, height: 520 };
@@ -67,6 +67,13 @@ export function step(change: Change, cobrowse: Cobrowse, by: number): Cobrowse {
   return cobrowse.history[position]
     ? nextTurn(change, { ...cobrowse, position })
     : cobrowse;
+}
+
+/** A relayed page is loaded again at its new host. A listed site is framed directly, and stays. */
+export function withNewSecret(change: Change, cobrowse: Cobrowse): Cobrowse {
+  const next = { ...cobrowse, secret: randomToken() };
+  const { origin } = new URL(showing(cobrowse).url);
+  return isListed(change.org, origin) ? next : step(change, next, 0);
 }
 
 /** An agent; or the customer, while they wait alone for the next one. */

@@ -81,6 +81,20 @@ export async function admitSite(db: Db, cobrowse: Cobrowse): Promise<void> {
     .execute();
 }
 
+export async function relabelSites(
+  db: Db,
+  { sessionId, secret }: Cobrowse,
+): Promise<void> {
+  for (const origin of await listOpened(db, sessionId)) {
+    await db
+      .updateTable('cobrowseOrigins')
+      .set({ label: labelFor(secret, origin) })
+      .where('sessionId', '=', sessionId)
+      .where('origin', '=', origin)
+      .execute();
+  }
+}
+
 /** The site behind a gateway host, while its session lasts. */
 export function findLiveSite(
   db: Db,

@@ -7,7 +7,13 @@ import { buffer } from 'node:stream/consumers';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startServer } from '../../testing/setup';
-import { browsingCall, does, stateOf } from '../testing/calls';
+import {
+  browsingCall,
+  does,
+  reportOf,
+  seatId,
+  stateOf,
+} from '../testing/calls';
 import { loopbackIntranet, startSite } from '../testing/site';
 import { BRIDGE_TAG, INJECTED_PATH } from './inject';
 import { gatewayLimits } from './relay';
@@ -225,6 +231,30 @@ test('each session has its own hosts, which die with Stop and with the call', as
   ]).toEqual([404, 200]);
   await server.act(agent, 'POST', `/sessions/${session.id}/leave`);
   expect((await get('/')).status).toBe(404);
+});
+
+test('a guest who is removed can read no site that was opened, and the others stay where they were', async () => {
+  const { get, server, site, agent, customer, session, hostNow } =
+    await relaying();
+  const guest = await server.guest(agent, 'Gil');
+  const hosts = [hostNow()];
+  await does(server, agent, 'open', { url: (await mockSite()).origin });
+  await does(server, agent, 'state', reportOf(agent, 700));
+  hosts.push(hostNow());
+
+  await server.act(
+    agent,
+    'DELETE',
+    `/sessions/${session.id}/participants/${seatId(guest)}`,
+  );
+
+  for (const host of hosts) {
+    expect((await get('/', { host })).status).toBe(404);
+  }
+  expect(stateOf(customer)).toMatchObject({ scrollY: 700 });
+  expect((await get('/')).status).toBe(200);
+  await does(server, agent, 'open', { url: site.origin });
+  expect((await get('/')).status).toBe(200);
 });
 
 test('a loopback address is refused before connecting, by number or by name, unless the operator lists it', async () => {
