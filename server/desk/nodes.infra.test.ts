@@ -208,6 +208,12 @@ test('losing Redis, PostgreSQL or either node ends no call and loses no offer or
   // The survivor meets the deadlines of people on a dead node, and finds out that they are gone.
   await waiting.use(right);
   await right.kill('SIGKILL');
+  // As if the node had committed this, and died before it could say so.
+  await db
+    .updateTable('agents')
+    .set({ displayName: 'Benjamin' })
+    .where('id', '=', ben.id)
+    .execute();
   await db
     .updateTable('requests')
     .set({ expiresAt: Date.now() })
@@ -227,6 +233,7 @@ test('losing Redis, PostgreSQL or either node ends no call and loses no offer or
         .execute(),
     )
     .toEqual([{ dropped: 1 }]);
+  await expect.poll(() => ben.state.me?.displayName).toBe('Benjamin');
   expect(await ben.api.must('GET', '/me')).toMatchObject({
     status: 'available',
     missedInRow: 0,

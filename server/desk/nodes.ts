@@ -1,5 +1,6 @@
 import { agentSocketLost } from '../agents/presence';
 import type { Context } from '../context';
+import type { Db } from '../db/open';
 import { visitorSocketLost } from '../visitors/presence';
 import { postponeDeadlines } from './deadlines';
 
@@ -40,7 +41,11 @@ async function releaseSockets(
   }
 }
 
-async function buryNodes(context: Context, silentSince: number): Promise<void> {
+/** Resolves to whether there were any. */
+async function buryNodes(
+  context: Context,
+  silentSince: number,
+): Promise<boolean> {
   const { db, desk } = context;
   const dead = await db
     .selectFrom('nodes')
@@ -52,17 +57,24 @@ async function buryNodes(context: Context, silentSince: number): Promise<void> {
     await releaseSockets(context, id);
     await db.deleteFrom('nodes').where('id', '=', id).execute();
   }
+  return dead.length > 0;
+}
+
+/** Resolves to how many there are. */
+async function lockNodes(tx: Db): Promise<number> {
+  const { numUpdatedRows } = await tx
+    .updateTable('nodes')
+    .set(eb => ({ beatAt: eb.ref('beatAt') }))
+    .executeTakeFirst();
+  return Number(numUpdatedRows);
 }
 
 /** Enters this node among the running ones, at start or after it lost the database. */
 export async function joinNodes(context: Context): Promise<void> {
   const { db, desk, hub, clock, config } = context;
   await db.transaction().execute(async tx => {
-    // Locks the rows, so that of two nodes starting together only one sees the downtime.
-    await tx
-      .updateTable('nodes')
-      .set(eb => ({ beatAt: eb.ref('beatAt') }))
-      .execute();
+    // Of two nodes starting together, only one may see the downtime.
+    await lockNodes(tx);
     const now = clock.now();
     const { lastBeat } = await tx
       .selectFrom('nodes')
@@ -94,18 +106,27 @@ export async function joinNodes(context: Context): Promise<void> {
 
 /** Says that this node is alive, and buries those that are not. False if it was buried itself. */
 export async function beat(context: Context): Promise<boolean> {
-  const { db, desk, clock } = context;
+  const { db, desk, hub, clock } = context;
   const now = clock.now();
   const { numUpdatedRows } = await db
     .updateTable('nodes')
     .set({ beatAt: now })
     .where('id', '=', desk.nodeId)
     .executeTakeFirst();
-  await buryNodes(context, now - NODE_SILENCE_MS);
+  if (await buryNodes(context, now - NODE_SILENCE_MS)) {
+    // It may have died between a commit and its events, which were for people on any node.
+    hub.resyncCluster();
+  }
   return numUpdatedRows > 0;
 }
 
-/** On shutdown: the others need not wait for this node's silence. */
+/** On shutdown, so that the others have nobody to bury. The last node stays, to date the downtime. */
 export async function leaveNodes(context: Context): Promise<void> {
-  await releaseSockets(context, context.desk.nodeId);
+  const { db, desk } = context;
+  await releaseSockets(context, desk.nodeId);
+  await db.transaction().execute(async tx => {
+    if ((await lockNodes(tx)) > 1) {
+      await tx.deleteFrom('nodes').where('id', '=', desk.nodeId).execute();
+    }
+  });
 }

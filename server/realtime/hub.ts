@@ -34,6 +34,8 @@ export function peerOf(
   return null;
 }
 
+const RESYNC = 'hub.resync';
+
 /** Typed sending to people, on whichever node they are connected. */
 export class Hub {
   readonly io: DeskServer;
@@ -42,6 +44,7 @@ export class Hub {
   constructor(io: DeskServer, clustered: boolean) {
     this.io = io;
     this.clustered = clustered;
+    io.on(RESYNC, () => this.resyncAll());
   }
 
   /** Those on this node. */
@@ -81,6 +84,13 @@ export class Hub {
     this.emit(to, 'dismissed', { reason });
     this.io.local.in(to).disconnectSockets(true);
     this.io.in(to).disconnectSockets(true);
+  }
+
+  resyncCluster(): void {
+    if (this.clustered) {
+      this.resyncAll();
+      this.io.serverSideEmit(RESYNC);
+    }
   }
 
   /** Makes this node's clients reconnect, which gives each a fresh snapshot. */
