@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { Refusal } from '../../protocol/errors';
 import { setStatus } from '../agents/status';
@@ -42,4 +43,19 @@ test('among commands that share a commit, one that fails is undone alone and ann
     'available',
     'away',
   ]);
+});
+
+test('someone whose disconnection could not be stored is still timed out', async () => {
+  const server = await startServer({ logLevel: 'silent' });
+  const ada = await server.availableAgent('Ada');
+  await sql`alter table participants rename to hidden`.execute(server.db);
+  await server.disconnect(ada);
+  await sql`alter table hidden rename to participants`.execute(server.db);
+
+  await server.advance(1000);
+  await server.advance(60_000);
+  expect(await ada.must('GET', '/me')).toMatchObject({
+    status: 'offline',
+    statusReason: 'connection_lost',
+  });
 });

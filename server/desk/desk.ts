@@ -13,6 +13,8 @@ type DeskEvents = {
   /** Someone's seat ended, in a command that has committed on this node. */
   departure: [ParticipantRow];
   queueChanged: [orgId: string];
+  /** A socket has closed and the database could not be told. */
+  presenceLost: [];
 };
 
 const COMMANDS_PER_COMMIT = 32;

@@ -49,6 +49,10 @@ export async function keepTime(context: Context): Promise<() => Promise<void>> {
     beatAt = clock.now();
   }
 
+  desk.on('presenceLost', () => {
+    joined = false;
+  });
+
   await stayJoined();
   const stopTicking = clock.repeat(TICK_MS, async () => {
     try {

@@ -103,7 +103,10 @@ export function serveSockets(context: Context, commands: CommandTable): void {
           kind === 'agent' ? agentDisconnected : visitorDisconnected;
         desk
           .run(orgId, change => disconnected(change, id, socket))
-          .catch(closeOnError);
+          .catch((error: unknown) => {
+            refusalFor(error, log);
+            desk.emit('presenceLost');
+          });
       }
     });
   });
