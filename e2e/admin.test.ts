@@ -1,23 +1,18 @@
-import type { Browser } from 'playwright-core';
-import { afterAll, beforeAll, expect, it } from 'vitest';
-import { skippingClock } from '../server/testing/clocks';
-import { TestServer } from '../server/testing/server';
+import { expect, it } from 'vitest';
 import { signIn } from '../server/testing/signIn';
 import { inspect } from './support/access';
 import { AgentApp } from './support/agent';
-import { launchBrowser, screens } from './support/browser';
+import { screens } from './support/browser';
+import {
+  browser,
+  browserForFile,
+  server,
+  serverForEachTest,
+} from './support/fixture';
 import { expectMediaToEnd, stageOf } from './support/media';
 
-let server: TestServer;
-let browser: Browser;
-beforeAll(async () => {
-  server = await TestServer.start({ clock: skippingClock() });
-  browser = await launchBrowser();
-});
-afterAll(async () => {
-  await browser.close();
-  await server.stop();
-});
+browserForFile();
+serverForEachTest();
 
 it('a supervisor sets up a skill and an agent, watches the queue, and goes through Settings', async () => {
   const supervisor = await server.addAgent('Sam Rivera', {

@@ -1,39 +1,25 @@
-import type { Browser } from 'playwright-core';
-import {
-  afterAll,
-  afterEach,
-  beforeAll,
-  beforeEach,
-  expect,
-  test,
-} from 'vitest';
-import { skippingClock } from '../server/testing/clocks';
-import { type TestAgent, TestServer } from '../server/testing/server';
+import { beforeEach, expect, test } from 'vitest';
+import type { TestAgent } from '../server/testing/server';
 import { inspect } from './support/access';
 import { AgentApp } from './support/agent';
-import { launchBrowser } from './support/browser';
+import {
+  browser,
+  browserForFile,
+  server,
+  serverForEachTest,
+} from './support/fixture';
 import { expectMediaToEnd, tileOf } from './support/media';
 
-let browser: Browser;
-let server: TestServer;
+browserForFile();
+serverForEachTest();
+
 let ada: TestAgent;
-
-beforeAll(async () => {
-  browser = await launchBrowser();
-});
-afterAll(() => browser.close());
-
 beforeEach(async () => {
-  server = await TestServer.start({ clock: skippingClock() });
   await server.db
     .updateTable('organisations')
     .set({ offerSeconds: 90 })
     .execute();
   ada = await server.addAgent('Ada Okafor');
-});
-afterEach(async () => {
-  await Promise.all(browser.contexts().map(context => context.close()));
-  await server.stop();
 });
 
 const records = async () => (await ada.must('GET', '/calls')).items;

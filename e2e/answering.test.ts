@@ -1,21 +1,14 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import type { Browser } from 'playwright-core';
-import {
-  afterAll,
-  afterEach,
-  beforeAll,
-  beforeEach,
-  expect,
-  test,
-} from 'vitest';
-import { skippingClock } from '../server/testing/clocks';
-import { TestServer } from '../server/testing/server';
+import { expect, test } from 'vitest';
 import { inspect } from './support/access';
 import { AgentApp } from './support/agent';
-import { launchBrowser, screens } from './support/browser';
+import { screens } from './support/browser';
 import { callAsCustomer, untilInCall } from './support/customer';
+import {
+  browser,
+  browserForFile,
+  server,
+  serverForEachTest,
+} from './support/fixture';
 import {
   expectMediaToEnd,
   expectMediaToFlow,
@@ -23,24 +16,8 @@ import {
   tileOf,
 } from './support/media';
 
-let browser: Browser;
-let server: TestServer;
-let dataDir: string;
-
-beforeAll(async () => {
-  browser = await launchBrowser({ allowMedia: false });
-});
-afterAll(() => browser.close());
-
-beforeEach(async () => {
-  dataDir = mkdtempSync(join(tmpdir(), 'answering-'));
-  server = await TestServer.start({ clock: skippingClock(), dataDir });
-});
-afterEach(async () => {
-  await Promise.all(browser.contexts().map(context => context.close()));
-  await server.stop();
-  rmSync(dataDir, { recursive: true });
-});
+browserForFile({ allowMedia: false });
+serverForEachTest({ onDisk: true });
 
 /** Long enough that only the test's own skip of the server's clock ends an offer. */
 function ringFor(offerSeconds: number) {

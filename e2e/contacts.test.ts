@@ -1,22 +1,17 @@
-import type { Browser, Locator } from 'playwright-core';
-import { afterAll, beforeAll, expect, it } from 'vitest';
-import { skippingClock } from '../server/testing/clocks';
-import { TestServer } from '../server/testing/server';
+import type { Locator } from 'playwright-core';
+import { expect, it } from 'vitest';
 import { inspect } from './support/access';
 import { AgentApp } from './support/agent';
-import { launchBrowser } from './support/browser';
 import { joinByLink } from './support/customer';
+import {
+  browser,
+  browserForFile,
+  server,
+  serverForEachTest,
+} from './support/fixture';
 
-let server: TestServer;
-let browser: Browser;
-beforeAll(async () => {
-  server = await TestServer.start({ clock: skippingClock() });
-  browser = await launchBrowser();
-});
-afterAll(async () => {
-  await browser.close();
-  await server.stop();
-});
+browserForFile();
+serverForEachTest();
 
 it('acceptance check 10: from an empty tab, an associate is added, called, edited and deleted', async () => {
   const agent = await server.addAgent('Ada Okafor');

@@ -1,18 +1,10 @@
 import type { Browser, Page } from 'playwright-core';
-import {
-  afterAll,
-  afterEach,
-  beforeAll,
-  beforeEach,
-  expect,
-  test,
-} from 'vitest';
+import { expect, test } from 'vitest';
 import { periods } from '../protocol/limits';
 import { audience } from '../server/realtime/hub';
-import { skippingClock } from '../server/testing/clocks';
-import { type TestAgent, TestServer } from '../server/testing/server';
+import type { TestAgent } from '../server/testing/server';
 import { inspect } from './support/access';
-import { launchBrowser, screens } from './support/browser';
+import { screens } from './support/browser';
 import {
   button,
   callAsCustomer,
@@ -21,24 +13,18 @@ import {
   joinByLink,
   untilInCall,
 } from './support/customer';
+import {
+  browser,
+  browserForFile,
+  server,
+  serverForEachTest,
+} from './support/fixture';
 import { expectMediaToEnd, expectMediaToFlow, tileOf } from './support/media';
 
 // The agents here are sockets without a camera; guests bring the real video.
 
-let browser: Browser;
-let server: TestServer;
-
-beforeAll(async () => {
-  browser = await launchBrowser({ cameras: 2 });
-});
-afterAll(() => browser.close());
-beforeEach(async () => {
-  server = await TestServer.start({ clock: skippingClock() });
-});
-afterEach(async () => {
-  await Promise.all(browser.contexts().map(context => context.close()));
-  await server.stop();
-});
+browserForFile({ cameras: 2 });
+serverForEachTest();
 
 const call = (device: Browser | Page, name?: string) =>
   callAsCustomer(device, server.url, server.org.slug, { name });

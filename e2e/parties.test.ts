@@ -1,43 +1,27 @@
-import type { Browser, Locator, Page } from 'playwright-core';
-import {
-  afterAll,
-  afterEach,
-  beforeAll,
-  beforeEach,
-  expect,
-  test,
-} from 'vitest';
+import type { Locator, Page } from 'playwright-core';
+import { expect, test } from 'vitest';
 import { periods } from '../protocol/limits';
-import { skippingClock } from '../server/testing/clocks';
-import { type TestAgent, TestServer } from '../server/testing/server';
+import type { TestAgent } from '../server/testing/server';
 import { inspect } from './support/access';
 import { AgentApp } from './support/agent';
-import { launchBrowser, screens } from './support/browser';
+import { screens } from './support/browser';
 import {
   callAsCustomer,
   hangUp,
   heading,
   joinByLink,
 } from './support/customer';
+import {
+  browser,
+  browserForFile,
+  server,
+  serverForEachTest,
+} from './support/fixture';
 import { expectMediaToEnd, expectMediaToFlow } from './support/media';
 
-let browser: Browser;
-let server: TestServer;
-
-beforeAll(async () => {
-  // Six people are thirty encoders on one machine.
-  browser = await launchBrowser({
-    capture: { width: 160, height: 90, frameRate: 5 },
-  });
-});
-afterAll(() => browser.close());
-beforeEach(async () => {
-  server = await TestServer.start({ clock: skippingClock() });
-});
-afterEach(async () => {
-  await Promise.all(browser.contexts().map(context => context.close()));
-  await server.stop();
-});
+// Six people are thirty encoders on one machine.
+browserForFile({ capture: { width: 160, height: 90, frameRate: 5 } });
+serverForEachTest();
 
 const says = (page: Page | Locator, text: string | RegExp) =>
   page.getByText(text).waitFor();

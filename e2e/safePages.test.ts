@@ -1,17 +1,20 @@
-import { expect, onTestFinished, test } from 'vitest';
-import { skippingClock } from '../server/testing/clocks';
-import { startServer } from '../server/testing/setup';
+import { expect, test } from 'vitest';
 import { inspect } from './support/access';
 import { AgentApp } from './support/agent';
-import { launchBrowser } from './support/browser';
 import { callAsCustomer, openPanel } from './support/customer';
+import {
+  browser,
+  browserForFile,
+  server,
+  serverForEachTest,
+} from './support/fixture';
 
 const MARKUP = '<img src=x onerror=alert(1)>';
 
+browserForFile();
+serverForEachTest();
+
 test('from sign-in to Recent, markup stays text and no page breaks its own policy', async () => {
-  const server = await startServer({ clock: skippingClock() });
-  const browser = await launchBrowser();
-  onTestFinished(() => browser.close());
   const agent = await server.addAgent(`Ada ${MARKUP}`, {
     skills: { [MARKUP]: 5 },
   });

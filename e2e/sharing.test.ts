@@ -1,6 +1,6 @@
-import type { Browser, Locator, Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 import sharp from 'sharp';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   guide,
   lockedPdf,
@@ -11,7 +11,7 @@ import { skippingClock } from '../server/testing/clocks';
 import { startServer } from '../server/testing/setup';
 import { inspect } from './support/access';
 import { AgentApp } from './support/agent';
-import { launchBrowser, screens } from './support/browser';
+import { screens } from './support/browser';
 import {
   button,
   callAsCustomer,
@@ -19,13 +19,10 @@ import {
   openPanel,
   untilInCall,
 } from './support/customer';
+import { browser, browserForFile } from './support/fixture';
 import { readFlows } from './support/media';
 
-let browser: Browser;
-beforeAll(async () => {
-  browser = await launchBrowser({ args: ['--ignore-certificate-errors'] });
-});
-afterAll(() => browser.close());
+browserForFile({ args: ['--ignore-certificate-errors'] });
 
 /** A supervisor at the workstation, and another site that the server may reach. */
 async function openDesk() {
@@ -36,9 +33,6 @@ async function openDesk() {
   });
   const ada = await server.addAgent('Ada Okafor', { role: 'supervisor' });
   const app = await AgentApp.available(browser, server, ada);
-  onTestFinished(async () => {
-    await Promise.all(browser.contexts().map(context => context.close()));
-  });
   async function answerCall(screen = screens.phone) {
     const customer = await callAsCustomer(
       browser,
