@@ -2,7 +2,7 @@
 import { spawn } from 'node:child_process';
 import { watch } from 'node:fs';
 import { join } from 'node:path';
-import { buildStale, root } from './lib/bundles';
+import { buildStale, pageSources, root } from './lib/bundles';
 import {
   applyPatches,
   fail,
@@ -17,7 +17,6 @@ import {
 type Simulator = { name: string; udid: string; state: string };
 
 const SERVER_PORT = 'tcp:3000';
-const PAGE_SOURCES = ['src', 'web', 'customer', 'media', 'cobrowse', 'client'];
 
 /** Starts a program that lives as long as this one. If it ends first, so does this. */
 function keepRunning(script: string, ...args: string[]): void {
@@ -33,8 +32,8 @@ async function startServer(): Promise<void> {
   await buildStale();
   keepRunning('bin/video-desk.js', 'serve', '--sample');
   let building = Promise.resolve();
-  for (const folder of PAGE_SOURCES) {
-    watch(join(root, folder), { recursive: true }, () => {
+  for (const source of pageSources) {
+    watch(source, { recursive: true }, () => {
       building = building.then(() => buildStale()).catch(console.error);
     });
   }

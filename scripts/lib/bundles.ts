@@ -20,17 +20,30 @@ const SHARED = ['protocol', 'package-lock.json', 'patches'];
 /** Each bundle's folder under `dist`, the part that holds its Vite config, and what else it is made of. */
 const bundles = {
   server: { part: 'server', inputs: [] },
-  stage: { part: 'media', inputs: [] },
+  stage: { part: 'media', inputs: ['assets'] },
   cobrowse: { part: 'cobrowse', inputs: [] },
   customer: {
     part: 'customer',
-    inputs: ['client', 'media', 'cobrowse', 'pdf'],
+    inputs: ['client', 'media', 'cobrowse', 'pdf', 'assets'],
   },
-  agent: { part: 'web', inputs: ['App.tsx', 'src', 'client', 'pdf', 'assets'] },
+  agent: {
+    part: 'web',
+    inputs: ['App.tsx', 'src', 'client', 'cobrowse', 'pdf', 'assets'],
+  },
 };
 
 export type BundleName = keyof typeof bundles;
-export const bundleNames = Object.keys(bundles) as BundleName[];
+const bundleNames = Object.keys(bundles) as BundleName[];
+
+function sourcesOf(name: BundleName): string[] {
+  const { part, inputs } = bundles[name];
+  return [part, ...inputs, ...SHARED].map(source => join(root, source));
+}
+
+/** Every file and folder that a page is made of. */
+export const pageSources = new Set(
+  bundleNames.filter(name => name !== 'server').flatMap(sourcesOf),
+);
 
 function lastChange(path: string): number {
   const stats = statSync(path, { throwIfNoEntry: false });
@@ -73,14 +86,9 @@ export async function buildStale(
 ): Promise<void> {
   linkDependencies();
   for (const name of names) {
-    const { part, inputs } = bundles[name];
     const outDir = join(distDir, name);
     const stamp = join(outDir, '.built');
-    const changedAt = Math.max(
-      ...[part, ...inputs, ...SHARED].map(input =>
-        lastChange(join(root, input)),
-      ),
-    );
+    const changedAt = Math.max(...sourcesOf(name).map(lastChange));
     if (existsSync(stamp) && statSync(stamp).mtimeMs > changedAt) {
       continue;
     }
@@ -92,7 +100,7 @@ export async function buildStale(
     const { NODE_ENV } = process.env;
     process.env.NODE_ENV = 'production';
     await build({
-      configFile: join(root, part, 'vite.config.mts'),
+      configFile: join(root, bundles[name].part, 'vite.config.mts'),
       logLevel: 'warn',
       build: { outDir, emptyOutDir: false },
     });
