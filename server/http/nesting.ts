@@ -1,6 +1,6 @@
 import { Refusal } from '../../protocol/errors';
 
-export const MAX_NESTING = 16;
+const MAX_NESTING = 16;
 
 function exceeds(value: unknown, levels: number): boolean {
   if (typeof value !== 'object' || !value || ArrayBuffer.isView(value)) {
