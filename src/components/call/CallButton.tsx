@@ -61,7 +61,7 @@ export function CallButton({
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    flexBasis: 64,
+    flexBasis: 60,
     maxWidth: 76,
     alignItems: 'center',
     gap: space.xs,

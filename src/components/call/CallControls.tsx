@@ -130,6 +130,11 @@ const styles = StyleSheet.create({
     paddingBottom: space.md,
   },
   // Six to a row, so that End is not left alone on the second.
-  twoRows: { width: '100%', maxWidth: 448, alignSelf: 'center' },
+  twoRows: {
+    width: '100%',
+    maxWidth: 414,
+    alignSelf: 'center',
+    paddingHorizontal: 0,
+  },
   gap: { flexGrow: 1 },
 });

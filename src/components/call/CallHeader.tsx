@@ -59,14 +59,16 @@ export function CallHeader({
           </Text>
         ) : null}
       </View>
-      {online && <QualityMeter />}
-      <Clock
-        since={session.startedAt}
-        variant="rowTitle"
-        color="onInk"
-        testID="call-time"
-      />
-      <StatusBadge status={status} />
+      <View style={styles.state}>
+        {online && <QualityMeter />}
+        <Clock
+          since={session.startedAt}
+          variant="rowTitle"
+          color="onInk"
+          testID="call-time"
+        />
+        <StatusBadge status={status} />
+      </View>
     </View>
   );
 }
@@ -75,11 +77,16 @@ const styles = StyleSheet.create({
   header: {
     minHeight: 60,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.lg,
+    alignContent: 'center',
+    columnGap: space.lg,
+    rowGap: space.xs,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  words: { flex: 1 },
+  // In a narrow window the name keeps a line to itself, and the call's state goes below it.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  state: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
   quality: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });
