@@ -16,7 +16,7 @@ import {
   tileOf,
 } from './support/media';
 
-browserForFile({ allowMedia: false });
+browserForFile({ allowMedia: false, cameras: 2 });
 serverForEachTest({ onDisk: true });
 
 /** Long enough that only the test's own skip of the server's clock ends an offer. */
@@ -88,6 +88,24 @@ test('acceptance checks 1, 3 and 4: the best agent is rung, talks in fullscreen,
   await page.setViewportSize(screens.portrait.viewport);
   await expect.poll(gaps).toEqual({ beside: false, below: true });
   await inspect(page, 'notes-portrait');
+
+  // A narrow window shows the whole name, and all eleven controls in two rows.
+  await page.setViewportSize(screens.phone.viewport);
+  await b.button('Switch camera').waitFor();
+  await expect
+    .poll(() =>
+      b.controls
+        .getByRole('button')
+        .evaluateAll(
+          all => new Set(all.map(one => one.getBoundingClientRect().top)).size,
+        ),
+    )
+    .toBe(2);
+  expect(
+    await page
+      .getByRole('heading', { name: 'Carmen Ruiz' })
+      .evaluate(name => name.scrollWidth - name.clientWidth),
+  ).toBe(0);
   await page.setViewportSize(screens.landscape.viewport);
 
   // Check 4. The three seconds are counted exactly in the Jest suite.
@@ -113,6 +131,12 @@ test('acceptance checks 1, 3 and 4: the best agent is rung, talks in fullscreen,
       return panel.isVisible();
     })
     .toBe(true);
+  // A click on the video gives its frame the keys, Escape among them.
+  await b.button('Fullscreen').click();
+  await panel.waitFor({ state: 'hidden' });
+  await video.click();
+  await page.keyboard.press('Escape');
+  await panel.waitFor();
   expect(await stage.evaluate(() => 'kept' in window)).toBe(true);
 
   await b.end();
@@ -143,6 +167,8 @@ test('acceptance checks 1, 3 and 4: the best agent is rung, talks in fullscreen,
   expect((await ben.must('GET', '/calls')).items).toMatchObject([
     { outcome: 'followup', notes: '' },
   ]);
+  await b.button('Back').press('Enter');
+  await row.and(page.locator(':focus')).waitFor();
   expect(b.errors).toEqual([]);
 });
 

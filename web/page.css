@@ -15,7 +15,12 @@ body,
   outline-offset: -1px;
 }
 
-/* A dialog or a panel holds the focus only so that Tab starts inside it. */
-[tabindex='-1']:is([role='dialog'], [role='alertdialog'], [role='region']) {
+/* A dialog, a panel or a screen holds the focus only so that Tab starts inside it. */
+[tabindex='-1']:is(
+    [role='dialog'],
+    [role='alertdialog'],
+    [role='region'],
+    [role='main']
+  ) {
   outline: none;
 }

@@ -11,6 +11,7 @@ import { ContactEditScreen } from '../screens/ContactEditScreen';
 import { WrapUpScreen } from '../screens/WrapUpScreen';
 import { colors } from '../theme';
 import { Main } from './Main';
+import { pushedLayout } from './pushedLayout';
 import type { Routes } from './routes';
 import { WrapUpOpener } from './WrapUpOpener';
 
@@ -42,18 +43,20 @@ function RootStack(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Main} />
-        <Stack.Screen
-          name="WrapUp"
-          component={WrapUpScreen}
-          options={{ animation: 'none' }}
-        />
-        <Stack.Screen name="CallDetail" component={CallDetailScreen} />
-        <Stack.Screen name="ContactEdit" component={ContactEditScreen} />
-        <Stack.Screen name="ConnectionLog">
-          {({ navigation }) => (
-            <ConnectionLogScreen onBack={navigation.goBack} />
-          )}
-        </Stack.Screen>
+        <Stack.Group screenLayout={pushedLayout}>
+          <Stack.Screen
+            name="WrapUp"
+            component={WrapUpScreen}
+            options={{ animation: 'none' }}
+          />
+          <Stack.Screen name="CallDetail" component={CallDetailScreen} />
+          <Stack.Screen name="ContactEdit" component={ContactEditScreen} />
+          <Stack.Screen name="ConnectionLog">
+            {({ navigation }) => (
+              <ConnectionLogScreen onBack={navigation.goBack} />
+            )}
+          </Stack.Screen>
+        </Stack.Group>
       </Stack.Navigator>
       {ready && <WrapUpOpener />}
     </NavigationContainer>

@@ -4,6 +4,7 @@ import {
   useEffect,
   useRef,
 } from 'react';
+import { hearKeysIn } from './keys.web';
 import type { StageFrameProps } from './StageFrame.types';
 
 export function StageFrame({
@@ -31,6 +32,7 @@ export function StageFrame({
       src={url}
       title={title}
       allow="camera; microphone; display-capture; autoplay"
+      onLoad={({ currentTarget }) => hearKeysIn(currentTarget.contentDocument)}
       style={style}
     />
   );

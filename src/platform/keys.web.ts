@@ -5,21 +5,24 @@ const TAB_STOPS = 'a[href], button, input, select, textarea, [tabindex]';
 
 const backListeners: (() => void)[] = [];
 
-// In the capture phase, since a text field keeps its keys to itself.
-addEventListener(
-  'keydown',
-  event => {
-    const target = event.target as HTMLElement;
-    if (event.key === 'Escape' && !event.isComposing) {
-      backListeners.at(-1)?.();
-    } else if (event.key === ' ' && /^(radio|tab)$/.test(target.role ?? '')) {
-      // react-native-web lets Space press only buttons.
-      event.preventDefault();
-      target.click();
-    }
-  },
-  { capture: true },
-);
+function onKeyDown(event: KeyboardEvent): void {
+  const target = event.target as HTMLElement;
+  if (event.key === 'Escape' && !event.isComposing) {
+    backListeners.at(-1)?.();
+  } else if (event.key === ' ' && /^(radio|tab)$/.test(target.role ?? '')) {
+    // react-native-web lets Space press only buttons.
+    event.preventDefault();
+    target.click();
+  }
+}
+
+/** A frame of the app's own needs this too, since a click in it takes the keys from the page. */
+export function hearKeysIn(page: Document | null): void {
+  // In the capture phase, since a text field keeps its keys to itself.
+  page?.addEventListener('keydown', onKeyDown, { capture: true });
+}
+
+hearKeysIn(document);
 
 /** Escape. The newest listener alone hears it. */
 export function onBackKey(listener: () => void): () => void {
