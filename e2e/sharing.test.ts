@@ -237,6 +237,12 @@ test('a customer chats, sends a photo and shares a screen, and a supervisor eras
   await inspect(page, 'chat');
   await inspect(customer, 'customer-chat');
 
+  // By keyboard: Escape hands the focus back to the panel's button, and Enter hands it over again.
+  await customer.keyboard.press('Escape');
+  await theirChat.waitFor({ state: 'hidden' });
+  await customer.keyboard.press('Enter');
+  await theirChat.and(customer.locator(':focus')).waitFor();
+
   const sending = await openPanel(customer, 'Share');
   await chooseFile(
     customer,

@@ -1,10 +1,9 @@
-import { close } from 'ionicons/icons';
 import type { ComponentType, JSX } from 'preact';
 import { useEffect, useErrorBoundary, useState } from 'preact/hooks';
 import { Control } from '../call/Control';
 import { t } from '../strings';
-import { Icon } from '../ui/Icon';
 import type { PanelProps } from './contract';
+import { PanelFrame } from './PanelFrame';
 import type { Panel } from './registry';
 import type { PanelSet } from './usePanels';
 
@@ -39,21 +38,9 @@ export function Panels({ panels, ...call }: Props & CallProps): JSX.Element {
       {panels.all.map(({ id, load, handles }) => {
         const open = panels.open?.id === id;
         return (
-          <section key={id} class="panel" aria-label={t(id)} hidden={!open}>
-            <header>
-              <h2>{t(id)}</h2>
-              <button
-                class="icon-button"
-                aria-label={t('close')}
-                onClick={handles.hide}
-              >
-                <Icon src={close} />
-              </button>
-            </header>
-            <div class="panel-body">
-              <PanelBody load={load} open={open} {...call} {...handles} />
-            </div>
-          </section>
+          <PanelFrame key={id} title={t(id)} open={open} onClose={handles.hide}>
+            <PanelBody load={load} open={open} {...call} {...handles} />
+          </PanelFrame>
         );
       })}
     </>

@@ -75,7 +75,7 @@ button:disabled {
   cursor: default;
 }
 
-:focus-visible:where(:not(h1)) {
+:focus-visible:where(:not(h1, section)) {
   outline: 2px solid var(--link);
   outline-offset: 2px;
 }
