@@ -34,7 +34,7 @@ export const records = {
     review: 'Review',
     discard: 'Discard mine',
     conflict: 'Other notes were saved for this call before yours arrived.',
-    theirs: 'Saved {{time}} · {{outcome}}',
+    theirs: '{{time}} · {{outcome}}',
     keepBoth: 'Keep both',
     keepMine: 'Replace with mine',
   },
