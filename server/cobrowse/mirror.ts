@@ -62,7 +62,7 @@ export class Mirror {
 
   publish(sessionId: string, update: Update): void {
     this.apply(sessionId, update);
-    if (this.context.config.redisUrl) {
+    if (this.context.hub.clustered) {
       this.context.hub.io.serverSideEmit(BETWEEN_NODES, sessionId, update);
     }
   }

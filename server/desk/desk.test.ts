@@ -59,3 +59,23 @@ test('someone whose disconnection could not be stored is still timed out', async
     statusReason: 'connection_lost',
   });
 });
+
+test('events trail the commits by one at most, however many there are', async () => {
+  const server = await startServer();
+  const { desk } = server.app.context;
+  const EVENTS = 3000;
+  let sent = 0;
+
+  // Each asks for the next, which therefore has a commit of its own.
+  const chain = (length: number) =>
+    new Promise<number>(resolve =>
+      desk.run(server.org.id, async change => {
+        for (let count = 0; count < EVENTS; count += 1) {
+          change.afterCommit(() => (sent += 1));
+        }
+        resolve(length > 1 ? chain(length - 1) : sent);
+      }),
+    );
+
+  expect(await chain(5)).toBeGreaterThanOrEqual(3 * EVENTS);
+});

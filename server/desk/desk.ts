@@ -13,8 +13,8 @@ type DeskEvents = {
   /** Someone's seat ended, in a command that has committed on this node. */
   departure: [ParticipantRow];
   queueChanged: [orgId: string];
-  /** A socket has closed and the database could not be told. */
-  presenceLost: [];
+  /** A command that nobody will repeat has failed, so the database is behind the sockets. */
+  outOfStep: [];
 };
 
 const COMMANDS_PER_COMMIT = 32;
@@ -69,21 +69,22 @@ export class Desk extends EventEmitter<DeskEvents> {
     );
   }
 
+  /** For a command with no caller to hear of its failure. */
+  runUnasked(
+    orgId: string,
+    command: (change: Change) => Promise<void>,
+  ): Promise<void> {
+    return this.run(orgId, command).catch((error: unknown) => {
+      this.parts.log.error({ err: error, orgId }, 'a command was lost');
+      this.emit('outOfStep');
+    });
+  }
+
   /** Resolves once every command asked for so far has finished. */
   async idle(): Promise<void> {
     await this.acknowledgements.idle();
     await this.commands.idle();
     await this.effects.idle();
-  }
-
-  /** For work of the desk's own, where there is no caller to hear of a failure. */
-  private runUnasked(
-    orgId: string,
-    command: (change: Change) => Promise<void>,
-  ): Promise<void> {
-    return this.run(orgId, command).catch((error: unknown) =>
-      this.parts.log.error({ err: error, orgId }, 'offers were not updated'),
-    );
   }
 
   private async serve(orgId: string, jobs: Job[]): Promise<void> {
@@ -94,11 +95,14 @@ export class Desk extends EventEmitter<DeskEvents> {
         jobs,
         change => this.announce(change),
       );
+      if (routing === 'finished') {
+        effects.push(() => this.emit('queueChanged', orgId));
+      }
+      // Events trail by one commit at most, or an offer could run out before it was sent.
+      await this.effects.drained(orgId);
       effects.forEach(effect => this.effects.add(orgId, effect));
-      if (routing === 'unfinished') {
+      if (routing === 'unfinished' && !this.closing) {
         void this.runUnasked(orgId, async change => change.reroute());
-      } else if (routing === 'finished') {
-        this.emit('queueChanged', orgId);
       }
     } catch (error) {
       jobs.forEach(job => job.reject(error));

@@ -30,6 +30,10 @@ export class Lines<Job> {
     }
   }
 
+  async drained(key: string): Promise<void> {
+    await this.lines.get(key)?.drained;
+  }
+
   async idle(): Promise<void> {
     await Promise.all([...this.lines.values()].map(({ drained }) => drained));
   }

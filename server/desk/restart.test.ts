@@ -1,15 +1,11 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
-import { startServer } from '../testing/setup';
+import { expect, test } from 'vitest';
+import { scratchFolder, startServer } from '../testing/setup';
 
 const SECOND = 1000;
 const HOUR = 3600 * SECOND;
 
 async function startDurableServer() {
-  const dataDir = mkdtempSync(join(tmpdir(), 'video-desk-'));
-  onTestFinished(() => rmSync(dataDir, { recursive: true }));
+  const dataDir = scratchFolder();
   const server = await startServer({ dataDir });
   /** Down for an hour, which no deadline here would survive if it counted. */
   const restart = () => server.restart(() => server.clock.advance(HOUR));

@@ -49,7 +49,7 @@ export async function keepTime(context: Context): Promise<() => Promise<void>> {
     beatAt = clock.now();
   }
 
-  desk.on('presenceLost', () => {
+  desk.on('outOfStep', () => {
     joined = false;
   });
 

@@ -25,7 +25,8 @@ export const audience = {
 export function peerOf(
   socket: DeskSocket,
 ): { room: string; id: string; seated: boolean } | null {
-  for (const name of socket.rooms) {
+  // The latest counts: from another node, the end of an offer can overtake its start.
+  for (const name of [...socket.rooms].reverse()) {
     const [kind, room, id] = name.split(':');
     if (kind === 'peer' && room && id) {
       return { room, id, seated: socket.rooms.has(audience.session(room)) };

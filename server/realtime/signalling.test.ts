@@ -2,6 +2,7 @@ import { createHmac } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { roomOf } from '../../client/deskState';
 import { startServer } from '../testing/setup';
+import { audience } from './hub';
 
 const signalToPeer = (client, room = roomOf(client.state)!) =>
   client.ask('signal', {
@@ -97,4 +98,16 @@ test('relay credentials are short-lived, come only with an offer or a seat, and 
     data.iceTransportPolicy,
     roomOf(customer.state)?.ice.iceTransportPolicy,
   ]).toEqual(['relay', 'all']);
+});
+
+test('a room left over from an earlier offer does not stand in the way of the next call', async () => {
+  const server = await startServer();
+  const agent = await server.availableAgent('Ada');
+  server.app.context.hub.admit(agent.id, [audience.peer('earlier', 'offer')]);
+  const customer = await server.caller('Carmen');
+  const { id: room } = await server.accept(agent);
+
+  expect(
+    await agent.ask('signal', { room, to: customer.id, data: {} }),
+  ).toMatchObject({ ok: true });
 });

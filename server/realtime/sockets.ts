@@ -101,12 +101,7 @@ export function serveSockets(context: Context, commands: CommandTable): void {
       if (!desk.closing) {
         const disconnected =
           kind === 'agent' ? agentDisconnected : visitorDisconnected;
-        desk
-          .run(orgId, change => disconnected(change, id, socket))
-          .catch((error: unknown) => {
-            refusalFor(error, log);
-            desk.emit('presenceLost');
-          });
+        void desk.runUnasked(orgId, change => disconnected(change, id, socket));
       }
     });
   });
