@@ -119,7 +119,9 @@ export class Mesh {
 
   resume(): void {
     this.renewal = null;
-    this.links.forEach(link => link.resume());
+    this.room.peers.forEach(({ id, connected }) =>
+      this.links.get(id)?.resume(connected),
+    );
   }
 
   close(): void {

@@ -107,8 +107,8 @@ export class PeerLink {
   }
 
   /** The socket is back, perhaps from another address. */
-  resume(): void {
-    const remedy = this.watchdog.socketReturned();
+  resume(peerConnected: boolean): void {
+    const remedy = this.watchdog.socketReturned(peerConnected);
     if (remedy) {
       this.handshake[remedy]();
     }

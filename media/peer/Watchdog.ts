@@ -5,7 +5,8 @@ export const TICK_MS = 500;
 
 const TICKS = {
   stalled: 3,
-  inDoubt: 2,
+  inDoubt: 3,
+  stalledInDoubt: 2,
   routesDropped: 10,
   repeat: 2,
   restart: 10,
@@ -44,7 +45,7 @@ export class Watchdog {
    * The socket has been replaced, so a silent path may mean a new address. After a short outage an
    * ICE restart goes on trying the dead routes for seconds, and a new connection is surer.
    */
-  socketReturned(): Remedy | null {
+  socketReturned(peerCanAnswer: boolean): Remedy | null {
     if (this.path === 'connecting') {
       return 'repeat';
     }
@@ -52,7 +53,7 @@ export class Watchdog {
       this.restarted();
       return 'restartIce';
     }
-    this.ticksInDoubt = TICKS.inDoubt;
+    this.ticksInDoubt = peerCanAnswer ? TICKS.inDoubt : 0;
     return null;
   }
 
@@ -70,7 +71,10 @@ export class Watchdog {
   silentTick(): Remedy | null {
     this.silentTicks += 1;
     this.ticksSinceRestart += 1;
-    if (this.ticksInDoubt > 0 || this.silentTicks % TICKS.startOver === 0) {
+    const hasMoved =
+      this.ticksInDoubt > 0 && this.silentTicks >= TICKS.stalledInDoubt;
+    this.ticksInDoubt -= 1;
+    if (hasMoved || this.silentTicks % TICKS.startOver === 0) {
       this.restarted();
       return 'startOver';
     }

@@ -88,30 +88,35 @@ describe('the watchdog', () => {
   });
 
   test.each([
-    [0, [null, 'startOver']],
-    [4, [null, 'startOver']],
-    [10, ['restartIce', null]],
+    [0, true, [null, null, 'startOver']],
+    [4, true, [null, 'startOver', 'repeat']],
+    [10, true, ['restartIce', null, 'repeat']],
+    [0, false, [null, null, null, 'restartIce']],
   ])(
-    'when the socket returns after %i silent ticks and the path does not: %j',
-    (ticks, remedies) => {
+    'when the socket returns after %i silent ticks, with the peer connected (%s), and the path does not: %j',
+    (ticks, peerConnected, remedies) => {
       const watchdog = new Watchdog();
       watchdog.heard();
       silence(watchdog, ticks);
-      expect([watchdog.socketReturned(), watchdog.silentTick()]).toEqual(
-        remedies,
-      );
+      expect([
+        watchdog.socketReturned(peerConnected),
+        ...silence(watchdog, remedies.length - 1),
+      ]).toEqual(remedies);
       expect(
-        silence(watchdog, 8).filter(remedy => remedy && remedy !== 'repeat'),
+        silence(watchdog, 7).filter(remedy => remedy && remedy !== 'repeat'),
       ).toEqual([]);
     },
   );
 
-  test('leaves alone a path that outlived the socket, as in a restart of the server', () => {
+  test('leaves alone a path that outlived the socket, through a brief stall and a later one', () => {
     const watchdog = new Watchdog();
     watchdog.heard();
-    expect(watchdog.socketReturned()).toBeNull();
+    expect([watchdog.socketReturned(true), watchdog.silentTick()]).toEqual([
+      null,
+      null,
+    ]);
     watchdog.heardTick();
-    watchdog.heardTick();
+    watchdog.heard();
     expect(silence(watchdog, 2)).toEqual([null, null]);
   });
 
