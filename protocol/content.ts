@@ -25,7 +25,7 @@ export const Title = z
 
 /** A file's name as a title, which may be empty. */
 export function titleFromFileName(name: string): string {
-  const tidy = tidyLine(name.replace(/\.\w{1,5}$/, ''));
+  const tidy = tidyLine(name.replace(/\.[a-z]\w{1,4}$/i, ''));
   // A cut must not leave half of a surrogate pair.
   return tidy
     .slice(0, contentLimits.titleLength)

@@ -18,7 +18,11 @@ export async function identifyFile(bytes: Buffer): Promise<CheckedFile> {
   }
   // The detector throws on some files that end early.
   const found = await fileTypeFromBuffer(bytes).catch(() => undefined);
-  const mediaType = found?.mime.replace('apng', 'png') ?? '';
+  // Readers allow a PDF's header anywhere in its first kilobyte, and some scanners use that.
+  const isLatePdf = !found && bytes.subarray(0, 1024).includes('%PDF-');
+  const mediaType = isLatePdf
+    ? 'application/pdf'
+    : found?.mime.replace('apng', 'png') ?? '';
   if (!mediaTypes.includes(mediaType)) {
     throw new Refusal(
       mediaType.startsWith('image/hei') ? 'file_heic' : 'file_unsupported',

@@ -153,6 +153,21 @@ test('a file that would not open is refused with its cause, and nothing is kept'
   );
 });
 
+test.each([
+  ['Scan "1".pdf', '', 'Scan "1"'],
+  ['Rechnung v1.2', '', 'Rechnung v1.2'],
+  ['Form.PDF', '\r\n', 'Form'],
+])(
+  'a PDF named %s, with %j before its header, is titled %s',
+  async (name, before, title) => {
+    const { boss } = await library();
+    const bytes = Buffer.concat([Buffer.from(before), guide]);
+    expect(
+      (await upload(boss, '/content/uploads', bytes, name)).body,
+    ).toMatchObject({ type: 'pdf', title });
+  },
+);
+
 test('a file of exactly 25 MB is kept whole, in the database', async () => {
   const { server, boss } = await library();
   const largest = Buffer.concat([await rotatedPhoto()], MAX_FILE_BYTES);

@@ -22,9 +22,11 @@ export async function readUpload(
   });
   const file = await checkFile(bytes, metadata);
   const field = part.fields.title;
+  // Browsers send a quotation mark in a file's name as %22.
+  const name = part.filename?.replaceAll('%22', '"') ?? '';
   const title =
     field && 'value' in field
       ? field.value
-      : titleFromFileName(part.filename ?? '') || file.mediaType;
+      : titleFromFileName(name) || file.mediaType;
   return { ...file, title: parseInput(Title, title) };
 }
