@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { PageQuery } from './fields';
 
-export const SEARCH_LENGTH = 200;
+const SEARCH_LENGTH = 200;
 
 /** A page of a list, narrowed to what matches `q`. */
 export const SearchQuery = z.extend(PageQuery, {

@@ -1,13 +1,10 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import Provider from 'oidc-provider';
 import { expect, onTestFinished, test } from 'vitest';
 import { randomToken } from '../secrets';
 import { freePort } from '../testing/ports';
-import { startServer } from '../testing/setup';
+import { scratchFolder, startServer } from '../testing/setup';
 import { refresh, signIn, SignInAttempt } from '../testing/signIn';
 
 const WORKING_DAY = 16 * 60 * 60 * 1000;
@@ -148,8 +145,7 @@ test('there are no passwords, and signing out or the end of the day ends the tok
 });
 
 test('a sign-in from the time of passwords also ends with the day', async () => {
-  const dataDir = mkdtempSync(join(tmpdir(), 'video-desk-issuer-'));
-  onTestFinished(() => rmSync(dataDir, { recursive: true }));
+  const dataDir = scratchFolder();
   const server = await startServer({ dataDir });
   const agent = await server.addAgent('Ada');
   const password = await server.passwordFor(agent);

@@ -1,8 +1,5 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
-import { startServer } from '../testing/setup';
+import { expect, test } from 'vitest';
+import { scratchFolder, startServer } from '../testing/setup';
 import { MOST_IN_FLIGHT } from './outlet';
 import {
   browsingCall,
@@ -241,8 +238,7 @@ test('a customer who waits alone for the next agent leads meanwhile', async () =
 });
 
 test('a restart keeps the leader, the address and the gateway host, and the call’s end erases them', async () => {
-  const dataDir = mkdtempSync(join(tmpdir(), 'cobrowse-'));
-  onTestFinished(() => rmSync(dataDir, { recursive: true, force: true }));
+  const dataDir = scratchFolder();
   const server = await startServer({ dataDir });
   const { agent, customer, session } = await browsingCall(server);
   const { leaderId, url, turn, frameOrigin } = stateOf(customer);

@@ -1,8 +1,7 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
-import { startServer } from '../testing/setup';
+import { expect, test } from 'vitest';
+import { scratchFolder, startServer } from '../testing/setup';
 import { SignInAttempt } from '../testing/signIn';
 
 test("another site's page can neither write, sign in nor open a socket", async () => {
@@ -30,8 +29,7 @@ test("another site's page can neither write, sign in nor open a socket", async (
 });
 
 test('every page has a policy that allows no inline script and no framing by other sites', async () => {
-  const distDir = mkdtempSync(join(tmpdir(), 'video-desk-pages-'));
-  onTestFinished(() => rmSync(distDir, { recursive: true }));
+  const distDir = scratchFolder();
   for (const name of ['agent', 'stage', 'cobrowse', 'customer']) {
     mkdirSync(join(distDir, name));
     writeFileSync(join(distDir, name, 'index.html'), '<!doctype html>');

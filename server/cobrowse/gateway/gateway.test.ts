@@ -1,12 +1,11 @@
 import { once } from 'node:events';
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { type IncomingMessage, request, type RequestListener } from 'node:http';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { startServer } from '../../testing/setup';
+import { scratchFolder, startServer } from '../../testing/setup';
 import {
   browsingCall,
   does,
@@ -34,8 +33,7 @@ async function mockSite(
 
 /** A call in which the agent has opened a mock site, and a browser's way to its gateway host. */
 async function relaying(handle?: RequestListener, cobrowse = {}) {
-  const distDir = mkdtempSync(join(tmpdir(), 'gateway-'));
-  onTestFinished(() => rmSync(distDir, { recursive: true }));
+  const distDir = scratchFolder();
   mkdirSync(join(distDir, 'cobrowse'));
   writeFileSync(join(distDir, 'cobrowse/bridge.js'), 'bridge()');
   const site = await mockSite(handle);
