@@ -2,6 +2,7 @@ import { Refusal } from '../../protocol/errors';
 import type { Handshake } from '../../protocol/events';
 import { periods } from '../../protocol/limits';
 import type { Db } from '../db/open';
+import { updateRow } from '../db/rows';
 import type { AgentRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { withdrawOfferOf } from '../offers/refuse';
@@ -39,11 +40,11 @@ export async function agentConnected(
 ): Promise<string | null> {
   const { tx } = change;
   const { socketId } = await getAgent(tx, agentId);
-  await tx
-    .updateTable('agents')
-    .set({ ...presence, responsive: 1, offlineAt: null })
-    .where('id', '=', agentId)
-    .execute();
+  await updateRow(tx, 'agents', agentId, {
+    ...presence,
+    responsive: 1,
+    offlineAt: null,
+  });
   // An offer that is still open reaches the app in its snapshot.
   await tx
     .updateTable('offers')
@@ -64,11 +65,11 @@ export async function agentSocketLost(
   const { status } = await getAgent(change.tx, agentId);
   const offlineAt =
     status === 'offline' ? null : change.now + periods.agentGrace;
-  await change.tx
-    .updateTable('agents')
-    .set({ socketId: null, nodeId: null, offlineAt })
-    .where('id', '=', agentId)
-    .execute();
+  await updateRow(change.tx, 'agents', agentId, {
+    socketId: null,
+    nodeId: null,
+    offlineAt,
+  });
   await holdSeat(change, agentId);
   change.reroute(agentId);
 }

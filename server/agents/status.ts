@@ -1,6 +1,7 @@
 import type { Updateable } from 'kysely';
 import type { Status } from '../../protocol/agents';
 import { limits } from '../../protocol/limits';
+import { updateRow } from '../db/rows';
 import type { Tables } from '../db/tables';
 import type { AgentRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
@@ -14,11 +15,7 @@ export async function updateAgent(
   agentId: string,
   update: AgentUpdate,
 ): Promise<void> {
-  await change.tx
-    .updateTable('agents')
-    .set(update)
-    .where('id', '=', agentId)
-    .execute();
+  await updateRow(change.tx, 'agents', agentId, update);
   change.agents.add(agentId);
 }
 

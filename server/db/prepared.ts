@@ -1,14 +1,12 @@
 import {
   type Compilable,
   type CompiledQuery,
-  type Insertable,
   type QueryResult,
   type RawBuilder,
   sql,
 } from 'kysely';
 import { fingerprint } from '../secrets';
 import type { Db } from './open';
-import type { Tables } from './tables';
 
 // Building a query costs more than SQLite takes to run it, so those on every call's path are
 // built once. `build` gets stand-ins for its arguments: it may bind them, and nothing else.
@@ -30,7 +28,7 @@ export const statementNames = new Map<string, string>();
 export const rowCount = (count: number): RawBuilder<number> =>
   sql`cast(${count} as integer)`;
 
-function prepare<Args extends unknown[], Row>(
+export function prepare<Args extends unknown[], Row>(
   build: Build<Args, Row>,
   arity = build.length - 1,
 ): Prepared<Args, QueryResult<Row>> {
@@ -60,33 +58,6 @@ export function write<Args extends unknown[]>(
   const run = prepare(build);
   return async (db, ...args) =>
     Number((await run(db, ...args)).numAffectedRows);
-}
-
-const inserts = new Map<string, Prepared<unknown[], unknown>>();
-
-/** Built once for each table and set of columns. */
-export async function insertRow<Table extends keyof Tables>(
-  db: Db,
-  table: Table,
-  row: Insertable<Tables[Table]>,
-): Promise<void> {
-  const columns = Object.keys(row);
-  const key = `${table} ${columns}`;
-  const insert =
-    inserts.get(key) ??
-    prepare(
-      (on, ...values: unknown[]) =>
-        on
-          .insertInto(table)
-          .values(
-            Object.fromEntries(
-              columns.map((column, index) => [column, values[index]]),
-            ) as never,
-          ),
-      columns.length,
-    );
-  inserts.set(key, insert);
-  await insert(db, ...Object.values(row));
 }
 
 export function allRows<Args extends unknown[], Row>(

@@ -19,7 +19,7 @@ type DeskEvents = {
 
 const COMMANDS_PER_COMMIT = 32;
 const ACKNOWLEDGEMENTS_PER_COMMAND = 1000;
-const EFFECTS_PER_TURN = 30;
+const EFFECTS_PER_TURN = 100;
 
 /**
  * Runs every command that changes calls or status, one after another for each organisation.

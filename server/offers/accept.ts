@@ -1,5 +1,5 @@
 import type { Session } from '../../protocol/sessions';
-import { insertRow } from '../db/prepared';
+import { insertRow } from '../db/rows';
 import type { OfferRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { getRequest, leaveQueue } from '../routing/requests';

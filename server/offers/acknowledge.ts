@@ -1,5 +1,6 @@
 import { isAmong } from '../db/lists';
 import { write } from '../db/prepared';
+import { updateRow } from '../db/rows';
 import type { OfferRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import type { Receipt } from '../desk/ringer';
@@ -40,10 +41,6 @@ export async function offerUnacknowledged(
   change: Change,
   offer: OfferRow,
 ): Promise<void> {
-  await change.tx
-    .updateTable('agents')
-    .set({ responsive: 0 })
-    .where('id', '=', offer.agentId)
-    .execute();
+  await updateRow(change.tx, 'agents', offer.agentId, { responsive: 0 });
   await dropOffer(change, offer, 'unacknowledged');
 }

@@ -6,6 +6,7 @@ import type { WithdrawalReason } from '../../protocol/offers';
 import { isAmong, selectList } from '../db/lists';
 import type { Db } from '../db/open';
 import { write } from '../db/prepared';
+import { updateRow } from '../db/rows';
 import type { AgentRow, OfferRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { audience } from '../realtime/hub';
@@ -128,18 +129,15 @@ export async function closeOffer(
   reason: WithdrawalReason,
 ): Promise<void> {
   const { tx } = change;
-  await tx
-    .updateTable('offers')
-    // The card has served, and holds a name and a note.
-    .set({ state: reason, expiresAt: null, acknowledgeBy: null, card: '{}' })
-    .where('id', '=', offer.id)
-    .execute();
+  // The card has served, and holds a name and a note.
+  await updateRow(tx, 'offers', offer.id, {
+    state: reason,
+    expiresAt: null,
+    acknowledgeBy: null,
+    card: '{}',
+  });
   if (offer.requestId) {
-    await tx
-      .updateTable('requests')
-      .set({ state: 'waiting' })
-      .where('id', '=', offer.requestId)
-      .execute();
+    await updateRow(tx, 'requests', offer.requestId, { state: 'waiting' });
     change.visits.add(offer.requestId);
   }
   if (reason !== 'accepted') {

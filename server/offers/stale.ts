@@ -1,4 +1,5 @@
 import { type ErrorCode, Refusal } from '../../protocol/errors';
+import { maybeRow } from '../db/prepared';
 import type { OfferRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 
@@ -9,17 +10,20 @@ const refusalByState: Partial<Record<OfferRow['state'], ErrorCode>> = {
   caller_left: 'caller_left',
 };
 
+const findOwnOffer = maybeRow((db, agentId: string, id: string) =>
+  db
+    .selectFrom('offers')
+    .selectAll()
+    .where('id', '=', id)
+    .where('agentId', '=', agentId),
+);
+
 export async function getOwnOffer(
   { tx }: Change,
   agentId: string,
   offerId: string,
 ): Promise<OfferRow> {
-  const offer = await tx
-    .selectFrom('offers')
-    .selectAll()
-    .where('id', '=', offerId)
-    .where('agentId', '=', agentId)
-    .executeTakeFirst();
+  const offer = await findOwnOffer(tx, agentId, offerId);
   if (!offer) {
     throw new Refusal('not_found');
   }

@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 import type { Events } from '../../protocol/events';
 import type { Principal } from '../auth/principal';
@@ -36,6 +37,8 @@ export function peerOf(
 }
 
 const RESYNC = 'hub.resync';
+const TRICKLE = 'hub.trickle';
+const BATCH = { sockets: 100, pauseMs: 30 };
 
 /** Typed sending to people, on whichever node they are connected. */
 export class Hub {
@@ -46,6 +49,9 @@ export class Hub {
     this.io = io;
     this.clustered = clustered;
     io.on(RESYNC, () => this.resyncAll());
+    io.on(TRICKLE, (room: string, name: string, data: unknown) =>
+      this.trickle(room, name, data),
+    );
   }
 
   /** Those on this node. */
@@ -61,6 +67,18 @@ export class Hub {
     data: Events[Name],
   ): void {
     this.io.to(to).emit(name as string, data);
+  }
+
+  /** For a room of thousands, where one broadcast would hold up every call for half a second. */
+  emitGradually<Name extends keyof Events>(
+    room: string,
+    name: Name,
+    data: Events[Name],
+  ): void {
+    void this.trickle(room, name, data);
+    if (this.clustered) {
+      this.io.serverSideEmit(TRICKLE, room, name, data);
+    }
   }
 
   // A cluster adapter applies these only when its own message comes back, too late for the next emit.
@@ -99,6 +117,18 @@ export class Hub {
     for (const socket of this.io.sockets.sockets.values()) {
       socket.data.resyncing = true;
       socket.conn.close();
+    }
+  }
+
+  private async trickle(
+    room: string,
+    name: string,
+    data: unknown,
+  ): Promise<void> {
+    const ids = [...(this.io.sockets.adapter.rooms.get(room) ?? [])];
+    while (ids.length > 0) {
+      this.io.local.to(ids.splice(0, BATCH.sockets)).emit(name, data);
+      await pause(BATCH.pauseMs, undefined, { ref: false });
     }
   }
 }

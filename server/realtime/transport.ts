@@ -84,7 +84,7 @@ export function createSocketServer(
   const io: DeskServer = new Server(server, {
     transports: ['websocket'],
     serveClient: false,
-    pingInterval: 5000,
+    pingInterval: 10_000,
     pingTimeout: 5000,
     connectTimeout: 10_000,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,

@@ -35,7 +35,7 @@ export class QueueBoard {
   private async publishFor(orgId: string): Promise<number> {
     const { db, hub } = this.context;
     const skills = await readSkillCounts(db, orgId);
-    hub.emit(audience.agents(orgId), 'queue.counts', { skills });
+    hub.emitGradually(audience.agents(orgId), 'queue.counts', { skills });
 
     const queue = await db
       .selectFrom('requests')

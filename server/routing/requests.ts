@@ -3,7 +3,8 @@ import { Refusal } from '../../protocol/errors';
 import { limits, periods } from '../../protocol/limits';
 import type { Channel, RequestState } from '../../protocol/queue';
 import type { Db } from '../db/open';
-import { insertRow, maybeRow } from '../db/prepared';
+import { maybeRow } from '../db/prepared';
+import { insertRow, updateRow } from '../db/rows';
 import type { Tables } from '../db/tables';
 import type { RequestRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
@@ -68,11 +69,7 @@ async function updateRequest(
   id: string,
   update: RequestUpdate,
 ): Promise<void> {
-  await change.tx
-    .updateTable('requests')
-    .set(update)
-    .where('id', '=', id)
-    .execute();
+  await updateRow(change.tx, 'requests', id, update);
   change.visits.add(id);
   change.reroute();
 }
@@ -127,11 +124,7 @@ export async function leaveQueue(
     origin: null,
     ...update,
   });
-  await change.tx
-    .updateTable('visitors')
-    .set({ placeLostAt: null })
-    .where('id', '=', id)
-    .execute();
+  await updateRow(change.tx, 'visitors', id, { placeLostAt: null });
 }
 
 export async function holdAfterDecline(

@@ -1,4 +1,5 @@
 import type { AskState } from '../../protocol/sessions';
+import { updateRow } from '../db/rows';
 import type { InvitationRow, TransferRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { closeOfferWhere } from '../offers/ring';
@@ -28,11 +29,11 @@ export async function endTransfer(
 ): Promise<void> {
   const { tx } = change;
   await closeOfferWhere(change, 'transferId', transfer.id, state);
-  await tx
-    .updateTable('transfers')
-    .set({ state, expiresAt: null, note: null })
-    .where('id', '=', transfer.id)
-    .execute();
+  await updateRow(tx, 'transfers', transfer.id, {
+    state,
+    expiresAt: null,
+    note: null,
+  });
   announceTransfer(change, { ...transfer, state, expiresAt: null });
   const { requestId } = await getSession(tx, transfer.sessionId);
   if (transfer.toSkillId && requestId && state !== 'accepted') {
@@ -50,10 +51,6 @@ export async function endInvitation(
   state: Ending,
 ): Promise<void> {
   await closeOfferWhere(change, 'invitationId', id, state);
-  await change.tx
-    .updateTable('invitations')
-    .set({ state, expiresAt: null })
-    .where('id', '=', id)
-    .execute();
+  await updateRow(change.tx, 'invitations', id, { state, expiresAt: null });
   change.sessions.add(sessionId);
 }

@@ -3,6 +3,7 @@ import type { Departure } from '../../protocol/sessions';
 import type { VisitEnding } from '../../protocol/visits';
 import { beginWrapUp, setStatus } from '../agents/status';
 import { getAgent } from '../agents/views';
+import { updateRow } from '../db/rows';
 import type { ParticipantRow, SessionRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { closeOfferWhere } from '../offers/ring';
@@ -146,14 +147,10 @@ export async function settleSession(
       told: dialling ? unanswered : undefined,
     });
   }
-  await tx
-    .updateTable('sessions')
-    .set({
-      state: failed || (dialling && hasAgent) ? 'failed' : 'ended',
-      endedAt: now,
-    })
-    .where('id', '=', sessionId)
-    .execute();
+  await updateRow(tx, 'sessions', sessionId, {
+    state: failed || (dialling && hasAgent) ? 'failed' : 'ended',
+    endedAt: now,
+  });
 }
 
 /** Takes one person out, and ends the session if that leaves no call. */

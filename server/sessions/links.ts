@@ -3,6 +3,7 @@ import type { VisitorPass } from '../../protocol/queue';
 import type { Redemption } from '../../protocol/sessions';
 import type { Context } from '../context';
 import type { Db } from '../db/open';
+import { updateRow } from '../db/rows';
 import type { InvitationRow } from '../db/tables/desk';
 import { deliverLink } from '../delivery/courier';
 import type { Change } from '../desk/change';
@@ -87,11 +88,7 @@ async function deliver(
     },
   );
   await desk.run(orgId, async change => {
-    await change.tx
-      .updateTable('invitations')
-      .set({ delivery })
-      .where('id', '=', id)
-      .execute();
+    await updateRow(change.tx, 'invitations', id, { delivery });
     change.sessions.add(sessionId);
   });
 }

@@ -3,7 +3,7 @@ import type { Departure } from '../../protocol/sessions';
 import type { VisitEnding } from '../../protocol/visits';
 import { setStatus } from '../agents/status';
 import { getAgent } from '../agents/views';
-import { insertRow } from '../db/prepared';
+import { insertRow, updateRow } from '../db/rows';
 import type { ParticipantRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { audience } from '../realtime/hub';
@@ -132,11 +132,10 @@ export async function endVisit(
   visitorId: string,
   ending: VisitEnding,
 ): Promise<void> {
-  await change.tx
-    .updateTable('visitors')
-    .set({ ending, placeLostAt: null })
-    .where('id', '=', visitorId)
-    .execute();
+  await updateRow(change.tx, 'visitors', visitorId, {
+    ending,
+    placeLostAt: null,
+  });
   change.visits.add(visitorId);
 }
 

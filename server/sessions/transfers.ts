@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../protocol/errors';
 import { limits, periods } from '../../protocol/limits';
 import type { NewTransfer, Transfer } from '../../protocol/sessions';
+import { updateRow } from '../db/rows';
 import type {
   OfferRow,
   ParticipantRow,
@@ -85,11 +86,7 @@ async function requestToQueue(
       priority: 0,
       origin: null,
     });
-    await change.tx
-      .updateTable('sessions')
-      .set({ requestId: id })
-      .where('id', '=', session.id)
-      .execute();
+    await updateRow(change.tx, 'sessions', session.id, { requestId: id });
   }
   return getRequest(change.tx, id);
 }
@@ -211,11 +208,7 @@ export async function acceptTransfer(
     });
   }
   if (transfer.toSkillId) {
-    await tx
-      .updateTable('sessions')
-      .set({ skillName: transfer.toName })
-      .where('id', '=', sessionId)
-      .execute();
+    await updateRow(tx, 'sessions', sessionId, { skillName: transfer.toName });
   }
   await seatAgent(change, sessionId, offer.agentId, offer.id);
   if (swapsSeats(transfer)) {

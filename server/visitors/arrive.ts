@@ -1,6 +1,7 @@
 import { Refusal } from '../../protocol/errors';
 import type { NewRequest, VisitorPass } from '../../protocol/queue';
 import { oneRow } from '../db/prepared';
+import { updateRow } from '../db/rows';
 import type { Change } from '../desk/change';
 import {
   enqueue,
@@ -74,11 +75,7 @@ export async function reconnectVisitor(
   if (!request?.skillId || !endedByFault(visitor.ending)) {
     throw new Refusal('cannot_reconnect');
   }
-  await tx
-    .updateTable('visitors')
-    .set({ ending: null })
-    .where('id', '=', id)
-    .execute();
+  await updateRow(tx, 'visitors', id, { ending: null });
   await requeue(change, request, request.skillId, null);
   if (visitor.dropped) {
     await holdPlace(change, id);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { VisitorPass } from '../../protocol/queue';
 import { findVisitorByHash } from '../auth/identify';
-import { insertRow } from '../db/prepared';
+import { insertRow } from '../db/rows';
 import type { Change } from '../desk/change';
 import { fingerprint, randomToken } from '../secrets';
 

@@ -1,4 +1,5 @@
 import { periods } from '../../protocol/limits';
+import { updateRow } from '../db/rows';
 import type { Change } from '../desk/change';
 import { closeOfferWhere } from '../offers/ring';
 import type { DeskSocket } from '../realtime/hub';
@@ -13,11 +14,11 @@ export async function visitorConnected(
   presence: { socketId: string; nodeId: string },
 ): Promise<string | null> {
   const { socketId } = await getVisitor(change.tx, id);
-  await change.tx
-    .updateTable('visitors')
-    .set({ ...presence, dropped: 0, placeLostAt: null })
-    .where('id', '=', id)
-    .execute();
+  await updateRow(change.tx, 'visitors', id, {
+    ...presence,
+    dropped: 0,
+    placeLostAt: null,
+  });
   await resumeSeat(change, id);
   change.reroute();
   return socketId;
@@ -29,11 +30,7 @@ export async function holdPlace(
   id: string,
 ): Promise<number> {
   const placeLostAt = now + periods.queuePlaceGrace;
-  await tx
-    .updateTable('visitors')
-    .set({ placeLostAt })
-    .where('id', '=', id)
-    .execute();
+  await updateRow(tx, 'visitors', id, { placeLostAt });
   return placeLostAt;
 }
 
@@ -43,11 +40,11 @@ export async function visitorSocketLost(
   id: string,
 ): Promise<void> {
   const { tx } = change;
-  await tx
-    .updateTable('visitors')
-    .set({ socketId: null, nodeId: null, dropped: 1 })
-    .where('id', '=', id)
-    .execute();
+  await updateRow(tx, 'visitors', id, {
+    socketId: null,
+    nodeId: null,
+    dropped: 1,
+  });
   if (isQueued(await findRequest(tx, id))) {
     await holdPlace(change, id);
   }
