@@ -1,6 +1,10 @@
 import { blankTrackLike } from '../capture/blankTrack';
 import { TaskQueue } from '../TaskQueue';
-import { type StartPhase, videoParameters } from './encoding';
+import {
+  type SendParameters,
+  type StartPhase,
+  videoParameters,
+} from './encoding';
 import type { Size, VideoSource } from './messages';
 
 export type Tracks = Record<
@@ -13,6 +17,7 @@ export type Sending = {
   /** Until then no track of these is attached. */
   live: boolean;
   connected: boolean;
+  muted: boolean;
   wants: Record<VideoSource, Size>;
 };
 
@@ -26,7 +31,7 @@ function shorterSide(track: MediaStreamTrack | null): number {
 /** Keeps one connection's senders in step with what is captured and what the peer draws. */
 export class Senders {
   private readonly queue: TaskQueue;
-  private readonly applied = { camera: '', screen: '' };
+  private readonly applied = { microphone: '', camera: '', screen: '' };
   private blank: MediaStreamTrack | null = null;
   private phase: StartPhase = 'opening';
   private phaseTimers: ReturnType<typeof setTimeout>[] = [];
@@ -49,6 +54,7 @@ export class Senders {
         camera && this.attach(camera, 'camera'),
         camera && this.configure(camera, 'camera'),
         microphone && this.attach(microphone, 'microphone'),
+        microphone && this.configure(microphone, 'microphone'),
         screen && this.attach(screen, 'screen'),
         screen && this.configure(screen, 'screen'),
       ]);
@@ -93,11 +99,12 @@ export class Senders {
     }
   }
 
-  private async configure(
-    sender: RTCRtpSender,
-    source: VideoSource,
-  ): Promise<void> {
-    const { tracks, wants, live } = this.wanted();
+  private parametersFor(source: keyof Tracks): SendParameters {
+    const { tracks, wants, live, muted } = this.wanted();
+    if (source === 'microphone') {
+      // A muted track is silent already. Encoding that silence for five peers still costs.
+      return { encoding: { active: !muted } };
+    }
     const wanted = videoParameters(
       source,
       wants[source],
@@ -105,18 +112,23 @@ export class Senders {
       this.phase,
     );
     wanted.encoding.active &&= live;
-    const key = JSON.stringify(wanted);
-    if (tracks[source] && key !== this.applied[source]) {
+    return wanted;
+  }
+
+  private async configure(
+    sender: RTCRtpSender,
+    source: keyof Tracks,
+  ): Promise<void> {
+    const { encoding, ...rest } = this.parametersFor(source);
+    const key = JSON.stringify([encoding, rest]);
+    if (this.wanted().tracks[source] && key !== this.applied[source]) {
       // Noted first, so that parameters which a browser refuses are tried only once.
       this.applied[source] = key;
       const parameters = sender.getParameters();
       await sender.setParameters({
         ...parameters,
-        encodings: parameters.encodings.map(each => ({
-          ...each,
-          ...wanted.encoding,
-        })),
-        degradationPreference: wanted.degradationPreference,
+        ...rest,
+        encodings: parameters.encodings.map(each => ({ ...each, ...encoding })),
       });
     }
   }

@@ -6,9 +6,9 @@ import type { Size, VideoSource } from './messages';
  */
 export type StartPhase = 'opening' | 'held' | 'released';
 
-export type VideoParameters = {
+export type SendParameters = {
   encoding: RTCRtpEncodingParameters;
-  degradationPreference: RTCDegradationPreference;
+  degradationPreference?: RTCDegradationPreference;
 };
 
 type Limits = { lines: number; maxFramerate: number; maxBitrate: number };
@@ -31,7 +31,7 @@ export function videoParameters(
   size: Size,
   capturedLines: number,
   phase: StartPhase,
-): VideoParameters {
+): SendParameters {
   const { lines, ...rates } =
     LIMITS[source][size === 'large' ? size : 'thumbnail'];
   const isCamera = source === 'camera';

@@ -38,7 +38,7 @@ export function peerOf(
 
 const RESYNC = 'hub.resync';
 const TRICKLE = 'hub.trickle';
-const BATCH = { sockets: 100, pauseMs: 30 };
+const BATCH = { sockets: 100, pauseMs: 100 };
 
 /** Typed sending to people, on whichever node they are connected. */
 export class Hub {
