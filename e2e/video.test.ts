@@ -48,12 +48,14 @@ async function unplugMicrophone(page: Page) {
   });
 }
 
-/** Whether each microphone that the page is sending from is switched on. */
+/** Whether each microphone that the page is sending from is switched on, or is being encoded. */
 const microphonesSent = async (page: Page) =>
   (await stageOf(page)).evaluate(() =>
     probe.open().flatMap(connection => {
-      const track = connection.getSenders()[0]?.track;
-      return track?.readyState === 'live' ? [track.enabled] : [];
+      const [sender] = connection.getSenders();
+      return sender?.track?.readyState === 'live'
+        ? [sender.track.enabled || sender.getParameters().encodings[0].active]
+        : [];
     }),
   );
 
