@@ -240,7 +240,6 @@ export class PeerLink {
       transceivers.map(({ sender }) => sender),
       () => ({
         ...this.options.outgoing(),
-        muted: this.options.outgoing().status.muted,
         connected: connection.connectionState === 'connected',
         // Video sent into an outage only piles up. Resumed, it opens with a key frame,
         // which the receiver would ask for only every 3 s.

@@ -17,7 +17,7 @@ export type Sending = {
   /** Until then no track of these is attached. */
   live: boolean;
   connected: boolean;
-  muted: boolean;
+  status: { muted: boolean };
   wants: Record<VideoSource, Size>;
 };
 
@@ -100,10 +100,10 @@ export class Senders {
   }
 
   private parametersFor(source: keyof Tracks): SendParameters {
-    const { tracks, wants, live, muted } = this.wanted();
+    const { tracks, wants, live, status } = this.wanted();
     if (source === 'microphone') {
       // A muted track is silent already. Encoding that silence for five peers still costs.
-      return { encoding: { active: !muted } };
+      return { encoding: { active: !status.muted } };
     }
     const wanted = videoParameters(
       source,
