@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import type { Context } from '../context';
 import type { ParticipantRow } from '../db/tables/desk';
-import { acknowledgeOffers } from '../offers/acknowledge';
 import { announcements } from './announce';
 import type { Change, Effect } from './change';
 import { commit, type Job } from './commit';
 import { Lines } from './lines';
-import { type Receipt, Ringer } from './ringer';
+import { Receipts } from './receipts';
+import { Ringer } from './ringer';
 
 type DeskEvents = {
   /** Someone's seat ended, in a command that has committed on this node. */
@@ -18,8 +18,8 @@ type DeskEvents = {
 };
 
 const COMMANDS_PER_COMMIT = 32;
-const ACKNOWLEDGEMENTS_PER_COMMAND = 1000;
-const EFFECTS_PER_TURN = 100;
+/** Each answer from PostgreSQL waits for a turn to end, so a turn takes about as long as a short query. */
+const EFFECTS_PER_TURN = 16;
 
 /**
  * Runs every command that changes calls or status, one after another for each organisation.
@@ -43,18 +43,13 @@ export class Desk extends EventEmitter<DeskEvents> {
     async (_orgId, effects) => effects.forEach(effect => this.apply(effect)),
   );
 
-  private readonly acknowledgements = new Lines<Receipt>(
-    ACKNOWLEDGEMENTS_PER_COMMAND,
-    (orgId, offers) =>
-      this.runUnasked(orgId, change => acknowledgeOffers(change, offers)),
-  );
-
   constructor(parts: Omit<Context, 'desk'>) {
     super();
     this.parts = parts;
+    const receipts = new Receipts(this);
     this.ringer = new Ringer(parts.hub, receipt => {
       if (!this.closing) {
-        this.acknowledgements.add(receipt.orgId, receipt);
+        receipts.add(receipt);
       }
     });
   }
@@ -82,7 +77,6 @@ export class Desk extends EventEmitter<DeskEvents> {
 
   /** Resolves once every command asked for so far has finished. */
   async idle(): Promise<void> {
-    await this.acknowledgements.idle();
     await this.commands.idle();
     await this.effects.idle();
   }

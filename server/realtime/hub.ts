@@ -44,6 +44,7 @@ const BATCH = { sockets: 100, pauseMs: 100 };
 export class Hub {
   readonly io: DeskServer;
   readonly clustered: boolean;
+  private readonly socketsByUser = new Map<string, readonly DeskSocket[]>();
 
   constructor(io: DeskServer, clustered: boolean) {
     this.io = io;
@@ -54,11 +55,24 @@ export class Hub {
     );
   }
 
-  /** Those on this node. */
-  socketsOf(userId: string): DeskSocket[] {
-    const { adapter, sockets } = this.io.sockets;
-    const ids = adapter.rooms.get(audience.user(userId)) ?? [];
-    return [...ids].flatMap(id => sockets.get(id) ?? []);
+  /** Makes a socket one of its person's, for as long as it is connected. */
+  enrol(socket: DeskSocket): void {
+    const { id } = socket.data.principal;
+    socket.join(audience.user(id));
+    this.socketsByUser.set(id, [...this.socketsOf(id), socket]);
+    socket.on('disconnect', () => {
+      const others = this.socketsOf(id).filter(other => other !== socket);
+      if (others.length > 0) {
+        this.socketsByUser.set(id, others);
+      } else {
+        this.socketsByUser.delete(id);
+      }
+    });
+  }
+
+  /** Those on this node. Every offer asks three times, which is too often to go through the rooms. */
+  socketsOf(userId: string): readonly DeskSocket[] {
+    return this.socketsByUser.get(userId) ?? [];
   }
 
   emit<Name extends keyof Events>(

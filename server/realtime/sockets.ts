@@ -11,7 +11,7 @@ import type { Change } from '../desk/change';
 import { parseInput, refusalFor } from '../http/refusals';
 import { visitorConnected, visitorDisconnected } from '../visitors/presence';
 import type { CommandTable } from './commands';
-import { audience, type DeskSocket } from './hub';
+import type { DeskSocket } from './hub';
 import { readSnapshot, roomsFor } from './snapshot';
 import { addressOf } from './transport';
 
@@ -90,7 +90,7 @@ export function serveSockets(context: Context, commands: CommandTable): void {
       refusalFor(error, log);
       socket.conn.close();
     };
-    socket.join(audience.user(id));
+    hub.enrol(socket);
     commands.serve(socket);
     desk
       .run(orgId, change => welcome(change, socket, desk.nodeId))
