@@ -6,7 +6,7 @@ import { updateRow } from '../db/rows';
 import type { AgentRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { withdrawOfferOf } from '../offers/refuse';
-import { isOpen } from '../offers/ring';
+import { isOpen } from '../offers/conditions';
 import type { DeskSocket } from '../realtime/hub';
 import { findSeat } from '../sessions/queries';
 import { holdSeat, resumeSeat } from '../sessions/seats';

@@ -26,7 +26,7 @@ function deadline<Table extends keyof Tables>(
 }
 
 /** Every timer is a column, so it survives a restart. Each handler clears its own. */
-const deadlines: Deadline[] = [
+export const deadlines: Deadline[] = [
   deadline('requests', 'expiresAt', requestExpired),
   deadline('visitors', 'placeLostAt', (change, { id }) =>
     endWait(change, id, 'place_lost'),
@@ -70,12 +70,13 @@ export async function meetDeadline(
   { kind, id }: Due,
 ): Promise<void> {
   const { table, column, meet } = deadlines[kind] as Deadline;
-  const { rows } = await sql<never>`select * from ${sql.table(table)}
-    where id = ${id} and ${sql.ref(column)} <= ${change.now}`.execute(
-    change.tx,
-  );
+  // By id alone: given the time too, PostgreSQL would search everything that is due.
+  const { rows } = await sql<Record<string, number | null>>`
+    select * from ${sql.table(table)} where id = ${id}`.execute(change.tx);
   for (const row of rows) {
-    await meet(change, row);
+    if ((row[column] ?? Infinity) <= change.now) {
+      await meet(change, row as never);
+    }
   }
 }
 

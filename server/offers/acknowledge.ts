@@ -11,7 +11,7 @@ const clearAcknowledgeBy = write((db, offerIds: string[]) =>
     .updateTable('offers')
     .set({ acknowledgeBy: null })
     .where(isAmong(db, 'id', offerIds))
-    .where('acknowledgeBy', 'is not', null),
+    .where('state', '!=', 'unacknowledged'),
 );
 
 const markResponsive = write((db, agentIds: string[]) =>

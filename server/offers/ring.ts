@@ -1,25 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import { Refusal } from '../../protocol/errors';
 import { periods } from '../../protocol/limits';
 import type { WithdrawalReason } from '../../protocol/offers';
-import { isAmong, selectList } from '../db/lists';
+import { selectList } from '../db/lists';
 import type { Db } from '../db/open';
 import { write } from '../db/prepared';
 import { updateRow } from '../db/rows';
 import type { AgentRow, OfferRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { audience } from '../realtime/hub';
+import { leaveRanks } from '../routing/ranking';
+import { isOpen, isReady } from './conditions';
 import { type OfferCard, ringingPeers } from './views';
-
-// Spelled out, not bound: a planner uses a partial index only for a value that it can see.
-export const isOpen = sql<SqlBool>`offers.state = 'open'`;
-
-/** True of a row of `agents` that can be rung now. */
-export const isReady = sql<SqlBool>`(
-  agents.status = 'available' and agents."socketId" is not null and agents.responsive = 1
-  and not exists (select 1 from offers where offers."agentId" = agents.id and ${isOpen})
-)`;
 
 export type NewOffer = Pick<OfferRow, 'agentId' | 'kind' | 'sessionId'> &
   Partial<Pick<OfferRow, 'requestId' | 'transferId' | 'invitationId'>> & {
@@ -85,10 +78,6 @@ const insertOffers = write((db, offers: OfferRow[]) =>
     .expression(selectList(db, 'offers', COLUMNS, offers)),
 );
 
-export const leaveRanks = write((db, agentIds: string[]) =>
-  db.deleteFrom('ranks').where(isAmong(db, 'agentId', agentIds)),
-);
-
 export async function openOffers(
   change: Change,
   offers: NewOffer[],
@@ -97,13 +86,16 @@ export async function openOffers(
     (offer): OfferRow => ({
       id: randomUUID(),
       orgId: change.org.id,
-      requestId: null,
-      transferId: null,
-      invitationId: null,
-      ...offer,
+      agentId: offer.agentId,
+      kind: offer.kind,
+      sessionId: offer.sessionId,
+      requestId: offer.requestId ?? null,
+      transferId: offer.transferId ?? null,
+      invitationId: offer.invitationId ?? null,
       card: JSON.stringify(offer.card),
       state: 'open',
       createdAt: change.now,
+      expiresAt: offer.expiresAt,
       acknowledgeBy: change.now + periods.offerAcknowledgement,
     }),
   );
@@ -114,11 +106,11 @@ export async function openOffers(
   );
   for (const offer of rows) {
     change.opened.push(offer);
-    for (const { userId, peerId } of ringingPeers(offer)) {
-      change.beforeEvents(hub =>
-        hub.admit(userId, [audience.peer(offer.sessionId, peerId)]),
-      );
-    }
+    change.beforeEvents(hub => {
+      for (const { userId, peerId } of ringingPeers(offer)) {
+        hub.admit(userId, [audience.peer(offer.sessionId, peerId)]);
+      }
+    });
   }
 }
 

@@ -1,5 +1,5 @@
 import type { Db } from '../db/open';
-import { isOpen } from './ring';
+import { isOpen } from './conditions';
 
 const KEPT_MS = 60 * 60_000;
 

@@ -4,8 +4,7 @@ import type { Channel } from '../../protocol/queue';
 import { isAmong } from '../db/lists';
 import { allRows, rowCount } from '../db/prepared';
 import type { Change } from '../desk/change';
-import { listStaffedSkills } from './ranking';
-import { ReadyAgents, type Waiting } from './readyAgents';
+import { type Pair, ReadyAgents, type Waiting } from './readyAgents';
 import { isBehind } from './requests';
 
 export type Routable = Waiting & {
@@ -16,7 +15,7 @@ export type Routable = Waiting & {
   socketId: string | null;
 };
 
-export type Match = { request: Routable; agentId: string };
+export type Match = Pair<Routable>;
 
 /** Most passes make one offer, so the first pages are small. */
 const FIRST_PAGES = [4, 32];
@@ -57,16 +56,35 @@ const listWaiting = allRows(
       .limit(rowCount(limit)),
 );
 
+type WaitingRow = Awaited<ReturnType<typeof listWaiting>>[number];
+
+// Spelled out: a spread of the row takes longer than matching it.
+function routable(row: WaitingRow): Routable {
+  return {
+    id: row.id,
+    skillId: row.skillId,
+    skillName: row.skillName,
+    customerName: row.customerName,
+    channel: row.channel,
+    socketId: row.socketId,
+    passedBy: JSON.parse(row.passedBy) as string[],
+    held: row.heldUntil !== null,
+  };
+}
+
 /** Pairs waiting requests, in queue order, with the best agents. It reads only as far as it must. */
 export async function matchWaitingCalls(
   { tx, org }: Change,
   most: number,
 ): Promise<Match[]> {
-  const agents = new ReadyAgents(tx);
+  const agents = await ReadyAgents.of(tx, org.id);
   const matches: Match[] = [];
-  let skillIds = (await listStaffedSkills(tx, org.id)).map(({ id }) => id);
   let place = { priority: limits.priority + 1, arrival: 0 };
-  for (let turn = 0; skillIds.length > 0 && matches.length < most; turn += 1) {
+  for (let turn = 0; matches.length < most; turn += 1) {
+    const { skillIds } = agents;
+    if (skillIds.length === 0) {
+      break;
+    }
     const size = Math.min(FIRST_PAGES[turn] ?? most, most - matches.length);
     const page = await listWaiting(
       tx,
@@ -76,21 +94,11 @@ export async function matchWaitingCalls(
       place.arrival,
       size,
     );
-    for (const row of page) {
-      const request = {
-        ...row,
-        passedBy: JSON.parse(row.passedBy) as string[],
-        held: row.heldUntil !== null,
-      };
-      const agentId = await agents.takeFor(request);
-      if (agentId) {
-        matches.push({ request, agentId });
-      }
-      place = row;
+    matches.push(...(await agents.takeFor(page.map(routable))));
+    if (page.length < size) {
+      break;
     }
-
-    skillIds =
-      page.length < size ? [] : skillIds.filter(id => !agents.isSpent(id));
+    place = page.at(-1) ?? place;
   }
   return matches;
 }

@@ -9,7 +9,7 @@ import { type Match, matchWaitingCalls, type Routable } from './match';
 import { refreshRanks } from './ranking';
 
 /** A backlog takes several commits, so that its first callers ring at once and other commands get a turn. */
-export const OFFERS_PER_PASS = 500;
+export const OFFERS_PER_PASS = 1000;
 
 const markOffered = write((db, ids: string[]) =>
   db

@@ -2,7 +2,11 @@ import { sql } from 'kysely';
 import { isAmong } from '../db/lists';
 import type { Db } from '../db/open';
 import { allRows, rowCount, write } from '../db/prepared';
-import { isReady, leaveRanks } from '../offers/ring';
+import { isReady } from '../offers/conditions';
+
+export const leaveRanks = write((db, agentIds: string[]) =>
+  db.deleteFrom('ranks').where(isAmong(db, 'agentId', agentIds)),
+);
 
 const enterRanks = write((db, agentIds: string[]) =>
   db
@@ -26,34 +30,44 @@ export async function refreshRanks(tx: Db, agentIds: string[]): Promise<void> {
   }
 }
 
-/** The agents who can be rung for a skill now: highest level first, then longest idle. */
-export const listBestAgents = allRows(
-  (db, skillId: string, offset: number, limit: number) =>
-    db
-      .selectFrom('ranks')
-      .select('agentId')
-      .where('skillId', '=', skillId)
-      .orderBy('level', 'desc')
-      .orderBy('readySince')
-      .orderBy('agentId')
-      .limit(rowCount(limit))
-      .offset(rowCount(offset)),
-);
+/** Who can be rung for a row of `skills`: highest level first, then longest idle. */
+const ORDER = sql`order by level desc, "readySince", "agentId"`;
+const RANKED = sql`from ranks where "skillId" = skills.id ${ORDER}`;
 
-export const listStaffedSkills = allRows((db, orgId: string) =>
+/** Each of an organisation's skills, with the agent who would be rung first. */
+export const listFirstAgents = allRows((db, orgId: string) =>
   db
     .selectFrom('skills')
-    .select('id')
-    .where('orgId', '=', orgId)
-    // Asked as `exists`, PostgreSQL may read every ready agent rather than the first of each skill.
-    .where(
-      ({ selectFrom }) =>
-        selectFrom('ranks')
-          .select('agentId')
-          .whereRef('skillId', '=', 'skills.id')
-          .orderBy('level', 'desc')
-          .limit(sql.lit(1)),
-      'is not',
-      null,
-    ),
+    .select([
+      'id as skillId',
+      sql<string | null>`(select "agentId" ${RANKED} limit 1)`.as('agentId'),
+    ])
+    .where('orgId', '=', orgId),
 );
+
+// One text for each skill, because SQLite has no lateral join.
+const listBestAsText = allRows((db, skillIds: string[], depth: number) =>
+  db
+    .selectFrom('skills')
+    .select([
+      'id as skillId',
+      sql<string | null>`(
+        select string_agg("agentId", ',' ${ORDER})
+        from (select * ${RANKED} limit ${rowCount(depth)}) as best
+      )`.as('agents'),
+    ])
+    .where(isAmong(db, 'id', skillIds)),
+);
+
+/** The start of each of these skills' rankings. */
+export async function listBestAgents(
+  db: Db,
+  skillIds: string[],
+  depth: number,
+): Promise<{ skillId: string; agentIds: string[] }[]> {
+  const rows = await listBestAsText(db, skillIds, depth);
+  return rows.map(({ skillId, agents }) => ({
+    skillId,
+    agentIds: agents?.split(',') ?? [],
+  }));
+}

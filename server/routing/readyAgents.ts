@@ -1,5 +1,5 @@
 import type { Db } from '../db/open';
-import { listBestAgents } from './ranking';
+import { listBestAgents, listFirstAgents } from './ranking';
 
 export type Waiting = {
   skillId: string;
@@ -9,20 +9,13 @@ export type Waiting = {
   held: boolean;
 };
 
-/** A skill's ranking, as far as it has been read. */
-type Ranking = { free: Set<string>; read: number; complete: boolean };
+export type Pair<Request> = { request: Request; agentId: string };
 
-/** Most passes make one offer, so the first page is small. */
-const PAGE = { first: 4, later: 128 };
+/** A skill's ranking, as far as it has been read. Everyone before `next` is taken. */
+type Ranking = { agentIds: string[]; next: number; complete: boolean };
 
-function firstExcept(ids: Set<string>, skipped: string[]): string | undefined {
-  for (const id of ids) {
-    if (!skipped.includes(id)) {
-      return id;
-    }
-  }
-  return undefined;
-}
+/** Most passes need only a skill's first agent. One that needs more reads this many times as far. */
+const DEEPER = 16;
 
 /** Hands out each ready agent once, best first. The rankings must not change meanwhile. */
 export class ReadyAgents {
@@ -30,54 +23,84 @@ export class ReadyAgents {
   private readonly taken = new Set<string>();
   private readonly db: Db;
 
-  constructor(db: Db) {
+  private constructor(db: Db) {
     this.db = db;
   }
 
-  isSpent(skillId: string): boolean {
-    const { complete, free } = this.rankingOf(skillId);
-    return complete && free.size === 0;
+  static async of(db: Db, orgId: string): Promise<ReadyAgents> {
+    const agents = new ReadyAgents(db);
+    for (const { skillId, agentId } of await listFirstAgents(db, orgId)) {
+      agents.setRanking(skillId, agentId ? [agentId] : [], 1);
+    }
+    return agents;
   }
 
-  /** Someone who passed on a request gets it only when nobody else is left. */
-  async takeFor({
-    skillId,
-    passedBy,
-    held,
-  }: Waiting): Promise<string | undefined> {
-    const ranking = this.rankingOf(skillId);
-    while (!firstExcept(ranking.free, passedBy) && !ranking.complete) {
-      await this.readOn(skillId, ranking);
+  /** The skills that may still have someone to ring. */
+  get skillIds(): string[] {
+    return [...this.rankings]
+      .filter(([, ranking]) => !ranking.complete || this.firstFree(ranking))
+      .map(([skillId]) => skillId);
+  }
+
+  /** Takes an agent for each request in turn. Someone who passed on one gets it only when nobody else is left. */
+  async takeFor<Request extends Waiting>(
+    requests: Request[],
+  ): Promise<Pair<Request>[]> {
+    const pairs: Pair<Request>[] = [];
+    for (const request of requests) {
+      const { skillId, passedBy, held } = request;
+      let ranking = this.rankingOf(skillId);
+      while (!ranking.complete && !this.firstFree(ranking, passedBy)) {
+        await this.readTo(ranking.agentIds.length * DEEPER, requests);
+        ranking = this.rankingOf(skillId);
+      }
+      const agentId =
+        this.firstFree(ranking, passedBy) ??
+        (held ? undefined : this.firstFree(ranking));
+      if (agentId) {
+        this.taken.add(agentId);
+        pairs.push({ request, agentId });
+      }
     }
-    const agentId =
-      firstExcept(ranking.free, passedBy) ??
-      (held ? undefined : firstExcept(ranking.free, []));
-    if (agentId) {
-      this.taken.add(agentId);
-      this.rankings.forEach(({ free }) => free.delete(agentId));
+    return pairs;
+  }
+
+  private firstFree(
+    ranking: Ranking,
+    except: string[] = [],
+  ): string | undefined {
+    const { agentIds } = ranking;
+    while (this.taken.has(agentIds[ranking.next] ?? '')) {
+      ranking.next += 1;
     }
-    return agentId;
+    for (let at = ranking.next; at < agentIds.length; at += 1) {
+      const agentId = agentIds[at] as string;
+      if (!this.taken.has(agentId) && !except.includes(agentId)) {
+        return agentId;
+      }
+    }
+    return undefined;
   }
 
   private rankingOf(skillId: string): Ranking {
-    const ranking = this.rankings.get(skillId) ?? {
-      free: new Set(),
-      read: 0,
-      complete: false,
-    };
-    this.rankings.set(skillId, ranking);
-    return ranking;
+    return this.rankings.get(skillId) as Ranking;
   }
 
-  private async readOn(skillId: string, ranking: Ranking): Promise<void> {
-    const size = this.taken.size + ranking.read === 0 ? PAGE.first : PAGE.later;
-    const page = await listBestAgents(this.db, skillId, ranking.read, size);
-    ranking.read += page.length;
-    ranking.complete = page.length < size;
-    for (const { agentId } of page) {
-      if (!this.taken.has(agentId)) {
-        ranking.free.add(agentId);
-      }
+  private setRanking(skillId: string, agentIds: string[], depth: number): void {
+    const complete = agentIds.length < depth;
+    this.rankings.set(skillId, { agentIds, next: 0, complete });
+  }
+
+  /** One query serves every skill that these requests ask for, since the others will soon run out too. */
+  private async readTo(depth: number, requests: Waiting[]): Promise<void> {
+    const shallow = [...new Set(requests.map(({ skillId }) => skillId))].filter(
+      skillId => {
+        const { complete, agentIds } = this.rankingOf(skillId);
+        return !complete && agentIds.length < depth;
+      },
+    );
+    for (const best of await listBestAgents(this.db, shallow, depth)) {
+      this.setRanking(best.skillId, best.agentIds, depth);
     }
   }
 }

@@ -5,7 +5,7 @@ import type { CallRequest } from '../../protocol/queue';
 import type { AgentPrincipal } from '../auth/principal';
 import type { Db } from '../db/open';
 import { readPage } from '../db/paging';
-import { isOpen } from '../offers/ring';
+import { isOpen } from '../offers/conditions';
 import { isBehind, QUEUED_STATES, queuedAt } from './requests';
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers it

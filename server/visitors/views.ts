@@ -2,7 +2,7 @@ import type { Visit, VisitEnding } from '../../protocol/visits';
 import { isAmong } from '../db/lists';
 import { allRows, oneRow } from '../db/prepared';
 import type { Change } from '../desk/change';
-import { isOpen } from '../offers/ring';
+import { isOpen } from '../offers/conditions';
 import { ringingRoom } from '../offers/views';
 import { isQueued } from '../routing/requests';
 

@@ -6,6 +6,7 @@ import { directory } from './003-directory';
 import { content } from './004-content';
 import { cobrowse } from './005-cobrowse';
 import { lighterOffers } from './006-lighter-offers';
+import { exclusiveIndexes } from './007-exclusive-indexes';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -15,6 +16,7 @@ export const migrations = {
   '004-content': content,
   '005-cobrowse': cobrowse,
   '006-lighter-offers': lighterOffers,
+  '007-exclusive-indexes': exclusiveIndexes,
 };
 
 export async function migrate(db: Kysely<Tables>): Promise<void> {

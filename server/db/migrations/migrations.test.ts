@@ -48,3 +48,31 @@ test('006 keeps each offer, skill and rank', async () => {
       .execute(),
   ).rejects.toThrow(/unique/i);
 });
+
+test('007 keeps each seat, and still allows one for each person and one open offer for each request', async () => {
+  const db = await databaseAt('006-lighter-offers');
+  const insert = statement => sql.raw(`insert into ${statement}`).execute(db);
+  const seat = (id, leftAt) =>
+    `participants values ('call', '${id}', 'org', 'agent', null, 'ada', 'Ada', 1, 1, ${leftAt}, null)`;
+  const offer = (agent, state) =>
+    `offers values ('${agent}', 'org', '${agent}', 'call', 'call', 'request', null, null, '{}', '${state}', 1, 2, 3)`;
+  for (const statement of [
+    `organisations (id, slug, name) values ('org', 'clinic', 'Clinic')`,
+    `sessions values ('call', 'org', 'call', 'inbound', null, 'live', 'Carmen', null, 1, null)`,
+    seat('former', 2),
+    seat('present', null),
+    offer('ada', 'declined'),
+    offer('ben', 'open'),
+  ]) {
+    await insert(statement);
+  }
+  const read = () =>
+    db.selectFrom('participants').selectAll().orderBy('id').execute();
+  const seats = await read();
+
+  await migrate(db);
+
+  expect(await read()).toEqual(seats);
+  await expect(insert(seat('second', null))).rejects.toThrow(/unique/i);
+  await expect(insert(offer('cleo', 'open'))).rejects.toThrow(/unique/i);
+});
