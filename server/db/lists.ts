@@ -2,7 +2,7 @@ import { type RawBuilder, sql, type SqlBool, SqliteAdapter } from 'kysely';
 import type { Db } from './open';
 
 // Lists inside a prepared query, so that one statement serves any length.
-// This is the only SQL in which the two databases differ.
+// The two databases spell these differently.
 
 const isSqlite = (db: Db): boolean =>
   db.getExecutor().adapter instanceof SqliteAdapter;

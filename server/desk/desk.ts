@@ -31,6 +31,7 @@ export class Desk extends EventEmitter<DeskEvents> {
 
   private readonly parts: Omit<Context, 'desk'>;
   private readonly ringer: Ringer;
+  private readonly receipts: Receipts;
 
   private readonly commands = new Lines<Job>(
     COMMANDS_PER_COMMIT,
@@ -46,10 +47,12 @@ export class Desk extends EventEmitter<DeskEvents> {
   constructor(parts: Omit<Context, 'desk'>) {
     super();
     this.parts = parts;
-    const receipts = new Receipts(this);
+    this.receipts = new Receipts(parts, (orgId, command) =>
+      this.runUnasked(orgId, command),
+    );
     this.ringer = new Ringer(parts.hub, receipt => {
       if (!this.closing) {
-        receipts.add(receipt);
+        this.receipts.add(receipt);
       }
     });
   }
@@ -77,6 +80,7 @@ export class Desk extends EventEmitter<DeskEvents> {
 
   /** Resolves once every command asked for so far has finished. */
   async idle(): Promise<void> {
+    await this.receipts.idle();
     await this.commands.idle();
     await this.effects.idle();
   }

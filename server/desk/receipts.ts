@@ -1,27 +1,62 @@
-import { acknowledgeOffers } from '../offers/acknowledge';
+import type { Context } from '../context';
+import {
+  acknowledgeOffers,
+  acknowledgeWithoutLock,
+} from '../offers/acknowledge';
 import type { Change } from './change';
+import { Lines } from './lines';
 import type { Receipt } from './ringer';
 
-type Runner = {
-  runUnasked(
-    orgId: string,
-    command: (change: Change) => Promise<void>,
-  ): Promise<void>;
-};
+type Parts = Pick<Context, 'db' | 'config'>;
+type Run = (
+  orgId: string,
+  command: (change: Change) => Promise<void>,
+) => Promise<void>;
 
 /**
- * Stores acknowledgements. One command takes all that are heard before its turn comes, so they keep
- * up with any number of offers, and a deadline never overtakes one.
+ * Stores acknowledgements so that they keep up with any number of offers. PostgreSQL takes them
+ * beside the commands. SQLite has one writer, so there they share a commit with the commands.
  */
 export class Receipts {
+  private readonly parts: Parts;
+  private readonly run: Run;
   private readonly gathering = new Map<string, Receipt[]>();
-  private readonly desk: Runner;
 
-  constructor(desk: Runner) {
-    this.desk = desk;
+  private readonly beside = new Lines<Receipt>(
+    Infinity,
+    async (_orgId, receipts) => {
+      // Whatever went wrong, the command meets it too, and knows what to do.
+      const stored = await acknowledgeWithoutLock(
+        this.parts.db,
+        receipts,
+      ).catch(() => false);
+      if (!stored) {
+        receipts.forEach(receipt => this.addToCommand(receipt));
+      }
+    },
+  );
+
+  /** `run` must not reject. */
+  constructor(parts: Parts, run: Run) {
+    this.parts = parts;
+    this.run = run;
   }
 
   add(receipt: Receipt): void {
+    if (this.parts.config.databaseUrl) {
+      this.beside.add(receipt.orgId, receipt);
+    } else {
+      this.addToCommand(receipt);
+    }
+  }
+
+  /** Resolves once each so far is stored, or is part of a command. */
+  idle(): Promise<void> {
+    return this.beside.idle();
+  }
+
+  /** One command takes all that come before its turn, so a later deadline overtakes none. */
+  private addToCommand(receipt: Receipt): void {
     const { orgId } = receipt;
     (this.gathering.get(orgId) ?? this.startGathering(orgId)).push(receipt);
   }
@@ -34,13 +69,12 @@ export class Receipts {
       }
     };
     this.gathering.set(orgId, receipts);
-    void this.desk
-      .runUnasked(orgId, change => {
-        stopGathering();
-        return acknowledgeOffers(change, receipts);
-      })
-      // Its turn never comes if the database is down.
-      .then(stopGathering);
+    const finished = this.run(orgId, change => {
+      stopGathering();
+      return acknowledgeOffers(change, receipts);
+    });
+    // Its turn never comes if the database is down.
+    void finished.then(stopGathering);
     return receipts;
   }
 }

@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { acknowledgeOffers } from '../offers/acknowledge';
+import {
+  acknowledgeOffers,
+  acknowledgeWithoutLock,
+} from '../offers/acknowledge';
 import { openOfferWhere } from '../offers/ring';
 import { refreshRanks } from '../routing/ranking';
 import { listSeated } from '../sessions/queries';
@@ -55,6 +58,7 @@ test.each(['with calls that are over', 'empty'])(
       const { tx } = change;
       const steps = {
         acknowledge: () => acknowledgeOffers(change, [receipt]),
+        withoutLock: () => acknowledgeWithoutLock(tx, [receipt]),
         rank: () => refreshRanks(tx, [ringing.id]),
         visit: () => readVisits(change, [caller.id]),
         byAgent: () => openOfferWhere(tx, 'agentId', 'none'),

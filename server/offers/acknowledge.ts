@@ -1,4 +1,6 @@
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import { isAmong } from '../db/lists';
+import type { Db } from '../db/open';
 import { write } from '../db/prepared';
 import { updateRow } from '../db/rows';
 import type { OfferRow } from '../db/tables/desk';
@@ -6,12 +8,31 @@ import type { Change } from '../desk/change';
 import type { Receipt } from '../desk/ringer';
 import { dropOffer } from './refuse';
 
+/** Among these, the offers whose acknowledgement is not too late. */
+function isInTime(db: Db, offerIds: string[]): RawBuilder<SqlBool> {
+  return sql`${isAmong(db, 'id', offerIds)} and state != 'unacknowledged'`;
+}
+
 const clearAcknowledgeBy = write((db, offerIds: string[]) =>
   db
     .updateTable('offers')
     .set({ acknowledgeBy: null })
-    .where(isAmong(db, 'id', offerIds))
-    .where('state', '!=', 'unacknowledged'),
+    .where(isInTime(db, offerIds)),
+);
+
+// It never waits for a row, so it cannot deadlock with a command.
+const clearWhereUnlocked = write((db, offerIds: string[]) =>
+  db
+    .updateTable('offers')
+    .set({ acknowledgeBy: null })
+    .where(
+      sql<SqlBool>`ctid = any(array(
+        select ctid from offers where ${isInTime(
+          db,
+          offerIds,
+        )} for no key update skip locked
+      ))`,
+    ),
 );
 
 const markResponsive = write((db, agentIds: string[]) =>
@@ -20,6 +41,15 @@ const markResponsive = write((db, agentIds: string[]) =>
     .set({ responsive: 1 })
     .where(isAmong(db, 'id', agentIds)),
 );
+
+/** For PostgreSQL. False if any was late or in a command's hands, and so needs `acknowledgeOffers`. */
+export async function acknowledgeWithoutLock(
+  db: Db,
+  offers: Receipt[],
+): Promise<boolean> {
+  const ids = offers.map(({ id }) => id);
+  return (await clearWhereUnlocked(db, ids)) === ids.length;
+}
 
 /** The apps have shown these offers. A late acknowledgement puts its agent back in routing. */
 export async function acknowledgeOffers(
