@@ -18,7 +18,6 @@ export class Change {
   readonly config: Config;
 
   readonly agents = new Set<string>();
-
   readonly visits = new Set<string>();
   readonly sessions = new Set<string>();
   readonly opened: OfferRow[] = [];

@@ -1,5 +1,4 @@
 import type { Events } from '../../protocol/events';
-
 import type { OfferRow } from '../db/tables/desk';
 import type { Hub } from '../realtime/hub';
 

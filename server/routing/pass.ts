@@ -79,7 +79,6 @@ export async function routeWaitingCalls(change: Change): Promise<Routing> {
   }
   await refreshRanks(tx, moved);
   const matches = await matchWaitingCalls(change, OFFERS_PER_PASS);
-
   if (matches.length === 0) {
     return 'finished';
   }

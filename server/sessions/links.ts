@@ -7,7 +7,7 @@ import { updateRow } from '../db/rows';
 import type { InvitationRow } from '../db/tables/desk';
 import { deliverLink } from '../delivery/courier';
 import type { Change } from '../desk/change';
-import { createVisitor, findPass, tokenFor } from '../visitors/passes';
+import { admitOnce, createVisitor } from '../visitors/passes';
 import { acceptInvitation, type Issued } from './invitations';
 import { getInvitation } from './queries';
 import { seatVisitor } from './seats';
@@ -40,21 +40,22 @@ export async function getOpenLink(
   return invitation;
 }
 
-export async function redeemLink(
+export function redeemLink(
   change: Change,
   redemption: Redemption,
 ): Promise<VisitorPass> {
-  const token = tokenFor(redemption);
-  const repeated = await findPass(change, token);
-  if (repeated) {
-    return repeated;
-  }
-  const invitation = await getOpenLink(change.tx, redemption.code, change.now);
-  const { sessionId, displayName, kind, contactId } = invitation;
-  const pass = await createVisitor(change, displayName, token);
-  await acceptInvitation(change, invitation);
-  await seatVisitor(change, sessionId, pass.id, { kind, refId: contactId });
-  return pass;
+  return admitOnce(change, redemption, async token => {
+    const invitation = await getOpenLink(
+      change.tx,
+      redemption.code,
+      change.now,
+    );
+    const { sessionId, displayName, kind, contactId } = invitation;
+    const pass = await createVisitor(change, displayName, token);
+    await acceptInvitation(change, invitation);
+    await seatVisitor(change, sessionId, pass.id, { kind, refId: contactId });
+    return pass;
+  });
 }
 
 async function deliver(

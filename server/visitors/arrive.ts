@@ -11,7 +11,7 @@ import {
   requeue,
 } from '../routing/requests';
 import { fingerprint } from '../secrets';
-import { createVisitor, findPass, tokenFor } from './passes';
+import { admitOnce, createVisitor } from './passes';
 import { holdPlace } from './presence';
 import { endedByFault, getVisitor } from './views';
 
@@ -40,25 +40,22 @@ export async function createRequest(
 ): Promise<VisitorPass> {
   const { skillId, customerName, channel, priority = 0 } = request;
   await getActiveSkill(change, skillId);
-  const token = tokenFor(request);
-  const repeated = await findPass(change, token);
-  if (repeated) {
-    return repeated;
-  }
-  const origin = address && fingerprint(`${change.org.id} ${address}`);
-  if (origin) {
-    await assertRoomFor(change, origin);
-  }
-  const pass = await createVisitor(change, customerName, token);
-  await enqueue(change, {
-    id: pass.id,
-    skillId,
-    customerName,
-    channel,
-    priority,
-    origin,
+  return admitOnce(change, request, async token => {
+    const origin = address && fingerprint(`${change.org.id} ${address}`);
+    if (origin) {
+      await assertRoomFor(change, origin);
+    }
+    const pass = await createVisitor(change, customerName, token);
+    await enqueue(change, {
+      id: pass.id,
+      skillId,
+      customerName,
+      channel,
+      priority,
+      origin,
+    });
+    return pass;
   });
-  return pass;
 }
 
 /** Queues a customer again after a failed connection ended their call. */

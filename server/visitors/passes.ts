@@ -5,19 +5,21 @@ import { insertRow } from '../db/rows';
 import type { Change } from '../desk/change';
 import { fingerprint, randomToken } from '../secrets';
 
-/** A visitor's token. With a retry key it follows from the request, and so is the same on a repeat. */
-export function tokenFor(request: { retryKey?: string }): string {
-  return request.retryKey
-    ? fingerprint(JSON.stringify(request))
-    : randomToken();
-}
-
-export async function findPass(
+/**
+ * Calls `admit` with a new visitor's token, unless the request is a repeat. With a retry key the
+ * token follows from the request, so a repeat finds the first pass.
+ */
+export async function admitOnce(
   { tx }: Change,
-  token: string,
-): Promise<VisitorPass | undefined> {
+  request: { retryKey?: string },
+  admit: (token: string) => Promise<VisitorPass>,
+): Promise<VisitorPass> {
+  if (!request.retryKey) {
+    return admit(randomToken());
+  }
+  const token = fingerprint(JSON.stringify(request));
   const visitor = await findVisitorByHash(tx, fingerprint(token));
-  return visitor && { id: visitor.id, token };
+  return visitor ? { id: visitor.id, token } : admit(token);
 }
 
 export async function createVisitor(

@@ -199,7 +199,6 @@ export type DeskTables = {
 
 export type OrgRow = Selectable<DeskTables['organisations']>;
 export type AgentRow = Selectable<DeskTables['agents']>;
-
 export type RequestRow = Selectable<DeskTables['requests']>;
 export type OfferRow = Selectable<DeskTables['offers']>;
 export type SessionRow = Selectable<DeskTables['sessions']>;
