@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import * as keys from '../src/platform/keys';
 import {
   atHome,
   button,
@@ -75,6 +76,15 @@ test('acceptance check 4: fullscreen hides the controls, and a tap shows them fo
   await pass(2900);
   expect(controls()).not.toBeNull();
   await pass(100);
+  expect(controls()).toBeNull();
+
+  // They stay while the keyboard is on one of them.
+  const focused = jest.spyOn(keys, 'keyboardIsOnButton').mockReturnValue(true);
+  stageTap();
+  await pass(6000);
+  expect(controls()).not.toBeNull();
+  focused.mockRestore();
+  await pass(3000);
   expect(controls()).toBeNull();
 
   stageTap();

@@ -11,7 +11,7 @@ import { skippingClock } from '../server/testing/clocks';
 import { startServer } from '../server/testing/setup';
 import { inspect } from './support/access';
 import { AgentApp } from './support/agent';
-import { screens } from './support/browser';
+import { screens, screenshot } from './support/browser';
 import {
   button,
   callAsCustomer,
@@ -158,6 +158,11 @@ test('acceptance check 5: a library PDF opens for the customer and a late joiner
       .getByText('Our prices')
       .waitFor();
   }
+  // The row that had the focus is gone, so the panel holds it and Tab starts there.
+  await panel.and(page.locator(':focus')).waitFor();
+  await page.keyboard.press('Tab');
+  expect(await panel.locator(':focus').count()).toBe(1);
+  await screenshot(page, 'share-keyboard');
   await inspect(customer, 'customer-link');
   for (const [title, why, path] of [
     ['Your account', "can't be shown inside", '/account'],
@@ -175,7 +180,8 @@ test('acceptance check 5: a library PDF opens for the customer and a late joiner
   await inspect(customer, 'customer-elsewhere');
   expect(scripts.filter(url => url.includes('pdf.worker'))).toEqual([]);
 
-  await app.button('Stop showing').click();
+  await app.button('Stop showing').press('Enter');
+  await panel.and(page.locator(':focus')).waitFor();
   await share('Patient guide');
   await expectDrawn(customer, 'Chapter One');
   await app.button('Next page').click();

@@ -15,6 +15,15 @@ export function onBackKey(listener: () => void): (() => void) | undefined {
   }
 }
 
+/** A tablet's system does not tell the app of Tab. */
+export function onTabKey(_listener: () => void): () => void {
+  return () => {};
+}
+
+export function keyboardIsOnButton(): boolean {
+  return false;
+}
+
 /** A tablet's system moves the focus itself. */
 export function useFocusWhile(
   _open: boolean,
@@ -22,6 +31,11 @@ export function useFocusWhile(
 ): RefObject<View | null> {
   return useRef<View>(null);
 }
+
+export function useFocusKept(
+  _view: RefObject<View | null>,
+  _content: unknown,
+): void {}
 
 /** A tablet's system keeps the focus off what is not on the screen. */
 export function inertIf(_unseen: boolean): object {

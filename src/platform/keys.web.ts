@@ -1,14 +1,18 @@
 import { type RefObject, useEffect, useMemo, useRef } from 'react';
+import { flushSync } from 'react-dom';
 import type { View } from 'react-native';
 
 const TAB_STOPS = 'a[href], button, input, select, textarea, [tabindex]';
 
 const backListeners: (() => void)[] = [];
+const tabListeners = new Set<() => void>();
 
 function onKeyDown(event: KeyboardEvent): void {
   const target = event.target as HTMLElement;
   if (event.key === 'Escape' && !event.isComposing) {
     backListeners.at(-1)?.();
+  } else if (event.key === 'Tab') {
+    tabListeners.forEach(listener => flushSync(listener));
   } else if (event.key === ' ' && /^(radio|tab)$/.test(target.role ?? '')) {
     // react-native-web lets Space press only buttons.
     event.preventDefault();
@@ -28,6 +32,17 @@ hearKeysIn(document);
 export function onBackKey(listener: () => void): () => void {
   backListeners.push(listener);
   return () => backListeners.splice(backListeners.indexOf(listener), 1);
+}
+
+/** Tab. What the listener shows is drawn before the focus moves, so the same press can reach it. */
+export function onTabKey(listener: () => void): () => void {
+  tabListeners.add(listener);
+  return () => tabListeners.delete(listener);
+}
+
+/** A button that was only clicked or tapped does not count. */
+export function keyboardIsOnButton(): boolean {
+  return document.querySelector('button:focus-visible') !== null;
 }
 
 function loopTab(scope: HTMLElement, event: KeyboardEvent): void {
@@ -79,6 +94,20 @@ export function useFocusWhile(
   }, [open, opener, loop]);
 
   return view;
+}
+
+/** When new `content` in a view removes the focused control, the panel around it takes the focus. */
+export function useFocusKept(
+  view: RefObject<View | null>,
+  content: unknown,
+): void {
+  useEffect(() => {
+    if (document.activeElement === document.body) {
+      (view.current as HTMLElement | null)
+        ?.closest<HTMLElement>('[tabindex="-1"]')
+        ?.focus({ preventScroll: true });
+    }
+  }, [view, content]);
 }
 
 /** The props that keep Tab out of a view that is mounted but cannot be seen. */

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAppDispatch, useAppSelector, useBackButton } from '../../hooks';
 import { mediaRoom } from '../../media';
+import { keyboardIsOnButton, onTabKey } from '../../platform/keys';
 import { fullscreenToggled, panelClosed } from '../../store/callView';
 import { selectOnline } from '../../store/selectors';
 
@@ -9,27 +10,35 @@ const REVEAL_MS = 3000;
 
 type CallChrome = { fullscreen: boolean; shown: boolean; reveal: () => void };
 
-/** Whether the header and the controls show, and what Back or Escape does to them. */
+/** Whether the header and the controls show, and what Tab, Back or Escape does to them. */
 export function useCallChrome(inCall: boolean, ringing: boolean): CallChrome {
   const dispatch = useAppDispatch();
   const fullscreen = useAppSelector(state => state.callView.fullscreen);
   const online = useAppSelector(selectOnline);
   const [revealed, setRevealed] = useState(false);
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const timer = useRef<ReturnType<typeof setInterval>>(undefined);
 
   const reveal = useCallback(() => {
     if (fullscreen) {
-      clearTimeout(timer.current);
-      timer.current = setTimeout(() => setRevealed(false), REVEAL_MS);
+      clearInterval(timer.current);
+      timer.current = setInterval(() => {
+        // Hiding the controls would take the focus from someone who is using them.
+        if (!keyboardIsOnButton()) {
+          clearInterval(timer.current);
+          setRevealed(false);
+        }
+      }, REVEAL_MS);
       setRevealed(true);
     }
   }, [fullscreen]);
 
   useEffect(() => {
-    const stopListening = mediaRoom.on('tap', reveal);
+    const stopTaps = mediaRoom.on('tap', reveal);
+    const stopTabs = onTabKey(reveal);
     return () => {
-      stopListening();
-      clearTimeout(timer.current);
+      stopTaps();
+      stopTabs();
+      clearInterval(timer.current);
       setRevealed(false);
     };
   }, [reveal]);

@@ -7,6 +7,7 @@ import { useAction, useAppDispatch, useToast } from '../../hooks';
 import { callStoreHook } from '../../hooks/callStoreHook';
 import { errorText } from '../../i18n';
 import { mediaRoom, useMediaState } from '../../media';
+import { useFocusKept } from '../../platform/keys';
 import { panelOpened } from '../../store/callView';
 import { colors } from '../../theme';
 import type { CallPanel, PanelProps } from '../call/CallPanel';
@@ -75,6 +76,7 @@ function ShareBody({ seat, isOpen }: PanelProps): ReactElement {
   const panel = useRef<View>(null);
   const screen = useScreenShare(panel, isOpen);
   const command = useAction((send: () => Promise<void>) => send());
+  useFocusKept(panel, open?.id);
 
   return (
     <View style={styles.fill}>
