@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { inspect } from './support/access';
+import { expectWhole, inspect } from './support/access';
 import { AgentApp } from './support/agent';
-import { screens } from './support/browser';
+import { screens, screenshot } from './support/browser';
 import { callAsCustomer, untilInCall } from './support/customer';
 import {
   browser,
@@ -41,7 +41,9 @@ test('acceptance checks 1, 3 and 4: the best agent is rung, talks in fullscreen,
   await b.text('No calls yet').waitFor();
 
   // Check 1.
+  const name = 'Carmen Ruiz de Montenegro';
   const customer = await callAsCustomer(browser, server.url, server.org.slug, {
+    name,
     screen: { ...screens.phone, permissions: ['camera', 'microphone'] },
   });
   await b.sheet.waitFor();
@@ -57,7 +59,7 @@ test('acceptance checks 1, 3 and 4: the best agent is rung, talks in fullscreen,
   await b.accept();
   await untilInCall(customer);
   await Promise.all([expectMediaToFlow(page), expectMediaToFlow(customer)]);
-  await (await tileOf(page, 'Carmen Ruiz')).waitFor();
+  await (await tileOf(page, name)).waitFor();
   await (await tileOf(page, 'You')).waitFor();
   await b.text(/^Busy$/).waitFor();
   await b.text(/(Good|Fair|Poor) connection/).waitFor();
@@ -101,11 +103,7 @@ test('acceptance checks 1, 3 and 4: the best agent is rung, talks in fullscreen,
         ),
     )
     .toBe(2);
-  expect(
-    await page
-      .getByRole('heading', { name: 'Carmen Ruiz' })
-      .evaluate(name => name.scrollWidth - name.clientWidth),
-  ).toBe(0);
+  await expectWhole(page.getByRole('heading', { name }));
   await page.setViewportSize(screens.landscape.viewport);
 
   // Check 4. The three seconds are counted exactly in the Jest suite.
@@ -137,6 +135,14 @@ test('acceptance checks 1, 3 and 4: the best agent is rung, talks in fullscreen,
   await video.click();
   await page.keyboard.press('Escape');
   await panel.waitFor();
+  // One press of Tab brings the controls back and lands on one.
+  await b.button('Fullscreen').press('Enter');
+  await b.controls.waitFor({ state: 'hidden' });
+  await page.keyboard.press('Tab');
+  expect(await b.controls.locator('button:focus-visible').count()).toBe(1);
+  await screenshot(page, 'fullscreen-keyboard');
+  await page.keyboard.press('Escape');
+  await panel.waitFor();
   expect(await stage.evaluate(() => 'kept' in window)).toBe(true);
 
   await b.end();
@@ -146,6 +152,9 @@ test('acceptance checks 1, 3 and 4: the best agent is rung, talks in fullscreen,
   await b.button('Save').click();
   await b.text('Choose an outcome.').waitFor();
   await inspect(page, 'wrap-up');
+  await page.setViewportSize(screens.phone.viewport);
+  await expectWhole(b.text(/Montenegro · \d\d:\d\d/));
+  await screenshot(page, 'wrap-up-phone');
   await b.wrapUp('Follow-up', 'Charged twice. Refund on its way.');
 
   await b.text(/^Available$/).waitFor();
@@ -157,6 +166,9 @@ test('acceptance checks 1, 3 and 4: the best agent is rung, talks in fullscreen,
   expect(await row.innerText()).toMatch(
     /Incoming · Billing[^]*Refund on its way[^]*Follow-up[^]*\d\d:\d\d/,
   );
+  await expectWhole(row.getByText(name));
+  await screenshot(page, 'recent-phone');
+  await page.setViewportSize(screens.landscape.viewport);
   await inspect(page, 'recent');
   await row.click();
   await b.button('Delete notes').waitFor();
@@ -236,7 +248,7 @@ test('acceptance check 12: with the camera denied, Available is blocked until it
   });
   const { page } = app;
   await app.text(/^Version \d/).waitFor();
-  await inspect(page, 'sign-in');
+  await inspect(page, 'sign-in', ['page-has-heading-one']);
   await app.signIn(ada.email, await server.passwordFor(ada));
 
   await page.getByRole('radio', { name: 'Available' }).click();

@@ -1,18 +1,25 @@
 import axe from 'axe-core';
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 import { expect } from 'vitest';
 import { screenshot } from './browser';
 
 /** Checks the screen against WCAG 2.2 AA and for sideways scrolling, and saves its picture. */
-export async function inspect(page: Page, name: string) {
+export async function inspect(
+  page: Page,
+  name: string,
+  moreRules: string[] = [],
+) {
   await screenshot(page, name);
   await page.evaluate(axe.source);
-  const faults = await page.evaluate(async () => {
+  const faults = await page.evaluate(async more => {
     const { violations } = await (window as any).axe.run({
       runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
       iframes: false,
       // Live video has no captions to give.
-      rules: { 'video-caption': { enabled: false } },
+      rules: {
+        'video-caption': { enabled: false },
+        ...Object.fromEntries(more.map(id => [id, { enabled: true }])),
+      },
     });
     const { scrollWidth, clientWidth } = document.documentElement;
     return [
@@ -21,6 +28,18 @@ export async function inspect(page: Page, name: string) {
       ),
       ...(scrollWidth > clientWidth ? ['scrolls sideways'] : []),
     ];
-  });
+  }, moreRules);
   expect(faults, name).toEqual([]);
+}
+
+/** Waits until none of this text is cut off. */
+export function expectWhole(text: Locator) {
+  return expect
+    .poll(() =>
+      text.evaluate(box => [
+        box.scrollWidth - box.clientWidth,
+        box.scrollHeight - box.clientHeight,
+      ]),
+    )
+    .toEqual([0, 0]);
 }

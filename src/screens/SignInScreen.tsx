@@ -57,7 +57,7 @@ export function SignInScreen(): ReactElement {
             <Icon name="videocam" size={24} color="onInk" />
           </View>
           <View style={styles.words}>
-            <Text variant="headline" role="heading">
+            <Text variant="headline" role="heading" aria-level={1}>
               {t('common:appName')}
             </Text>
             <Text variant="detail" color="secondary">

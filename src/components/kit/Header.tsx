@@ -30,7 +30,7 @@ export function Header({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="label" color="secondary" numberOfLines={1}>
+          <Text variant="label" color="secondary">
             {subtitle}
           </Text>
         ) : null}

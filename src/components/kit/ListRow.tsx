@@ -13,6 +13,8 @@ type Props = {
   icon?: IconName;
   /** Facts at the end of the row, which are part of what is tapped. */
   trailing?: ReactNode;
+  /** For a narrow window: `trailing` goes below the words, and the title wraps. */
+  stacked?: boolean;
   /** Buttons, which stand outside what is tapped. */
   actions?: ReactNode;
   onPress?: () => void;
@@ -25,6 +27,7 @@ export function ListRow({
   snippet,
   icon,
   trailing,
+  stacked,
   actions,
   onPress,
   disabled,
@@ -37,7 +40,7 @@ export function ListRow({
         </View>
       )}
       <View style={styles.words}>
-        <Text variant="rowTitle" numberOfLines={1}>
+        <Text variant="rowTitle" numberOfLines={stacked ? undefined : 1}>
           {title}
         </Text>
         {subtitle ? (
@@ -50,8 +53,9 @@ export function ListRow({
             {snippet}
           </Text>
         ) : null}
+        {stacked && <View style={styles.below}>{trailing}</View>}
       </View>
-      {trailing}
+      {!stacked && trailing}
     </>
   );
   return (
@@ -92,6 +96,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   words: { flex: 1, gap: 2 },
+  below: { marginTop: space.xs },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',

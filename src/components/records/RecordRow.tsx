@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDuration } from '../../../client/duration';
 import { tidyLine } from '../../../protocol/fields';
 import type { CallRecord, Outcome } from '../../../protocol/records';
@@ -12,6 +12,7 @@ import { formatTime } from '../../utils/formatTime';
 import { Badge, ListRow, Text } from '../kit';
 
 const SNIPPET_LENGTH = 200;
+const SIDE_BY_SIDE_FROM = 600;
 
 const outcomeTones: Record<Outcome, Tone> = {
   resolved: 'good',
@@ -60,6 +61,7 @@ function Row({ record, isOwn }: Props): ReactElement {
   const { t } = useTranslation('records');
   const navigation = useNavigation();
   const connection = useConnection();
+  const narrow = useWindowDimensions().width < SIDE_BY_SIDE_FROM;
   const queued = useAppSelector(({ notes }) =>
     isOwn ? notes.outbox[record.sessionId] : undefined,
   );
@@ -81,6 +83,7 @@ function Row({ record, isOwn }: Props): ReactElement {
         (draft ?? queued ?? record).notes.slice(0, SNIPPET_LENGTH),
       )}
       onPress={() => navigation.navigate('CallDetail', { record })}
+      stacked={narrow}
       trailing={
         <View style={styles.trailing}>
           <RecordBadge record={record} queued={queued} draft={draft} />
@@ -101,6 +104,11 @@ function Row({ record, isOwn }: Props): ReactElement {
 export const RecordRow = memo(Row);
 
 const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.md,
+  },
   duration: { minWidth: 44, textAlign: 'right' },
 });
