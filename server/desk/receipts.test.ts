@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
+import { offerUnacknowledged } from '../offers/acknowledge';
 import { startServer } from '../testing/setup';
 
 const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
@@ -100,4 +101,19 @@ test('one that could not be stored does not hold back the next', async () => {
   await server.availableAgent('Ben');
   await server.caller('Dev');
   expect(await whoAcknowledged(server.db)).toEqual(['Ben']);
+});
+
+test('one that is stored after its deadline read the offer still counts', async () => {
+  const server = await startServer();
+  const ada = await ringUnacknowledged(server, 'Ada');
+  const [asRead] = await server.db.selectFrom('offers').selectAll().execute();
+  await acknowledge(ada);
+  await server.settle();
+
+  await server.app.context.desk.run(server.org.id, change =>
+    offerUnacknowledged(change, asRead),
+  );
+  await server.settle();
+  expect(ada.received('offer.withdrawn')).toEqual([]);
+  expect(ada.state.offer?.id).toBe(asRead.id);
 });

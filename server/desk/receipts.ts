@@ -7,7 +7,7 @@ import type { Change } from './change';
 import { Lines } from './lines';
 import type { Receipt } from './ringer';
 
-type Parts = Pick<Context, 'db' | 'config'>;
+type Parts = Pick<Context, 'db' | 'config' | 'log'>;
 type Run = (
   orgId: string,
   command: (change: Change) => Promise<void>,
@@ -21,19 +21,8 @@ export class Receipts {
   private readonly parts: Parts;
   private readonly run: Run;
   private readonly gathering = new Map<string, Receipt[]>();
-
-  private readonly beside = new Lines<Receipt>(
-    Infinity,
-    async (_orgId, receipts) => {
-      // Whatever went wrong, the command meets it too, and knows what to do.
-      const stored = await acknowledgeWithoutLock(
-        this.parts.db,
-        receipts,
-      ).catch(() => false);
-      if (!stored) {
-        receipts.forEach(receipt => this.addToCommand(receipt));
-      }
-    },
+  private readonly beside = new Lines<Receipt>(Infinity, (orgId, receipts) =>
+    this.storeBeside(orgId, receipts),
   );
 
   /** `run` must not reject. */
@@ -53,6 +42,18 @@ export class Receipts {
   /** Resolves once each so far is stored, or is part of a command. */
   idle(): Promise<void> {
     return this.beside.idle();
+  }
+
+  private async storeBeside(orgId: string, receipts: Receipt[]): Promise<void> {
+    const { db, log } = this.parts;
+    try {
+      if (await acknowledgeWithoutLock(db, receipts)) {
+        return;
+      }
+    } catch (error) {
+      log.warn({ err: error, orgId }, 'acknowledgements are left to a command');
+    }
+    receipts.forEach(receipt => this.addToCommand(receipt));
   }
 
   /** One command takes all that come before its turn, so a later deadline overtakes none. */

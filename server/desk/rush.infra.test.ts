@@ -3,9 +3,10 @@ import { expect, test } from 'vitest';
 import {
   acknowledgeOffers,
   acknowledgeWithoutLock,
+  offerUnacknowledged,
 } from '../offers/acknowledge';
 import { openOfferWhere } from '../offers/ring';
-import { refreshRanks } from '../routing/ranking';
+import { leaveRanks, refreshRanks } from '../routing/ranking';
 import { listSeated } from '../sessions/queries';
 import { startServer } from '../testing/setup';
 import { readVisits } from '../visitors/views';
@@ -59,6 +60,8 @@ test.each(['with calls that are over', 'empty'])(
       const steps = {
         acknowledge: () => acknowledgeOffers(change, [receipt]),
         withoutLock: () => acknowledgeWithoutLock(tx, [receipt]),
+        unacknowledged: () =>
+          offerUnacknowledged(change, { id: 'none' } as never),
         rank: () => refreshRanks(tx, [ringing.id]),
         visit: () => readVisits(change, [caller.id]),
         byAgent: () => openOfferWhere(tx, 'agentId', 'none'),
@@ -90,3 +93,23 @@ test.each(['with calls that are over', 'empty'])(
     expect(Object.entries(read).filter(([, rows]) => rows > 20)).toEqual([]);
   },
 );
+
+test('agents leave the ranks by their key, though PostgreSQL last saw only one of them', async () => {
+  const server = await startServer();
+  const ada = await server.availableAgent('Ada');
+  await sql`vacuum analyze`.execute(server.db);
+
+  const scansInOrder = await server.db.transaction().execute(async tx => {
+    const count = async () => {
+      const { rows } = await sql<{ scans: number }>`
+        select pg_stat_get_xact_numscans('ranks_in_order'::regclass) as scans
+      `.execute(tx);
+      return rows[0].scans;
+    };
+    const before = await count();
+    await leaveRanks(tx, [ada.id]);
+    return (await count()) - before;
+  });
+
+  expect(scansInOrder).toBe(0);
+});

@@ -21,18 +21,23 @@ const clearAcknowledgeBy = write((db, offerIds: string[]) =>
 );
 
 // It never waits for a row, so it cannot deadlock with a command.
-const clearWhereUnlocked = write((db, offerIds: string[]) =>
-  db
+const clearWhereUnlocked = write((db, offerIds: string[]) => {
+  const unlocked = sql`select ctid from offers where ${isInTime(db, offerIds)}`;
+  return db
     .updateTable('offers')
     .set({ acknowledgeBy: null })
     .where(
-      sql<SqlBool>`ctid = any(array(
-        select ctid from offers where ${isInTime(
-          db,
-          offerIds,
-        )} for no key update skip locked
-      ))`,
-    ),
+      sql<SqlBool>`ctid = any(array(${unlocked} for no key update skip locked))`,
+    );
+});
+
+const clearIfUnacknowledged = write((db, id: string) =>
+  db
+    .updateTable('offers')
+    .set({ acknowledgeBy: null })
+    .where('id', '=', id)
+    // Put as `is not null`, this would let PostgreSQL search every such offer.
+    .where(sql<SqlBool>`coalesce("acknowledgeBy", 0) > 0`),
 );
 
 const markResponsive = write((db, agentIds: string[]) =>
@@ -71,6 +76,10 @@ export async function offerUnacknowledged(
   change: Change,
   offer: OfferRow,
 ): Promise<void> {
+  // An acknowledgement may have been stored since the offer was read. This takes the row's lock.
+  if ((await clearIfUnacknowledged(change.tx, offer.id)) === 0) {
+    return;
+  }
   await updateRow(change.tx, 'agents', offer.agentId, { responsive: 0 });
   await dropOffer(change, offer, 'unacknowledged');
 }

@@ -64,10 +64,9 @@ export async function listBestAgents(
   db: Db,
   skillIds: string[],
   depth: number,
-): Promise<{ skillId: string; agentIds: string[] }[]> {
+): Promise<Map<string, string[]>> {
   const rows = await listBestAsText(db, skillIds, depth);
-  return rows.map(({ skillId, agents }) => ({
-    skillId,
-    agentIds: agents?.split(',') ?? [],
-  }));
+  return new Map(
+    rows.map(({ skillId, agents }) => [skillId, agents?.split(',') ?? []]),
+  );
 }

@@ -99,8 +99,9 @@ export class ReadyAgents {
         return !complete && agentIds.length < depth;
       },
     );
-    for (const best of await listBestAgents(this.db, shallow, depth)) {
-      this.setRanking(best.skillId, best.agentIds, depth);
+    const best = await listBestAgents(this.db, shallow, depth);
+    for (const skillId of shallow) {
+      this.setRanking(skillId, best.get(skillId) ?? [], depth);
     }
   }
 }

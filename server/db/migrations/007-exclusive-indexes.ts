@@ -18,4 +18,8 @@ export const exclusiveIndexes = migrationOf(`
   CREATE UNIQUE INDEX one_seat_per_person ON participants ("userId")
     WHERE "leftAt" IS NULL AND "userId" IS NOT NULL;
   CREATE INDEX participants_by_id ON participants (id);
+
+  DROP INDEX ranks_in_order;
+  CREATE INDEX ranks_in_order ON ranks ("skillId", level DESC, "readySince", "agentId")
+    WHERE "skillId" IS NOT NULL;
 `);
