@@ -24,7 +24,7 @@ export const colors = {
   onInk: '#ffffff',
   onInkSecondary: '#cbd5e1',
   onInkRaised: '#273449',
-  onInkScrim: 'rgba(15, 23, 42, 0.82)',
+  onInkScrim: 'rgba(15, 23, 42, 0.95)',
   onInkGood: '#4ade80',
   onInkWarning: '#fbbf24',
   onInkDanger: '#fca5a5',
