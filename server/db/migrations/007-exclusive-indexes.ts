@@ -2,6 +2,7 @@ import { migrationOf } from './sql';
 
 // Each partial index names its own key in its condition, so that only a search by that key can use it.
 // PostgreSQL takes an index that was empty at a quiet time to be free to read whole, for any search.
+// The other ways of finding an offer or a seat get indexes of their own.
 export const exclusiveIndexes = migrationOf(`
   DROP INDEX one_open_offer_per_agent;
   CREATE UNIQUE INDEX one_open_offer_per_agent ON offers ("agentId")
