@@ -179,7 +179,7 @@ test('a slow follower gets the newest state and no backlog, and slows nobody els
   expect(customer.received('cobrowse.move')).toHaveLength(MOST_IN_FLIGHT);
 
   const heard = customer.events.length;
-  customer.withheldAcks.forEach(acknowledge => acknowledge());
+  customer.sendWithheldAcks();
   await server.settle();
   expect(customer.events.slice(heard)).toMatchObject([
     { name: 'cobrowse.state', data: { scrollY: 200 } },

@@ -14,7 +14,7 @@ async function ringUnacknowledged(server, name) {
 
 /** Resolves once the server has heard it. */
 async function acknowledge(agent) {
-  agent.withheldAcks.forEach(ack => ack());
+  agent.sendWithheldAcks();
   await agent.ask('heartbeat');
 }
 

@@ -213,7 +213,7 @@ test('an unacknowledged offer moves on after 3 s without a miss, until the app a
   });
 
   frozen.acknowledges = true;
-  frozen.withheldAcks.forEach(ack => ack());
+  frozen.sendWithheldAcks();
   await server.settle();
   expect(frozen.state.offer?.customerName).toBe('Two');
 });

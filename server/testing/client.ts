@@ -92,4 +92,8 @@ export class TestClient {
       .filter(event => event.name === name)
       .map(({ data }) => data);
   }
+
+  sendWithheldAcks() {
+    this.withheldAcks.forEach(ack => ack());
+  }
 }
