@@ -1,7 +1,7 @@
 import type { Browser, Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { periods } from '../protocol/limits';
-import { audience } from '../server/realtime/hub';
+import { audience } from '../server/base/sockets/hub';
 import type { TestAgent } from '../server/testing/server';
 import { inspect } from './support/access';
 import { screens } from './support/browser';

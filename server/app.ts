@@ -1,32 +1,36 @@
+import { identify } from './accounts/identify';
+import { authRoutes } from './accounts/routes';
+import { sweepSignIns } from './accounts/sweep';
 import { agentRoutes } from './agents/routes';
-import { serveAuth } from './auth';
-import { type Clock, systemClock } from './clock';
+import { serveAuth } from './base/auth';
+import { type Clock, systemClock } from './base/clock';
+import { openDatabase } from './base/db/open';
+import { guardRoutes } from './base/http/access';
+import { type Api, createApi } from './base/http/api';
+import { drainOnClose } from './base/http/drain';
+import { setSafeHeaders } from './base/http/headers';
+import { logRequests } from './base/http/log';
+import { describeRoutes, healthRoute } from './base/http/operations';
+import { Rates } from './base/http/rates';
+import { answerErrors } from './base/http/refusals';
+import { joinCluster } from './base/sockets/cluster';
+import { CommandTable } from './base/sockets/commands';
+import { Hub } from './base/sockets/hub';
+import { createSocketServer } from './base/sockets/transport';
 import { serveCobrowse } from './cobrowse';
 import type { Config } from './config';
 import { serveContent } from './content';
 import type { Context } from './context';
-import { openDatabase } from './db/open';
 import { Desk } from './desk/desk';
 import { keepTime } from './desk/timekeeper';
 import { serveDirectory } from './directory';
-import { guardRoutes } from './http/access';
-import { type Api, createApi } from './http/api';
-import { drainOnClose } from './http/drain';
-import { setSafeHeaders } from './http/headers';
-import { logRequests } from './http/log';
-import { describeRoutes, healthRoute } from './http/operations';
-import { Rates } from './http/rates';
-import { answerErrors } from './http/refusals';
 import { offerRoutes } from './offers/routes';
-import { joinCluster } from './realtime/cluster';
-import { CommandTable } from './realtime/commands';
-import { Hub } from './realtime/hub';
-import { signallingCommands } from './realtime/signalling';
-import { serveSockets } from './realtime/sockets';
-import { createSocketServer } from './realtime/transport';
+import { serveSockets } from './presence/sockets';
 import { recordRoutes } from './records/routes';
 import { queueRoutes } from './routing/routes';
+import { migrations } from './schema/migrations';
 import { sessionRoutes } from './sessions/routes';
+import { signallingCommands } from './signalling/commands';
 import { visitorRoutes } from './visitors/routes';
 import { servePages } from './web/pages';
 
@@ -43,7 +47,7 @@ export async function buildApp(
     config,
     clock,
     rates,
-    db: await openDatabase(config),
+    db: await openDatabase(config, migrations),
     hub: new Hub(
       createSocketServer(api.server, config, rates),
       Boolean(config.redisUrl),
@@ -58,11 +62,12 @@ export async function buildApp(
   setSafeHeaders(api, config);
   logRequests(api);
   answerErrors(api);
-  guardRoutes(api, context);
+  guardRoutes(api, context, token => identify(context, token));
   await describeRoutes(api, context);
   healthRoute(api, context, cluster.isConnected);
   await serveAuth(api, context);
   for (const routes of [
+    authRoutes,
     agentRoutes,
     visitorRoutes,
     queueRoutes,
@@ -79,6 +84,7 @@ export async function buildApp(
   await servePages(api, context);
   serveSockets(context, commands);
 
+  api.addHook('preClose', sweepSignIns(context));
   const stopTime = await keepTime(context);
   api.addHook('preClose', async () => {
     await stopTime();

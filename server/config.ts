@@ -1,24 +1,9 @@
+import type { BaseConfig } from './base/config';
+
 /** Everything that an operator can set. `server/cli/settings.ts` reads and checks it. */
-export type Config = {
-  /** The origin that people reach this server at. */
-  publicUrl: string;
-  /** Null keeps everything in memory. */
-  dataDir: string | null;
-  databaseUrl: string | null;
-  redisUrl: string | null;
+export type Config = BaseConfig & {
   /** Where the built pages are. */
   distDir: string;
-  /** Addresses and ranges whose `X-Forwarded-For` is believed. */
-  trustedProxies: string[];
-  logLevel: 'debug' | 'info' | 'warn' | 'error' | 'silent';
-  /** The organisation's own OpenID provider, in place of passwords. */
-  issuer: {
-    url: string;
-    clientId: string;
-    clientSecret: string | null;
-    /** Believe an email address that the provider does not mark as verified. */
-    trustEmail: boolean;
-  } | null;
   relay: { urls: string[]; secret: string } | null;
   mail: { smtpUrl: string; from: string } | null;
   cobrowse: {
@@ -30,6 +15,4 @@ export type Config = {
     ca: string | null;
   };
   waitingPerAddress: number;
-  /** Socket commands, for each person. */
-  commandsPerSecond: number;
 };

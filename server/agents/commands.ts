@@ -5,10 +5,10 @@ import type {
 } from '../../protocol/agents';
 import { Refusal } from '../../protocol/errors';
 import { periods } from '../../protocol/limits';
-import type { AgentRow } from '../db/tables/desk';
+import { audience } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
 import { withdrawOfferOf } from '../offers/refuse';
-import { audience } from '../realtime/hub';
+import type { AgentRow } from '../schema/tables/desk';
 import { leaveSession } from '../sessions/leave';
 import { findSeat } from '../sessions/queries';
 import { setStatus, updateAgent } from './status';

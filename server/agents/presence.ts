@@ -1,13 +1,13 @@
 import { Refusal } from '../../protocol/errors';
 import type { Handshake } from '../../protocol/events';
 import { periods } from '../../protocol/limits';
-import type { Db } from '../db/open';
-import { updateRow } from '../db/rows';
-import type { AgentRow } from '../db/tables/desk';
+import type { Db } from '../base/db/open';
+import { updateRow } from '../base/db/rows';
+import type { DeskSocket } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
-import { withdrawOfferOf } from '../offers/refuse';
 import { isOpen } from '../offers/conditions';
-import type { DeskSocket } from '../realtime/hub';
+import { withdrawOfferOf } from '../offers/refuse';
+import type { AgentRow } from '../schema/tables/desk';
 import { findSeat } from '../sessions/queries';
 import { holdSeat, resumeSeat } from '../sessions/seats';
 import { forceOffline } from './commands';

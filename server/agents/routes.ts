@@ -1,7 +1,7 @@
 import { AfterWrapUpChange, Me, StatusChange } from '../../protocol/agents';
+import { agentOf } from '../base/http/access';
+import type { Api } from '../base/http/api';
 import type { Context } from '../context';
-import { agentOf } from '../http/access';
-import type { Api } from '../http/api';
 import { chooseAfterWrapUp, chooseStatus } from './commands';
 import { readMe } from './views';
 

@@ -1,10 +1,10 @@
 import type { Updateable } from 'kysely';
 import type { Status } from '../../protocol/agents';
 import { limits } from '../../protocol/limits';
-import { updateRow } from '../db/rows';
-import type { Tables } from '../db/tables';
-import type { AgentRow } from '../db/tables/desk';
+import { updateRow } from '../base/db/rows';
+import type { Tables } from '../base/db/tables';
 import type { Change } from '../desk/change';
+import type { AgentRow } from '../schema/tables/desk';
 import { getAgent } from './views';
 
 type AgentUpdate = Updateable<Tables['agents']>;

@@ -1,8 +1,8 @@
 import type { Me, WrapUp } from '../../protocol/agents';
 import { Refusal } from '../../protocol/errors';
-import type { Db } from '../db/open';
-import { allRows, oneRow } from '../db/prepared';
-import type { AgentRow } from '../db/tables/desk';
+import type { Db } from '../base/db/open';
+import { allRows, oneRow } from '../base/db/prepared';
+import type { AgentRow } from '../schema/tables/desk';
 
 export const getAgent = oneRow((db, agentId: string) =>
   db.selectFrom('agents').selectAll().where('id', '=', agentId),

@@ -2,10 +2,10 @@ import { Argument, type Command, InvalidArgumentError } from 'commander';
 import { Email } from '../../protocol/email';
 import { Refusal } from '../../protocol/errors';
 import { Name } from '../../protocol/fields';
-import { randomPassword, storePassword } from '../auth/passwords';
-import { revokeTokens } from '../auth/revoke';
-import { issueScriptToken } from '../auth/scriptTokens';
-import type { Db } from '../db/open';
+import { randomPassword, storePassword } from '../base/auth/passwords';
+import { revokeTokens } from '../base/auth/revoke';
+import { issueScriptToken } from '../base/auth/scriptTokens';
+import type { Db } from '../base/db/open';
 import { createAgent, skillKeyOf } from '../orgs/create';
 import {
   type DataOption,

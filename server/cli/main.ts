@@ -1,5 +1,5 @@
 import { program } from 'commander';
-import { version } from '../version';
+import { version } from '../base/version';
 import { agentCommands } from './agent';
 import { backupCommand } from './backup';
 import { orgCommands } from './org';

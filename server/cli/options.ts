@@ -3,8 +3,9 @@ import { join } from 'node:path';
 import { InvalidArgumentError, Option } from 'commander';
 import type * as z from 'zod/mini';
 import { errorTexts, isErrorCode } from '../../protocol/errors';
+import { type Db, openDatabase, SQLITE_FILE } from '../base/db/open';
 import type { Config } from '../config';
-import { type Db, openDatabase, SQLITE_FILE } from '../db/open';
+import { migrations } from '../schema/migrations';
 import { readConfig } from './settings';
 
 export const DEFAULT_PORT = 3000;
@@ -59,7 +60,7 @@ export async function withDatabase(
       `There is no database in ${config.dataDir}. Check --data, or begin with "video-desk org add".`,
     );
   }
-  const db = await openDatabase(config);
+  const db = await openDatabase(config, migrations);
   try {
     await work(db, config);
   } finally {

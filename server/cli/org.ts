@@ -1,9 +1,9 @@
 import { type Command, InvalidArgumentError, Option } from 'commander';
 import { Name } from '../../protocol/fields';
-import type { Db } from '../db/open';
-import type { OrgRow } from '../db/tables/desk';
+import type { Db } from '../base/db/open';
+import { randomToken } from '../base/secrets';
 import { createOrganisation } from '../orgs/create';
-import { randomToken } from '../secrets';
+import type { OrgRow } from '../schema/tables/desk';
 import {
   type DataOption,
   dataOption,

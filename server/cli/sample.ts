@@ -1,7 +1,7 @@
 import { relative } from 'node:path';
-import { randomPassword, storePassword } from '../auth/passwords';
+import { randomPassword, storePassword } from '../base/auth/passwords';
+import type { Db } from '../base/db/open';
 import { seedSampleContent } from '../content/sample';
-import type { Db } from '../db/open';
 import { createAgent, createOrganisation } from '../orgs/create';
 
 const MARK = 'sample';

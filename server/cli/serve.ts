@@ -2,10 +2,10 @@ import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { type Command, Option } from 'commander';
 import type { App } from '../app';
+import { lockDataDir } from '../base/db/sqlite';
+import { isLoopback } from '../base/http/address';
+import { version } from '../base/version';
 import type { Config } from '../config';
-import { lockDataDir } from '../db/sqlite';
-import { isLoopback } from '../http/address';
-import { version } from '../version';
 import {
   type DataOption,
   dataOption,

@@ -5,8 +5,8 @@ import ipaddr from 'ipaddr.js';
 import { getDomain } from 'tldts';
 import * as z from 'zod/mini';
 import { isEmail, tidyEmail } from '../../protocol/email';
+import { isLoopback } from '../base/http/address';
 import type { Config } from '../config';
-import { isLoopback } from '../http/address';
 
 function rule(
   isValid: (text: string) => boolean,

@@ -5,8 +5,8 @@ import {
 } from '../../protocol/cobrowse';
 import { nowhere } from '../../protocol/cobrowsePlace';
 import { Refusal } from '../../protocol/errors';
-import type { CommandTable } from '../realtime/commands';
-import { type DeskSocket, peerOf } from '../realtime/hub';
+import type { CommandTable } from '../base/sockets/commands';
+import { type DeskSocket, peerOf } from '../base/sockets/hub';
 import { listSeated } from '../sessions/queries';
 import type { Control } from './control';
 import type { Mirror } from './mirror';

@@ -1,9 +1,9 @@
 import type { Place } from '../../protocol/cobrowsePlace';
 import { Refusal } from '../../protocol/errors';
+import type { DeskSocket } from '../base/sockets/hub';
 import type { Context } from '../context';
-import type { ParticipantRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
-import type { DeskSocket } from '../realtime/hub';
+import type { ParticipantRow } from '../schema/tables/desk';
 import { getOwnSeat, listSeated } from '../sessions/queries';
 import type { Mirror } from './mirror';
 import { nextTurn, successor, withNewSecret } from './rules';

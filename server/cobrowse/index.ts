@@ -1,6 +1,6 @@
+import type { Api } from '../base/http/api';
+import type { CommandTable } from '../base/sockets/commands';
 import type { Context } from '../context';
-import type { Api } from '../http/api';
-import type { CommandTable } from '../realtime/commands';
 import { controlCommands, mirrorCommands } from './commands';
 import { Control } from './control';
 import { serveGateway } from './gateway/serve';

@@ -12,8 +12,8 @@ import {
   type Place,
   scrollYOf,
 } from '../../protocol/cobrowsePlace';
+import { audience, type DeskSocket } from '../base/sockets/hub';
 import type { Context } from '../context';
-import { audience, type DeskSocket } from '../realtime/hub';
 import { Outlet } from './outlet';
 
 /** `shared` is null after Stop, so that a state still on its way cannot start it again. */

@@ -1,5 +1,5 @@
 import type { CobrowseEvents, CobrowseState } from '../../protocol/cobrowse';
-import type { DeskSocket } from '../realtime/hub';
+import type { DeskSocket } from '../base/sockets/hub';
 
 const ACKNOWLEDGE_EVERY = 4;
 /** A fifth of a second of scrolling: enough for a slow line, and too little to fall behind by. */

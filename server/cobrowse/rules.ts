@@ -1,8 +1,8 @@
 import type { Visited } from '../../protocol/cobrowse';
 import { cobrowseLimits } from '../../protocol/cobrowsePlace';
-import type { ParticipantRow } from '../db/tables/desk';
+import { randomToken } from '../base/secrets';
 import type { Change } from '../desk/change';
-import { randomToken } from '../secrets';
+import type { ParticipantRow } from '../schema/tables/desk';
 import { type Cobrowse, isListed, showing } from './store';
 
 /** A phone's, until the customer's page says what it has. */

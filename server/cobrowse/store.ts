@@ -1,10 +1,10 @@
 import type { Shared, SiteRequest, Visited } from '../../protocol/cobrowse';
 import { cobrowseLimits } from '../../protocol/cobrowsePlace';
 import { Refusal } from '../../protocol/errors';
+import type { Db } from '../base/db/open';
 import type { Config } from '../config';
-import type { Db } from '../db/open';
-import type { CobrowseRow } from '../db/tables/cobrowse';
-import type { OrgRow } from '../db/tables/desk';
+import type { CobrowseRow } from '../schema/tables/cobrowse';
+import type { OrgRow } from '../schema/tables/desk';
 import { gatewayOrigin, labelFor } from './hosts';
 
 /** A row with its JSON read. */

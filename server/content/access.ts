@@ -1,9 +1,9 @@
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import { Refusal } from '../../protocol/errors';
-import type { Principal } from '../auth/principal';
-import type { Db } from '../db/open';
-import type { Tables } from '../db/tables';
-import type { SharedRow } from '../db/tables/content';
+import type { Db } from '../base/db/open';
+import type { Tables } from '../base/db/tables';
+import type { Principal } from '../base/principal';
+import type { SharedRow } from '../schema/tables/content';
 
 /**
  * A call's items are for its organisation's supervisors, the agents who took

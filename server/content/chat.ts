@@ -2,12 +2,12 @@ import { type ChatMessage, NewChatMessage } from '../../protocol/chat';
 import { chatLimits } from '../../protocol/contentLimits';
 import { Refusal } from '../../protocol/errors';
 import { InSession } from '../../protocol/share';
+import type { Db } from '../base/db/open';
+import type { CommandTable } from '../base/sockets/commands';
+import { audience } from '../base/sockets/hub';
 import type { Context } from '../context';
-import type { Db } from '../db/open';
-import type { ParticipantRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
-import type { CommandTable } from '../realtime/commands';
-import { audience } from '../realtime/hub';
+import type { ParticipantRow } from '../schema/tables/desk';
 import { getOwnSeat } from '../sessions/queries';
 import { runSeated } from '../sessions/seated';
 

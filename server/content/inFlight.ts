@@ -1,7 +1,7 @@
 import { finished } from 'node:stream/promises';
 import type { FastifyReply } from 'fastify';
 import { Refusal } from '../../protocol/errors';
-import { memberOf } from '../http/access';
+import { memberOf } from '../base/http/access';
 
 export const FILES_AT_ONCE = 6;
 

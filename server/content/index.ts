@@ -1,8 +1,8 @@
 import multipart from '@fastify/multipart';
 import { MAX_FILE_BYTES } from '../../protocol/contentLimits';
+import type { Api } from '../base/http/api';
+import type { CommandTable } from '../base/sockets/commands';
 import type { Context } from '../context';
-import type { Api } from '../http/api';
-import type { CommandTable } from '../realtime/commands';
 import { chatCommands, eraseEndedChats } from './chat';
 import { libraryRoutes } from './libraryRoutes';
 import { shareCommands } from './shareCommands';

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { ContentEdit, NewContent } from '../../protocol/content';
 import { Refusal } from '../../protocol/errors';
 import type { Page, PageQuery } from '../../protocol/fields';
-import type { Db } from '../db/open';
-import type { ContentRow } from '../db/tables/content';
+import type { Db } from '../base/db/open';
 import type { Change } from '../desk/change';
 import { readPageByName } from '../directory/byName';
 import { nameKeyOf } from '../directory/search';
+import type { ContentRow } from '../schema/tables/content';
 import { releaseFile, storeSource } from './files';
 import type { Upload } from './uploads';
 

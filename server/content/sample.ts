@@ -1,4 +1,4 @@
-import type { Db } from '../db/open';
+import type { Db } from '../base/db/open';
 import { addContent, type Author } from './library';
 
 const GUIDE = [

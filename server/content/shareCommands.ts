@@ -7,10 +7,10 @@ import {
   LinkShare,
   PageTurn,
 } from '../../protocol/share';
-import type { Principal } from '../auth/principal';
+import type { Principal } from '../base/principal';
+import type { CommandTable } from '../base/sockets/commands';
+import type { DeskSocket } from '../base/sockets/hub';
 import type { Context } from '../context';
-import type { CommandTable } from '../realtime/commands';
-import type { DeskSocket } from '../realtime/hub';
 import { getOwnSeat } from '../sessions/queries';
 import { runSeated } from '../sessions/seated';
 import { listShared } from './access';

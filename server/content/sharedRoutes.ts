@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
 import { IdParams } from '../../protocol/fields';
 import { Framing, SharedItem } from '../../protocol/share';
+import { agentOf, memberOf } from '../base/http/access';
+import type { Api } from '../base/http/api';
 import { guardedAgent } from '../cobrowse/gateway/upstream';
 import type { Context } from '../context';
-import { agentOf, memberOf } from '../http/access';
-import type { Api } from '../http/api';
 import { getOwnSeat } from '../sessions/queries';
 import { runSeated } from '../sessions/seated';
 import { assertMayReadFile, getShared, listShared } from './access';

@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { Title, titleFromFileName } from '../../protocol/content';
 import { Refusal } from '../../protocol/errors';
-import { parseInput } from '../http/refusals';
+import { parseInput } from '../base/http/refusals';
 import { type CheckedFile, checkFile, type Metadata } from './inspect';
 
 export type Upload = CheckedFile & { title: string };

@@ -1,7 +1,11 @@
 import type { ContentItem, Viewable } from '../../protocol/content';
 import type { SharedItem } from '../../protocol/share';
 import type { Config } from '../config';
-import type { ContentRow, DescribedRow, SharedRow } from '../db/tables/content';
+import type {
+  ContentRow,
+  DescribedRow,
+  SharedRow,
+} from '../schema/tables/content';
 
 function viewable(
   { publicUrl }: Config,

@@ -1,6 +1,6 @@
 import { isEmail } from '../../protocol/email';
 import type { Config } from '../config';
-import type { OrgRow } from '../db/tables/desk';
+import type { OrgRow } from '../schema/tables/desk';
 import { sendEmail } from './email';
 import type { LinkMessage } from './message';
 import { postWebhook } from './webhook';

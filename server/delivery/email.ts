@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
 import { periods } from '../../protocol/limits';
 import type { Config } from '../config';
-import type { OrgRow } from '../db/tables/desk';
+import type { OrgRow } from '../schema/tables/desk';
 import { compose, type LinkMessage } from './message';
 
 export async function sendEmail(

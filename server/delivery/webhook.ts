@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { periods } from '../../protocol/limits';
-import type { OrgRow } from '../db/tables/desk';
+import type { OrgRow } from '../schema/tables/desk';
 import { compose, type LinkMessage } from './message';
 
 /** Hands a link to the organisation's own gateway, which sends it to the number. */

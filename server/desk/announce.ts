@@ -1,6 +1,6 @@
 import { readMe } from '../agents/views';
+import { audience } from '../base/sockets/hub';
 import { offerView } from '../offers/views';
-import { audience } from '../realtime/hub';
 import { readSession, seatView } from '../sessions/views';
 import { readVisits } from '../visitors/views';
 import type { Change, Effect } from './change';

@@ -1,9 +1,9 @@
 import type { Events, Stamp } from '../../protocol/events';
 import type { WithdrawalReason } from '../../protocol/offers';
+import type { Db } from '../base/db/open';
+import type { Hub } from '../base/sockets/hub';
 import type { Config } from '../config';
-import type { Db } from '../db/open';
-import type { OfferRow, OrgRow, ParticipantRow } from '../db/tables/desk';
-import type { Hub } from '../realtime/hub';
+import type { OfferRow, OrgRow, ParticipantRow } from '../schema/tables/desk';
 
 export type Effect = (hub: Hub) => void;
 

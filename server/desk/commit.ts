@@ -1,7 +1,7 @@
 import { CompiledQuery } from 'kysely';
+import type { Db } from '../base/db/open';
+import { oneRow } from '../base/db/prepared';
 import type { Context } from '../context';
-import type { Db } from '../db/open';
-import { oneRow } from '../db/prepared';
 import { routeWaitingCalls, type Routing } from '../routing/pass';
 import { Change, type Effect } from './change';
 

@@ -1,5 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { openDatabase } from '../db/open';
+import { openDatabase } from '../base/db/open';
+import { migrations } from '../schema/migrations';
 import { brokenInvariants } from '../sessions/testing/invariants';
 import { DeskProcess } from '../testing/process';
 
@@ -45,7 +46,10 @@ test('fifty kills during writes lose no acknowledged record and leave nobody stu
       agent.must('PUT', '/agents/me/status', { status: 'available' }),
     ),
   );
-  const db = await openDatabase({ dataDir: desk.data, databaseUrl: null });
+  const db = await openDatabase(
+    { dataDir: desk.data, databaseUrl: null },
+    migrations,
+  );
   onTestFinished(() => db.destroy());
 
   const acknowledged = new Map();

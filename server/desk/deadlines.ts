@@ -1,8 +1,8 @@
 import { type Selectable, sql } from 'kysely';
 import { agentLost } from '../agents/presence';
 import { endWrapUp } from '../agents/status';
-import type { Db } from '../db/open';
-import type { Tables } from '../db/tables';
+import type { Db } from '../base/db/open';
+import type { Tables } from '../base/db/tables';
 import { offerUnacknowledged } from '../offers/acknowledge';
 import { offerExpired } from '../offers/refuse';
 import { releaseHold } from '../routing/requests';

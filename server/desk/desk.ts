@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import { Batches } from '../base/batches';
 import type { Context } from '../context';
-import type { ParticipantRow } from '../db/tables/desk';
+import type { ParticipantRow } from '../schema/tables/desk';
 import { announcements } from './announce';
 import type { Change, Effect } from './change';
 import { commit, type Job } from './commit';
-import { Lines } from './lines';
 import { Receipts } from './receipts';
 import { Ringer } from './ringer';
 
@@ -33,13 +33,13 @@ export class Desk extends EventEmitter<DeskEvents> {
   private readonly ringer: Ringer;
   private readonly receipts: Receipts;
 
-  private readonly commands = new Lines<Job>(
+  private readonly commands = new Batches<Job>(
     COMMANDS_PER_COMMIT,
     (orgId, jobs) => this.serve(orgId, jobs),
   );
 
   /** Sent a few at a time, so that the database works on the next commit meanwhile. */
-  private readonly effects = new Lines<Effect>(
+  private readonly effects = new Batches<Effect>(
     EFFECTS_PER_TURN,
     async (_orgId, effects) => effects.forEach(effect => this.apply(effect)),
   );

@@ -2,7 +2,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { Connection } from '../../client/connection';
 import { applyStateEvent, emptyDeskState } from '../../client/deskState';
 import { startPostgres, startRedis } from '../../scripts/lib/services';
-import { openDatabase } from '../db/open';
+import { openDatabase } from '../base/db/open';
+import { migrations } from '../schema/migrations';
 import { brokenInvariants } from '../sessions/testing/invariants';
 import { DeskProcess } from '../testing/process';
 
@@ -14,7 +15,10 @@ async function startCluster() {
     PUBLIC_URL: 'http://localhost',
   };
   const [left, right] = [new DeskProcess({ env }), new DeskProcess({ env })];
-  const db = await openDatabase({ dataDir: null, databaseUrl: postgres.url });
+  const db = await openDatabase(
+    { dataDir: null, databaseUrl: postgres.url },
+    migrations,
+  );
   const connections: Connection[] = [];
   onTestFinished(async () => {
     connections.forEach(connection => connection.close());

@@ -1,6 +1,6 @@
 import { agentSocketLost } from '../agents/presence';
+import type { Db } from '../base/db/open';
 import type { Context } from '../context';
-import type { Db } from '../db/open';
 import { visitorSocketLost } from '../visitors/presence';
 import { postponeDeadlines } from './deadlines';
 

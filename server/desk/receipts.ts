@@ -1,10 +1,10 @@
+import { Batches } from '../base/batches';
 import type { Context } from '../context';
 import {
   acknowledgeOffers,
   acknowledgeWithoutLock,
 } from '../offers/acknowledge';
 import type { Change } from './change';
-import { Lines } from './lines';
 import type { Receipt } from './ringer';
 
 type Parts = Pick<Context, 'db' | 'config' | 'log'>;
@@ -21,7 +21,7 @@ export class Receipts {
   private readonly parts: Parts;
   private readonly run: Run;
   private readonly gathering = new Map<string, Receipt[]>();
-  private readonly beside = new Lines<Receipt>(Infinity, (orgId, receipts) =>
+  private readonly beside = new Batches<Receipt>(Infinity, (orgId, receipts) =>
     this.storeBeside(orgId, receipts),
   );
 

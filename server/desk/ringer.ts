@@ -1,6 +1,6 @@
 import type { Events } from '../../protocol/events';
-import type { OfferRow } from '../db/tables/desk';
-import type { Hub } from '../realtime/hub';
+import type { Hub } from '../base/sockets/hub';
+import type { OfferRow } from '../schema/tables/desk';
 
 export type Receipt = Pick<OfferRow, 'id' | 'orgId' | 'agentId'>;
 type Ring = 'offer' | 'offer.withdrawn';

@@ -1,9 +1,9 @@
 import { Contact, ContactFields } from '../../protocol/contacts';
 import { IdParams, pageOf } from '../../protocol/fields';
 import { SearchQuery } from '../../protocol/search';
+import { agentOf } from '../base/http/access';
+import type { Api } from '../base/http/api';
 import type { Context } from '../context';
-import { agentOf } from '../http/access';
-import type { Api } from '../http/api';
 import {
   addContact,
   deleteContact,

@@ -5,8 +5,8 @@ import type { Contact, ContactFields } from '../../protocol/contacts';
 import { Refusal } from '../../protocol/errors';
 import type { Page } from '../../protocol/fields';
 import type { SearchQuery } from '../../protocol/search';
-import type { Db } from '../db/open';
-import type { Tables } from '../db/tables';
+import type { Db } from '../base/db/open';
+import type { Tables } from '../base/db/tables';
 import { readPageByName } from './byName';
 import { matches, nameKeyOf, searchText } from './search';
 

@@ -1,6 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 import type { QueueStatistics } from '../../protocol/skills';
-import type { Db } from '../db/open';
+import type { Db } from '../base/db/open';
 import { readSkillCounts } from '../routing/counts';
 
 /** Each skill's live counts, with the calls that arrived from `since` on and were lost. */

@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import { Refusal } from '../../protocol/errors';
 import type { Page } from '../../protocol/fields';
 import type { Agent, AgentsQuery } from '../../protocol/roster';
-import type { AgentPrincipal } from '../auth/principal';
-import type { Db } from '../db/open';
-import type { AgentRow } from '../db/tables/desk';
+import type { Db } from '../base/db/open';
+import type { AgentPrincipal } from '../base/principal';
+import type { AgentRow } from '../schema/tables/desk';
 import { readPageByName } from './byName';
 import { matches } from './search';
 

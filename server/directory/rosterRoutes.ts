@@ -9,10 +9,10 @@ import {
   NewAgent,
   SkillAssignment,
 } from '../../protocol/roster';
-import { randomPassword } from '../auth/passwords';
+import { randomPassword } from '../base/auth/passwords';
+import { agentOf } from '../base/http/access';
+import type { Api } from '../base/http/api';
 import type { Context } from '../context';
-import { agentOf } from '../http/access';
-import type { Api } from '../http/api';
 import { listAgents, readAgent } from './roster';
 import { addAgent, editAgent, resetPassword } from './staffing';
 

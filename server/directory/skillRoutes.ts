@@ -5,9 +5,9 @@ import {
   Skill,
   SkillFields,
 } from '../../protocol/skills';
+import { agentOf } from '../base/http/access';
+import type { Api } from '../base/http/api';
 import type { Context } from '../context';
-import { agentOf } from '../http/access';
-import type { Api } from '../http/api';
 import { readQueueStatistics } from './queues';
 import { addSkill, deleteSkill, editSkill, listSkills } from './skills';
 

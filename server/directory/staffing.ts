@@ -1,8 +1,8 @@
 import { Refusal } from '../../protocol/errors';
 import type { AgentChange, NewAgent, SkillLevels } from '../../protocol/roster';
+import { signOutEverywhere } from '../accounts/signOut';
 import { updateAgent } from '../agents/status';
-import { storePassword } from '../auth/passwords';
-import { signOutEverywhere } from '../auth/signOut';
+import { storePassword } from '../base/auth/passwords';
 import type { Change } from '../desk/change';
 import { withdrawOfferOf } from '../offers/refuse';
 import { openOfferWhere } from '../offers/ring';

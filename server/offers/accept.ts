@@ -1,8 +1,8 @@
 import type { Session } from '../../protocol/sessions';
-import { insertRow } from '../db/rows';
-import type { OfferRow } from '../db/tables/desk';
+import { insertRow } from '../base/db/rows';
 import type { Change } from '../desk/change';
 import { getRequest, leaveQueue } from '../routing/requests';
+import type { OfferRow } from '../schema/tables/desk';
 import { acceptInvitation } from '../sessions/invitations';
 import { findSeat, getInvitation, getTransfer } from '../sessions/queries';
 import { seatAgent, seatVisitor } from '../sessions/seats';

@@ -1,11 +1,11 @@
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
-import { isAmong } from '../db/lists';
-import type { Db } from '../db/open';
-import { write } from '../db/prepared';
-import { updateRow } from '../db/rows';
-import type { OfferRow } from '../db/tables/desk';
+import { isAmong } from '../base/db/lists';
+import type { Db } from '../base/db/open';
+import { write } from '../base/db/prepared';
+import { updateRow } from '../base/db/rows';
 import type { Change } from '../desk/change';
 import type { Receipt } from '../desk/ringer';
+import type { OfferRow } from '../schema/tables/desk';
 import { dropOffer } from './refuse';
 
 /** Among these, the offers whose acknowledgement is not too late. */

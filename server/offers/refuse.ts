@@ -1,9 +1,9 @@
 import type { WithdrawalReason } from '../../protocol/offers';
 import { countMiss } from '../agents/status';
 import { getAgent } from '../agents/views';
-import type { OfferRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { holdAfterDecline } from '../routing/requests';
+import type { OfferRow } from '../schema/tables/desk';
 import { endInvitation, endTransfer } from '../sessions/asks';
 import { settleSession } from '../sessions/leave';
 import { getInvitation, getTransfer } from '../sessions/queries';

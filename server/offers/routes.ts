@@ -1,8 +1,8 @@
 import { IdParams } from '../../protocol/fields';
 import { Session } from '../../protocol/sessions';
+import { agentOf } from '../base/http/access';
+import type { Api } from '../base/http/api';
 import type { Context } from '../context';
-import { agentOf } from '../http/access';
-import type { Api } from '../http/api';
 import { acceptOffer } from './accept';
 import { declineOffer } from './refuse';
 

@@ -1,7 +1,7 @@
 import { type ErrorCode, Refusal } from '../../protocol/errors';
-import { maybeRow } from '../db/prepared';
-import type { OfferRow } from '../db/tables/desk';
+import { maybeRow } from '../base/db/prepared';
 import type { Change } from '../desk/change';
+import type { OfferRow } from '../schema/tables/desk';
 
 const refusalByState: Partial<Record<OfferRow['state'], ErrorCode>> = {
   accepted: 'offer_accepted',

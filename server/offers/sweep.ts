@@ -1,4 +1,4 @@
-import type { Db } from '../db/open';
+import type { Db } from '../base/db/open';
 import { isOpen } from './conditions';
 
 const KEPT_MS = 60 * 60_000;

@@ -1,8 +1,8 @@
 import type { Offer } from '../../protocol/offers';
 import type { Room } from '../../protocol/rooms';
-import type { OfferRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { iceConfigFor } from '../relay/credentials';
+import type { OfferRow } from '../schema/tables/desk';
 
 export type OfferCard = Pick<
   Offer,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Role } from '../../protocol/agents';
 import { Refusal } from '../../protocol/errors';
 import { tidyLine } from '../../protocol/fields';
-import type { Db } from '../db/open';
+import type { Db } from '../base/db/open';
 import { nameKeyOf } from '../directory/search';
 
 export async function createOrganisation(

@@ -7,9 +7,9 @@ import {
   RecordQuery,
   RecordSave,
 } from '../../protocol/records';
+import { agentOf } from '../base/http/access';
+import type { Api } from '../base/http/api';
 import type { Context } from '../context';
-import { agentOf } from '../http/access';
-import type { Api } from '../http/api';
 import { deleteNotes, saveRecord } from './save';
 import { getRecord, listRecords } from './views';
 

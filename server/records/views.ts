@@ -2,10 +2,10 @@ import * as z from 'zod/mini';
 import { Refusal } from '../../protocol/errors';
 import { Id, type Page } from '../../protocol/fields';
 import type { CallRecord, CallsQuery } from '../../protocol/records';
-import type { AgentPrincipal } from '../auth/principal';
-import type { Db } from '../db/open';
-import { readPage } from '../db/paging';
-import type { Flag } from '../db/tables/desk';
+import type { Db } from '../base/db/open';
+import { readPage } from '../base/db/paging';
+import type { Flag } from '../base/db/tables';
+import type { AgentPrincipal } from '../base/principal';
 
 type RecordRow = Omit<CallRecord, 'answered' | 'dropped'> & {
   answered: Flag;

@@ -1,5 +1,5 @@
+import { audience } from '../base/sockets/hub';
 import type { Context } from '../context';
-import { audience } from '../realtime/hub';
 import { readSkillCounts } from './counts';
 import { QUEUED_STATES } from './requests';
 

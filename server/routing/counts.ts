@@ -1,6 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 import type { SkillCounts } from '../../protocol/queue';
-import type { Db } from '../db/open';
+import type { Db } from '../base/db/open';
 import { QUEUED_STATES, queuedAt } from './requests';
 
 /** True of a row of `agents` that is at work: connected, and neither Away nor Offline. */

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { limits } from '../../protocol/limits';
 import type { Channel } from '../../protocol/queue';
-import { isAmong } from '../db/lists';
-import { allRows, rowCount } from '../db/prepared';
+import { isAmong } from '../base/db/lists';
+import { allRows, rowCount } from '../base/db/prepared';
 import type { Change } from '../desk/change';
 import { type Pair, ReadyAgents, type Waiting } from './readyAgents';
 import { isBehind } from './requests';

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { isAmong } from '../db/lists';
-import { allRows, write } from '../db/prepared';
-import type { TransferRow } from '../db/tables/desk';
+import { isAmong } from '../base/db/lists';
+import { allRows, write } from '../base/db/prepared';
 import type { Change } from '../desk/change';
 import { type NewOffer, openOffers } from '../offers/ring';
+import type { TransferRow } from '../schema/tables/desk';
 import { type Match, matchWaitingCalls, type Routable } from './match';
 import { refreshRanks } from './ranking';
 

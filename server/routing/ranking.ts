@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { isAmong } from '../db/lists';
-import type { Db } from '../db/open';
-import { allRows, rowCount, write } from '../db/prepared';
+import { isAmong } from '../base/db/lists';
+import type { Db } from '../base/db/open';
+import { allRows, rowCount, write } from '../base/db/prepared';
 import { isReady } from '../offers/conditions';
 
 export const leaveRanks = write((db, agentIds: string[]) =>

@@ -2,12 +2,12 @@ import { type RawBuilder, sql, type SqlBool, type Updateable } from 'kysely';
 import { Refusal } from '../../protocol/errors';
 import { limits, periods } from '../../protocol/limits';
 import type { Channel, RequestState } from '../../protocol/queue';
-import type { Db } from '../db/open';
-import { maybeRow } from '../db/prepared';
-import { insertRow, updateRow } from '../db/rows';
-import type { Tables } from '../db/tables';
-import type { RequestRow } from '../db/tables/desk';
+import type { Db } from '../base/db/open';
+import { maybeRow } from '../base/db/prepared';
+import { insertRow, updateRow } from '../base/db/rows';
+import type { Tables } from '../base/db/tables';
 import type { Change } from '../desk/change';
+import type { RequestRow } from '../schema/tables/desk';
 
 type RequestUpdate = Updateable<Tables['requests']>;
 

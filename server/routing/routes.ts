@@ -1,9 +1,9 @@
 import { Refusal } from '../../protocol/errors';
 import { IdParams, pageOf, PageQuery } from '../../protocol/fields';
 import { CallRequest } from '../../protocol/queue';
+import { agentOf } from '../base/http/access';
+import type { Api } from '../base/http/api';
 import type { Context } from '../context';
-import { agentOf } from '../http/access';
-import type { Api } from '../http/api';
 import { readQueue, readRequest } from './views';
 
 export function queueRoutes(api: Api, { db }: Context): void {

@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import * as z from 'zod/mini';
 import type { Page, PageQuery } from '../../protocol/fields';
 import type { CallRequest } from '../../protocol/queue';
-import type { AgentPrincipal } from '../auth/principal';
-import type { Db } from '../db/open';
-import { readPage } from '../db/paging';
+import type { Db } from '../base/db/open';
+import { readPage } from '../base/db/paging';
+import type { AgentPrincipal } from '../base/principal';
 import { isOpen } from '../offers/conditions';
 import { isBehind, QUEUED_STATES, queuedAt } from './requests';
 

@@ -1,10 +1,10 @@
 import type { AskState } from '../../protocol/sessions';
-import { updateRow } from '../db/rows';
-import type { InvitationRow, TransferRow } from '../db/tables/desk';
+import { updateRow } from '../base/db/rows';
+import { audience } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
 import { closeOfferWhere } from '../offers/ring';
-import { audience } from '../realtime/hub';
 import { leaveQueue } from '../routing/requests';
+import type { InvitationRow, TransferRow } from '../schema/tables/desk';
 import { getSession } from './queries';
 import { transferView } from './views';
 

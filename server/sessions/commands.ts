@@ -1,6 +1,6 @@
 import { Refusal } from '../../protocol/errors';
-import type { ParticipantRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
+import type { ParticipantRow } from '../schema/tables/desk';
 import { leaveSession } from './leave';
 import {
   findLatestTransfer,

@@ -1,10 +1,10 @@
 import { CallAddress } from '../../protocol/callAddress';
 import { Refusal } from '../../protocol/errors';
 import type { NewInvitation } from '../../protocol/sessions';
-import type { InvitationRow } from '../db/tables/desk';
+import { parseInput } from '../base/http/refusals';
 import type { Change } from '../desk/change';
-import { parseInput } from '../http/refusals';
 import { getReadyColleague } from '../offers/ring';
+import type { InvitationRow } from '../schema/tables/desk';
 
 export type Invitee = Pick<
   InvitationRow,

@@ -3,12 +3,12 @@ import type { Departure } from '../../protocol/sessions';
 import type { VisitEnding } from '../../protocol/visits';
 import { beginWrapUp, setStatus } from '../agents/status';
 import { getAgent } from '../agents/views';
-import { updateRow } from '../db/rows';
-import type { ParticipantRow, SessionRow } from '../db/tables/desk';
+import { updateRow } from '../base/db/rows';
+import { audience } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
 import { closeOfferWhere } from '../offers/ring';
-import { audience } from '../realtime/hub';
 import { leaveQueue } from '../routing/requests';
+import type { ParticipantRow, SessionRow } from '../schema/tables/desk';
 import { announceTransfer, endInvitation, endTransfer } from './asks';
 import {
   findPendingTransfer,

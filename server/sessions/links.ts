@@ -1,12 +1,12 @@
 import { Refusal } from '../../protocol/errors';
 import type { VisitorPass } from '../../protocol/queue';
 import type { Redemption } from '../../protocol/sessions';
+import type { Db } from '../base/db/open';
+import { updateRow } from '../base/db/rows';
 import type { Context } from '../context';
-import type { Db } from '../db/open';
-import { updateRow } from '../db/rows';
-import type { InvitationRow } from '../db/tables/desk';
 import { deliverLink } from '../delivery/courier';
 import type { Change } from '../desk/change';
+import type { InvitationRow } from '../schema/tables/desk';
 import { admitOnce, createVisitor } from '../visitors/passes';
 import { acceptInvitation, type Issued } from './invitations';
 import { getInvitation } from './queries';

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { Refusal } from '../../protocol/errors';
-import type { Db } from '../db/open';
-import { allRows, maybeRow, oneRow } from '../db/prepared';
-import type { ParticipantRow, TransferRow } from '../db/tables/desk';
+import type { Db } from '../base/db/open';
+import { allRows, maybeRow, oneRow } from '../base/db/prepared';
+import type { ParticipantRow, TransferRow } from '../schema/tables/desk';
 
 export const getSession = oneRow((db, id: string) =>
   db.selectFrom('sessions').selectAll().where('id', '=', id),

@@ -14,11 +14,11 @@ import {
   Session,
   Transfer,
 } from '../../protocol/sessions';
+import { agentOf } from '../base/http/access';
+import type { Api } from '../base/http/api';
 import type { Context } from '../context';
-import type { ParticipantRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
-import { agentOf } from '../http/access';
-import type { Api } from '../http/api';
+import type { ParticipantRow } from '../schema/tables/desk';
 import { endOwnPart, removeGuest } from './commands';
 import { cancelInvitation, invite } from './invitations';
 import { getLink, getOpenLink, redeemLink, sendLink } from './links';

@@ -1,7 +1,7 @@
-import type { Principal } from '../auth/principal';
-import type { ParticipantRow } from '../db/tables/desk';
+import type { Principal } from '../base/principal';
 import type { Change } from '../desk/change';
 import type { Desk } from '../desk/desk';
+import type { ParticipantRow } from '../schema/tables/desk';
 import { getOwnSeat } from './queries';
 
 /** Runs a command for someone who is in that call now. */

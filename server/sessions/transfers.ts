@@ -2,13 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../protocol/errors';
 import { limits, periods } from '../../protocol/limits';
 import type { NewTransfer, Transfer } from '../../protocol/sessions';
-import { updateRow } from '../db/rows';
-import type {
-  OfferRow,
-  ParticipantRow,
-  RequestRow,
-  TransferRow,
-} from '../db/tables/desk';
+import { updateRow } from '../base/db/rows';
 import type { Change } from '../desk/change';
 import { getReadyColleague, openOffers } from '../offers/ring';
 import { isOnline } from '../routing/counts';
@@ -19,6 +13,12 @@ import {
   leaveQueue,
   requeue,
 } from '../routing/requests';
+import type {
+  OfferRow,
+  ParticipantRow,
+  RequestRow,
+  TransferRow,
+} from '../schema/tables/desk';
 import { announceTransfer, endTransfer } from './asks';
 import { leaveSession, settleSession } from './leave';
 import {

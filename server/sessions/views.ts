@@ -5,13 +5,13 @@ import type {
   Session,
   Transfer,
 } from '../../protocol/sessions';
+import type { Change } from '../desk/change';
+import { iceConfigFor } from '../relay/credentials';
 import type {
   InvitationRow,
   ParticipantRow,
   TransferRow,
-} from '../db/tables/desk';
-import type { Change } from '../desk/change';
-import { iceConfigFor } from '../relay/credentials';
+} from '../schema/tables/desk';
 import {
   findLatestTransfer,
   getSession,

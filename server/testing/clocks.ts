@@ -1,4 +1,4 @@
-import { type Clock, systemClock } from '../clock';
+import { type Clock, systemClock } from '../base/clock';
 
 export type TestClock = Clock & { advance(ms: number): Promise<void> };
 

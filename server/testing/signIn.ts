@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { randomToken } from '../secrets';
+import { randomToken } from '../base/secrets';
 
 /** One trip through sign-in, as a browser without scripts makes it. */
 export class SignInAttempt {

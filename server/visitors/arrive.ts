@@ -1,7 +1,8 @@
 import { Refusal } from '../../protocol/errors';
 import type { NewRequest, VisitorPass } from '../../protocol/queue';
-import { oneRow } from '../db/prepared';
-import { updateRow } from '../db/rows';
+import { oneRow } from '../base/db/prepared';
+import { updateRow } from '../base/db/rows';
+import { fingerprint } from '../base/secrets';
 import type { Change } from '../desk/change';
 import {
   enqueue,
@@ -10,7 +11,6 @@ import {
   isQueued,
   requeue,
 } from '../routing/requests';
-import { fingerprint } from '../secrets';
 import { admitOnce, createVisitor } from './passes';
 import { holdPlace } from './presence';
 import { endedByFault, getVisitor } from './views';

@@ -1,7 +1,7 @@
-import type { ParticipantRow, RequestRow } from '../db/tables/desk';
 import type { Change } from '../desk/change';
 import { closeOfferWhere } from '../offers/ring';
 import { findRequest, isQueued, leaveQueue } from '../routing/requests';
+import type { ParticipantRow, RequestRow } from '../schema/tables/desk';
 import { endTransfer } from '../sessions/asks';
 import { leaveSession } from '../sessions/leave';
 import { findPendingTransfer, findSeat, listSeated } from '../sessions/queries';

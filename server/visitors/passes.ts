@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { VisitorPass } from '../../protocol/queue';
-import { findVisitorByHash } from '../auth/identify';
-import { insertRow } from '../db/rows';
+import { findVisitorByHash } from '../accounts/identify';
+import { insertRow } from '../base/db/rows';
+import { fingerprint, randomToken } from '../base/secrets';
 import type { Change } from '../desk/change';
-import { fingerprint, randomToken } from '../secrets';
 
 /**
  * Calls `admit` with a new visitor's token, unless the request is a repeat. With a retry key the

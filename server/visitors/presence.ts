@@ -1,8 +1,8 @@
 import { periods } from '../../protocol/limits';
-import { updateRow } from '../db/rows';
+import { updateRow } from '../base/db/rows';
+import type { DeskSocket } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
 import { closeOfferWhere } from '../offers/ring';
-import type { DeskSocket } from '../realtime/hub';
 import { findRequest, isQueued } from '../routing/requests';
 import { holdSeat, resumeSeat } from '../sessions/seats';
 import { getVisitor } from './views';

@@ -1,6 +1,6 @@
 import type { Visit, VisitEnding } from '../../protocol/visits';
-import { isAmong } from '../db/lists';
-import { allRows, oneRow } from '../db/prepared';
+import { isAmong } from '../base/db/lists';
+import { allRows, oneRow } from '../base/db/prepared';
 import type { Change } from '../desk/change';
 import { isOpen } from '../offers/conditions';
 import { ringingRoom } from '../offers/views';

@@ -1,11 +1,11 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
+import { asPublicPage } from '../base/http/access';
+import { isLoopback } from '../base/http/address';
+import type { Api } from '../base/http/api';
 import type { Config } from '../config';
 import type { Context } from '../context';
-import { asPublicPage } from '../http/access';
-import { isLoopback } from '../http/address';
-import type { Api } from '../http/api';
 import { policyFor } from './policy';
 
 const BUNDLES = ['agent', 'stage', 'cobrowse', 'customer'];

@@ -1,9 +1,5 @@
-import { createHash } from 'node:crypto';
+import { styleHash } from '../base/http/html';
 import type { Config } from '../config';
-
-export function styleHash(style: string): string {
-  return `'sha256-${createHash('sha256').update(style).digest('base64')}'`;
-}
 
 /** The Content-Security-Policy of a built page: its own scripts, and only the inline styles in `html`. */
 export function policyFor(

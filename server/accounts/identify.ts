@@ -1,0 +1,51 @@
+import { Refusal } from '../../protocol/errors';
+import { maybeRow } from '../base/db/prepared';
+import type { Principal } from '../base/principal';
+import { fingerprint } from '../base/secrets';
+import type { Context } from '../context';
+
+const findAccount = maybeRow((db, tokenHash: string, now: number) =>
+  db
+    .selectFrom('credentials as access')
+    // A token that was being issued while its sign-in ended has no grant.
+    .innerJoin('credentials as signIn', join =>
+      join
+        .onRef('signIn.signInId', '=', 'access.signInId')
+        .on('signIn.kind', '=', 'Grant'),
+    )
+    .leftJoin('agents', join =>
+      join.onRef('agents.id', '=', 'access.accountId').on('active', '=', 1),
+    )
+    .select(['agents.id', 'orgId', 'role', 'access.signInId'])
+    .where('access.idHash', '=', tokenHash)
+    .where('access.kind', '=', 'AccessToken')
+    .where('access.expiresAt', '>', now),
+);
+
+export const findVisitorByHash = maybeRow((db, tokenHash: string) =>
+  db
+    .selectFrom('visitors')
+    .select(['id', 'orgId'])
+    .where('tokenHash', '=', tokenHash),
+);
+
+/** Who holds this bearer token. */
+export async function identify(
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  token: string,
+): Promise<Principal> {
+  const tokenHash = fingerprint(token);
+  const account = await findAccount(db, tokenHash, clock.now());
+  if (account) {
+    const { id, orgId, role, signInId } = account;
+    if (!id || !orgId || !role || !signInId) {
+      throw new Refusal('not_an_agent');
+    }
+    return { kind: 'agent', id, orgId, role, signInId };
+  }
+  const visitor = await findVisitorByHash(db, tokenHash);
+  if (visitor) {
+    return { kind: 'visitor', ...visitor };
+  }
+  throw new Refusal('unauthenticated');
+}

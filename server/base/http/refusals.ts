@@ -1,0 +1,74 @@
+import type {
+  FastifyBaseLogger,
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+} from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import * as z from 'zod/mini';
+import { isErrorCode, Refusal } from '../../../protocol/errors';
+import type { Api } from './api';
+import { RATE_WINDOW_SECONDS } from './rates';
+
+z.config(z.locales.en());
+
+function invalid(field: string, message = 'Invalid input'): Refusal {
+  return isErrorCode(message)
+    ? new Refusal(message)
+    : new Refusal('invalid_input', field ? `${field}: ${message}` : message);
+}
+
+/** Parses input, or refuses it by naming its first fault. */
+export function parseInput<Value>(
+  schema: z.ZodMiniType<Value>,
+  input: unknown,
+): Value {
+  const result = schema.safeParse(input);
+  if (result.success) {
+    return result.data;
+  }
+  const [issue] = result.error.issues;
+  throw invalid(issue?.path.join('.') ?? '', issue?.message);
+}
+
+/** What to tell the caller about any error. An unexpected one is logged and not described. */
+export function refusalFor(error: unknown, log: FastifyBaseLogger): Refusal {
+  if (error instanceof Refusal) {
+    return error;
+  }
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const [issue] = error.validation;
+    return invalid(
+      issue?.instancePath.slice(1).replaceAll('/', '.') ?? '',
+      issue?.message,
+    );
+  }
+  const { statusCode = 500, message } = error as FastifyError;
+  if (statusCode === 413) {
+    return new Refusal('too_large');
+  }
+  if (statusCode < 500) {
+    return new Refusal('invalid_input', message);
+  }
+  log.error({ err: error }, 'unexpected error');
+  return new Refusal('internal');
+}
+
+export function sendRefusal(
+  error: unknown,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const { status, code, body } = refusalFor(error, request.log);
+  if (code === 'rate_limited') {
+    reply.header('retry-after', RATE_WINDOW_SECONDS);
+  }
+  return reply.status(status).send(body);
+}
+
+export function answerErrors(api: Api): void {
+  api.setErrorHandler(sendRefusal);
+  api.setNotFoundHandler(() => {
+    throw new Refusal('not_found');
+  });
+}

@@ -1,0 +1,18 @@
+import { desk } from './001-desk';
+import { auth } from './002-auth';
+import { directory } from './003-directory';
+import { content } from './004-content';
+import { cobrowse } from './005-cobrowse';
+import { lighterOffers } from './006-lighter-offers';
+import { exclusiveIndexes } from './007-exclusive-indexes';
+
+// A released migration is never edited: add the next one.
+export const migrations = {
+  '001-desk': desk,
+  '002-auth': auth,
+  '003-directory': directory,
+  '004-content': content,
+  '005-cobrowse': cobrowse,
+  '006-lighter-offers': lighterOffers,
+  '007-exclusive-indexes': exclusiveIndexes,
+};

@@ -1,0 +1,79 @@
+import { Kysely, Migrator, sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+import { migrate } from '../../base/db/open';
+import { postgresDialect } from '../../base/db/postgres';
+import { sqliteDialect } from '../../base/db/sqlite';
+import { scratchDatabase } from '../../testing/database';
+import { migrations } from '.';
+
+async function databaseAt(name) {
+  const { url, drop } = await scratchDatabase();
+  const dialect = url ? postgresDialect(url) : sqliteDialect(':memory:');
+  const db = new Kysely<any>({ dialect });
+  onTestFinished(() => db.destroy().then(drop));
+  const provider = { getMigrations: async () => migrations };
+  await new Migrator({ db, provider }).migrateTo(name);
+  return db;
+}
+
+test('006 keeps each offer, skill and rank', async () => {
+  const db = await databaseAt('005-cobrowse');
+  for (const statement of [
+    `organisations (id, slug, name) values ('org', 'clinic', 'Clinic')`,
+    `skills (id, "orgId", name, "nameKey") values ('billing', 'org', 'Billing', 'billing')`,
+    `agents (id, "orgId", "authIssuer", email, "displayName", role, "lastStatusAt") values
+      ('ada', 'org', 'local', 'ada', 'Ada', 'agent', 7), ('ben', 'org', 'local', 'ben', 'Ben', 'agent', 8)`,
+    `"agentSkills" values ('ada', 'billing', 3, 7), ('ben', 'billing', 5, null)`,
+    `offers values ('offer', 'org', 'ben', 'call', 'session', null, null, null, '{}', 'open', 1, 2, 3)`,
+  ]) {
+    await sql.raw(`insert into ${statement}`).execute(db);
+  }
+  const read = table =>
+    db.selectFrom(table).selectAll().orderBy('agentId').execute();
+  const offers = await read('offers');
+
+  await migrate(db, migrations);
+
+  expect(await read('offers')).toEqual(offers);
+  expect(await read('agentSkills')).toEqual([
+    { agentId: 'ada', skillId: 'billing', level: 3 },
+    { agentId: 'ben', skillId: 'billing', level: 5 },
+  ]);
+  expect(await read('ranks')).toEqual([
+    { agentId: 'ada', skillId: 'billing', level: 3, readySince: 7 },
+  ]);
+  await expect(
+    db
+      .insertInto('offers')
+      .values({ ...offers[0], id: 'second' })
+      .execute(),
+  ).rejects.toThrow(/unique/i);
+});
+
+test('007 keeps each seat, and still allows one for each person and one open offer for each request', async () => {
+  const db = await databaseAt('006-lighter-offers');
+  const insert = statement => sql.raw(`insert into ${statement}`).execute(db);
+  const seat = (id, leftAt) =>
+    `participants values ('call', '${id}', 'org', 'agent', null, 'ada', 'Ada', 1, 1, ${leftAt}, null)`;
+  const offer = (agent, state) =>
+    `offers values ('${agent}', 'org', '${agent}', 'call', 'call', 'request', null, null, '{}', '${state}', 1, 2, 3)`;
+  for (const statement of [
+    `organisations (id, slug, name) values ('org', 'clinic', 'Clinic')`,
+    `sessions values ('call', 'org', 'call', 'inbound', null, 'live', 'Carmen', null, 1, null)`,
+    seat('former', 2),
+    seat('present', null),
+    offer('ada', 'declined'),
+    offer('ben', 'open'),
+  ]) {
+    await insert(statement);
+  }
+  const read = () =>
+    db.selectFrom('participants').selectAll().orderBy('id').execute();
+  const seats = await read();
+
+  await migrate(db, migrations);
+
+  expect(await read()).toEqual(seats);
+  await expect(insert(seat('second', null))).rejects.toThrow(/unique/i);
+  await expect(insert(offer('cleo', 'open'))).rejects.toThrow(/unique/i);
+});

@@ -1,0 +1,12 @@
+import type { CobrowseTables } from './cobrowse';
+import type { ContentTables } from './content';
+import type { DeskTables } from './desk';
+import type { DirectoryTables } from './directory';
+
+declare module '../../base/db/tables' {
+  interface Tables
+    extends DeskTables,
+      DirectoryTables,
+      ContentTables,
+      CobrowseTables {}
+}
