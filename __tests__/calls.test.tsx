@@ -16,7 +16,7 @@ import {
 const controls = () => screen.queryByRole('button', { name: 'End' });
 const stageTap = () => act(() => mediaRoom.emit('tap', undefined));
 
-test('acceptance check 3 and R4: an offer rings with its facts, and Accept leads to two tiles, a timer and Busy', async () => {
+test('an offer rings with its facts, and Accept leads to two tiles, a timer and Busy', async () => {
   await atHome();
   await server.ring();
   for (const fact of ['Carmen Ruiz', 'Billing', 'Mobile']) {
@@ -66,7 +66,7 @@ test('the room goes live during the event itself, before anything is drawn', asy
   expect(drawn).toBe(false);
 });
 
-test('acceptance check 4: fullscreen hides the controls, and a tap shows them for 3 seconds', async () => {
+test('fullscreen hides the controls, and a tap shows them for 3 seconds', async () => {
   await inCall();
   await press('Fullscreen');
   expect(mediaRoom.shownAs).toBe('fullscreen');
@@ -97,7 +97,7 @@ test('acceptance check 4: fullscreen hides the controls, and a tap shows them fo
   expect(mediaRoom.shownAs).toBe('tiles');
 });
 
-test('R5: ringing stops with "Caller left", and by itself when that news is lost', async () => {
+test('ringing stops with "Caller left", and by itself when that news is lost', async () => {
   await atHome();
   await server.ring();
   await server.withdraw('caller_left');
@@ -112,7 +112,7 @@ test('R5: ringing stops with "Caller left", and by itself when that news is lost
   expect([tablet.sound, mediaRoom.room]).toEqual([null, null]);
 });
 
-test('R1: a slow Accept can be retried, a lost race says why, and Decline is sent', async () => {
+test('a slow Accept can be retried, a lost race says why, and Decline is sent', async () => {
   await atHome();
   await server.ring();
   server.replies['POST /offers/offer-1/accept'] = refusal('timeout');
@@ -173,7 +173,7 @@ test('a lost connection shows Reconnecting, recovers within 30 seconds, and afte
   ]);
 });
 
-test('R8: a call that ended while the device slept still gets its wrap-up', async () => {
+test('a call that ended while the device slept still gets its wrap-up', async () => {
   await inCall();
   await server.setReachable(false);
   server.seat = null;
@@ -190,7 +190,7 @@ test('R8: a call that ended while the device slept still gets its wrap-up', asyn
   ]);
 });
 
-test('V8: End works while reconnecting, in fullscreen too', async () => {
+test('End works while reconnecting, in fullscreen too', async () => {
   await inCall();
   await press('Fullscreen');
   await server.setReachable(false);
@@ -203,7 +203,7 @@ test('V8: End works while reconnecting, in fullscreen too', async () => {
   ]);
 });
 
-test('R7: another device takes the call and the camera, and taking it back asks first', async () => {
+test('another device takes the call and the camera, and taking it back asks first', async () => {
   await inCall();
   await server.emit('dismissed', { reason: 'replaced' });
   expect(mediaRoom.room).toBeNull();
@@ -221,7 +221,7 @@ test('R7: another device takes the call and the camera, and taking it back asks 
   expect(server.sent('POST /sessions/call-1/leave')).toEqual([]);
 });
 
-test('R7: a device that gave up on a call does not end it for the device that picked it up', async () => {
+test('a device that gave up on a call does not end it for the device that picked it up', async () => {
   await inCall();
   await server.setReachable(false);
   await pass(30_000);

@@ -21,7 +21,7 @@ async function returnFromSettings() {
   await pass();
 }
 
-test('the queue goes from an error to empty to live rows, with waits on the server’s clock (R4)', async () => {
+test('the queue goes from an error to empty to live rows, with waits on the server’s clock', async () => {
   server.replies['GET /queue'] = refusal('timeout');
   await atHome();
   expect(screen.getByText(/took too long/)).toBeOnTheScreen();
@@ -51,7 +51,7 @@ test('the queue goes from an error to empty to live rows, with waits on the serv
   }
 });
 
-test('offline forces Offline with a banner, and R8: waking replaces a dead socket and shows the true state', async () => {
+test('offline forces Offline with a banner, and waking replaces a dead socket and shows the true state', async () => {
   await atHome();
   await server.ring();
   await server.setReachable(false);
@@ -85,7 +85,7 @@ test('offline forces Offline with a banner, and R8: waking replaces a dead socke
   expect(server.sent(STATUS).at(-1)!.body).toEqual({ status: 'available' });
 });
 
-test('acceptance check 12: a denied camera blocks Available, and access given in Settings is noticed', async () => {
+test('a denied camera blocks Available, and access given in Settings is noticed', async () => {
   Object.assign(tablet.permissions, {
     camera: 'denied',
     notifications: 'denied',

@@ -90,7 +90,7 @@ test('a refresh that cannot reach the sign-in service signs nobody out', async (
   expect(tablet.keychain.size).toBe(1);
 });
 
-test('V1: being signed out in a call stops the camera, and the log tells the story without names, notes or tokens', async () => {
+test('being signed out in a call stops the camera, and the log tells the story without names, notes or tokens', async () => {
   await inCall();
   await press('Notes');
   await type('Notes', 'A private matter');

@@ -21,7 +21,7 @@ function bridge() {
   };
 }
 
-test('V5: a stage that loads late, or again, joins muted; the next call starts unmuted', () => {
+test('a stage that loads late, or again, joins muted; the next call starts unmuted', () => {
   const { media, posted, load } = bridge();
   media.join(room);
   media.mute(true);

@@ -101,7 +101,7 @@ test('a second wrap-up of one session adds to the first, once, and saves over it
   expect(await onDisk()).not.toContain('Passed to Ben.');
 });
 
-test('R9: a draft outlives the timer, a new call, a crash and a sign-out, for its own agent alone', async () => {
+test('a draft outlives the timer, a new call, a crash and a sign-out, for its own agent alone', async () => {
   await inWrapUp('Half a sente');
   await server.update({ status: 'available', wrapUp: null });
   await server.ring();
@@ -133,7 +133,7 @@ test('R9: a draft outlives the timer, a new call, a crash and a sign-out, for it
   expect(await draftInRecent()).toBe(true);
 });
 
-test('acceptance check 11: an offline save outlives a restart and an expired token, and is sent once, by its writer', async () => {
+test('an offline save outlives a restart and an expired token, and is sent once, by its writer', async () => {
   await inWrapUp('Written offline');
   await server.setReachable(false);
   await press('Save');

@@ -33,7 +33,7 @@ async function inCall() {
   return app;
 }
 
-test('acceptance check 11: notes saved offline show "Will sync", and outlive a restart and an expired token', async () => {
+test('notes saved offline show "Will sync", and outlive a restart and an expired token', async () => {
   const app = await inCall();
   const context = app.page.context();
   await app.end();
@@ -125,7 +125,7 @@ test('a call that cannot reconnect in 30 seconds ends as Dropped, and its late n
   expect(app.errors).toEqual([]);
 });
 
-test('R7: the newest device takes over, and asks first during a call', async () => {
+test('the newest device takes over, and asks first during a call', async () => {
   const tablet = await inCall();
   const laptop = await AgentApp.open(browser, server);
   await laptop.signIn(ada.email, await server.passwordFor(ada));
@@ -147,7 +147,7 @@ test('R7: the newest device takes over, and asks first during a call', async () 
   expect(await laptop.sheet.count()).toBe(0);
 });
 
-test('a request with no answer gets a retry banner; R6: a hidden tab then rings aloud and notifies', async () => {
+test('a request with no answer gets a retry banner; a hidden tab then rings aloud and notifies', async () => {
   const app = await AgentApp.signedIn(browser, server, ada);
   const { page } = app;
   await page.evaluate(() => {

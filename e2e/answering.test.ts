@@ -24,7 +24,7 @@ function ringFor(offerSeconds: number) {
   return server.db.updateTable('organisations').set({ offerSeconds }).execute();
 }
 
-test('acceptance checks 1, 3 and 4: the best agent is rung, talks in fullscreen, and the wrap-up outlives a restart', async () => {
+test('the best agent is rung, talks in fullscreen, and the wrap-up outlives a restart', async () => {
   await ringFor(90);
   const a = await AgentApp.available(
     browser,
@@ -184,7 +184,7 @@ test('acceptance checks 1, 3 and 4: the best agent is rung, talks in fullscreen,
   expect(b.errors).toEqual([]);
 });
 
-test('acceptance check 2, R4 and R5: two missed offers set Away and pass the call on, whatever the clock says', async () => {
+test('two missed offers set Away and pass the call on, whatever the clock says', async () => {
   await ringFor(90);
   const ada = await server.addAgent('Ada Okafor', { skills: { Billing: 5 } });
   const app = await AgentApp.signedIn(browser, server, ada, screens.portrait);
@@ -241,7 +241,7 @@ test('acceptance check 2, R4 and R5: two missed offers set Away and pass the cal
   expect(app.errors).toEqual([]);
 });
 
-test('acceptance check 12: with the camera denied, Available is blocked until it is allowed', async () => {
+test('with the camera denied, Available is blocked until it is allowed', async () => {
   const ada = await server.addAgent('Ada Okafor');
   const app = await AgentApp.open(browser, server, {
     permissions: ['microphone'],

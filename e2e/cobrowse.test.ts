@@ -56,7 +56,7 @@ beforeAll(async () => {
     ...screens.phone,
     deviceScaleFactor: 2,
   });
-  // C4: the customer's clock is an hour ahead throughout.
+  // The customer's clock is an hour ahead throughout.
   await phone.addInitScript(() => {
     const { now } = Date;
     Date.now = () => now() + 3_600_000;
@@ -76,7 +76,7 @@ afterAll(async () => {
 });
 
 describe('an agent on a tablet-sized screen and a customer on a phone', () => {
-  test('acceptance check 6: the customer’s scrollY matches the agent’s, and http is rejected', async () => {
+  test('the customer’s scrollY matches the agent’s, and http is rejected', async () => {
     await agent.open(`http://${shop.host}/help`);
     await agent.says('Only https addresses can be used.');
     await inspect(app.page, 'cobrowse-agent-rejected');
@@ -104,7 +104,7 @@ describe('an agent on a tablet-sized screen and a customer on a phone', () => {
     await expectMediaToFlow(customer.page, { peers: 1 });
   });
 
-  test('C2: a tap marks the same word on both screens, in other fonts too', async () => {
+  test('a tap marks the same word on both screens, in other fonts too', async () => {
     await agentOpens(`${shop.host}/help`, 'Help');
     await agent.centre('landmark30');
     await agent.tap('landmark30');
@@ -122,7 +122,7 @@ describe('an agent on a tablet-sized screen and a customer on a phone', () => {
     await expect.poll(() => customer.pointedWord()).toBe('landmark30');
   });
 
-  test('C1: an inner container and the page both follow, on both axes', async () => {
+  test('an inner container and the page both follow, on both axes', async () => {
     await agentOpens(`${shop.host}/terms`, 'Terms');
     await agent.scrollTo(640, 210, '#terms');
     await agent.scrollTo(90, 120);
@@ -179,7 +179,7 @@ describe('an agent on a tablet-sized screen and a customer on a phone', () => {
     await bothShow('Results for größe 42');
   });
 
-  test('C5: followers follow a single-page app’s routes and hashes without reloading', async () => {
+  test('followers follow a single-page app’s routes and hashes without reloading', async () => {
     await agentOpens(`${shop.host}/app`, 'Route /app');
     await customer.read(() => (document.body.dataset.kept = 'yes'));
     await agent.tap('Orders');
@@ -194,7 +194,7 @@ describe('an agent on a tablet-sized screen and a customer on a phone', () => {
     expect(await customer.read(() => document.body.dataset.kept)).toBe('yes');
   });
 
-  test('C3, C4: one leads at a time, whoever scrolls or takes control and whatever their clock says', async () => {
+  test('one leads at a time, whoever scrolls or takes control and whatever their clock says', async () => {
     await agentOpens(`${shop.host}/help`, 'Help');
     await Promise.all([
       agent.scrollTo(900),

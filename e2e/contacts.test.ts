@@ -13,7 +13,7 @@ import {
 browserForFile();
 serverForEachTest();
 
-it('acceptance check 10: from an empty tab, an associate is added, called, edited and deleted', async () => {
+it('from an empty tab, an associate is added, called, edited and deleted', async () => {
   const agent = await server.addAgent('Ada Okafor');
   const app = await AgentApp.available(browser, server, agent);
   const { page } = app;

@@ -122,7 +122,7 @@ test('a customer gives a name and topic, checks the camera, waits through a relo
   );
 });
 
-test('V3, V5: another app, a reload or a second tab returns to the same seat, still muted, and a removed guest stays out', async () => {
+test('another app, a reload or a second tab returns to the same seat, still muted, and a removed guest stays out', async () => {
   const ada = await server.availableAgent('Ada Okafor');
   const phone = await browser.newContext(screens.phone);
   const page = await call(await phone.newPage());
@@ -234,7 +234,7 @@ test('the customer is told each step of a transfer, and reconnects when the agen
   expect(cy.received('offer')).toHaveLength(1);
 });
 
-test('V8: offline, the page says Reconnecting, gives up after 30 s, can reconnect, and End still works', async () => {
+test('offline, the page says Reconnecting, gives up after 30 s, can reconnect, and End still works', async () => {
   const ada = await server.availableAgent('Ada Okafor');
   const page = await browser.newPage(screens.phone);
   const network = page.context();
@@ -263,7 +263,7 @@ test('V8: offline, the page says Reconnecting, gives up after 30 s, can reconnec
   await expect.poll(() => ada.state.me!.wrapUp?.dropped).toBe(false);
 });
 
-test('V1: each way out of the queue says what happened and stops a camera that was still opening', async () => {
+test('each way out of the queue says what happened and stops a camera that was still opening', async () => {
   const ada = await server.addAgent('Ada Okafor');
   const queued = async () => (await ada.must('GET', '/queue')).items.length;
   const page = await browser.newPage(screens.phone);
@@ -305,7 +305,7 @@ test('V1: each way out of the queue says what happened and stops a camera that w
   await heading(page, 'Nobody was able to answer').waitFor();
 });
 
-test('V7: a customer whose camera another app holds is told why, and is heard', async () => {
+test('a customer whose camera another app holds is told why, and is heard', async () => {
   const ada = await server.availableAgent('Ada Okafor');
   const page = await browser.newPage(screens.phone);
   await page.addInitScript(() => {

@@ -53,7 +53,7 @@ const relayUser = async (page: Page) =>
     () => probe.open()[0].getConfiguration().iceServers![0].username,
   );
 
-test('V2, V5: through coturn over UDP, the call comes back after an outage and after each side changes address', async () => {
+test('through coturn over UDP, the call comes back after an outage and after each side changes address', async () => {
   await serve(network.startRelay(['udp']));
   const [office, home] = await Promise.all([
     network.addSite(),

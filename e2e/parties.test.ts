@@ -58,7 +58,7 @@ async function copyLink(app: AgentApp, name: string) {
   return copied();
 }
 
-test('acceptance check 7: a sixth person joins, all six see and hear the other five, and Add is disabled', async () => {
+test('a sixth person joins, all six see and hear the other five, and Add is disabled', async () => {
   const { adaAgent, ada, ben, customer } = await callWithColleagueNearby();
   await addContact(adaAgent, 'Dr Priya Nair');
   const panel = await ada.openPanel('Add participant');
@@ -117,7 +117,7 @@ test('acceptance check 7: a sixth person joins, all six see and hear the other f
   expect([...ada.errors, ...ben.errors]).toEqual([]);
 });
 
-test('acceptance checks 9 and 8: an unanswered transfer expires and the agent keeps the call; a warm one hands it over', async () => {
+test('an unanswered transfer expires and the agent keeps the call; a warm one hands it over', async () => {
   const { adaAgent, benAgent, ada, ben, customer } =
     await callWithColleagueNearby();
   await ben.setStatus('Available');
@@ -178,7 +178,7 @@ test('acceptance checks 9 and 8: an unanswered transfer expires and the agent ke
   expect([...ada.errors, ...ben.errors]).toEqual([]);
 });
 
-test('R10: an agent who is Away dials, and is Away again after no answer, a decline or Cancel', async () => {
+test('an agent who is Away dials, and is Away again after no answer, a decline or Cancel', async () => {
   const agent = await server.addAgent('Ada Okafor');
   const ben = await server.availableAgent('Ben Adler');
   await addContact(agent, 'Dr Priya Nair');

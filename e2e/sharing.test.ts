@@ -100,7 +100,7 @@ async function expectScreen(watcher: Page, picture: string) {
   await inspect(watcher, picture);
 }
 
-test('acceptance check 5: a library PDF opens for the customer and a late joiner, and page 3 syncs', async () => {
+test('a library PDF opens for the customer and a late joiner, and page 3 syncs', async () => {
   const { site, server, ada, app, answerCall } = await openDesk();
   const { page } = app;
   const dialog = page.getByRole('dialog');

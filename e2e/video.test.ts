@@ -73,7 +73,7 @@ function blockSoundUntilTapped() {
   };
 }
 
-test('V1, V3, V4, V5, V6: nothing is sent or played before Accept, and the call outlives its devices', async () => {
+test('nothing is sent or played before Accept, and the call outlives its devices', async () => {
   browser = await launchBrowser({ cameras: 2 });
   server = await TestServer.start({ clock: skippingClock() });
   const ada = await AgentApp.available(

@@ -76,7 +76,7 @@ function machine(...plugged: Device[]) {
   };
 }
 
-test('V1, V5: in any order of events, exactly what is wanted stays open, and muted stays muted', async () => {
+test('in any order of events, exactly what is wanted stays open, and muted stays muted', async () => {
   const step = fc.tuple(
     fc.constantFrom(
       'setActive',
@@ -128,7 +128,7 @@ test('V1, V5: in any order of events, exactly what is wanted stays open, and mut
   );
 });
 
-test('V4: an unplugged headset gives way to the default microphone, even if its track does not end', async () => {
+test('an unplugged headset gives way to the default microphone, even if its track does not end', async () => {
   const desk = machine(
     { kind: 'audio', deviceId: 'headset' },
     MICROPHONE,
@@ -140,7 +140,7 @@ test('V4: an unplugged headset gives way to the default microphone, even if its 
   expect(await desk.allow()).toEqual(['built-in', 'front']);
 });
 
-test('V7: without a camera the microphone opens alone, and a camera plugged in later is used', async () => {
+test('without a camera the microphone opens alone, and a camera plugged in later is used', async () => {
   const desk = machine(MICROPHONE);
   desk.devices.setActive(true);
   expect(await desk.allow()).toEqual(['built-in']);

@@ -71,7 +71,7 @@ const mishaps = {
   startOver: (side: Side) => side.handshake.startOver(),
 };
 
-test('V3: whatever is lost, repeated, restarted or reloaded, repeating is enough to connect', async () => {
+test('whatever is lost, repeated, restarted or reloaded, repeating is enough to connect', async () => {
   const mishap = fc.constantFrom(
     'deliver',
     'deliver',

@@ -92,7 +92,7 @@ test('coming back in time cancels that', async () => {
   expect((await agent.must('GET', '/me')).status).toBe('available');
 });
 
-test('R7: the newest device takes over, and the other cannot slip back in', async () => {
+test('the newest device takes over, and the other cannot slip back in', async () => {
   const server = await startServer();
   const agent = await server.addAgent('Ada');
   const tablet = await agent.connect({ deviceId: 'tablet' });
@@ -112,7 +112,7 @@ test('R7: the newest device takes over, and the other cannot slip back in', asyn
   ).rejects.toMatchObject({ code: 'replaced' });
 });
 
-test('R7: during a call another device has to insist, and then gets the same seat', async () => {
+test('during a call another device has to insist, and then gets the same seat', async () => {
   const server = await startServer();
   const { agent, customer } = await server.liveCall();
   const other = server.client(agent.id, agent.token);
@@ -129,7 +129,7 @@ test('R7: during a call another device has to insist, and then gets the same sea
   ]);
 });
 
-test('R7: an old device that wakes while the new one is reconnecting does not take its call', async () => {
+test('an old device that wakes while the new one is reconnecting does not take its call', async () => {
   const server = await startServer();
   const { agent } = await server.liveCall();
   const desk = server.client(agent.id, agent.token);

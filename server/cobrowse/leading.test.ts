@@ -13,7 +13,7 @@ import {
 
 const NOT_LEADER = { ok: false, code: 'cobrowse_not_leader' };
 
-test('acceptance check 6: five followers get the leader’s scrollY, in the spec’s event', async () => {
+test('five followers get the leader’s scrollY, in the spec’s event', async () => {
   const server = await startServer();
   const { agent, customer } = await browsingCall(server);
   const followers = [customer];
@@ -33,7 +33,7 @@ test('acceptance check 6: five followers get the leader’s scrollY, in the spec
   }
 });
 
-test('C3: what a follower sends is dropped', async () => {
+test('what a follower sends is dropped', async () => {
   const server = await startServer();
   const { agent, customer } = await browsingCall(server);
   const { turn } = stateOf(customer);
@@ -53,7 +53,7 @@ test('C3: what a follower sends is dropped', async () => {
   expect(agent.events.slice(heard)).toEqual([]);
 });
 
-test('C3: when everyone takes control together, all agree on one leader', async () => {
+test('when everyone takes control together, all agree on one leader', async () => {
   const server = await startServer();
   const { agent, customer } = await browsingCall(server);
   const people = [customer, await server.guest(agent, 'Gus'), agent];
@@ -98,7 +98,7 @@ test('taking control in mid-navigation: the last write wins, whichever it is', a
   });
 });
 
-test('C4: the server stamps every state in order, whatever any clock says', async () => {
+test('the server stamps every state in order, whatever any clock says', async () => {
   const server = await startServer();
   const { agent, customer } = await browsingCall(server);
   const startedAt = server.clock.now();

@@ -5,7 +5,7 @@ import { startServer } from '../testing/setup';
 import { callWithLibrary } from './testing/call';
 import { download, guide, rotatedPhoto, upload } from './testing/files';
 
-test('acceptance check 5: the customer receives the URL, and page 3 syncs, to a late joiner too', async () => {
+test('the customer receives the URL, and page 3 syncs, to a late joiner too', async () => {
   const { server, pdf, agent, customer, sessionId } = await callWithLibrary();
   await agent.ask('share.item', { sessionId, contentId: pdf.id });
   await server.settle();

@@ -17,7 +17,7 @@ const add = (agent: TestAgent, fields = {}) =>
 const names = ({ items }: { items: { name: string }[] }) =>
   items.map(({ name }) => name);
 
-it('acceptance check 10: from empty, a contact is added, called, edited and deleted', async () => {
+it('from empty, a contact is added, called, edited and deleted', async () => {
   const ada = await server.availableAgent('Ada');
   expect(await ada.must('GET', '/contacts')).toEqual({ items: [], next: null });
 

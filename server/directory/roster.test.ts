@@ -80,7 +80,7 @@ it('adds an agent who can sign in, and a reset signs them out', async () => {
   );
 });
 
-it('R2: an agent who is given a skill is offered its waiting call at once', async () => {
+it('an agent who is given a skill is offered its waiting call at once', async () => {
   const ada = await server.availableAgent('Ada', { skills: {} });
   await server.caller('Carmen');
   expect(ada.state.offer).toBeNull();

@@ -117,7 +117,7 @@ test('a declined call goes straight to someone who has not declined it', async (
   expect(best.state.me?.missedInRow).toBe(1);
 });
 
-test('R3: the only agent declines and is rung again after 5 s, and accepting clears the miss', async () => {
+test('the only agent declines and is rung again after 5 s, and accepting clears the miss', async () => {
   const server = await startServer();
   const agent = await server.availableAgent('Ada');
   await server.caller('Carmen');
@@ -149,7 +149,7 @@ test('a request expires after 15 minutes, even while it rings', async () => {
   );
 });
 
-test('R5: a caller who leaves withdraws the offer, at no cost to the agent', async () => {
+test('a caller who leaves withdraws the offer, at no cost to the agent', async () => {
   const server = await startServer();
   const agent = await server.availableAgent('Ada');
   const customer = await server.caller('Carmen');
@@ -170,7 +170,7 @@ test('R5: a caller who leaves withdraws the offer, at no cost to the agent', asy
   );
 });
 
-test('R1: two accepts at once make one session, and an accept at the deadline loses', async () => {
+test('two accepts at once make one session, and an accept at the deadline loses', async () => {
   const server = await startServer();
   const agent = await server.availableAgent('Ada');
   await server.caller('Carmen');

@@ -45,7 +45,7 @@ test('a colleague is rung in the app, and the time spent ringing is not call tim
   });
 });
 
-test('R10: no answer in 45 s fails the call, and an agent who was Away still is', async () => {
+test('no answer in 45 s fails the call, and an agent who was Away still is', async () => {
   const server = await startServer();
   const agent = await server.availableAgent('Ada');
   await server.act(agent, 'PUT', '/agents/me/status', { status: 'away' });

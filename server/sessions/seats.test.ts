@@ -11,7 +11,7 @@ const stateOf = async (server, { id }) =>
       .executeTakeFirstOrThrow()
   ).state;
 
-test('V3: someone who reconnects within 30 s has the same seat', async () => {
+test('someone who reconnects within 30 s has the same seat', async () => {
   const server = await startServer();
   const { agent, customer } = await server.liveCall();
   const seatId = customer.state.seat!.id;
