@@ -1,0 +1,32 @@
+// Free of zod, because the call button imports it.
+
+/**
+ * The bridge's way out of the customer's own tab. Whoever puts the bridge in a page of that tab
+ * first sets this as `videoDeskTab` on the page's window. The text in both directions is opaque.
+ */
+export type TabPort = {
+  send(data: string): void;
+  /** Set by the bridge as it starts. */
+  receive?: (data: string) => void;
+};
+
+/** The tab while it is shared. */
+export type SharedTab = {
+  /** Passes text to the `receive` of the page that is showing. */
+  post(data: string): void;
+  /** Shows another address of the same site, as a link would. */
+  load(url: string): void;
+  /** Sharing has ended: later pages get no bridge. */
+  close(): void;
+};
+
+/** The page that the customer called from, as the call within it reaches it. */
+export type OwnTab = {
+  /** Its origin, as the browser vouches. It must be a site that the organisation lists. */
+  site: string;
+  /**
+   * Puts the bridge in the page that is showing and in each later one, and passes on what they
+   * send. It is called only once the customer has agreed.
+   */
+  share(receive: (data: string) => void): SharedTab;
+};
