@@ -13,6 +13,7 @@ import { logRequests } from './base/http/log';
 import { describeRoutes, healthRoute } from './base/http/operations';
 import { Rates } from './base/http/rates';
 import { answerErrors } from './base/http/refusals';
+import { SecretSalt } from './base/salt';
 import { joinCluster } from './base/sockets/cluster';
 import { CommandTable } from './base/sockets/commands';
 import { Hub } from './base/sockets/hub';
@@ -48,6 +49,7 @@ export async function buildApp(
     clock,
     rates,
     db: await openDatabase(config, migrations),
+    salt: new SecretSalt(config),
     hub: new Hub(
       createSocketServer(api.server, config, rates),
       Boolean(config.redisUrl),

@@ -74,3 +74,9 @@ test('the database is told to end a transaction whose node has gone silent', asy
   );
   expect(rows).toEqual([{ idle_in_transaction_session_timeout: '15s' }]);
 });
+
+test('every node hashes an address alike', async () => {
+  const { first, second } = await startTwoNodes();
+  const hashOn = ({ app }) => app.context.salt.hash('203.0.113.7');
+  expect(hashOn(second)).toBe(hashOn(first));
+});

@@ -109,7 +109,11 @@ export function visitorRoutes(api: Api, context: Context): void {
       }
       const address = trusted ? null : limitedAddress(request.ip);
       const pass = await desk.run(org.id, change =>
-        createRequest(change, request.body, address),
+        createRequest(
+          change,
+          request.body,
+          address && context.salt.hash(address),
+        ),
       );
       return reply.status(201).send(pass);
     },

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { startServer } from '../../testing/setup';
 import { SignInAttempt } from '../../testing/signIn';
-import { fingerprint } from '../secrets';
 import { attemptLimits, attemptPassword } from './attempts';
 
 const OFFICE = '203.0.113.7';
@@ -29,7 +28,7 @@ async function setUp() {
         .insertInto('passwordAttempts')
         .values({
           account,
-          address: fingerprint(from),
+          address: server.app.context.salt.hash(from),
           count,
           expiresAt: server.clock.now() + WINDOW,
         })

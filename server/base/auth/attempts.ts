@@ -1,7 +1,6 @@
 import { Refusal } from '../../../protocol/errors';
 import { Batches } from '../batches';
 import type { Db } from '../db/open';
-import { fingerprint } from '../secrets';
 import type { Services } from '../services';
 import { matchesHash } from './passwords';
 
@@ -76,7 +75,7 @@ export async function attemptPassword(
   services: Services,
   attempt: { email: string; password: string; address: string },
 ): Promise<string | null> {
-  const { db } = services;
+  const { db, salt } = services;
   const known = await db
     .selectFrom('agents')
     .innerJoin('passwords', 'agentId', 'agents.id')
@@ -84,8 +83,8 @@ export async function attemptPassword(
     .where('email', '=', attempt.email)
     .executeTakeFirst();
   const pair = {
-    account: known?.agentId ?? fingerprint(attempt.email),
-    address: fingerprint(attempt.address),
+    account: known?.agentId ?? salt.hash(attempt.email),
+    address: salt.hash(attempt.address),
   };
   await countAttempt(services, pair, known?.familiarAddress === pair.address);
   const matches = await inTurn(pair.address, () =>

@@ -14,6 +14,7 @@ export async function joinCluster({
   db,
   hub,
   log,
+  salt,
 }: Services): Promise<Cluster> {
   if (!config.redisUrl) {
     return { isConnected: () => true, leave: () => {} };
@@ -51,6 +52,9 @@ export async function joinCluster({
     publish(channel, message).catch(() => 0);
 
   const key = `video-desk:${await serverKey(db, 'cluster')}`;
+  const shareSalt = (): Promise<void> =>
+    salt.shareThrough(publisher, `${key}:salt`);
+  await shareSalt();
   hub.io.adapter(createAdapter(publisher, subscriber, { key }));
   // Answered after the adapter's subscriptions, so nothing published from here on is missed.
   await subscriber.ping();
@@ -61,6 +65,7 @@ export async function joinCluster({
         fault = null;
         log.info('Redis is back');
         hub.resyncAll();
+        shareSalt().catch(err => log.error({ err }, 'Redis is not answering'));
       }
     });
   }

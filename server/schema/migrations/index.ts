@@ -5,6 +5,7 @@ import { content } from './004-content';
 import { cobrowse } from './005-cobrowse';
 import { lighterOffers } from './006-lighter-offers';
 import { exclusiveIndexes } from './007-exclusive-indexes';
+import { saltedAddresses } from './008-salted-addresses';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -15,4 +16,5 @@ export const migrations = {
   '005-cobrowse': cobrowse,
   '006-lighter-offers': lighterOffers,
   '007-exclusive-indexes': exclusiveIndexes,
+  '008-salted-addresses': saltedAddresses,
 };

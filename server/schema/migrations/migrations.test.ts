@@ -77,3 +77,24 @@ test('007 keeps each seat, and still allows one for each person and one open off
   await expect(insert(seat('second', null))).rejects.toThrow(/unique/i);
   await expect(insert(offer('cleo', 'open'))).rejects.toThrow(/unique/i);
 });
+
+test('008 drops unsalted hashes of addresses, and keeps each password', async () => {
+  const db = await databaseAt('007-exclusive-indexes');
+  for (const statement of [
+    `organisations (id, slug, name) values ('org', 'clinic', 'Clinic')`,
+    `agents (id, "orgId", "authIssuer", email, "displayName", role, "lastStatusAt")
+      values ('ada', 'org', 'local', 'ada', 'Ada', 'agent', 7)`,
+    `passwords values ('ada', 'scrypt', 'unsalted')`,
+    `"passwordAttempts" values ('ada', 'unsalted', 1, 9)`,
+  ]) {
+    await sql.raw(`insert into ${statement}`).execute(db);
+  }
+
+  await migrate(db, migrations);
+
+  const read = table => db.selectFrom(table).selectAll().execute();
+  expect(await read('passwordAttempts')).toEqual([]);
+  expect(await read('passwords')).toEqual([
+    { agentId: 'ada', hash: 'scrypt', familiarAddress: null },
+  ]);
+});

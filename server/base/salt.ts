@@ -1,0 +1,37 @@
+import { createHmac } from 'node:crypto';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Redis } from 'ioredis';
+import type { BaseConfig } from './config';
+import { randomToken } from './secrets';
+
+function keptIn(file: string): string {
+  if (!existsSync(file)) {
+    writeFileSync(file, randomToken(), { mode: 0o600, flush: true });
+  }
+  return readFileSync(file, 'utf8');
+}
+
+/**
+ * Hashes what is easily guessed, such as a network address. All of IPv4 can be tried in minutes, so
+ * the salt stays out of the database and its backups. Losing it only restarts the counts by address.
+ */
+export class SecretSalt {
+  private value: string;
+
+  /** Only SQLite has a data folder. On PostgreSQL the salt lasts as long as the node, or as Redis. */
+  constructor({ dataDir, databaseUrl }: BaseConfig) {
+    this.value =
+      dataDir && !databaseUrl ? keptIn(join(dataDir, 'salt')) : randomToken();
+  }
+
+  hash(text: string): string {
+    return createHmac('sha256', this.value).update(text).digest('base64url');
+  }
+
+  /** Every node takes the salt of the first one to offer it. */
+  async shareThrough(redis: Redis, key: string): Promise<void> {
+    await redis.setnx(key, this.value);
+    this.value = (await redis.get(key)) ?? this.value;
+  }
+}
