@@ -117,7 +117,7 @@ const pdfSays = message =>
       .instance._onChange({ nativeEvent: { message } }),
   );
 
-test("acceptance check 5: a tablet's PDF follows the call's page, and sends only its own swipes", async () => {
+test("a tablet's PDF follows the call's page, and sends only its own swipes", async () => {
   const setPage = jest.spyOn(Pdf.prototype, 'setPage').mockImplementation();
   const { asked, receive } = await open(sharePanel, item);
   expect(downloads.at(-1)).toEqual({

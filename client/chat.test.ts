@@ -66,6 +66,6 @@ test("unread counts others' messages while the chat is out of view, and survives
 
 test('a message that is too long is refused before it is queued', async () => {
   const chat = (await customerChat()).load();
-  expect(() => chat.send('x'.repeat(2001))).toThrow('at most 2000');
+  expect(() => chat.send('x'.repeat(2001))).toThrow('chat_too_long');
   expect(shown(chat)).toEqual([]);
 });

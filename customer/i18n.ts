@@ -1,30 +1,16 @@
 import i18next from 'i18next';
-import { errorTexts, Refusal } from '../protocol/errors';
+import english from '../locales/en/customer';
+import { startI18n, translator } from '../locales/i18n';
+import { type ErrorCode, Refusal } from '../protocol/errors';
 
-type Values = Record<string, string | number>;
-type WithoutPlural<Key> = Key extends `${infer Base}_${'one' | 'other'}`
-  ? Base
-  : Key;
+startI18n(i18next, 'en', english);
 
-void i18next.init({
-  lng: 'en',
-  initAsync: false,
-  resources: {},
-  // Preact writes text nodes, so escaping here would show as entities.
-  interpolation: { escapeValue: false },
-});
+const refusalText = translator<Record<ErrorCode, string>>('errors');
 
-/** Adds a namespace of English strings, and returns the `t` that reads it. */
-export function translator<Key extends string>(
-  namespace: string,
-  english: Record<Key, string>,
-): (key: WithoutPlural<Key>, values?: Values) => string {
-  i18next.addResourceBundle('en', namespace, english);
-  return (key, values) =>
-    i18next.t(key as string, { ...values, ns: namespace });
+/** The page has no text for the refusals that only agents meet. */
+export function errorText(code: ErrorCode): string {
+  return refusalText(code, { defaultValue: refusalText('internal') });
 }
-
-export const errorText = translator('errors', errorTexts);
 
 /** What to tell the user of anything thrown. */
 export function explain(error: unknown): string {

@@ -1,8 +1,13 @@
+import i18next from 'i18next';
 import { render } from 'preact';
+import { stage } from '../locales/en/customer/stage';
+import { startI18n } from '../locales/i18n';
 import type { StageLayout } from '../protocol/media';
 import { bridgedEngine, post } from './bridge';
 import './page.css';
 import { Stage } from './stage/Stage';
+
+startI18n(i18next, 'en', { stage });
 
 const engine = bridgedEngine(draw);
 

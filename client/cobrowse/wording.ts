@@ -1,13 +1,13 @@
+import type { cobrowse } from '../../locales/en/customer/cobrowse';
 import { Failure, type Viewing } from '../../protocol/cobrowse';
 import { siteOf } from '../../protocol/cobrowsePlace';
 import type { ErrorCode } from '../../protocol/errors';
 import type { Seat } from '../../protocol/events';
 import type { Participant } from '../../protocol/sessions';
 import type { CobrowseView } from './cobrowsing';
-import type { cobrowseStrings } from './strings';
 
 export type Words = {
-  t(key: keyof typeof cobrowseStrings, values?: Record<string, string>): string;
+  t(key: keyof typeof cobrowse, values?: Record<string, string>): string;
   refusal(code: ErrorCode): string;
 };
 

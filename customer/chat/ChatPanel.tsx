@@ -2,20 +2,15 @@ import { arrowUp } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { type Bubble, CallChat } from '../../client/chat';
-import { errorText, explain, translator } from '../i18n';
+import type { chat } from '../../locales/en/customer/chat';
+import { translator } from '../../locales/i18n';
+import { errorText, explain } from '../i18n';
 import type { PanelProps } from '../panels/contract';
 import { useCallStore } from '../panels/useCallStore';
 import { Icon } from '../ui/Icon';
 import './chat.css';
 
-const t = translator('chat', {
-  empty: 'Messages go to everyone in this call.',
-  messages: 'Messages',
-  message: 'Message',
-  send: 'Send',
-  sending: 'Sending…',
-  you: 'You',
-});
+const t = translator<typeof chat>('chat');
 
 function ChatBubble({ bubble }: { bubble: Bubble }): JSX.Element {
   const { own, senderName, text, pending, refusal } = bubble;

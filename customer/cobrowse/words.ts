@@ -1,6 +1,7 @@
-import { cobrowseStrings } from '../../client/cobrowse/strings';
 import type { Words } from '../../client/cobrowse/wording';
-import { errorText, translator } from '../i18n';
+import type { cobrowse } from '../../locales/en/customer/cobrowse';
+import { translator } from '../../locales/i18n';
+import { errorText } from '../i18n';
 
-export const t = translator('cobrowse', cobrowseStrings);
+export const t = translator<typeof cobrowse>('cobrowse');
 export const words: Words = { t, refusal: errorText };

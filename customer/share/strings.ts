@@ -1,25 +1,4 @@
-import { translator } from '../i18n';
+import type { share } from '../../locales/en/customer/share';
+import { translator } from '../../locales/i18n';
 
-export const t = translator('share', {
-  sendFile: 'Send a photo or PDF',
-  sendingFile: 'Sending…',
-  fileHint: 'Up to {{megabytes}} MB. Everyone in the call can open it.',
-  link: 'Link',
-  linkExample: 'example.com/page',
-  sendLink: 'Send link',
-  shareScreen: 'Share my screen',
-  stopScreen: 'Stop sharing my screen',
-  inThisCall: 'In this call',
-  from: 'From {{name}}',
-  fromYou: 'From you',
-  open: 'Open',
-  openTitle: 'Open {{title}}',
-  back: 'Back to the list',
-  previous: 'Previous page',
-  next: 'Next page',
-  page: 'Page {{page}} of {{pages}}',
-  loading: 'Loading',
-  retry: 'Try again',
-  newTab: 'Open in a new tab',
-  notFramed: "{{host}} can't be shown inside the call.",
-});
+export const t = translator<typeof share>('share');

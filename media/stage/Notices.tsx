@@ -17,7 +17,7 @@ function useComingsAndGoings({ mode, state: { tiles } }: Scene): string[] {
       return;
     }
     const tell = (
-      key: string,
+      key: 'joined' | 'left',
       among: typeof tiles,
       notAmong: typeof tiles,
     ): string[] =>

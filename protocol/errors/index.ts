@@ -5,8 +5,8 @@ import { commonErrors } from './common';
 import { contentErrors } from './content';
 import { directoryErrors } from './directory';
 
-/** Every error code, with its HTTP status and English text. */
-export const errors = {
+/** Every error code, with its HTTP status. The texts are in `locales/`. */
+const statuses = {
   ...commonErrors,
   ...authErrors,
   ...callErrors,
@@ -15,33 +15,27 @@ export const errors = {
   ...directoryErrors,
 };
 
-export type ErrorCode = keyof typeof errors;
+export type ErrorCode = keyof typeof statuses;
 export type ErrorBody = { code: ErrorCode; message: string };
 
 export function isErrorCode(text: unknown): text is ErrorCode {
-  return typeof text === 'string' && Object.hasOwn(errors, text);
+  return typeof text === 'string' && Object.hasOwn(statuses, text);
 }
-
-/** The English texts by code, which clients load as i18next's `errors` namespace. */
-export const errorTexts = Object.fromEntries(
-  Object.entries(errors).map(([code, [, text]]) => [code, text]),
-) as Record<ErrorCode, string>;
 
 /** A refusal that names its cause. The server throws it, and clients rebuild it from the reply. */
 export class Refusal extends Error {
   readonly code: ErrorCode;
+  /** Says more than the code's own text. */
+  readonly detail: string | undefined;
 
-  constructor(code: ErrorCode, message: string = errors[code][1]) {
-    super(message);
+  constructor(code: ErrorCode, detail?: string) {
+    super(detail ?? code);
     this.name = 'Refusal';
     this.code = code;
+    this.detail = detail;
   }
 
   get status(): number {
-    return errors[this.code][0];
-  }
-
-  get body(): ErrorBody {
-    return { code: this.code, message: this.message };
+    return statuses[this.code];
   }
 }

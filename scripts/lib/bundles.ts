@@ -15,7 +15,7 @@ import { gzipSync } from 'node:zlib';
 export const root = resolve(__dirname, '../..');
 export const distDir = resolve(root, process.env.VIDEO_DESK_DIST ?? 'dist');
 
-const SHARED = ['protocol', 'package-lock.json', 'patches'];
+const SHARED = ['protocol', 'locales', 'package-lock.json', 'patches'];
 
 /** Each bundle's folder under `dist`, the part that holds its Vite config, and what else it is made of. */
 const bundles = {

@@ -1,4 +1,6 @@
 import { program } from 'commander';
+import { Refusal } from '../../protocol/errors';
+import { errorBody } from '../base/i18n';
 import { version } from '../base/version';
 import { agentCommands } from './agent';
 import { backupCommand } from './backup';
@@ -15,6 +17,7 @@ for (const addTo of [serveCommand, orgCommands, agentCommands, backupCommand]) {
 }
 
 program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  const { message } = error instanceof Refusal ? errorBody(error) : error;
   // A refused connection to several addresses has a code and no message.
-  program.error(`error: ${error.message || error.code}`);
+  program.error(`error: ${message || error.code}`);
 });

@@ -2,8 +2,9 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { InvalidArgumentError, Option } from 'commander';
 import type * as z from 'zod/mini';
-import { errorTexts, isErrorCode } from '../../protocol/errors';
+import { isErrorCode } from '../../protocol/errors';
 import { type Db, openDatabase, SQLITE_FILE } from '../base/db/open';
+import { errorText } from '../base/i18n';
 import type { Config } from '../config';
 import { migrations } from '../schema/migrations';
 import { readConfig } from './settings';
@@ -44,7 +45,7 @@ export function parsedBy<Value>(
     }
     const message = result.error.issues[0]?.message ?? '';
     throw new InvalidArgumentError(
-      isErrorCode(message) ? errorTexts[message] : message,
+      isErrorCode(message) ? errorText(message) : message,
     );
   };
 }

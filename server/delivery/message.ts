@@ -1,4 +1,6 @@
 import { createInstance } from 'i18next';
+import { delivery } from '../../locales/en/delivery';
+import { startI18n, translator } from '../../locales/i18n';
 import { tidyLine } from '../../protocol/fields';
 
 export type LinkMessage = {
@@ -10,35 +12,18 @@ export type LinkMessage = {
   expiresAt: number | null;
 };
 
-const strings = {
-  subject: '{{inviter}} at {{organisation}} is calling you',
-  email: [
-    'Hello {{name}},',
-    '{{inviter}} at {{organisation}} would like to talk to you by video. Open this link to join:',
-    '{{link}}',
-    'The link works once and expires soon, so open it now. There is nothing to install.',
-  ].join('\n\n'),
-  short:
-    '{{inviter}} at {{organisation}} is calling you by video. Join now: {{link}}',
-};
-
-const i18n = createInstance({
-  lng: 'en',
-  resources: { en: { delivery: strings } },
-  defaultNS: 'delivery',
-  initAsync: false,
-  // Messages are sent as plain text, where an escape would show.
-  interpolation: { escapeValue: false },
-});
-i18n.init();
+const t = translator<typeof delivery>(
+  'delivery',
+  startI18n(createInstance(), 'en', { delivery }),
+);
 
 /** One of the texts that carry a link, with every name kept to one line. */
 export function compose(
-  text: keyof typeof strings,
+  text: keyof typeof delivery,
   organisationName: string,
   { inviterName, displayName, link }: LinkMessage,
 ): string {
-  return i18n.t(text, {
+  return t(text, {
     name: tidyLine(displayName),
     inviter: tidyLine(inviterName),
     organisation: tidyLine(organisationName),

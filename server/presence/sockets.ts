@@ -7,6 +7,7 @@ import {
   assertMayClaim,
 } from '../agents/presence';
 import { parseInput, refusalFor } from '../base/http/refusals';
+import { errorBody } from '../base/i18n';
 import type { CommandTable } from '../base/sockets/commands';
 import type { DeskSocket } from '../base/sockets/hub';
 import { addressOf } from '../base/sockets/transport';
@@ -78,7 +79,7 @@ export function serveSockets(context: Context, commands: CommandTable): void {
     authenticate(context, socket).then(
       () => next(),
       (error: unknown) => {
-        const { body } = refusalFor(error, log);
+        const body = errorBody(refusalFor(error, log));
         next(Object.assign(new Error(body.message), { data: body }));
       },
     );

@@ -1,17 +1,16 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
-import { type ErrorBody, Refusal } from '../../protocol/errors';
+import type { ErrorCode } from '../../protocol/errors';
 import { codeOf } from '../utils/refusals';
 
 const callEndpoint: BaseQueryFn<
   () => Promise<unknown>,
   unknown,
-  ErrorBody
+  { code: ErrorCode }
 > = request =>
   request().then(
     data => ({ data: data ?? null }),
     (error: unknown) => ({
-      error: (error instanceof Refusal ? error : new Refusal(codeOf(error)))
-        .body,
+      error: { code: codeOf(error) },
     }),
   );
 

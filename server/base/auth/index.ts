@@ -3,12 +3,12 @@ import { asPublicPage } from '../http/access';
 import type { Api } from '../http/api';
 import { HTML } from '../http/html';
 import { refusalFor } from '../http/refusals';
+import { errorText, signInText as t } from '../i18n';
 import type { Services } from '../services';
 import { serveOwnIssuer } from './ownIssuer';
 import { pagePolicy, problemPage } from './page';
 import { servePasswordForm } from './passwordForm';
 import { createProvider, ISSUER_PATH } from './provider';
-import { t } from './strings';
 
 const DISCOVERY_PATH = `${ISSUER_PATH}/.well-known/`;
 
@@ -31,7 +31,7 @@ export async function serveAuth(api: Api, services: Services): Promise<void> {
       const problem =
         error instanceof errors.SessionNotFound
           ? t('expired')
-          : t(code, { ns: 'errors' });
+          : errorText(code);
       return reply.status(status).type(HTML).send(problemPage(problem));
     });
 

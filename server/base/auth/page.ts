@@ -1,6 +1,6 @@
 import { appRedirects } from '../../../protocol/auth';
 import { escapeHtml, styleHash } from '../http/html';
-import { language, t } from './strings';
+import { signInText as t } from '../i18n';
 
 /** The workstation's own files, which its build leaves under these names. */
 const FONTS = [400, 500, 600, 700].map(
@@ -42,7 +42,7 @@ export const pagePolicy = [
 
 function page(title: string, content: string): string {
   return `<!doctype html>
-<html lang="${language}">
+<html lang="en">
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">

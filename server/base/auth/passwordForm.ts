@@ -6,11 +6,11 @@ import { Refusal } from '../../../protocol/errors';
 import { networkOf } from '../http/address';
 import type { Api } from '../http/api';
 import { HTML } from '../http/html';
+import { errorText, signInText as t } from '../i18n';
 import type { Services } from '../services';
 import { attemptPassword } from './attempts';
 import { finishInteraction } from './interaction';
 import { signInPage } from './page';
-import { t } from './strings';
 
 const Form = z.object({ email: z.string(), password: z.string() });
 
@@ -52,7 +52,7 @@ export async function servePasswordForm(
           : askAgain(400, t('wrong'));
       } catch (error) {
         if (error instanceof Refusal) {
-          return askAgain(error.status, t(error.code, { ns: 'errors' }));
+          return askAgain(error.status, errorText(error.code));
         }
         throw error;
       }

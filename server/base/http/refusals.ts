@@ -7,6 +7,7 @@ import type {
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
 import { isErrorCode, Refusal } from '../../../protocol/errors';
+import { errorBody } from '../i18n';
 import type { Api } from './api';
 import { RATE_WINDOW_SECONDS } from './rates';
 
@@ -59,11 +60,11 @@ export function sendRefusal(
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  const { status, code, body } = refusalFor(error, request.log);
-  if (code === 'rate_limited') {
+  const refusal = refusalFor(error, request.log);
+  if (refusal.code === 'rate_limited') {
     reply.header('retry-after', RATE_WINDOW_SECONDS);
   }
-  return reply.status(status).send(body);
+  return reply.status(refusal.status).send(errorBody(refusal));
 }
 
 export function answerErrors(api: Api): void {

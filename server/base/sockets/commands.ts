@@ -9,6 +9,7 @@ import type {
 import { assertShallow } from '../http/nesting';
 import { RATE_WINDOW_SECONDS } from '../http/rates';
 import { parseInput, refusalFor } from '../http/refusals';
+import { errorBody } from '../i18n';
 import type { Services } from '../services';
 import type { DeskSocket } from './hub';
 
@@ -81,7 +82,7 @@ export class CommandTable {
       }
       return { ok: true, data: await handle(input, socket) };
     } catch (error) {
-      return { ok: false, ...refusalFor(error, this.services.log).body };
+      return { ok: false, ...errorBody(refusalFor(error, this.services.log)) };
     }
   }
 }

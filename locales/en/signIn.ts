@@ -1,7 +1,4 @@
-import { createInstance } from 'i18next';
-import { errorTexts } from '../../../protocol/errors';
-
-const signIn = {
+export const signIn = {
   product: 'Video Desk',
   title: 'Sign in',
   lead: 'Use the account that your supervisor set up for you.',
@@ -14,13 +11,3 @@ const signIn = {
   expired: 'This page has expired, or the browser is blocking its cookies.',
   startAgain: 'Go back to Video Desk and sign in again.',
 };
-
-const i18n = createInstance();
-void i18n.init({
-  lng: 'en',
-  initAsync: false,
-  defaultNS: 'signIn',
-  resources: { en: { signIn, errors: errorTexts } },
-});
-
-export const { t, language } = i18n;

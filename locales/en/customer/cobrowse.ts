@@ -1,5 +1,5 @@
 /** The `cobrowse` namespace, in the agent app and on the customer's page alike. */
-export const cobrowseStrings = {
+export const cobrowse = {
   title: 'Co-browse',
   address: 'Web address',
   addressExample: 'example.com/help',

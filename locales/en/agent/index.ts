@@ -1,0 +1,26 @@
+import { cobrowse } from '../customer/cobrowse';
+import { errors } from '../errors';
+import { call } from './call';
+import { chat } from './chat';
+import { common } from './common';
+import { desk } from './desk';
+import { directory } from './directory';
+import { party } from './party';
+import { records } from './records';
+import { share } from './share';
+import { stage } from './stage';
+
+/** The agent app's namespaces. */
+export const agentStrings = {
+  call,
+  chat,
+  cobrowse,
+  common,
+  desk,
+  directory,
+  errors,
+  party,
+  records,
+  share,
+  stage,
+};

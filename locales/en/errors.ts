@@ -1,0 +1,69 @@
+import { contentLimits } from '../../protocol/contentLimits';
+import type { ErrorCode } from '../../protocol/errors';
+import { limits } from '../../protocol/limits';
+import { passwordLength } from '../../protocol/passwordLength';
+import { errors as customerErrors } from './customer/errors';
+
+/** Every refusal's text. Those written here reach only agents and programs, so they are not translated. */
+export const errors: Record<ErrorCode, string> = {
+  ...customerErrors,
+  password_blank: 'Enter your current password.',
+  password_too_short: `A password needs at least ${passwordLength.min} characters.`,
+  password_too_long: `A password can have at most ${passwordLength.max} characters.`,
+  password_wrong: "That isn't your current password.",
+  issuer_failed:
+    "Your organisation's sign-in service did not confirm who you are.",
+  origin_refused: 'Requests from that site are not accepted.',
+  email_taken: 'An agent with that email address already exists.',
+  passwords_elsewhere:
+    "Passwords are kept by your organisation's sign-in service.",
+  too_many_attempts:
+    'Too many wrong passwords. Wait 15 minutes, or ask a supervisor to reset yours.',
+  priority_forbidden: 'Only a supervisor can set a priority.',
+  replaced: 'You are connected on another device.',
+  in_call_elsewhere: 'You are in a call on another device.',
+  in_call: 'Finish your call first.',
+  in_wrap_up: 'Save your wrap-up first.',
+  offer_expired: 'The call stopped ringing before you answered.',
+  offer_declined: 'You already declined this call.',
+  offer_accepted: 'You already accepted this call.',
+  offer_withdrawn: 'This call is no longer ringing for you.',
+  caller_left: 'Caller left',
+  one_target: 'Choose exactly one person or skill.',
+  target_is_self: 'Choose someone other than yourself.',
+  agent_unavailable: 'That colleague is not available.',
+  nobody_online: 'Nobody else with that skill is online.',
+  transfer_pending: 'A transfer is already under way.',
+  transfer_note_too_long: `The note can have at most ${limits.transferNoteLength} characters.`,
+  nobody_to_transfer: 'Only a call with a customer can go to a queue.',
+  cannot_remove: 'Only an invited guest can be removed.',
+  outcome_missing: 'Choose an outcome.',
+  notes_too_long: `Notes can have at most ${limits.notesLength.toLocaleString(
+    'en',
+  )} characters.`,
+  record_conflict: 'Newer notes for this call were saved on another device.',
+  invalid_cursor: 'The cursor is not one that this list gave out.',
+  unauthenticated: 'Sign in to continue.',
+  not_an_agent: "Your account isn't set up as an agent",
+  too_deep: 'The input is nested too deeply.',
+  title_blank: 'Enter a title.',
+  title_too_long: `A title can have at most ${contentLimits.titleLength} characters.`,
+  upload_fixed: 'Only the title of an uploaded file can be changed.',
+  address_blank: 'Enter a phone number or an email address.',
+  address_invalid: 'That is neither a phone number nor an email address.',
+  number_needs_country: 'Add the country code, as in +44 20 7946 0958.',
+  number_invalid: 'That is not a valid number. Check its digits.',
+  number_has_extension:
+    'A link cannot be sent to an extension. Use a direct number.',
+  email_invalid: 'Enter an email address, as in name@example.com.',
+  search_too_long: 'That search is too long.',
+  skill_exists: 'There is already a skill with that name.',
+  skill_has_waiting:
+    'Calls are waiting for this skill. Make it inactive, and delete it once they have been answered.',
+  skill_missing: 'One of these skills has been deleted.',
+  skill_repeated: 'Each skill can be given only once.',
+  level_invalid: 'A level is a whole number from 1 to 5.',
+  own_password: 'Change your own password in Settings.',
+  last_supervisor:
+    'This is the last supervisor. Make someone else a supervisor first.',
+};

@@ -1,0 +1,57 @@
+import i18next, { type i18n, type ResourceLanguage } from 'i18next';
+import { chatLimits, contentLimits } from '../protocol/contentLimits';
+import { limits, periods } from '../protocol/limits';
+
+/** Any string can name these, so that no translation holds a figure that may change. */
+const figures = {
+  limits,
+  contentLimits,
+  chatLimits,
+  placeKeptMinutes: periods.queuePlaceGrace / 60_000,
+};
+
+/** Starts an instance in one language, or starts it again in another. */
+export function startI18n(
+  instance: i18n,
+  language: string,
+  namespaces: ResourceLanguage,
+): i18n {
+  void instance.init({
+    lng: language,
+    fallbackLng: false,
+    resources: { [language]: namespaces },
+    defaultNS: 'common',
+    initAsync: false,
+    interpolation: {
+      // Strings are drawn or sent as text. The sign-in page, which is markup, escapes for itself.
+      escapeValue: false,
+      // Users' text must not be read as a template.
+      skipOnVariables: true,
+      defaultVariables: figures,
+    },
+  });
+  return instance;
+}
+
+/** The dotted path of each string, without its plural ending. */
+type KeyOf<Strings> = {
+  [Key in keyof Strings & string]: Strings[Key] extends string
+    ? Key extends `${infer Base}_${'one' | 'other'}`
+      ? Base
+      : Key
+    : `${Key}.${KeyOf<Strings[Key]>}`;
+}[keyof Strings & string];
+
+type Translate<Key> = (
+  key: Key,
+  values?: Record<string, string | number>,
+) => string;
+
+/** The `t` of one namespace, whose keys are checked against its English. */
+export function translator<Strings>(
+  namespace: string,
+  instance: i18n = i18next,
+): Translate<KeyOf<Strings>> {
+  return (key, values) =>
+    (instance.t as Translate<string>)(key, { ...values, ns: namespace });
+}

@@ -1,1 +1,0 @@
-export { cobrowseStrings as cobrowse } from '../../../client/cobrowse/strings';
