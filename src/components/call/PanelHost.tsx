@@ -1,6 +1,7 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import type { Seat } from '../../../protocol/events';
 import { useAppDispatch, useAppSelector, useLandscape } from '../../hooks';
 import { useFocusWhile } from '../../platform/keys';
@@ -25,6 +26,13 @@ function Panel({
   const close = useCallback(() => dispatch(panelClosed()), [dispatch]);
   const isOpen = chosen && !fullscreen;
   const region = useFocusWhile(isOpen);
+  const [openSize, setOpenSize] = useState<{ width: number; height: number }>();
+  // A field that stays mounted would keep the keyboard up, and go on taking keys unseen.
+  useEffect(() => {
+    if (isOpen && panel.keepMounted) {
+      return () => void KeyboardController.dismiss();
+    }
+  }, [isOpen, panel]);
   const [wasOpened, setWasOpened] = useState(false);
   if (chosen && !wasOpened) {
     setWasOpened(true);
@@ -35,17 +43,21 @@ function Panel({
 
   const label = panel.label();
   const narrow = landscape ? styles.narrowBeside : styles.narrowBelow;
+  const place = [
+    landscape ? styles.beside : styles.below,
+    panel.wide ? styles.wide : narrow,
+  ];
   return (
     <View
       ref={region}
       role="region"
       aria-label={label}
-      style={[
-        styles.panel,
-        landscape ? styles.beside : styles.below,
-        panel.wide ? styles.wide : narrow,
-        !isOpen && styles.hidden,
-      ]}
+      aria-hidden={!isOpen}
+      collapsable={false}
+      onLayout={({ nativeEvent: { layout } }) =>
+        isOpen && setOpenSize({ width: layout.width, height: layout.height })
+      }
+      style={[styles.panel, isOpen ? place : [styles.parked, openSize]]}
     >
       <Header title={label}>
         <IconButton
@@ -83,5 +95,18 @@ const styles = StyleSheet.create({
   narrowBeside: { width: 400 },
   narrowBelow: { flex: 1.2 },
   wide: { flex: 2.8 },
-  hidden: { display: 'none' },
+  // Not `display: 'none'`: iOS would destroy the native views inside, and a WebView's page with
+  // them. The panel keeps the size that it had, so that its page is not laid out again.
+  parked: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: '100%',
+    height: '100%',
+    maxWidth: '100%',
+    maxHeight: '100%',
+    opacity: 0,
+    pointerEvents: 'none',
+    ...Platform.select<object>({ web: { visibility: 'hidden' } }),
+  },
 });

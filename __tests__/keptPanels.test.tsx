@@ -1,0 +1,88 @@
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import Pdf from 'react-native-pdf';
+import { WebView } from 'react-native-webview';
+import { panels } from '../src/components/call/panels';
+import { inCall, mediaRoom, pass, press, script } from './support/desk';
+
+jest.mock('../src/platform/fileDownload', () => ({
+  downloadFile: async () => ({ uri: 'file:///guide.pdf', erase() {} }),
+}));
+
+const kept = panels.filter(panel => panel.keepMounted);
+const region = (label: string) =>
+  screen
+    .getAllByLabelText(label, { includeHiddenElements: true })
+    .find(({ props }) => props.role === 'region')!;
+const styleOf = view => StyleSheet.flatten(view.props.style) ?? {};
+const open = (panel: (typeof panels)[number]) =>
+  press(new RegExp(`^${panel.label()}`));
+
+async function hold(width: number, height: number) {
+  const size = { width, height, scale: 2, fontScale: 1 };
+  await act(async () => Dimensions.set({ window: size, screen: size }));
+}
+
+/** iOS destroys a native view that React drops, and also one with `display: none` above it. */
+async function expectToSurviveTheCall(find: () => any) {
+  const mounted = find();
+  const changes = [
+    ...panels.map(panel => () => open(panel)),
+    () => hold(820, 1180),
+    () => press(/^Close /),
+    () => press('Fullscreen'),
+    () => hold(1180, 820),
+    () => act(async () => mediaRoom.emit('tap')),
+    () => press('Exit fullscreen'),
+    ...kept.map(panel => () => open(panel)),
+  ];
+  for (const change of changes) {
+    await change();
+    expect(find() === mounted).toBe(true);
+    for (let view = mounted; view; view = view.parent) {
+      expect(styleOf(view).display).not.toBe('none');
+    }
+  }
+}
+
+beforeEach(() => hold(1180, 820));
+
+test.each([
+  ['pdf', Pdf],
+  ['link', WebView],
+])(
+  'a shared %s survives every change of panel, rotation and fullscreen',
+  async (type, NativeView) => {
+    const url = 'https://example.com/';
+    const item = { id: 'item', title: 'Guide', type, url, page: 1 };
+    script.answers['share.sync'] = { rev: 1, items: [item], shownId: 'item' };
+    await inCall();
+    await pass();
+    await expectToSurviveTheCall(() => screen.UNSAFE_getByType(NativeView));
+  },
+);
+
+test('a kept panel survives them too, and while closed keeps its size but takes no taps or keys', async () => {
+  script.answers['share.sync'] = { rev: 1, items: [], shownId: null };
+  await inCall();
+  for (const panel of kept) {
+    await open(panel);
+    const layout = { width: 700, height: 600 };
+    await act(async () =>
+      region(panel.label()).props.onLayout({ nativeEvent: { layout } }),
+    );
+    jest.mocked(KeyboardController.dismiss).mockClear();
+    await press(/^Close /);
+    expect(styleOf(region(panel.label()))).toMatchObject({
+      ...layout,
+      pointerEvents: 'none',
+    });
+    expect(region(panel.label())).not.toBeVisible();
+    expect(KeyboardController.dismiss).toHaveBeenCalled();
+    await expectToSurviveTheCall(() =>
+      region(panel.label()).findByType(panel.Body),
+    );
+    await press(/^Close /);
+  }
+});
