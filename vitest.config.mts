@@ -27,7 +27,7 @@ export default defineConfig({
         test: {
           ...project,
           globalSetup: 'e2e/support/build.ts',
-          // Live video needs the whole machine.
+          // Live video needs the whole machine. scripts/test.ts gives the other files more workers.
           fileParallelism: false,
           isolate: false,
           testTimeout: 180_000,

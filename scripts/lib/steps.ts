@@ -38,13 +38,20 @@ export function runAlone(step: Step): Promise<void> {
   return run(step, false);
 }
 
-/** One step for each core, in the order given. Put the longest first. */
-export async function runSideBySide(steps: Step[]): Promise<void> {
+/**
+ * One step for each core, in the order given. Put the longest first.
+ * `yielding` steps run at the lowest priority, on the time that everything else leaves over.
+ */
+export async function runSideBySide(
+  steps: Step[],
+  { yielding = false } = {},
+): Promise<void> {
+  const prefix = yielding ? 'nice -n 19 ' : '';
   const waiting = steps.values();
   await Promise.all(
     Array.from({ length: availableParallelism() }, async () => {
       for (const step of waiting) {
-        await run(step, true);
+        await run({ ...step, command: prefix + step.command }, true);
       }
     }),
   );
