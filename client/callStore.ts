@@ -2,13 +2,13 @@ import { Refusal } from '../protocol/errors';
 import type { Seat } from '../protocol/events';
 import type { Connection } from './connection';
 
-export type Line = Pick<Connection, 'on' | 'ask'>;
+export type ServerConnection = Pick<Connection, 'on' | 'ask'>;
 
 const RETRY_MS = 2000;
 
 /** State that one call's people share: it follows events, and catches up after each reconnect. */
 export abstract class CallStore<State> {
-  protected readonly line: Line;
+  protected readonly server: ServerConnection;
   protected readonly sessionId: string;
   protected readonly selfId: string;
   private current: State;
@@ -16,8 +16,8 @@ export abstract class CallStore<State> {
   private running = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  protected constructor(line: Line, seat: Seat, initial: State) {
-    this.line = line;
+  protected constructor(server: ServerConnection, seat: Seat, initial: State) {
+    this.server = server;
     this.sessionId = seat.session.id;
     this.selfId = seat.id;
     this.current = initial;
@@ -39,7 +39,7 @@ export abstract class CallStore<State> {
   start(): () => void {
     const stops = [
       ...this.listen(),
-      this.line.on('snapshot', () => this.resync()),
+      this.server.on('snapshot', () => this.resync()),
     ];
     this.running = true;
     this.resync();

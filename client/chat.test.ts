@@ -1,20 +1,20 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { startServer } from '../server/testing/setup';
 import { CallChat } from './chat';
-import { seatedLine } from './testing/seatedLine';
+import { connectionInCall } from './testing/connectionInCall';
 
 async function customerChat() {
   const server = await startServer();
   const { agent, customer, session } = await server.liveCall();
-  const line = await seatedLine(customer);
+  const inCall = await connectionInCall(customer);
   const load = () => {
-    const chat = new CallChat(line.connection, line.seat);
+    const chat = new CallChat(inCall.connection, inCall.seat);
     onTestFinished(chat.start());
     return chat;
   };
   const agentSays = (text: string) =>
     agent.ask('chat', { sessionId: session.id, id: `message-${text}`, text });
-  return { ...line, server, agent, agentSays, load };
+  return { ...inCall, server, agent, agentSays, load };
 }
 
 const shown = (chat: CallChat) =>

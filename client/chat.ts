@@ -1,7 +1,7 @@
 import { type ChatMessage, ChatText } from '../protocol/chat';
 import { type ErrorCode, Refusal } from '../protocol/errors';
 import type { Seat } from '../protocol/events';
-import { CallStore, type Line } from './callStore';
+import { CallStore, type ServerConnection } from './callStore';
 
 export type Bubble = {
   key: string;
@@ -31,8 +31,8 @@ export class CallChat extends CallStore<ChatState> {
   private reading = false;
   private readRev = 0;
 
-  constructor(line: Line, seat: Seat) {
-    super(line, seat, { bubbles: [], unread: 0 });
+  constructor(server: ServerConnection, seat: Seat) {
+    super(server, seat, { bubbles: [], unread: 0 });
   }
 
   /** Queues a message, or throws the `Refusal` that the server would give. */
@@ -53,12 +53,12 @@ export class CallChat extends CallStore<ChatState> {
   }
 
   protected listen(): (() => void)[] {
-    return [this.line.on('chat', message => this.receive([message]))];
+    return [this.server.on('chat', message => this.receive([message]))];
   }
 
   protected async catchUp(): Promise<void> {
     const { sessionId } = this;
-    this.receive(await this.line.ask('chat.sync', { sessionId }));
+    this.receive(await this.server.ask('chat.sync', { sessionId }));
     await this.flush();
   }
 
@@ -72,7 +72,7 @@ export class CallChat extends CallStore<ChatState> {
     try {
       const { id, text } = next;
       const { sessionId } = this;
-      this.receive([await this.line.ask('chat', { sessionId, id, text })]);
+      this.receive([await this.server.ask('chat', { sessionId, id, text })]);
     } catch (error) {
       if (!(error instanceof Refusal) || error.code !== 'chat_full') {
         throw error;

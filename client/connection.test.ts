@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { startServer } from '../server/testing/setup';
-import { seatedLine } from './testing/seatedLine';
+import { connectionInCall } from './testing/connectionInCall';
 
 async function isReplacedOnJoiningNetwork(client) {
-  const { connection } = await seatedLine(client);
+  const { connection } = await connectionInCall(client);
   const seen: boolean[] = [];
   connection.watchOnline(online => seen.push(online));
   connection.networkJoined();

@@ -11,7 +11,7 @@ import type {
 import { periods } from '../protocol/limits';
 import { type StateEvent, stateEventNames } from './deskState';
 
-export type LinkState =
+export type ConnectionState =
   /** `online` starts when the snapshot is in, so state is never stale under it. */
   | { status: 'connecting' | 'online' | 'reconnecting' }
   /** The server turned this client away; only `open` tries again. */
@@ -23,7 +23,7 @@ export type ConnectionOptions = {
   /** `rejected` is set when the server refused the last token, so that it is refreshed once. */
   token: (rejected: boolean) => Promise<string>;
   onState: (event: StateEvent) => void;
-  onLink: (link: LinkState, detail?: string) => void;
+  onConnectionState: (state: ConnectionState, detail?: string) => void;
 };
 
 type Claim = NonNullable<Handshake['claim']>;
@@ -85,7 +85,7 @@ export class Connection {
     this.close();
     this.claim = claim;
     this.wanted = true;
-    this.options.onLink({ status: 'connecting' });
+    this.options.onConnectionState({ status: 'connecting' });
     this.connect();
   }
 
@@ -218,7 +218,7 @@ export class Connection {
       this.claim = 'resume';
       this.failures = 0;
       this.tokenRejected = false;
-      this.options.onLink({ status: 'online' });
+      this.options.onConnectionState({ status: 'online' });
       this.setOnline(true);
     }
   }
@@ -246,7 +246,7 @@ export class Connection {
 
   private refuse(code: ErrorCode): void {
     this.close();
-    this.options.onLink({ status: 'refused', code });
+    this.options.onConnectionState({ status: 'refused', code });
   }
 
   private retry(cause: string): void {
@@ -262,6 +262,6 @@ export class Connection {
       () => this.connect(),
       backoff * (0.5 + Math.random() / 2),
     );
-    this.options.onLink({ status: 'reconnecting' }, cause);
+    this.options.onConnectionState({ status: 'reconnecting' }, cause);
   }
 }

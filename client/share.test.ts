@@ -3,11 +3,11 @@ import { expect, onTestFinished, test } from 'vitest';
 import { callWithLibrary } from '../server/content/testing/call';
 import { CallShare } from './share';
 import { replay, shareEventNames } from './shareEvents';
-import { seatedLine } from './testing/seatedLine';
+import { connectionInCall } from './testing/connectionInCall';
 
 test('the viewer follows the agent, catches up after a reconnect, and leaves a closed one closed', async () => {
   const { pdf, agent, customer, sessionId } = await callWithLibrary();
-  const { connection, open, seat } = await seatedLine(customer);
+  const { connection, open, seat } = await connectionInCall(customer);
   const share = new CallShare(connection, seat);
   onTestFinished(share.start());
   await agent.ask('share.item', { sessionId, contentId: pdf.id });

@@ -1,6 +1,6 @@
 import type { Seat } from '../protocol/events';
 import type { Shared, SharedItem } from '../protocol/share';
-import { CallStore, type Line } from './callStore';
+import { CallStore, type ServerConnection } from './callStore';
 import {
   replay,
   type ShareEvent,
@@ -33,8 +33,8 @@ export class CallShare extends CallStore<ShareState> {
   /** This person's latest turn, drawn before the server confirms it. */
   private turn: { id: string; page: number } | null = null;
 
-  constructor(line: Line, seat: Seat) {
-    super(line, seat, {
+  constructor(server: ServerConnection, seat: Seat) {
+    super(server, seat, {
       items: [],
       shownId: null,
       open: null,
@@ -56,19 +56,25 @@ export class CallShare extends CallStore<ShareState> {
 
   shareContent(contentId: string): Promise<void> {
     const { sessionId } = this;
-    return this.line.ask('share.item', { sessionId, contentId });
+    return this.server.ask('share.item', { sessionId, contentId });
   }
 
   shareLink(url: string): Promise<void> {
-    return this.line.ask('share.link', { sessionId: this.sessionId, url });
+    return this.server.ask('share.link', {
+      sessionId: this.sessionId,
+      url,
+    });
   }
 
   openForAll(id: string): Promise<void> {
-    return this.line.ask('share.open', { sessionId: this.sessionId, id });
+    return this.server.ask('share.open', { sessionId: this.sessionId, id });
   }
 
   closeForAll(id: string): Promise<void> {
-    return this.line.ask('share.close', { sessionId: this.sessionId, id });
+    return this.server.ask('share.close', {
+      sessionId: this.sessionId,
+      id,
+    });
   }
 
   /** If the server does not confirm it, the page goes back to the one that the others see. */
@@ -82,14 +88,14 @@ export class CallShare extends CallStore<ShareState> {
     };
     this.turn = turn;
     this.publish();
-    this.line
+    this.server
       .ask('share.page', { sessionId: this.sessionId, ...turn })
       .then(settle, settle);
   }
 
   protected listen(): (() => void)[] {
     return shareEventNames.map(name =>
-      this.line.on(name, data => {
+      this.server.on(name, data => {
         if (data.sessionId === this.sessionId) {
           this.events.push({ name, data } as ShareEvent);
           this.publish('shown' in data && data.shown ? data.id : null);
@@ -100,7 +106,7 @@ export class CallShare extends CallStore<ShareState> {
 
   protected async catchUp(): Promise<void> {
     const { sessionId } = this;
-    this.synced = await this.line.ask('share.sync', { sessionId });
+    this.synced = await this.server.ask('share.sync', { sessionId });
     this.publish();
   }
 

@@ -5,15 +5,15 @@ export function useWakeLock(): void {
   useEffect(() => {
     let lock: Promise<WakeLockSentinel | null> | undefined;
     // The browser releases the lock whenever the page is hidden, and refuses it on low battery.
-    function hold(): void {
+    function keepAwake(): void {
       if (!document.hidden) {
         lock = navigator.wakeLock?.request('screen').catch(() => null);
       }
     }
-    hold();
-    document.addEventListener('visibilitychange', hold);
+    keepAwake();
+    document.addEventListener('visibilitychange', keepAwake);
     return () => {
-      document.removeEventListener('visibilitychange', hold);
+      document.removeEventListener('visibilitychange', keepAwake);
       void lock?.then(held => held?.release());
     };
   }, []);

@@ -14,7 +14,7 @@ const fresh: VisitState = {
   ownEnding: null,
 };
 
-/** One customer's or guest's line to the server, from the queue to the ending. */
+/** One customer's or guest's connection to the server, from the queue to the ending. */
 export class VisitClient {
   readonly connection: Connection;
   readonly pass: VisitorPass;
@@ -37,7 +37,7 @@ export class VisitClient {
           queueMicrotask(() => this.connection.close());
         }
       },
-      onLink: link => this.update({ link }),
+      onConnectionState: link => this.update({ link }),
     });
     this.connection.on('queue.place', place => this.update({ place }));
   }

@@ -1,4 +1,4 @@
-import type { LinkState } from '../../client/connection';
+import type { ConnectionState } from '../../client/connection';
 import type { DeskState } from '../../client/deskState';
 import type { QueuePlace } from '../../protocol/queue';
 import type { VisitEnding } from '../../protocol/visits';
@@ -13,7 +13,7 @@ export type Ending =
 
 export type VisitState = {
   desk: DeskState;
-  link: LinkState;
+  link: ConnectionState;
   place: QueuePlace | null;
   /** An ending that this page decided, without waiting for the server. */
   ownEnding: Ending | null;

@@ -53,7 +53,7 @@ async function startCluster() {
           deviceId: id,
           token: async () => token,
           onState: event => (self.state = applyStateEvent(self.state, event)),
-          onLink: ({ status }) => (self.link = status),
+          onConnectionState: ({ status }) => (self.link = status),
         });
         connections.push(self.connection);
         self.connection.on('signal', () => (self.signals += 1));

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { LinkState } from '../../client/connection';
+import type { ConnectionState } from '../../client/connection';
 import {
   applyStateEvent,
   type DeskState,
@@ -10,7 +10,7 @@ import {
 type Desk = {
   /** What the server last said. The selectors lay this device's own news over it. */
   server: DeskState;
-  link: LinkState;
+  link: ConnectionState;
   /** An offer that was declined here, or ran out, before the server withdrew it. */
   dismissedOfferId: string | null;
   /** A call whose end, and whose wrap-up time too, passed while this device slept. */
@@ -45,7 +45,7 @@ export const deskSlice = createSlice({
         state.dismissedOfferId = null;
       }
     },
-    linkChanged(state, { payload }: PayloadAction<LinkState>) {
+    linkChanged(state, { payload }: PayloadAction<ConnectionState>) {
       state.link = payload;
       if (payload.status === 'refused') {
         // The call or the offer now belongs to another device, and so does the camera.

@@ -36,7 +36,8 @@ export class Tablet extends PageCopy {
         url: agent.url,
         token: async () => agent.token!,
         onState: () => {},
-        onLink: ({ status }) => status === 'online' && resolve(opening),
+        onConnectionState: ({ status }) =>
+          status === 'online' && resolve(opening),
       });
       opening.open('force');
     });

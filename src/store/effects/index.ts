@@ -31,7 +31,7 @@ export function connectionFor({ dispatch, getState }: AppStore): Connection {
         dispatch(toastShown(news));
       }
     },
-    onLink(link, detail) {
+    onConnectionState(link, detail) {
       const code = link.status === 'refused' ? link.code : undefined;
       // Retries would otherwise push the cause of an outage out of the log.
       const line = [link.status, code ?? detail].filter(Boolean).join(': ');

@@ -3,12 +3,12 @@ import type { TestClient } from '../../server/testing/client';
 import { Connection } from '../connection';
 
 /** A real `Connection` that takes over from the test client's own socket. */
-export async function seatedLine({ url, token, state }: TestClient) {
+export async function connectionInCall({ url, token, state }: TestClient) {
   const connection = new Connection({
     url,
     token: async () => token!,
     onState() {},
-    onLink() {},
+    onConnectionState() {},
   });
   const open = () =>
     new Promise(resolve => {
