@@ -1,12 +1,12 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { scratchDatabase } from '../server/testing/database';
+import { emptyDatabase } from '../server/testing/database';
 import { DeskProcess } from '../server/testing/process';
 import { clinicWithRecord } from './support/installation';
 
 async function deskOnPostgres() {
-  const { url, drop } = await scratchDatabase();
+  const { url, drop } = await emptyDatabase();
   const desk = new DeskProcess({ env: { DATABASE_URL: url! } });
   onTestFinished(() => desk.stop().then(drop));
   return desk;

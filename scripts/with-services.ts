@@ -1,6 +1,7 @@
 // Runs a command beside a PostgreSQL and a Redis of its own.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createTemplate } from '../server/testing/database';
 import { startPostgres, startRedis } from './lib/services';
 
 async function main([command = '', ...args]: string[]): Promise<void> {
@@ -10,6 +11,7 @@ async function main([command = '', ...args]: string[]): Promise<void> {
     startRedis(),
   ]);
   try {
+    await createTemplate(postgres.url);
     const env = {
       ...process.env,
       TEST_DATABASE_URL: postgres.url,

@@ -3,11 +3,11 @@ import { expect, onTestFinished, test } from 'vitest';
 import { migrate } from '../../base/db/open';
 import { postgresDialect } from '../../base/db/postgres';
 import { sqliteDialect } from '../../base/db/sqlite';
-import { scratchDatabase } from '../../testing/database';
+import { emptyDatabase } from '../../testing/database';
 import { migrations } from '.';
 
 async function databaseAt(name) {
-  const { url, drop } = await scratchDatabase();
+  const { url, drop } = await emptyDatabase();
   const dialect = url ? postgresDialect(url) : sqliteDialect(':memory:');
   const db = new Kysely<any>({ dialect });
   onTestFinished(() => db.destroy().then(drop));

@@ -1,0 +1,137 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { download } from '../../content/testing/files';
+import { manualClock } from '../../testing/clocks';
+import { emptyDatabase } from '../../testing/database';
+import { scratchFolder, startServer } from '../../testing/setup';
+import { refresh, signIn } from '../../testing/signIn';
+import type { Day } from './testing/day';
+
+const UPGRADE_MS = 20 * 60 * 1000;
+
+/** A wait does not count the time for which the server was down, so its start moves. */
+function lessDowntime(_key: string, value: any) {
+  return value?.state === 'waiting'
+    ? { ...value, queuedAt: expect.toSatisfy(at => at > value.queuedAt) }
+    : value;
+}
+
+/** Today's server on what 0.1.0 stored, started some time after that one was stopped. */
+async function upgrade() {
+  const { url: databaseUrl, drop } = await emptyDatabase();
+  onTestFinished(drop);
+  const stored = (suffix: string) =>
+    gunzipSync(
+      readFileSync(
+        join(
+          __dirname,
+          '0.1.0',
+          (databaseUrl ? 'postgres' : 'sqlite') + suffix,
+        ),
+      ),
+    );
+  const dataDir = scratchFolder();
+  if (databaseUrl) {
+    execFileSync('psql', ['--set=ON_ERROR_STOP=1', databaseUrl], {
+      input: stored('.gz'),
+    });
+  } else {
+    writeFileSync(join(dataDir, 'video-desk.sqlite'), stored('.gz'));
+  }
+  const text = stored('.json.gz').toString();
+  const { stoppedAt, origin }: Day = JSON.parse(text);
+
+  // The OpenID library reads the system's date, by which the stored tokens would lapse one day.
+  vi.setSystemTime(stoppedAt + UPGRADE_MS);
+  onTestFinished(() => void vi.useRealTimers());
+  const clock = manualClock(Date.now());
+  const server = await startServer({ dataDir, databaseUrl, clock });
+  const day: Day = JSON.parse(
+    text.replaceAll(origin, server.url),
+    lessDowntime,
+  );
+  const as = (name: string) =>
+    server.client(day.people[name].id, day.people[name].token);
+  return { server, day, as };
+}
+
+test('every read gives what 0.1.0 gave, and every file has the same bytes', async () => {
+  const { day, as } = await upgrade();
+  for (const { by, path, answer } of day.reads) {
+    expect
+      .soft(await as(by).must('GET', path), `${path}, read by ${by}`)
+      .toMatchObject(answer);
+  }
+  for (const [id, bytes] of Object.entries(day.files)) {
+    const file = await download(as('ada'), id);
+    expect(file.bytes.toString('base64')).toBe(bytes);
+  }
+
+  const { items } = await as('ada').must('GET', '/calls');
+  expect(
+    items.map(call => `${call.partyName}, ${call.agentName}: ${call.notes}`),
+  ).toEqual(
+    expect.arrayContaining([
+      'Carmen Ruiz, Ada Okafor: Refunded €40 — "twice charged" 🙂',
+      'Wanda Warm, Ada Okafor: Introduced Ben.',
+      'Wanda Warm, Ben Larsen: Ring on Monday.',
+      'Colin Cold, Cleo Park: Booked for the 3rd.',
+      'Rita Requeued, Ben Larsen: Repeat prescription.',
+      'Émile Zoë, Ada Okafor: Results are on their way.',
+    ]),
+  );
+});
+
+test('passwords and sign-ins of 0.1.0 still work, and a deactivated agent stays out', async () => {
+  const { server, day, as } = await upgrade();
+  const { email, password } = day.account;
+  const nameOf = async ({ access_token: token }) =>
+    (await server.client('', token).must('GET', '/me')).displayName;
+  expect(await nameOf(await signIn(server.url, email, password))).toBe(
+    'Ada Okafor',
+  );
+  expect(await nameOf(await refresh(server.url, day.refreshToken))).toBe('Eve');
+  expect((await as('dev').http('GET', '/calls')).status).toBe(401);
+});
+
+test('a call that was live under 0.1.0 goes on, with its chat and document, and is wrapped up', async () => {
+  const { server, day, as } = await upgrade();
+  const sessionId = day.liveSessionId;
+  const [ben, lena] = [await as('ben').connect(), await as('lena').connect()];
+  await server.advance(10_000);
+  expect(ben.state.seat!.session).toMatchObject({
+    id: sessionId,
+    state: 'live',
+    participants: [
+      { displayName: 'Lena Live', connected: true },
+      { displayName: 'Ben Larsen', connected: true },
+    ],
+  });
+  const synced = async (command: string) =>
+    JSON.stringify(await lena.ask(command, { sessionId }));
+  expect(await synced('chat.sync')).toContain('"text":"Hi"');
+  expect(await synced('share.sync')).toContain('"title":"Prices"');
+
+  await server.act(ben, 'POST', `/sessions/${sessionId}/leave`);
+  const saved = { outcome: 'resolved', notes: 'Across the upgrade.' };
+  expect(
+    await ben.must('PUT', `/callrecords/${sessionId}`, saved),
+  ).toMatchObject({ ...saved, partyName: 'Lena Live', dropped: false });
+});
+
+test('a caller who was waiting under 0.1.0 keeps their place and is answered', async () => {
+  const { server, as } = await upgrade();
+  const walter = await as('walter').connect();
+  await server.caller('Newcomer', {
+    skill: 'Appointments',
+    org: (await as('ada').must('GET', '/me')).organisation,
+  });
+  const cleo = await as('cleo').connect();
+  await server.act(cleo, 'PUT', '/agents/me/status', { status: 'available' });
+  const session = await server.accept(cleo);
+  expect(session.partyName).toBe('Walter Waiting');
+  expect(walter.state.seat!.session.id).toBe(session.id);
+});
