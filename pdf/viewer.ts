@@ -14,6 +14,19 @@ const MIN_PIXEL_RATIO = 2;
 /** Under the size at which Safari gives a blank canvas. */
 const MAX_PIXELS = 8_000_000;
 
+/** Not `getTextContent`, which reads this stream with `for await`. Safari cannot. */
+async function textOf(page: PDFPageProxy): Promise<string> {
+  const words: string[] = [];
+  await page.streamTextContent().pipeTo(
+    new WritableStream<{ items: { str?: string }[] }>({
+      write({ items }) {
+        items.forEach(({ str }) => str && words.push(str));
+      },
+    }),
+  );
+  return words.join(' ');
+}
+
 async function drawPage(
   page: PDFPageProxy,
   width: number,
@@ -31,10 +44,7 @@ async function drawPage(
   Object.assign(canvas.style, { display: 'block', width: '100%' });
   await page.render({ canvas, viewport }).promise;
   // Screen readers read what is inside a canvas.
-  const { items } = await page.getTextContent();
-  canvas.textContent = items
-    .map(item => ('str' in item ? item.str : ''))
-    .join(' ');
+  canvas.textContent = await textOf(page);
   return canvas;
 }
 

@@ -1,20 +1,24 @@
 import { useEffect } from 'preact/hooks';
 
+// The browser releases the lock whenever the page is hidden, and Safari grants it only after a tap.
+const CHANCES = ['visibilitychange', 'pointerup', 'keydown'];
+
 /** Keeps the screen on, since a locked phone drops the connection. */
 export function useWakeLock(): void {
   useEffect(() => {
-    let lock: Promise<WakeLockSentinel | null> | undefined;
-    // The browser releases the lock whenever the page is hidden, and refuses it on low battery.
-    function keepAwake(): void {
-      if (!document.hidden) {
-        lock = navigator.wakeLock?.request('screen').catch(() => null);
-      }
+    let lock = Promise.resolve<WakeLockSentinel | undefined>(undefined);
+    function request(): void {
+      lock = lock.then(held =>
+        document.hidden || held?.released === false
+          ? held
+          : navigator.wakeLock?.request('screen').catch(() => undefined),
+      );
     }
-    keepAwake();
-    document.addEventListener('visibilitychange', keepAwake);
+    request();
+    CHANCES.forEach(event => document.addEventListener(event, request));
     return () => {
-      document.removeEventListener('visibilitychange', keepAwake);
-      void lock?.then(held => held?.release());
+      CHANCES.forEach(event => document.removeEventListener(event, request));
+      void lock.then(held => held?.release());
     };
   }, []);
 }

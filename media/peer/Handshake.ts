@@ -1,5 +1,6 @@
 import type { IceConfig } from '../../protocol/rooms';
 import { TaskQueue } from '../TaskQueue';
+import { configure } from './configure';
 import type { HandshakeSignal } from './messages';
 import { tuneRemoteSdp } from './sdp';
 
@@ -82,7 +83,10 @@ export class Handshake {
 
   private createConnection(): void {
     this.connection?.close();
-    this.connection = new RTCPeerConnection(this.configuration());
+    this.connection = configure(
+      this.options.ice(),
+      configuration => new RTCPeerConnection(configuration),
+    );
     this.connection.onicecandidate = ({ candidate }) => {
       if (candidate?.candidate) {
         this.localCandidates.push(candidate.toJSON());
@@ -98,13 +102,11 @@ export class Handshake {
     this.options.onConnection(this.connection);
   }
 
-  private configuration(): RTCConfiguration {
-    return { ...this.options.ice(), bundlePolicy: 'max-bundle' };
-  }
-
   private async renewCredentials(): Promise<boolean> {
     const renewed = await this.options.renewIce();
-    this.connection.setConfiguration(this.configuration());
+    configure(this.options.ice(), configuration =>
+      this.connection.setConfiguration(configuration),
+    );
     return renewed;
   }
 
