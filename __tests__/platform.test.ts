@@ -163,3 +163,14 @@ test('a background fetch is finished even when its task fails', async () => {
   stop();
   expect(tablet.finishedFetches).toEqual(['f1']);
 });
+
+test('the task that keeps timers running in the background lasts only while they are wanted', async () => {
+  const release = lifecycle.keepTimersRunning();
+  tablet.startTimerTask(7);
+  await settle();
+  expect([...tablet.runningTasks]).toEqual([7]);
+  release();
+  tablet.startTimerTask(8);
+  await settle();
+  expect([...tablet.runningTasks]).toEqual([]);
+});

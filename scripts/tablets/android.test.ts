@@ -118,3 +118,12 @@ test('each identity receives its own sign-in redirect', () => {
   expect(debug).toContain('applicationIdSuffix = ".dev"');
   expect(release).not.toContain('signingConfigs.debug');
 });
+
+test('as it pauses, the activity starts the task that JavaScript registers to keep its timers', () => {
+  const [, task] = read('src/platform/lifecycle.ts').match(
+    /registerHeadlessTask\('(\w+)'/,
+  )!;
+  expect(read(`${MAIN}/java/com/videodesk/MainActivity.kt`)).toMatch(
+    new RegExp(`fun onPause.*HeadlessJsTaskConfig\\("${task}".*startTask`, 's'),
+  );
+});

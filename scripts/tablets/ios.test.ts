@@ -125,3 +125,15 @@ test('a release allows no cleartext', () => {
     NSAllowsLocalNetworking: false,
   });
 });
+
+test("the pods' resource bundles are raised to the app's oldest iOS", () => {
+  const podfile = read('ios/Podfile');
+  const [, oldest] = podfile.match(/^oldest_ios = '(.+)'/m)!;
+  expect(
+    read('ios/VideoDesk.xcconfig') +
+      read('ios/VideoDesk.xcodeproj/project.pbxproj'),
+  ).toContain(`IPHONEOS_DEPLOYMENT_TARGET = ${oldest}`);
+  expect(podfile).toMatch(
+    /post_install.*resource_bundle_targets.*TARGET'\] = oldest_ios/s,
+  );
+});

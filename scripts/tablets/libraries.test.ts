@@ -100,6 +100,7 @@ test('autolinking finds each native library, and Firebase only beside its config
 test.each([
   'react-native-webview',
   'react-native-encrypted-storage',
+  'react-native-pdf',
   '@gorhom/bottom-sheet',
 ])('the patch for %s is applied', name => {
   const patch = `patches/${name.replace('/', '+')}+${

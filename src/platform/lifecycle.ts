@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState, Platform } from 'react-native';
+import { AppRegistry, AppState, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import type { Lifecycle } from './types';
 
@@ -9,9 +9,21 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 // `inactive` is a permission prompt, Control Centre or the app switcher.
 const isForeground = (): boolean => AppState.currentState !== 'background';
 
+let timersWanted = Promise.resolve();
+// Android runs timers in the background only during a task. MainActivity starts this one as it pauses.
+AppRegistry.registerHeadlessTask('KeepTimersRunning', () => () => timersWanted);
+
 export const lifecycle: Lifecycle = {
   suspendsInBackground: Platform.OS === 'ios',
   isForeground,
+
+  keepTimersRunning() {
+    let release: () => void;
+    timersWanted = new Promise(resolve => {
+      release = resolve;
+    });
+    return () => release();
+  },
 
   onForegroundChange(listener) {
     let foreground = isForeground();

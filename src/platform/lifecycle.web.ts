@@ -4,6 +4,9 @@ export const lifecycle: Lifecycle = {
   suspendsInBackground: false,
   isForeground: () => !document.hidden,
 
+  // A hidden tab's timers are only slowed.
+  keepTimersRunning: () => () => {},
+
   onForegroundChange(listener) {
     const report = (): void => listener(!document.hidden);
     document.addEventListener('visibilitychange', report);

@@ -91,6 +91,8 @@ export type Lifecycle = {
   /** True on iOS, where a backgrounded app loses its socket and cannot ring. */
   suspendsInBackground: boolean;
   isForeground(): boolean;
+  /** Android would otherwise stop every timer while the app is in the background. */
+  keepTimersRunning(): Unsubscribe;
   onForegroundChange(listener: (foreground: boolean) => void): Unsubscribe;
   /** Fires on going on or off line, and on a switch between networks. */
   onNetworkChange(listener: (online: boolean) => void): Unsubscribe;

@@ -63,6 +63,9 @@ Object.assign(NativeModules, {
     getConstants: () => ({ initialAppState: 'active' }),
     getCurrentAppState: reply => reply({ app_state: tablet.appState }),
   },
+  HeadlessJsTaskSupport: {
+    notifyTaskFinished: id => tablet.runningTasks.delete(id),
+  },
   DeviceEventManager: {
     invokeDefaultBackPressHandler: () => (tablet.backPresses += 1),
   },

@@ -34,6 +34,8 @@ const factorySettings = () => ({
   sound: null as string | null,
   notifications: new Map<string, any>(),
   finishedFetches: [] as string[],
+  /** Android runs a paused app's timers only while one of these does. */
+  runningTasks: new Set<number>(),
   backPresses: 0,
   signInPage: unreachable as (request: SignInRequest) => Promise<Tokens>,
   tokenEndpoint: unreachable as (
@@ -59,6 +61,12 @@ export const tablet = {
   setNetwork(type: 'wifi' | 'cellular' | 'none', details = {}) {
     tablet.network = { type, isConnected: type !== 'none', details };
     DeviceEventEmitter.emit('netInfo.networkStatusDidChange', tablet.network);
+  },
+
+  /** What MainActivity does as it pauses. */
+  startTimerTask(id: number) {
+    tablet.runningTasks.add(id);
+    AppRegistry.startHeadlessTask(id, 'KeepTimersRunning', {});
   },
 
   pressBack: () => DeviceEventEmitter.emit('hardwareBackPress'),

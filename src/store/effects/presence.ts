@@ -29,6 +29,7 @@ async function stepAwayInBackground(): Promise<void> {
 export function followDevice(scope: Scope): void {
   const { dispatch, connection } = scope;
 
+  scope.onClose(lifecycle.keepTimersRunning());
   void dispatch(checkPermissions());
   scope.onClose(permissions.onChange(() => dispatch(checkPermissions())));
 
