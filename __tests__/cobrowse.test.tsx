@@ -73,6 +73,12 @@ beforeEach(async () => {
   asked = jest.spyOn(script.socket, 'emitWithAck');
   sent = jest.spyOn(script.socket, 'emit');
   await share();
+  await server.emit('spotlight', {
+    sessionId: 'call-1',
+    subject: 'page',
+    since: 1,
+    seenBy: [],
+  });
 });
 
 test('the WebView loads the real page with the bridge, no capture, and storage that ends with Stop', async () => {

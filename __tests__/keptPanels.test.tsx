@@ -4,7 +4,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import Pdf from 'react-native-pdf';
 import { WebView } from 'react-native-webview';
 import { panels } from '../src/components/call/panels';
-import { inCall, mediaRoom, pass, press, script } from './support/desk';
+import { inCall, mediaRoom, pass, press, script, server } from './support/desk';
 
 jest.mock('../src/platform/fileDownload', () => ({
   downloadFile: async () => ({ uri: 'file:///guide.pdf', erase() {} }),
@@ -58,7 +58,12 @@ test.each([
     const item = { id: 'item', title: 'Guide', type, url, page: 1 };
     script.answers['share.sync'] = { rev: 1, items: [item], shownId: 'item' };
     await inCall();
-    await pass();
+    await server.emit('spotlight', {
+      sessionId: 'call-1',
+      subject: 'document',
+      since: 1,
+      seenBy: [],
+    });
     await expectToSurviveTheCall(() => screen.UNSAFE_getByType(NativeView));
   },
 );

@@ -25,7 +25,7 @@ jest.mock('react-native-view-shot', () => ({
 
 // The tablet's own halves of Share and Chat, which no browser test reaches.
 
-const seat = { id: 'ada', session: { id: 'call' } };
+const seat = { id: 'ada', session: { id: 'call', participants: [] } };
 const item = {
   id: 'item',
   sessionId: 'call',

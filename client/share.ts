@@ -11,8 +11,6 @@ import {
 export type ShareState = Shared & {
   /** What this person's viewer holds. */
   open: SharedItem | null;
-  /** Goes up each time an agent opens something for everyone: the cue to show the panel. */
-  showings: number;
   /** What other customers and guests sent that this person has not yet seen listed. */
   unseen: SharedItem[];
 };
@@ -38,7 +36,6 @@ export class CallShare extends CallStore<ShareState> {
       items: [],
       shownId: null,
       open: null,
-      showings: 0,
       unseen: [],
     });
   }
@@ -129,7 +126,6 @@ export class CallShare extends CallStore<ShareState> {
       items,
       shownId,
       open: items.find(({ id }) => id === this.openId) ?? null,
-      showings: before.showings + Number(showing),
       unseen: items.filter(
         ({ id, contentId, sharedBy }) =>
           !contentId && sharedBy !== this.selfId && !this.seen.has(id),

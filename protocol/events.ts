@@ -8,6 +8,7 @@ import type { QueuePlace, SkillCounts } from './queue';
 import type { IceConfig, IncomingSignal, OutgoingSignal } from './rooms';
 import type { Departure, Participant, Session, Transfer } from './sessions';
 import type { ShareCommands, ShareEvents } from './share';
+import type { SpotlightCommands, SpotlightEvents } from './spotlight';
 import type { Visit } from './visits';
 
 /**
@@ -65,6 +66,7 @@ export type Events = StateEvents & {
   dismissed: { reason: 'replaced' | 'signed_out' };
 } & ChatEvents &
   ShareEvents &
+  SpotlightEvents &
   CobrowseEvents;
 
 /** What clients send, by name, with the data that acknowledges each. */
@@ -76,6 +78,7 @@ export type Commands = {
   heartbeat: { input: Record<string, never>; output: void };
 } & ChatCommands &
   ShareCommands &
+  SpotlightCommands &
   CobrowseCommands;
 
 export type CommandName = keyof Commands;

@@ -32,6 +32,7 @@ import { queueRoutes } from './routing/routes';
 import { migrations } from './schema/migrations';
 import { sessionRoutes } from './sessions/routes';
 import { signallingCommands } from './signalling/commands';
+import { serveSpotlight } from './spotlight';
 import { visitorRoutes } from './visitors/routes';
 import { servePages } from './web/pages';
 
@@ -80,7 +81,12 @@ export async function buildApp(
     routes(api, context);
   }
   signallingCommands(commands, context);
-  for (const serve of [serveDirectory, serveContent, serveCobrowse]) {
+  for (const serve of [
+    serveDirectory,
+    serveContent,
+    serveCobrowse,
+    serveSpotlight,
+  ]) {
     await serve(api, commands, context);
   }
   await servePages(api, context);

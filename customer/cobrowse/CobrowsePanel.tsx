@@ -3,6 +3,7 @@ import type { JSX } from 'preact';
 import { useEffect, useLayoutEffect, useRef } from 'preact/hooks';
 import { Cobrowsing } from '../../client/cobrowse/cobrowsing';
 import { wordingOf } from '../../client/cobrowse/wording';
+import { CallSpotlight } from '../../client/spotlight';
 import { viewportOwner } from '../../protocol/cobrowse';
 import type { PanelProps } from '../panels/contract';
 import { useCallStore } from '../panels/useCallStore';
@@ -25,22 +26,26 @@ export function CobrowsePanel({
 }: PanelProps): JSX.Element | null {
   const cobrowsing = useCallStore(() => new Cobrowsing(connection, seat));
   const { shared, leading, progress } = cobrowsing.state;
-  const turn = shared?.turn;
+  const { cue } = useCallStore(
+    () => new CallSpotlight(connection, seat, 'page'),
+  ).state;
+  const started = shared !== null;
   const wasStarted = useRef(false);
 
   useLayoutEffect(() => cobrowsing.page.setVisible(open), [cobrowsing, open]);
-  // It comes forward whenever someone opens a page or hands over control.
   useEffect(() => {
-    const started = turn !== undefined;
-    setOffered(started);
-    if (started) {
+    if (cue !== null) {
       show();
-    } else if (wasStarted.current) {
+    }
+  }, [cue, show]);
+  useEffect(() => {
+    setOffered(started);
+    if (!started && wasStarted.current) {
       hide();
       notify(t('stopped'));
     }
     wasStarted.current = started;
-  }, [turn, show, hide, setOffered, notify]);
+  }, [started, hide, setOffered, notify]);
 
   if (!shared) {
     return null;

@@ -1,6 +1,7 @@
 import type { JSX } from 'preact';
-import { useEffect, useRef } from 'preact/hooks';
+import { useEffect, useRef, useState } from 'preact/hooks';
 import { CallShare } from '../../client/share';
+import { CallSpotlight } from '../../client/spotlight';
 import { useMediaState } from '../../media/stage/useMediaState';
 import { engine } from '../engine';
 import type { PanelProps } from '../panels/contract';
@@ -20,18 +21,25 @@ export function SharePanel({
   setBadge,
 }: PanelProps): JSX.Element {
   const share = useCallStore(() => new CallShare(connection, seat));
-  const { items, shownId, open: item, showings, unseen } = share.state;
+  const spotlight = useCallStore(
+    () => new CallSpotlight(connection, seat, 'document'),
+  );
+  const { items, shownId, open: item, unseen } = share.state;
+  const { cue } = spotlight.state;
+  const [drawn, setDrawn] = useState(false);
+  const isSeen = open && drawn && item?.id === shownId;
   const listed = open && !item;
   const following = useRef(false);
-  const screenInView = useMediaState(engine).tiles.some(
-    tile => tile.sharingScreen,
-  );
+  const { tiles, screen } = useMediaState(engine);
+  const screenInView = tiles.some(tile => tile.sharingScreen);
 
+  useEffect(() => spotlight.setSeen(isSeen), [spotlight, isSeen]);
+  useEffect(() => spotlight.setSharingScreen(!!screen), [spotlight, screen]);
   useEffect(() => {
-    if (showings > 0) {
+    if (cue !== null) {
       show();
     }
-  }, [show, showings]);
+  }, [show, cue]);
   useEffect(() => {
     if (following.current && !shownId) {
       hide();
@@ -53,7 +61,15 @@ export function SharePanel({
 
   return (
     <>
-      {item && <Viewer key={item.id} item={item} share={share} token={token} />}
+      {item && (
+        <Viewer
+          key={item.id}
+          item={item}
+          share={share}
+          token={token}
+          onDrawn={setDrawn}
+        />
+      )}
       {/* Kept mounted, so that an upload or a half-typed link outlasts what an agent opens. */}
       <div class="share-list" hidden={!!item}>
         <SendForm share={share} token={token} sessionId={seat.session.id} />

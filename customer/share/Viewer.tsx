@@ -16,7 +16,12 @@ import { explain } from '../i18n';
 import { Icon } from '../ui/Icon';
 import { t } from './strings';
 
-type Props = { item: SharedItem; share: CallShare; token: string };
+type Props = {
+  item: SharedItem;
+  share: CallShare;
+  token: string;
+  onDrawn: (drawn: boolean) => void;
+};
 type BodyProps = {
   item: SharedItem;
   token: string;
@@ -146,12 +151,14 @@ function FileBody({
   );
 }
 
-export function Viewer({ item, share, token }: Props): JSX.Element {
+export function Viewer({ item, share, token, onDrawn }: Props): JSX.Element {
   const [pages, setPages] = useState(0);
   const [error, setError] = useState<unknown>(null);
   const page = Math.min(item.page, pages);
   const Body = item.type === 'link' ? LinkBody : FileBody;
   const turnTo = (next: number): void => share.turnPage(item.id, next);
+  const drawn = !error && (item.type !== 'pdf' || pages > 0);
+  useEffect(() => onDrawn(drawn), [onDrawn, drawn]);
 
   return (
     <>

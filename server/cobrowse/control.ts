@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import type { Change } from '../desk/change';
 import type { ParticipantRow } from '../schema/tables/desk';
 import { getOwnSeat, listSeated } from '../sessions/queries';
+import { putInSpotlight, takeFromSpotlight } from '../spotlight/spotlight';
 import type { Mirror } from './mirror';
 import { nextTurn, successor, withNewSecret } from './rules';
 import {
@@ -48,6 +49,13 @@ export class Control {
       const outcome = await rule({ change, seat, current });
       if (outcome.next !== current) {
         await this.commit(change, seat.sessionId, outcome);
+        if (
+          seat.kind === 'agent' &&
+          outcome.next &&
+          outcome.next.turn !== current?.turn
+        ) {
+          await putInSpotlight(change, seat.sessionId, 'page');
+        }
       }
     });
   }
@@ -126,6 +134,7 @@ export class Control {
       await admitSite(tx, saved);
     } else {
       await deleteCobrowse(tx, sessionId);
+      await takeFromSpotlight(change, sessionId, 'page');
     }
     const shared = saved && sharedView(config, org, saved);
     change.afterCommit(() =>

@@ -9,6 +9,7 @@ import { audience } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
 import type { DescribedRow, SharedRow } from '../schema/tables/content';
 import type { ParticipantRow } from '../schema/tables/desk';
+import { putInSpotlight, takeFromSpotlight } from '../spotlight/spotlight';
 import { releaseFile, storeSource } from './files';
 import { getContent } from './library';
 import type { Upload } from './uploads';
@@ -24,13 +25,16 @@ function announce(change: Change, row: SharedRow, shown: boolean): SharedItem {
   return item;
 }
 
-function announceEnd(
+async function announceEnd(
   change: Change,
   name: 'share.closed' | 'share.removed',
-  { id, sessionId }: SharedRow,
-): void {
+  { id, sessionId, shown }: SharedRow,
+): Promise<void> {
   const rev = change.org.revision;
   change.emit(audience.session(sessionId), name, { id, sessionId, rev });
+  if (shown) {
+    await takeFromSpotlight(change, sessionId, 'document');
+  }
 }
 
 function insertShared(
@@ -81,6 +85,7 @@ export async function showToAll(change: Change, row: SharedRow): Promise<void> {
     .where('sessionId', '=', row.sessionId)
     .execute();
   announce(change, row, true);
+  await putInSpotlight(change, row.sessionId, 'document');
 }
 
 export async function closeForAll(
@@ -92,7 +97,7 @@ export async function closeForAll(
     .set({ shown: 0 })
     .where('id', '=', row.id)
     .execute();
-  announceEnd(change, 'share.closed', row);
+  await announceEnd(change, 'share.closed', row);
 }
 
 /** An item that the call already has opens again at the page it was left on. */
@@ -176,5 +181,5 @@ export async function deleteShared(
   }
   await change.tx.deleteFrom('sharedItems').where('id', '=', row.id).execute();
   await releaseFile(change.tx, row.fileId);
-  announceEnd(change, 'share.removed', row);
+  await announceEnd(change, 'share.removed', row);
 }

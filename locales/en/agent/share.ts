@@ -22,6 +22,8 @@ export const share = {
   },
   viewer: {
     forAll: 'Open for everyone in the call',
+    notSeenBy: 'Not on screen for {{names}}',
+    showAgain: 'Show everyone again',
     stop: 'Stop showing',
     previous: 'Previous page',
     next: 'Next page',

@@ -6,6 +6,7 @@ import { cobrowse } from './005-cobrowse';
 import { lighterOffers } from './006-lighter-offers';
 import { exclusiveIndexes } from './007-exclusive-indexes';
 import { saltedAddresses } from './008-salted-addresses';
+import { livePage } from './009-live-page';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -17,4 +18,5 @@ export const migrations = {
   '006-lighter-offers': lighterOffers,
   '007-exclusive-indexes': exclusiveIndexes,
   '008-salted-addresses': saltedAddresses,
+  '009-live-page': livePage,
 };

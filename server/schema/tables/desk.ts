@@ -37,6 +37,8 @@ export type DeskTables = {
     wrapUpSeconds: Generated<number>;
     /** A JSON array of the https origins that the organisation lists for co-browse. */
     cobrowseSites: Generated<string>;
+    /** A JSON array of CSS selectors, for what a co-browsed page never shows to others. */
+    cobrowseMasks: Generated<string>;
     webhookUrl: string | null;
     webhookSecret: string | null;
     revision: Generated<number>;

@@ -8,6 +8,7 @@ import {
   wordingOf,
   type Words,
 } from '../../../client/cobrowse/wording';
+import { CallSpotlight } from '../../../client/spotlight';
 import { viewportOwner } from '../../../protocol/cobrowse';
 import type { Seat } from '../../../protocol/events';
 import { useAppDispatch } from '../../hooks';
@@ -29,6 +30,9 @@ const coverIcons = {
 const useCobrowsing = callStoreHook(
   (connection, seat) => new Cobrowsing(connection, seat),
 );
+const useSpotlight = callStoreHook(
+  (connection, seat) => new CallSpotlight(connection, seat, 'page'),
+);
 
 function useWording({ state }: Cobrowsing, seat: Seat): Wording {
   const { t } = useTranslation('cobrowse');
@@ -48,15 +52,17 @@ function CobrowsePresence({ seat, isOpen }: PanelProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const cobrowsing = useCobrowsing(seat);
   const { question } = useWording(cobrowsing, seat);
-  const started = cobrowsing.state.shared !== null;
+  const spotlight = useSpotlight(seat);
+  const { cue } = spotlight.state;
 
+  useEffect(() => spotlight.start(), [spotlight]);
   useEffect(() => cobrowsing.start(), [cobrowsing]);
   useEffect(() => cobrowsing.page.setVisible(isOpen), [cobrowsing, isOpen]);
   useEffect(() => {
-    if (started) {
+    if (cue !== null) {
       dispatch(panelOpened('cobrowse'));
     }
-  }, [dispatch, started]);
+  }, [dispatch, cue]);
 
   return (
     question && (

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CallShare } from '../../../client/share';
+import { CallSpotlight } from '../../../client/spotlight';
 import { useAction, useAppDispatch, useToast } from '../../hooks';
 import { callStoreHook } from '../../hooks/callStoreHook';
 import { errorText } from '../../i18n';
@@ -11,13 +12,16 @@ import { useFocusKept } from '../../platform/keys';
 import { panelOpened } from '../../store/callView';
 import { colors } from '../../theme';
 import type { CallPanel, PanelProps } from '../call/CallPanel';
-import { Banner, Button, ErrorBanner } from '../kit';
+import { Banner, Button, ErrorBanner, IconButton } from '../kit';
 import { ItemViewer } from './ItemViewer';
 import { ShareMenu } from './ShareMenu';
 import { useScreenShare } from './useScreenShare';
 
 const useShare = callStoreHook(
   (connection, seat) => new CallShare(connection, seat),
+);
+const useSpotlight = callStoreHook(
+  (connection, seat) => new CallSpotlight(connection, seat, 'document'),
 );
 
 function SharePresence({
@@ -29,20 +33,27 @@ function SharePresence({
   const dispatch = useAppDispatch();
   const toast = useToast();
   const share = useShare(seat);
-  const { open, showings, unseen } = share.state;
+  const spotlight = useSpotlight(seat);
+  const { open, unseen } = share.state;
+  const { cue } = spotlight.state;
   const listed = isOpen && !open;
   const newest = unseen.at(-1);
-  const screenInView = useMediaState(mediaRoom).tiles.some(
-    tile => tile.sharingScreen,
-  );
+  const { tiles, screen } = useMediaState(mediaRoom);
+  const screenInView = tiles.some(tile => tile.sharingScreen);
   const makeRoom = useEffectEvent(() => isOpen && close());
 
   useEffect(() => share.start(), [share]);
+  useEffect(() => spotlight.start(), [spotlight]);
+  useEffect(
+    () => spotlight.setSeen(isOpen && !!open),
+    [spotlight, isOpen, open],
+  );
+  useEffect(() => spotlight.setSharingScreen(!!screen), [spotlight, screen]);
   useEffect(() => {
-    if (showings > 0) {
+    if (cue !== null) {
       dispatch(panelOpened('share'));
     }
-  }, [dispatch, showings]);
+  }, [dispatch, cue]);
   useEffect(() => {
     if (screenInView) {
       makeRoom();
@@ -73,6 +84,7 @@ function ShareBody({ seat, isOpen }: PanelProps): ReactElement {
   const { t } = useTranslation('share');
   const share = useShare(seat);
   const { items, open } = share.state;
+  const away = useSpotlight(seat).lookingAway(seat.session.participants);
   const panel = useRef<View>(null);
   const screen = useScreenShare(panel, isOpen);
   const command = useAction((send: () => Promise<void>) => send());
@@ -96,9 +108,24 @@ function ShareBody({ seat, isOpen }: PanelProps): ReactElement {
           <ItemViewer
             key={open.id}
             item={open}
-            subtitle={t('viewer.forAll')}
+            subtitle={
+              away.length > 0
+                ? t('viewer.notSeenBy', {
+                    names: away
+                      .map(({ displayName }) => displayName)
+                      .join(', '),
+                  })
+                : t('viewer.forAll')
+            }
             onTurn={page => share.turnPage(open.id, page)}
           >
+            {away.length > 0 && (
+              <IconButton
+                icon="eye-outline"
+                label={t('viewer.showAgain')}
+                onPress={() => command.run(() => share.openForAll(open.id))}
+              />
+            )}
             <Button
               variant="secondary"
               label={t('viewer.stop')}

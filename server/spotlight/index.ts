@@ -1,0 +1,56 @@
+import { spotlightInputs as inputs } from '../../protocol/spotlight';
+import type { Api } from '../base/http/api';
+import type { CommandTable } from '../base/sockets/commands';
+import type { Context } from '../context';
+import { getOwnSeat } from '../sessions/queries';
+import {
+  getSpotlight,
+  noteSeen,
+  putInSpotlight,
+  takeFromSpotlight,
+} from './spotlight';
+
+export function serveSpotlight(
+  _api: Api,
+  commands: CommandTable,
+  { db, desk, log }: Context,
+): void {
+  commands.on('spotlight.sync', inputs.sync, async (_input, { data }) => {
+    const { sessionId } = await getOwnSeat(db, data.principal.id);
+    return getSpotlight(db, sessionId);
+  });
+
+  commands.on('spotlight.screen', inputs.screen, ({ sharing }, { data }) =>
+    desk.run(data.principal.orgId, async change => {
+      const { id, sessionId } = await getOwnSeat(change.tx, data.principal.id);
+      const move = sharing ? putInSpotlight : takeFromSpotlight;
+      await move(change, sessionId, 'screen', id);
+    }),
+  );
+
+  commands.on('spotlight.seen', inputs.seen, (input, { data }) =>
+    desk.run(data.principal.orgId, async change =>
+      noteSeen(change, await getOwnSeat(change.tx, data.principal.id), input),
+    ),
+  );
+
+  async function endScreenOf(
+    id: string,
+    orgId: string,
+    sessionId: string,
+  ): Promise<void> {
+    if ((await getSpotlight(db, sessionId)).presenterId === id) {
+      await desk.run(orgId, change =>
+        takeFromSpotlight(change, sessionId, 'screen', id),
+      );
+    }
+  }
+
+  desk.on('departure', ({ id, orgId, sessionId }) => {
+    if (!desk.closing) {
+      endScreenOf(id, orgId, sessionId).catch((error: unknown) => {
+        log.error({ err: error }, 'a screen stayed in the spotlight');
+      });
+    }
+  });
+}
