@@ -3,6 +3,7 @@ const SHIPPED_UNCOMPILED = [
   '@react-native',
   '@react-navigation',
   '@gorhom',
+  '@noble',
   '@notifee',
   '@reduxjs',
   '@sayem314',
