@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { Id } from './fields';
 import { passwordLength } from './passwordLength';
 
 export { passwordLength };
@@ -19,6 +20,18 @@ export const AuthConfig = z.object({
   passwords: z.boolean(),
 });
 export type AuthConfig = z.infer<typeof AuthConfig>;
+
+/** POST /auth/revoke. The SHA-256 of a token, in hex, can end its sign-in and do nothing else. */
+export const Revocation = z.object({
+  tokenHash: z.string().check(z.regex(/^[0-9a-f]{64}$/)),
+});
+export type Revocation = z.infer<typeof Revocation>;
+
+/** GET /notes-keys/{id} and POST /notes-keys. The secret is 32 bytes in hex. */
+export const NotesKey = z.object({ id: z.string(), secret: z.string() });
+export type NotesKey = z.infer<typeof NotesKey>;
+
+export const NotesKeyRequest = z.object({ agentId: Id });
 
 const withinLength = z.maxLength(passwordLength.max, 'password_too_long');
 

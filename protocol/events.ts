@@ -63,7 +63,7 @@ export type Events = StateEvents & {
   };
   signal: IncomingSignal;
   /** The server is closing this socket for good. */
-  dismissed: { reason: 'replaced' | 'signed_out' };
+  dismissed: { reason: 'replaced' | 'signed_out' | 'deactivated' };
 } & ChatEvents &
   ShareEvents &
   SpotlightEvents &

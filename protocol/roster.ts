@@ -56,15 +56,22 @@ export const NewAgent = z.object({
 });
 export type NewAgent = z.infer<typeof NewAgent>;
 
-/** PUT /agents/{id}. What is left out stays as it is. */
-export const AgentChange = z.partial(
-  z.object({
-    displayName: Name,
-    role: Role,
-    active: z.boolean(),
-    skills: SkillLevels,
-  }),
-);
+const AgentFields = z.partial(z.extend(NewAgent, { active: z.boolean() }));
+type AgentFields = z.infer<typeof AgentFields>;
+
+/**
+ * PUT /agents/{id}. What is left out stays as it is. With `was`, the values that the edit started
+ * from, it is refused if it would overwrite a change that someone else has made since.
+ */
+export const AgentChange = z.extend(AgentFields, {
+  was: z.optional(
+    z.partial(
+      z.extend(z.pick(Agent, { displayName: true, email: true, role: true }), {
+        skills: SkillLevels,
+      }),
+    ),
+  ),
+});
 export type AgentChange = z.infer<typeof AgentChange>;
 
 /**
@@ -76,3 +83,30 @@ export const AgentAccess = z.object({
   password: z.nullable(z.string()),
 });
 export type AgentAccess = z.infer<typeof AgentAccess>;
+
+/** Whether both say the same of one field. The order of skills means nothing. */
+function agreeOn(
+  field: keyof AgentFields,
+  one: AgentFields | Agent,
+  other: AgentFields | Agent,
+): boolean {
+  const [first, second] = [one, other].map(fields =>
+    field === 'skills'
+      ? fields.skills
+          ?.map(({ skillId, level }) => `${skillId} ${level}`)
+          .sort()
+          .join()
+      : fields[field],
+  );
+  return first === second;
+}
+
+/** The fields that `edit` gives and `agent` has otherwise. */
+export function changedFields(
+  agent: Agent,
+  edit: AgentFields,
+): (keyof AgentFields)[] {
+  return (Object.keys(edit) as (keyof AgentFields)[]).filter(
+    field => !agreeOn(field, agent, edit),
+  );
+}

@@ -1,3 +1,4 @@
+import { agentAccounts } from './accounts/agentAccounts';
 import { identify } from './accounts/identify';
 import { authRoutes } from './accounts/routes';
 import { sweepSignIns } from './accounts/sweep';
@@ -68,7 +69,7 @@ export async function buildApp(
   guardRoutes(api, context, token => identify(context, token));
   await describeRoutes(api, context);
   healthRoute(api, context, cluster.isConnected);
-  await serveAuth(api, context);
+  await serveAuth(api, context, agentAccounts(context.db));
   for (const routes of [
     authRoutes,
     agentRoutes,

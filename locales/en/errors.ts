@@ -11,6 +11,7 @@ export const errors: Record<ErrorCode, string> = {
   password_too_short: `A password needs at least ${passwordLength.min} characters.`,
   password_too_long: `A password can have at most ${passwordLength.max} characters.`,
   password_wrong: "That isn't your current password.",
+  deactivated: 'A supervisor has deactivated your account.',
   issuer_failed:
     "Your organisation's sign-in service did not confirm who you are.",
   origin_refused: 'Requests from that site are not accepted.',
@@ -64,6 +65,8 @@ export const errors: Record<ErrorCode, string> = {
   skill_repeated: 'Each skill can be given only once.',
   level_invalid: 'A level is a whole number from 1 to 5.',
   own_password: 'Change your own password in Settings.',
+  agent_changed:
+    'Another supervisor has just changed this agent. Cancel, then open the agent again to see their change.',
   last_supervisor:
     'This is the last supervisor. Make someone else a supervisor first.',
 };

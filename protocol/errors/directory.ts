@@ -12,5 +12,6 @@ export const directoryErrors = {
   skill_repeated: 400,
   level_invalid: 400,
   own_password: 409,
+  agent_changed: 409,
   last_supervisor: 409,
 } as const;

@@ -7,16 +7,13 @@ import type { Context } from '../context';
 const findAccount = maybeRow((db, tokenHash: string, now: number) =>
   db
     .selectFrom('credentials as access')
-    // A token that was being issued while its sign-in ended has no grant.
-    .innerJoin('credentials as signIn', join =>
+    .leftJoin('credentials as signIn', join =>
       join
         .onRef('signIn.signInId', '=', 'access.signInId')
         .on('signIn.kind', '=', 'Grant'),
     )
-    .leftJoin('agents', join =>
-      join.onRef('agents.id', '=', 'access.accountId').on('active', '=', 1),
-    )
-    .select(['agents.id', 'orgId', 'role', 'access.signInId'])
+    .leftJoin('agents', 'agents.id', 'access.accountId')
+    .select(['agents.id', 'orgId', 'role', 'active', 'signIn.signInId'])
     .where('access.idHash', '=', tokenHash)
     .where('access.kind', '=', 'AccessToken')
     .where('access.expiresAt', '>', now),
@@ -37,8 +34,15 @@ export async function identify(
   const tokenHash = fingerprint(token);
   const account = await findAccount(db, tokenHash, clock.now());
   if (account) {
-    const { id, orgId, role, signInId } = account;
-    if (!id || !orgId || !role || !signInId) {
+    const { id, orgId, role, active, signInId } = account;
+    if (active === 0) {
+      throw new Refusal('deactivated');
+    }
+    // A token is good only while its sign-in has a grant.
+    if (!signInId) {
+      throw new Refusal('unauthenticated');
+    }
+    if (!id || !orgId || !role) {
       throw new Refusal('not_an_agent');
     }
     return { kind: 'agent', id, orgId, role, signInId };

@@ -1,4 +1,4 @@
-import { AuthConfig, PasswordChange } from '../../protocol/auth';
+import { AuthConfig, PasswordChange, Revocation } from '../../protocol/auth';
 import { Refusal } from '../../protocol/errors';
 import { getAgent } from '../agents/views';
 import { attemptPassword } from '../base/auth/attempts';
@@ -9,10 +9,13 @@ import { networkOf } from '../base/http/address';
 import type { Api } from '../base/http/api';
 import { version } from '../base/version';
 import type { Context } from '../context';
+import { agentAccounts } from './agentAccounts';
+import { notesKeyRoutes } from './notesKeys';
 import { signOut, signOutEverywhere } from './signOut';
 
 export function authRoutes(api: Api, context: Context): void {
   const { config, db, desk } = context;
+  notesKeyRoutes(api, context);
 
   api.get(
     '/auth/config',
@@ -39,6 +42,44 @@ export function authRoutes(api: Api, context: Context): void {
     },
   );
 
+  api.post(
+    '/auth/sign-out-everywhere',
+    {
+      config: { access: 'agent' },
+      schema: { summary: 'End all your sign-ins, on every device' },
+    },
+    async (request, reply) => {
+      const { id, orgId } = agentOf(request);
+      await desk.run(orgId, change => signOutEverywhere(change, id));
+      return reply.status(204).send();
+    },
+  );
+
+  api.post(
+    '/auth/revoke',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'End a sign-in whose tokens the device has already erased',
+        body: Revocation,
+      },
+    },
+    async (request, reply) => {
+      const hash = Buffer.from(request.body.tokenHash, 'hex');
+      const found = await db
+        .selectFrom('credentials')
+        .innerJoin('agents', 'agents.id', 'accountId')
+        .select(['id', 'orgId', 'signInId'])
+        .where('idHash', '=', hash.toString('base64url'))
+        .$narrowType<{ signInId: string }>()
+        .executeTakeFirst();
+      if (found) {
+        await desk.run(found.orgId, change => signOut(change, found));
+      }
+      return reply.status(204).send();
+    },
+  );
+
   api.put(
     '/agents/me/password',
     {
@@ -54,7 +95,7 @@ export function authRoutes(api: Api, context: Context): void {
       }
       const { id, orgId, signInId } = agentOf(request);
       const { currentPassword, newPassword } = request.body;
-      const isRight = await attemptPassword(context, {
+      const isRight = await attemptPassword(context, agentAccounts(db), {
         email: (await getAgent(db, id)).email,
         password: currentPassword,
         address: networkOf(request.ip),

@@ -1,9 +1,10 @@
+import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { expect, test } from 'vitest';
 import { issueScriptToken } from '../base/auth/scriptTokens';
 import { startServer } from '../testing/setup';
-import { refresh, signIn } from '../testing/signIn';
+import { refresh, signIn, SignInAttempt } from '../testing/signIn';
 
 const MINUTE = 60 * 1000;
 
@@ -116,4 +117,88 @@ test('a request that was held back cannot undo the deactivation of its sender', 
 
   const [reply] = await once(held.end('{"active":true}'), 'response');
   expect(reply.statusCode).toBe(401);
+});
+
+test('the hash of a refresh token ends its sign-in and no other, and opens nothing', async () => {
+  const server = await startServer();
+  const agent = await server.addAgent('Ada');
+  const tokens = await signIn(
+    server.url,
+    agent.email,
+    await server.passwordFor(agent),
+  );
+  const tablet = await server.client(agent.id, tokens.access_token).connect();
+  await server.act(tablet, 'PUT', '/agents/me/status', { status: 'available' });
+  const tokenHash = createHash('sha256')
+    .update(tokens.refresh_token)
+    .digest('hex');
+  expect(await refresh(server.url, tokenHash)).toHaveProperty('error');
+
+  for (const _repeat of [1, 2]) {
+    await server.act(server.client(), 'POST', '/auth/revoke', { tokenHash });
+  }
+  expect((await tablet.http('GET', '/me')).status).toBe(401);
+  expect(await refresh(server.url, tokens.refresh_token)).toHaveProperty(
+    'error',
+  );
+  expect((await agent.must('GET', '/me')).status).toBe('offline');
+});
+
+test("signing out everywhere ends each of the agent's sign-ins, and nobody else's", async () => {
+  const server = await startServer();
+  const desk = await server.availableAgent('Ada');
+  const colleague = await server.addAgent('Ben');
+  const phone = await anotherDevice(server, desk);
+
+  await server.act(phone, 'POST', '/auth/sign-out-everywhere');
+  await expect.poll(() => desk.socket!.connected).toBe(false);
+  const statuses = [desk, phone, colleague].map(
+    async device => (await device.http('GET', '/me')).status,
+  );
+  expect(await Promise.all(statuses)).toEqual([401, 401, 200]);
+});
+
+test('a deactivated agent is told so on each device, and reactivation revives no token', async () => {
+  const server = await startServer();
+  const agent = await server.addAgent('Ada');
+  const password = await server.passwordFor(agent);
+  const sam = await server.addAgent('Sam', { role: 'supervisor' });
+  const codeFor = async device => (await device.http('GET', '/me')).body.code;
+
+  await sam.must('PUT', `/agents/${agent.id}`, { active: false });
+  const tokens = await signIn(server.url, agent.email, password);
+  expect(await codeFor(agent)).toBe('deactivated');
+  expect(await codeFor(server.client('', tokens.access_token))).toBe(
+    'deactivated',
+  );
+
+  await sam.must('PUT', `/agents/${agent.id}`, { active: true });
+  expect(await codeFor(agent)).toBe('unauthenticated');
+});
+
+test("a key for a colleague's notes comes back to that colleague alone", async () => {
+  const server = await startServer();
+  const [ada, ben] = [
+    await server.addAgent('Ada'),
+    await server.addAgent('Ben'),
+  ];
+  const key = await ben.must('POST', '/notes-keys', { agentId: ada.id });
+  expect(await ada.must('GET', `/notes-keys/${key.id}`)).toEqual(key);
+  expect(await ben.must('GET', `/notes-keys/${key.id}`)).not.toEqual(key);
+  expect(
+    await ben.must('POST', '/notes-keys', { agentId: ada.id }),
+  ).not.toMatchObject({ secret: key.secret });
+});
+
+test("going back to a finished sign-in page returns to the browser's app", async () => {
+  const server = await startServer();
+  const agent = await server.addAgent('Ada');
+  const browser = new SignInAttempt(server.url);
+  browser.redirectUri = `${server.url}/agent/`;
+  await browser.open();
+  const page = browser.location;
+  await browser.submit(agent.email, await server.passwordFor(agent));
+
+  await browser.visit(page);
+  expect(browser.location).toBe(browser.redirectUri);
 });

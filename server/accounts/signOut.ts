@@ -1,8 +1,10 @@
 import { Refusal } from '../../protocol/errors';
 import { takeOffDuty } from '../agents/commands';
-import { revokeSignIn, revokeTokens } from '../base/auth/revoke';
+import { revokeSignIn } from '../base/auth/revoke';
 import type { AgentPrincipal } from '../base/principal';
+import { audience } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
+import { revokeTokens, revokeWorkstation } from './revoke';
 
 type SignIn = Pick<AgentPrincipal, 'id' | 'signInId'>;
 
@@ -52,6 +54,7 @@ export async function signOut(
   { id, signInId }: SignIn,
 ): Promise<void> {
   await revokeSignIn(change.tx, signInId);
+  await revokeWorkstation(change.tx, signInId);
   await clearRevokedWorkstation(change, id);
 }
 
@@ -63,4 +66,10 @@ export async function signOutEverywhere(
 ): Promise<void> {
   await revokeTokens(change.tx, agentId, keptSignInId);
   await clearRevokedWorkstation(change, agentId);
+}
+
+/** Signs a deactivated agent out, and first tells their devices why. */
+export async function shutOut(change: Change, agentId: string): Promise<void> {
+  change.afterCommit(hub => hub.dismiss(audience.user(agentId), 'deactivated'));
+  await signOutEverywhere(change, agentId);
 }

@@ -2,8 +2,9 @@ import { Argument, type Command, InvalidArgumentError } from 'commander';
 import { Email } from '../../protocol/email';
 import { Refusal } from '../../protocol/errors';
 import { Name } from '../../protocol/fields';
+import { unlinkIdentity } from '../accounts/agentAccounts';
+import { revokeTokens } from '../accounts/revoke';
 import { randomPassword, storePassword } from '../base/auth/passwords';
-import { revokeTokens } from '../base/auth/revoke';
 import { issueScriptToken } from '../base/auth/scriptTokens';
 import type { Db } from '../base/db/open';
 import { createAgent, skillKeyOf } from '../orgs/create';
@@ -105,6 +106,17 @@ function resetPassword(email: string, options: DataOption): Promise<void> {
   });
 }
 
+function relink(email: string, options: DataOption): Promise<void> {
+  return withDatabase(options, async db => {
+    const id = await activeAgentId(db, email);
+    await db.transaction().execute(async tx => {
+      await unlinkIdentity(tx, id);
+      await revokeTokens(tx, id);
+    });
+    console.log(`The next sign-in at the provider as ${email} will be linked.`);
+  });
+}
+
 function printToken(email: string, options: DataOption): Promise<void> {
   return withDatabase(options, async db => {
     const id = await activeAgentId(db, email);
@@ -141,6 +153,10 @@ export function agentCommands(program: Command): void {
   command(agent, 'password')
     .description('reset a password, and sign the agent out')
     .action(resetPassword);
+
+  command(agent, 'relink')
+    .description('accept an account that was made anew at your provider')
+    .action(relink);
 
   command(program, 'token')
     .description('print a bearer token that lasts an hour, for scripts')

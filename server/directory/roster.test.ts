@@ -144,7 +144,7 @@ it('takes a deactivated agent out of their call and shuts them out', async () =>
   expect(customer.state.seat).toBeNull();
   await expect
     .poll(() => agent.received('dismissed'))
-    .toEqual([{ reason: 'signed_out' }]);
+    .toEqual([{ reason: 'deactivated' }]);
   expect((await agent.http('GET', '/contacts')).status).toBe(401);
   expect(
     await sam.must('PUT', `/agents/${agent.id}`, { active: true }),
@@ -198,4 +198,36 @@ it("lets only the organisation's own supervisors change the roster", async () =>
       })
     ).status,
   ).toBe(403);
+});
+
+it("changes an agent's email, unless it is taken", async () => {
+  const agent = await server.addAgent('Ada');
+  const password = await server.passwordFor(agent);
+  const change = email => sam.http('PUT', `/agents/${agent.id}`, { email });
+
+  expect((await change(sam.email)).body.code).toBe('email_taken');
+  expect((await change(' Ada@Example.COM ')).body.email).toBe(
+    'ada@example.com',
+  );
+  expect((await change('ada@example.com')).status).toBe(200);
+  expect(await signIn(server.url, 'ada@example.com', password)).toHaveProperty(
+    'access_token',
+  );
+});
+
+it("refuses an edit that would overwrite someone else's, and takes a repeat or one of other fields", async () => {
+  const { id } = await server.addAgent('Ada');
+  const skillId = await server.skillId('Billing');
+  const was = { displayName: 'Ada', skills: [{ skillId, level: 3 }] };
+  const edit = async fields =>
+    (await sam.http('PUT', `/agents/${id}`, { ...fields, was })).body;
+
+  const promoted = { skills: [{ skillId, level: 5 }] };
+  expect(await edit(promoted)).toMatchObject(promoted);
+  expect(await edit(promoted)).toMatchObject(promoted);
+  expect(await edit({ skills: [] })).toMatchObject({ code: 'agent_changed' });
+  expect(await edit({ displayName: 'Ada L' })).toMatchObject({
+    displayName: 'Ada L',
+    ...promoted,
+  });
 });

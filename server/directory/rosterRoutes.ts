@@ -14,7 +14,7 @@ import { agentOf } from '../base/http/access';
 import type { Api } from '../base/http/api';
 import type { Context } from '../context';
 import { listAgents, readAgent } from './roster';
-import { addAgent, editAgent, resetPassword } from './staffing';
+import { addAgent, editAgent, relinkAgent, resetPassword } from './staffing';
 
 export function rosterRoutes(api: Api, context: Context): void {
   const { db, desk } = context;
@@ -71,7 +71,8 @@ export function rosterRoutes(api: Api, context: Context): void {
     {
       config,
       schema: {
-        summary: "Change an agent's name, role or skills, or deactivate them",
+        summary:
+          "Change an agent's name, email, role or skills, or deactivate them",
         params: IdParams,
         body: AgentChange,
         response: { 200: Agent },
@@ -129,6 +130,24 @@ export function rosterRoutes(api: Api, context: Context): void {
       const { password, hash } = await randomPassword();
       await desk.run(orgId, change => resetPassword(change, id, hash));
       return { agent: await readAgent(db, orgId, id), password };
+    },
+  );
+
+  api.delete(
+    '/agents/:id/identity',
+    {
+      config,
+      schema: {
+        summary:
+          'Sign an agent out, and link their next sign-in at your provider by email',
+        params: IdParams,
+      },
+    },
+    async (request, reply) => {
+      await desk.run(agentOf(request).orgId, change =>
+        relinkAgent(change, request.params.id),
+      );
+      return reply.status(204).send();
     },
   );
 }

@@ -1,6 +1,12 @@
 import { Refusal } from '../../protocol/errors';
-import type { AgentChange, NewAgent, SkillLevels } from '../../protocol/roster';
-import { signOutEverywhere } from '../accounts/signOut';
+import {
+  type AgentChange,
+  changedFields,
+  type NewAgent,
+  type SkillLevels,
+} from '../../protocol/roster';
+import { unlinkIdentity } from '../accounts/agentAccounts';
+import { shutOut, signOutEverywhere } from '../accounts/signOut';
 import { updateAgent } from '../agents/status';
 import { storePassword } from '../base/auth/passwords';
 import type { Change } from '../desk/change';
@@ -8,7 +14,7 @@ import { withdrawOfferOf } from '../offers/refuse';
 import { openOfferWhere } from '../offers/ring';
 import { createAgent } from '../orgs/create';
 import { getRequest } from '../routing/requests';
-import { getMember } from './roster';
+import { getMember, readAgent } from './roster';
 import { nameKeyOf } from './search';
 
 async function assertOwnSkills(
@@ -62,6 +68,16 @@ async function assertSupervised({ tx, org }: Change): Promise<void> {
     .executeTakeFirstOrThrow(() => new Refusal('last_supervisor'));
 }
 
+async function assertEmailFree({ tx }: Change, email: string): Promise<void> {
+  const holder = tx
+    .selectFrom('agents')
+    .select('id')
+    .where('email', '=', email);
+  if (await holder.executeTakeFirst()) {
+    throw new Refusal('email_taken');
+  }
+}
+
 /** Returns the new agent's id. */
 export async function addAgent(
   change: Change,
@@ -85,17 +101,26 @@ export async function addAgent(
 export async function editAgent(
   change: Change,
   id: string,
-  edit: AgentChange,
+  { was = {}, ...edit }: AgentChange,
 ): Promise<void> {
-  const agent = await getMember(change.tx, change.org.id, id);
+  const agent = await readAgent(change.tx, change.org.id, id);
+  const changing = changedFields(agent, edit);
+  if (changedFields(agent, was).some(field => changing.includes(field))) {
+    throw new Refusal('agent_changed');
+  }
   const {
     displayName = agent.displayName,
+    email = agent.email,
     role = agent.role,
-    active = agent.active === 1,
+    active = agent.active,
     skills,
   } = edit;
+  if (email !== agent.email) {
+    await assertEmailFree(change, email);
+  }
   await updateAgent(change, id, {
     displayName,
+    email,
     nameKey: nameKeyOf(displayName),
     role,
     active: active ? 1 : 0,
@@ -105,7 +130,7 @@ export async function editAgent(
     await assignSkills(change, id, skills);
   }
   if (!active) {
-    await signOutEverywhere(change, id);
+    await shutOut(change, id);
   }
   change.reroute();
 }
@@ -117,5 +142,12 @@ export async function resetPassword(
 ): Promise<void> {
   await getMember(change.tx, change.org.id, id);
   await storePassword(change.tx, id, passwordHash);
+  await signOutEverywhere(change, id);
+}
+
+/** For an account that was made anew at the provider. Whoever held the old one is signed out. */
+export async function relinkAgent(change: Change, id: string): Promise<void> {
+  await getMember(change.tx, change.org.id, id);
+  await unlinkIdentity(change.tx, id);
   await signOutEverywhere(change, id);
 }

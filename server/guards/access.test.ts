@@ -84,7 +84,7 @@ describe.each([
         const isPublic = served.get(name)?.config.access === 'public';
         const expected =
           WITHOUT_TOKEN.includes(caller) && !isPublic
-            ? ['unauthenticated']
+            ? [caller === 'deactivated' ? 'deactivated' : 'unauthenticated']
             : DENIALS;
         expect(expected, `${caller} got ${code}`).toContain(code);
       }

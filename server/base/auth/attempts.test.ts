@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { agentAccounts } from '../../accounts/agentAccounts';
 import { startServer } from '../../testing/setup';
 import { SignInAttempt } from '../../testing/signIn';
 import { attemptLimits, attemptPassword } from './attempts';
@@ -73,7 +74,11 @@ test("a burst of guesses from one address does not hold up another's sign-in", a
   const { server, agent, password } = await setUp();
   const answered: string[] = [];
   const send = async (address: string, email: string) => {
-    await attemptPassword(server.app.context, { address, email, password });
+    await attemptPassword(server.app.context, agentAccounts(server.db), {
+      address,
+      email,
+      password,
+    });
     answered.push(address);
   };
   await Promise.all([

@@ -2,6 +2,7 @@ import { Refusal } from '../../../protocol/errors';
 import { Batches } from '../batches';
 import type { Db } from '../db/open';
 import type { Services } from '../services';
+import type { Accounts } from './accounts';
 import { matchesHash } from './passwords';
 
 const WINDOW_MS = 15 * 60 * 1000;
@@ -34,7 +35,7 @@ async function attemptsBy(db: Db, key: Partial<Pair>): Promise<number> {
   return rows.reduce((sum, { count }) => sum + count, 0);
 }
 
-/** The wider limits spare the address that the agent last used, so nobody else can lock them out. */
+/** The wider limits spare the address that the account last used, so nobody else can lock it out. */
 async function countAttempt(
   { db, clock }: Services,
   pair: Pair,
@@ -70,17 +71,18 @@ async function countAttempt(
   }
 }
 
-/** The agent whose email and password these are, or null. Refuses after too many wrong ones. */
+/** The account whose email and password these are, or null. Refuses after too many wrong ones. */
 export async function attemptPassword(
   services: Services,
+  accounts: Accounts,
   attempt: { email: string; password: string; address: string },
 ): Promise<string | null> {
   const { db, salt } = services;
+  const accountId = await accounts.withEmail(attempt.email);
   const known = await db
-    .selectFrom('agents')
-    .innerJoin('passwords', 'agentId', 'agents.id')
+    .selectFrom('passwords')
     .select(['agentId', 'hash', 'familiarAddress'])
-    .where('email', '=', attempt.email)
+    .where('agentId', '=', accountId ?? '')
     .executeTakeFirst();
   const pair = {
     account: known?.agentId ?? salt.hash(attempt.email),

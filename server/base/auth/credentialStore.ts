@@ -1,9 +1,10 @@
 import { type Adapter, type AdapterPayload, errors } from 'oidc-provider';
 import { fingerprint } from '../secrets';
 import type { Services } from '../services';
+import type { Accounts } from './accounts';
 import { revokeSignIn } from './revoke';
 
-type Store = Pick<Services, 'db' | 'clock'>;
+type Store = Pick<Services, 'db' | 'clock'> & { accounts: Accounts };
 
 /** oidc-provider's storage for one kind of credential. Only fingerprints of tokens are kept. */
 export class CredentialStore implements Adapter {
@@ -65,8 +66,9 @@ export class CredentialStore implements Adapter {
       .execute();
   }
 
-  revokeByGrantId(grantId: string): Promise<void> {
-    return revokeSignIn(this.store.db, grantId);
+  async revokeByGrantId(grantId: string): Promise<void> {
+    await revokeSignIn(this.store.db, grantId);
+    await this.store.accounts.signInRevoked(grantId);
   }
 
   async findByUid(): Promise<undefined> {}

@@ -5,16 +5,26 @@ import { HTML } from '../http/html';
 import { refusalFor } from '../http/refusals';
 import { errorText, signInText as t } from '../i18n';
 import type { Services } from '../services';
+import type { Accounts } from './accounts';
 import { serveOwnIssuer } from './ownIssuer';
 import { pagePolicy, problemPage } from './page';
 import { servePasswordForm } from './passwordForm';
-import { createProvider, ISSUER_PATH } from './provider';
+import {
+  APP_PATH,
+  createProvider,
+  FROM_BROWSER,
+  ISSUER_PATH,
+} from './provider';
 
 const DISCOVERY_PATH = `${ISSUER_PATH}/.well-known/`;
 
 /** The OpenID provider and its sign-in page. */
-export async function serveAuth(api: Api, services: Services): Promise<void> {
-  const provider = await createProvider(services);
+export async function serveAuth(
+  api: Api,
+  services: Services,
+  accounts: Accounts,
+): Promise<void> {
+  const provider = await createProvider(services, accounts);
   const handle = provider.callback();
   const { host, protocol } = new URL(services.config.publicUrl);
 
@@ -27,11 +37,13 @@ export async function serveAuth(api: Api, services: Services): Promise<void> {
       reply.raw.setHeader('content-security-policy', pagePolicy);
     });
     pages.setErrorHandler((error, request, reply) => {
+      const expired = error instanceof errors.SessionNotFound;
+      // The browser's Back leads here once the sign-in is over.
+      if (expired && request.url.endsWith(FROM_BROWSER)) {
+        return reply.redirect(APP_PATH, 303);
+      }
       const { status, code } = refusalFor(error, request.log);
-      const problem =
-        error instanceof errors.SessionNotFound
-          ? t('expired')
-          : errorText(code);
+      const problem = expired ? t('expired') : errorText(code);
       return reply.status(status).type(HTML).send(problemPage(problem));
     });
 
@@ -57,9 +69,15 @@ export async function serveAuth(api: Api, services: Services): Promise<void> {
       });
     });
     if (services.config.issuer) {
-      serveOwnIssuer(pages, provider, services.config.issuer, services);
+      serveOwnIssuer(
+        pages,
+        provider,
+        services.config.issuer,
+        services,
+        accounts,
+      );
     } else {
-      await servePasswordForm(pages, provider, services);
+      await servePasswordForm(pages, provider, services, accounts);
     }
   });
 }

@@ -1,7 +1,7 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import Provider from 'oidc-provider';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { freePort } from '../../testing/ports';
 import { scratchFolder, startServer } from '../../testing/setup';
 import { refresh, signIn, SignInAttempt } from '../../testing/signIn';
@@ -11,15 +11,23 @@ const WORKING_DAY = 16 * 60 * 60 * 1000;
 const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
 /** The server, and a second provider with its own keys and accounts, at which `person` signs in. */
-async function setUp({ trustEmail = false } = {}) {
+async function setUp({
+  trustEmail = false,
+  emailInIdToken = false,
+  spelling = '',
+} = {}) {
   const port = await freePort();
   const issuer = {
-    url: `http://127.0.0.1:${port}`,
+    url: `http://127.0.0.1:${port}/realm`,
     clientId: 'desk',
     clientSecret: randomToken(),
     trustEmail,
   };
-  const server = await startServer({ issuer, logLevel: 'silent' });
+  const server = await startServer({
+    issuer: { ...issuer, url: issuer.url + spelling },
+    logLevel: 'silent',
+  });
+  const warn = vi.spyOn(server.app.context.log, 'warn');
   let person: any = null;
 
   const provider = new Provider(issuer.url, {
@@ -37,6 +45,9 @@ async function setUp({ trustEmail = false } = {}) {
       names: { session: 'hr', interaction: 'hr_step', resume: 'hr_resume' },
     },
     claims: { email: ['email', 'email_verified'] },
+    conformIdTokenClaims: !emailInIdToken,
+    routes: { authorization: '/realm/auth' },
+    interactions: { url: (_ctx, { uid }) => `/interaction/${uid}` },
     features: { devInteractions: { enabled: false } },
     ttl: {
       AccessToken: 60,
@@ -45,9 +56,15 @@ async function setUp({ trustEmail = false } = {}) {
       Interaction: 60,
       Session: 60,
     },
-    findAccount: (_ctx, accountId) => ({ accountId, claims: () => person }),
+    findAccount: (_ctx, accountId) => ({
+      accountId,
+      // As at Okta, only userinfo says whether the email is verified.
+      claims: use =>
+        use === 'id_token' ? { sub: accountId, email: person.email } : person,
+    }),
   });
   provider.use(async (ctx, next) => {
+    ctx.path = ctx.path.replace('/realm/.well-known', '/.well-known');
     if (!ctx.path.startsWith('/interaction/')) {
       return next();
     }
@@ -58,7 +75,7 @@ async function setUp({ trustEmail = false } = {}) {
     grant.addOIDCScope('openid email');
     const result = person
       ? {
-          login: { accountId: person.sub },
+          login: { accountId: person.sub, ts: person.signedInAt },
           consent: { grantId: await grant.save() },
         }
       : { error: 'access_denied' };
@@ -81,12 +98,14 @@ async function setUp({ trustEmail = false } = {}) {
     server,
     signInAs,
     stopProvider,
+    becomes: who => (person = who),
+    lastCause: () => (warn.mock.lastCall?.[0] as any).cause,
     agent: await server.addAgent('Ada'),
   };
 }
 
 test('an agent is found by verified email once, and by subject from then on', async () => {
-  const { signInAs, agent } = await setUp();
+  const { signInAs, agent, lastCause } = await setUp();
   const ada = {
     sub: 'u-17',
     email: agent.email.toUpperCase(),
@@ -98,6 +117,7 @@ test('an agent is found by verified email once, and by subject from then on', as
   expect(
     (await signInAs({ ...ada, email: 'nobody@example.com' })).me.code,
   ).toBe('not_an_agent');
+  expect(lastCause()).toBe('no account has that email');
   expect((await signInAs(ada)).me.id).toBe(agent.id);
   expect((await signInAs({ ...ada, email: 'renamed@example.com' })).me.id).toBe(
     agent.id,
@@ -105,10 +125,74 @@ test('an agent is found by verified email once, and by subject from then on', as
   expect((await signInAs({ ...ada, sub: 'u-99' })).me.code).toBe(
     'not_an_agent',
   );
+  expect(lastCause()).toBe(`account ${agent.id} is linked to another subject`);
 });
 
-test('an unverified email is believed only when the operator says so', async () => {
+test('a verified email may be said only at userinfo, and as a string', async () => {
+  const { signInAs, agent, lastCause } = await setUp({ emailInIdToken: true });
+  const ada = { sub: 'u-17', email: agent.email };
+  expect((await signInAs(ada)).me.code).toBe('not_an_agent');
+  expect(lastCause()).toBe('email_verified is missing');
+  expect((await signInAs({ ...ada, email_verified: 'true' })).me.id).toBe(
+    agent.id,
+  );
+});
+
+test('a session from before we asked signs nobody in, and the log says so', async () => {
+  const { server, becomes, agent, lastCause } = await setUp();
+  const signedInAt = Math.floor(Date.now() / 1000) - 600;
+  becomes({
+    sub: 'u-17',
+    email: agent.email,
+    email_verified: true,
+    signedInAt,
+  });
+  expect((await new SignInAttempt(server.url).open()).status).toBe(403);
+  expect(lastCause()).toMatch(/auth_time/);
+});
+
+test("a final slash on the issuer's address neither unlinks an account nor opens it to another subject", async () => {
+  const { server, signInAs, agent } = await setUp({ spelling: '/' });
+  const ada = { sub: 'u-17', email: agent.email, email_verified: true };
+  expect((await signInAs(ada)).me.id).toBe(agent.id);
+
+  server.config.issuer!.url = server.config.issuer!.url.slice(0, -1);
+  expect((await signInAs({ ...ada, sub: 'u-99' })).me.code).toBe(
+    'not_an_agent',
+  );
+  expect((await signInAs({ sub: 'u-17' })).me.id).toBe(agent.id);
+});
+
+test('a supervisor relinks an account that was made anew, which signs the old one out', async () => {
+  const { server, signInAs, agent } = await setUp();
+  const ada = { sub: 'u-17', email: agent.email, email_verified: true };
+  const old = await signInAs(ada);
+  const sam = await server.addAgent('Sam', { role: 'supervisor' });
+
+  await sam.must('DELETE', `/agents/${agent.id}/identity`);
+  expect((await old.app.http('GET', '/me')).status).toBe(401);
+  expect((await signInAs({ ...ada, sub: 'u-99' })).me.id).toBe(agent.id);
+  expect((await signInAs(ada)).me.code).toBe('not_an_agent');
+});
+
+test("a wrong client secret is logged in the provider's words", async () => {
+  const { server, becomes, lastCause } = await setUp();
+  server.config.issuer!.clientSecret = 'mistyped';
+  becomes({ sub: 'u-17' });
+  await new SignInAttempt(server.url).open();
+  expect(lastCause()).toMatch(/invalid_client: client authentication failed/);
+});
+
+test('the operator can vouch for an email that the provider says nothing of, but not for one that it calls unverified', async () => {
   const { signInAs, agent } = await setUp({ trustEmail: true });
+  for (const email_verified of [false, 'false']) {
+    const { me } = await signInAs({
+      sub: 'u-17',
+      email: agent.email,
+      email_verified,
+    });
+    expect(me.code).toBe('not_an_agent');
+  }
   expect((await signInAs({ sub: 'u-17', email: agent.email })).me.id).toBe(
     agent.id,
   );
@@ -168,10 +252,11 @@ test('a sign-in from the time of passwords also ends with the day', async () => 
 });
 
 test('a refusal, a forged return and an outage each end on a page that says so', async () => {
-  const { server, stopProvider } = await setUp();
+  const { server, stopProvider, lastCause } = await setUp();
   const refused = 'sign-in service did not confirm';
   const attempt = new SignInAttempt(server.url);
   expect(await (await attempt.open()).text()).toContain(refused);
+  expect(lastCause()).toMatch(/access_denied/);
 
   const forged = `${server.url}/sign-in/return?code=guess&state=guess`;
   expect(await (await attempt.visit(forged)).text()).toContain(refused);
@@ -181,4 +266,5 @@ test('a refusal, a forged return and an outage each end on a page that says so',
 
   stopProvider();
   expect(await (await attempt.open()).text()).toContain(refused);
+  expect(lastCause()).toMatch(/^fetch failed: \w/);
 });

@@ -1,90 +1,26 @@
 import type Provider from 'oidc-provider';
 import { errors } from 'oidc-provider';
 import * as client from 'openid-client';
-import { tidyEmail } from '../../../protocol/email';
 import { Refusal } from '../../../protocol/errors';
-import { periods } from '../../../protocol/limits';
-import type { BaseConfig } from '../config';
-import type { Db } from '../db/open';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
+import type { Accounts } from './accounts';
+import { isStale, linkByEmail, type Match, statesEmail } from './claims';
 import { finishInteraction } from './interaction';
+import { causeOf, discover, type Issuer } from './upstream';
 
-type Issuer = NonNullable<BaseConfig['issuer']>;
-type Claims = { sub: string; email?: unknown; email_verified?: unknown };
-type Checks = {
-  pkceCodeVerifier: string;
-  expectedState: string;
-  expectedNonce: string;
+type Asked = {
+  at: number;
+  checks: {
+    pkceCodeVerifier: string;
+    expectedState: string;
+    expectedNonce: string;
+  };
 };
 
 const RETURN_PATH = '/sign-in/return';
-/** The account of someone whom the provider knows and the roster does not. */
+/** The account of someone whom the provider knows and this server does not. */
 const STRANGER = 'stranger';
-
-function discover({
-  url,
-  clientId,
-  clientSecret,
-}: Issuer): Promise<client.Configuration> {
-  return client.discovery(
-    new URL(url),
-    clientId,
-    clientSecret ?? undefined,
-    undefined,
-    {
-      timeout: periods.requestTimeout / 1000,
-      // The settings allow http only on this machine.
-      execute: url.startsWith('http:') ? [client.allowInsecureRequests] : [],
-    },
-  );
-}
-
-async function confirm(
-  upstream: client.Configuration,
-  returnedTo: URL,
-  checks: Checks,
-): Promise<Claims> {
-  const tokens = await client.authorizationCodeGrant(
-    upstream,
-    returnedTo,
-    checks,
-  );
-  // An expected nonce makes the ID token required.
-  const claims = tokens.claims() as Claims;
-  return claims.email || !upstream.serverMetadata().userinfo_endpoint
-    ? claims
-    : client.fetchUserInfo(upstream, tokens.access_token, claims.sub);
-}
-
-/** An agent is found by email once, and by the provider's subject from then on. */
-async function accountFor(
-  db: Db,
-  issuer: Issuer,
-  { sub, email, email_verified: verified }: Claims,
-): Promise<string> {
-  const identity = { authIssuer: issuer.url, authSubject: sub };
-  const known = await db
-    .selectFrom('agents')
-    .select('id')
-    .where(eb => eb.and(identity))
-    .executeTakeFirst();
-  if (
-    known ||
-    typeof email !== 'string' ||
-    !(verified === true || issuer.trustEmail)
-  ) {
-    return known?.id ?? STRANGER;
-  }
-  const linked = await db
-    .updateTable('agents')
-    .set(identity)
-    .where('email', '=', tidyEmail(email))
-    .where('authIssuer', '!=', issuer.url)
-    .returning('id')
-    .executeTakeFirst();
-  return linked?.id ?? STRANGER;
-}
 
 /**
  * Sign-in at the organisation's own OpenID provider. The app still gets this server's tokens,
@@ -94,13 +30,44 @@ export function serveOwnIssuer(
   pages: Api,
   provider: Provider,
   issuer: Issuer,
-  { config, db, log }: Services,
+  { config, clock, log }: Services,
+  accounts: Accounts,
 ): void {
   const redirectUri = config.publicUrl + RETURN_PATH;
   const refuse = (error: unknown): never => {
-    log.warn({ err: error }, 'OIDC_ISSUER did not confirm a sign-in');
+    log.warn(
+      { cause: causeOf(error) },
+      'OIDC_ISSUER did not confirm a sign-in',
+    );
     throw new Refusal('issuer_failed');
   };
+
+  /** An account is found by email once, and by the provider's subject from then on. */
+  async function confirm(returnedTo: URL, asked: Asked): Promise<Match> {
+    const upstream = await discover(issuer);
+    const tokens = await client.authorizationCodeGrant(
+      upstream,
+      returnedTo,
+      asked.checks,
+    );
+    // An expected nonce makes the ID token required.
+    const claims = tokens.claims() as client.IDToken;
+    if (isStale(claims, (clock.now() - asked.at) / 1000)) {
+      throw new Error('auth_time shows that an earlier session was reused');
+    }
+    const accountId = await accounts.withIdentity({
+      issuer: issuer.url,
+      subject: claims.sub,
+    });
+    if (accountId) {
+      return { accountId };
+    }
+    const more =
+      !statesEmail(claims) &&
+      upstream.serverMetadata().userinfo_endpoint &&
+      (await client.fetchUserInfo(upstream, tokens.access_token, claims.sub));
+    return linkByEmail(accounts, issuer, { ...claims, ...more });
+  }
 
   pages.get('/sign-in/:uid', async (request, reply) => {
     const interaction = await provider.interactionDetails(
@@ -108,18 +75,21 @@ export function serveOwnIssuer(
       reply.raw,
     );
     const upstream = await discover(issuer).catch(refuse);
-    const checks: Checks = {
+    const checks = {
       pkceCodeVerifier: client.randomPKCECodeVerifier(),
       expectedState: client.randomState(),
       expectedNonce: client.randomNonce(),
     };
-    interaction.lastSubmission = { checks };
+    const asked: Asked = { at: clock.now(), checks };
+    interaction.lastSubmission = { asked };
     await interaction.persist();
     const address = client.buildAuthorizationUrl(upstream, {
       redirect_uri: redirectUri,
       scope: 'openid email',
-      // Tablets are shared, so the last agent's session there must not sign in the next.
+      // Devices are shared, so the last person's session there must not sign in the next.
       prompt: 'login',
+      // This obliges the provider to give `auth_time`.
+      max_age: '0',
       state: checks.expectedState,
       nonce: checks.expectedNonce,
       code_challenge: await client.calculatePKCECodeChallenge(
@@ -135,16 +105,17 @@ export function serveOwnIssuer(
       request.raw,
       reply.raw,
     );
-    const checks = interaction.lastSubmission?.checks as Checks | undefined;
-    if (!checks) {
+    const asked = interaction.lastSubmission?.asked as Asked | undefined;
+    if (!asked) {
       throw new errors.SessionNotFound('the provider was not asked');
     }
-    const claims = await discover(issuer)
-      .then(upstream =>
-        confirm(upstream, new URL(request.url, redirectUri), checks),
-      )
-      .catch(refuse);
-    const accountId = await accountFor(db, issuer, claims);
+    const { accountId = STRANGER, cause } = await confirm(
+      new URL(request.url, redirectUri),
+      asked,
+    ).catch(refuse);
+    if (cause) {
+      log.warn({ cause }, 'a sign-in at OIDC_ISSUER matches no account');
+    }
     return reply.redirect(
       await finishInteraction(provider, interaction, accountId),
     );

@@ -8,6 +8,7 @@ import type { Api } from '../http/api';
 import { HTML } from '../http/html';
 import { errorText, signInText as t } from '../i18n';
 import type { Services } from '../services';
+import type { Accounts } from './accounts';
 import { attemptPassword } from './attempts';
 import { finishInteraction } from './interaction';
 import { signInPage } from './page';
@@ -19,6 +20,7 @@ export async function servePasswordForm(
   pages: Api,
   provider: Provider,
   services: Services,
+  accounts: Accounts,
 ): Promise<void> {
   await pages.register(formBody);
 
@@ -39,14 +41,14 @@ export async function servePasswordForm(
       const askAgain = (status: number, problem: string): unknown =>
         reply.status(status).type(HTML).send(signInPage(email, problem));
       try {
-        const agentId = await attemptPassword(services, {
+        const accountId = await attemptPassword(services, accounts, {
           email: Email.safeParse(email).data ?? '',
           password,
           address: networkOf(request.ip),
         });
-        return agentId
+        return accountId
           ? reply.redirect(
-              await finishInteraction(provider, interaction, agentId),
+              await finishInteraction(provider, interaction, accountId),
               303,
             )
           : askAgain(400, t('wrong'));

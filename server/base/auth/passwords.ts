@@ -58,16 +58,16 @@ export async function randomPassword(): Promise<{
 /** Also forgives the wrong attempts at the old password. */
 export async function storePassword(
   db: Db,
-  agentId: string,
+  accountId: string,
   hash: string,
 ): Promise<void> {
   await db
     .insertInto('passwords')
-    .values({ agentId, hash })
+    .values({ agentId: accountId, hash })
     .onConflict(row => row.column('agentId').doUpdateSet({ hash }))
     .execute();
   await db
     .deleteFrom('passwordAttempts')
-    .where('account', '=', agentId)
+    .where('account', '=', accountId)
     .execute();
 }

@@ -3,6 +3,7 @@ import Provider, { type JWK } from 'oidc-provider';
 import { appRedirects } from '../../../protocol/auth';
 import { serverKey } from '../db/serverKeys';
 import type { Services } from '../services';
+import type { Accounts } from './accounts';
 import { CredentialStore } from './credentialStore';
 import { problemPage } from './page';
 import { shortenSignIns } from './revoke';
@@ -10,6 +11,9 @@ import { shortenSignIns } from './revoke';
 export const CLIENT_ID = 'video-desk';
 export const SCOPES = ['openid'];
 export const ISSUER_PATH = '/oidc';
+export const APP_PATH = '/agent/';
+/** Marks a sign-in page that the app in this same browser opened. */
+export const FROM_BROWSER = '?browser';
 
 const MINUTE = 60;
 const HOUR = 60 * MINUTE;
@@ -21,10 +25,13 @@ function signingKey(): string {
 }
 
 /** The built-in OpenID provider, with the agent app as its one client. */
-export async function createProvider(context: Services): Promise<Provider> {
+export async function createProvider(
+  context: Services,
+  accounts: Accounts,
+): Promise<Provider> {
   const { config, clock, db, log } = context;
-  const workstation = `${config.publicUrl}/agent/`;
-  const redirects: string[] = [workstation, ...appRedirects];
+  const browserApp = config.publicUrl + APP_PATH;
+  const redirects: string[] = [browserApp, ...appRedirects];
   // Another provider's word on who may work is asked for again each working day.
   const signInSeconds = config.issuer ? 16 * HOUR : 365 * DAY;
   if (config.issuer) {
@@ -33,7 +40,7 @@ export async function createProvider(context: Services): Promise<Provider> {
   }
 
   const provider = new Provider(config.publicUrl + ISSUER_PATH, {
-    adapter: kind => new CredentialStore(context, kind),
+    adapter: kind => new CredentialStore({ db, clock, accounts }, kind),
     clients: [
       {
         client_id: CLIENT_ID,
@@ -41,7 +48,7 @@ export async function createProvider(context: Services): Promise<Provider> {
         id_token_signed_response_alg: 'ES256',
         grant_types: ['authorization_code', 'refresh_token'],
         response_modes: ['query'],
-        redirect_uris: [workstation],
+        redirect_uris: [browserApp],
       },
     ],
     jwks: {
@@ -63,7 +70,12 @@ export async function createProvider(context: Services): Promise<Provider> {
       rpInitiatedLogout: { enabled: false },
       userinfo: { enabled: false },
     },
-    interactions: { url: (_ctx, { uid }) => `/sign-in/${uid}` },
+    interactions: {
+      url: (_ctx, { uid, params }) =>
+        `/sign-in/${uid}${
+          params.redirect_uri === browserApp ? FROM_BROWSER : ''
+        }`,
+    },
     findAccount: (_ctx, sub) => ({ accountId: sub, claims: () => ({ sub }) }),
     issueRefreshToken: () => true,
     rotateRefreshToken: true,

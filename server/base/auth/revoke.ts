@@ -1,32 +1,23 @@
 import type { Db } from '../db/open';
 
-// These need only the database, so the command line can use them. `sweep.ts` then closes the sockets.
-
 export async function revokeSignIn(db: Db, signInId: string): Promise<void> {
   await db.deleteFrom('credentials').where('signInId', '=', signInId).execute();
-  await db
-    .updateTable('workstations')
-    .set({ revoked: 1 })
-    .where('signInId', '=', signInId)
-    .execute();
 }
 
-/** Ends every token of one agent, except those of the sign-in named. */
-export async function revokeTokens(
+/**
+ * Ends every sign-in of one account, except the one named. Its access tokens open nothing without
+ * their grant, and stay until they expire so that their bearer can be told why.
+ */
+export async function revokeAccount(
   db: Db,
-  agentId: string,
+  accountId: string,
   keptSignInId = '',
 ): Promise<void> {
   await db
     .deleteFrom('credentials')
-    .where('accountId', '=', agentId)
+    .where('accountId', '=', accountId)
     .where('signInId', '!=', keptSignInId)
-    .execute();
-  await db
-    .updateTable('workstations')
-    .set({ revoked: 1 })
-    .where('agentId', '=', agentId)
-    .where('signInId', '!=', keptSignInId)
+    .where('kind', '!=', 'AccessToken')
     .execute();
 }
 

@@ -5,12 +5,12 @@ import { fingerprint, randomToken } from '../secrets';
 /** A bearer token that is a sign-in of its own, with nothing to refresh it. */
 export async function issueScriptToken(
   db: Db,
-  agentId: string,
+  accountId: string,
   expiresAt: number,
 ): Promise<string> {
   const token = randomToken();
   const signInId = randomUUID();
-  const signIn = { payload: '{}', signInId, accountId: agentId, expiresAt };
+  const signIn = { payload: '{}', signInId, accountId, expiresAt };
   await db
     .insertInto('credentials')
     .values([

@@ -133,12 +133,12 @@ describe('signing in', () => {
     ).toContain('This page has expired');
   });
 
-  test('someone who is no longer an agent signs in, and is told so', async () => {
+  test('someone who is deactivated signs in, and is told so', async () => {
     const { server, signInAgain, device } = await setUp();
     await server.db.updateTable('agents').set({ active: 0 }).execute();
     expect(await device(await signInAgain()).http('GET', '/me')).toMatchObject({
-      status: 404,
-      body: { code: 'not_an_agent' },
+      status: 401,
+      body: { code: 'deactivated' },
     });
   });
 });

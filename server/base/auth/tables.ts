@@ -5,12 +5,13 @@ type AuthTables = {
   /** Made at random on first use, and shared by every node. */
   serverKeys: { name: string; value: string };
   passwords: {
+    /** The account's id. */
     agentId: string;
     hash: string;
-    /** A fingerprint of the address that this password was last given from. */
+    /** A salted hash of the address that this password was last given from. */
     familiarAddress: string | null;
   };
-  /** Wrong passwords, by agent (or the fingerprint of an unknown email) and by address. */
+  /** Wrong passwords, by account (or the salted hash of an unknown email) and by address. */
   passwordAttempts: {
     account: string;
     address: string;
@@ -29,8 +30,6 @@ type AuthTables = {
     consumed: Generated<Flag>;
     expiresAt: number;
   };
-  /** The sign-in that each agent last connected with. */
-  workstations: { agentId: string; signInId: string; revoked: Generated<Flag> };
 };
 
 declare module '../db/tables' {

@@ -71,6 +71,16 @@ export const routes: Record<string, Row> = {
   'GET /healthz': [anyone],
   'GET /auth/config': [anyone],
   'POST /auth/sign-out': [agents],
+  'POST /auth/sign-out-everywhere': [agents],
+  'POST /auth/revoke': [
+    anyone,
+    () => ({ body: { tokenHash: '0'.repeat(64) } }),
+  ],
+  'GET /notes-keys/:id': [agents, () => at(randomUUID())],
+  'POST /notes-keys': [
+    colleagues,
+    w => ({ body: { agentId: w.callers.agent.id } }),
+  ],
   'GET /me': [agents],
   'PUT /agents/me/password': [
     agents,
@@ -201,6 +211,10 @@ export const routes: Record<string, Row> = {
       at(w.callers.otherAgent.id, {
         skills: [{ skillId: w.skillId, level: 5 }],
       }),
+  ],
+  'DELETE /agents/:id/identity': [
+    ['supervisor'],
+    w => at(w.callers.otherAgent.id),
   ],
   'POST /agents/:id/password': [
     ['supervisor'],
