@@ -7,7 +7,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: [
-            '{server,client,protocol,media,cobrowse,customer,scripts}/**/*.test.ts',
+            '{server,client,protocol,media,cobrowse,customer,locales,scripts}/**/*.test.ts',
           ],
           exclude: ['**/*.infra.test.ts'],
           isolate: false,

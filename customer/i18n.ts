@@ -1,9 +1,5 @@
-import i18next from 'i18next';
-import english from '../locales/en/customer';
-import { startI18n, translator } from '../locales/i18n';
+import { translator } from '../locales/i18n';
 import { type ErrorCode, Refusal } from '../protocol/errors';
-
-startI18n(i18next, 'en', english);
 
 const refusalText = translator<Record<ErrorCode, string>>('errors');
 

@@ -1,14 +1,18 @@
 import i18next, { type i18n, type ResourceLanguage } from 'i18next';
 import { chatLimits, contentLimits } from '../protocol/contentLimits';
-import { limits, periods } from '../protocol/limits';
+import { limits } from '../protocol/limits';
 
 /** Any string can name these, so that no translation holds a figure that may change. */
-const figures = {
-  limits,
-  contentLimits,
-  chatLimits,
-  placeKeptMinutes: periods.queuePlaceGrace / 60_000,
-};
+const figures = { limits, contentLimits, chatLimits };
+
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Keeps a name or a number from reordering the sentence around it, where directions mix. */
+function isolate(value: string, inRightToLeft: boolean): string {
+  return inRightToLeft || RIGHT_TO_LEFT_LETTER.test(value)
+    ? `\u2068${value}\u2069`
+    : value;
+}
 
 /** Starts an instance in one language, or starts it again in another. */
 export function startI18n(
@@ -16,6 +20,7 @@ export function startI18n(
   language: string,
   namespaces: ResourceLanguage,
 ): i18n {
+  const rightToLeft = instance.dir(language) === 'rtl';
   void instance.init({
     lng: language,
     fallbackLng: false,
@@ -23,8 +28,8 @@ export function startI18n(
     defaultNS: 'common',
     initAsync: false,
     interpolation: {
-      // Strings are drawn or sent as text. The sign-in page, which is markup, escapes for itself.
-      escapeValue: false,
+      // Strings are drawn or sent as text, so markup needs no escape. `{{- link}}` is left bare.
+      escape: value => isolate(value, rightToLeft),
       // Users' text must not be read as a template.
       skipOnVariables: true,
       defaultVariables: figures,

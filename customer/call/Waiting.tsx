@@ -3,7 +3,7 @@ import type { Visit } from '../../protocol/visits';
 import { t } from '../strings';
 import { Title } from '../ui/Title';
 import type { VisitState } from '../visit/state';
-import { placeLine } from './wording';
+import { PLACE_KEPT_MINUTES, placeLine } from './wording';
 
 type Props = { visit: Visit; state: VisitState };
 
@@ -19,7 +19,9 @@ export function Waiting({ visit, state }: Props): JSX.Element {
       </p>
       <Title text={visit.ringing ? t('ringing') : placeLine(place)} />
       <p class="lead">{t('waitingText')}</p>
-      {offline && <p class="note">{t('placeKept')}</p>}
+      {offline && (
+        <p class="note">{t('placeKept', { count: PLACE_KEPT_MINUTES })}</p>
+      )}
       {!offline && place?.agentsOnline === false && (
         <p class="note">{t('nobodyOnline', { topic })}</p>
       )}

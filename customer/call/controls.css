@@ -45,7 +45,7 @@
 .control .count {
   position: absolute;
   top: -4px;
-  right: -4px;
+  inset-inline-end: -4px;
   min-width: 20px;
   padding: 0 5px;
   border-radius: 10px;

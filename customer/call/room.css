@@ -108,7 +108,7 @@
   display: flex;
   align-items: center;
   justify-content: space-between;
-  padding: 0 4px 0 16px;
+  padding-inline: 16px 4px;
   border-bottom: 1px solid var(--hairline);
 }
 
@@ -131,7 +131,7 @@
       'status status' auto
       'picture panel' minmax(0, 1fr)
       'controls controls' auto / var(--columns);
-    padding-right: 8px;
+    padding-inline-end: 8px;
   }
 
   .call[data-panel='narrow'] {

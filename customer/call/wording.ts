@@ -1,6 +1,10 @@
+import { periods } from '../../protocol/limits';
 import type { QueuePlace } from '../../protocol/queue';
 import type { Transfer } from '../../protocol/sessions';
 import { t } from '../strings';
+
+/** How long a closed or offline page keeps its place in the queue. */
+export const PLACE_KEPT_MINUTES = periods.queuePlaceGrace / 60_000;
 
 export function placeLine(place: QueuePlace | null): string {
   if (!place) {

@@ -17,7 +17,7 @@ function ChatBubble({ bubble }: { bubble: Bubble }): JSX.Element {
   return (
     <div class={own ? 'chat-message own' : 'chat-message'}>
       {own && <span class="visually-hidden">{t('you')}</span>}
-      {senderName && <span class="hint">{senderName}</span>}
+      {senderName && <bdi class="hint">{senderName}</bdi>}
       <p dir="auto">{text}</p>
       {refusal && <span class="error">{errorText(refusal)}</span>}
       {pending && <span class="hint">{t('sending')}</span>}

@@ -69,7 +69,7 @@ export function DetailsForm({ topics, initial, onDone }: Props): JSX.Element {
               checked={topic.id === skillId}
               onChange={() => setSkillId(topic.id)}
             />
-            {topic.name}
+            <bdi>{topic.name}</bdi>
           </label>
         ))}
       </fieldset>

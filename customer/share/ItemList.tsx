@@ -30,7 +30,9 @@ export function ItemList({ items, selfId, onOpen }: Props): JSX.Element | null {
             <li key={id}>
               <Icon src={icons[type]} />
               <div>
-                <strong>{title}</strong>
+                <strong>
+                  <bdi>{title}</bdi>
+                </strong>
                 <p class="hint">
                   {sharedBy === selfId
                     ? t('fromYou')

@@ -93,6 +93,7 @@ function SendLink({ share }: Props): JSX.Element {
       <label for="share-link">{t('link')}</label>
       <div class="share-link">
         <input
+          dir="ltr"
           id="share-link"
           class="input"
           inputMode="url"

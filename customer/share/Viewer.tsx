@@ -168,9 +168,11 @@ export function Viewer({ item, share, token, onDrawn }: Props): JSX.Element {
           aria-label={t('back')}
           onClick={() => share.view(null)}
         >
-          <Icon src={arrowBack} />
+          <Icon src={arrowBack} directional />
         </button>
-        <h3>{item.title}</h3>
+        <h3>
+          <bdi>{item.title}</bdi>
+        </h3>
         {item.type === 'link' && (
           <a
             class="icon-button"
@@ -207,7 +209,7 @@ export function Viewer({ item, share, token, onDrawn }: Props): JSX.Element {
             disabled={page === 1}
             onClick={() => turnTo(page - 1)}
           >
-            <Icon src={chevronBack} />
+            <Icon src={chevronBack} directional />
           </button>
           <span aria-live="polite">{t('page', { page, pages })}</span>
           <button
@@ -216,7 +218,7 @@ export function Viewer({ item, share, token, onDrawn }: Props): JSX.Element {
             disabled={page === pages}
             onClick={() => turnTo(page + 1)}
           >
-            <Icon src={chevronForward} />
+            <Icon src={chevronForward} directional />
           </button>
         </div>
       )}

@@ -3,20 +3,23 @@ import type { ComponentChildren, JSX } from 'preact';
 import { useEffect } from 'preact/hooks';
 import { t } from '../strings';
 import { Icon } from './Icon';
+import { LanguageSwitch } from './LanguageSwitch';
 
 type Props = { organisation?: string; children?: ComponentChildren };
 
 export function Masthead({ organisation, children }: Props): JSX.Element {
+  const title = organisation
+    ? t('pageTitleOf', { organisation })
+    : t('pageTitle');
   useEffect(() => {
-    document.title = organisation
-      ? t('pageTitleOf', { organisation })
-      : t('pageTitle');
-  }, [organisation]);
+    document.title = title;
+  }, [title]);
   return (
     <header class="masthead">
       <Icon src={videocam} />
-      <strong>{organisation ?? t('pageTitle')}</strong>
+      <strong dir="auto">{organisation ?? t('pageTitle')}</strong>
       {children}
+      <LanguageSwitch />
     </header>
   );
 }

@@ -17,7 +17,7 @@
 
   color: var(--text);
   background: var(--surface);
-  font: 1rem/1.45 'Inter Variable', system-ui, sans-serif;
+  font: 1rem/1.45 'Inter Variable', 'Noto Sans Arabic', system-ui, sans-serif;
   overflow-wrap: anywhere;
   -webkit-text-size-adjust: 100%;
   -webkit-tap-highlight-color: transparent;
@@ -41,6 +41,12 @@ h1 {
   line-height: 1.25;
   letter-spacing: -0.01em;
   outline: none;
+}
+
+/* Spacing would break the joins between Arabic letters. */
+[dir='rtl'] h1 {
+  line-height: 1.5;
+  letter-spacing: 0;
 }
 
 h2 {
@@ -97,6 +103,10 @@ button:disabled {
   flex: none;
   width: 1.25em;
   height: 1.25em;
+}
+
+[dir='rtl'] .icon.directional {
+  scale: -1 1;
 }
 
 .ionicon {

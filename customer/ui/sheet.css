@@ -14,8 +14,11 @@
   border-bottom: 1px solid var(--hairline);
 }
 
+.masthead > :nth-child(3) {
+  margin-inline-start: auto;
+}
+
 .masthead strong {
-  flex: 1;
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;

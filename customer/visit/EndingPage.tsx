@@ -6,6 +6,7 @@ import {
   timeOutline,
 } from 'ionicons/icons';
 import type { JSX } from 'preact';
+import { PLACE_KEPT_MINUTES } from '../call/wording';
 import { t } from '../strings';
 import { ActionButton } from '../ui/ActionButton';
 import { Message } from '../ui/Message';
@@ -45,7 +46,7 @@ export function EndingPage({
       <Message
         icon={icons[ending]}
         title={t(`${ending}Title`)}
-        text={t(`${ending}Text`)}
+        text={t(`${ending}Text`, { count: PLACE_KEPT_MINUTES })}
       >
         {resumable && (
           <ActionButton

@@ -4,9 +4,9 @@ export const delivery = {
   email: [
     'Hello {{name}},',
     '{{inviter}} at {{organisation}} would like to talk to you by video. Open this link to join:',
-    '{{link}}',
+    '{{- link}}',
     'The link works once and expires soon, so open it now. There is nothing to install.',
   ].join('\n\n'),
   short:
-    '{{inviter}} at {{organisation}} is calling you by video. Join now: {{link}}',
+    '{{inviter}} at {{organisation}} is calling you by video. Join now: {{- link}}',
 };

@@ -40,7 +40,8 @@
   background: #1e293b;
 }
 .stage-tile[data-featured='false'] {
-  inset: auto 12px 12px auto;
+  inset-block: auto 12px;
+  inset-inline: auto 12px;
   width: clamp(96px, 24cqmax, 220px);
   aspect-ratio: 16 / 10;
   border-radius: 10px;

@@ -41,7 +41,7 @@
 .stage-label {
   position: absolute;
   bottom: 12px;
-  left: 12px;
+  inset-inline-start: 12px;
   display: flex;
   align-items: center;
   gap: 6px;
@@ -75,7 +75,7 @@
   }
   .stage-label {
     bottom: 4px;
-    left: 4px;
+    inset-inline-start: 4px;
     gap: 4px;
     max-width: calc(100% - 8px);
     padding: 2px 7px;
@@ -87,7 +87,7 @@
   .stage-role {
     position: absolute;
     bottom: calc(100cqh - 26px);
-    left: 0;
+    inset-inline-start: 0;
     padding: 1px 6px;
     border-radius: 999px;
     background: var(--veil);
@@ -143,6 +143,9 @@
   background: #4ade80;
   transform-origin: left;
 }
+[dir='rtl'] .stage-level i {
+  transform-origin: right;
+}
 
 .stage-pin {
   position: absolute;
@@ -181,7 +184,8 @@
 .stage .stage-notices button {
   flex: none;
   min-height: 44px;
-  margin: -8px -8px -8px 0;
+  margin-block: -8px;
+  margin-inline: 0 -8px;
   padding: 0 8px;
   background: none;
   color: #93c5fd;

@@ -1,6 +1,8 @@
 export const page = {
   pageTitle: 'Video call',
   pageTitleOf: 'Video call · {{organisation}}',
+  language: 'Language',
+  languageFailed: "That language didn't load. Reload the page.",
   loading: 'Loading…',
   tryAgain: 'Try again',
   back: 'Back',
@@ -39,8 +41,8 @@ export const page = {
   waitingAs: '{{name}} · {{topic}}',
   nobodyOnline:
     'Nobody is online for {{topic}} right now. You can keep waiting, or try again later.',
-  placeKept:
-    'Reconnecting… We keep your place for {{placeKeptMinutes}} minutes.',
+  placeKept_one: 'Reconnecting… We keep your place for {{count}} minute.',
+  placeKept_other: 'Reconnecting… We keep your place for {{count}} minutes.',
   leaveQueue: 'Leave the queue',
 
   reconnecting: 'Reconnecting…',
@@ -58,7 +60,8 @@ export const page = {
   chat: 'Chat',
   share: 'Share',
   cobrowse: 'Co-browse',
-  withBadge: '{{label}}, {{count}} new',
+  withBadge_one: '{{label}}, {{count}} new',
+  withBadge_other: '{{label}}, {{count}} new',
   panelFailed: "This didn't load. Reload the page: your call will carry on.",
 
   transferToAgent: 'Transferring the call to {{name}}…',
@@ -77,8 +80,10 @@ export const page = {
   expiredTitle: 'Nobody was able to answer',
   expiredText: "We're sorry to have kept you waiting. Please try again later.",
   place_lostTitle: 'Your place in the queue was released',
-  place_lostText:
-    'This page was closed or offline for more than {{placeKeptMinutes}} minutes.',
+  place_lostText_one:
+    'This page was closed or offline for more than {{count}} minute.',
+  place_lostText_other:
+    'This page was closed or offline for more than {{count}} minutes.',
   agent_lostTitle: 'The agent lost their connection',
   agent_lostText: "We're sorry: the fault was on our side.",
   connection_lostTitle: 'Your connection was lost',
