@@ -1,8 +1,6 @@
 import { PortalProvider } from '@gorhom/portal';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -12,9 +10,11 @@ import { CrashBoundary } from './src/components/CrashBoundary';
 import { Loading } from './src/components/kit';
 import { SafeFrame } from './src/components/SafeFrame';
 import { Toast } from './src/components/Toast';
-import { Workstation } from './src/components/Workstation';
 import { useAppDispatch, useAppSelector } from './src/hooks';
+import { Workstation } from './src/platform/deferred';
+import { KeyboardProvider } from './src/platform/keyboard';
 import './src/i18n';
+import { GestureRoot } from './src/platform/GestureRoot';
 import { SystemBars } from './src/platform/SystemBars';
 import { SignInScreen } from './src/screens/SignInScreen';
 import { createStore } from './src/store';
@@ -42,7 +42,7 @@ function Gate(): ReactElement {
 export default function App(): ReactElement {
   const [store] = useState(createStore);
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <Provider store={store}>
@@ -55,7 +55,7 @@ export default function App(): ReactElement {
           </Provider>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

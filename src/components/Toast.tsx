@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppDispatch, useAppSelector } from '../hooks';
+import { KeyboardStickyView } from '../platform/keyboard';
 import { selectOffer, selectSeat } from '../store/selectors';
 import { toastHidden } from '../store/toast';
 import { colors, radius, space } from '../theme';

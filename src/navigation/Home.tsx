@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Header, Screen, StatusBadge } from '../components/kit';
 import { RefusedSaveBanners } from '../components/records/RefusedSaveBanners';
 import { useAppSelector } from '../hooks';
-import { ContactsScreen } from '../screens/ContactsScreen';
+import { ContactsScreen } from '../platform/deferred';
 import { QueueScreen } from '../screens/QueueScreen';
 import { RecentScreen } from '../screens/RecentScreen';
 import { selectMe, selectStatus } from '../store/selectors';

@@ -6,7 +6,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Icon } from '../components/kit';
 import { useAppSelector } from '../hooks';
-import { AdminScreen } from '../screens/AdminScreen';
+import { AdminScreen } from '../platform/deferred';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { selectMe } from '../store/selectors';
 import { colors, type } from '../theme';

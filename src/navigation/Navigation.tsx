@@ -5,9 +5,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, type ReactElement, useState } from 'react';
+import { ContactEditScreen } from '../platform/deferred';
 import { CallDetailScreen } from '../screens/CallDetailScreen';
 import { ConnectionLogScreen } from '../screens/ConnectionLogScreen';
-import { ContactEditScreen } from '../screens/ContactEditScreen';
 import { WrapUpScreen } from '../screens/WrapUpScreen';
 import { colors } from '../theme';
 import { Main } from './Main';

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { serverUrl } from '../api/client';
 import { Banner, Button, Field, Icon, Labelled, Text } from '../components/kit';
 import {
@@ -11,6 +10,7 @@ import {
   useBackButton,
 } from '../hooks';
 import { device } from '../platform/device';
+import { KeyboardAvoidingView } from '../platform/keyboard';
 import { signIn } from '../store/auth';
 import { colors, radius, space } from '../theme';
 import { parseServerAddress } from '../utils/serverAddress';

@@ -6,13 +6,13 @@ import {
   useState,
 } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Seat } from '../../../protocol/events';
 import type { Offer } from '../../../protocol/offers';
 import { serverUrl } from '../../api/client';
 import { useAppDispatch, useAppSelector, useLandscape } from '../../hooks';
 import { Stage } from '../../media';
+import { KeyboardAvoidingView } from '../../platform/keyboard';
 import { inertIf } from '../../platform/keys';
 import { SystemBars } from '../../platform/SystemBars';
 import type { AppState } from '../../store';

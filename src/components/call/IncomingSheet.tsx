@@ -1,4 +1,3 @@
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Offer } from '../../../protocol/offers';
 import { useAction, useAppDispatch } from '../../hooks';
+import { FloatingSheet } from '../../platform/FloatingSheet';
 import { useFocusWhile } from '../../platform/keys';
 import { acceptOffer, declineOffer } from '../../store/calls';
 import { colors, radius, space } from '../../theme';
@@ -18,7 +18,6 @@ import { Badge, Button, ErrorBanner, Text } from '../kit';
 import { Countdown } from './Countdown';
 
 export const SHEET_WIDTH = 560;
-const SLIDE = { duration: 180 };
 
 type Props = {
   offer: Offer;
@@ -40,96 +39,83 @@ export function IncomingSheet({ offer, onHeight }: Props): ReactElement {
   }, [announcement]);
 
   return (
-    <BottomSheet
-      detached
+    <FloatingSheet
       bottomInset={bottomInset}
-      animationConfigs={SLIDE}
-      // A swipe must not decline a call, and a reader must reach each button, not one "sheet".
-      enableContentPanningGesture={false}
-      handleComponent={null}
-      backgroundComponent={null}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      style={{
-        marginHorizontal: Math.max(space.lg, (width - SHEET_WIDTH) / 2),
-      }}
+      sideInset={Math.max(space.lg, (width - SHEET_WIDTH) / 2)}
     >
-      <BottomSheetView>
-        <View
-          ref={sheet}
-          role="alertdialog"
-          aria-label={t('offer.kind.call')}
-          onLayout={({ nativeEvent }) =>
-            onHeight(nativeEvent.layout.height + bottomInset)
-          }
-          style={styles.sheet}
-        >
-          <View style={styles.row}>
-            <View style={styles.words}>
-              <Text variant="detail" color="secondary" numberOfLines={2}>
-                {reason}
-              </Text>
-              <Text variant="headline" numberOfLines={2}>
-                {offer.customerName}
-              </Text>
-              <View style={styles.facts}>
-                {offer.skillName ? (
-                  <Badge icon="pricetag-outline" label={offer.skillName} />
-                ) : null}
-                {offer.channel && (
-                  <Badge
-                    icon={
-                      offer.channel === 'web'
-                        ? 'globe-outline'
-                        : 'phone-portrait-outline'
-                    }
-                    label={t(`channel.${offer.channel}`)}
-                  />
-                )}
-              </View>
-            </View>
-            <Countdown until={offer.expiresAt} />
-          </View>
-          {offer.note ? (
-            <Text
-              variant="detail"
-              color="label"
-              numberOfLines={8}
-              style={styles.note}
-            >
-              {offer.note}
+      <View
+        ref={sheet}
+        role="alertdialog"
+        aria-label={t('offer.kind.call')}
+        onLayout={({ nativeEvent }) =>
+          onHeight(nativeEvent.layout.height + bottomInset)
+        }
+        style={styles.sheet}
+      >
+        <View style={styles.row}>
+          <View style={styles.words}>
+            <Text variant="detail" color="secondary" numberOfLines={2}>
+              {reason}
             </Text>
-          ) : null}
-          <ErrorBanner
-            error={accept.error}
-            onRetry={accept.retry}
-            style={styles.error}
-          />
-          <View style={styles.row}>
-            <Button
-              variant="secondary"
-              icon="close"
-              label={t('offer.decline')}
-              disabled={accept.busy}
-              onPress={() => dispatch(declineOffer(offer.id))}
-              style={styles.answer}
-            />
-            <Button
-              variant="good"
-              icon="videocam"
-              label={t('offer.accept')}
-              busy={accept.busy}
-              onPress={accept.run}
-              style={styles.answer}
-            />
+            <Text variant="headline" numberOfLines={2}>
+              {offer.customerName}
+            </Text>
+            <View style={styles.facts}>
+              {offer.skillName ? (
+                <Badge icon="pricetag-outline" label={offer.skillName} />
+              ) : null}
+              {offer.channel && (
+                <Badge
+                  icon={
+                    offer.channel === 'web'
+                      ? 'globe-outline'
+                      : 'phone-portrait-outline'
+                  }
+                  label={t(`channel.${offer.channel}`)}
+                />
+              )}
+            </View>
           </View>
-          <Text variant="meta" color="secondary" style={styles.footnote}>
-            {t('offer.private')}
-          </Text>
+          <Countdown until={offer.expiresAt} />
         </View>
-      </BottomSheetView>
-    </BottomSheet>
+        {offer.note ? (
+          <Text
+            variant="detail"
+            color="label"
+            numberOfLines={8}
+            style={styles.note}
+          >
+            {offer.note}
+          </Text>
+        ) : null}
+        <ErrorBanner
+          error={accept.error}
+          onRetry={accept.retry}
+          style={styles.error}
+        />
+        <View style={styles.row}>
+          <Button
+            variant="secondary"
+            icon="close"
+            label={t('offer.decline')}
+            disabled={accept.busy}
+            onPress={() => dispatch(declineOffer(offer.id))}
+            style={styles.answer}
+          />
+          <Button
+            variant="good"
+            icon="videocam"
+            label={t('offer.accept')}
+            busy={accept.busy}
+            onPress={accept.run}
+            style={styles.answer}
+          />
+        </View>
+        <Text variant="meta" color="secondary" style={styles.footnote}>
+          {t('offer.private')}
+        </Text>
+      </View>
+    </FloatingSheet>
   );
 }
 

@@ -1,9 +1,9 @@
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
 import type { Seat } from '../../../protocol/events';
 import { useAppDispatch, useAppSelector, useLandscape } from '../../hooks';
+import { KeyboardController } from '../../platform/keyboard';
 import { useFocusWhile } from '../../platform/keys';
 import { panelClosed } from '../../store/callView';
 import { colors, radius, space } from '../../theme';

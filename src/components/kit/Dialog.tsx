@@ -8,9 +8,9 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useInView } from '../../hooks/useInView';
+import { KeyboardAvoidingView } from '../../platform/keyboard';
 import { useFocusWhile } from '../../platform/keys';
 import { colors, radius, space } from '../../theme';
 import { ErrorBanner } from './Banner';

@@ -1,8 +1,6 @@
-import {
-  Ionicons,
-  type IoniconsIconName,
-} from '@react-native-vector-icons/ionicons/static';
+import type { IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import type { ReactElement } from 'react';
+import { Glyph } from '../../platform/Glyph';
 import { type ColorName, colors } from '../../theme';
 
 export type IconName = IoniconsIconName;
@@ -15,5 +13,5 @@ export function Icon({
   size = 20,
   color = 'label',
 }: Props): ReactElement {
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  return <Glyph name={name} size={size} color={colors[color]} aria-hidden />;
 }

@@ -3,11 +3,11 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Invitation } from '../../../protocol/sessions';
 import { useAppDispatch, useToast } from '../../hooks';
+import { Invite } from '../../platform/deferred';
 import { panelOpened } from '../../store/callView';
 import type { CallPanel, PanelProps } from '../call/CallPanel';
 import { Banner } from '../kit';
-import { type GuestDraft, NO_GUEST } from './GuestForm';
-import { Invite } from './Invite';
+import { type GuestDraft, NO_GUEST } from './guestDraft';
 import { People } from './People';
 import { isFull, isPending, missOf } from './rules';
 

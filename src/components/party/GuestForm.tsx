@@ -6,18 +6,9 @@ import { CallAddress } from '../../../protocol/callAddress';
 import { Name } from '../../../protocol/fields';
 import { validateWith } from '../../utils/validate';
 import { Button, Field, FormScroll } from '../kit';
-
-export type Guest = { name: string; callAddress: string };
-
-/** What has been typed. The panel holds it, so that it outlasts the form. */
-export type GuestDraft = {
-  guest: Guest;
-  onGuestChange: (guest: Guest) => void;
-};
+import type { Guest, GuestDraft } from './guestDraft';
 
 type Props = GuestDraft & { onInvite: (guest: Guest) => Promise<unknown> };
-
-export const NO_GUEST: Guest = { name: '', callAddress: '' };
 
 const validateName = validateWith<Guest>(z.object({ name: Name }));
 const validateBoth = validateWith<Guest>(

@@ -8,12 +8,12 @@ import { useAction, useAppDispatch, useToast } from '../../hooks';
 import { callStoreHook } from '../../hooks/callStoreHook';
 import { errorText } from '../../i18n';
 import { mediaRoom, useMediaState } from '../../media';
+import { ItemViewer } from '../../platform/deferred';
 import { useFocusKept } from '../../platform/keys';
 import { panelOpened } from '../../store/callView';
 import { colors } from '../../theme';
 import type { CallPanel, PanelProps } from '../call/CallPanel';
 import { Banner, Button, ErrorBanner, IconButton } from '../kit';
-import { ItemViewer } from './ItemViewer';
 import { ShareMenu } from './ShareMenu';
 import { useScreenShare } from './useScreenShare';
 

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { deleteShared, useSharedQuery } from '../../api/content';
 import { useMe } from '../../hooks';
+import { ItemViewer } from '../../platform/deferred';
 import { colors, radius, space } from '../../theme';
 import { Button, ErrorBanner, Text } from '../kit';
 import { Deletion } from './Deletion';
 import { SharedRow } from './ItemRows';
-import { ItemViewer } from './ItemViewer';
 
 type Props = { sessionId: string };
 

@@ -1,0 +1,1 @@
+export { Ionicons as Glyph } from '@react-native-vector-icons/ionicons/static';

@@ -1,0 +1,8 @@
+// A browser makes room for its keyboard by itself.
+export { Fragment as KeyboardProvider } from 'react';
+export {
+  Keyboard as KeyboardController,
+  KeyboardAvoidingView,
+  ScrollView as KeyboardAwareScrollView,
+  View as KeyboardStickyView,
+} from 'react-native';
