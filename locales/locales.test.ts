@@ -73,7 +73,10 @@ function usageIn(folders: string[]) {
   return (key: string) => {
     const [prefix, ...rest] = key.split('.');
     const underPrefix = source.includes(`keyPrefix: '${prefix}'`);
-    return isNamed(key) || (underPrefix && isNamed(rest.join('.')));
+    const asObject = new RegExp(`'${prefix}', {[^}]*returnObjects`).test(
+      source,
+    );
+    return isNamed(key) || asObject || (underPrefix && isNamed(rest.join('.')));
   };
 }
 

@@ -30,7 +30,9 @@ function Panel({
   // A field that stays mounted would keep the keyboard up, and go on taking keys unseen.
   useEffect(() => {
     if (isOpen && panel.keepMounted) {
-      return () => void KeyboardController.dismiss();
+      return () => {
+        void KeyboardController.dismiss();
+      };
     }
   }, [isOpen, panel]);
   const [wasOpened, setWasOpened] = useState(false);
