@@ -6,12 +6,14 @@ import { agentRoutes } from './agents/routes';
 import { serveAuth } from './base/auth';
 import { type Clock, systemClock } from './base/clock';
 import { openDatabase } from './base/db/open';
+import { keepScrubbed } from './base/db/scrub';
 import { guardRoutes } from './base/http/access';
 import { type Api, createApi } from './base/http/api';
 import { drainOnClose } from './base/http/drain';
 import { setSafeHeaders } from './base/http/headers';
+import { healthRoute } from './base/http/health';
 import { logRequests } from './base/http/log';
-import { describeRoutes, healthRoute } from './base/http/operations';
+import { describeRoutes } from './base/http/operations';
 import { Rates } from './base/http/rates';
 import { answerErrors } from './base/http/refusals';
 import { SecretSalt } from './base/salt';
@@ -99,10 +101,11 @@ export async function buildApp(
     await stopTime();
     context.hub.io.engine.close();
   });
+  const closeDatabase = await keepScrubbed(context);
   api.addHook('onClose', async () => {
     await context.desk.idle();
     cluster.leave();
-    await context.db.destroy();
+    await closeDatabase();
   });
   return { api, context, commands };
 }

@@ -13,5 +13,7 @@ export const commonErrors = {
   rate_limited: 429,
   internal: 500,
   unreachable: 503,
+  busy: 503,
   timeout: 504,
+  disk_full: 507,
 } as const;

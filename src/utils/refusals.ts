@@ -5,6 +5,8 @@ const TRANSIENT: readonly ErrorCode[] = [
   'timeout',
   'internal',
   'rate_limited',
+  'busy',
+  'disk_full',
 ];
 
 /** The code of a `Refusal`, or of the body that a query keeps of one. Anything else is our fault. */

@@ -1,5 +1,5 @@
 import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { type Dialect, Kysely, type Migration, Migrator } from 'kysely';
 import type { BaseConfig } from '../config';
 import { postgresDialect } from './postgres';
@@ -13,18 +13,22 @@ type Migrations = Record<string, Migration>;
 
 export const SQLITE_FILE = 'video-desk.sqlite';
 
-function dialectFor({
-  databaseUrl,
-  dataDir,
-}: Pick<BaseConfig, 'databaseUrl' | 'dataDir'>): Dialect {
-  if (databaseUrl) {
-    return postgresDialect(databaseUrl);
+type Place = Pick<BaseConfig, 'databaseUrl' | 'dataDir'>;
+
+/** Null on PostgreSQL, and for a database in memory. */
+export function sqliteFile({ databaseUrl, dataDir }: Place): string | null {
+  return !databaseUrl && dataDir ? join(dataDir, SQLITE_FILE) : null;
+}
+
+function dialectFor(place: Place): Dialect {
+  if (place.databaseUrl) {
+    return postgresDialect(place.databaseUrl);
   }
-  if (!dataDir) {
-    return sqliteDialect(':memory:');
+  const file = sqliteFile(place);
+  if (file) {
+    mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   }
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return sqliteDialect(join(dataDir, SQLITE_FILE));
+  return sqliteDialect(file ?? ':memory:');
 }
 
 export async function migrate(db: Db, migrations: Migrations): Promise<void> {
@@ -36,7 +40,7 @@ export async function migrate(db: Db, migrations: Migrations): Promise<void> {
 }
 
 export async function openDatabase(
-  config: Pick<BaseConfig, 'databaseUrl' | 'dataDir'>,
+  config: Place,
   migrations: Migrations,
 ): Promise<Db> {
   const db = new Kysely<Tables>({ dialect: dialectFor(config) });

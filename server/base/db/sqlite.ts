@@ -20,6 +20,17 @@ class ImmediateDriver extends SqliteDriver {
   ): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
+
+  /** On a full disk SQLite has rolled back by itself, and its complaint at this would hide the cause. */
+  override async rollbackTransaction(
+    connection: DatabaseConnection,
+  ): Promise<void> {
+    await super.rollbackTransaction(connection).catch((error: Error) => {
+      if (!error.message.includes('no transaction is active')) {
+        throw error;
+      }
+    });
+  }
 }
 
 /** SQLite can roll back a schema change, so a crash never leaves half a migration. */

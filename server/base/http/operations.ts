@@ -1,18 +1,11 @@
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
 import * as z from 'zod/mini';
 import type { Services } from '../services';
 import { version } from '../version';
 import type { Api } from './api';
 
 const ErrorReply = z.object({ code: z.string(), message: z.string() });
-
-const Health = z.object({
-  /** `degraded`: this node works, but cannot reach the others through Redis. */
-  status: z.enum(['ok', 'degraded', 'down']),
-  version: z.string(),
-});
 
 const CALLERS = {
   public: 'Needs no token.',
@@ -57,33 +50,5 @@ export async function describeRoutes(
     '/openapi.json',
     { config: { access: 'public' }, schema: { hide: true } },
     () => api.swagger(),
-  );
-}
-
-export function healthRoute(
-  api: Api,
-  { db }: Services,
-  reachesOtherNodes: () => boolean,
-): void {
-  api.get(
-    '/healthz',
-    {
-      config: { access: 'public' },
-      schema: {
-        summary: 'Whether this node can take calls',
-        response: { 200: Health, 503: Health },
-      },
-    },
-    async (_request, reply) => {
-      try {
-        await sql`select 1`.execute(db);
-      } catch {
-        return reply.status(503).send({ status: 'down', version });
-      }
-      return reply.send({
-        status: reachesOtherNodes() ? 'ok' : 'degraded',
-        version,
-      });
-    },
   );
 }

@@ -7,6 +7,7 @@ import type {
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
 import { isErrorCode, Refusal } from '../../../protocol/errors';
+import { isDiskFull } from '../db/disk';
 import { errorBody } from '../i18n';
 import type { Api } from './api';
 import { RATE_WINDOW_SECONDS } from './rates';
@@ -44,6 +45,10 @@ export function refusalFor(error: unknown, log: FastifyBaseLogger): Refusal {
       issue?.message,
     );
   }
+  if (isDiskFull(error)) {
+    log.error({ err: error }, 'the disk is full');
+    return new Refusal('disk_full');
+  }
   const { statusCode = 500, message } = error as FastifyError;
   if (statusCode === 413) {
     return new Refusal('too_large');
@@ -61,7 +66,7 @@ export function sendRefusal(
   reply: FastifyReply,
 ): FastifyReply {
   const refusal = refusalFor(error, request.log);
-  if (refusal.code === 'rate_limited') {
+  if (refusal.code === 'rate_limited' || refusal.code === 'busy') {
     reply.header('retry-after', RATE_WINDOW_SECONDS);
   }
   return reply.status(refusal.status).send(errorBody(refusal));
