@@ -15,7 +15,9 @@ export function dialledDigits(text: string): string | null {
   const digits = westernDigits(text.normalize('NFKC'))
     .replace(/^\s*tel:/i, '')
     .replace(/[\s\p{Pd}\p{Cf}−()./]/gu, '')
-    .replace(/^00/, '+');
+    .replace(/^00/, '+')
+    // Mexico dropped the 1 before mobile numbers in 2019, but people still write it.
+    .replace(/^\+521(?=\d{10}$)/, '+52');
   return /^\+?\d+$/.test(digits) ? digits : null;
 }
 

@@ -1,15 +1,21 @@
 import * as z from 'zod/mini';
 import { contentLimits } from './contentLimits';
 import { Id, Time, tidyLine } from './fields';
+import { isVisible } from './names';
 import { WebAddress } from './webAddress';
 
-/** The files that every client can draw. */
+/** What a browser's file picker offers. Windows knows no media type for HEIC, hence the endings. */
 export const mediaTypes: readonly string[] = [
   'application/pdf',
   'image/jpeg',
   'image/png',
   'image/gif',
   'image/webp',
+  'image/avif',
+  'image/heic',
+  'image/heif',
+  '.heic',
+  '.heif',
 ];
 
 export const ContentType = z.enum(['pdf', 'image', 'link']);
@@ -19,7 +25,7 @@ export const Title = z
   .string()
   .check(
     z.overwrite(tidyLine),
-    z.minLength(1, 'title_blank'),
+    z.refine(isVisible, 'title_blank'),
     z.maxLength(contentLimits.titleLength, 'title_too_long'),
   );
 

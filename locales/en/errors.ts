@@ -49,6 +49,7 @@ export const errors: Record<ErrorCode, string> = {
   too_deep: 'The input is nested too deeply.',
   title_blank: 'Enter a title.',
   title_too_long: `A title can have at most ${contentLimits.titleLength} characters.`,
+  range_invalid: 'That range lies outside the file.',
   upload_fixed: 'Only the title of an uploaded file can be changed.',
   address_blank: 'Enter a phone number or an email address.',
   address_invalid: 'That is neither a phone number nor an email address.',

@@ -3,6 +3,7 @@ import { useRef, useState } from 'preact/hooks';
 import type { Quality } from '../../protocol/media';
 import type { Size } from '../peer/messages';
 import { Icon } from './Icon';
+import { initialsOf } from './initials';
 import { usePlayback } from './playback';
 import { t } from './strings';
 import { useDrawnSize } from './useDrawnSize';
@@ -25,13 +26,6 @@ export type TileProps = {
   onBlocked: () => void;
   children?: ComponentChildren;
 };
-
-const initialsOf = (name: string): string =>
-  name
-    .split(/\s+/, 2)
-    .map(word => [...word][0] ?? '')
-    .join('')
-    .toUpperCase();
 
 export function Tile(props: TileProps): VNode {
   const {

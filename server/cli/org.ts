@@ -2,6 +2,11 @@ import { type Command, InvalidArgumentError, Option } from 'commander';
 import { Name } from '../../protocol/fields';
 import type { Db } from '../base/db/open';
 import { randomToken } from '../base/secrets';
+import {
+  DEFAULT_CAP_MEGABYTES,
+  readStorage,
+  setStorageCap,
+} from '../content/storageCap';
 import { createOrganisation } from '../orgs/create';
 import type { OrgRow } from '../schema/tables/desk';
 import {
@@ -15,6 +20,7 @@ import {
 type Timers = { offerSeconds?: number; wrapUpSeconds?: number };
 type Changes = Timers & {
   name?: string;
+  storageMegabytes?: number;
   cobrowseSite?: string[];
   cobrowseSites: boolean;
   webhook?: string | false;
@@ -68,12 +74,15 @@ export async function getOrg(db: Db, slug: string): Promise<OrgRow> {
   return org;
 }
 
-function describe(org: OrgRow): void {
+async function describe(db: Db, slug: string): Promise<void> {
+  const org = await getOrg(db, slug);
+  const { used, cap } = await readStorage(db, org.id);
   const sites = JSON.parse(org.cobrowseSites) as string[];
   console.log(`${org.name} (${org.slug})
   Customers' page  /join/${org.slug}
   Offer            ${org.offerSeconds} s
   Wrap-up          ${org.wrapUpSeconds} s
+  Storage          ${Math.ceil(used)} of ${cap} MB
   Co-browse sites  ${sites.join(', ') || 'none'}
   Webhook          ${org.webhookUrl ?? 'none'}`);
 }
@@ -89,7 +98,7 @@ function addOrg(
       );
     }
     await createOrganisation(db, { slug, ...fields });
-    describe(await getOrg(db, slug));
+    await describe(db, slug);
   });
 }
 
@@ -100,6 +109,7 @@ function setOrg(
     cobrowseSite,
     cobrowseSites,
     webhook,
+    storageMegabytes,
     ...fields
   }: DataOption & Changes,
 ): Promise<void> {
@@ -120,7 +130,10 @@ function setOrg(
       }))
       .where('id', '=', id)
       .execute();
-    describe(await getOrg(db, slug));
+    if (storageMegabytes) {
+      await setStorageCap(db, id, storageMegabytes);
+    }
+    await describe(db, slug);
     if (webhookSecret) {
       console.log(`Webhook secret (shown once): ${webhookSecret}`);
     }
@@ -156,6 +169,11 @@ export function orgCommands(program: Command): void {
 
   command('set')
     .description('change an organisation, and show its settings')
+    .option(
+      '--storage-megabytes <n>',
+      `the most that its uploads may take; ${DEFAULT_CAP_MEGABYTES} at first`,
+      wholeNumber(1, 100_000),
+    )
     .option(
       '--cobrowse-site <url>',
       'a site that carries the co-browse script; repeat it to give the whole list',

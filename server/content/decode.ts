@@ -1,60 +1,50 @@
-import { execFile } from 'node:child_process';
+import { execFile, type ExecFileException } from 'node:child_process';
+import pLimit from 'p-limit';
 import { MAX_FILE_BYTES } from '../../protocol/contentLimits';
-import { Refusal } from '../../protocol/errors';
+import { type ErrorCode, Refusal } from '../../protocol/errors';
+import { type Decoder, decoders } from './decoders';
 
-const TIMEOUT_MS = 15_000;
-/** Room for a phone's 108-megapixel photo. */
-const MAX_PIXELS = 120_000_000;
+const TIMEOUT_MS = 30_000;
 const COMPLAINED = 3;
+const DECODING_AT_ONCE = 2;
+const MOST_WAITING = 30;
 
-const IMAGES = `
-  import sharp from 'sharp';
-  const open = (bytes, options) => sharp(bytes, { failOn: 'error', limitInputPixels: ${MAX_PIXELS}, ...options });
-  const check = async bytes => void (await open(bytes).resize(16, 16).raw().toBuffer());`;
+const inTurn = pLimit(DECODING_AT_ONCE);
 
-// A decoder that cannot load fails the process, and is not blamed on the file.
-const DECODERS = {
-  pdf: `
-    import { getResolvedPDFJS } from 'unpdf';
-    const { getDocument } = await getResolvedPDFJS();
-    const decode = bytes => getDocument({ data: new Uint8Array(bytes), verbosity: 0, isEvalSupported: false })
-      .promise.then(async pdf => void (await pdf.getPage(1)));`,
-  image: `${IMAGES}
-    const decode = check;`,
-  // Saved again, upright, if it could say where it was taken. A quality would cut a PNG's colours.
-  bareImage: `${IMAGES}
-    const decode = async bytes => {
-      const { exif, xmp, iptc, format, pages = 1 } = await open(bytes).metadata();
-      return exif || xmp || iptc
-        ? open(bytes, { animated: pages > 1, autoOrient: pages === 1 }).keepIccProfile()
-            .toFormat(format, format === 'png' ? {} : { quality: 92 }).toBuffer()
-        : check(bytes);
-    };`,
-};
-
+// A decoder that cannot load fails the process before this, and is not blamed on the file.
+// The output is the file, so a library's remarks must stay out of it.
 const RUN = `
+  console.log = () => {};
   process.stdout.write((await decode(Buffer.concat(await process.stdin.toArray())).catch(error => {
     process.exitCode = ${COMPLAINED};
     return error.name + ': ' + error.message;
   })) ?? '');`;
 
-function refusalOf(complaint: string): Refusal {
-  if (complaint.startsWith('PasswordException')) {
-    return new Refusal('file_password');
+const COMPLAINTS: [RegExp, ErrorCode][] = [
+  [/^PasswordException/, 'file_password'],
+  [/XFA form/, 'file_xfa'],
+  [/pixel limit/, 'file_too_complex'],
+];
+
+function failureOf(error: ExecFileException, output: Buffer): Error {
+  if (error.code === COMPLAINED) {
+    const known = COMPLAINTS.find(([words]) => words.test(output.toString()));
+    return new Refusal(known?.[1] ?? 'file_corrupt');
   }
-  return new Refusal(
-    complaint.includes('pixel limit') ? 'file_too_complex' : 'file_corrupt',
-  );
+  // Out of time, or ended by a host that is short of memory: neither need be the file's fault.
+  if (error.signal === 'SIGKILL') {
+    return new Refusal('file_timeout');
+  }
+  const overran = error.signal || error instanceof RangeError;
+  return overran ? new Refusal('file_too_complex') : error;
 }
 
-/**
- * Decodes in a process of its own, so that a hostile file cannot stall or crash the calls.
- * Resolves to the bytes that replace the file, or to none.
- */
-export function decode(
-  decoder: keyof typeof DECODERS,
+function runDecoder(
+  decoder: Decoder,
   bytes: Buffer,
+  signal: AbortSignal,
 ): Promise<Buffer> {
+  signal.throwIfAborted();
   return new Promise((resolve, reject) => {
     const { stdin } = execFile(
       process.execPath,
@@ -62,7 +52,7 @@ export function decode(
         '--max-old-space-size=256',
         '--input-type=module',
         '-e',
-        DECODERS[decoder] + RUN,
+        decoders[decoder] + RUN,
       ],
       {
         // Its imports are found from here, and it gets none of the server's secrets.
@@ -72,19 +62,29 @@ export function decode(
         maxBuffer: 4 * MAX_FILE_BYTES,
         timeout: TIMEOUT_MS,
         killSignal: 'SIGKILL',
+        signal,
       },
-      (error, output) => {
-        if (!error) {
-          resolve(output);
-        } else if (error.code === COMPLAINED) {
-          reject(refusalOf(output.toString()));
-        } else {
-          const overran = error.signal || error instanceof RangeError;
-          reject(overran ? new Refusal('file_too_complex') : error);
-        }
-      },
+      (error, output) =>
+        error
+          ? reject(signal.reason ?? failureOf(error, output))
+          : resolve(output),
     );
     // A decoder that dies early breaks the pipe, and the callback above says why.
     stdin?.on('error', () => {}).end(bytes);
   });
+}
+
+/**
+ * Decodes in a process of its own, so that a hostile file cannot stall or crash the calls.
+ * Resolves to the bytes that replace the file, or to none.
+ */
+export async function decode(
+  decoder: Decoder,
+  bytes: Buffer,
+  signal: AbortSignal,
+): Promise<Buffer> {
+  if (inTurn.pendingCount >= MOST_WAITING) {
+    throw new Refusal('busy');
+  }
+  return inTurn(runDecoder, decoder, bytes, signal);
 }

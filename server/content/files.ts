@@ -1,12 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import type { Agent } from 'node:https';
 import type { NewContent } from '../../protocol/content';
 import { Refusal } from '../../protocol/errors';
 import type { Db } from '../base/db/open';
-import type { DescribedRow } from '../schema/tables/content';
+import type { DescribedRow, FileRow } from '../schema/tables/content';
 import type { CheckedFile } from './inspect';
-import { fetchRemoteFile } from './remote';
+import { writeParts } from './parts';
+import { assertRoomFor } from './storageCap';
 import type { Upload } from './uploads';
+
+function columnsOf({
+  mediaType,
+  digest,
+  bytes,
+}: CheckedFile): Pick<FileRow, 'mediaType' | 'digest' | 'size' | 'unchecked'> {
+  return { mediaType, digest, size: bytes.length, unchecked: 0 };
+}
 
 /** Keeps an upload's bytes, or a remote file's address, and returns the columns that describe it. */
 export async function storeSource(
@@ -20,31 +28,40 @@ export async function storeSource(
     return { orgId, title, type, url, fileId: null };
   }
   const fileId = randomUUID();
-  const kept =
-    'url' in source
-      ? { sourceUrl: url }
-      : { mediaType: source.mediaType, bytes: source.bytes };
-  await db
-    .insertInto('files')
-    .values({ id: fileId, orgId, ...kept })
-    .execute();
+  const file = db.insertInto('files');
+  if ('url' in source) {
+    await file.values({ id: fileId, orgId, sourceUrl: url }).execute();
+  } else {
+    await assertRoomFor(db, orgId, source.bytes.length);
+    await file.values({ id: fileId, orgId, ...columnsOf(source) }).execute();
+    await writeParts(db, fileId, source.bytes);
+  }
   return { orgId, title, type, url, fileId };
 }
 
-/** `agent` reaches the site of a file that is not an upload. */
-export async function readFile(
-  db: Db,
-  agent: Agent,
-  id: string,
-): Promise<Omit<CheckedFile, 'type'>> {
-  const { sourceUrl, mediaType, bytes } = await db
+export function getFile(db: Db, id: string): Promise<FileRow> {
+  return db
     .selectFrom('files')
     .selectAll()
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
-  return mediaType && bytes
-    ? { mediaType, bytes }
-    : fetchRemoteFile(agent, sourceUrl!);
+}
+
+/** Does nothing if another reader came first, or the file has been erased. */
+export async function replaceUnchecked(
+  db: Db,
+  id: string,
+  file: CheckedFile,
+): Promise<void> {
+  const { numUpdatedRows } = await db
+    .updateTable('files')
+    .set(columnsOf(file))
+    .where('id', '=', id)
+    .where('unchecked', '=', 1)
+    .executeTakeFirst();
+  if (numUpdatedRows) {
+    await writeParts(db, id, file.bytes);
+  }
 }
 
 /** Erases a file, unless the library or a call still has it. */

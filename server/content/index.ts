@@ -4,11 +4,12 @@ import type { Api } from '../base/http/api';
 import type { CommandTable } from '../base/sockets/commands';
 import type { Context } from '../context';
 import { chatCommands, eraseEndedChats } from './chat';
+import { FilesInFlight } from './inFlight';
 import { libraryRoutes } from './libraryRoutes';
 import { shareCommands } from './shareCommands';
 import { sharedRoutes } from './sharedRoutes';
 
-const CHAT_SWEEP_MS = 60_000;
+const CHAT_SWEEP_MS = 10_000;
 
 /** The content library, what is shared in calls, and chat. */
 export async function serveContent(
@@ -25,8 +26,9 @@ export async function serveContent(
         fieldSize: 4096,
       },
     });
-    libraryRoutes(scope, context);
-    sharedRoutes(scope, context);
+    const inFlight = new FilesInFlight();
+    libraryRoutes(scope, context, inFlight);
+    sharedRoutes(scope, context, inFlight);
   });
   shareCommands(commands, context);
   chatCommands(commands, context);

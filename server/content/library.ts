@@ -36,12 +36,37 @@ export function getContent(
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
 }
 
+function findTwin(
+  db: Db,
+  orgId: string,
+  source: Upload | NewContent,
+): Promise<ContentRow | undefined> {
+  const namesakes = db
+    .selectFrom('contentItems')
+    .leftJoin('files', 'files.id', 'fileId')
+    .selectAll('contentItems')
+    .where('contentItems.orgId', '=', orgId)
+    .where('nameKey', '=', nameKeyOf(source.title))
+    .where('title', '=', source.title)
+    .where('type', '=', source.type);
+  return (
+    'url' in source
+      ? namesakes.where('url', '=', source.url)
+      : namesakes.where('digest', '=', source.digest)
+  ).executeTakeFirst();
+}
+
+/** Adding the same file or address under the same title, as a retry does, makes no second item. */
 export async function addContent(
   db: Db,
   { orgId, createdBy }: Author,
   source: Upload | NewContent,
   now: number,
 ): Promise<ContentRow> {
+  const twin = await findTwin(db, orgId, source);
+  if (twin) {
+    return twin;
+  }
   const row = {
     ...(await storeSource(db, orgId, source)),
     id: randomUUID(),

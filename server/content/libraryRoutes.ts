@@ -2,24 +2,41 @@ import type { FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
 import { ContentEdit, ContentItem, NewContent } from '../../protocol/content';
 import { IdParams, pageOf, PageQuery } from '../../protocol/fields';
+import { Framing } from '../../protocol/share';
 import { agentOf } from '../base/http/access';
 import type { Api } from '../base/http/api';
+import { guardedAgent } from '../cobrowse/gateway/upstream';
 import type { Context } from '../context';
-import { addContent, deleteContent, editContent, listContent } from './library';
-import { readUpload, type Upload } from './uploads';
+import type { FilesInFlight } from './inFlight';
+import {
+  addContent,
+  deleteContent,
+  editContent,
+  getContent,
+  listContent,
+} from './library';
+import { allowsFraming } from './remote';
+import { exceptBody, readUpload, type Upload, uploadSchema } from './uploads';
 import { contentView } from './views';
 
-export function libraryRoutes(api: Api, { db, desk, config }: Context): void {
+export function libraryRoutes(
+  api: Api,
+  { db, desk, config }: Context,
+  inFlight: FilesInFlight,
+): void {
   const supervisors = { access: 'supervisor' } as const;
+  const agent = guardedAgent(config.cobrowse);
 
   async function add(
     request: FastifyRequest,
     source: Upload | NewContent,
+    cancelled?: AbortSignal,
   ): Promise<ContentItem> {
     const { id: createdBy, orgId } = agentOf(request);
-    const row = await desk.run(orgId, ({ tx, now }) =>
-      addContent(tx, { orgId, createdBy }, source, now),
-    );
+    const row = await desk.run(orgId, ({ tx, now }) => {
+      cancelled?.throwIfAborted();
+      return addContent(tx, { orgId, createdBy }, source, now);
+    });
     return contentView(config, row);
   }
 
@@ -60,15 +77,39 @@ export function libraryRoutes(api: Api, { db, desk, config }: Context): void {
     '/content/uploads',
     {
       config: supervisors,
+      validatorCompiler: exceptBody,
       schema: {
-        summary: 'Upload a PDF or image: multipart `title`, then `file`',
+        summary: 'Upload a PDF or image',
+        ...uploadSchema,
         response: { 201: ContentItem },
       },
     },
-    async (request, reply) =>
-      reply
-        .status(201)
-        .send(await add(request, await readUpload(request, 'kept'))),
+    async (request, reply) => {
+      const item = await inFlight.hold(reply, async flight =>
+        add(request, await readUpload(request, config, flight), flight.signal),
+      );
+      return reply.status(201).send(item);
+    },
+  );
+
+  api.get(
+    '/content/:id/framing',
+    {
+      config: supervisors,
+      schema: {
+        summary: 'Whether a library link lets itself be shown inside our pages',
+        params: IdParams,
+        response: { 200: Framing },
+      },
+    },
+    async request => {
+      const { orgId } = agentOf(request);
+      const { url } = await getContent(db, orgId, request.params.id);
+      return {
+        allowed:
+          url !== null && (await allowsFraming(agent, url, config.publicUrl)),
+      };
+    },
   );
 
   api.put(

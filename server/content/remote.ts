@@ -1,14 +1,16 @@
 import type { IncomingHttpHeaders, IncomingMessage } from 'node:http';
 import type { Agent } from 'node:https';
-import { MAX_FILE_BYTES } from '../../protocol/contentLimits';
 import { Refusal } from '../../protocol/errors';
 import { getUpstream } from '../cobrowse/gateway/upstream';
-import { type CheckedFile, identifyFile } from './inspect';
+import type { Flight } from './inFlight';
+import { type CheckedFile, checkFile } from './inspect';
 
 const HEADERS = { 'user-agent': 'Mozilla/5.0 (compatible; VideoDesk)' };
 const MAX_REDIRECTS = 5;
 const FILE_TIMEOUT_MS = 30_000;
 const PAGE_TIMEOUT_MS = 5000;
+/** What a site sends instead of the file, such as its sign-in page. */
+const NOT_THE_FILE = ['file_empty', 'file_unsupported'];
 
 /** Follows redirects, over https alone. The agent checks the address of every hop. */
 async function open(
@@ -37,22 +39,15 @@ async function open(
 export async function fetchRemoteFile(
   agent: Agent,
   url: string,
+  { collect, signal }: Flight,
 ): Promise<CheckedFile> {
   try {
-    const chunks: Buffer[] = [];
-    let size = 0;
-    for await (const chunk of await open(agent, url, FILE_TIMEOUT_MS)) {
-      size += chunk.length;
-      if (size > MAX_FILE_BYTES) {
-        throw new Refusal('file_too_large');
-      }
-      chunks.push(chunk);
-    }
-    return await identifyFile(Buffer.concat(chunks));
+    const bytes = await collect(await open(agent, url, FILE_TIMEOUT_MS));
+    return await checkFile(bytes, signal);
   } catch (error) {
-    const tooLarge =
-      error instanceof Refusal && error.code === 'file_too_large';
-    throw tooLarge ? error : new Refusal('file_elsewhere');
+    const isExplained =
+      error instanceof Refusal && !NOT_THE_FILE.includes(error.code);
+    throw isExplained ? error : new Refusal('file_elsewhere');
   }
 }
 

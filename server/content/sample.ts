@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import type { Db } from '../base/db/open';
 import { addContent, type Author } from './library';
 
@@ -61,12 +62,14 @@ export async function seedSampleContent(
   author: Author,
   now: number,
 ): Promise<void> {
+  const bytes = textPdf(GUIDE);
   const sources = [
     {
       title: 'Guide to your video call',
       type: 'pdf',
       mediaType: 'application/pdf',
-      bytes: textPdf(GUIDE),
+      bytes,
+      digest: createHash('sha256').update(bytes).digest('hex'),
     },
     { title: 'Example web page', type: 'link', url: 'https://example.com/' },
   ] as const;

@@ -8,16 +8,21 @@ import type { Context } from '../context';
 import { getOwnSeat } from '../sessions/queries';
 import { runSeated } from '../sessions/seated';
 import { assertMayReadFile, getShared, listShared } from './access';
-import { readFile } from './files';
-import { FilesInFlight } from './inFlight';
+import { countDownload, openFile, sendFile } from './download';
+import { getFile } from './files';
+import type { FilesInFlight } from './inFlight';
 import { allowsFraming } from './remote';
 import { assertMayShareMore, deleteShared, shareAsVisitor } from './sharing';
-import { readUpload } from './uploads';
+import { exceptBody, readUpload, uploadSchema } from './uploads';
 import { sharedView } from './views';
 
-export function sharedRoutes(api: Api, { db, desk, config }: Context): void {
+export function sharedRoutes(
+  api: Api,
+  context: Context,
+  inFlight: FilesInFlight,
+): void {
+  const { db, desk, config, rates } = context;
   const members = { access: 'member' } as const;
-  const inFlight = new FilesInFlight();
   const forLibrary = guardedAgent(config.cobrowse);
   // A customer's link is never a way into the intranet.
   const forVisitors = guardedAgent({ ...config.cobrowse, intranet: [] });
@@ -28,22 +33,20 @@ export function sharedRoutes(api: Api, { db, desk, config }: Context): void {
       config: members,
       schema: {
         summary: 'A PDF or image from your library or your call',
+        description: 'Answers `Range`, `If-Range` and `If-None-Match`.',
+        produces: ['application/octet-stream'],
+        response: { 200: z.file() },
         params: IdParams,
       },
     },
     async (request, reply) => {
       await assertMayReadFile(db, memberOf(request), request.params.id);
-      const { mediaType, bytes } = await inFlight.hold(reply, () =>
-        readFile(db, forLibrary, request.params.id),
+      countDownload(rates, reply, 0);
+      const row = await getFile(db, request.params.id);
+      const file = await inFlight.hold(reply, flight =>
+        openFile(context, forLibrary, row, flight),
       );
-      return reply
-        .headers({
-          'content-type': mediaType,
-          'content-disposition': 'attachment',
-          'cache-control': 'no-store',
-          'x-content-type-options': 'nosniff',
-        })
-        .send(bytes);
+      return sendFile(reply, rates, file);
     },
   );
 
@@ -67,8 +70,10 @@ export function sharedRoutes(api: Api, { db, desk, config }: Context): void {
     '/sessions/:id/uploads',
     {
       config: members,
+      validatorCompiler: exceptBody,
       schema: {
-        summary: 'A customer or guest shares a PDF or image: multipart `file`',
+        summary: 'A customer or guest shares a PDF or image',
+        ...uploadSchema,
         params: IdParams,
         response: { 201: SharedItem },
       },
@@ -78,8 +83,8 @@ export function sharedRoutes(api: Api, { db, desk, config }: Context): void {
       const sessionId = request.params.id;
       // Also checked before the body is read, so that a stranger's file is never decoded.
       await assertMayShareMore(db, await getOwnSeat(db, visitor.id, sessionId));
-      const upload = await inFlight.hold(reply, () =>
-        readUpload(request, 'removed'),
+      const upload = await inFlight.hold(reply, flight =>
+        readUpload(request, config, flight),
       );
       const item = await runSeated(desk, visitor, sessionId, (change, seat) =>
         shareAsVisitor(change, seat, upload),

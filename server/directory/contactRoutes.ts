@@ -12,7 +12,7 @@ import {
   listContacts,
 } from './contacts';
 
-export function contactRoutes(api: Api, { db, clock }: Context): void {
+export function contactRoutes(api: Api, { db, desk }: Context): void {
   const config = { access: 'agent' } as const;
 
   api.get(
@@ -38,12 +38,14 @@ export function contactRoutes(api: Api, { db, clock }: Context): void {
         response: { 201: Contact },
       },
     },
-    async (request, reply) =>
-      reply
-        .status(201)
-        .send(
-          await addContact(db, agentOf(request).id, request.body, clock.now()),
-        ),
+    async (request, reply) => {
+      const { id, orgId } = agentOf(request);
+      // Under the lock, so that a retry which overtakes the first try still finds it.
+      const contact = await desk.run(orgId, ({ tx, now }) =>
+        addContact(tx, id, request.body, now),
+      );
+      return reply.status(201).send(contact);
+    },
   );
 
   api.get(

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import type { Role } from '../../protocol/agents';
 import { Refusal } from '../../protocol/errors';
 import { tidyLine } from '../../protocol/fields';
@@ -22,12 +22,17 @@ export async function createOrganisation(
   return id;
 }
 
-/** Names that differ only in case, spacing or Unicode form are one skill. Accents tell two apart. */
+/**
+ * Names that differ only in case, spacing or Unicode form are one skill. The key sorts like any
+ * name's, and its ending keeps apart those that differ in an accent or a mark.
+ */
 export function skillKeyOf(name: string): string {
-  return tidyLine(name.normalize('NFKC'))
+  const exact = tidyLine(name.normalize('NFKC'))
     .toLowerCase()
     .toUpperCase()
     .toLowerCase();
+  const hash = createHash('sha256').update(exact).digest('base64url');
+  return `${nameKeyOf(exact)}\t${hash.slice(0, 16)}`;
 }
 
 /** The skill of this name, made if it is missing. */

@@ -27,11 +27,15 @@ export async function postContent(content: NewContent): Promise<void> {
 export async function uploadContent(
   title: string,
   file: PickedFile,
+  signal: AbortSignal,
 ): Promise<void> {
   const form = new FormData();
   form.append('title', title);
   form.append('file', file.part as Blob);
-  await http.postForm('/content/uploads', form, { timeout: UPLOAD_TIMEOUT_MS });
+  await http.postForm('/content/uploads', form, {
+    timeout: UPLOAD_TIMEOUT_MS,
+    signal,
+  });
 }
 
 /** PUT /content/{id} */
@@ -49,9 +53,11 @@ async function getShared(sessionId: string): Promise<SharedItem[]> {
   return (await http.get(`/sessions/${sessionId}/shared`)).data.items;
 }
 
-/** GET /shared/{id}/framing */
-async function getFraming(id: string): Promise<Framing> {
-  return (await http.get(`/shared/${id}/framing`)).data;
+type Link = { list: 'shared' | 'content'; id: string };
+
+/** GET /shared/{id}/framing, GET /content/{id}/framing */
+async function getFraming({ list, id }: Link): Promise<Framing> {
+  return (await http.get(`/${list}/${id}/framing`)).data;
 }
 
 /** DELETE /shared/{id} */
@@ -90,8 +96,9 @@ export const { useContentInfiniteQuery, useSharedQuery, useFramingQuery } =
         query: sessionId => () => getShared(sessionId),
         providesTags: ['Content'],
       }),
-      framing: build.query<Framing, string>({
-        query: id => () => getFraming(id),
+      framing: build.query<Framing, Link>({
+        query: link => () => getFraming(link),
+        providesTags: ['Content'],
       }),
     }),
   });

@@ -40,6 +40,7 @@ export const share = {
     upload: 'Upload a file',
     addByAddress: 'Add by address',
     edit: 'Edit content',
+    preview: 'Preview {{title}}',
     title: 'Title',
     type: 'Type',
     url: 'Address',

@@ -38,8 +38,15 @@ export const errors = {
   file_too_large:
     'That file is larger than {{contentLimits.fileMegabytes}} MB.',
   file_unsupported:
-    'That kind of file is not supported. Use a PDF, or a JPEG, PNG, GIF or WebP image.',
-  file_heic: 'HEIC photos are not supported. Save it as a JPEG first.',
+    'That kind of file is not supported. Use a PDF, or a JPEG, HEIC, AVIF, PNG, GIF or WebP image.',
+  file_xfa:
+    'That PDF is an XFA form, which needs Adobe Reader. Print it to a new PDF there, and use that.',
+  file_timeout:
+    'The server took too long to read that file. Try again in a moment.',
+  storage_full:
+    'There is no room for more files. A supervisor can delete some.',
+  busy: 'The server is busy. Try again in a moment.',
+  disk_full: 'The server has run out of disk space, so that was not saved.',
   file_corrupt: "That file is damaged and can't be opened.",
   file_password:
     'That PDF is password-protected. Use a copy without a password.',

@@ -8,13 +8,13 @@ export const guide = textPdf(
   ['One', 'Two', 'Three', 'Four'].map(number => [`Chapter ${number}`]),
 );
 
+export const sample = (name: string) => readFileSync(join(__dirname, name));
+
 /** Needs a password to open. */
-export const lockedPdf = readFileSync(join(__dirname, 'locked.pdf'));
+export const lockedPdf = sample('locked.pdf');
 
 /** Encrypted only to forbid printing, as statements often are, so it opens. */
-export const restrictedPdf = readFileSync(
-  join(__dirname, 'print-restricted.pdf'),
-);
+export const restrictedPdf = sample('print-restricted.pdf');
 
 /** As a phone stores it: 400 × 200 with red at the left, and a tag that turns the red to the top. */
 export function rotatedPhoto() {
@@ -46,9 +46,12 @@ export async function upload(
   return { status: response.status, body: await response.json() };
 }
 
-export async function download(client: TestClient, fileId: string) {
+export async function download(client: TestClient, fileId: string, asks = {}) {
   const response = await fetch(`${client.url}/files/${fileId}`, {
-    headers: client.token ? { authorization: `Bearer ${client.token}` } : {},
+    headers: {
+      ...asks,
+      ...(client.token && { authorization: `Bearer ${client.token}` }),
+    },
   });
   const { status, headers } = response;
   return { status, headers, bytes: Buffer.from(await response.arrayBuffer()) };

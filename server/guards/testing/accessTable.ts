@@ -227,6 +227,7 @@ export const routes: Record<string, Row> = {
     () => ({ body: { title: 'Site', type: 'link', url: SITE } }),
   ],
   'POST /content/uploads': [supervisors, () => ({ file: guide })],
+  'GET /content/:id/framing': [['supervisor'], w => at(w.contentId)],
   'PUT /content/:id': [
     ['supervisor'],
     w => at(w.contentId, { title: 'Renamed' }),

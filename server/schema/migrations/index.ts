@@ -7,6 +7,8 @@ import { lighterOffers } from './006-lighter-offers';
 import { exclusiveIndexes } from './007-exclusive-indexes';
 import { saltedAddresses } from './008-salted-addresses';
 import { livePage } from './009-live-page';
+import { fileParts } from './010-file-parts';
+import { skillOrder } from './011-skill-order';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -19,4 +21,6 @@ export const migrations = {
   '007-exclusive-indexes': exclusiveIndexes,
   '008-salted-addresses': saltedAddresses,
   '009-live-page': livePage,
+  '010-file-parts': fileParts,
+  '011-skill-order': skillOrder,
 };

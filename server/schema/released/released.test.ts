@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import sharp from 'sharp';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { download } from '../../content/testing/files';
 import { manualClock } from '../../testing/clocks';
@@ -58,7 +59,7 @@ async function upgrade() {
   return { server, day, as };
 }
 
-test('every read gives what 0.1.0 gave, and every file has the same bytes', async () => {
+test('every read gives what 0.1.0 gave, and every file is the same but for what a camera wrote in it', async () => {
   const { day, as } = await upgrade();
   for (const { by, path, answer } of day.reads) {
     expect
@@ -67,7 +68,14 @@ test('every read gives what 0.1.0 gave, and every file has the same bytes', asyn
   }
   for (const [id, bytes] of Object.entries(day.files)) {
     const file = await download(as('ada'), id);
-    expect(file.bytes.toString('base64')).toBe(bytes);
+    const stored = Buffer.from(bytes as string, 'base64');
+    if (stored.includes('Exif')) {
+      const { autoOrient } = await sharp(stored).metadata();
+      expect(await sharp(file.bytes).metadata()).toMatchObject(autoOrient);
+      expect(file.bytes.includes('Exif')).toBe(false);
+    } else {
+      expect(file.bytes).toEqual(stored);
+    }
   }
 
   const { items } = await as('ada').must('GET', '/calls');

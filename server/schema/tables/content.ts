@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 import type { ContentType } from '../../../protocol/content';
 
 /** `url` is null for an upload, and `fileId` for a link. */
@@ -19,8 +19,15 @@ export type ContentTables = {
     /** Where a file that is not an upload is fetched from. */
     sourceUrl: string | null;
     mediaType: string | null;
-    bytes: Buffer | null;
+    size: Generated<number>;
+    /** SHA-256, in hex. */
+    digest: string | null;
+    /** 1 for an image that may still say where it was taken. It is saved again when first read. */
+    unchecked: Generated<0 | 1>;
   };
+  fileParts: { fileId: string; start: number; bytes: Buffer };
+  /** Only for an organisation whose cap is not the default. */
+  storageCaps: { orgId: string; megabytes: number };
   contentItems: DescribedRow & {
     /** The title folded for sorting. */
     nameKey: string;
@@ -49,5 +56,6 @@ export type ContentTables = {
   };
 };
 
+export type FileRow = Selectable<ContentTables['files']>;
 export type ContentRow = Selectable<ContentTables['contentItems']>;
 export type SharedRow = Selectable<ContentTables['sharedItems']>;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { withNumbersInOrder } from '../../../client/bidi';
 import type { Bubble } from '../../../client/chat';
 import { errorText } from '../../i18n';
 import { colors, radius, space } from '../../theme';
@@ -21,7 +22,7 @@ export function ChatBubble({
       )}
       <View style={[styles.bubble, own && styles.ownBubble]}>
         <Text selectable color={own ? 'onInk' : 'text'}>
-          {text}
+          {withNumbersInOrder(text)}
         </Text>
       </View>
       {pending && (

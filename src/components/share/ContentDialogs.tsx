@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import {
@@ -27,11 +27,15 @@ export function UploadForm({
 }: Upload & Closable): ReactElement {
   const { t } = useTranslation('share');
   const isNew = 'file' in upload;
-  const save = useListChange('Content', ({ title }: { title: string }) =>
-    isNew
-      ? uploadContent(title, upload.file)
-      : putContent(upload.item.id, { title }),
-  );
+  const sending = useRef<AbortController>(null);
+  // However the dialog closes, an upload that is on its way stops.
+  useEffect(() => () => sending.current?.abort(), []);
+  const save = useListChange('Content', ({ title }: { title: string }) => {
+    sending.current = new AbortController();
+    return isNew
+      ? uploadContent(title, upload.file, sending.current.signal)
+      : putContent(upload.item.id, { title });
+  });
   return (
     <FormDialog
       title={t(isNew ? 'content.upload' : 'content.edit')}

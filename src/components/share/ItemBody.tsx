@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Linking, StyleSheet } from 'react-native';
+import type { Viewable } from '../../../protocol/content';
 import { Refusal } from '../../../protocol/errors';
-import type { SharedItem } from '../../../protocol/share';
 import { getFile, useFramingQuery } from '../../api/content';
 import { errorText } from '../../i18n';
 import { LINKS_ARE_FRAMED, LinkView } from '../../platform/LinkView';
@@ -11,13 +11,16 @@ import type { PdfViewProps } from '../../platform/sharing.types';
 import { isTransient } from '../../utils/refusals';
 import { Button, EmptyState, LoadFailed, Loading } from '../kit';
 
-type Props = { item: SharedItem } & Pick<PdfViewProps, 'onLoad' | 'onTurn'>;
+/** An item of a call or, without a `sessionId`, of the library. */
+export type OpenItem = Viewable & { page: number; sessionId?: string };
+
+type Props = { item: OpenItem } & Pick<PdfViewProps, 'onLoad' | 'onTurn'>;
 
 function NotShown({
   item,
   why,
 }: {
-  item: SharedItem;
+  item: Viewable;
   why: string;
 }): ReactElement {
   const { t } = useTranslation('share');
@@ -40,9 +43,12 @@ function NotShown({
 
 function LinkBody({ item }: Props): ReactElement {
   const { t } = useTranslation('share');
-  const { data, isLoading } = useFramingQuery(item.id, {
-    skip: !LINKS_ARE_FRAMED,
-  });
+  const { data, isLoading } = useFramingQuery(
+    { list: item.sessionId ? 'shared' : 'content', id: item.id },
+    {
+      skip: !LINKS_ARE_FRAMED,
+    },
+  );
   const [failed, setFailed] = useState(false);
   if (isLoading) {
     return <Loading />;
@@ -97,7 +103,7 @@ function FileBody({
   );
 }
 
-/** A shared item itself, or the reason why it cannot be shown. */
+/** An item itself, or the reason why it cannot be shown. */
 export function ItemBody(props: Props): ReactElement {
   const [error, setError] = useState<unknown>(null);
   if (props.item.type === 'link') {

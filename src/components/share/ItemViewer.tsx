@@ -1,13 +1,12 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
-import type { SharedItem } from '../../../protocol/share';
 import { colors, space } from '../../theme';
 import { IconButton, Text } from '../kit';
-import { ItemBody } from './ItemBody';
+import { ItemBody, type OpenItem } from './ItemBody';
 
 type Props = {
-  item: SharedItem;
+  item: OpenItem;
   subtitle?: string;
   onTurn: (page: number) => void;
   /** The button that closes it. */
