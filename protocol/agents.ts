@@ -34,7 +34,7 @@ export const AgentSkill = z.object({
 });
 export type AgentSkill = z.infer<typeof AgentSkill>;
 
-export const Organisation = z.object({
+const Organisation = z.object({
   id: Id,
   slug: z.string(),
   name: z.string(),

@@ -4,6 +4,7 @@ import { FakeMediaRoom } from './FakeMediaRoom';
 
 /** Stands in for src/media under Jest. */
 export const mediaRoom = new FakeMediaRoom();
+/** @public Screens reach it through `jest.mock`, which knip cannot follow. */
 export { useMediaState };
 
 export function Stage() {
