@@ -1,6 +1,7 @@
 import { arrowUp } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
+import { withNumbersInOrder } from '../../client/bidi';
 import { type Bubble, CallChat } from '../../client/chat';
 import type { chat } from '../../locales/en/customer/chat';
 import { translator } from '../../locales/i18n';
@@ -18,7 +19,7 @@ function ChatBubble({ bubble }: { bubble: Bubble }): JSX.Element {
     <div class={own ? 'chat-message own' : 'chat-message'}>
       {own && <span class="visually-hidden">{t('you')}</span>}
       {senderName && <bdi class="hint">{senderName}</bdi>}
-      <p dir="auto">{text}</p>
+      <p dir="auto">{withNumbersInOrder(text)}</p>
       {refusal && <span class="error">{errorText(refusal)}</span>}
       {pending && <span class="hint">{t('sending')}</span>}
     </div>
