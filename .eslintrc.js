@@ -3,6 +3,7 @@ const PARTS = [
   'src',
   'web',
   'customer',
+  'button',
   'media',
   'cobrowse',
   'client',
@@ -66,6 +67,7 @@ module.exports = {
     ...mayImport('protocol', []),
     ...mayImport('client', ['protocol'], APP_STATE),
     ...mayImport('server', ['protocol']),
+    ...mayImport('button', ['protocol'], APP_STATE),
     ...mayImport('media', ['protocol'], APP_STATE),
     ...mayImport('cobrowse', ['protocol'], APP_STATE),
     ...mayImport(

@@ -6,6 +6,7 @@ import { render } from 'preact';
 import { unloaded } from '../locales/en/unloaded';
 import { readAddress } from './address';
 import { App } from './App';
+import { meetSite } from './embedded/site';
 import { loadFirstLanguage } from './language';
 
 const address = readAddress(location.href);
@@ -15,16 +16,18 @@ i18next.on('languageChanged', () =>
   render(<App address={address} />, document.body),
 );
 
-loadFirstLanguage().catch(() =>
-  render(
-    <main class="sheet">
-      <button class="button" onClick={() => location.reload()}>
-        {unloaded}
-      </button>
-    </main>,
-    document.body,
-  ),
-);
+meetSite()
+  .then(loadFirstLanguage)
+  .catch(() =>
+    render(
+      <main class="sheet">
+        <button class="button" onClick={() => location.reload()}>
+          {unloaded}
+        </button>
+      </main>,
+      document.body,
+    ),
+  );
 
 // Invitation links differ only in their fragment, which loads no page by itself.
 addEventListener('hashchange', () => location.reload());

@@ -4,6 +4,7 @@ import { createInstance } from 'i18next';
 import { describe, expect, test } from 'vitest';
 import { root } from '../scripts/lib/bundles';
 import { agentStrings } from './en/agent';
+import { button, callWindow } from './en/button';
 import customerStrings from './en/customer';
 import { delivery } from './en/delivery';
 import { signIn } from './en/signIn';
@@ -26,7 +27,9 @@ const placeholdersIn = (text: string) =>
   [...new Set(text.match(/{{(?!count}}).*?}}/g))].sort();
 
 describe.each(Object.keys(translations))('%s.json', language => {
-  const english = new Map(flatten({ ...customerStrings, delivery }));
+  const english = new Map(
+    flatten({ ...customerStrings, delivery, button, callWindow }),
+  );
   const translated = new Map(flatten(translations[language]));
 
   test('has every string, in each plural form of its language, and no other', () => {

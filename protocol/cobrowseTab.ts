@@ -8,8 +8,6 @@ export type TabPort = {
   send(data: string): void;
   /** Set by the bridge as it starts. */
   receive?: (data: string) => void;
-  /** Also set by the bridge. It stops the recorder at once, whatever the network is doing. */
-  stop?: () => void;
 };
 
 /** The tab while it is shared. */
@@ -18,8 +16,8 @@ export type SharedTab = {
   post(data: string): void;
   /** Shows another address of the same site, as a link would. */
   load(url: string): void;
-  /** The names for the sign on the page, whenever they change. */
-  showSeenBy(names: string[]): void;
+  /** Says on the page who sees it. Its Stop ends the recorder there, and then calls `onStop`. */
+  sign(text: string, onStop: () => void): void;
   /** Sharing has ended: later pages get no bridge. */
   close(): void;
 };
@@ -30,7 +28,7 @@ export type OwnTab = {
   site: string;
   /**
    * Puts the bridge in the page that is showing and in each later one, and passes on what they
-   * send. It is called only once the customer has agreed. `stop` is for the sign's button.
+   * send. It is called only once the customer has agreed.
    */
-  share(receive: (data: string) => void, stop: () => void): SharedTab;
+  share(receive: (data: string) => void): SharedTab;
 };

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { contentLimits } from './contentLimits';
 import { Id, Name, Time } from './fields';
 import { limits } from './limits';
 
@@ -21,16 +22,28 @@ export const Topics = z.object({
 });
 export type Topics = z.infer<typeof Topics>;
 
-/** POST /orgs/{slug}/requests */
 /** Random and secret. The same request with the same key gets the same pass, so a lost reply costs nothing. */
 export const RetryKey = z.optional(z.uuidv4());
 
+/** The page that a customer called from. A query or a fragment can hold a secret, so both are dropped. */
+const PageUrl = z.pipe(
+  z
+    .url({ protocol: /^https?$/, error: 'url_invalid' })
+    .check(z.maxLength(contentLimits.addressLength, 'url_too_long')),
+  z.transform(text => {
+    const { origin, pathname } = new URL(text);
+    return origin + pathname;
+  }),
+);
+
+/** POST /orgs/{slug}/requests */
 export const NewRequest = z.object({
   skillId: z.uuid('unknown_skill'),
   customerName: Name,
   channel: Channel,
   priority: z.optional(z.int().check(z.gte(0), z.lte(limits.priority))),
   retryKey: RetryKey,
+  pageUrl: z.optional(PageUrl),
 });
 export type NewRequest = z.infer<typeof NewRequest>;
 

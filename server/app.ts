@@ -37,6 +37,7 @@ import { sessionRoutes } from './sessions/routes';
 import { signallingCommands } from './signalling/commands';
 import { serveSpotlight } from './spotlight';
 import { visitorRoutes } from './visitors/routes';
+import { serveButton } from './web/button';
 import { servePages } from './web/pages';
 
 export type App = { api: Api; context: Context; commands: CommandTable };
@@ -93,6 +94,7 @@ export async function buildApp(
     await serve(api, commands, context);
   }
   await servePages(api, context);
+  await serveButton(api, context);
   serveSockets(context, commands);
 
   api.addHook('preClose', sweepSignIns(context));

@@ -1,9 +1,9 @@
 import './room.css';
 import { call } from 'ionicons/icons';
 import type { JSX } from 'preact';
-import { useEffect, useRef } from 'preact/hooks';
 import { Stage } from '../../media/stage/Stage';
 import type { Visit } from '../../protocol/visits';
+import { useCallWindow } from '../embedded/useCallWindow';
 import { engine } from '../engine';
 import { PanelButtons, Panels } from '../panels/Panels';
 import { usePanels } from '../panels/usePanels';
@@ -11,29 +11,15 @@ import { t } from '../strings';
 import { Masthead } from '../ui/Masthead';
 import type { VisitClient } from '../visit/VisitClient';
 import { CallStatus } from './CallStatus';
-import { chime } from './chime';
 import { Control } from './Control';
 import { DeviceControls } from './DeviceControls';
 import { Elapsed } from './Elapsed';
+import { useAnswerAlert } from './useAnswerAlert';
 import { useNotice } from './useNotice';
 import { useWakeLock } from './useWakeLock';
 import { Waiting } from './Waiting';
 
 type Props = { client: VisitClient; visit: Visit };
-
-/** Opening an audio output blocks the page, which would hold up the first frame. */
-const CHIME_DELAY_MS = 300;
-
-/** Chimes when an agent comes to someone who was without one. */
-function useChime(attended: boolean): void {
-  const was = useRef(attended);
-  useEffect(() => {
-    if (attended && !was.current) {
-      setTimeout(chime, CHIME_DELAY_MS);
-    }
-    was.current = attended;
-  }, [attended]);
-}
 
 /** The wait and the call. They are one tree, so that the stage stays mounted from one to the other. */
 export function Room({ client, visit }: Props): JSX.Element {
@@ -43,7 +29,8 @@ export function Room({ client, visit }: Props): JSX.Element {
   const [notice, notify] = useNotice(connection);
   const leave = (): void => client.leave();
   useWakeLock();
-  useChime(
+  useCallWindow(seat !== null, panels);
+  useAnswerAlert(
     seat?.session.participants.some(({ kind }) => kind === 'agent') ?? false,
   );
 

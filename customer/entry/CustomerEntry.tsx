@@ -3,6 +3,7 @@ import type { JSX } from 'preact';
 import { useCallback, useState } from 'preact/hooks';
 import type { NewRequest, Topics, VisitorPass } from '../../protocol/queue';
 import { type Address, topicIdFor } from '../address';
+import { site } from '../embedded/site';
 import { engine } from '../engine';
 import { request } from '../http';
 import { t } from '../strings';
@@ -12,6 +13,7 @@ import { Sheet } from '../ui/Sheet';
 import { type Details, DetailsForm } from './DetailsForm';
 import { DeviceCheck } from './DeviceCheck';
 import { Fetched } from './Fetched';
+import { useBackStep } from './useBackStep';
 
 type Props = { address: Address; onQueued: (pass: VisitorPass) => void };
 
@@ -20,18 +22,31 @@ export function CustomerEntry({ address, onQueued }: Props): JSX.Element {
   const { slug, channel, name, topic } = address;
   const [details, setDetails] = useState<Details | null>(null);
   const [checking, setChecking] = useState(false);
+  const [returns, setReturns] = useState(0);
   const [retryKey] = useState(() => crypto.randomUUID());
   const loadTopics = useCallback(
     () => request<Topics>('GET', `/orgs/${slug}/topics`),
     [slug],
   );
 
+  const leaveCheck = useCallback(() => {
+    engine.setPreview(false);
+    setChecking(false);
+    setReturns(count => count + 1);
+  }, []);
+  const goBack = useBackStep(checking, leaveCheck);
+
   async function joinQueue(chosen: Details): Promise<void> {
-    const body: NewRequest = { ...chosen, channel, retryKey };
+    const body: NewRequest = {
+      ...chosen,
+      channel,
+      retryKey,
+      pageUrl: site?.pageUrl,
+    };
     onQueued(await request('POST', `/orgs/${slug}/requests`, { body }));
   }
 
-  function step(topics: Topics['items'], reload: () => void): JSX.Element {
+  function step(topics: Topics['items']): JSX.Element {
     if (topics.length === 0) {
       return (
         <Message
@@ -59,25 +74,18 @@ export function CustomerEntry({ address, onQueued }: Props): JSX.Element {
     return (
       <DeviceCheck title={t('checkTitle')} text={t('checkText')}>
         <ActionButton label={t('joinQueue')} act={() => joinQueue(details)} />
-        <button
-          class="button"
-          onClick={() => {
-            engine.setPreview(false);
-            setChecking(false);
-            // The topic may have been withdrawn meanwhile.
-            reload();
-          }}
-        >
+        <button class="button" onClick={goBack}>
           {t('back')}
         </button>
       </DeviceCheck>
     );
   }
 
+  // The topics are fetched again on each return to the form, as one may have been withdrawn.
   return (
-    <Fetched load={loadTopics} refusedTitle={t('cannotOpen')}>
-      {({ organisationName, items }, reload) => (
-        <Sheet organisation={organisationName}>{step(items, reload)}</Sheet>
+    <Fetched key={returns} load={loadTopics} refusedTitle={t('cannotOpen')}>
+      {({ organisationName, items }) => (
+        <Sheet organisation={organisationName}>{step(items)}</Sheet>
       )}
     </Fetched>
   );

@@ -1,12 +1,14 @@
+import { passKey, type StorageScope } from '../../protocol/button';
 import { periods } from '../../protocol/limits';
 import type { VisitorPass } from '../../protocol/queue';
+import { site } from '../embedded/site';
+import { type PassStorage, storageOf } from '../embedded/siteStorage';
 
 /** A pass, with the choices that must outlive a reload: nobody comes back unmuted. */
 export type KeptPass = VisitorPass & { muted?: boolean; cameraOn?: boolean };
 type Entry = KeptPass & { keptAt: number };
-type Scope = 'sessionStorage' | 'localStorage';
 
-const SCOPES: Scope[] = ['sessionStorage', 'localStorage'];
+const SCOPES: StorageScope[] = ['sessionStorage', 'localStorage'];
 
 /** A hidden tab's timers run once a minute at worst. */
 export const KEEP_EVERY_MS = 60_000;
@@ -20,7 +22,7 @@ export class PassStore {
   private readonly key: string;
 
   constructor(name: string) {
-    this.key = `video-desk.pass.${name}`;
+    this.key = passKey(name);
   }
 
   ofThisTab(): KeptPass | null {
@@ -55,7 +57,7 @@ export class PassStore {
     }
   }
 
-  private read(scope: Scope): Entry | null {
+  private read(scope: StorageScope): Entry | null {
     return this.use(scope, storage =>
       JSON.parse(storage.getItem(this.key) ?? 'null'),
     );
@@ -63,11 +65,11 @@ export class PassStore {
 
   /** With site data blocked, storage throws; the call still works, but for a reload. */
   private use<Result>(
-    scope: Scope,
-    act: (storage: Storage) => Result,
+    scope: StorageScope,
+    act: (storage: PassStorage) => Result,
   ): Result | null {
     try {
-      return act(window[scope]);
+      return act(site ? storageOf(site, scope) : window[scope]);
     } catch {
       return null;
     }

@@ -3,9 +3,8 @@ import { applyStateEvent, emptyDeskState } from '../../client/deskState';
 import { periods } from '../../protocol/limits';
 import type { VisitorPass } from '../../protocol/queue';
 import { isPassing, request } from '../http';
+import { sayLeft } from './sayLeft';
 import { endingOf, isLosingSeat, type VisitState } from './state';
-
-const LEAVE_RETRY_MS = 2000;
 
 const fresh: VisitState = {
   desk: emptyDeskState,
@@ -50,7 +49,8 @@ export class VisitClient {
   /** Hangs up at once, online or not. */
   leave(): void {
     this.update({ ownEnding: this.state.desk.seat ? 'left' : 'left_queue' });
-    this.sayLeft(Date.now() + periods.queuePlaceGrace);
+    // Closing first would show the others a dropped connection.
+    void sayLeft(this.pass).then(() => this.connection.close());
   }
 
   /** Goes back to the queue after a failed call, or to a seat that is still held. */
@@ -67,18 +67,6 @@ export class VisitClient {
       );
     }
     this.open();
-  }
-
-  private sayLeft(until: number): void {
-    const { id, token } = this.pass;
-    request('DELETE', `/requests/${id}`, { token })
-      .catch((error: unknown) => {
-        if (isPassing(error) && Date.now() < until) {
-          setTimeout(() => this.sayLeft(until), LEAVE_RETRY_MS);
-        }
-      })
-      // Closing first would show the others a dropped connection.
-      .finally(() => this.connection.close());
   }
 
   private update(change: Partial<VisitState>): void {

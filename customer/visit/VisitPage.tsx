@@ -1,6 +1,7 @@
 import type { JSX } from 'preact';
 import type { VisitorPass } from '../../protocol/queue';
 import { Room } from '../call/Room';
+import { useToldToWindow } from '../embedded/useCallWindow';
 import { t } from '../strings';
 import { Loading } from '../ui/Sheet';
 import { EndingPage } from './EndingPage';
@@ -19,6 +20,7 @@ export function VisitPage({ pass, store, onStartAgain }: Props): JSX.Element {
   const client = useVisit(pass, store);
   const { desk, link } = client.state;
   const ending = endingOf(client.state);
+  useToldToWindow('visiting', !ending);
   if (ending) {
     return (
       <EndingPage client={client} ending={ending} onStartAgain={onStartAgain} />

@@ -6,11 +6,14 @@ export function policyFor(
   { publicUrl, cobrowse }: Config,
   html: string,
   isFramed: boolean,
+  framer = "'self'",
 ): string {
   const styles = [...html.matchAll(/<style[^>]*>(.*?)<\/style>/gs)].map(
     ([, style]) => style ?? '',
   );
   const gateway = cobrowse.gatewayUrl?.replace('://', '://*.') ?? '';
+  // The sample's site is the only one without https.
+  const sample = publicUrl.startsWith('http:') ? 'http://localhost:*' : '';
   return [
     "default-src 'none'",
     // pdf.js decodes scanned pages in WebAssembly.
@@ -24,9 +27,9 @@ export function policyFor(
     "worker-src 'self'",
     "manifest-src 'self'",
     // Shared links and co-browsed sites.
-    `frame-src 'self' https: ${gateway}`.trim(),
+    `frame-src 'self' https: ${gateway} ${sample}`.trim(),
     // A site in one of our frames could otherwise send it to a second copy of the app.
-    `frame-ancestors ${isFramed ? "'self'" : "'none'"}`,
+    `frame-ancestors ${isFramed ? framer : "'none'"}`,
     "form-action 'none'",
     "base-uri 'none'",
   ].join('; ');

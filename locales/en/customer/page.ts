@@ -43,6 +43,7 @@ export const page = {
     'Nobody is online for {{topic}} right now. You can keep waiting, or try again later.',
   placeKept_one: 'Reconnecting… We keep your place for {{count}} minute.',
   placeKept_other: 'Reconnecting… We keep your place for {{count}} minutes.',
+  answeredTitle: 'Your call has been answered',
   leaveQueue: 'Leave the queue',
 
   reconnecting: 'Reconnecting…',

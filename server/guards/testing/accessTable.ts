@@ -58,6 +58,10 @@ export const publicPages = [
   'GET /',
   'GET /openapi.json',
   'GET /join/:slug',
+  'GET /button.js',
+  'GET /button/call.js',
+  'GET /embed/:slug',
+  'GET /embed/:slug/status',
   ...['agent', 'stage', 'cobrowse', 'customer'].flatMap(name => [
     `GET /${name}`,
     `GET /${name}/*`,

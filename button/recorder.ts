@@ -1,0 +1,7 @@
+import { RECORDER_PATH } from '../protocol/mirrorPages';
+
+export function addRecorder(page: Document, desk: string): void {
+  const script = page.createElement('script');
+  script.src = desk + RECORDER_PATH;
+  page.documentElement.append(script);
+}

@@ -1,0 +1,94 @@
+.embedded {
+  overscroll-behavior: contain;
+}
+
+/* The window's own buttons lie over the end of the masthead. */
+.embedded .masthead {
+  position: sticky;
+  z-index: 2;
+  inset-block-start: 0;
+  flex: none;
+  height: 48px;
+  padding-block: 0;
+  padding-inline-end: 96px;
+}
+
+.embedded .frame:not(.live) > .masthead {
+  background: var(--surface);
+}
+
+.embedded .language > span:not(.icon, .note) {
+  display: none;
+}
+
+.embedded .sheet {
+  gap: 16px;
+  padding-block-start: 16px;
+}
+
+/* The small tile: the place in the queue, or the face with Mute, anything new, and End. */
+@media (max-width: 240px) {
+  .embedded {
+    overflow: hidden;
+  }
+
+  .embedded
+    :is(.masthead, .eyebrow, .lead, .actions, .call-status small, .stage-role),
+  .embedded .sheet :is(.note, .picture),
+  .embedded .stage-tile[data-featured='false'],
+  .embedded .control:not(:first-child, .danger, :has(.count)) {
+    display: none !important;
+  }
+
+  .embedded .frame {
+    height: 100dvh;
+  }
+
+  .embedded .sheet {
+    gap: 0;
+    padding: 40px 0 0;
+  }
+
+  .embedded .intro {
+    flex: 1;
+    justify-content: center;
+    padding: 0 8px 8px;
+    text-align: center;
+  }
+
+  .embedded h1 {
+    font-size: 0.9375rem;
+  }
+
+  .embedded .mirror {
+    flex: none;
+    border-radius: 0;
+  }
+
+  .embedded .controls {
+    justify-content: space-evenly;
+    height: 52px;
+    padding: 4px 0;
+  }
+
+  .embedded .control {
+    flex: 0 1 44px;
+    justify-content: center;
+    gap: 0;
+    padding: 0;
+    font-size: 0;
+  }
+
+  .embedded .call-status {
+    position: absolute;
+    z-index: 1;
+    inset: auto 0 52px;
+  }
+
+  .embedded .call-status p {
+    gap: 6px;
+    margin-block-end: 4px;
+    padding: 4px 6px;
+    font-size: 0.6875rem;
+  }
+}

@@ -1,0 +1,32 @@
+import type { OwnTab } from '../../protocol/cobrowseTab';
+import type { Site } from './site';
+
+/** The site's page as co-browse reaches it, by way of `button.js`. */
+export function tabOf({ origin, tell, listen }: Site): OwnTab {
+  return {
+    site: origin,
+    share(receive) {
+      let onStop = (): void => {};
+      const stopListening = listen(message => {
+        if (message.type === 'tab.data') {
+          receive(message.data);
+        } else if (message.type === 'tab.stopped') {
+          onStop();
+        }
+      });
+      tell({ type: 'tab.share' });
+      return {
+        post: data => tell({ type: 'tab.post', data }),
+        load: url => tell({ type: 'tab.load', url }),
+        sign(text, stop) {
+          onStop = stop;
+          tell({ type: 'tab.sign', text });
+        },
+        close() {
+          stopListening();
+          tell({ type: 'tab.close' });
+        },
+      };
+    },
+  };
+}
