@@ -9,6 +9,11 @@ export const page = {
   cancel: 'Cancel',
   close: 'Close',
   cannotOpen: "We can't open this page",
+  oldBrowser:
+    'This browser is too old for video calls. Update it, or open this page in a recent Safari, Chrome, Edge or Firefox.',
+  noCallsTitle: "This browser can't make video calls",
+  noCallsText:
+    'If you came here from another app, open this page in Safari or Chrome. If you use Lockdown Mode, turn it off for this website and reload.',
 
   detailsTitle: 'Talk to us on video',
   detailsText: 'It works right here in your browser, with nothing to install.',
