@@ -5,18 +5,8 @@ import { isVisible } from './names';
 import { WebAddress } from './webAddress';
 
 /** What a browser's file picker offers. Windows knows no media type for HEIC, hence the endings. */
-export const mediaTypes: readonly string[] = [
-  'application/pdf',
-  'image/jpeg',
-  'image/png',
-  'image/gif',
-  'image/webp',
-  'image/avif',
-  'image/heic',
-  'image/heif',
-  '.heic',
-  '.heif',
-];
+export const PICKABLE_FILES =
+  'application/pdf,image/jpeg,image/png,image/gif,image/webp,image/avif,image/heic,image/heif,.heic,.heif';
 
 export const ContentType = z.enum(['pdf', 'image', 'link']);
 export type ContentType = z.infer<typeof ContentType>;

@@ -4,7 +4,7 @@ import { useRef, useState } from 'preact/hooks';
 import { assertUploadable } from '../../client/files';
 import type { CallShare } from '../../client/share';
 import { useMediaState } from '../../media/stage/useMediaState';
-import { mediaTypes } from '../../protocol/content';
+import { PICKABLE_FILES } from '../../protocol/content';
 import { contentLimits } from '../../protocol/contentLimits';
 import { engine } from '../engine';
 import { request } from '../http';
@@ -47,7 +47,7 @@ function SendFile({ token, sessionId }: Props): JSX.Element {
       <input
         ref={input}
         type="file"
-        accept={mediaTypes.join()}
+        accept={PICKABLE_FILES}
         hidden
         onChange={({ currentTarget }) => {
           const [file] = currentTarget.files ?? [];

@@ -1,11 +1,11 @@
-import { mediaTypes } from '../../protocol/content';
+import { PICKABLE_FILES } from '../../protocol/content';
 import type { PickFile } from './sharing.types';
 
 export const pickFile: PickFile = () =>
   new Promise(resolve => {
     const input = document.createElement('input');
     input.type = 'file';
-    input.accept = mediaTypes.join();
+    input.accept = PICKABLE_FILES;
     input.hidden = true;
     input.onchange = input.oncancel = () => {
       const file = input.files?.[0];
