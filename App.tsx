@@ -28,7 +28,7 @@ function Gate(): ReactElement {
     void dispatch(restoreSignIn());
   }, [dispatch]);
 
-  if (phase === 'signedIn' || phase === 'signingOut') {
+  if (phase === 'signedIn') {
     return <Workstation />;
   }
   return (

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { Refusal } from '../protocol/errors';
+import { unseal } from '../src/utils/seal';
 import {
   atHome,
   button,
   chooseOutcome,
+  giveNotesKey,
   inCall,
   launch,
   notesShown,
@@ -19,8 +21,16 @@ import {
 import { record } from './support/samples';
 
 const SAVE = 'PUT /callrecords/call-1';
-const onDisk = async () =>
-  JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));
+
+/** Ada's stored notes, opened with her key. */
+async function onDisk() {
+  const stored = await AsyncStorage.getMany(await AsyncStorage.getAllKeys());
+  return JSON.stringify(
+    Object.entries(stored)
+      .filter(([name]) => name.startsWith('video-desk.ada.'))
+      .map(([, text]) => unseal(JSON.parse(text!), giveNotesKey('ada'))),
+  );
+}
 
 async function inWrapUp(notes: string) {
   await inCall();
@@ -32,6 +42,9 @@ async function inWrapUp(notes: string) {
 async function signOut() {
   await press('Settings');
   await press('Sign out');
+  if (screen.queryByText('Sign out anyway')) {
+    await press('Sign out anyway');
+  }
 }
 
 beforeEach(() => {

@@ -31,6 +31,7 @@ type Listener = (data: never) => void;
 
 const FINAL_REFUSALS: readonly ErrorCode[] = [
   'unauthenticated',
+  'deactivated',
   'not_an_agent',
   'forbidden',
   'replaced',
@@ -72,7 +73,7 @@ export class Connection {
       });
     }
     this.on('dismissed', ({ reason }) =>
-      this.refuse(reason === 'replaced' ? 'replaced' : 'unauthenticated'),
+      this.refuse(reason === 'signed_out' ? 'unauthenticated' : reason),
     );
     this.socket.on('disconnect', reason => {
       this.setOnline(false);

@@ -102,7 +102,11 @@ it('a supervisor sets up a skill and an agent, watches the queue, and goes throu
   expect(await page.getByRole('tab', { name: 'Admin' }).count()).toBe(0);
   await app.button(/Change password/).click();
   await dialog.getByLabel('Current password').fill(password);
-  await dialog.getByLabel('New password').fill('a longer phrase of my own');
+  for (const label of ['New password', 'Repeat the new password']) {
+    await dialog
+      .getByLabel(label, { exact: true })
+      .fill('a longer phrase of my own');
+  }
   await inspect(page, 'settings-password');
   await app.button('Save').click();
   await app.text('Password changed').waitFor();
@@ -110,4 +114,52 @@ it('a supervisor sets up a skill and an agent, watches the queue, and goes throu
     await signIn(server.url, 'bo@clinic.example', 'a longer phrase of my own'),
   ).toHaveProperty('access_token');
   expect(app.errors).toEqual([]);
+});
+
+it('a long form shows its errors, and a long skill name keeps to its place', async () => {
+  const long = 'W'.repeat(60);
+  const skills = Object.fromEntries(
+    [long, ...'abcdefghijkl'].map(name => [name, 1]),
+  );
+  const sam = await server.addAgent('Sam', { role: 'supervisor', skills });
+  const app = await AgentApp.signedIn(browser, server, sam);
+  const dialog = app.page.getByRole('dialog');
+  const canBeSeen = element => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return document.elementFromPoint(x + width / 2, y + height / 2) === element;
+  };
+  const edgeOf = async locator => {
+    const { x, width } = await locator.boundingBox();
+    return x + width;
+  };
+
+  await app.openTab('Admin');
+  await app.openTab('Queues');
+  const queue = app.page.getByRole('group', { name: long });
+  await queue.waitFor();
+  await inspect(app.page, 'admin-long-skill');
+  const figure = queue.getByText('Waiting', { exact: true });
+  expect(await edgeOf(queue.getByText(long))).toBeLessThan(
+    (await figure.boundingBox())!.x,
+  );
+
+  await app.openTab('Agents');
+  await app.button('Add agent').click();
+  const levels = dialog.getByRole('radiogroup', { name: long });
+  await levels.getByRole('radio', { name: '2' }).click();
+  expect(await edgeOf(dialog.getByText(long))).toBeLessThan(
+    await edgeOf(dialog),
+  );
+  await inspect(app.page, 'admin-long-form');
+  await app.button('Save').click();
+  await expect
+    .poll(() => dialog.getByRole('alert').first().evaluate(canBeSeen))
+    .toBe(true);
+
+  await dialog.getByLabel('Name').fill('Bo');
+  await dialog.getByLabel('Email').fill(sam.email);
+  await app.button('Save').click();
+  const taken = dialog.getByText(/already exists/);
+  await expect.poll(() => taken.evaluate(canBeSeen)).toBe(true);
+  await inspect(app.page, 'admin-agent-refused');
 });

@@ -63,7 +63,7 @@ test('notes saved offline show "Will sync", and outlive a restart and an expired
   ]);
   await expect
     .poll(() => again.page.evaluate(() => JSON.stringify(localStorage)))
-    .not.toContain('airplane');
+    .not.toContain('.outbox.');
 
   await again.text(/set to Offline because your connection was lost/).waitFor();
   await again.button('Go Available').click();

@@ -130,11 +130,11 @@ http.defaults.adapter = async config => {
     );
     return { ...response, status: 200, data };
   } catch (error) {
-    const { status, body: data } = error as Refusal;
+    const { status, code } = error as Refusal;
     throw new AxiosError('Refused', 'ERR_BAD_REQUEST', config, null, {
       ...response,
       status,
-      data,
+      data: { code },
     });
   }
 };
@@ -181,8 +181,16 @@ export async function launch() {
   await pass();
 }
 
+/** Has the server hand out a key of this id, and returns it. */
+export function giveNotesKey(id: string) {
+  const key = { id, secret: Buffer.alloc(32, id).toString('hex') };
+  server.replies[`GET /notes-keys/${id}`] = () => key;
+  return key;
+}
+
 export async function signIn(me: Partial<Me> = {}) {
   server.me = { ...ada, ...me };
+  giveNotesKey(server.me.id);
   tablet.signInPage = async () => ({
     accessToken: `${server.me.id}-1`,
     refreshToken: 'refresh-1',

@@ -15,11 +15,6 @@ export async function getAuthConfig(): Promise<AuthConfig> {
   return data;
 }
 
-/** POST /auth/sign-out */
-export async function postSignOut(): Promise<void> {
-  await http.post('/auth/sign-out', {});
-}
-
 /** GET /me */
 export async function getMe(): Promise<Me> {
   return (await http.get('/me')).data;

@@ -84,6 +84,11 @@ export async function postPasswordReset(id: string): Promise<AgentAccess> {
   return (await http.post(`/agents/${id}/password`)).data;
 }
 
+/** DELETE /agents/{id}/identity */
+export async function deleteIdentity(id: string): Promise<void> {
+  await http.delete(`/agents/${id}/identity`);
+}
+
 /** PUT /agents/me/password */
 export async function putPassword(change: PasswordChange): Promise<void> {
   await http.put('/agents/me/password', change);

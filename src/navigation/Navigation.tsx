@@ -2,10 +2,12 @@ import {
   DefaultTheme,
   NavigationContainer,
   type Theme,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { ContactEditScreen } from '../platform/deferred';
+import { holdBrowserBack } from '../platform/keys';
 import { CallDetailScreen } from '../screens/CallDetailScreen';
 import { ConnectionLogScreen } from '../screens/ConnectionLogScreen';
 import { WrapUpScreen } from '../screens/WrapUpScreen';
@@ -34,8 +36,14 @@ const linking = { enabled: false, prefixes: [] };
 
 function RootStack(): ReactElement {
   const [ready, setReady] = useState(false);
+  const root = useNavigationContainerRef<Routes>();
+  useEffect(
+    () => holdBrowserBack(() => root.canGoBack() && root.goBack()),
+    [root],
+  );
   return (
     <NavigationContainer
+      ref={root}
       theme={theme}
       linking={linking}
       documentTitle={{ enabled: false }}

@@ -1,13 +1,14 @@
 import { nanoid } from '@reduxjs/toolkit';
+import type { NotesKey } from '../../protocol/auth';
 import { oauth } from './oauth';
 import { SignInError } from './SignInError';
 import { tokenStorage } from './tokenStorage';
 import type { Grant, Issuer } from './types';
 
-type SignIn = Grant & { id: string };
+type SignIn = Grant & { id: string; notesKey?: NotesKey };
 
 /** Another tab may since have stored another agent's sign-in, which is not ours to use. */
-let ownId: string | undefined;
+let own: SignIn | null = null;
 
 async function load(): Promise<SignIn | null> {
   const text = await tokenStorage.read();
@@ -16,12 +17,12 @@ async function load(): Promise<SignIn | null> {
 
 async function loadOwn(): Promise<SignIn | null> {
   const stored = await load();
-  return stored?.id === ownId ? stored : null;
+  return stored?.id === own?.id ? stored : null;
 }
 
 async function save(stored: SignIn): Promise<string> {
   await tokenStorage.write(JSON.stringify(stored));
-  ownId = stored.id;
+  own = stored;
   return stored.accessToken;
 }
 
@@ -41,9 +42,8 @@ export async function restoreSignIn(): Promise<string | null> {
   if (grant) {
     return begin(grant);
   }
-  const stored = await load();
-  ownId = stored?.id;
-  return stored?.accessToken ?? null;
+  own = await load();
+  return own?.accessToken ?? null;
 }
 
 /**
@@ -68,10 +68,37 @@ export function renewAccessToken(rejected: string): Promise<string> {
   });
 }
 
-export function forgetSignIn(): Promise<void> {
+export function notesKey(): NotesKey | undefined {
+  return own?.notesKey;
+}
+
+/** Keeps the key for as long as the tokens, so that notes open offline. */
+export function keepNotesKey(key: NotesKey): Promise<NotesKey> {
+  const id = own?.id;
   return tokenStorage.exclusively(async () => {
-    if (ownId === undefined || (await loadOwn())) {
+    const stored = await loadOwn();
+    if (stored && stored.id === id) {
+      await save({ ...stored, notesKey: key });
+    }
+    return key;
+  });
+}
+
+/** Erases the sign-in. Gives its last token, and whether other tabs may have been using it. */
+export function forgetSignIn(): Promise<{
+  token?: string;
+  wasStored: boolean;
+}> {
+  return tokenStorage.exclusively(async () => {
+    const stored = await loadOwn();
+    const last = stored ?? own;
+    own = null;
+    if (stored) {
       await tokenStorage.erase();
     }
+    return {
+      token: last?.refreshToken ?? last?.accessToken,
+      wasStored: stored !== null,
+    };
   });
 }

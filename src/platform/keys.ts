@@ -15,6 +15,11 @@ export function onBackKey(listener: () => void): (() => void) | undefined {
   }
 }
 
+/** A tablet has no history of pages. */
+export function holdBrowserBack(_otherwise: () => void): () => void {
+  return () => {};
+}
+
 /** A tablet's system does not tell the app of Tab. */
 export function onTabKey(_listener: () => void): () => void {
   return () => {};

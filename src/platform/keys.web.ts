@@ -34,6 +34,26 @@ export function onBackKey(listener: () => void): () => void {
   return () => backListeners.splice(backListeners.indexOf(listener), 1);
 }
 
+/**
+ * Keeps the browser's Back in the app, since the pages behind it are those of sign-in. It does
+ * what Escape would, or else `otherwise`.
+ */
+export function holdBrowserBack(otherwise: () => void): () => void {
+  const HELD = 'held';
+  if (history.state !== HELD) {
+    history.pushState(HELD, '');
+  }
+  const onMove = ({ state }: PopStateEvent): void => {
+    if (state !== HELD) {
+      // Not a new entry: a browser skips over those that a page adds without a tap.
+      history.forward();
+      (backListeners.at(-1) ?? otherwise)();
+    }
+  };
+  addEventListener('popstate', onMove);
+  return () => removeEventListener('popstate', onMove);
+}
+
 /** Tab. What the listener shows is drawn before the focus moves, so the same press can reach it. */
 export function onTabKey(listener: () => void): () => void {
   tabListeners.add(listener);

@@ -1,5 +1,7 @@
 // What each pair of twins offers: `x.ts` on tablets, `x.web.ts` in a browser.
 
+import type { SignInProblem } from '../store/actions';
+
 export type Unsubscribe = () => void;
 
 export type Issuer = { issuer: string; clientId: string; scopes: string[] };
@@ -20,6 +22,11 @@ export type TokenStorage = {
   erase(): Promise<void>;
   /** Runs one task at a time among all who share this storage. */
   exclusively<T>(task: () => Promise<T>): Promise<T>;
+};
+
+export type OtherTabs = {
+  announceSignOut(problem: SignInProblem | null): void;
+  onSignOut(listener: (problem: SignInProblem | null) => void): Unsubscribe;
 };
 
 export type Device = {

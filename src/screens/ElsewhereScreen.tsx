@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, EmptyState, Screen } from '../components/kit';
+import { Button, DialogLayer, EmptyState, Screen } from '../components/kit';
+import { SignOutButton } from '../components/settings/SignOutButton';
 import { useAction, useAppDispatch, useConnection, useMe } from '../hooks';
 import { ringer } from '../platform/ringer';
-import { forgetAgent } from '../store/auth';
 import { restoreNotes } from '../store/notesStorage';
 import { space } from '../theme';
 
@@ -23,27 +23,25 @@ export function ElsewhereScreen({ inCall }: { inCall: boolean }): ReactElement {
   });
 
   return (
-    <Screen>
-      <EmptyState
-        icon="tablet-landscape-outline"
-        title={t(`${why}.title`)}
-        hint={t(`${why}.hint`)}
-        action={
-          <View style={styles.actions}>
-            <Button
-              label={t(`${why}.action`)}
-              busy={takeOver.busy}
-              onPress={takeOver.run}
-            />
-            <Button
-              variant="text"
-              label={t('signOut')}
-              onPress={() => dispatch(forgetAgent(null))}
-            />
-          </View>
-        }
-      />
-    </Screen>
+    <DialogLayer>
+      <Screen>
+        <EmptyState
+          icon="tablet-landscape-outline"
+          title={t(`${why}.title`)}
+          hint={t(`${why}.hint`)}
+          action={
+            <View style={styles.actions}>
+              <Button
+                label={t(`${why}.action`)}
+                busy={takeOver.busy}
+                onPress={takeOver.run}
+              />
+              <SignOutButton variant="text" label={t('signOut')} />
+            </View>
+          }
+        />
+      </Screen>
+    </DialogLayer>
   );
 }
 

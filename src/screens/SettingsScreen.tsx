@@ -3,7 +3,6 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  Button,
   FormScroll,
   Header,
   Icon,
@@ -15,11 +14,11 @@ import {
 } from '../components/kit';
 import { DeviceTest } from '../components/settings/DeviceTest';
 import { PasswordForm } from '../components/settings/PasswordForm';
-import { useAction, useAppDispatch, useAppSelector, useMe } from '../hooks';
+import { SignOutButton } from '../components/settings/SignOutButton';
+import { useAppDispatch, useAppSelector, useMe } from '../hooks';
 import { device } from '../platform/device';
 import { ringer } from '../platform/ringer';
 import { type Ringtone, RINGTONES } from '../platform/types';
-import { signOut } from '../store/auth';
 import { chooseRingtone, requestCapture } from '../store/device';
 import { useKeepsPasswords } from '../store/directory';
 import { selectRingtone } from '../store/selectors';
@@ -34,7 +33,6 @@ export function SettingsScreen(): ReactElement {
   const me = useMe();
   const ringtone = useAppSelector(selectRingtone);
   const keepsPasswords = useKeepsPasswords();
-  const leave = useAction(() => dispatch(signOut()));
   const [open, setOpen] = useState<'test' | 'password' | null>(null);
   const close = useCallback(() => setOpen(null), []);
 
@@ -102,12 +100,15 @@ export function SettingsScreen(): ReactElement {
             onPress={() => navigation.navigate('ConnectionLog')}
           />
         </View>
-        <Button
+        <SignOutButton
           variant="secondary"
           icon="log-out-outline"
           label={t('settings.signOut')}
-          busy={leave.busy}
-          onPress={leave.run}
+        />
+        <SignOutButton
+          everywhere
+          variant="text"
+          label={t('settings.signOutEverywhere')}
         />
         <Text variant="meta" color="secondary" style={styles.version}>
           {t('settings.version', { version: device.version })}

@@ -5,6 +5,7 @@ export const seatChanged = createAction('seatChanged');
 
 export type SignInProblem =
   | 'expired'
+  | 'deactivated'
   | 'notAnAgent'
   | 'unreachable'
   | 'refused';

@@ -1,9 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Me } from '../../protocol/agents';
 import { serverUrl, setBearer, setServerUrl } from '../api/client';
-import { getAuthConfig, getMe, postSignOut } from '../api/desk';
+import { getAuthConfig, getMe } from '../api/desk';
+import { postSignOutEverywhere } from '../api/signIn';
 import * as credentials from '../platform/credentials';
 import { device } from '../platform/device';
+import { otherTabs } from '../platform/otherTabs';
 import { SignInError } from '../platform/SignInError';
 import { connectionLog } from '../utils/connectionLog';
 import { codeOf, isTransient } from '../utils/refusals';
@@ -12,9 +14,10 @@ import type { AppThunk } from '.';
 import { signedOut, type SignInProblem } from './actions';
 import { restoreDevice } from './device';
 import { restoreNotes } from './notesStorage';
+import { resumeRevoking, revoke } from './revocations';
 
 type Auth = {
-  phase: 'restoring' | 'signedOut' | 'signedIn' | 'signingOut';
+  phase: 'restoring' | 'signedOut' | 'signedIn';
   /** The agent as of sign-in, which stands in until the socket has resynced. */
   profile: Me | null;
   problem: SignInProblem | null;
@@ -29,7 +32,6 @@ export const authSlice = createSlice({
       profile: payload,
       problem: null,
     }),
-    signOutBegan: (state): Auth => ({ ...state, phase: 'signingOut' }),
   },
   extraReducers: builder =>
     builder.addCase(signedOut, (_state, { payload }) => ({
@@ -39,7 +41,7 @@ export const authSlice = createSlice({
     })),
 });
 
-const { signedIn, signOutBegan } = authSlice.actions;
+const { signedIn } = authSlice.actions;
 
 function problemOf(error: unknown): SignInProblem {
   if (error instanceof SignInError) {
@@ -48,6 +50,8 @@ function problemOf(error: unknown): SignInProblem {
   switch (codeOf(error)) {
     case 'not_an_agent':
       return 'notAnAgent';
+    case 'deactivated':
+      return 'deactivated';
     case 'unauthenticated':
       return 'expired';
     default:
@@ -55,25 +59,32 @@ function problemOf(error: unknown): SignInProblem {
   }
 }
 
-/** Forgets the sign-in on this device alone. The agent's unsent notes stay, for them. */
-export const forgetAgent =
-  (problem: SignInProblem | null): AppThunk<Promise<void>> =>
+async function endSignIn(problem: SignInProblem | null): Promise<void> {
+  const { token, wasStored } = await credentials.forgetSignIn();
+  if (wasStored) {
+    otherTabs.announceSignOut(problem);
+  }
+  if (token) {
+    await revoke(token);
+  }
+}
+
+/** Empties every tab at once, even offline. The agent's unsent notes stay, sealed, for them. */
+export const signOut =
+  (problem: SignInProblem | null = null): AppThunk<Promise<void>> =>
   async dispatch => {
     connectionLog.add('device', `signed out${problem ? `: ${problem}` : ''}`);
     setBearer(null);
     dispatch(signedOut(problem));
-    await Promise.all([
-      credentials.forgetSignIn(),
-      storage.write('profile', null),
-    ]);
+    await Promise.all([endSignIn(problem), storage.write('profile', null)]);
   };
 
-/** The server no longer accepts this sign-in. It also says so in the middle of a sign-out. */
+/** The server no longer accepts this sign-in, or another tab has ended it. */
 export const expireSignIn =
-  (problem: SignInProblem = 'expired'): AppThunk =>
+  (problem: SignInProblem | null = 'expired'): AppThunk =>
   (dispatch, getState) => {
     if (getState().auth.phase === 'signedIn') {
-      void dispatch(forgetAgent(problem));
+      void dispatch(signOut(problem));
     }
   };
 
@@ -112,7 +123,7 @@ const enter =
         setBearer(null);
         dispatch(signedOut(problem));
       } else {
-        await dispatch(forgetAgent(problem));
+        await dispatch(signOut(problem));
       }
     }
   };
@@ -125,6 +136,7 @@ export const restoreSignIn = (): AppThunk<Promise<void>> => dispatch =>
       );
       await Promise.all([dispatch(restoreDevice()), connectionLog.restore()]);
       connectionLog.add('device', `app ${device.version} started`);
+      void resumeRevoking();
       return credentials.restoreSignIn();
     }),
   );
@@ -133,18 +145,19 @@ export const signIn = (origin: string): AppThunk<Promise<void>> =>
   enter(async () => {
     if (origin !== serverUrl()) {
       // The last server's tokens must never be sent to this one.
-      await credentials.forgetSignIn();
+      await endSignIn(null);
       setServerUrl(origin);
       await storage.write('server', origin);
+      void resumeRevoking();
     }
     await storage.write('profile', null);
     const { issuer, clientId, scopes } = await getAuthConfig();
     return credentials.signIn({ issuer, clientId, scopes });
   });
 
-/** Works offline too: the server then sets the agent Offline by its own timer. */
-export const signOut = (): AppThunk<Promise<void>> => async dispatch => {
-  dispatch(signOutBegan());
-  await postSignOut().catch(() => {});
-  await dispatch(forgetAgent(null));
-};
+/** Needs the server, and leaves the agent signed in if it fails. */
+export const signOutEverywhere =
+  (): AppThunk<Promise<void>> => async dispatch => {
+    await postSignOutEverywhere();
+    await dispatch(signOut());
+  };

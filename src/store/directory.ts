@@ -104,6 +104,7 @@ export function useRoster(search: string): PagedQuery<Agent> {
 
 /** Every skill, inactive ones too. */
 export function useSkills(): PagedQuery<Skill> {
+  useLive('Skills');
   return endpoints.useSkillsInfiniteQuery();
 }
 

@@ -38,6 +38,13 @@ export function joinNotes(earlier: string, later: string): string {
   return [earlier, later].filter(Boolean).join('\n\n');
 }
 
+/** How many calls have notes that only this device holds. */
+export function countUnsent({ drafts, outbox }: Notes): number {
+  return Object.values({ ...drafts, ...outbox }).filter(
+    ({ outcome, notes }) => outcome || notes.trim(),
+  ).length;
+}
+
 const initialState: Notes = { drafts: {}, outbox: {}, leaving: null };
 
 export const notesSlice = createSlice({

@@ -15,17 +15,9 @@ export const storage = {
       : AsyncStorage.setItem(PREFIX + key, JSON.stringify(value));
   },
 
-  /** Every value whose key starts this way, by the rest of its key. */
-  async readUnder<Value>(start: string): Promise<Record<string, Value>> {
-    const head = PREFIX + start;
-    const keys = (await AsyncStorage.getAllKeys()).filter(key =>
-      key.startsWith(head),
-    );
-    const texts = Object.entries(await AsyncStorage.getMany(keys));
-    return Object.fromEntries(
-      texts.flatMap(([key, text]) =>
-        text ? [[key.slice(head.length), JSON.parse(text)]] : [],
-      ),
-    );
+  async keys(): Promise<string[]> {
+    return (await AsyncStorage.getAllKeys())
+      .filter(key => key.startsWith(PREFIX))
+      .map(key => key.slice(PREFIX.length));
   },
 };

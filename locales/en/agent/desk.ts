@@ -12,11 +12,25 @@ export const desk = {
     problem: {
       expired:
         'Your sign-in has ended. Sign in again. Any unsent notes are kept for you.',
+      deactivated:
+        'You were signed out because a supervisor deactivated your account.',
       notAnAgent: "Your account isn't set up as an agent",
       unreachable:
         "Can't reach the server. Check its address and your connection, then try again.",
       refused: 'Sign-in was refused. Try again, or ask your supervisor.',
     },
+  },
+  signOut: {
+    unsentTitle: 'Sign out with unsent notes?',
+    unsent_one:
+      "Your notes for 1 call haven't been sent. They stay on this device until you sign in here again.",
+    unsent_other:
+      "Your notes for {{count}} calls haven't been sent. They stay on this device until you sign in here again.",
+    unsentConfirm: 'Sign out anyway',
+    everywhereTitle: 'Sign out everywhere?',
+    everywhere:
+      'You are signed out on this device and every other one, even from a call.',
+    everywhereConfirm: 'Sign out of all devices',
   },
   tabs: {
     Home: 'Home',

@@ -86,6 +86,10 @@ export const directory = {
     resetTitle: 'Reset the password of {{name}}?',
     resetMessage:
       'They are signed out at once, even from a call, and you get a new password to pass on.',
+    relink: 'Relink sign-in',
+    relinkTitle: 'Relink the sign-in of {{name}}?',
+    relinkMessage:
+      "Do this if their account at your organisation's sign-in service was made anew. They are signed out at once, even from a call, and the next sign-in with their email becomes theirs.",
     accessTitle: 'Sign-in for {{name}}',
     accessMessage:
       'Pass this password on now. It is not shown again, and they can change it in Settings.',
@@ -115,10 +119,14 @@ export const directory = {
     currentPassword: 'Current password',
     newPassword: 'New password',
     newPasswordHint: 'At least {{min}} characters.',
+    repeatPassword: 'Repeat the new password',
+    passwordsDiffer: "This isn't the same as the new password.",
+    showPasswords: 'Show passwords',
     passwordChanged: 'Password changed',
     log: 'Connection log',
     logHint: 'To copy when you report a problem',
     signOut: 'Sign out',
+    signOutEverywhere: 'Sign out everywhere',
     version: 'Version {{version}}',
   },
 } as const;

@@ -4,7 +4,7 @@ import { Role } from '../../../protocol/agents';
 import {
   type Agent,
   type AgentAccess,
-  AgentChange,
+  changedFields,
   NewAgent,
   type SkillLevels,
 } from '../../../protocol/roster';
@@ -22,21 +22,31 @@ type Props = {
   onClose: () => void;
 };
 
+/** Sends only what was changed here, so another supervisor's change to the rest stands. */
+function saveChanges(was: Agent, fields: NewAgent): Promise<void> {
+  const changes = changedFields(was, fields).map(field => [
+    field,
+    fields[field as keyof NewAgent],
+  ]);
+  return putAgent(was.id, {
+    ...Object.fromEntries(changes),
+    was,
+  });
+}
+
 export function AgentForm({ agent, onAccess, onClose }: Props): ReactElement {
   const { t } = useTranslation('directory');
-  const save = useListChange('Agents', async ({ email, ...fields }: NewAgent) =>
-    agent
-      ? putAgent(agent.id, fields)
-      : onAccess(await postAgent({ email, ...fields })),
+  const save = useListChange('Agents', async (fields: NewAgent) =>
+    agent ? saveChanges(agent, fields) : onAccess(await postAgent(fields)),
   );
 
   return (
     <FormDialog<NewAgent>
       title={t(agent ? 'agents.edit' : 'agents.add')}
-      schema={agent ? AgentChange : NewAgent}
+      schema={NewAgent}
       initialValues={{
         displayName: agent?.displayName ?? '',
-        email: '',
+        email: agent?.email ?? '',
         role: agent?.role ?? 'agent',
         skills: (agent?.skills ?? []) as SkillLevels,
       }}
@@ -52,16 +62,14 @@ export function AgentForm({ agent, onAccess, onClose }: Props): ReactElement {
             autoComplete="off"
             autoFocus={!agent}
           />
-          {!agent && (
-            <FormField
-              name="email"
-              label={t('email')}
-              inputMode="email"
-              autoCapitalize="none"
-              autoComplete="off"
-              autoCorrect={false}
-            />
-          )}
+          <FormField
+            name="email"
+            label={t('email')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+          />
           <Labelled label={t('agents.role')}>
             <Segmented
               label={t('agents.role')}

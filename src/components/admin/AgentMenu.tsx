@@ -1,9 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Agent, AgentAccess } from '../../../protocol/roster';
-import { postPasswordReset, putAgent } from '../../api/directory';
+import { useAuthConfigQuery } from '../../api/desk';
+import {
+  deleteIdentity,
+  postPasswordReset,
+  putAgent,
+} from '../../api/directory';
 import { useAction, useMe } from '../../hooks';
-import { useKeepsPasswords, useListChange } from '../../store/directory';
+import { useListChange } from '../../store/directory';
 import { ActionDialog } from '../form/ActionDialog';
 import { Button, Dialog, ErrorBanner } from '../kit';
 
@@ -18,9 +23,15 @@ export function AgentMenu({ agent, onAccess, onClose }: Props): ReactElement {
   const { t } = useTranslation(['directory', 'common']);
   const { id, displayName: name, active } = agent;
   const me = useMe();
-  const canReset = useKeepsPasswords() && active && id !== me.id;
-  const [asking, setAsking] = useState<'reset' | 'deactivate' | null>(null);
+  // Undefined until the server has said who keeps the passwords.
+  const passwords = useAuthConfigQuery().data?.passwords;
+  const renewal = passwords ? 'reset' : 'relink';
+  const canRenew = passwords !== undefined && active && id !== me.id;
+  const [asking, setAsking] = useState<
+    'reset' | 'relink' | 'deactivate' | null
+  >(null);
   const reset = useAction(async () => onAccess(await postPasswordReset(id)));
+  const relink = useAction(() => deleteIdentity(id));
   const switchActive = useListChange('Agents', () =>
     putAgent(id, { active: !active }),
   );
@@ -31,7 +42,7 @@ export function AgentMenu({ agent, onAccess, onClose }: Props): ReactElement {
         title={t(`agents.${asking}Title`, { name })}
         message={t(`agents.${asking}Message`)}
         confirmLabel={t(`agents.${asking}`)}
-        action={asking === 'reset' ? reset : switchActive}
+        action={{ reset, relink, deactivate: switchActive }[asking]}
         onClose={onClose}
       />
     );
@@ -39,11 +50,11 @@ export function AgentMenu({ agent, onAccess, onClose }: Props): ReactElement {
   return (
     <Dialog title={name} onClose={onClose}>
       <ErrorBanner error={switchActive.error} />
-      {canReset && (
+      {canRenew && (
         <Button
           variant="secondary"
-          label={t('agents.reset')}
-          onPress={() => setAsking('reset')}
+          label={t(`agents.${renewal}`)}
+          onPress={() => setAsking(renewal)}
         />
       )}
       {active ? (

@@ -32,7 +32,9 @@ function QueueRow({
   return (
     <View role="group" aria-label={queue.name} style={styles.row}>
       <View style={styles.name}>
-        <Text variant="rowTitle">{queue.name}</Text>
+        <Text variant="rowTitle" style={styles.title}>
+          {queue.name}
+        </Text>
         {!queue.active && <Badge label={t('skills.inactive')} />}
         {queue.waiting > 0 && queue.agentsOnline === 0 && (
           <Badge
@@ -93,6 +95,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: space.xs,
   },
+  title: { maxWidth: '100%' },
   figures: {
     flexGrow: 6,
     flexShrink: 1,

@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
-  name: { flexGrow: 1, flexBasis: 120 },
+  name: { flexGrow: 1, flexBasis: 120, minWidth: 0 },
 });

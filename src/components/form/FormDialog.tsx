@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type * as z from 'zod/mini';
 import type { Action } from '../../hooks';
 import { validateWith } from '../../utils/validate';
-import { Button, Dialog, DialogActions, ErrorBanner } from '../kit';
+import {
+  Button,
+  DialogActions,
+  DialogBody,
+  DialogFrame,
+  ErrorBanner,
+} from '../kit';
 
 type Props<Values> = {
   title: string;
@@ -27,7 +33,7 @@ export function FormDialog<Values extends FormikValues>({
 }: Props<Values>): ReactElement {
   const { t } = useTranslation();
   return (
-    <Dialog title={title} onClose={onClose}>
+    <DialogFrame title={title} onClose={onClose}>
       <Formik
         initialValues={initialValues}
         validate={validateWith(schema)}
@@ -36,24 +42,30 @@ export function FormDialog<Values extends FormikValues>({
         }
       >
         {form => (
-          <>
+          <DialogBody
+            title={title}
+            footer={
+              <>
+                <ErrorBanner error={save.error} />
+                <DialogActions>
+                  <Button
+                    variant="secondary"
+                    label={t('cancel')}
+                    onPress={onClose}
+                  />
+                  <Button
+                    label={t('save')}
+                    busy={save.busy}
+                    onPress={form.handleSubmit}
+                  />
+                </DialogActions>
+              </>
+            }
+          >
             {children(form)}
-            <ErrorBanner error={save.error} />
-            <DialogActions>
-              <Button
-                variant="secondary"
-                label={t('cancel')}
-                onPress={onClose}
-              />
-              <Button
-                label={t('save')}
-                busy={save.busy}
-                onPress={form.handleSubmit}
-              />
-            </DialogActions>
-          </>
+          </DialogBody>
         )}
       </Formik>
-    </Dialog>
+    </DialogFrame>
   );
 }

@@ -1,5 +1,12 @@
-import { useField } from 'formik';
-import type { ComponentProps, ReactElement } from 'react';
+import { useField, useFormikContext } from 'formik';
+import {
+  type ComponentProps,
+  type ReactElement,
+  useEffect,
+  useRef,
+} from 'react';
+import type { TextInput } from 'react-native';
+import { useLatest } from '../../hooks/useLatest';
 import { Field } from '../kit';
 
 type Props = ComponentProps<typeof Field> & { name: string };
@@ -7,8 +14,20 @@ type Props = ComponentProps<typeof Field> & { name: string };
 /** A `Field` of the surrounding Formik form. Its error shows from the first try at saving. */
 export function FormField({ name, ...props }: Props): ReactElement {
   const [{ value }, { touched, error }, { setValue }] = useField<string>(name);
+  const { values, errors, submitCount, isSubmitting } =
+    useFormikContext<Record<string, unknown>>();
+  const input = useRef<TextInput>(null);
+  const firstWrong = useLatest(Object.keys(values).find(key => errors[key]));
+  // The focus brings the first wrong field into view, however far above Save it is.
+  useEffect(() => {
+    if (submitCount > 0 && !isSubmitting && firstWrong.current === name) {
+      input.current?.focus();
+    }
+  }, [submitCount, isSubmitting, firstWrong, name]);
+
   return (
     <Field
+      ref={input}
       value={value}
       onChangeText={text => setValue(text)}
       error={touched && error}

@@ -50,15 +50,7 @@ function Card({ title, inView, children }: CardProps): ReactElement {
         aria-label={title}
         style={styles.dialog}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <Text variant="title" role="heading">
-            {title}
-          </Text>
-          {children}
-        </ScrollView>
+        {children}
       </View>
     </KeyboardAvoidingView>
   );
@@ -71,7 +63,7 @@ type Props = { title: string; onClose: () => void; children: ReactNode };
  * cover a ringing call. Its children get there a render late, so a form in it must keep its
  * state in one of those children, or the caret jumps.
  */
-export function Dialog({ title, onClose, children }: Props): ReactElement {
+export function DialogFrame({ title, onClose, children }: Props): ReactElement {
   // Wrap-up can open over a screen with a dialog, which then waits with what was typed in it.
   const inView = useInView();
   useBackButton(inView, onClose);
@@ -81,6 +73,38 @@ export function Dialog({ title, onClose, children }: Props): ReactElement {
         {children}
       </Card>
     </Portal>
+  );
+}
+
+type BodyProps = { title: string; footer?: ReactNode; children: ReactNode };
+
+/** What a `DialogFrame` holds. The footer stays in view while the rest scrolls. */
+export function DialogBody({
+  title,
+  footer,
+  children,
+}: BodyProps): ReactElement {
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </>
+  );
+}
+
+export function Dialog({ title, onClose, children }: Props): ReactElement {
+  return (
+    <DialogFrame title={title} onClose={onClose}>
+      <DialogBody title={title}>{children}</DialogBody>
+    </DialogFrame>
   );
 }
 
@@ -105,6 +129,7 @@ type ConfirmProps = {
   onClose: () => void;
 };
 
+/** A request that has gone cannot be called back, so nothing offers to cancel while it is `busy`. */
 export function ConfirmDialog({
   title,
   message,
@@ -118,13 +143,14 @@ export function ConfirmDialog({
 }: ConfirmProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} onClose={() => !busy && onClose()}>
       {message ? <Text color="label">{message}</Text> : null}
       <ErrorBanner error={error} style={styles.error} />
       <DialogActions>
         <Button
           variant="secondary"
           label={cancelLabel ?? t('cancel')}
+          disabled={busy}
           onPress={onClose}
         />
         <Button
@@ -155,6 +181,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   content: { gap: space.lg, padding: space.xl },
+  footer: {
+    gap: space.md,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
   error: { borderRadius: radius.control },
   actions: {
     flexDirection: 'row',

@@ -1,7 +1,14 @@
 export { Badge, StatusBadge, statusLooks } from './Badge';
 export { Banner, type BannerAction, ErrorBanner } from './Banner';
 export { Button } from './Button';
-export { ConfirmDialog, Dialog, DialogActions, DialogLayer } from './Dialog';
+export {
+  ConfirmDialog,
+  Dialog,
+  DialogActions,
+  DialogBody,
+  DialogFrame,
+  DialogLayer,
+} from './Dialog';
 export { Field } from './Field';
 export { Header } from './Header';
 export { Icon, type IconName } from './Icon';

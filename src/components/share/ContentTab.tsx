@@ -5,6 +5,7 @@ import type { ContentItem } from '../../../protocol/content';
 import { contentLimits } from '../../../protocol/contentLimits';
 import { deleteContent, useContentInfiniteQuery } from '../../api/content';
 import { useAction } from '../../hooks';
+import { useInView } from '../../hooks/useInView';
 import { pickFile } from '../../platform/filePicker';
 import type { PickedFile } from '../../platform/sharing.types';
 import { Button, ErrorBanner, PagedList, Screen, Text } from '../kit';
@@ -13,9 +14,14 @@ import { AddressForm, UploadForm } from './ContentDialogs';
 import { Deletion } from './Deletion';
 import { ContentRow } from './ItemRows';
 
+/** No event tells of another supervisor's change to the library. */
+const REFRESH_MS = 5000;
+
 export function ContentTab(): ReactElement {
   const { t } = useTranslation('share');
-  const library = useContentInfiniteQuery();
+  const library = useContentInfiniteQuery(undefined, {
+    pollingInterval: useInView() ? REFRESH_MS : 0,
+  });
   const [form, setForm] = useState<{
     item?: ContentItem;
     file?: PickedFile;

@@ -1,5 +1,6 @@
 import { Connection } from '../../../client/connection';
 import { accessToken, serverUrl } from '../../api/client';
+import { otherTabs } from '../../platform/otherTabs';
 import { connectionLog } from '../../utils/connectionLog';
 import type { AppStore } from '..';
 import { seatChanged } from '../actions';
@@ -8,10 +9,11 @@ import { linkChanged, stateReceived } from '../desk';
 import { queries } from '../queries';
 import { selectSeat } from '../selectors';
 import { toastShown } from '../toast';
+import { keepNotes } from './keepNotes';
 import { driveMedia } from './media';
 import { logLineOf, newsOf } from './news';
 import { followDevice } from './presence';
-import { keepNotes, recoverFromOutages } from './recovery';
+import { recoverFromOutages } from './recovery';
 import { resumeRecords } from './rejoining';
 import { ringForOffers } from './ringing';
 import { Scope } from './Scope';
@@ -46,6 +48,8 @@ export function connectionFor({ dispatch, getState }: AppStore): Connection {
       }
       if (code === 'unauthenticated') {
         dispatch(expireSignIn());
+      } else if (code === 'deactivated') {
+        dispatch(expireSignIn(code));
       } else if (code === 'not_an_agent' || code === 'forbidden') {
         dispatch(expireSignIn('notAnAgent'));
       }
@@ -65,6 +69,9 @@ export function openDesk(store: AppStore, connection: Connection): () => void {
   ringForOffers(scope);
   recoverFromOutages(scope);
   followDevice(scope);
+  scope.onClose(
+    otherTabs.onSignOut(problem => store.dispatch(expireSignIn(problem))),
+  );
   scope.watch(
     state => selectSeat(state)?.session.id,
     () => {
