@@ -84,7 +84,7 @@ function rangeFor(
   }
   // More of the end than there is means all of it, which the parser does not allow.
   const ranges = parseRange(size, range);
-  if (typeof ranges === 'number' && !/=-0*[1-9]/.test(range)) {
+  if (typeof ranges === 'number' && !/^bytes=-0*[1-9]/.test(range)) {
     reply.header('content-range', `bytes */${size}`);
     throw new Refusal('range_invalid');
   }

@@ -27,7 +27,9 @@ function startUpload(client, bytes: Buffer) {
       'content-type': 'multipart/form-data; boundary=edge',
     },
   }).on('error', () => {});
-  onTestFinished(() => void sending.destroy());
+  onTestFinished(() => {
+    sending.destroy();
+  });
   sending.write(
     '--edge\r\ncontent-disposition: form-data; name="file"; filename="Cancelled.pdf"\r\n\r\n',
   );

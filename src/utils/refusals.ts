@@ -6,6 +6,7 @@ const TRANSIENT: readonly ErrorCode[] = [
   'internal',
   'rate_limited',
   'busy',
+  'file_timeout',
   'disk_full',
 ];
 
