@@ -8,9 +8,17 @@ import { useAction } from '../../hooks';
 import { useInView } from '../../hooks/useInView';
 import { pickFile } from '../../platform/filePicker';
 import type { PickedFile } from '../../platform/sharing.types';
-import { Button, ErrorBanner, PagedList, Screen, Text } from '../kit';
+import {
+  Button,
+  ErrorBanner,
+  IconButton,
+  PagedList,
+  Screen,
+  Text,
+} from '../kit';
 import { Toolbar } from '../Toolbar';
 import { AddressForm, UploadForm } from './ContentDialogs';
+import { ContentPreview } from './ContentPreview';
 import { Deletion } from './Deletion';
 import { ContentRow } from './ItemRows';
 
@@ -26,6 +34,7 @@ export function ContentTab(): ReactElement {
     item?: ContentItem;
     file?: PickedFile;
   } | null>(null);
+  const [previewed, setPreviewed] = useState<ContentItem | null>(null);
   const close = (): void => setForm(null);
   const choose = useAction(async () => {
     const file = await pickFile();
@@ -65,11 +74,18 @@ export function ContentTab(): ReactElement {
             item={item}
             onPress={() => setForm({ item })}
             actions={
-              <Deletion
-                title={item.title}
-                message={t('content.deleteMessage')}
-                remove={() => deleteContent(item.id)}
-              />
+              <>
+                <IconButton
+                  icon="eye-outline"
+                  label={t('content.preview', { title: item.title })}
+                  onPress={() => setPreviewed(item)}
+                />
+                <Deletion
+                  title={item.title}
+                  message={t('content.deleteMessage')}
+                  remove={() => deleteContent(item.id)}
+                />
+              </>
             }
           />
         )}
@@ -81,6 +97,9 @@ export function ContentTab(): ReactElement {
           }),
         }}
       />
+      {previewed && (
+        <ContentPreview item={previewed} onClose={() => setPreviewed(null)} />
+      )}
       {form?.file && <UploadForm file={form.file} onClose={close} />}
       {form?.item?.uploaded && <UploadForm item={form.item} onClose={close} />}
       {form && !form.file && !form.item?.uploaded && (
