@@ -1,18 +1,13 @@
 import { MAX_FILE_BYTES } from '../protocol/contentLimits';
-import { isErrorCode, Refusal } from '../protocol/errors';
-
-/** The refusal in a failed download's body. A proxy's own page has none. */
-export function refusalIn(body: unknown): Refusal {
-  const { code } = Object(body) as { code?: unknown };
-  return new Refusal(isErrorCode(code) ? code : 'unreachable');
-}
+import { Refusal } from '../protocol/errors';
+import { refusalIn } from './replies';
 
 export async function fetchFile(url: string, token: string): Promise<Blob> {
   const headers = { authorization: `Bearer ${token}` };
   try {
     const response = await fetch(url, { headers });
     if (!response.ok) {
-      throw refusalIn(await response.json());
+      throw refusalIn(response.status, await response.json());
     }
     return await response.blob();
   } catch (error) {

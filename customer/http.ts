@@ -1,4 +1,5 @@
-import { type ErrorBody, isErrorCode, Refusal } from '../protocol/errors';
+import { refusalIn } from '../client/replies';
+import { Refusal } from '../protocol/errors';
 import { periods } from '../protocol/limits';
 
 type Options = {
@@ -30,13 +31,9 @@ export async function request<Reply = void>(
   if (response.status === 204) {
     return undefined as Reply;
   }
-  // A proxy in front of a stopped server answers with a page of its own.
-  const reply: unknown = await response.json().catch(() => {
-    throw new Refusal('unreachable');
-  });
-  if (!response.ok) {
-    const { code } = reply as ErrorBody;
-    throw new Refusal(isErrorCode(code) ? code : 'internal');
+  const reply: unknown = await response.json().catch(() => null);
+  if (!response.ok || reply === null) {
+    throw refusalIn(response.status, reply);
   }
   return reply as Reply;
 }

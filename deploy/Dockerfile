@@ -6,6 +6,13 @@ COPY . .
 RUN npm ci --no-audit --no-fund && npm prune --omit=dev --ignore-scripts
 
 FROM node:22-bookworm-slim
+# pg_dump and pg_restore must be of the database's own version, and PostgreSQL's repository has each.
+ARG POSTGRES_VERSION=18
+RUN apt-get update \
+  && apt-get install -y --no-install-recommends ca-certificates gnupg postgresql-common \
+  && /usr/share/postgresql-common/pgdg/apt.postgresql.org.sh -y \
+  && apt-get install -y --no-install-recommends "postgresql-client-$POSTGRES_VERSION" \
+  && rm -rf /var/lib/apt/lists/*
 WORKDIR /opt/video-desk
 COPY --from=build /src/package.json ./
 COPY --from=build /src/node_modules node_modules

@@ -14,6 +14,8 @@ services:
     build:
       context: ..
       dockerfile: deploy/Dockerfile
+      args:
+        POSTGRES_VERSION: ${POSTGRES_VERSION:-18}
     # Loopback only, so that it is reached through Caddy alone.
     command: [video-desk, serve, --host, 127.0.0.1]
     env_file: .env
@@ -37,16 +39,15 @@ services:
 
   coturn:
     <<: *service
-    image: coturn/coturn:4.6
-    command:
-      - --realm=${DESK_DOMAIN}
-      - --static-auth-secret=${TURN_SECRET:?Set TURN_SECRET in .env}
-      - --relay-ip=${HOST_IP:?Set HOST_IP in .env}
-      - --external-ip=${PUBLIC_IP:-${HOST_IP}}
-      # Two agents reach each other through the relay's own address, which may be a private one.
-      - --allowed-peer-ip=${HOST_IP}
-    volumes:
-      - ./turnserver.conf:/etc/coturn/turnserver.conf:ro
+    build: relay
+    environment:
+      DESK_DOMAIN: ${DESK_DOMAIN}
+      TURN_SECRET: ${TURN_SECRET:?Set TURN_SECRET in .env}
+      HOST_IP: ${HOST_IP:?Set HOST_IP in .env}
+      PUBLIC_IP: ${PUBLIC_IP:-}
+    # For the firewall rule in relay/start.sh. coturn loses it when it stops being root.
+    cap_add: [NET_ADMIN]
+    tmpfs: /tmp
 
 volumes:
   data:

@@ -1,31 +1,132 @@
-import { execFileSync } from 'node:child_process';
+import {
+  existsSync,
+  readdirSync,
+  readFileSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
+import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
+import { connectDatabase } from '../server/base/db/open';
 import { emptyDatabase } from '../server/testing/database';
 import { DeskProcess } from '../server/testing/process';
+import { refresh, signIn } from '../server/testing/signIn';
 import { clinicWithRecord } from './support/installation';
 
-async function deskOnPostgres() {
-  const { url, drop } = await emptyDatabase();
-  const desk = new DeskProcess({ env: { DATABASE_URL: url! } });
-  onTestFinished(() => desk.stop().then(drop));
+async function newDesk(kind: 'SQLite' | 'PostgreSQL') {
+  const database = kind === 'SQLite' ? null : await emptyDatabase();
+  const desk = new DeskProcess({ env: { DATABASE_URL: database?.url ?? '' } });
+  onTestFinished(() => desk.stop().then(database?.drop));
   return desk;
 }
 
-test('a backup of PostgreSQL, made while the server runs, restores into an empty database', async () => {
-  const desk = await deskOnPostgres();
-  const { agent, record } = await clinicWithRecord(desk);
-  const dump = join(desk.folder, 'desk.dump');
-  await desk.run('backup', dump);
+async function backUp(desk: DeskProcess) {
+  const file = join(desk.folder, 'backup');
+  await desk.run('backup', file);
+  return file;
+}
 
-  const restored = await deskOnPostgres();
-  execFileSync('pg_restore', [
-    '--no-owner',
-    `--dbname=${restored.env.DATABASE_URL}`,
-    dump,
+async function callsOf(desk: DeskProcess, email: string, password: string) {
+  const { access_token: token } = await signIn(desk.url, email, password);
+  return (await desk.client('', token).must('GET', '/calls')).items;
+}
+
+test.each(['SQLite', 'PostgreSQL'] as const)(
+  'a backup of %s, made while the server runs, restores with its records and none of its sign-ins',
+  async kind => {
+    const desk = await newDesk(kind);
+    const { agent, record } = await clinicWithRecord(desk);
+    const tokens = await signIn(desk.url, agent.email, agent.password);
+    const { items } = await agent.must('GET', '/skills');
+    const pass = await desk.client().must('POST', '/orgs/clinic/requests', {
+      skillId: items[0].id,
+      customerName: 'Walter',
+      channel: 'web',
+    });
+    const file = await backUp(desk);
+    await expect(desk.run('restore', file)).rejects.toThrow(
+      /already running|is in use/,
+    );
+
+    const restored = await newDesk(kind);
+    expect(await restored.run('restore', file)).toContain('Repeat any later');
+    await restored.serve();
+    for (const token of [agent.token, tokens.access_token, pass.token]) {
+      await expect(restored.client('', token).connect()).rejects.toMatchObject({
+        code: 'unauthenticated',
+      });
+    }
+    expect(await refresh(restored.url, tokens.refresh_token)).toMatchObject({
+      error: 'invalid_grant',
+    });
+    expect(await callsOf(restored, agent.email, agent.password)).toEqual([
+      record,
+    ]);
+  },
+);
+
+test('a restore after a crash replays no stale log, and reopens no door that was closed since', async () => {
+  const desk = await newDesk('SQLite');
+  const { agent, record } = await clinicWithRecord(desk);
+  const boss = await desk.addAgent('Bo', 'clinic', '--supervisor');
+  const leaver = await desk.addAgent('Lee', 'clinic', '--supervisor');
+  const file = await backUp(desk);
+  await boss.must('PUT', `/agents/${leaver.id}`, {
+    active: false,
+    role: 'agent',
+  });
+  const { password } = await boss.must('POST', `/agents/${agent.id}/password`);
+  await boss.must('POST', '/skills', { name: 'Later', active: true });
+  await desk.kill('SIGKILL');
+  expect(statSync(join(desk.data, 'video-desk.sqlite-wal')).size).not.toBe(0);
+
+  expect(await desk.run('restore', file)).toContain('were kept');
+  const kept = readdirSync(desk.data).find(name => /^replaced-/.test(name))!;
+  expect(existsSync(join(desk.data, kept, 'video-desk.sqlite'))).toBe(true);
+  await desk.serve();
+  expect(await callsOf(desk, agent.email, password)).toEqual([record]);
+  boss.token = await desk.run('token', boss.email);
+  expect((await boss.must('GET', '/skills')).items).toMatchObject([
+    { name: 'Billing' },
   ]);
-  await restored.serve();
-  expect(
-    (await restored.client('', agent.token).must('GET', '/calls')).items,
-  ).toEqual([record]);
+  expect((await boss.must('GET', '/agents?scope=roster')).items).toContainEqual(
+    expect.objectContaining({ id: leaver.id, active: false, role: 'agent' }),
+  );
 });
+
+test('a file that is cut short, or is no backup, is named and changes nothing', async () => {
+  const desk = await newDesk('SQLite');
+  await desk.run('org', 'add', 'clinic', '--name', 'Clinic');
+  const file = await backUp(desk);
+  const database = () => readFileSync(join(desk.data, 'video-desk.sqlite'));
+  const before = database();
+  for (const [bytes, cause] of [
+    [readFileSync(file).subarray(0, 50_000), 'damaged'],
+    [Buffer.from('PGDMP'), 'not a backup of SQLite'],
+  ] as const) {
+    writeFileSync(file, bytes);
+    await expect(desk.run('restore', file)).rejects.toThrow(cause);
+  }
+  expect(database().equals(before)).toBe(true);
+});
+
+test.each(['SQLite', 'PostgreSQL'] as const)(
+  'data on %s from a newer release is called that, by serve and by restore',
+  async kind => {
+    const desk = await newDesk(kind);
+    await desk.run('org', 'add', 'clinic', '--name', 'Clinic');
+    const db = connectDatabase({
+      dataDir: desk.data,
+      databaseUrl: desk.env.DATABASE_URL || null,
+    });
+    await sql`insert into kysely_migration values ('999-later', '')`.execute(
+      db,
+    );
+    await db.destroy();
+    await expect(desk.serve()).rejects.toThrow('newer release');
+    await expect(
+      (await newDesk(kind)).run('restore', await backUp(desk)),
+    ).rejects.toThrow('newer release');
+  },
+);

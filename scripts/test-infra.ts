@@ -3,17 +3,16 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildStale } from './lib/bundles';
 import { ensureChromium, ensurePackages } from './lib/machine';
+import { NETWORK_PACKAGES, SERVICE_PACKAGES } from './lib/packages';
 import { offline, report, runAlone, runSideBySide } from './lib/steps';
 
 const PACKAGES = [
-  'coturn',
+  ...NETWORK_PACKAGES,
+  ...SERVICE_PACKAGES,
   'firefox-esr',
-  'iproute2',
-  'nftables',
-  'postgresql',
-  'redis-server',
-  'vde-switch',
-  'vde-wirefilter',
+  'nginx',
+  'openssl',
+  'pgbouncer',
 ];
 
 function withServices(command: string): string {

@@ -7,7 +7,7 @@ import { chromiumPath, launchBrowser } from './browser';
 import { Namespace, started } from './namespace';
 import { Site } from './site';
 
-const CORE = '10.77.0.1';
+export const CORE = '10.77.0.1';
 
 const FORWARDER = `
   const [from, to] = JSON.parse(process.argv[1]);
@@ -26,7 +26,7 @@ export class Network {
   private sites: Site[] = [];
   private forwarders: ChildProcess[] = [];
 
-  private constructor(private core: Namespace) {}
+  private constructor(readonly core: Namespace) {}
 
   static async create() {
     const core = await Namespace.create();
@@ -91,13 +91,17 @@ export class Network {
       `--userdb=${join(this.folder, 'turn.db')}`,
       `--pidfile=${join(this.folder, 'turn.pid')}`,
     );
-    this.core.run(
-      until('ss -Hltn | grep -q :3478 && ss -Hlun | grep -q :3478'),
-    );
+    this.waitForRelay();
     return {
       secret,
       urls: transports.map(over => `turn:${CORE}:3478?transport=${over}`),
     };
+  }
+
+  waitForRelay() {
+    this.core.run(
+      until('ss -Hltn | grep -q :3478 && ss -Hlun | grep -q :3478'),
+    );
   }
 
   /** A site with Chromium. */

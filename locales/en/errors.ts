@@ -14,6 +14,8 @@ export const errors: Record<ErrorCode, string> = {
   deactivated: 'A supervisor has deactivated your account.',
   issuer_failed:
     "Your organisation's sign-in service did not confirm who you are.",
+  proxy_hides_caller:
+    'The proxy in front of this server does not say who is calling. Its operator must make it set X-Forwarded-For.',
   origin_refused: 'Requests from that site are not accepted.',
   email_taken: 'An agent with that email address already exists.',
   passwords_elsewhere:

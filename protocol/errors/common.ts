@@ -12,6 +12,7 @@ export const commonErrors = {
   too_large: 413,
   rate_limited: 429,
   internal: 500,
+  proxy_hides_caller: 502,
   unreachable: 503,
   busy: 503,
   timeout: 504,

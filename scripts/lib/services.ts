@@ -11,6 +11,7 @@ import {
   mkdtempSync,
   readdirSync,
   rmSync,
+  writeFileSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
@@ -26,10 +27,12 @@ export type Service = {
 
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 
-async function launch(
+/** Resolves once the program has printed what `ready` matches. */
+export async function launch(
   command: string,
   args: string[],
   options: SpawnOptions = {},
+  ready = /ready to accept connections/i,
 ): Promise<ChildProcess> {
   const child = spawn(command, args, {
     ...options,
@@ -40,7 +43,7 @@ async function launch(
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', function watch(text) {
         output += text;
-        if (/ready to accept connections/i.test(output)) {
+        if (ready.test(output)) {
           stream.off('data', watch);
           resolve();
         }
@@ -54,7 +57,7 @@ async function launch(
   return child;
 }
 
-async function interrupt(child: ChildProcess): Promise<void> {
+export async function interrupt(child: ChildProcess): Promise<void> {
   if (child.kill('SIGINT')) {
     await once(child, 'close');
   }
@@ -88,7 +91,13 @@ function postgresUser(): { uid?: number; gid?: number } {
 }
 
 /** An empty cluster on loopback that lasts until it is stopped. */
-export async function startPostgres({ durable = true } = {}): Promise<Service> {
+export async function startPostgres({
+  durable = true,
+  tls,
+}: {
+  durable?: boolean;
+  tls?: { key: string; cert: string };
+} = {}): Promise<Service> {
   // Debian keeps the server's programs off the PATH.
   const versions = existsSync(DEBIAN_POSTGRES)
     ? readdirSync(DEBIAN_POSTGRES)
@@ -113,6 +122,13 @@ export async function startPostgres({ durable = true } = {}): Promise<Service> {
     ],
     options,
   );
+  const files: Record<string, string> = tls
+    ? { 'server.key': tls.key, 'server.crt': tls.cert }
+    : {};
+  for (const [name, pem] of Object.entries(files)) {
+    writeFileSync(join(folder, name), pem, { mode: 0o600 });
+    chownSync(join(folder, name), uid ?? -1, gid ?? -1);
+  }
   const port = await freePort();
   const args = [
     '-D',
@@ -125,6 +141,7 @@ export async function startPostgres({ durable = true } = {}): Promise<Service> {
     String(port),
     '-N',
     '200',
+    ...(tls ? ['-c', 'ssl=on'] : []),
     ...(durable ? [] : ['-c', 'fsync=off', '-c', 'full_page_writes=off']),
   ];
   return serve(

@@ -4,7 +4,9 @@ import { errorBody } from '../base/i18n';
 import { version } from '../base/version';
 import { agentCommands } from './agent';
 import { backupCommand } from './backup';
+import { checkCommand } from './check';
 import { orgCommands } from './org';
+import { restoreCommand } from './restore';
 import { serveCommand } from './serve';
 
 program
@@ -12,7 +14,14 @@ program
   .description('A self-hosted video contact centre.')
   .version(version);
 
-for (const addTo of [serveCommand, orgCommands, agentCommands, backupCommand]) {
+for (const addTo of [
+  serveCommand,
+  orgCommands,
+  agentCommands,
+  backupCommand,
+  restoreCommand,
+  checkCommand,
+]) {
   addTo(program);
 }
 

@@ -1,9 +1,15 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, relative } from 'node:path';
 import { InvalidArgumentError, Option } from 'commander';
 import type * as z from 'zod/mini';
 import { isErrorCode } from '../../protocol/errors';
-import { type Db, openDatabase, SQLITE_FILE } from '../base/db/open';
+import { migrate } from '../base/db/migrate';
+import {
+  connectDatabase,
+  type Db,
+  type Place,
+  sqliteFile,
+} from '../base/db/open';
 import { errorText } from '../base/i18n';
 import type { Config } from '../config';
 import { migrations } from '../schema/migrations';
@@ -12,6 +18,15 @@ import { readConfig } from './settings';
 export const DEFAULT_PORT = 3000;
 
 export type DataOption = { data: string };
+export type Settings = Omit<Config, 'distDir'>;
+
+/** How to run this program again. In a clone, and under npm, it is not on the terminal's PATH. */
+export function ownCommand(): string {
+  const path = process.argv[1] ?? '';
+  return basename(path) === 'video-desk' && !process.env.npm_command
+    ? 'video-desk'
+    : `node ${relative('.', path).replace(/^.*\s.*$/, '"$&"')}`;
+}
 
 export function dataOption(): Option {
   return new Option('--data <dir>', 'where the database is kept')
@@ -50,21 +65,47 @@ export function parsedBy<Value>(
   };
 }
 
-/** Opens the database beside any running server. A mistyped `--data` makes no new one unless asked to. */
-export async function withDatabase(
-  { data, create = false }: DataOption & { create?: boolean },
-  work: (db: Db, config: Omit<Config, 'distDir'>) => Promise<void>,
-): Promise<void> {
-  const config = readConfig(process.env, { data, port: DEFAULT_PORT });
-  if (!create && !config.databaseUrl && !existsSync(join(data, SQLITE_FILE))) {
+export function configFor({ data }: DataOption): Settings {
+  const port = Number(process.env.PORT) || DEFAULT_PORT;
+  return readConfig(process.env, { data, port });
+}
+
+/** A mistyped `--data` must not make a new one. */
+export function assertDatabaseExists(settings: Settings): void {
+  const file = sqliteFile(settings);
+  if (file && !existsSync(file)) {
     throw new Error(
-      `There is no database in ${config.dataDir}. Check --data, or begin with "video-desk org add".`,
+      `There is no database in ${
+        settings.dataDir
+      }. Check --data, or begin with "${ownCommand()} org add".`,
     );
   }
-  const db = await openDatabase(config, migrations);
+}
+
+/** Connects to a database as it is, with no migration. */
+export async function withConnection<Result>(
+  place: Place,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  const db = connectDatabase(place);
   try {
-    await work(db, config);
+    return await work(db);
   } finally {
     await db.destroy();
   }
+}
+
+/** Opens the database beside any running server. */
+export function withDatabase(
+  { data, create = false }: DataOption & { create?: boolean },
+  work: (db: Db, settings: Settings) => Promise<void>,
+): Promise<void> {
+  const settings = configFor({ data });
+  if (!create) {
+    assertDatabaseExists(settings);
+  }
+  return withConnection(settings, async db => {
+    await migrate(db, migrations);
+    await work(db, settings);
+  });
 }

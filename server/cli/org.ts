@@ -12,6 +12,7 @@ import type { OrgRow } from '../schema/tables/desk';
 import {
   type DataOption,
   dataOption,
+  ownCommand,
   parsedBy,
   wholeNumber,
   withDatabase,
@@ -68,7 +69,7 @@ export async function getOrg(db: Db, slug: string): Promise<OrgRow> {
   const org = await findOrg(db, slug);
   if (!org) {
     throw new Error(
-      `There is no organisation "${slug}". Create it with "video-desk org add".`,
+      `There is no organisation "${slug}". Create it with "${ownCommand()} org add".`,
     );
   }
   return org;
@@ -94,7 +95,7 @@ function addOrg(
   return withDatabase({ data, create: true }, async db => {
     if (await findOrg(db, slug)) {
       throw new Error(
-        `The organisation "${slug}" already exists. Change it with "video-desk org set".`,
+        `The organisation "${slug}" already exists. Change it with "${ownCommand()} org set".`,
       );
     }
     await createOrganisation(db, { slug, ...fields });

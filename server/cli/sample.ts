@@ -1,8 +1,8 @@
-import { relative } from 'node:path';
 import { randomPassword, storePassword } from '../base/auth/passwords';
 import type { Db } from '../base/db/open';
 import { seedSampleContent } from '../content/sample';
 import { createAgent, createOrganisation } from '../orgs/create';
+import { ownCommand } from './options';
 
 const MARK = 'sample';
 const ORG = { slug: 'sample', name: 'Riverside Clinic' };
@@ -69,10 +69,6 @@ export function sampleWelcome(
   data: string,
   passwords: Map<string, string>,
 ): string {
-  // What npm started is not on the terminal's own PATH.
-  const command = process.env.npm_command
-    ? `node ${relative('.', process.argv[1] ?? '')}`
-    : 'video-desk';
   const dataFlag = data === 'data' ? '' : ` --data "${data}"`;
   const accounts = AGENTS.map(({ email, role }) =>
     `  ${email}  ${role.padEnd(10)}  ${
@@ -91,6 +87,6 @@ ${accounts.join('\n')}
 
 Passwords are shown only on the first start. To get a new one, run this in another terminal:
 
-  ${command} agent password ${AGENTS[0].email}${dataFlag}
+  ${ownCommand()} agent password ${AGENTS[0].email}${dataFlag}
 `;
 }

@@ -62,6 +62,7 @@ function isRange(text: string): boolean {
 const Environment = z.object({
   PUBLIC_URL: z.optional(Origin),
   DATABASE_URL: z.optional(urlOf('postgres', 'postgresql')),
+  DIRECT_DATABASE_URL: z.optional(urlOf('postgres', 'postgresql')),
   REDIS_URL: z.optional(urlOf('redis', 'rediss')),
   TRUSTED_PROXIES: z.optional(
     listOf(
@@ -105,6 +106,7 @@ export const settingNames = Object.keys(Environment.shape);
 
 const NEEDS: [keyof Environment, keyof Environment][] = [
   ['REDIS_URL', 'DATABASE_URL'],
+  ['DIRECT_DATABASE_URL', 'DATABASE_URL'],
   ['OIDC_ISSUER', 'OIDC_CLIENT_ID'],
   ['OIDC_CLIENT_ID', 'OIDC_ISSUER'],
   ['TURN_URLS', 'TURN_SECRET'],

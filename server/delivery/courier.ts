@@ -1,6 +1,7 @@
 import { isEmail } from '../../protocol/email';
 import type { Config } from '../config';
 import type { OrgRow } from '../schema/tables/desk';
+import { causeOf } from './cause';
 import { sendEmail } from './email';
 import type { LinkMessage } from './message';
 import { postWebhook } from './webhook';
@@ -30,7 +31,10 @@ export function canDeliver(
   return Boolean(carrierFor(config, org, address));
 }
 
-/** Tries once: a link is short-lived, and the agent sees a failure and can pass it on themselves. */
+/**
+ * Tries once: a link is short-lived, and the agent sees a failure and can pass it on themselves.
+ * A failure's `code` is its cause, safe to log.
+ */
 export async function deliverLink(
   config: Config,
   org: OrgRow,
@@ -42,5 +46,9 @@ export async function deliverLink(
       code: 'NOT_SET_UP',
     });
   }
-  await carry(message);
+  await carry(message).catch((error: Error) => {
+    throw Object.assign(new Error('The link was not delivered.'), {
+      code: causeOf(error),
+    });
+  });
 }

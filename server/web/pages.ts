@@ -48,6 +48,9 @@ async function serveBundle(
   });
   if (name === 'customer') {
     pages.get('/join/:slug', (_request, reply) => reply.sendFile('index.html'));
+    pages.get('/join/:slug/', ({ url }, reply) =>
+      reply.redirect(url.replace(/\/(?=\?|$)/, '')),
+    );
   }
 }
 

@@ -1,6 +1,7 @@
 import axios, { type AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import qs from 'qs';
-import { type ErrorBody, isErrorCode, Refusal } from '../../protocol/errors';
+import { refusalIn } from '../../client/replies';
+import { Refusal } from '../../protocol/errors';
 import { periods } from '../../protocol/limits';
 import { renewAccessToken } from '../platform/credentials';
 import { SignInError } from '../platform/SignInError';
@@ -79,19 +80,14 @@ function logReply(
   );
 }
 
-function refusalOf({
-  response,
-  code,
-}: AxiosError<Partial<ErrorBody> | null>): Refusal {
-  const body = response?.data;
-  if (isErrorCode(body?.code)) {
-    return new Refusal(body.code, body.message);
+function refusalOf({ response, code }: AxiosError): Refusal {
+  if (code === 'ETIMEDOUT') {
+    return new Refusal('timeout');
   }
-  if (response?.status === 401) {
-    return new Refusal('unauthenticated');
-  }
-  // Any other reply without one of our codes came from a proxy or a captive portal.
-  return new Refusal(code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
+  const refusal = refusalIn(response?.status, response?.data);
+  return response?.status === 401 && refusal.code === 'unreachable'
+    ? new Refusal('unauthenticated')
+    : refusal;
 }
 
 http.interceptors.request.use(
@@ -115,7 +111,7 @@ http.interceptors.response.use(
     }
     return response;
   },
-  async (error: AxiosError<Partial<ErrorBody> | null>) => {
+  async (error: AxiosError) => {
     const sent = error.config as Sent;
     const refusal = refusalOf(error);
     logReply(

@@ -1,5 +1,5 @@
 import BlobUtil from 'react-native-blob-util';
-import { refusalIn } from '../../client/files';
+import { refusalIn } from '../../client/replies';
 import { Refusal } from '../../protocol/errors';
 import type { DownloadFile } from './sharing.types';
 
@@ -14,7 +14,7 @@ export const downloadFile: DownloadFile = async (url, token, type) => {
   if (response.info().status !== 200) {
     const body: unknown = await response.json().catch(() => null);
     response.flush();
-    throw refusalIn(body);
+    throw refusalIn(response.info().status, body);
   }
   return { uri: `file://${response.path()}`, erase: () => response.flush() };
 };

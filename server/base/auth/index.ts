@@ -2,12 +2,13 @@ import { errors } from 'oidc-provider';
 import { asPublicPage } from '../http/access';
 import type { Api } from '../http/api';
 import { HTML } from '../http/html';
+import { pagePolicy } from '../http/page';
 import { refusalFor } from '../http/refusals';
 import { errorText, signInText as t } from '../i18n';
 import type { Services } from '../services';
 import type { Accounts } from './accounts';
 import { serveOwnIssuer } from './ownIssuer';
-import { pagePolicy, problemPage } from './page';
+import { problemPage } from './page';
 import { servePasswordForm } from './passwordForm';
 import {
   APP_PATH,

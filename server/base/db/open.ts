@@ -1,7 +1,8 @@
 import { mkdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { type Dialect, Kysely, type Migration, Migrator } from 'kysely';
+import { type Dialect, Kysely } from 'kysely';
 import type { BaseConfig } from '../config';
+import { migrate, type Migrations } from './migrate';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Tables } from './tables';
@@ -9,11 +10,9 @@ import type { Tables } from './tables';
 /** The pool or a transaction. Inside a transaction use only that one: SQLite has one connection. */
 export type Db = Kysely<Tables>;
 
-type Migrations = Record<string, Migration>;
-
 export const SQLITE_FILE = 'video-desk.sqlite';
 
-type Place = Pick<BaseConfig, 'databaseUrl' | 'dataDir'>;
+export type Place = Pick<BaseConfig, 'databaseUrl' | 'dataDir'>;
 
 /** Null on PostgreSQL, and for a database in memory. */
 export function sqliteFile({ databaseUrl, dataDir }: Place): string | null {
@@ -31,19 +30,16 @@ function dialectFor(place: Place): Dialect {
   return sqliteDialect(file ?? ':memory:');
 }
 
-export async function migrate(db: Db, migrations: Migrations): Promise<void> {
-  const provider = { getMigrations: async () => migrations };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
-  if (error) {
-    throw error;
-  }
+/** The database as it is, with no migration. */
+export function connectDatabase(place: Place): Db {
+  return new Kysely<Tables>({ dialect: dialectFor(place) });
 }
 
 export async function openDatabase(
   config: Place,
   migrations: Migrations,
 ): Promise<Db> {
-  const db = new Kysely<Tables>({ dialect: dialectFor(config) });
+  const db = connectDatabase(config);
   try {
     await migrate(db, migrations);
   } catch (error) {

@@ -33,13 +33,6 @@ class ImmediateDriver extends SqliteDriver {
   }
 }
 
-/** SQLite can roll back a schema change, so a crash never leaves half a migration. */
-class TransactionalAdapter extends SqliteAdapter {
-  override get supportsTransactionalDdl(): boolean {
-    return true;
-  }
-}
-
 export function sqliteDialect(file: string): Dialect {
   const sqlite = new Sqlite(file, { timeout: 10_000 });
   if (!sqlite.memory) {
@@ -65,7 +58,7 @@ export function sqliteDialect(file: string): Dialect {
       new ImmediateDriver({
         database: { prepare, close: () => sqlite.close() },
       }),
-    createAdapter: () => new TransactionalAdapter(),
+    createAdapter: () => new SqliteAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: db => new SqliteIntrospector(db),
   };
@@ -78,10 +71,9 @@ export function lockDataDir(dataDir: string): void {
   try {
     lock.exec('begin exclusive');
   } catch (cause) {
-    throw new Error(
-      `Another server is already running on ${resolve(dataDir)}.`,
-      { cause },
-    );
+    throw new Error(`A server is already running on ${resolve(dataDir)}.`, {
+      cause,
+    });
   }
   process.on('exit', () => lock.close());
 }

@@ -5,6 +5,7 @@ import type { Services } from '../services';
 import type { Api } from './api';
 import { assertShallow } from './nesting';
 import { assertOwnOrigin } from './origin';
+import { resolveAddress } from './proxy';
 
 /** Who may call a route. `member` is any agent, customer or guest. Ownership is the route's to check. */
 export type Access = 'public' | 'member' | 'agent' | 'supervisor';
@@ -97,6 +98,10 @@ export function guardRoutes(
   api.decorateRequest('principal', null);
 
   api.addHook('onRequest', async request => {
+    // A load balancer's own health check forwards nobody.
+    if (request.routeOptions.url !== '/healthz') {
+      resolveAddress(request.raw, config);
+    }
     const writes = !['GET', 'HEAD'].includes(request.method);
     if (writes) {
       assertOwnOrigin(config.publicUrl, request.headers);

@@ -8,8 +8,10 @@ import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
 import { isErrorCode, Refusal } from '../../../protocol/errors';
 import { isDiskFull } from '../db/disk';
-import { errorBody } from '../i18n';
+import { errorBody, errorText } from '../i18n';
 import type { Api } from './api';
+import { HTML } from './html';
+import { pagePolicy, refusalPage } from './page';
 import { RATE_WINDOW_SECONDS } from './rates';
 
 z.config(z.locales.en());
@@ -69,7 +71,16 @@ export function sendRefusal(
   if (refusal.code === 'rate_limited' || refusal.code === 'busy') {
     reply.header('retry-after', RATE_WINDOW_SECONDS);
   }
-  return reply.status(refusal.status).send(errorBody(refusal));
+  if (refusal.code === 'proxy_hides_caller') {
+    request.log.error(errorText(refusal.code));
+  }
+  reply.status(refusal.status);
+  return request.headers.accept?.startsWith('text/html')
+    ? reply
+        .type(HTML)
+        .header('content-security-policy', pagePolicy)
+        .send(refusalPage(refusal))
+    : reply.send(errorBody(refusal));
 }
 
 export function answerErrors(api: Api): void {

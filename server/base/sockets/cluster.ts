@@ -1,7 +1,7 @@
 import { createAdapter } from '@socket.io/redis-adapter';
-import { Redis } from 'ioredis';
 import { serverKey } from '../db/serverKeys';
 import type { Services } from '../services';
+import { redisClient } from './redis';
 
 export type Cluster = { isConnected(): boolean; leave(): void };
 
@@ -19,13 +19,7 @@ export async function joinCluster({
   if (!config.redisUrl) {
     return { isConnected: () => true, leave: () => {} };
   }
-  const publisher = new Redis(config.redisUrl, {
-    lazyConnect: true,
-    enableOfflineQueue: false,
-    autoResendUnfulfilledCommands: false,
-    commandTimeout: 2000,
-    keepAlive: 5000,
-  });
+  const publisher = redisClient(config.redisUrl);
   const subscriber = publisher.duplicate({ commandTimeout: undefined });
   const clients = [publisher, subscriber];
   const isConnected = (): boolean =>

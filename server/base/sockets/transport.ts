@@ -3,6 +3,7 @@ import proxyAddress from '@fastify/proxy-addr';
 import { Server, type Socket } from 'socket.io';
 import type { BaseConfig } from '../config';
 import { assertOwnOrigin } from '../http/origin';
+import { resolveAddress } from '../http/proxy';
 import { RATE_WINDOW_SECONDS, type Rates } from '../http/rates';
 import type { DeskServer } from './hub';
 
@@ -91,7 +92,7 @@ export function createSocketServer(
     allowRequest(request, answer) {
       try {
         assertOwnOrigin(config.publicUrl, request.headers);
-        rates.count('sockets', addressOf(request, config));
+        rates.count('sockets', resolveAddress(request, config));
       } catch (refusal) {
         return answer(String(refusal), false);
       }

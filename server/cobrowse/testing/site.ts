@@ -7,7 +7,7 @@ import type { AddressInfo } from 'node:net';
 let certificate: { key: string; cert: string } | undefined;
 
 /** A self-signed certificate for the loopback address, made once for each process. */
-function testCertificate() {
+export function testCertificate() {
   if (!certificate) {
     const pem = execFileSync(
       'openssl',

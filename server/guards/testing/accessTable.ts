@@ -58,6 +58,7 @@ export const publicPages = [
   'GET /',
   'GET /openapi.json',
   'GET /join/:slug',
+  'GET /join/:slug/',
   'GET /button.js',
   'GET /button/call.js',
   'GET /embed/:slug',

@@ -1,6 +1,6 @@
-import { Kysely, Migrator, sql } from 'kysely';
+import { Kysely, sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
-import { migrate } from '../../base/db/open';
+import { migrate } from '../../base/db/migrate';
 import { postgresDialect } from '../../base/db/postgres';
 import { sqliteDialect } from '../../base/db/sqlite';
 import { emptyDatabase } from '../../testing/database';
@@ -11,8 +11,8 @@ async function databaseAt(name) {
   const dialect = url ? postgresDialect(url) : sqliteDialect(':memory:');
   const db = new Kysely<any>({ dialect });
   onTestFinished(() => db.destroy().then(drop));
-  const provider = { getMigrations: async () => migrations };
-  await new Migrator({ db, provider }).migrateTo(name);
+  const earlier = Object.entries(migrations).filter(([key]) => key <= name);
+  await migrate(db, Object.fromEntries(earlier));
   return db;
 }
 
