@@ -8,6 +8,7 @@ import { t } from './strings';
 import { Message } from './ui/Message';
 import { Sheet } from './ui/Sheet';
 import { PassStore } from './visit/PassStore';
+import { sayLeft } from './visit/sayLeft';
 import { VisitPage } from './visit/VisitPage';
 
 type Props = { address: Address };
@@ -19,8 +20,11 @@ export function App({ address }: Props): JSX.Element {
   const [name, setName] = useState(address.name);
 
   function startAgain(lastName = name): void {
-    if (pass) {
-      store.forget(pass);
+    const old = pass ?? passElsewhere;
+    if (old) {
+      store.forget(old);
+      // It may still hold a place or a seat, for which an agent would be rung or kept waiting.
+      void sayLeft(old);
     }
     setName(lastName);
     setPass(null);
@@ -49,9 +53,12 @@ export function App({ address }: Props): JSX.Element {
             {t('continueHere')}
           </button>
           {address.invite === null && (
-            <button class="button" onClick={() => startAgain()}>
-              {t('newCall')}
-            </button>
+            <>
+              <button class="button" onClick={() => startAgain()}>
+                {t('newCall')}
+              </button>
+              <p class="hint">{t('newCallHint')}</p>
+            </>
           )}
         </Message>
       </Sheet>

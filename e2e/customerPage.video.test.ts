@@ -305,6 +305,49 @@ test('each way out of the queue says what happened and stops a camera that was s
   await heading(page, 'Nobody was able to answer').waitFor();
 });
 
+test('Back leads from the device check to the form, a new call ends the old one, and an answer reaches another tab', async () => {
+  const ada = await server.addAgent('Ada Okafor');
+  const phone = await browser.newContext(screens.phone);
+  await call(await phone.newPage(), 'First try');
+  const page = await phone.newPage();
+  await page.addInitScript(watchPhone);
+  await page.goto(`${server.url}/join/clinic`);
+  await button(page, 'Start a new call').click();
+  await expect
+    .poll(async () => (await ada.must('GET', '/queue')).items)
+    .toEqual([]);
+
+  await page.getByLabel('Your name').fill('Second try');
+  for (const goBack of [
+    () => page.goBack(),
+    () => button(page, 'Back').click(),
+  ]) {
+    await button(page, 'Continue').click();
+    await page.getByLabel('Microphone level').waitFor();
+    await goBack();
+    expect(await page.getByLabel('Your name').inputValue()).toBe('Second try');
+    await expectMediaToEnd(page);
+  }
+  await button(page, 'Continue').click();
+  await button(page, 'Join the queue').click();
+  await heading(page, "You're next").waitFor();
+
+  // Under a test, a tab is never hidden.
+  const hide = (hidden: boolean) =>
+    page.evaluate(value => {
+      Object.defineProperty(document, 'hidden', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, hidden);
+  await hide(true);
+  await ada.connect();
+  await server.act(ada, 'PUT', '/agents/me/status', { status: 'available' });
+  await answer(ada, page);
+  await expect.poll(() => page.title()).toBe('Your call has been answered');
+  await expect.poll(() => page.evaluate('notes')).toBeGreaterThan(2);
+  await hide(false);
+  expect(await page.title()).toBe('Video call · Riverside Clinic');
+});
+
 test('a customer whose camera another app holds is told why, and is heard', async () => {
   const ada = await server.availableAgent('Ada Okafor');
   const page = await browser.newPage(screens.phone);

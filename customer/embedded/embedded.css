@@ -34,7 +34,8 @@
 
   .embedded
     :is(.masthead, .eyebrow, .lead, .actions, .call-status small, .stage-role),
-  .embedded .sheet :is(.note, .picture),
+  .embedded .sheet .picture,
+  .embedded .intro:has(.note) h1,
   .embedded .stage-tile[data-featured='false'],
   .embedded .control:not(:first-child, .danger, :has(.count)) {
     display: none !important;
@@ -46,14 +47,24 @@
 
   .embedded .sheet {
     gap: 0;
+    min-height: 0;
     padding: 40px 0 0;
   }
 
   .embedded .intro {
     flex: 1;
     justify-content: center;
-    padding: 0 8px 8px;
+    min-height: 0;
+    padding: 0 8px 4px;
+    overflow: hidden;
     text-align: center;
+  }
+
+  .embedded .intro .note {
+    padding: 0;
+    background: none;
+    font-size: 0.6875rem;
+    line-height: 1.25;
   }
 
   .embedded h1 {

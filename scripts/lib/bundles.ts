@@ -22,6 +22,8 @@ const bundles = {
   server: { part: 'server', inputs: [] },
   stage: { part: 'media', inputs: ['assets'] },
   cobrowse: { part: 'cobrowse', inputs: [] },
+  button: { part: 'button/loader', inputs: ['button'] },
+  callWindow: { part: 'button/call', inputs: ['button'] },
   customer: {
     part: 'customer',
     inputs: ['client', 'media', 'cobrowse', 'pdf', 'assets'],

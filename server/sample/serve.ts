@@ -1,8 +1,6 @@
 import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
 import type { Db } from '../base/db/open';
-import { buildSampleSite } from './site';
-
-export type SampleSite = { url: string; close(): Promise<void> };
 
 /** Lists the site in place of the last start's. Nothing else can list an http site. */
 async function listSite(db: Db, slug: string, url: string): Promise<void> {
@@ -24,15 +22,14 @@ async function listSite(db: Db, slug: string, url: string): Promise<void> {
     .execute();
 }
 
-/** Serves an organisation's sample site on this machine: at `port`, or if that is taken at any other. */
-export async function serveSampleSite(
-  db: Db,
-  { desk, slug, port }: { desk: string; slug: string; port: number },
-): Promise<SampleSite> {
-  const site = await buildSampleSite(desk, slug);
+/** Serves a site on this machine, at `port` or if that is taken at any other, and lists it. Returns its origin. */
+export async function serveListed(
+  site: FastifyInstance,
+  { db, slug, port }: { db: Db; slug: string; port: number },
+): Promise<string> {
   const host = '127.0.0.1';
   await site.listen({ host, port }).catch(() => site.listen({ host, port: 0 }));
   const url = `http://localhost:${(site.server.address() as AddressInfo).port}`;
   await listSite(db, slug, url);
-  return { url, close: () => site.close() };
+  return url;
 }

@@ -35,6 +35,7 @@ export const page = {
 
   returnTitle: 'You already have a call open',
   returnText: 'You can carry on in this window without losing your place.',
+  newCallHint: 'Starting a new call ends that one.',
   continueHere: 'Continue here',
   newCall: 'Start a new call',
 
