@@ -132,6 +132,12 @@ test('the sample shows its passwords once, and is never served beyond this machi
   const desk = await newDesk({ flags: ['--sample'] }).serve();
   const [, password] = /ada@example.com .*password: (\S+)/.exec(desk.output)!;
   expect(desk.output).toContain(`${desk.url}/join/sample`);
+  const [, site] = /Its site +(\S+)\//.exec(desk.output)!;
+  expect(await (await fetch(site)).text()).toContain(`${desk.url}/button.js`);
+  const status = await fetch(`${desk.url}/embed/sample/status`, {
+    headers: { origin: site },
+  });
+  expect(await status.json()).toEqual({ available: false });
   await desk.kill();
 
   desk.output = '';

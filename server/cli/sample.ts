@@ -2,6 +2,7 @@ import { randomPassword, storePassword } from '../base/auth/passwords';
 import type { Db } from '../base/db/open';
 import { seedSampleContent } from '../content/sample';
 import { createAgent, createOrganisation } from '../orgs/create';
+import { serveListed } from '../sample/serve';
 import { ownCommand } from './options';
 
 const MARK = 'sample';
@@ -20,6 +21,22 @@ const AGENTS = [
     skills: { Appointments: 3, Billing: 3, 'Technical support': 5 },
   },
 ] as const;
+
+/** Serves the sample's website on the port after the desk's. */
+export async function serveSite(
+  db: Db,
+  desk: string,
+  deskPort: number,
+): Promise<string> {
+  // As with the app, so that no other command waits for Fastify to load.
+  const { buildSampleSite } = await import('../sample/site');
+  const { slug } = ORG;
+  return serveListed(await buildSampleSite(desk, slug), {
+    db,
+    slug,
+    port: deskPort + 1,
+  });
+}
 
 export async function holdsSample(db: Db): Promise<boolean> {
   return Boolean(
@@ -66,6 +83,7 @@ export async function seedSample(db: Db): Promise<Map<string, string>> {
 
 export function sampleWelcome(
   publicUrl: string,
+  siteUrl: string,
   data: string,
   passwords: Map<string, string>,
 ): string {
@@ -80,6 +98,7 @@ Video Desk is running, with the sample organisation ${ORG.name}.
 
   Agents     ${publicUrl}/agent/
   Customers  ${publicUrl}/join/${ORG.slug}
+  Its site   ${siteUrl}/  (call from here to try co-browse)
 
 Sign in as:
 

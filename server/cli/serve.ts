@@ -13,7 +13,7 @@ import {
   wholeNumber,
   withDatabase,
 } from './options';
-import { holdsSample, sampleWelcome, seedSample } from './sample';
+import { holdsSample, sampleWelcome, seedSample, serveSite } from './sample';
 import { readConfig } from './settings';
 
 type ServeOptions = DataOption & { port: number; host: string; sample?: true };
@@ -114,9 +114,10 @@ async function serve(options: ServeOptions): Promise<void> {
   const features = featuresOf(config);
   if (sample) {
     // Seeded last, so that a start which fails cannot use up the one showing of the passwords.
-    console.log(
-      sampleWelcome(config.publicUrl, data, await seedSample(app.context.db)),
-    );
+    const { db } = app.context;
+    const passwords = await seedSample(db);
+    const site = await serveSite(db, config.publicUrl, options.port);
+    console.log(sampleWelcome(config.publicUrl, site, data, passwords));
     Object.entries(features).forEach(([name, state]) =>
       console.log(`${name}: ${state}`),
     );
