@@ -24,7 +24,7 @@ export function App({ address }: Props): JSX.Element {
     if (old) {
       store.forget(old);
       // It may still hold a place or a seat, for which an agent would be rung or kept waiting.
-      void sayLeft(old);
+      sayLeft(old);
     }
     setName(lastName);
     setPass(null);

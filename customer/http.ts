@@ -37,10 +37,3 @@ export async function request<Reply = void>(
   }
   return reply as Reply;
 }
-
-/** Whether the same request might succeed in a moment. */
-export function isPassing(error: unknown): boolean {
-  return (
-    error instanceof Refusal && (error.status >= 500 || error.status === 429)
-  );
-}

@@ -1,5 +1,6 @@
+import { codeOf } from '../client/refusals';
 import { translator } from '../locales/i18n';
-import { type ErrorCode, Refusal } from '../protocol/errors';
+import type { ErrorCode } from '../protocol/errors';
 
 const refusalText = translator<Record<ErrorCode, string>>('errors');
 
@@ -10,5 +11,5 @@ export function errorText(code: ErrorCode): string {
 
 /** What to tell the user of anything thrown. */
 export function explain(error: unknown): string {
-  return errorText(error instanceof Refusal ? error.code : 'internal');
+  return errorText(codeOf(error));
 }

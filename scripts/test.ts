@@ -18,6 +18,7 @@ const CHECKS: Step[] = [
     name: 'Release bundles for iOS and Android',
     command: 'tsx scripts/tablets/bundle.ts',
   },
+  { name: 'Unused files, exports and packages', command: 'knip --no-progress' },
   { name: 'Lint', command: 'npm run --silent lint' },
   ...TSCONFIGS.map(file => ({
     name: `Types: ${file}`,

@@ -1,8 +1,8 @@
 import i18next, { t } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { codeOf } from '../client/refusals';
 import { agentStrings } from '../locales/en/agent';
 import { startI18n } from '../locales/i18n';
-import { codeOf } from './utils/refusals';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,7 +1,7 @@
 import { alertCircleOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
-import { isPassing } from '../http';
+import { isTransient } from '../../client/refusals';
 import { explain } from '../i18n';
 import { t } from '../strings';
 import { Message } from '../ui/Message';
@@ -37,15 +37,15 @@ export function Fetched<Data>({
   if ('data' in result) {
     return children(result.data, reload);
   }
-  const passing = isPassing(result.error);
+  const transient = isTransient(result.error);
   return (
     <Sheet>
       <Message
         icon={alertCircleOutline}
-        title={passing ? t('cannotOpen') : refusedTitle}
+        title={transient ? t('cannotOpen') : refusedTitle}
         text={explain(result.error)}
       >
-        {passing && (
+        {transient && (
           <button class="button primary" onClick={reload}>
             {t('tryAgain')}
           </button>

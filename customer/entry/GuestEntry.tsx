@@ -1,9 +1,10 @@
 import type { JSX } from 'preact';
 import { useCallback, useState } from 'preact/hooks';
+import { isTransient } from '../../client/refusals';
 import type { VisitorPass } from '../../protocol/queue';
 import type { LinkPreview } from '../../protocol/sessions';
 import { engine } from '../engine';
-import { isPassing, request } from '../http';
+import { request } from '../http';
 import { t } from '../strings';
 import { ActionButton } from '../ui/ActionButton';
 import { Sheet } from '../ui/Sheet';
@@ -29,7 +30,7 @@ export function GuestEntry({ code, onJoined }: Props): JSX.Element {
         }),
       );
     } catch (error) {
-      if (isPassing(error)) {
+      if (isTransient(error)) {
         throw error;
       }
       engine.setPreview(false);

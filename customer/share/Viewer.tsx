@@ -7,11 +7,12 @@ import {
 import type { JSX } from 'preact';
 import { useEffect, useRef, useState } from 'preact/hooks';
 import { fetchFile } from '../../client/files';
+import { isTransient } from '../../client/refusals';
 import { type CallShare, LINK_SANDBOX } from '../../client/share';
 import { showPdf, type PdfViewer } from '../../pdf/viewer';
 import { Refusal } from '../../protocol/errors';
 import type { Framing, SharedItem } from '../../protocol/share';
-import { isPassing, request } from '../http';
+import { request } from '../http';
 import { explain } from '../i18n';
 import { Icon } from '../ui/Icon';
 import { t } from './strings';
@@ -190,7 +191,7 @@ export function Viewer({ item, share, token, onDrawn }: Props): JSX.Element {
           <Notice
             item={item}
             text={explain(error)}
-            onRetry={isPassing(error) ? () => setError(null) : undefined}
+            onRetry={isTransient(error) ? () => setError(null) : undefined}
           />
         ) : (
           <Body

@@ -1,8 +1,9 @@
 import { Connection } from '../../client/connection';
 import { applyStateEvent, emptyDeskState } from '../../client/deskState';
+import { isTransient } from '../../client/refusals';
 import { periods } from '../../protocol/limits';
 import type { VisitorPass } from '../../protocol/queue';
-import { isPassing, request } from '../http';
+import { request } from '../http';
 import { sayLeft } from './sayLeft';
 import { endingOf, isLosingSeat, type VisitState } from './state';
 
@@ -50,7 +51,7 @@ export class VisitClient {
   leave(): void {
     this.update({ ownEnding: this.state.desk.seat ? 'left' : 'left_queue' });
     // Closing first would show the others a dropped connection.
-    void sayLeft(this.pass).then(() => this.connection.close());
+    sayLeft(this.pass, () => this.connection.close());
   }
 
   /** Goes back to the queue after a failed call, or to a seat that is still held. */
@@ -60,7 +61,7 @@ export class VisitClient {
       await request('POST', `/requests/${id}/reconnect`, { token }).catch(
         (error: unknown) => {
           // After any other refusal, the snapshot tells how things stand.
-          if (isPassing(error)) {
+          if (isTransient(error)) {
             throw error;
           }
         },

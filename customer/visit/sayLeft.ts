@@ -1,19 +1,23 @@
+import { isTransient } from '../../client/refusals';
+import { resend } from '../../client/resend';
 import { periods } from '../../protocol/limits';
 import type { VisitorPass } from '../../protocol/queue';
-import { isPassing, request } from '../http';
+import { request } from '../http';
 
-const RETRY_MS = 2000;
-
-/** Ends a visit, trying again for as long as the server would keep its place. Resolves after the first try. */
+/** Ends a visit, trying again for as long as the server would keep its place. */
 export function sayLeft(
-  pass: VisitorPass,
-  until = Date.now() + periods.queuePlaceGrace,
-): Promise<void> {
-  return request('DELETE', `/requests/${pass.id}`, { token: pass.token }).catch(
-    (error: unknown) => {
-      if (isPassing(error) && Date.now() < until) {
-        setTimeout(() => sayLeft(pass, until), RETRY_MS);
-      }
-    },
-  );
+  { id, token }: VisitorPass,
+  onTried?: () => void,
+): void {
+  const until = Date.now() + periods.queuePlaceGrace;
+  resend(async () => {
+    try {
+      await request('DELETE', `/requests/${id}`, { token });
+      return 'done';
+    } catch (error) {
+      return isTransient(error) && Date.now() < until ? 'again' : 'done';
+    } finally {
+      onTried?.();
+    }
+  });
 }

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { codeOf, isTransient } from '../../client/refusals';
 import type { Me } from '../../protocol/agents';
 import { serverUrl, setBearer, setServerUrl } from '../api/client';
 import { getAuthConfig, getMe } from '../api/desk';
@@ -8,7 +9,6 @@ import { device } from '../platform/device';
 import { otherTabs } from '../platform/otherTabs';
 import { SignInError } from '../platform/SignInError';
 import { connectionLog } from '../utils/connectionLog';
-import { codeOf, isTransient } from '../utils/refusals';
 import { storage } from '../utils/storage';
 import type { AppThunk } from '.';
 import { signedOut, type SignInProblem } from './actions';

@@ -1,6 +1,6 @@
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import { codeOf } from '../../client/refusals';
 import type { ErrorCode } from '../../protocol/errors';
-import { codeOf } from '../utils/refusals';
 
 const callEndpoint: BaseQueryFn<
   () => Promise<unknown>,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { isTransient } from '../../../client/refusals';
 import { errorText } from '../../i18n';
 import { space, type Tone, tones } from '../../theme';
-import { isTransient } from '../../utils/refusals';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';

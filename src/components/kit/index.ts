@@ -1,5 +1,5 @@
 export { Badge, StatusBadge, statusLooks } from './Badge';
-export { Banner, type BannerAction, ErrorBanner } from './Banner';
+export { Banner, ErrorBanner } from './Banner';
 export { Button } from './Button';
 export {
   ConfirmDialog,
@@ -16,7 +16,7 @@ export { IconButton } from './IconButton';
 export { Labelled } from './Labelled';
 export { ListRow } from './ListRow';
 export { PagedList, type PagedQuery } from './PagedList';
-export { type Option, Picker } from './Picker';
+export { Picker } from './Picker';
 export { FormScroll, Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { Segmented } from './Segmented';

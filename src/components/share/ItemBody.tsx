@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Linking, StyleSheet } from 'react-native';
+import { isTransient } from '../../../client/refusals';
 import type { Viewable } from '../../../protocol/content';
 import { Refusal } from '../../../protocol/errors';
 import { getFile, useFramingQuery } from '../../api/content';
@@ -8,7 +9,6 @@ import { errorText } from '../../i18n';
 import { LINKS_ARE_FRAMED, LinkView } from '../../platform/LinkView';
 import { PdfView } from '../../platform/PdfView';
 import type { PdfViewProps } from '../../platform/sharing.types';
-import { isTransient } from '../../utils/refusals';
 import { Button, EmptyState, LoadFailed, Loading } from '../kit';
 
 /** An item of a call or, without a `sessionId`, of the library. */

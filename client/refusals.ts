@@ -1,0 +1,23 @@
+import { type ErrorCode, isErrorCode } from '../protocol/errors';
+
+const TRANSIENT: readonly ErrorCode[] = [
+  'unreachable',
+  'timeout',
+  'internal',
+  'rate_limited',
+  'too_many_waiting',
+  'busy',
+  'file_timeout',
+  'disk_full',
+];
+
+/** The code of a `Refusal`, or of the body that a query keeps of one. Anything else is our fault. */
+export function codeOf(error: unknown): ErrorCode {
+  const { code } = Object(error) as { code?: unknown };
+  return isErrorCode(code) ? code : 'internal';
+}
+
+/** Whether the same request may succeed later. */
+export function isTransient(error: unknown): boolean {
+  return TRANSIENT.includes(codeOf(error));
+}
