@@ -1,8 +1,12 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
 import { Kysely, sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { migrate } from '../../base/db/migrate';
 import { postgresDialect } from '../../base/db/postgres';
 import { sqliteDialect } from '../../base/db/sqlite';
+import { readParts } from '../../content/parts';
+import { ensureSkill } from '../../orgs/create';
 import { emptyDatabase } from '../../testing/database';
 import { migrations } from '.';
 
@@ -15,6 +19,56 @@ async function databaseAt(name) {
   await migrate(db, Object.fromEntries(earlier));
   return db;
 }
+
+test('uploads keep their bytes in parts, and images are marked to lose their location', async () => {
+  const db = await databaseAt('007-exclusive-indexes');
+  const bytes = randomBytes(600_000);
+  await sql`insert into organisations (id, slug, name) values ('org', 'clinic', 'Clinic')`.execute(
+    db,
+  );
+  await sql`insert into files values ('far', 'org', 'https://example.com/', null, null),
+    ('pdf', 'org', null, 'application/pdf', ${bytes}), ('photo', 'org', null, 'image/jpeg', ${bytes})`.execute(
+    db,
+  );
+
+  await migrate(db, migrations);
+
+  const digest = createHash('sha256').update(bytes).digest('hex');
+  expect(
+    await db.selectFrom('files').selectAll().orderBy('id').execute(),
+  ).toMatchObject([
+    { sourceUrl: 'https://example.com/', size: 0, unchecked: 0 },
+    { size: 600_000, digest, unchecked: 0 },
+    { size: 600_000, digest, unchecked: 1 },
+  ]);
+  expect(bytes.equals(await buffer(readParts(db, 'pdf', 0, 600_000)))).toBe(
+    true,
+  );
+});
+
+test('skills sort as a reader expects, and are still found by name', async () => {
+  const db = await databaseAt('007-exclusive-indexes');
+  const names = ['Ecole', 'Épargne', 'Ørsted', 'Tax', 'Taxation', 'Zone'];
+  await sql`insert into organisations (id, slug, name) values ('org', 'clinic', 'Clinic')`.execute(
+    db,
+  );
+  for (const name of names) {
+    await sql`insert into skills (id, "orgId", name, "nameKey") values (${name}, 'org', ${name}, ${name.toLowerCase()})`.execute(
+      db,
+    );
+  }
+
+  await migrate(db, migrations);
+
+  const skills = await db
+    .selectFrom('skills')
+    .select('name')
+    .orderBy('nameKey')
+    .execute();
+  expect(skills.map(({ name }) => name)).toEqual(names);
+  expect(await ensureSkill(db, 'org', 'ÉPARGNE')).toBe('Épargne');
+  expect(await ensureSkill(db, 'org', 'Epargne')).not.toBe('Épargne');
+});
 
 test('006 keeps each offer, skill and rank', async () => {
   const db = await databaseAt('005-cobrowse');
