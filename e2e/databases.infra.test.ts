@@ -137,7 +137,9 @@ test('rediss:// reaches a Redis whose endpoint goes by the name asked for', asyn
       pipeline(socket, connect(+redis.port, redis.hostname), socket, () => {}),
   ).listen(0, '127.0.0.1');
   await once(endpoint, 'listening');
-  onTestFinished(() => void endpoint.close());
+  onTestFinished(() => {
+    endpoint.close();
+  });
   const desk = await newDesk({
     DATABASE_URL: await newDatabase(),
     REDIS_URL: `rediss://localhost:${(endpoint.address() as AddressInfo).port}`,

@@ -10,7 +10,8 @@ last_port=65535
 
 # Two relayed callers reach each other at the host's own address, and coturn can allow
 # an address only with all of its ports. So the kernel keeps it to the relay's own.
-nft -f - <<RULES
+set_rule() {
+  nft -f - <<RULES
 table inet video_desk_relay
 delete table inet video_desk_relay
 table inet video_desk_relay {
@@ -20,6 +21,13 @@ table inet video_desk_relay {
   }
 }
 RULES
+}
+set_rule
+
+# Reloading the host's firewall can flush every rule, this one included.
+while sleep 1 && kill -0 $$; do
+  nft list table inet video_desk_relay || set_rule || kill $$
+done > /dev/null 2>&1 &
 
 # Every user of the host can read a command line, and only root this file.
 settings=$(mktemp)

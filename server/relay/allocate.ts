@@ -23,12 +23,19 @@ const TIMEOUT_MS = 5000;
 type Channel = { ask(request: Buffer): Promise<Buffer>; close(): void };
 
 function pair(first: number, second: number): Buffer {
-  return Buffer.from([first >> 8, first, second >> 8, second]);
+  const bytes = Buffer.alloc(4);
+  bytes.writeUInt16BE(first);
+  bytes.writeUInt16BE(second, 2);
+  return bytes;
 }
 
+const padded = (length: number): number => Math.ceil(length / 4) * 4;
+
 function attribute(type: number, value: Buffer): Buffer {
-  const padding = Buffer.alloc(-value.length & 3);
-  return Buffer.concat([pair(type, value.length), value, padding]);
+  return Buffer.concat(
+    [pair(type, value.length), value],
+    4 + padded(value.length),
+  );
 }
 
 function attributeIn(message: Buffer, type: number): Buffer {
@@ -37,7 +44,7 @@ function attributeIn(message: Buffer, type: number): Buffer {
     if (message.readUInt16BE(at) === type) {
       return message.subarray(at + 4, at + 4 + length);
     }
-    at += 4 + length + (-length & 3);
+    at += 4 + padded(length);
   }
   throw new Error('What answered is not a relay that asks for credentials.');
 }
