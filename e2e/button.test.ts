@@ -44,7 +44,7 @@ test('the button says when nobody is available, speaks the browser’s language,
 });
 
 test('a call can be moved, and outlives links, a POST, Back, a script and a reload', async () => {
-  const site = await startSampleSite();
+  const site = await startSampleSite({ crossSite: true });
   const ada = await server.availableAgent('Ada');
   const tab = await SiteTab.open(`${site}/?token=secret#part`, DESKTOP);
   const { page } = tab;
@@ -126,7 +126,7 @@ test('a call can be moved, and outlives links, a POST, Back, a script and a relo
   expect(tab.errors).toEqual([]);
 });
 
-test('a page that refuses frames gets the whole tab, and the wait resumes there', async () => {
+test('a page that refuses frames or breaks out of one gets the whole tab, and the wait resumes there', async () => {
   const site = await startSampleSite({ unframed: ['/prices'] });
   const ada = await server.addAgent('Ada');
   const tab = await SiteTab.open(site, screens.phone);
@@ -138,5 +138,11 @@ test('a page that refuses frames gets the whole tab, and the wait resumes there'
   await tab.page.getByRole('heading', { name: 'Prices' }).waitFor();
   const call = await tab.call();
   await call.getByText('Nobody is online for Billing').waitFor();
+
+  await tab.page.getByRole('link', { name: 'Home' }).tap();
+  const framed = await tab.showing(HOME);
+  await framed.evaluate('setTimeout(() => (top.location = location.href))');
+  await tab.page.getByRole('heading', { name: HOME }).waitFor();
+  await (await tab.call()).getByText('Nobody is online for Billing').waitFor();
   expect((await ada.must('GET', '/queue')).items).toHaveLength(1);
 });

@@ -35,7 +35,7 @@ export class CallWindow {
       element('button', { class: name }, icon(OUTLINES[name]));
     this.onMinimised = onMinimised;
     this.state = {
-      visiting: resuming,
+      visiting: false,
       live: false,
       panel: null,
       language: parameters.lang,
@@ -90,7 +90,7 @@ export class CallWindow {
   /** It opens by itself for whatever needs reading: a panel, or the ending. */
   update(change: Partial<CallState>): void {
     this.state = { ...this.state, ...change };
-    this.resize(this.small && this.state.visiting && !change.panel);
+    this.resize(this.small && change.visiting !== false && !change.panel);
   }
 
   /** Shrinks, so that the page can be seen. */
@@ -121,7 +121,7 @@ export class CallWindow {
     this.box.classList.toggle('live', live);
     this.box.classList.toggle('wide', panel === 'wide');
     // A visit is ended by its own buttons, never by closing its window.
-    tools.close.hidden = visiting;
+    tools.close.hidden = visiting || small;
     tools.minimise.hidden = !visiting || small;
     tools.enlarge.hidden = !small;
   }

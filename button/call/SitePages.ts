@@ -113,8 +113,11 @@ export class SitePages {
       this.wanted = url.href;
       return false;
     }
+    // A framed page that breaks out of its frame would otherwise be put back for ever.
+    const breaksOut = !!this.covered || url.href === this.frame?.document?.URL;
     const framed =
       this.holding &&
+      !breaksOut &&
       !this.leaving &&
       !this.refusesFrames &&
       url.origin === location.origin;

@@ -21,8 +21,10 @@ export const openCall: OpenCall = async options => {
   function hear(message: ToSite, from: MessagePort): void {
     switch (message.type) {
       case 'state':
-        callWindow.update(message.change);
-        return pages.hold(callWindow.state.visiting);
+        if (message.change.visiting !== undefined) {
+          pages.hold(message.change.visiting);
+        }
+        return callWindow.update(message.change);
       case 'keep':
         return keepPass(message.scope, slug, message.value);
       case 'alert':

@@ -5,7 +5,10 @@ import { buildSampleSite } from '../../server/sample/site';
 import { browser, server } from './fixture';
 
 /** Serves the sample site for the running test's organisation, and returns its origin. */
-export async function startSampleSite({ unframed = [] as string[] } = {}) {
+export async function startSampleSite({
+  unframed = [] as string[],
+  crossSite = false,
+} = {}) {
   const { slug } = server.org;
   const site = await buildSampleSite(server.url, slug);
   site.addHook('onSend', async ({ url }, reply) => {
@@ -14,7 +17,17 @@ export async function startSampleSite({ unframed = [] as string[] } = {}) {
     }
   });
   onTestFinished(() => site.close());
-  return serveListed(site, { db: server.db, slug, port: 0 });
+  const url = await serveListed(site, { db: server.db, slug, port: 0 });
+  if (!crossSite) {
+    return url;
+  }
+  // Ports of one host are one site to a browser, which then trusts the call's frame more.
+  const apart = url.replace('localhost', '127.0.0.1');
+  await server.db
+    .updateTable('organisations')
+    .set({ cobrowseSites: JSON.stringify([apart]) })
+    .execute();
+  return apart;
 }
 
 /** A customer's tab on a site that has the call button. */
