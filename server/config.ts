@@ -1,9 +1,12 @@
+import type { delivery } from '../locales/en/delivery';
 import type { BaseConfig } from './base/config';
 
 /** Everything that an operator can set. `server/cli/settings.ts` reads and checks it. */
 export type Config = BaseConfig & {
   /** Where the built pages are. */
   distDir: string;
+  /** The messages that carry a link, in each language but English. */
+  translations: Record<string, typeof delivery>;
   relay: { urls: string[]; secret: string } | null;
   mail: { smtpUrl: string; from: string } | null;
   cobrowse: {

@@ -18,7 +18,7 @@ import { readConfig } from './settings';
 export const DEFAULT_PORT = 3000;
 
 export type DataOption = { data: string };
-export type Settings = Omit<Config, 'distDir'>;
+export type Settings = Omit<Config, 'distDir' | 'translations'>;
 
 /** How to run this program again. In a clone, and under npm, it is not on the terminal's PATH. */
 export function ownCommand(): string {

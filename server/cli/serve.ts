@@ -1,6 +1,8 @@
 import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { type Command, Option } from 'commander';
+import type { delivery } from '../../locales/en/delivery';
+import { byLanguage } from '../../locales/languages';
 import type { App } from '../app';
 import { lockDataDir } from '../base/db/sqlite';
 import { isLoopback } from '../base/http/address';
@@ -83,6 +85,12 @@ async function serve(options: ServeOptions): Promise<void> {
       options,
     ),
     distDir: dirname(dirname(fileURLToPath(import.meta.url))),
+    translations: byLanguage(
+      import.meta.glob<typeof delivery>('../../locales/*.json', {
+        eager: true,
+        import: 'delivery',
+      }),
+    ),
   };
   const isLocal =
     isLoopback(host) && isLoopback(new URL(config.publicUrl).hostname);

@@ -154,7 +154,7 @@ function readEnvironment(variables: NodeJS.ProcessEnv): Environment {
 export function readConfig(
   variables: NodeJS.ProcessEnv,
   { data, port }: { data: string; port: number },
-): Omit<Config, 'distDir'> {
+): Omit<Config, 'distDir' | 'translations'> {
   const env = readEnvironment(variables);
   const publicUrl =
     env.PUBLIC_URL ?? new URL(`http://localhost:${port}`).origin;

@@ -185,6 +185,7 @@ describe('a link for a number', () => {
     );
     expect(JSON.parse(body)).toEqual({
       type: 'call.link',
+      language: 'en',
       organisation: 'clinic',
       to: '+442079460958',
       name: 'Zoë "Z" <b>',

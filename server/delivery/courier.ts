@@ -3,10 +3,10 @@ import type { Config } from '../config';
 import type { OrgRow } from '../schema/tables/desk';
 import { causeOf } from './cause';
 import { sendEmail } from './email';
-import type { LinkMessage } from './message';
+import { compose, type Letter, type LinkMessage } from './message';
 import { postWebhook } from './webhook';
 
-type Carrier = (message: LinkMessage) => Promise<void>;
+type Carrier = (message: Letter) => Promise<void>;
 
 /** Mail for an email address and the organisation's webhook for a number, where each is set up. */
 function carrierFor(
@@ -15,7 +15,7 @@ function carrierFor(
   address: string,
 ): Carrier | null {
   if (isEmail(address)) {
-    return mail && (message => sendEmail(mail, org, message));
+    return mail && (message => sendEmail(mail, message));
   }
   const { webhookUrl: url, webhookSecret: secret } = org;
   return url && secret
@@ -46,7 +46,7 @@ export async function deliverLink(
       code: 'NOT_SET_UP',
     });
   }
-  await carry(message).catch((error: Error) => {
+  await carry(compose(config, org.name, message)).catch((error: Error) => {
     throw Object.assign(new Error('The link was not delivered.'), {
       code: causeOf(error),
     });

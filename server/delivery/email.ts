@@ -1,8 +1,7 @@
 import { createTransport, type Transporter } from 'nodemailer';
 import { periods } from '../../protocol/limits';
 import type { Config } from '../config';
-import type { OrgRow } from '../schema/tables/desk';
-import { compose, type LinkMessage } from './message';
+import type { Letter } from './message';
 
 export function mailTransport(smtpUrl: string): Transporter {
   return createTransport({
@@ -18,14 +17,16 @@ export function mailTransport(smtpUrl: string): Transporter {
 
 export async function sendEmail(
   { smtpUrl, from }: NonNullable<Config['mail']>,
-  org: OrgRow,
-  message: LinkMessage,
+  message: Letter,
 ): Promise<void> {
   await mailTransport(smtpUrl).sendMail({
     from,
     to: { name: '', address: message.address },
-    subject: compose('subject', org.name, message),
-    text: compose('email', org.name, message),
-    headers: { 'Auto-Submitted': 'auto-generated' },
+    subject: message.subject,
+    text: message.email,
+    headers: {
+      'Auto-Submitted': 'auto-generated',
+      'Content-Language': message.language,
+    },
   });
 }

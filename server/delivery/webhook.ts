@@ -1,13 +1,13 @@
 import { createHmac } from 'node:crypto';
 import { periods } from '../../protocol/limits';
 import type { OrgRow } from '../schema/tables/desk';
-import { compose, type LinkMessage } from './message';
+import type { Letter } from './message';
 
 /** Hands a link to the organisation's own gateway, which sends it to the number. */
 export async function postWebhook(
   { url, secret }: { url: string; secret: string },
   org: OrgRow,
-  message: LinkMessage,
+  message: Letter,
 ): Promise<void> {
   const body = JSON.stringify({
     type: 'call.link',
@@ -17,7 +17,8 @@ export async function postWebhook(
     inviterName: message.inviterName,
     link: message.link,
     expiresAt: message.expiresAt,
-    text: compose('short', org.name, message),
+    language: message.language,
+    text: message.short,
   });
   const signature = createHmac('sha256', secret).update(body).digest('hex');
   const response = await fetch(url, {

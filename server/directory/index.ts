@@ -2,6 +2,7 @@ import type { Api } from '../base/http/api';
 import type { CommandTable } from '../base/sockets/commands';
 import type { Context } from '../context';
 import { contactRoutes } from './contactRoutes';
+import { languageRoutes } from './languageRoutes';
 import { rosterRoutes } from './rosterRoutes';
 import { skillRoutes } from './skillRoutes';
 
@@ -12,5 +13,6 @@ export async function serveDirectory(
 ): Promise<void> {
   contactRoutes(api, context);
   skillRoutes(api, context);
+  languageRoutes(api, context);
   rosterRoutes(api, context);
 }

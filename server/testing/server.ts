@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { translations } from '../../locales/testing/translations';
 import { distDir } from '../../scripts/lib/bundles';
 import { type App, buildApp } from '../app';
 import { randomPassword, storePassword } from '../base/auth/passwords';
@@ -58,6 +59,12 @@ export class TestServer {
       dataDir: null,
       databaseUrl: database.url,
       distDir,
+      translations: Object.fromEntries(
+        Object.entries(translations).map(([tag, { delivery }]) => [
+          tag,
+          delivery,
+        ]),
+      ),
       redisUrl: null,
       trustedProxies: ['loopback'],
       logLevel: 'error',

@@ -181,6 +181,7 @@ export const routes: Record<string, Row> = {
   'PUT /contacts/:id': [['agent'], w => at(w.contactId, contact)],
   'DELETE /contacts/:id': [['agent'], w => at(w.contactId)],
 
+  'GET /languages': [agents],
   'GET /skills': [agents],
   'POST /skills': [
     supervisors,
