@@ -1,14 +1,25 @@
 import { defineConfig } from 'vite';
 
+/** Each is one plain script, so each is a build of its own. */
+const script = (name: string): object => ({
+  consumer: 'client',
+  build: {
+    lib: {
+      entry: `${name}/main.ts`,
+      formats: ['iife'],
+      name: 'videoDesk',
+      fileName: () => `${name}.js`,
+    },
+  },
+});
+
 export default defineConfig({
   root: import.meta.dirname,
-  build: {
-    target: ['chrome100', 'safari15', 'firefox115'],
-    lib: {
-      entry: 'bridge/main.ts',
-      formats: ['iife'],
-      name: 'videoDeskBridge',
-      fileName: () => 'bridge.js',
-    },
+  build: { target: ['chrome100', 'safari15', 'firefox115'] },
+  builder: {},
+  environments: {
+    client: script('recorder'),
+    viewer: script('viewer'),
+    bridge: script('bridge'),
   },
 });

@@ -46,7 +46,8 @@ export const Input = z.intersection(
   z.object({ stream: Name, node: Count }),
   z.discriminatedUnion('kind', [
     z.object({ kind: z.literal('tap'), across: Fraction, down: Fraction }),
-    z.object({ kind: z.literal(['focus', 'blur']) }),
+    z.object({ kind: z.literal('focus') }),
+    z.object({ kind: z.literal('blur') }),
     z.object({ kind: z.literal('key'), key: text(16), shift: z.boolean() }),
     z.object({
       kind: z.literal('edit'),
@@ -148,7 +149,7 @@ export const RecorderMessage = z.discriminatedUnion('type', [
     gzip: z.boolean(),
     ...Part,
   }),
-  /** Only while leading. A `Scroll`'s or an `Anchor`'s paths are node ids. */
+  /** The leader's, or a scroll that the page or its host made while another leads. Paths are node ids. */
   z.object({ type: z.literal('move'), move: MoveSchema }),
   z.object({ type: z.literal('outcome'), outcome: Outcome }),
   /** All that the page now holds of these, whenever that changes. Tell the host. */
@@ -170,7 +171,7 @@ export type RecorderMessage = z.infer<typeof RecorderMessage>;
 export type Steering =
   /** A follower is kept at `place`. A leader starts from it. Until told, each one follows. */
   | { type: 'place'; leading: boolean; place: Place }
-  /** One move of the leader's, between two places. */
+  /** One move between two places: the leader's, or for a leader, the host's. */
   | { type: 'move'; move: Move };
 
 export type RecorderOptions = {
@@ -195,8 +196,6 @@ export type RecorderCommand =
   /** Asks for the bytes of an asset that this document has named. */
   | { type: 'fetch'; id: string }
   | Steering
-  /** Back, reload or forward in the page's own history, for a page whose addresses are not known whole. */
-  | { type: 'step'; by: -1 | 0 | 1 }
   /** Another address in the same document. */
   | { type: 'route'; url: string }
   /** For a WebView, which keeps its cookies only as long as it is not replaced. */

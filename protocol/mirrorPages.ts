@@ -1,6 +1,5 @@
 // How the recorder and the viewer get into their pages. Free of zod.
 import type { Failure } from './cobrowse';
-import type { RecorderPort } from './mirror';
 
 /** Built as `dist/cobrowse/recorder.js` and `dist/cobrowse/viewer.js`. */
 export const RECORDER_PATH = '/cobrowse/recorder.js';
@@ -9,7 +8,8 @@ export const VIEWER_PATH = '/cobrowse/viewer.js';
 /**
  * The recorder finds its own port in a WebView and in a frame of the desk's: JSON text, both ways,
  * through `ReactNativeWebView` or the parent's `postMessage`. A listed site includes the script
- * without settings. Its frame needs `allow-modals` and `allow-downloads`.
+ * without settings. Its frame needs `allow-modals` and `allow-downloads`. In the customer's own
+ * tab it uses `videoDeskTab`, and leaves links and layout alone.
  */
 export type RecorderSettings =
   | { setting: 'webview' }
@@ -30,15 +30,6 @@ export function recorderWith(
   const json = JSON.stringify(settings).replace(/</g, '\\u003c');
   return `(function(videoDeskSettings){${source}\n})(${json});true;`;
 }
-
-/**
- * In the customer's own tab, add the script to the window to be shared, and call this once for
- * each document. It leaves that page's links and layout alone. An element marked
- * `data-video-desk="ignore"`, such as the call itself, is left out of the mirror.
- */
-export type RecorderWindow = {
-  videoDeskRecorder?: (port: RecorderPort) => void;
-};
 
 /**
  * The viewer's document, for a frame or a WebView, to be served with `viewerPolicy`. It speaks

@@ -96,16 +96,20 @@ export async function buildStale(
     }
     console.error(`Building ${name}…`);
     const startedAt = new Date();
-    const { build } = await import('vite');
+    const { createBuilder } = await import('vite');
     rmSync(outDir, { recursive: true, force: true });
     // Vite reads this rather than its mode, and a test runner sets it.
     const { NODE_ENV } = process.env;
     process.env.NODE_ENV = 'production';
-    await build({
-      configFile: join(root, bundles[name].part, 'vite.config.mts'),
-      logLevel: 'warn',
-      build: { outDir, emptyOutDir: false },
-    });
+    const builder = await createBuilder(
+      {
+        configFile: join(root, bundles[name].part, 'vite.config.mts'),
+        logLevel: 'warn',
+        build: { outDir, emptyOutDir: false },
+      },
+      null,
+    );
+    await builder.buildApp();
     delete process.env.NODE_ENV;
     Object.assign(process.env, NODE_ENV && { NODE_ENV });
     if (name !== 'server') {
