@@ -1,4 +1,4 @@
-import { videocamOutline } from 'ionicons/icons';
+import { videocamOffOutline, videocamOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import type { Address } from './address';
@@ -31,6 +31,18 @@ export function App({ address }: Props): JSX.Element {
     setPassElsewhere(null);
   }
 
+  // Lockdown Mode and some apps' own browsers remove it, and the call could never connect.
+  if (typeof RTCPeerConnection === 'undefined') {
+    return (
+      <Sheet>
+        <Message
+          icon={videocamOffOutline}
+          title={t('noCallsTitle')}
+          text={t('noCallsText')}
+        />
+      </Sheet>
+    );
+  }
   if (pass) {
     return (
       <VisitPage

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { buildStale, root } from './lib/bundles';
-import { ensureChromium } from './lib/machine';
+import { ensureChromium, ensureWebKit } from './lib/machine';
 import { offline, report, runSideBySide, type Step } from './lib/steps';
 
 const TSCONFIGS = [
@@ -61,9 +61,15 @@ async function runTests(): Promise<void> {
 
 async function main(): Promise<void> {
   await ensureChromium();
+  const withWebKit = ensureWebKit();
   await buildStale();
   await Promise.all([runTests(), runSideBySide(CHECKS, { yielding: true })]);
   report();
+  if (!withWebKit) {
+    console.log(
+      'The WebKit tests were skipped. They need Linux, with webkit2gtk-driver and xvfb.',
+    );
+  }
 }
 
 void main();

@@ -61,11 +61,18 @@ export async function launchBrowser({
   return browser;
 }
 
-/** Saves a picture when SCREENSHOTS names a folder, for a person to look at. */
-export async function screenshot(page: Page, name: string) {
+/** Pictures are saved when SCREENSHOTS names a folder, for a person to look at. */
+export function screenshotPath(name: string) {
   const folder = process.env.SCREENSHOTS;
   if (folder) {
     mkdirSync(folder, { recursive: true });
-    await page.screenshot({ path: join(folder, `${name}.png`) });
+    return join(folder, `${name}.png`);
+  }
+}
+
+export async function screenshot(page: Page, name: string) {
+  const path = screenshotPath(name);
+  if (path) {
+    await page.screenshot({ path });
   }
 }

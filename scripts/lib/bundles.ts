@@ -11,11 +11,19 @@ import {
 } from 'node:fs';
 import { join, resolve, sep } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { forOldestBrowsers } from './browsers';
+import { addOldBrowserNotice } from './oldBrowserNotice';
 
 export const root = resolve(__dirname, '../..');
 export const distDir = resolve(root, process.env.VIDEO_DESK_DIST ?? 'dist');
 
-const SHARED = ['protocol', 'locales', 'package-lock.json', 'patches'];
+const SHARED = [
+  'protocol',
+  'locales',
+  'scripts/lib',
+  'package-lock.json',
+  'patches',
+];
 
 /** Each bundle's folder under `dist`, the part that holds its Vite config, and what else it is made of. */
 const bundles = {
@@ -36,6 +44,8 @@ const bundles = {
 
 export type BundleName = keyof typeof bundles;
 const bundleNames = Object.keys(bundles) as BundleName[];
+/** Each is built for the oldest browsers, and checked against them. */
+export const browserBundles = bundleNames.filter(name => name !== 'server');
 
 function sourcesOf(name: BundleName): string[] {
   const { part, inputs } = bundles[name];
@@ -43,9 +53,7 @@ function sourcesOf(name: BundleName): string[] {
 }
 
 /** Every file and folder that a page is made of. */
-export const pageSources = new Set(
-  bundleNames.filter(name => name !== 'server').flatMap(sourcesOf),
-);
+export const pageSources = new Set(browserBundles.flatMap(sourcesOf));
 
 function lastChange(path: string): number {
   const stats = statSync(path, { throwIfNoEntry: false });
@@ -105,6 +113,7 @@ export async function buildStale(
       {
         configFile: join(root, bundles[name].part, 'vite.config.mts'),
         logLevel: 'warn',
+        plugins: name === 'server' ? [] : [forOldestBrowsers()],
         build: { outDir, emptyOutDir: false },
       },
       null,
@@ -113,6 +122,7 @@ export async function buildStale(
     delete process.env.NODE_ENV;
     Object.assign(process.env, NODE_ENV && { NODE_ENV });
     if (name !== 'server') {
+      addOldBrowserNotice(outDir, builder.config.base);
       compress(outDir);
     }
     writeFileSync(stamp, '');

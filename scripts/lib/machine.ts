@@ -56,3 +56,23 @@ export async function ensureChromium(): Promise<void> {
     process.env.CHROMIUM_PATH = chromium.executablePath();
   }
 }
+
+export function hasWebKit(): boolean {
+  return ['WebKitWebDriver', 'Xvfb'].every(
+    program => spawnSync('which', [program]).status === 0,
+  );
+}
+
+/** Installs WebKitGTK on Debian, where that asks for no password. Says whether it is there. */
+export function ensureWebKit(): boolean {
+  if (isRoot || spawnSync('sudo', ['-n', 'true']).status === 0) {
+    ensurePackages([
+      'gstreamer1.0-plugins-bad',
+      'gstreamer1.0-plugins-good',
+      'libgl1-mesa-dri',
+      'webkit2gtk-driver',
+      'xvfb',
+    ]);
+  }
+  return hasWebKit();
+}
