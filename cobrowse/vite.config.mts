@@ -15,7 +15,6 @@ const script = (name: string): object => ({
 
 export default defineConfig({
   root: import.meta.dirname,
-  build: { target: ['chrome100', 'safari15', 'firefox115'] },
   builder: {},
   environments: {
     client: script('recorder'),

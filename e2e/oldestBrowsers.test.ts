@@ -15,6 +15,7 @@ import {
 /** Newer APIs whose use is safe in a way that the check cannot see, each with the reason. */
 const HARMLESS: Record<string, string> = {
   '.caretRangeFromPoint': 'Only where caretPositionFromPoint is missing',
+  '.togglePopover': 'Only on an element that has `popover`',
   'JSON.rawJSON': "pdf.js's polyfill tries it to see whether it is there",
   'JSON.isRawJSON': 'The same',
   WebTransport: 'A transport of Socket.IO that is never chosen',
