@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { translations } from '../../locales/testing/translations';
 import { distDir } from '../../scripts/lib/bundles';
 import { type App, buildApp } from '../app';
-import { randomPassword, storePassword } from '../base/auth/passwords';
+import { hashPassword, storePassword } from '../base/auth/passwords';
 import { issueScriptToken } from '../base/auth/scriptTokens';
 import type { Config } from '../config';
 import { createAgent, createOrganisation, ensureSkill } from '../orgs/create';
@@ -147,9 +147,10 @@ export class TestServer {
     return Object.assign(this.client(id, token), { email }) as TestAgent;
   }
 
-  /** Gives the agent a password, for the sign-in page. */
+  /** Gives the agent a password, for the sign-in page. Its hash is cheap to make and to check. */
   async passwordFor(agent: { id: string }) {
-    const { password, hash } = await randomPassword();
+    const password = randomUUID();
+    const hash = await hashPassword(password, { N: 2, r: 1, p: 1 });
     await storePassword(this.db, agent.id, hash);
     return password;
   }

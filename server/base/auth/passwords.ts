@@ -17,10 +17,13 @@ function derive(password: string, salt: string, cost: Cost): Promise<Buffer> {
   });
 }
 
-export async function hashPassword(password: string): Promise<string> {
+export async function hashPassword(
+  password: string,
+  cost: Cost = COST,
+): Promise<string> {
   const salt = randomBytes(16).toString('base64url');
-  const key = await derive(password, salt, COST);
-  return JSON.stringify({ ...COST, salt, key: key.toString('base64url') });
+  const key = await derive(password, salt, cost);
+  return JSON.stringify({ ...cost, salt, key: key.toString('base64url') });
 }
 
 /** Takes as long without a hash, so that the time of a reply does not show who has an account. */
