@@ -7,6 +7,7 @@ import { agentStrings } from './en/agent';
 import { button, callWindow } from './en/button';
 import customerStrings from './en/customer';
 import { delivery } from './en/delivery';
+import { problem } from './en/problem';
 import { signIn } from './en/signIn';
 import { startI18n, translator } from './i18n';
 import { matchLanguage } from './languages';
@@ -28,7 +29,7 @@ const placeholdersIn = (text: string) =>
 
 describe.each(Object.keys(translations))('%s.json', language => {
   const english = new Map(
-    flatten({ ...customerStrings, delivery, button, callWindow }),
+    flatten({ ...customerStrings, delivery, problem, button, callWindow }),
   );
   const translated = new Map(flatten(translations[language]));
 
@@ -92,7 +93,7 @@ test.each([
     { ...customerStrings, errors: {} },
     ['customer', 'client', 'media', 'src/components/cobrowse'],
   ],
-  ['the server', { signIn, delivery }, ['server']],
+  ['the server', { signIn, delivery, problem }, ['server']],
   [
     'refusals',
     { errors },

@@ -4,4 +4,5 @@ export const problem = {
   checkAddress:
     'Check that you copied all of the link, or ask whoever gave it to you for a new one.',
   failed: "This page can't be shown",
+  tryLater: 'Wait a moment, then reload it.',
 };

@@ -1,3 +1,5 @@
+import type { problem } from '../../locales/en/problem';
+
 /** The settings that any server has. */
 export type BaseConfig = {
   /** The origin that people reach this server at. */
@@ -17,6 +19,8 @@ export type BaseConfig = {
     /** Believe an email address that the provider does not mark as verified. */
     trustEmail: boolean;
   } | null;
+  /** What a browser is shown in place of a page, in languages other than English. */
+  problemTexts?: Record<string, typeof problem>;
   /** Socket commands, for each person. */
   commandsPerSecond: number;
 };

@@ -1,14 +1,12 @@
 import { createInstance } from 'i18next';
 import { errors } from '../../locales/en/errors';
-import { problem } from '../../locales/en/problem';
 import { signIn } from '../../locales/en/signIn';
 import { startI18n, translator } from '../../locales/i18n';
 import type { ErrorBody, Refusal } from '../../protocol/errors';
 
-const i18n = startI18n(createInstance(), 'en', { errors, problem, signIn });
+const i18n = startI18n(createInstance(), 'en', { errors, signIn });
 
 export const errorText = translator<typeof errors>('errors', i18n);
-export const problemText = translator<typeof problem>('problem', i18n);
 export const signInText = translator<typeof signIn>('signIn', i18n);
 
 export function errorBody({ code, detail }: Refusal): ErrorBody {

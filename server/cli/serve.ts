@@ -2,6 +2,7 @@ import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { type Command, Option } from 'commander';
 import type { delivery } from '../../locales/en/delivery';
+import type { problem } from '../../locales/en/problem';
 import { byLanguage } from '../../locales/languages';
 import type { App } from '../app';
 import { lockDataDir } from '../base/db/sqlite';
@@ -85,6 +86,12 @@ async function serve(options: ServeOptions): Promise<void> {
       options,
     ),
     distDir: dirname(dirname(fileURLToPath(import.meta.url))),
+    problemTexts: byLanguage(
+      import.meta.glob<typeof problem>('../../locales/*.json', {
+        eager: true,
+        import: 'problem',
+      }),
+    ),
     translations: byLanguage(
       import.meta.glob<typeof delivery>('../../locales/*.json', {
         eager: true,

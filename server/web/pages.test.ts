@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { translations } from '../../locales/testing/translations';
 import { startServer } from '../testing/setup';
 
 const asBrowser = {
@@ -29,4 +30,14 @@ test('a wrong address is a page for a browser, and JSON for a script', async () 
     ]);
     expect(await (await fetch(url + path)).json()).toHaveProperty('code');
   }
+});
+
+test("that page is in the browser's language", async () => {
+  const { url } = await startServer({
+    problemTexts: { ar: translations.ar.problem },
+  });
+  const headers = { accept: 'text/html', 'accept-language': 'fr, ar-EG;q=0.9' };
+  const page = await (await fetch(`${url}/nowhere`, { headers })).text();
+  expect(page).toContain('<html lang="ar" dir="rtl">');
+  expect(page).toContain('لا توجد صفحة');
 });

@@ -38,6 +38,7 @@ export function createApi(config: BaseConfig): Api {
     forceCloseConnections: true,
     frameworkErrors: sendRefusal,
   }).withTypeProvider<ZodTypeProvider>();
+  api.decorate('problemTexts', config.problemTexts);
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   return api;

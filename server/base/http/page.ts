@@ -1,7 +1,7 @@
+import i18next from 'i18next';
 import { appRedirects } from '../../../protocol/auth';
-import type { Refusal } from '../../../protocol/errors';
-import { errorText, problemText, signInText as t } from '../i18n';
-import { escapeHtml, styleHash } from './html';
+import { signInText as t } from '../i18n';
+import { styleHash } from './html';
 
 /** The workstation's own files, which its build leaves under these names. */
 const FONTS = [400, 500, 600, 700].map(
@@ -42,9 +42,9 @@ export const pagePolicy = [
 ].join('; ');
 
 /** A plain page that the server itself draws. */
-export function page(title: string, content: string): string {
+export function page(title: string, content: string, language = 'en'): string {
   return `<!doctype html>
-<html lang="en">
+<html lang="${language}" dir="${i18next.dir(language)}">
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -59,13 +59,4 @@ export function page(title: string, content: string): string {
     </main>
   </body>
 </html>`;
-}
-
-/** To a browser, an address of the API is as wrong as one that is nothing at all. */
-export function refusalPage({ status, code }: Refusal): string {
-  const [title, text] =
-    status < 500 && code !== 'rate_limited'
-      ? [problemText('missing'), problemText('checkAddress')]
-      : [problemText('failed'), errorText(code)];
-  return page(escapeHtml(title), `<p>${escapeHtml(text)}</p>`);
 }

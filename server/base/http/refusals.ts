@@ -7,12 +7,18 @@ import type {
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import * as z from 'zod/mini';
 import { isErrorCode, Refusal } from '../../../protocol/errors';
+import type { BaseConfig } from '../config';
 import { isDiskFull } from '../db/disk';
 import { errorBody, errorText } from '../i18n';
 import type { Api } from './api';
 import { HTML } from './html';
-import { pagePolicy, refusalPage } from './page';
+import { pagePolicy } from './page';
 import { RATE_WINDOW_SECONDS } from './rates';
+import { refusalPage } from './refusalPage';
+
+declare module 'fastify' {
+  interface FastifyInstance extends Pick<BaseConfig, 'problemTexts'> {}
+}
 
 z.config(z.locales.en());
 
@@ -79,7 +85,13 @@ export function sendRefusal(
     ? reply
         .type(HTML)
         .header('content-security-policy', pagePolicy)
-        .send(refusalPage(refusal))
+        .send(
+          refusalPage(
+            refusal,
+            request.server.problemTexts,
+            request.headers['accept-language'],
+          ),
+        )
     : reply.send(errorBody(refusal));
 }
 
