@@ -41,7 +41,6 @@ const Organisation = z.object({
   offerSeconds: z.number(),
   wrapUpSeconds: z.number(),
 });
-export type Organisation = z.infer<typeof Organisation>;
 
 export const WrapUp = z.object({
   sessionId: Id,
