@@ -55,7 +55,7 @@ describe.each(Object.keys(translations))('%s.json', language => {
   });
 });
 
-/** Whether the source in these folders spells a key out, or builds it in a template. */
+/** Whether the source in these folders spells a key out, builds it in a template, or reads it off `english`. */
 function usageIn(folders: string[]) {
   const source = folders
     .flatMap(folder =>
@@ -72,7 +72,7 @@ function usageIn(folders: string[]) {
     .filter(parts => /[a-z]{3}/i.test(parts.join('')))
     .map(parts => new RegExp(`^${parts.join('\\w+').replaceAll('.', '\\.')}$`));
   const isNamed = (key: string) =>
-    new RegExp(`['":]${key}['"]`).test(source) ||
+    new RegExp(`['":]${key}['"]|\\benglish\\.${key}\\b`).test(source) ||
     templates.some(template => template.test(key));
   return (key: string) => {
     const [prefix, ...rest] = key.split('.');
@@ -91,7 +91,7 @@ test.each([
   [
     'the customer’s page',
     { ...customerStrings, errors: {} },
-    ['customer', 'client', 'media', 'src/components/cobrowse'],
+    ['customer', 'client', 'media', 'scripts/lib', 'src/components/cobrowse'],
   ],
   ['the server', { signIn, delivery, problem }, ['server']],
   [
