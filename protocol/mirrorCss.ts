@@ -24,24 +24,6 @@ export const TRAITS = {
   scripting: ['enabled'],
 };
 
-const STRING = String.raw`"(?:[^"\\\n]|\\[^])*"?|'(?:[^'\\\n]|\\[^])*'?`;
-// No alternative can fail after a long scan, so time is linear whatever a site sends.
-const TOKEN = new RegExp(
-  [
-    String.raw`\/\*[^]*?(?:\*\/|$)`,
-    String.raw`(url\(\s*)(${STRING}|(?:[^)\\]|\\[^])*)\s*\)?`,
-    String.raw`(@import\s*|image-set\(\s*|\dx\s*,\s*)(${STRING})`,
-    String.raw`@namespace[^;]*`,
-    STRING,
-    String.raw`\\[^]`,
-    String.raw`\(\s*(${Object.keys(TRAITS).join(
-      '|',
-    )})\s*(?::\s*([\w-]+)\s*)?\)`,
-    String.raw`::?([a-z-]+)`,
-  ].join('|'),
-  'gi',
-);
-
 const SELECTORS = new Map([
   ...STATES.map(state => [`:${state}`, `[vd-${state}]`] as const),
   [':valid', ':is(:valid,:invalid):where(:not([vd-invalid]))'],
@@ -49,6 +31,29 @@ const SELECTORS = new Map([
   // A frame's document is drawn inside the mirror's own.
   [':root', ':is(:root,[vd-root])'],
 ]);
+
+/** Any run of characters but these, and of escapes. */
+const until = (ends: string): string =>
+  String.raw`[^${ends}\\]*(?:\\[^][^${ends}\\]*)*`;
+const STRING = `"${until('"\\n')}"?|'${until("'\\n")}'?`;
+const FEATURE = Object.keys(TRAITS).join('|');
+const PSEUDO_CLASS = [...SELECTORS.keys()].join('|');
+
+// No alternative can fail after a long scan, so time is linear whatever a site sends.
+const TOKEN = new RegExp(
+  [
+    String.raw`\/\*[^]*?(?:\*\/|$)`,
+    String.raw`(url\(\s*)(${STRING}|${until(')')})\s*\)?`,
+    String.raw`(@import\s*|image-set\(\s*|\dx\s*,\s*)(${STRING})`,
+    String.raw`@namespace[^;]*`,
+    STRING,
+    String.raw`\\[^]|::`,
+    String.raw`\(\s*(${FEATURE})\s*(?::\s*([\w-]+)\s*)?\)`,
+    // Not in a declaration, such as `animation:hover 1s;`.
+    String.raw`(?:${PSEUDO_CLASS})(?![\w-]|[^{};"[(]{0,80}[;}])`,
+  ].join('|'),
+  'gi',
+);
 
 function unquoted(token: string): string {
   return token

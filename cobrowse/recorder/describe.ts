@@ -73,6 +73,21 @@ function copyStyle(
   );
 }
 
+/** A page that offers both is drawn in the host's, whatever a viewer prefers. */
+function schemeOf(root: Element): string {
+  const meta = root.querySelector<HTMLMetaElement>(
+    'head > meta[name=color-scheme]',
+  );
+  const offered = getComputedStyle(root).colorScheme.replace(
+    'normal',
+    meta?.content ?? '',
+  );
+  const prefersDark = matchMedia('(prefers-color-scheme: dark)').matches;
+  return offered.includes('dark') && (prefersDark || !offered.includes('light'))
+    ? 'dark'
+    : 'light';
+}
+
 function childrenOf(
   parent: Node,
   { masks }: Sources,
@@ -168,7 +183,7 @@ function describeKind(
   switch (element.localName) {
     case 'html':
       props['vd-root'] = '';
-      return;
+      return addStyle(props, `color-scheme:${schemeOf(element)}`);
     case 'style':
       described.children = sheets.textOf(element as HTMLStyleElement);
       return;

@@ -126,24 +126,25 @@ export class Mirror implements Nodes {
     // A placeholder is drawn into the style, which must then start again.
     const all =
       '.placeholder' in changes
-        ? { style: props.style ?? null, ...changes }
+        ? { style: props.style ?? '', ...changes }
         : changes;
     for (const [name, value] of Object.entries(all)) {
+      if (node instanceof Element && !name.startsWith('.')) {
+        const allow = (sent?: string | null): string | null =>
+          typeof sent === 'string'
+            ? allowedValue(node, name, sent, assetBase)
+            : null;
+        const allowed = allow(value);
+        if (allowed !== null) {
+          node.setAttribute(name, allowed);
+        } else if (allow(props[name]) !== null) {
+          node.removeAttribute(name);
+        }
+      }
       if (value === null) {
         delete props[name];
       } else {
         props[name] = String(value);
-      }
-      if (node instanceof Element && !name.startsWith('.')) {
-        const allowed =
-          value === null
-            ? null
-            : allowedValue(node, name, String(value), assetBase);
-        if (allowed !== null) {
-          node.setAttribute(name, allowed);
-        } else if (name !== 'rel') {
-          node.removeAttribute(name);
-        }
       }
     }
     if (Object.keys({ ...props, ...all }).some(name => name.startsWith('.'))) {
