@@ -21,6 +21,9 @@ webKitTest('a supervisor uses every screen outside a call', async () => {
   await page.type('Password', await server.passwordFor(sam));
   await page.tap('Sign in');
   await page.shows('No one is waiting');
+  const waiting = await server.caller('Gil Amari');
+  await page.shows('Gil Amari');
+  await server.act(waiting, 'DELETE', `/requests/${waiting.id}`);
   await open('Recent', 'No calls yet');
 
   await open('Contacts', 'No contacts yet');
@@ -53,9 +56,9 @@ webKitTest('a supervisor uses every screen outside a call', async () => {
 
   // The sign-in outlives a reload. The call is only the way to Wrap-up and Call Detail.
   await page.reload();
-  const customer = await server.caller('Carmen Ruiz');
-  await page.shows('Carmen Ruiz');
   await page.tap('Available');
+  await page.shows('Calls for your skills will ring here');
+  const customer = await server.caller('Carmen Ruiz');
   await page.tap('Accept');
   await expect.poll(() => customer.state.seat).toBeTruthy();
   await page.tap('End');

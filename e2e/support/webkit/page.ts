@@ -120,7 +120,8 @@ export class WebKitPage {
     return retried(async () => {
       const control = await this.evaluate<any>(controlNamed, selector, name);
       if (!control || !(await this.evaluate(isAtRest, control))) {
-        throw new Error(`No control named "${name}" is in view and at rest`);
+        const text = await this.evaluate(() => document.body.innerText);
+        throw new Error(`No "${name}" is in view and at rest, in:\n${text}`);
       }
       await act(control);
       return control as WebElement;
