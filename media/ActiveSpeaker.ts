@@ -2,15 +2,30 @@ const SPEECH_LEVEL = 0.01;
 /** How much louder than the present speaker someone must be. */
 const MARGIN = 1.5;
 const TICKS_TO_TAKE_OVER = 3;
+/** Speech has gaps, which are no silence. */
+const TICKS_TO_FALL_SILENT = 3;
 
 /** Follows whoever talks, and is not moved by a cough or by two people talking at once. */
 export class ActiveSpeaker {
   id: string | null = null;
   private claims = new Map<string, number>();
+  private ticks = 0;
+  private readonly lastHeard = new Map<string, number>();
+
+  /** Whether someone is talking now. The active speaker stays so through silence. */
+  isTalking(id: string): boolean {
+    return (
+      this.ticks - (this.lastHeard.get(id) ?? -Infinity) < TICKS_TO_FALL_SILENT
+    );
+  }
 
   /** `levels` holds everyone's loudness over the last tick, in the order they joined. */
   tick(levels: Map<string, number>): void {
     this.keepAmong([...levels.keys()]);
+    this.ticks += 1;
+    levels.forEach(
+      (level, id) => level > SPEECH_LEVEL && this.lastHeard.set(id, this.ticks),
+    );
     const toBeat = Math.max(
       SPEECH_LEVEL,
       MARGIN * (levels.get(this.id ?? '') ?? 0),

@@ -12,7 +12,12 @@ export type Scene = MeshView &
     mode: 'idle' | 'preview' | 'ringing' | 'live';
   };
 
-const NO_MESH: MeshView = { people: [], speakerId: null, quality: 'unknown' };
+const NO_MESH: MeshView = {
+  people: [],
+  speakerId: null,
+  talkingIds: [],
+  quality: 'unknown',
+};
 
 const fingerprint = (scene: Scene): string =>
   JSON.stringify(scene, (_key, value) =>
@@ -179,6 +184,8 @@ export class MediaEngine {
         canSwitchCamera: !faults.video && cameraIds.length > 1,
         canShareDisplay: this.screen.canShareDisplay,
         screen: this.screen.source,
+        appOnShow: this.screen.mayShowPage,
+        screenFailed: this.screen.failed,
       },
     };
   }

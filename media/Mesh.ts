@@ -20,6 +20,7 @@ export type Person = {
 export type MeshView = {
   people: Person[];
   speakerId: string | null;
+  talkingIds: string[];
   quality: Quality;
 };
 
@@ -68,6 +69,9 @@ export class Mesh {
         personOf(peer, link, others[peer.id]),
       ),
       speakerId: this.speaker.id,
+      talkingIds: seated
+        .map(({ peer }) => peer.id)
+        .filter(id => this.speaker.isTalking(id)),
       quality: own,
     };
   }

@@ -32,6 +32,15 @@ describe('the active speaker', () => {
     expect(follow(...Array(6).fill([0.2, 0.25]))).toBe('aaaaaa');
   });
 
+  test('is shown talking through a gap, and not once silent', () => {
+    const speaker = new ActiveSpeaker();
+    const talking = [0, 0.2, 0, 0, 0, 0].map(level => {
+      speaker.tick(new Map([['a', level]]));
+      return speaker.isTalking('a');
+    });
+    expect(talking).toEqual([false, true, true, true, false, false]);
+  });
+
   test('passes on when the speaker leaves', () => {
     const speaker = new ActiveSpeaker();
     speaker.keepAmong(['a', 'b']);

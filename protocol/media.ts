@@ -38,6 +38,10 @@ export type MediaState = {
   canSwitchCamera: boolean;
   canShareDisplay: boolean;
   screen: ScreenSource | null;
+  /** The app itself may be in the shared screen, or is about to be. */
+  appOnShow: boolean;
+  /** The last try to share the screen was refused, cancelled or failed. */
+  screenFailed: boolean;
   /** This person's own link. The others' are on their tiles. */
   quality: Quality;
 };
@@ -52,6 +56,8 @@ export const idleMediaState: MediaState = {
   canSwitchCamera: false,
   canShareDisplay: false,
   screen: null,
+  appOnShow: false,
+  screenFailed: false,
   quality: 'unknown',
 };
 

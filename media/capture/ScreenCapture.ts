@@ -2,11 +2,19 @@ import type { ScreenSource } from '../../protocol/media';
 
 /** A canvas yields a frame only when drawn on, and a late joiner needs one. */
 const REDRAW_MS = 500;
+/** This tab cannot be chosen, now or by switching, so a shared tab is always another. */
+const DISPLAY = {
+  video: { frameRate: 15 },
+  selfBrowserSurface: 'exclude',
+  surfaceSwitching: 'exclude',
+};
 
 /** The second video track: the browser's screen capture, or pictures that a tablet pushes. */
 export class ScreenCapture {
   source: ScreenSource | null = null;
   track: MediaStreamTrack | null = null;
+  failed = false;
+  private choosing = false;
   private canvas: HTMLCanvasElement | null = null;
   private redrawTimer: ReturnType<typeof setInterval> | undefined;
   private attempt = 0;
@@ -20,6 +28,18 @@ export class ScreenCapture {
     return navigator.mediaDevices?.getDisplayMedia !== undefined;
   }
 
+  /**
+   * Any window or monitor may hold this page. It is true while the person chooses too, so that
+   * what is private is covered before the first frame.
+   */
+  get mayShowPage(): boolean {
+    return (
+      this.choosing ||
+      (this.source === 'display' &&
+        this.track?.getSettings().displaySurface !== 'browser')
+    );
+  }
+
   share(source: ScreenSource | null): void {
     this.attempt += 1;
     clearInterval(this.redrawTimer);
@@ -27,10 +47,10 @@ export class ScreenCapture {
     this.canvas = source === 'frames' ? document.createElement('canvas') : null;
     this.track = null;
     this.source = source === 'frames' ? source : null;
-    if (source === 'display') {
-      this.captureDisplay().catch((error: Error) =>
-        this.log(`screen capture failed: ${error.name}`),
-      );
+    this.failed = false;
+    this.choosing = source === 'display';
+    if (this.choosing) {
+      void this.captureDisplay();
     }
     this.onChange();
   }
@@ -61,13 +81,21 @@ export class ScreenCapture {
 
   private async captureDisplay(): Promise<void> {
     const { attempt } = this;
-    const stream = await navigator.mediaDevices.getDisplayMedia({
-      video: { frameRate: 15 },
-    });
-    if (attempt === this.attempt) {
+    const stream = await navigator.mediaDevices
+      .getDisplayMedia(DISPLAY)
+      .catch((error: Error) =>
+        this.log(`screen capture failed: ${error.name}`),
+      );
+    if (attempt !== this.attempt) {
+      stream?.getTracks().forEach(track => track.stop());
+      return;
+    }
+    this.choosing = false;
+    if (stream) {
       this.adopt(stream, 'display');
     } else {
-      stream.getTracks().forEach(track => track.stop());
+      this.failed = true;
+      this.onChange();
     }
   }
 
