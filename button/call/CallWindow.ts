@@ -93,9 +93,10 @@ export class CallWindow {
     this.resize(this.small && change.visiting !== false && !change.panel);
   }
 
-  /** Shrinks, so that the page can be seen. */
-  makeWay(): void {
-    this.resize(true);
+  /** It shrinks as sharing starts, so that the page can be seen. */
+  setShared(shared: boolean): void {
+    this.box.classList.toggle('shared', shared);
+    this.resize(this.small || shared);
   }
 
   private resize(small: boolean): void {

@@ -8,15 +8,11 @@ import type { SitePages } from './SitePages';
 type Page = Window & { videoDeskTab?: TabPort };
 type Share = { desk: string; tell(message: ToCall): void; sign: SharingSign };
 
-function command(port: TabPort | undefined, order: RecorderCommand): void {
-  port?.receive?.(JSON.stringify(order));
-}
-
 /** Joins the page that is showing to the call, from the customer's agreement until Stop. */
 export class Sharing {
   private share: Share | null = null;
-  /** Of the page that is showing, while it is shared. No other is heard. */
-  private port: TabPort | undefined;
+  /** The page that is showing, while it is shared. No other is heard. */
+  private joined: { port: TabPort; document: Document } | null = null;
   private readonly pages: SitePages;
 
   constructor(pages: SitePages) {
@@ -40,7 +36,10 @@ export class Sharing {
   }
 
   post(data: string): void {
-    this.port?.receive?.(data);
+    // A document that its frame has left can no longer run.
+    if (this.joined?.document.defaultView) {
+      this.joined.port.receive?.(data);
+    }
   }
 
   load(address: string): void {
@@ -56,9 +55,13 @@ export class Sharing {
     this.leavePage();
   }
 
+  private command(command: RecorderCommand): void {
+    this.post(JSON.stringify(command));
+  }
+
   private leavePage(): void {
-    command(this.port, { type: 'stop' });
-    this.port = undefined;
+    this.command({ type: 'stop' });
+    this.joined = null;
   }
 
   private joinPage(): void {
@@ -70,7 +73,7 @@ export class Sharing {
     if (!page.videoDeskTab) {
       const port: TabPort = {
         send: data => {
-          if (port === this.port) {
+          if (port === this.joined?.port) {
             this.share?.tell({ type: 'tab.data', data });
           }
         },
@@ -78,8 +81,8 @@ export class Sharing {
       page.videoDeskTab = port;
       addRecorder(page.document, this.share.desk);
     }
-    this.port = page.videoDeskTab;
+    this.joined = { port: page.videoDeskTab, document: page.document };
     // A page that was shared before has long since announced itself.
-    command(this.port, { type: 'ping' });
+    this.command({ type: 'ping' });
   }
 }

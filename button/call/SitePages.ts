@@ -18,6 +18,7 @@ export class SitePages {
   private frame: PageFrame | null = null;
   /** Set while the frame is showing. */
   private covered: { title: string; timer: number } | null = null;
+  /** Null until the frame has had its first page. */
   private entry: FramedEntry = null;
   /** The address last asked of the frame. */
   private wanted = '';
@@ -28,7 +29,13 @@ export class SitePages {
   constructor() {
     addEventListener('popstate', () => {
       const framed = (history.state as FramedEntry)?.videoDesk;
-      this.cover(framed?.holder === performance.timeOrigin);
+      const isOurs = framed?.holder === performance.timeOrigin;
+      if (isOurs && !this.entry) {
+        // The frame that showed it has made way for one that got no page, as for a download.
+        location.reload();
+      } else {
+        this.cover(isOurs);
+      }
     });
   }
 
@@ -80,6 +87,7 @@ export class SitePages {
     if (!this.frame || !this.covered) {
       // A new frame's first page adds no history entry, so `arrive` can add the only one.
       this.frame?.remove();
+      this.entry = null;
       this.frame = new PageFrame(
         () => this.arrive(),
         () => this.leaveFrame(),
@@ -128,8 +136,11 @@ export class SitePages {
   }
 
   private arrive(): void {
-    if (this.covered) {
-      this.changed();
+    if (this.entry) {
+      // A jump back to the first page moves the hidden frame too, which changes nothing.
+      if (this.covered) {
+        this.changed();
+      }
       return;
     }
     this.entry = {

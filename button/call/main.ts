@@ -30,7 +30,7 @@ export const openCall: OpenCall = async options => {
       case 'alert':
         return pages.alert(message.text);
       case 'tab.share':
-        callWindow.makeWay();
+        callWindow.setShared(true);
         return sharing.start(desk, toCall => from.postMessage(toCall));
       case 'tab.sign':
         return sharing.sign(message.text, callWindow.state);
@@ -39,6 +39,7 @@ export const openCall: OpenCall = async options => {
       case 'tab.load':
         return sharing.load(message.url);
       case 'tab.close':
+        callWindow.setShared(false);
         return sharing.end();
     }
   }

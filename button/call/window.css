@@ -92,6 +92,12 @@ iframe {
     translate: none;
   }
 
+  /* Under the sign of a shared page, which would cover its buttons. */
+  .window.shared:not(.small) {
+    top: 56px;
+    height: calc(100% - 56px);
+  }
+
   .window:not(.small) :is(.move, .handle) {
     display: none;
   }

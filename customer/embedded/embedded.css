@@ -2,8 +2,9 @@
   overscroll-behavior: contain;
 }
 
-/* The window's own buttons lie over the end of the masthead. */
+/* The window's own buttons lie over the end of the masthead, so it is always there. */
 .embedded .masthead {
+  display: flex !important;
   position: sticky;
   z-index: 2;
   inset-block-start: 0;
@@ -32,9 +33,10 @@
     overflow: hidden;
   }
 
-  .embedded
-    :is(.masthead, .eyebrow, .lead, .actions, .call-status small, .stage-role),
+  .embedded .frame > .masthead,
+  .embedded :is(.eyebrow, .lead, .actions, .call-status small, .stage-role),
   .embedded .sheet .picture,
+  .embedded .call-status button,
   .embedded .intro:has(.note) h1,
   .embedded .stage-tile[data-featured='false'],
   .embedded .control:not(:first-child, .danger, :has(.count)) {
