@@ -1,6 +1,16 @@
-import type { MediaState, ScreenSource, Signalling } from '../protocol/media';
+import type {
+  DeviceFault,
+  DeviceKind,
+  MediaState,
+  ScreenSource,
+  Signalling,
+} from '../protocol/media';
 import type { Room } from '../protocol/rooms';
 import { Devices } from './capture/Devices';
+import {
+  type MicrophoneHint,
+  MicrophoneWatch,
+} from './capture/MicrophoneWatch';
 import { ScreenCapture } from './capture/ScreenCapture';
 import { Mesh, type MeshOptions, type MeshView } from './Mesh';
 import type { Size, VideoSource } from './peer/messages';
@@ -9,6 +19,7 @@ import type { Size, VideoSource } from './peer/messages';
 export type Scene = MeshView &
   ReturnType<MeshOptions['capture']> & {
     state: MediaState;
+    microphoneHint: MicrophoneHint | null;
     mode: 'idle' | 'preview' | 'ringing' | 'live';
   };
 
@@ -29,6 +40,7 @@ export class MediaEngine {
   scene: Scene;
   private readonly devices: Devices;
   private readonly screen: ScreenCapture;
+  private readonly microphone = new MicrophoneWatch(() => this.publish());
   private readonly listeners = new Set<() => void>();
   private mesh: Mesh | null = null;
   private live = false;
@@ -40,6 +52,7 @@ export class MediaEngine {
   constructor(private readonly log: (line: string) => void = () => {}) {
     const onCapture = (): void => {
       this.mesh?.update();
+      this.microphone.follow(this.devices.tracks.audio, this.devices.muted);
       this.publish();
     };
     this.devices = new Devices(onCapture, log);
@@ -117,6 +130,14 @@ export class MediaEngine {
     this.devices.switchCamera();
   }
 
+  chooseDevice(kind: DeviceKind, id: string | null): void {
+    this.devices.choose(kind, id);
+  }
+
+  testMicrophone(): Promise<DeviceFault | null> {
+    return this.devices.testMicrophone();
+  }
+
   retryDevices(): void {
     this.devices.retry();
   }
@@ -168,11 +189,12 @@ export class MediaEngine {
 
   private compose(): Scene {
     const view = this.mesh?.view ?? NO_MESH;
-    const { muted, cameraOn, opening, faults, cameraIds } = this.devices;
+    const { muted, cameraOn, opening, faults, menus } = this.devices;
     return {
       ...view,
       ...this.capture(),
       mode: this.mode(),
+      microphoneHint: this.microphone.hint,
       state: {
         tiles: view.people.map(({ tile }) => tile),
         quality: view.quality,
@@ -181,7 +203,8 @@ export class MediaEngine {
         opening,
         cameraFault: faults.video,
         microphoneFault: faults.audio,
-        canSwitchCamera: !faults.video && cameraIds.length > 1,
+        devices: menus,
+        canSwitchCamera: !faults.video && menus.camera.options.length > 1,
         canShareDisplay: this.screen.canShareDisplay,
         screen: this.screen.source,
         appOnShow: this.screen.mayShowPage,

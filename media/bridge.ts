@@ -104,6 +104,12 @@ export function bridgedEngine(
         return signalling.onIce(message.ice);
       case 'switchCamera':
         return engine.switchCamera();
+      case 'chooseDevice':
+        return engine.chooseDevice(message.kind, message.id);
+      case 'testMicrophone':
+        return engine
+          .testMicrophone()
+          .then(fault => post({ type: 'microphoneTested', fault }));
       case 'shareScreen':
         return engine.shareScreen(message.source);
       case 'screenFrame':

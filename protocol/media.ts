@@ -6,6 +6,18 @@ export type Quality = 'unknown' | 'good' | 'fair' | 'poor';
 /** Why a camera or microphone did not open. `unsupported` is a page without https. */
 export type DeviceFault = 'denied' | 'missing' | 'busy' | 'unsupported';
 
+export type DeviceKind = 'microphone' | 'speaker' | 'camera';
+export type DeviceOption = { id: string; label: string };
+
+export type DeviceMenu = {
+  /** Empty until access is allowed, and where the platform offers no choice. */
+  options: DeviceOption[];
+  /** The one in use. Null is the system's default. */
+  current: string | null;
+  /** The machine is known to have none. */
+  missing: boolean;
+};
+
 /** `paused` is the system's doing, and `off` the person's. */
 export type CameraState = 'on' | 'off' | 'paused' | 'unavailable';
 
@@ -35,6 +47,7 @@ export type MediaState = {
   opening: boolean;
   cameraFault: DeviceFault | null;
   microphoneFault: DeviceFault | null;
+  devices: Record<DeviceKind, DeviceMenu>;
   canSwitchCamera: boolean;
   canShareDisplay: boolean;
   screen: ScreenSource | null;
@@ -46,6 +59,8 @@ export type MediaState = {
   quality: Quality;
 };
 
+const NO_MENU: DeviceMenu = { options: [], current: null, missing: false };
+
 export const idleMediaState: MediaState = {
   tiles: [],
   muted: false,
@@ -53,6 +68,7 @@ export const idleMediaState: MediaState = {
   opening: false,
   cameraFault: null,
   microphoneFault: null,
+  devices: { microphone: NO_MENU, speaker: NO_MENU, camera: NO_MENU },
   canSwitchCamera: false,
   canShareDisplay: false,
   screen: null,

@@ -1,4 +1,10 @@
-import type { MediaState, ScreenSource, StageLayout } from './media';
+import type {
+  DeviceFault,
+  DeviceKind,
+  MediaState,
+  ScreenSource,
+  StageLayout,
+} from './media';
 import type { IceConfig, IncomingSignal, OutgoingSignal, Room } from './rooms';
 
 /**
@@ -22,6 +28,8 @@ export type ToStage =
   | { type: 'signal'; signal: IncomingSignal }
   | { type: 'ice'; ice: IceConfig | null }
   | { type: 'switchCamera' }
+  | { type: 'chooseDevice'; kind: DeviceKind; id: string | null }
+  | { type: 'testMicrophone' }
   | { type: 'shareScreen'; source: ScreenSource | null }
   | { type: 'screenFrame'; dataUrl: string };
 
@@ -30,6 +38,7 @@ export type FromStage =
   | { type: 'ready'; version: number }
   | { type: 'state'; state: MediaState }
   | { type: 'signal'; signal: OutgoingSignal }
+  | { type: 'microphoneTested'; fault: DeviceFault | null }
   | { type: 'renewIce' }
   | { type: 'probe' }
   | { type: 'tap' }

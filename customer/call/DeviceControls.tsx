@@ -10,6 +10,7 @@ import { useMediaState } from '../../media/stage/useMediaState';
 import { engine } from '../engine';
 import { t } from '../strings';
 import { Control } from './Control';
+import { DeviceMenuButton } from './DeviceMenuButton';
 
 export function DeviceControls(): JSX.Element {
   const { muted, cameraOn, canSwitchCamera } = useMediaState(engine);
@@ -21,6 +22,7 @@ export function DeviceControls(): JSX.Element {
         tone={muted ? 'lit' : 'plain'}
         onPress={() => engine.mute(!muted)}
       />
+      <DeviceMenuButton name="microphone" />
       <Control
         icon={cameraOn ? videocam : videocamOff}
         label={t('camera')}
@@ -28,6 +30,7 @@ export function DeviceControls(): JSX.Element {
         tone={cameraOn ? 'plain' : 'lit'}
         onPress={() => engine.camera(!cameraOn)}
       />
+      <DeviceMenuButton name="camera" />
       {canSwitchCamera && cameraOn && (
         <Control
           icon={cameraReverse}

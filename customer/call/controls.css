@@ -55,3 +55,32 @@
   font-weight: 700;
   line-height: 20px;
 }
+
+.device-menu-place {
+  flex: none;
+  margin-block-start: 2px;
+  margin-inline: -12px 0;
+}
+
+.device-menu-place > .note {
+  position: fixed;
+  inset: auto 8px 8px;
+  z-index: 2;
+}
+
+/* A phone's row of controls is full, so each menu goes above its control. */
+@media (max-width: 559px) {
+  .call > .controls:has(.device-menu-place) {
+    padding-block-start: 30px;
+  }
+
+  .call .device-menu-place {
+    width: 0;
+    margin: -30px 0 0;
+  }
+
+  .call .device-menu-place > .icon-button {
+    height: 30px;
+    margin-inline-start: calc(-22px - min(7vw, 38px));
+  }
+}

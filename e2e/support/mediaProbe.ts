@@ -110,6 +110,7 @@ export function installProbe(capture: Capture | null) {
           audio &&
           (capture
             ? {
+                ...(audio as object),
                 echoCancellation: false,
                 noiseSuppression: false,
                 autoGainControl: false,

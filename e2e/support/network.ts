@@ -107,6 +107,7 @@ export class Network {
   /** A site with Chromium. */
   async addSite({
     delayMs = 0,
+    args = [],
     ...options
   }: Parameters<typeof launchBrowser>[0] & { delayMs?: number } = {}) {
     const site = await this.addMachine(delayMs);
@@ -114,7 +115,7 @@ export class Network {
       ...options,
       overLoopback: false,
       executablePath: this.wrap(site, chromiumPath()),
-      args: [`--host-resolver-rules=MAP localhost ${CORE}`],
+      args: [`--host-resolver-rules=MAP localhost ${CORE}`, ...args],
     });
     return site;
   }

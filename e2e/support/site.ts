@@ -39,6 +39,27 @@ export class Site {
     this.drop(`numgen random mod 100 lt ${percent}`);
   }
 
+  /**
+   * Loses about this share of the time, in gaps of the given lengths that begin at random. A gap
+   * takes every stream's packets, as a radio's does; losing so many packets in a row would spare speech.
+   */
+  loseInBursts(percent: number, gapsMs: number[]) {
+    const drawsPerSecond = 50;
+    const allGapsMs = gapsMs.reduce((sum, each) => sum + each);
+    const eachGapPerSecond = (1000 * percent) / (100 - percent) / allGapsMs;
+    const odds = Math.round((10_000 * eachGapPerSecond) / drawsPerSecond);
+    for (const { namespace, device } of this.ends) {
+      const starts = gapsMs.map(
+        ms => `iifname ${device} limit rate ${drawsPerSecond}/second \
+          numgen random mod 10000 lt ${odds} add @gap { iifname timeout ${ms}ms };`,
+      );
+      namespace.run(`nft 'table ip ${this.port} {
+        set gap { type ifname; flags dynamic, timeout; };
+        chain arriving { type filter hook prerouting priority 0;
+          ${starts.join(' ')} iifname @gap drop; }; }'`);
+    }
+  }
+
   throttle(kbit: number) {
     for (const { namespace, device } of this.ends) {
       namespace.run(

@@ -1,15 +1,32 @@
 import { setImmediate as settle } from 'node:timers/promises';
 import fc from 'fast-check';
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { Devices } from './Devices';
+
+beforeEach(() => {
+  const stored = new Map();
+  vi.stubGlobal('localStorage', {
+    getItem: stored.get.bind(stored),
+    setItem: stored.set.bind(stored),
+  });
+  vi.stubGlobal('HTMLMediaElement', { prototype: { setSinkId() {} } });
+});
 
 afterEach(() => {
   vi.unstubAllGlobals();
 });
 
-type Device = { kind: string; deviceId: string; facingMode?: string };
+type Device = {
+  kind: string;
+  deviceId: string;
+  facingMode?: string;
+  plays?: boolean;
+  busy?: boolean;
+};
 
 const MICROPHONE = { kind: 'audio', deviceId: 'built-in' };
+const HEADSET = { kind: 'audio', deviceId: 'headset', plays: true };
+const WEBCAM_MICROPHONE = { kind: 'audio', deviceId: 'webcam' };
 const FRONT = { kind: 'video', deviceId: 'front', facingMode: 'user' };
 const REAR = { kind: 'video', deviceId: 'rear', facingMode: 'environment' };
 
@@ -27,6 +44,9 @@ function machine(...plugged: Device[]) {
     if (!device) {
       throw new DOMException('', 'NotFoundError');
     }
+    if (device.busy) {
+      throw new DOMException('', 'NotReadableError');
+    }
     const getSettings = () => ({ ...device, groupId: device.deviceId });
     const track = {
       ...device,
@@ -39,11 +59,14 @@ function machine(...plugged: Device[]) {
   };
   const mediaDevices = Object.assign(new EventTarget(), {
     enumerateDevices: async () =>
-      plugged.map(({ kind, deviceId }) => ({
-        kind: `${kind}input`,
-        deviceId,
-        groupId: deviceId,
-      })),
+      plugged.flatMap(({ kind, deviceId, plays }) =>
+        [`${kind}input`, ...(plays ? ['audiooutput'] : [])].map(listedAs => ({
+          kind: listedAs,
+          deviceId,
+          label: deviceId.replace(/#.*/, ''),
+          groupId: deviceId,
+        })),
+      ),
     async getUserMedia(constraints: object) {
       await new Promise<void>(resolve => prompts.push(resolve));
       const opened = Object.entries(constraints).map(open);
@@ -176,3 +199,70 @@ test.each([
     }
   },
 );
+
+async function opened(...plugged: Device[]) {
+  const desk = machine(...plugged);
+  desk.devices.setActive(true);
+  await desk.allow();
+  return desk;
+}
+
+test('a choice is remembered, by its name where the id has changed, and waits while its device is away', async () => {
+  const desk = await opened(
+    MICROPHONE,
+    { ...WEBCAM_MICROPHONE, deviceId: 'webcam#1' },
+    FRONT,
+    REAR,
+  );
+  desk.devices.choose('microphone', 'webcam#1');
+  desk.devices.choose('camera', 'rear');
+  expect(await desk.allow()).toEqual(['rear', 'webcam#1']);
+
+  const nextDay = await opened(MICROPHONE, FRONT, REAR);
+  expect(await nextDay.allow()).toEqual(['built-in', 'rear']);
+  nextDay.plug(
+    MICROPHONE,
+    { ...WEBCAM_MICROPHONE, deviceId: 'webcam#2' },
+    FRONT,
+    REAR,
+  );
+  expect(await nextDay.allow()).toEqual(['rear', 'webcam#2']);
+});
+
+test('a headset is followed in and out, still muted, and a webcam’s microphone is not', async () => {
+  const desk = await opened(MICROPHONE, FRONT);
+  desk.devices.choose('microphone', 'built-in');
+  desk.devices.mute(true);
+  desk.plug(MICROPHONE, WEBCAM_MICROPHONE, FRONT);
+  expect(await desk.allow()).toEqual(['built-in', 'front']);
+  desk.plug(MICROPHONE, HEADSET, FRONT);
+  expect(await desk.allow()).toEqual(['front', 'headset']);
+  expect(desk.devices.menus.speaker.current).toBe('headset');
+  expect(desk.devices.tracks.audio?.enabled).toBe(false);
+  desk.plug(MICROPHONE, FRONT);
+  expect(await desk.allow()).toEqual(['built-in', 'front']);
+  expect(desk.devices.menus.speaker.current).toBeNull();
+});
+
+test('the system’s new default microphone is followed', async () => {
+  const desk = await opened(MICROPHONE, WEBCAM_MICROPHONE, FRONT);
+  desk.plug(WEBCAM_MICROPHONE, MICROPHONE, FRONT);
+  expect(await desk.allow()).toEqual(['front', 'webcam']);
+});
+
+test('the default stands in for a chosen device that will not open, and the menu says so', async () => {
+  const desk = await opened(MICROPHONE, { ...HEADSET, busy: true }, FRONT);
+  desk.devices.choose('microphone', 'headset');
+  expect(await desk.allow()).toEqual(['built-in', 'front']);
+  expect(desk.devices.menus.microphone.current).toBeNull();
+});
+
+test('of two cameras chosen in quick succession, the second ends up open', async () => {
+  const desk = await opened(MICROPHONE, FRONT, REAR, {
+    kind: 'video',
+    deviceId: 'usb',
+  });
+  desk.devices.choose('camera', 'rear');
+  desk.devices.choose('camera', 'usb');
+  expect(await desk.allow()).toEqual(['built-in', 'usb']);
+});

@@ -1,28 +1,29 @@
-import type { CameraState, DeviceFault } from '../../protocol/media';
+import type {
+  CameraState,
+  DeviceFault,
+  DeviceKind,
+  MediaState,
+} from '../../protocol/media';
+import { CameraChoice } from './CameraChoice';
+import { DeviceList } from './DeviceList';
+import { faultOf } from './faults';
 
 type Kind = 'audio' | 'video';
 type ByKind<Value> = Record<Kind, Value>;
 
 const KINDS: Kind[] = ['audio', 'video'];
-const MICROPHONE: MediaTrackConstraints = {
-  echoCancellation: true,
-  noiseSuppression: true,
+const NAMES = { audio: 'microphone', video: 'camera' } as const;
+const FORMATS: ByKind<MediaTrackConstraints> = {
+  audio: { echoCancellation: true, noiseSuppression: true },
+  video: { width: 1280, height: 720, frameRate: 30 },
 };
-const CAMERA: MediaTrackConstraints = {
-  width: 1280,
-  height: 720,
-  frameRate: 30,
+const DEFAULTS: ByKind<MediaTrackConstraints> = {
+  audio: {},
+  video: { facingMode: 'user' },
 };
-const FRONT_CAMERA: MediaTrackConstraints = { facingMode: 'user' };
 
-const FAULTS: Record<string, DeviceFault> = {
-  NotAllowedError: 'denied',
-  SecurityError: 'denied',
-  NotFoundError: 'missing',
-  OverconstrainedError: 'missing',
-  // Without https there is no `mediaDevices` at all.
-  TypeError: 'unsupported',
-};
+const isSame = (one: object, other: object): boolean =>
+  JSON.stringify(one) === JSON.stringify(other);
 
 /** Owns the camera and microphone: opens what is wanted, replaces what is lost, and stops the rest. */
 export class Devices {
@@ -34,18 +35,22 @@ export class Devices {
   muted = false;
   cameraOn = true;
   opening = false;
-  cameraIds: string[] = [];
   private active = false;
-  private chosenCamera = FRONT_CAMERA;
-  private defaultCameraId: string | undefined;
+  private readonly list = new DeviceList();
+  private readonly cameras = new CameraChoice(this.list);
+  /** What each open track was asked for by. */
+  private readonly sources = { ...DEFAULTS };
+  /** Chosen devices that would not open, for which the default stands in. */
+  private readonly broken = new Set<string>();
 
   constructor(
     private readonly onChange: () => void,
     private readonly log: (line: string) => void,
   ) {
     navigator.mediaDevices?.addEventListener('devicechange', () =>
-      this.followDevices(),
+      this.followPlugging(),
     );
+    void this.followDevices();
     document.addEventListener('visibilitychange', () => {
       if (!document.hidden) {
         this.reopen(
@@ -65,18 +70,25 @@ export class Devices {
     return this.tracks.video?.muted ? 'paused' : 'on';
   }
 
-  /** A rear camera, or on a desk a second one, is there to show things. */
   get showsThings(): boolean {
-    const { facingMode, deviceId } = this.tracks.video?.getSettings() ?? {};
-    return facingMode
-      ? facingMode === 'environment'
-      : !!deviceId && deviceId !== this.defaultCameraId;
+    return this.cameras.showsThings(this.tracks.video?.getSettings() ?? {});
+  }
+
+  get menus(): MediaState['devices'] {
+    const { list, tracks } = this;
+    const camera = tracks.video?.getSettings().deviceId;
+    return {
+      microphone: list.menu('microphone', this.idFor('audio')),
+      speaker: list.menu('speaker', list.wanted('speaker')),
+      camera: list.menu('camera', camera ?? this.idFor('video')),
+    };
   }
 
   setActive(active: boolean): void {
     if (active !== this.active) {
       this.active = active;
-      this.chosenCamera = FRONT_CAMERA;
+      this.cameras.reset();
+      this.broken.clear();
       this.retry();
     }
   }
@@ -95,8 +107,29 @@ export class Devices {
 
   switchCamera(): void {
     if (this.tracks.video) {
-      this.chosenCamera = this.cameraAfter(this.tracks.video.getSettings());
+      this.cameras.switchFrom(this.tracks.video.getSettings());
       this.reopen(kind => kind === 'video');
+    }
+  }
+
+  choose(kind: DeviceKind, id: string | null): void {
+    this.list.choose(kind, id);
+    this.broken.delete(id ?? '');
+    if (kind === 'camera') {
+      this.cameras.reset();
+    }
+    this.reopenMisplaced();
+    this.retry();
+  }
+
+  /** The default is tried, since it stands in for any other that fails. */
+  async testMicrophone(): Promise<DeviceFault | null> {
+    try {
+      const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
+      stream.getTracks().forEach(track => track.stop());
+      return null;
+    } catch (error) {
+      return faultOf(error as Error);
     }
   }
 
@@ -105,21 +138,15 @@ export class Devices {
     this.reopen(kind => this.faults[kind] !== null);
   }
 
-  /** A phone lists each of its lenses, where people expect only front and back. */
-  private cameraAfter({
-    facingMode,
-    deviceId = '',
-  }: MediaTrackSettings): MediaTrackConstraints {
-    if (facingMode && this.chosenCamera === FRONT_CAMERA) {
-      return {
-        facingMode: { exact: facingMode === 'user' ? 'environment' : 'user' },
-      };
-    }
-    if (facingMode && this.chosenCamera.facingMode) {
-      return FRONT_CAMERA;
-    }
-    const next = (this.cameraIds.indexOf(deviceId) + 1) % this.cameraIds.length;
-    return { deviceId: { exact: this.cameraIds[next] } };
+  private idFor(kind: Kind): string | null {
+    const id = this.list.wanted(NAMES[kind]);
+    return id && !this.broken.has(id) ? id : null;
+  }
+
+  private sourceOf(kind: Kind): MediaTrackConstraints {
+    const exact = this.idFor(kind);
+    const usual = exact ? { deviceId: { exact } } : DEFAULTS[kind];
+    return (kind === 'video' && this.cameras.constraints) || usual;
   }
 
   private wants(kind: Kind): boolean {
@@ -160,35 +187,44 @@ export class Devices {
 
   /** Asks for both at once, for a single prompt, and then apart, so that one can fail alone. */
   private async open(kinds: Kind[]): Promise<void> {
-    const constraints = {
-      audio: MICROPHONE,
-      video: { ...CAMERA, ...this.chosenCamera },
+    const asked = {
+      audio: this.sourceOf('audio'),
+      video: this.sourceOf('video'),
     };
+    // Another device may have been chosen, or the call have ended, while this one was opening.
+    const stillWanted = (kind: Kind): boolean =>
+      this.wants(kind) && isSame(asked[kind], this.sourceOf(kind));
     try {
       const stream = await navigator.mediaDevices.getUserMedia(
-        Object.fromEntries(kinds.map(kind => [kind, constraints[kind]])),
+        Object.fromEntries(
+          kinds.map(kind => [kind, { ...FORMATS[kind], ...asked[kind] }]),
+        ),
       );
-      stream.getTracks().forEach(track => this.adopt(track));
-      this.listDevices();
+      for (const track of stream.getTracks()) {
+        const kind = track.kind as Kind;
+        if (stillWanted(kind)) {
+          this.adopt(track, asked[kind]);
+        } else {
+          track.stop();
+        }
+      }
+      // A browser may name its devices only while one is open.
+      void this.followDevices();
     } catch (error) {
       for (const kind of kinds) {
-        if (kinds.length === 1) {
+        if (stillWanted(kind) && kinds.length === 1) {
           this.fail(kind, error as Error);
-        } else if (this.wants(kind)) {
+        } else if (stillWanted(kind)) {
           await this.open([kind]);
         }
       }
     }
   }
 
-  private adopt(track: MediaStreamTrack): void {
+  private adopt(track: MediaStreamTrack, source: MediaTrackConstraints): void {
     const kind = track.kind as Kind;
-    // The call may have ended while the device was opening.
-    if (!this.wants(kind)) {
-      track.stop();
-      return;
-    }
     this.tracks[kind] = track;
+    this.sources[kind] = source;
     track.enabled = kind === 'video' || !this.muted;
     track.onmute = track.onunmute = () => {
       this.log(`${kind} capture ${track.muted ? 'paused' : 'resumed'}`);
@@ -198,43 +234,51 @@ export class Devices {
       this.log(`${kind} capture ended`);
       this.reopen(each => this.tracks[each] === track);
     };
-    if (kind === 'video' && this.chosenCamera === FRONT_CAMERA) {
-      this.defaultCameraId = track.getSettings().deviceId;
+    if (kind === 'video') {
+      this.cameras.opened(track);
     }
   }
 
-  private fail(kind: Kind, { name }: Error): void {
-    this.log(`${kind} capture failed: ${name}`);
-    if (kind === 'video' && this.chosenCamera !== FRONT_CAMERA) {
-      // A laptop's camera faces the user, and its second one faces nowhere in particular.
-      const other = this.cameraIds.find(id => id !== this.defaultCameraId);
-      this.chosenCamera =
-        this.chosenCamera.facingMode && other
-          ? { deviceId: { exact: other } }
-          : FRONT_CAMERA;
-    } else if (this.wants(kind)) {
-      this.faults[kind] = FAULTS[name] ?? 'busy';
+  private fail(kind: Kind, error: Error): void {
+    this.log(`${kind} capture failed: ${error.name}`);
+    const id = this.idFor(kind);
+    if (kind === 'video' && this.cameras.constraints) {
+      this.cameras.fallBack();
+    } else if (id && faultOf(error) !== 'denied') {
+      this.broken.add(id);
+    } else {
+      this.faults[kind] = faultOf(error);
     }
   }
 
-  private async listDevices(): Promise<MediaDeviceInfo[]> {
-    const devices = await navigator.mediaDevices.enumerateDevices();
-    this.cameraIds = devices
-      .filter(({ kind }) => kind === 'videoinput')
-      .map(({ deviceId }) => deviceId);
-    this.onChange();
-    return devices;
+  /** Reopens whatever is no longer the device that it should be. */
+  private reopenMisplaced(): void {
+    this.reopen(
+      kind =>
+        this.tracks[kind] !== null &&
+        !isSame(this.sources[kind], this.sourceOf(kind)),
+    );
   }
 
-  /** Not every browser ends the track of a device that is unplugged. */
   private async followDevices(): Promise<void> {
-    const devices = await this.listDevices();
+    await this.list.refresh();
+    this.reopenMisplaced();
+  }
+
+  private async followPlugging(): Promise<void> {
+    const { list } = this;
+    const defaultBefore = list.defaultGroup('microphone');
+    this.broken.clear();
+    await this.followDevices();
+    // An open microphone stays where it is when the system moves its default.
+    const moved =
+      !this.idFor('audio') && list.defaultGroup('microphone') !== defaultBefore;
     this.reopen(kind => {
       const track = this.tracks[kind];
+      // Not every browser ends the track of a device that is unplugged.
       return track
-        ? !devices.some(
-            ({ groupId }) => groupId === track.getSettings().groupId,
-          )
+        ? !list.hasGroup(track.getSettings().groupId) ||
+            (kind === 'audio' && moved)
         : this.faults[kind] !== 'denied';
     });
   }

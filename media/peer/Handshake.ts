@@ -32,6 +32,8 @@ export class Handshake {
   private connectionId: string | null = null;
   private answeredBy: string | null = null;
   private round = 0;
+  private remote: { type: RTCSdpType; sdp: string } | null = null;
+  private repeatingSpeech = false;
 
   constructor(private readonly options: HandshakeOptions) {
     this.queue = new TaskQueue(name =>
@@ -76,6 +78,15 @@ export class Handshake {
     );
   }
 
+  /** Changes only how this side sends, so the peer need not hear of it. */
+  repeatSpeech(on: boolean): void {
+    if (on !== this.repeatingSpeech) {
+      this.repeatingSpeech = on;
+      this.options.log(on ? 'repeating speech' : 'no longer repeating speech');
+      this.queue.add(() => this.describeAgain());
+    }
+  }
+
   close(): void {
     this.queue.stop();
     this.connection.close();
@@ -94,6 +105,7 @@ export class Handshake {
       }
     };
     this.answeredBy = null;
+    this.remote = null;
     this.round = 0;
     if (this.options.offers) {
       this.connectionId = randomId();
@@ -194,10 +206,23 @@ export class Handshake {
   }
 
   private describeRemote(type: RTCSdpType, sdp: string): Promise<void> {
+    this.remote = { type, sdp };
     return this.connection.setRemoteDescription({
       type,
-      sdp: tuneRemoteSdp(sdp),
+      sdp: tuneRemoteSdp(sdp, this.repeatingSpeech),
     });
+  }
+
+  /** Replays the last round here alone, since `setParameters` accepts RED and then ignores it. */
+  private async describeAgain(): Promise<void> {
+    const { remote, connection } = this;
+    if (remote?.type === 'offer') {
+      await this.describeRemote('offer', remote.sdp);
+      await connection.setLocalDescription();
+    } else if (remote && !this.awaitingAnswer) {
+      await connection.setLocalDescription();
+      await this.describeRemote('answer', remote.sdp);
+    }
   }
 
   private isCurrent({ connection, round }: HandshakeSignal): boolean {

@@ -15,6 +15,7 @@ type Reading = {
 const WINDOW = 10;
 const SETTLING_READINGS = 4;
 const MIN_PACKETS = 30;
+const LASTING_READINGS = 3;
 const LARGE_LINES = 360;
 const THRESHOLDS = [
   { quality: 'poor', loss: 0.05, roundTripSeconds: 0.7, bitrate: 350_000 },
@@ -45,6 +46,8 @@ function read(report: RTCStatsReport): Reading {
       const resent = stats.retransmittedPacketsReceived ?? 0;
       reading.received += (stats.packetsReceived ?? 0) - resent;
       reading.lost += stats.packetsLost ?? 0;
+      // Speech that is sent again counts as never lost, so the requests for it stand in.
+      reading.lost += stats.kind === 'audio' ? stats.nackCount ?? 0 : 0;
       reading.audioEnergy += stats.totalAudioEnergy ?? 0;
       reading.audioSeconds += stats.totalSamplesDuration ?? 0;
     } else if (stats.type === 'outbound-rtp') {
@@ -67,6 +70,18 @@ export class PathMeter {
   quality: Quality = 'unknown';
   private readings: Reading[] = [];
   private settling = 0;
+
+  get roundTripMs(): number {
+    return 1000 * (this.readings.at(-1)?.roundTripSeconds ?? 0);
+  }
+
+  /** The share of packets lost lately, unless they all went in one outage. */
+  get lastingLoss(): number {
+    const losing = this.readings.filter(
+      ({ lost }, index, all) => lost > (all[index - 1]?.lost ?? lost),
+    );
+    return losing.length < LASTING_READINGS ? 0 : this.loss();
+  }
 
   /** What an outage lost says nothing of the path that follows it. */
   forget(): void {
@@ -94,15 +109,22 @@ export class PathMeter {
       seconds > 0
         ? Math.sqrt((now.audioEnergy - before.audioEnergy) / seconds)
         : 0;
-    this.quality =
-      this.settling > 0 ? 'unknown' : this.grade(this.readings[0] ?? now, now);
+    this.quality = this.settling > 0 ? 'unknown' : this.grade();
+  }
+
+  private loss(): number {
+    const [first, last] = [this.readings[0], this.readings.at(-1)];
+    if (!first || !last) {
+      return 0;
+    }
+    const lost = last.lost - first.lost;
+    const packets = lost + last.received - first.received;
+    return packets < MIN_PACKETS ? 0 : lost / packets;
   }
 
   /** Delay and bandwidth count only when bad for the last few readings, so that a blip does not show. */
-  private grade(first: Reading, last: Reading): Quality {
-    const lost = last.lost - first.lost;
-    const packets = lost + last.received - first.received;
-    const loss = packets < MIN_PACKETS ? 0 : lost / packets;
+  private grade(): Quality {
+    const loss = this.loss();
     const recent = this.readings.slice(-4);
     const crossed = THRESHOLDS.find(
       limit =>

@@ -2,6 +2,7 @@ import type { PathState, Quality } from '../../protocol/media';
 import { worst } from '../quality';
 import { diagnose, type FailureCause } from './diagnose';
 import { Handshake, type HandshakeOptions } from './Handshake';
+import { LineGrade } from './LineGrade';
 import {
   readSignal,
   type Size,
@@ -17,7 +18,7 @@ import { TICK_MS, Watchdog } from './Watchdog';
 export type Outgoing = {
   live: boolean;
   tracks: Tracks;
-  status: Omit<Status, 'wants' | 'quality'>;
+  status: Omit<Status, 'wants' | 'quality' | 'line'>;
 };
 
 export type PeerLinkOptions = Omit<
@@ -43,6 +44,7 @@ export class PeerLink {
   private readonly wants: Record<VideoSource, Size>;
   private readonly watchdog = new Watchdog();
   private readonly handshake: Handshake;
+  private readonly grade = new LineGrade();
   private meter = new PathMeter();
   private readonly channel: StatusChannel;
   private senders: Senders | null = null;
@@ -57,6 +59,7 @@ export class PeerLink {
         ...options.outgoing().status,
         wants: this.wants,
         quality: this.meter.quality,
+        line: this.grade.line,
       }),
       () => this.hear(),
     );
@@ -129,6 +132,7 @@ export class PeerLink {
       }),
     );
     if (meter.heard) {
+      this.guardSpeech();
       this.watchdog.heardTick();
       this.hear();
       if (this.handshake.awaitingAnswer) {
@@ -144,6 +148,17 @@ export class PeerLink {
   close(): void {
     this.senders?.stop();
     this.handshake.close();
+  }
+
+  /** Each side grades what it receives: it waits longer for that, and the other repeats it. */
+  private guardSpeech(): void {
+    const { grade, meter, handshake } = this;
+    grade.tick(meter.lastingLoss);
+    const [speech] = handshake.connection.getReceivers();
+    if (speech) {
+      speech.jitterBufferTarget = grade.waitMs(meter.roundTripMs);
+    }
+    handshake.repeatSpeech(this.status.line !== 'clean');
   }
 
   private recover(online: boolean): void {
@@ -244,6 +259,7 @@ export class PeerLink {
         // Video sent into an outage only piles up. Resumed, it opens with a key frame,
         // which the receiver would ask for only every 3 s.
         wants: this.path === 'reconnecting' ? NOTHING : this.status.wants,
+        line: this.status.line,
       }),
       this.options.log,
     );

@@ -5,7 +5,7 @@ import {
   type StartPhase,
   videoParameters,
 } from './encoding';
-import type { Size, VideoSource } from './messages';
+import type { Line, Size, VideoSource } from './messages';
 
 export type Tracks = Record<
   'microphone' | VideoSource,
@@ -19,9 +19,12 @@ export type Sending = {
   connected: boolean;
   status: { muted: boolean };
   wants: Record<VideoSource, Size>;
+  line: Line;
 };
 
 const PHASE_ENDS_MS = { opening: 400, held: 4000 };
+/** Some refusals pass, and some parameters a browser will never take. */
+const TRIES = 3;
 
 function shorterSide(track: MediaStreamTrack | null): number {
   const { width = 0, height = 0 } = track?.getSettings() ?? {};
@@ -31,7 +34,10 @@ function shorterSide(track: MediaStreamTrack | null): number {
 /** Keeps one connection's senders in step with what is captured and what the peer draws. */
 export class Senders {
   private readonly queue: TaskQueue;
-  private readonly applied = { microphone: '', camera: '', screen: '' };
+  private readonly applied = new Map<
+    keyof Tracks,
+    { key: string; triesLeft: number }
+  >();
   private blank: MediaStreamTrack | null = null;
   private phase: StartPhase = 'opening';
   private phaseTimers: ReturnType<typeof setTimeout>[] = [];
@@ -50,14 +56,16 @@ export class Senders {
       if (camera && !this.wanted().live) {
         await this.warmUp(camera);
       }
-      await Promise.all([
+      const changes = [
         camera && this.attach(camera, 'camera'),
         camera && this.configure(camera, 'camera'),
         microphone && this.attach(microphone, 'microphone'),
         microphone && this.configure(microphone, 'microphone'),
         screen && this.attach(screen, 'screen'),
         screen && this.configure(screen, 'screen'),
-      ]);
+      ];
+      // One that fails must not let the next update overtake the rest.
+      await Promise.allSettled(changes);
       if (camera?.track !== this.blank) {
         this.blank?.stop();
       }
@@ -65,6 +73,7 @@ export class Senders {
       if (live && connected && camera?.track) {
         this.timeStart();
       }
+      await Promise.all(changes);
     });
   }
 
@@ -100,16 +109,17 @@ export class Senders {
   }
 
   private parametersFor(source: keyof Tracks): SendParameters {
-    const { tracks, wants, live, status } = this.wanted();
+    const { tracks, wants, live, status, line } = this.wanted();
     if (source === 'microphone') {
       // A muted track is silent already. Encoding that silence for five peers still costs.
-      return { encoding: { active: !status.muted } };
+      return { encoding: { active: !status.muted, priority: 'high' } };
     }
     const wanted = videoParameters(
       source,
       wants[source],
       shorterSide(tracks[source]),
       this.phase,
+      line,
     );
     wanted.encoding.active &&= live;
     return wanted;
@@ -121,15 +131,18 @@ export class Senders {
   ): Promise<void> {
     const { encoding, ...rest } = this.parametersFor(source);
     const key = JSON.stringify([encoding, rest]);
-    if (this.wanted().tracks[source] && key !== this.applied[source]) {
-      // Noted first, so that parameters which a browser refuses are tried only once.
-      this.applied[source] = key;
+    const last = this.applied.get(source);
+    const attempt = last?.key === key ? last : { key, triesLeft: TRIES };
+    if (this.wanted().tracks[source] && attempt.triesLeft > 0) {
+      this.applied.set(source, attempt);
+      attempt.triesLeft -= 1;
       const parameters = sender.getParameters();
       await sender.setParameters({
         ...parameters,
         ...rest,
         encodings: parameters.encodings.map(each => ({ ...each, ...encoding })),
       });
+      attempt.triesLeft = 0;
     }
   }
 

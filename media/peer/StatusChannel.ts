@@ -19,6 +19,7 @@ export class StatusChannel {
       sharingScreen: false,
       wants: { camera: firstSize, screen: 'large' },
       quality: 'unknown',
+      line: 'clean',
       echoMs: null,
     };
   }

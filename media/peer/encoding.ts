@@ -1,4 +1,4 @@
-import type { Size, VideoSource } from './messages';
+import type { Line, Size, VideoSource } from './messages';
 
 /**
  * Left alone, a browser starts at 180p and takes 20 s to reach 720p. So the camera opens at
@@ -14,6 +14,8 @@ export type SendParameters = {
 type Limits = { lines: number; maxFramerate: number; maxBitrate: number };
 
 const OPENING_LINES = 180;
+/** Picture gives way to speech, in case it is what overfills the line. */
+const BAD_LINE_BITRATE = 400_000;
 const LIMITS: Record<VideoSource, Record<'large' | 'thumbnail', Limits>> = {
   camera: {
     large: { lines: 720, maxFramerate: 30, maxBitrate: 1_700_000 },
@@ -31,15 +33,18 @@ export function videoParameters(
   size: Size,
   capturedLines: number,
   phase: StartPhase,
+  line: Line,
 ): SendParameters {
-  const { lines, ...rates } =
+  const { lines, maxFramerate, maxBitrate } =
     LIMITS[source][size === 'large' ? size : 'thumbnail'];
   const isCamera = source === 'camera';
   const sentLines =
     isCamera && phase === 'opening' ? Math.min(lines, OPENING_LINES) : lines;
   return {
     encoding: {
-      ...rates,
+      maxFramerate,
+      maxBitrate:
+        line === 'bad' ? Math.min(maxBitrate, BAD_LINE_BITRATE) : maxBitrate,
       active: size !== 'hidden',
       scaleResolutionDownBy: Math.max(1, capturedLines / sentLines),
     },

@@ -4,6 +4,9 @@ import type { CameraState, Quality } from '../../protocol/media';
 export type Size = 'large' | 'thumbnail' | 'hidden';
 export type VideoSource = 'camera' | 'screen';
 
+/** How much is lost of what one side receives, which decides how speech is sent to it. */
+export type Line = 'clean' | 'lossy' | 'bad';
+
 /** One side's whole part in the handshake so far, so any signal may be lost or repeated. */
 export type HandshakeSignal = {
   /** The sender's instance, which changes when their page reloads. */
@@ -30,6 +33,7 @@ export type Status = {
   wants: Record<VideoSource, Size>;
   /** The path between the two, as the sender measures it. */
   quality: Quality;
+  line: Line;
   /** The sender's round trip to the server, measured while a path is bad. */
   echoMs: number | null;
 };
@@ -85,6 +89,7 @@ export function readStatus(json: unknown): Status | null {
         screen: readSize(data.wants.screen),
       },
       quality: oneOf<Quality>(data.quality, 'unknown', 'good', 'fair', 'poor'),
+      line: oneOf<Line>(data.line, 'clean', 'lossy', 'bad'),
       echoMs: Number.isFinite(data.echoMs) ? data.echoMs : null,
     };
   } catch {

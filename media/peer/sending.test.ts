@@ -13,7 +13,7 @@ test.each([
 ] as const)(
   'a %s drawn %s, of %i lines, when %s is scaled down by %i',
   (source, size, lines, phase, scale, preference) => {
-    expect(videoParameters(source, size, lines, phase)).toMatchObject({
+    expect(videoParameters(source, size, lines, phase, 'clean')).toMatchObject({
       encoding: { active: true, scaleResolutionDownBy: scale },
       degradationPreference: preference,
     });
@@ -22,7 +22,8 @@ test.each([
 
 test('nothing is encoded for someone who does not draw it', () => {
   expect(
-    videoParameters('camera', 'hidden', 720, 'released').encoding.active,
+    videoParameters('camera', 'hidden', 720, 'released', 'clean').encoding
+      .active,
   ).toBe(false);
 });
 
@@ -43,12 +44,30 @@ test('each section’s codecs are tuned once, with or without settings of their 
   expect(
     tuneRemoteSdp(
       [...audio, 'a=fmtp:111 useinbandfec=1', ...video, ...video].join('\r\n'),
+      false,
     ).split('\r\n'),
   ).toEqual([
     ...audio,
+    'a=rtcp-fb:111 nack',
     'a=fmtp:111 usedtx=1;useinbandfec=1',
     ...tuned,
     ...tuned,
+  ]);
+});
+
+test('speech is repeated only where the peer has RED', () => {
+  const opus = ['a=rtpmap:111 opus/48000/2', 'a=rtcp-fb:111 nack'];
+  const red = 'a=rtpmap:63 red/48000/2';
+  const tune = (...lines: string[]) =>
+    tuneRemoteSdp(lines.join('\r\n'), true).split('\r\n');
+  expect(tune('m=audio 9 RTP 111 63 9', ...opus, red)).toEqual([
+    'm=audio 9 RTP 63 111 9',
+    ...opus,
+    red,
+  ]);
+  expect(tune('m=audio 9 RTP 111 9', ...opus)).toEqual([
+    'm=audio 9 RTP 111 9',
+    ...opus,
   ]);
 });
 
@@ -92,6 +111,7 @@ test('a peer’s status can hold only known values', () => {
     sharingScreen: false,
     wants: { camera: 'hidden', screen: 'large' },
     quality: 'unknown',
+    line: 'clean',
     echoMs: null,
   });
 });

@@ -61,7 +61,12 @@ export function Notices({ scene, onRetry }: Props): VNode {
     cameraFault && t(`cameraFault.${cameraFault}`),
     microphoneFault && t(`microphoneFault.${microphoneFault}`),
   ].filter(Boolean);
-  const lines = [...connectionTroubles(scene), ...useComingsAndGoings(scene)];
+  const hint = scene.microphoneHint;
+  const lines = [
+    ...(hint ? [t(`microphoneHint.${hint}`)] : []),
+    ...connectionTroubles(scene),
+    ...useComingsAndGoings(scene),
+  ];
 
   return (
     <div class="stage-notices" role="status">

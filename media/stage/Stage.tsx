@@ -7,12 +7,12 @@ import type { VideoSource } from '../peer/messages';
 import { Icon } from './Icon';
 import { MicrophoneLevel } from './MicrophoneLevel';
 import { Notices } from './Notices';
-import { usePlayback } from './playback';
 import './layout.css';
 import './marks.css';
 import { t } from './strings';
 import { Tile } from './Tile';
 import { useScene } from './useMediaState';
+import { Voice } from './Voice';
 
 type Props = { engine: MediaEngine; layout?: StageLayout };
 type Picture = { key: string; person: Person; source: VideoSource };
@@ -38,21 +38,6 @@ function markOf({ person: { tile }, source }: Picture): string | null {
     return t(`path.${tile.path}`);
   }
   return source === 'camera' ? cameraMark(tile.camera) : null;
-}
-
-/** Sound has elements of its own, so that no change of layout interrupts it. */
-function Voice({
-  person,
-  onBlocked,
-}: {
-  person: Person;
-  onBlocked: () => void;
-}): VNode {
-  return (
-    <audio
-      ref={usePlayback<HTMLAudioElement>(person.tracks.microphone, onBlocked)}
-    />
-  );
 }
 
 /** Draws a call of one to six, or the preview before it. It fills its parent. */
@@ -151,7 +136,12 @@ export function Stage({ engine, layout = 'tiles' }: Props): VNode {
         )}
       </div>
       {people.map(person => (
-        <Voice key={person.tile.id} person={person} onBlocked={onBlocked} />
+        <Voice
+          key={person.tile.id}
+          track={person.tracks.microphone}
+          outputId={state.devices.speaker.current}
+          onBlocked={onBlocked}
+        />
       ))}
       <Notices scene={scene} onRetry={() => engine.retryDevices()} />
       {blocked && mode === 'live' && (

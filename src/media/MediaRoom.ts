@@ -1,4 +1,6 @@
 import type {
+  DeviceFault,
+  DeviceKind,
   MediaState,
   ScreenSource,
   Signalling,
@@ -31,6 +33,10 @@ export interface MediaRoom {
   mute(muted: boolean): void;
   camera(on: boolean): void;
   switchCamera(): void;
+  /** Remembered on this device. Null is the system's default. */
+  chooseDevice(kind: DeviceKind, id: string | null): void;
+  /** Opens the microphone for a moment, and says what is wrong with it, if the stage can tell. */
+  testMicrophone(): Promise<DeviceFault | null>;
   layout(layout: StageLayout): void;
   /** `display` must be asked for inside a press handler. Null stops sharing. */
   shareScreen(source: ScreenSource | null): void;

@@ -1,4 +1,6 @@
 import {
+  type DeviceFault,
+  type DeviceKind,
   idleMediaState,
   type ScreenSource,
   type Signalling,
@@ -22,6 +24,7 @@ const FRESH_DEVICES = { muted: false, cameraOn: true };
 /** Kept on the device, so that an app which restarts in mid-call comes back still muted. */
 type KeptDevices = { roomName: string; devices: typeof FRESH_DEVICES };
 const KEPT_KEY = 'callDevices';
+const TEST_PATIENCE_MS = 3000;
 
 /** `MediaRoom` over the bridge to /stage/. It remembers what was asked, for a stage that loads late or again. */
 export class StageRoom extends RoomEvents implements MediaRoom {
@@ -35,6 +38,7 @@ export class StageRoom extends RoomEvents implements MediaRoom {
   private post: ((json: string) => void) | null = null;
   private signalling: Signalling | null = null;
   private kept: KeptDevices | null = null;
+  private onTested: ((fault: DeviceFault | null) => void) | undefined;
   private stopListening: (() => void) | undefined;
 
   signalThrough(signalling: Signalling | null): void {
@@ -79,6 +83,18 @@ export class StageRoom extends RoomEvents implements MediaRoom {
 
   switchCamera(): void {
     this.send({ type: 'switchCamera' });
+  }
+
+  chooseDevice(kind: DeviceKind, id: string | null): void {
+    this.send({ type: 'chooseDevice', kind, id });
+  }
+
+  testMicrophone(): Promise<DeviceFault | null> {
+    return new Promise(resolve => {
+      this.onTested = resolve;
+      this.send({ type: 'testMicrophone' });
+      setTimeout(() => resolve(null), this.post ? TEST_PATIENCE_MS : 0);
+    });
   }
 
   layout(layout: StageLayout): void {
@@ -130,6 +146,8 @@ export class StageRoom extends RoomEvents implements MediaRoom {
         return this.update({ ...message.state, ...this.deviceWishes() });
       case 'signal':
         return this.signalling?.send(message.signal);
+      case 'microphoneTested':
+        return this.onTested?.(message.fault);
       case 'renewIce':
         this.renewIce();
         return;

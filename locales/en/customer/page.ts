@@ -61,6 +61,16 @@ export const page = {
   cameraOn: 'Turn camera on',
   switch: 'Switch',
   switchCamera: 'Switch camera',
+  devices: {
+    choose: {
+      microphone: 'Choose microphone and speaker',
+      camera: 'Choose camera',
+    },
+    microphone: 'Microphone',
+    speaker: 'Speaker',
+    camera: 'Camera',
+    default: 'System default',
+  },
   end: 'End',
   endCall: 'End call',
   elapsed: 'Call time',

@@ -51,6 +51,11 @@ export const stage = {
     busy: 'Another app is using the camera, so you will not be seen.',
     unsupported: 'The camera works only on a secure (https) page.',
   },
+  microphoneHint: {
+    talkingMuted: 'You are muted. Unmute to be heard.',
+    silent:
+      'Your microphone gives no sound. Check its switch, or choose another.',
+  },
   microphoneFault: {
     denied: 'The microphone is blocked. Allow it in your settings to be heard.',
     missing: 'No microphone was found, so you will not be heard.',

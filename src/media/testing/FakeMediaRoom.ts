@@ -1,5 +1,9 @@
 import { idleMediaState } from '../../../protocol/media';
-import type { ScreenSource, StageLayout } from '../../../protocol/media';
+import type {
+  DeviceKind,
+  ScreenSource,
+  StageLayout,
+} from '../../../protocol/media';
 import type { Room } from '../../../protocol/rooms';
 import type { MediaRoom } from '../MediaRoom';
 import { RoomEvents } from '../RoomEvents';
@@ -49,6 +53,17 @@ export class FakeMediaRoom extends RoomEvents implements MediaRoom {
 
   switchCamera() {
     this.cameraSwitches += 1;
+  }
+
+  chooseDevice(kind: DeviceKind, current: string | null) {
+    const { devices } = this.state;
+    this.update({
+      devices: { ...devices, [kind]: { ...devices[kind], current } },
+    });
+  }
+
+  async testMicrophone() {
+    return this.state.microphoneFault;
   }
 
   layout(layout: StageLayout) {
