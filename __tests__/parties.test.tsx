@@ -217,7 +217,7 @@ describe('Transfer', () => {
     expect(bodiesOf(TRANSFER)).toEqual([sent, sent]);
 
     await sessionBecomes({
-      transfer: transferToBen({ state: 'accepted' }),
+      transfer: transferToBen({ state: 'accepted', takenBy: 'ben-seat' }),
       participants: [...seated(), person('ben', 'Ben Adler', 'agent')],
     });
     await press('Complete transfer');
@@ -226,7 +226,11 @@ describe('Transfer', () => {
 
   test('offers no hand-over to a colleague who has left, or for the transfer of someone else', async () => {
     await inSession();
-    await sessionBecomes({ transfer: transferToBen({ state: 'accepted' }) });
+    // Cy joined by invitation after Ben, who took the transfer, had left.
+    await sessionBecomes({
+      transfer: transferToBen({ state: 'accepted', toAgentId: null, takenBy: 'ben-seat' }),
+      participants: [...seated(), person('cy', 'Cy Young', 'agent')],
+    });
     expect(screen.queryByText('Complete transfer')).toBeNull();
     await sessionBecomes({
       transfer: transferToBen({ state: 'accepted', fromAgentId: 'cy' }),

@@ -41,6 +41,8 @@ const RETRY_MS = { first: 200, longest: 5000, longestInCall: 500 };
 /** In a call most attempts are brief, to catch the network's return; a slow link needs the others. */
 const CONNECT_TIMEOUT_MS = { patient: 4000, brief: 1900, patientEvery: 3 };
 const PROBE_TIMEOUT_MS = 1500;
+/** In a call, so that both ends know when a connection that went silent was last there. */
+const PULSE_MS = 1000;
 
 /** The socket to the server: it reconnects with backoff, resyncs, and keeps the server's time. */
 export class Connection {
@@ -55,6 +57,8 @@ export class Connection {
   private tokenRejected = false;
   private inCall = false;
   private clockOffset = 0;
+  private heardAt = 0;
+  private pulse: ReturnType<typeof setInterval> | undefined;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(options: ConnectionOptions) {
@@ -76,6 +80,9 @@ export class Connection {
       this.refuse(reason === 'signed_out' ? 'unauthenticated' : reason),
     );
     this.socket.on('disconnect', reason => {
+      if (reason.startsWith('transport')) {
+        this.heardAt = this.now();
+      }
       this.setOnline(false);
       this.retry(reason);
     });
@@ -129,6 +136,11 @@ export class Connection {
   /** The server's clock, whatever this device's says. */
   now(): number {
     return Date.now() + this.clockOffset;
+  }
+
+  /** Now, or without a connection the time at which a call last had one. */
+  lastConnectedAt(): number {
+    return this.online ? this.now() : this.heardAt;
   }
 
   on<Name extends keyof Events>(
@@ -211,8 +223,10 @@ export class Connection {
 
   private receive(event: StateEvent): void {
     this.clockOffset = event.data.at - Date.now();
+    this.heardAt = event.data.at;
     if ('seat' in event.data || event.name === 'session.left') {
       this.inCall = 'seat' in event.data && event.data.seat !== null;
+      this.pulseInCall();
     }
     this.options.onState(event);
     if (event.name === 'snapshot') {
@@ -224,8 +238,22 @@ export class Connection {
     }
   }
 
+  private pulseInCall(): void {
+    clearInterval(this.pulse);
+    if (this.online && this.inCall) {
+      this.pulse = setInterval(
+        () =>
+          this.socket.emit('heartbeat', {}, () => {
+            this.heardAt = this.now();
+          }),
+        PULSE_MS,
+      );
+    }
+  }
+
   private setOnline(online: boolean): void {
     this.online = online;
+    this.pulseInCall();
     this.watchers.forEach(watcher => watcher(online));
   }
 

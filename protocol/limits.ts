@@ -8,6 +8,8 @@ export const limits = {
   transferNoteLength: 280,
   participants: 6,
   priority: 9,
+  /** Waiting calls from one network address that are not put behind everyone else's. */
+  placesPerAddress: 20,
   missesBeforeAway: 2,
   pageSize: 50,
   maxPageSize: 200,
@@ -16,7 +18,8 @@ export const limits = {
 /** Fixed periods, in milliseconds. Offer and wrap-up time are set per organisation. */
 export const periods = {
   offerAcknowledgement: 3 * SECOND,
-  declinedHold: 5 * SECOND,
+  declinedPause: 5 * SECOND,
+  firstConnection: 10 * SECOND,
   queueExpiry: 15 * MINUTE,
   queuePlaceGrace: 3 * MINUTE,
   seatGrace: 30 * SECOND,

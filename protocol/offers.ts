@@ -14,6 +14,8 @@ export type Offer = {
   customerName: string;
   skillName: string | null;
   channel: Channel | null;
+  /** The customer's own language, as a BCP 47 tag, if their page gave one. */
+  language: string | null;
   /** The agent who transfers, invites or calls. */
   fromName: string | null;
   note: string | null;

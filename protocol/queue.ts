@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { contentLimits } from './contentLimits';
-import { Id, Name, Time } from './fields';
+import { Id, Name, PageQuery, Time } from './fields';
 import { limits } from './limits';
 
 export const Channel = z.enum(['web', 'mobile']);
@@ -22,6 +22,11 @@ export const Topics = z.object({
 });
 export type Topics = z.infer<typeof Topics>;
 
+/** A BCP 47 tag, such as `es` or `pt-BR`. */
+const LanguageTag = z
+  .string()
+  .check(z.regex(/^[a-z]{2,3}(-[a-z0-9]{1,8}){0,4}$/i));
+
 /** Random and secret. The same request with the same key gets the same pass, so a lost reply costs nothing. */
 export const RetryKey = z.optional(z.uuidv4());
 
@@ -42,6 +47,7 @@ export const NewRequest = z.object({
   customerName: Name,
   channel: Channel,
   priority: z.optional(z.int().check(z.gte(0), z.lte(limits.priority))),
+  language: z.optional(LanguageTag),
   retryKey: RetryKey,
   pageUrl: z.optional(PageUrl),
 });
@@ -64,11 +70,19 @@ export const CallRequest = z.object({
   /** When this wait began, which a transfer or Reconnect starts afresh; null once it is over. */
   queuedAt: z.nullable(Time),
   state: RequestState,
+  /** The caller keeps their place, but is not offered until they are back. */
+  disconnected: z.boolean(),
   /** The agent being rung, and once connected the one who has the call. */
   offeredAgentId: z.nullable(Id),
   offerExpiresAt: z.nullable(Time),
 });
 export type CallRequest = z.infer<typeof CallRequest>;
+
+/** GET /queue. A supervisor may ask for every skill's calls. */
+export const QueueQuery = z.extend(PageQuery, {
+  scope: z.optional(z.enum(['mine', 'organisation'])),
+});
+export type QueueQuery = z.infer<typeof QueueQuery>;
 
 export const SkillCounts = z.object({
   skillId: Id,

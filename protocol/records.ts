@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { freeText, Id, PageQuery, Time } from './fields';
 import { limits } from './limits';
-import { Direction } from './sessions';
+import { AnswerState, Departure, Direction, ParticipantKind } from './sessions';
 
 export const Outcome = z.enum(
   ['resolved', 'followup', 'escalated', 'dropped'],
@@ -48,3 +48,32 @@ export type CallsQuery = z.infer<typeof CallsQuery>;
 
 /** GET /callrecords/{sessionId}. Only a supervisor may name another agent. */
 export const RecordQuery = z.object({ agentId: z.optional(Id) });
+
+/** GET /sessions/{id}/story */
+export const CallStory = z.object({
+  /** In the order they joined. Someone who came back is listed for each seat. */
+  participants: z.array(
+    z.object({
+      id: Id,
+      kind: ParticipantKind,
+      displayName: z.string(),
+      joinedAt: Time,
+      leftAt: z.nullable(Time),
+      departure: z.nullable(Departure),
+    }),
+  ),
+  transfers: z.array(
+    z.object({
+      id: Id,
+      fromName: z.string(),
+      /** The agent or the skill that it was sent to. */
+      toName: z.string(),
+      takenByName: z.nullable(z.string()),
+      warm: z.boolean(),
+      state: AnswerState,
+      note: z.nullable(z.string()),
+      createdAt: Time,
+    }),
+  ),
+});
+export type CallStory = z.infer<typeof CallStory>;

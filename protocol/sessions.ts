@@ -13,8 +13,10 @@ export const Participant = z.object({
   /** The agent's or the contact's id. Customers and guests are not shown it. */
   refId: z.nullable(Id),
   displayName: z.string(),
+  /** A customer's own language, as a BCP 47 tag, if their page gave one. */
+  language: z.nullable(z.string()),
   joinedAt: Time,
-  /** False while the seat is held for someone whose connection dropped. */
+  /** False while the seat is kept for someone whose connection dropped. */
   connected: z.boolean(),
 });
 export type Participant = z.infer<typeof Participant>;
@@ -28,14 +30,15 @@ export const Departure = z.enum([
 ]);
 export type Departure = z.infer<typeof Departure>;
 
-export const AskState = z.enum([
+/** Where a transfer or an invitation stands. */
+export const AnswerState = z.enum([
   'pending',
   'accepted',
   'declined',
   'expired',
   'cancelled',
 ]);
-export type AskState = z.infer<typeof AskState>;
+export type AnswerState = z.infer<typeof AnswerState>;
 
 /** Whether a link reached its address; `manual` leaves it to the agent to pass on. */
 export const Delivery = z.enum(['sending', 'sent', 'failed', 'manual']);
@@ -46,7 +49,7 @@ export const Invitation = z.object({
   displayName: z.string(),
   /** The colleague who is rung; null for a link. */
   agentId: z.nullable(Id),
-  state: AskState,
+  state: AnswerState,
   expiresAt: z.nullable(Time),
   link: z.nullable(z.string()),
   delivery: z.nullable(Delivery),
@@ -62,7 +65,9 @@ export const Transfer = z.object({
   /** The target agent's or skill's name. */
   toName: z.string(),
   warm: z.boolean(),
-  state: AskState,
+  state: AnswerState,
+  /** The participant who accepted it. */
+  takenBy: z.nullable(Id),
   createdAt: Time,
   expiresAt: z.nullable(Time),
 });
@@ -88,7 +93,7 @@ export const Session = z.object({
   skillName: z.nullable(z.string()),
   /** Those seated now, in the order they joined. */
   participants: z.array(Participant),
-  /** Seats taken or held for a pending invitation or transfer. */
+  /** Seats taken, or kept for a pending invitation or transfer. */
   seatsTaken: z.number(),
   /** Empty for customers and guests. */
   invitations: z.array(Invitation),
@@ -99,8 +104,13 @@ export type Session = z.infer<typeof Session>;
 
 /** POST /sessions/{id}/leave; a client that gave up reconnecting says so. */
 export const Leave = z.nullish(
-  z.object({ reason: z.optional(z.literal('connection_lost')) }),
+  z.object({
+    reason: z.optional(z.literal('connection_lost')),
+    /** When the talk ended, for a request that could not be sent then. */
+    leftAt: z.optional(z.int()),
+  }),
 );
+export type Leave = z.infer<typeof Leave>;
 
 /** POST /sessions/{id}/transfer */
 export const NewTransfer = z

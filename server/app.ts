@@ -2,7 +2,6 @@ import { agentAccounts } from './accounts/agentAccounts';
 import { identify } from './accounts/identify';
 import { authRoutes } from './accounts/routes';
 import { sweepSignIns } from './accounts/sweep';
-import { agentRoutes } from './agents/routes';
 import { serveAuth } from './base/auth';
 import { type Clock, systemClock } from './base/clock';
 import { openDatabase } from './base/db/open';
@@ -21,22 +20,28 @@ import { joinCluster } from './base/sockets/cluster';
 import { CommandTable } from './base/sockets/commands';
 import { Hub } from './base/sockets/hub';
 import { createSocketServer } from './base/sockets/transport';
+import { callerRoutes } from './callers/routes';
 import { serveCobrowse } from './cobrowse';
 import type { Config } from './config';
+import { signallingCommands } from './connections/signalling';
+import { serveSockets } from './connections/sockets';
 import { serveContent } from './content';
 import type { Context } from './context';
 import { Desk } from './desk/desk';
 import { keepTime } from './desk/timekeeper';
 import { serveDirectory } from './directory';
+import { invitationRoutes } from './invitations/routes';
 import { offerRoutes } from './offers/routes';
-import { serveSockets } from './presence/sockets';
+import { sweepOffers } from './offers/sweep';
+import { agentRoutes } from './presence/routes';
+import { runQueueBoard } from './queue/board';
+import { queueRoutes } from './queue/routes';
 import { recordRoutes } from './records/routes';
-import { queueRoutes } from './routing/routes';
+import { deskRules } from './rules';
 import { migrations } from './schema/migrations';
 import { sessionRoutes } from './sessions/routes';
-import { signallingCommands } from './signalling/commands';
 import { serveSpotlight } from './spotlight';
-import { visitorRoutes } from './visitors/routes';
+import { transferRoutes } from './transfers/routes';
 import { serveButton } from './web/button';
 import { servePages } from './web/pages';
 
@@ -45,7 +50,7 @@ export type App = { api: Api; context: Context; commands: CommandTable };
 /** Builds the whole server without listening. `api.close()` takes it all down again. */
 export async function buildApp(
   config: Config,
-  clock: Clock = systemClock,
+  clock: Clock = systemClock(),
 ): Promise<App> {
   const api = createApi(config);
   const rates = new Rates(clock);
@@ -61,7 +66,8 @@ export async function buildApp(
     ),
     log: api.log,
   };
-  const context: Context = { ...parts, desk: new Desk(parts) };
+  const desk = new Desk(parts, self => deskRules(parts, self));
+  const context: Context = { ...parts, desk };
   const commands = new CommandTable(context);
   const cluster = await joinCluster(context);
 
@@ -76,10 +82,12 @@ export async function buildApp(
   for (const routes of [
     authRoutes,
     agentRoutes,
-    visitorRoutes,
+    callerRoutes,
     queueRoutes,
     offerRoutes,
     sessionRoutes,
+    transferRoutes,
+    invitationRoutes,
     recordRoutes,
   ]) {
     routes(api, context);
@@ -98,14 +106,16 @@ export async function buildApp(
   serveSockets(context, commands);
 
   api.addHook('preClose', sweepSignIns(context));
-  const stopTime = await keepTime(context);
+  const stopTime = await keepTime(context, desk);
+  api.addHook('preClose', sweepOffers(context));
+  api.addHook('preClose', runQueueBoard(context));
   api.addHook('preClose', async () => {
     await stopTime();
     context.hub.io.engine.close();
   });
   const closeDatabase = await keepScrubbed(context);
   api.addHook('onClose', async () => {
-    await context.desk.idle();
+    await desk.idle();
     cluster.leave();
     await closeDatabase();
   });

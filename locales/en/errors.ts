@@ -25,6 +25,7 @@ export const errors: Record<ErrorCode, string> = {
   priority_forbidden: 'Only a supervisor can set a priority.',
   replaced: 'You are connected on another device.',
   in_call_elsewhere: 'You are in a call on another device.',
+  already_answered: 'This call has been answered.',
   in_call: 'Finish your call first.',
   in_wrap_up: 'Save your wrap-up first.',
   offer_expired: 'The call stopped ringing before you answered.',

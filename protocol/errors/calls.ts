@@ -4,6 +4,7 @@ export const callErrors = {
   priority_forbidden: 403,
   too_many_waiting: 429,
   cannot_reconnect: 409,
+  already_answered: 409,
   replaced: 409,
   in_call_elsewhere: 409,
   in_call: 409,

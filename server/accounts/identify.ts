@@ -1,29 +1,24 @@
 import { Refusal } from '../../protocol/errors';
-import { maybeRow } from '../base/db/prepared';
+import { maybeRow, type Param } from '../base/db/prepared';
 import type { Principal } from '../base/principal';
 import { fingerprint } from '../base/secrets';
 import type { Context } from '../context';
+import { findVisitByHash } from '../visits/passes';
 
-const findAccount = maybeRow((db, tokenHash: string, now: number) =>
-  db
-    .selectFrom('credentials as access')
-    .leftJoin('credentials as signIn', join =>
-      join
-        .onRef('signIn.signInId', '=', 'access.signInId')
-        .on('signIn.kind', '=', 'Grant'),
-    )
-    .leftJoin('agents', 'agents.id', 'access.accountId')
-    .select(['agents.id', 'orgId', 'role', 'active', 'signIn.signInId'])
-    .where('access.idHash', '=', tokenHash)
-    .where('access.kind', '=', 'AccessToken')
-    .where('access.expiresAt', '>', now),
-);
-
-export const findVisitorByHash = maybeRow((db, tokenHash: string) =>
-  db
-    .selectFrom('visitors')
-    .select(['id', 'orgId'])
-    .where('tokenHash', '=', tokenHash),
+const findAccount = maybeRow(
+  (db, tokenHash: Param<string>, now: Param<number>) =>
+    db
+      .selectFrom('credentials as access')
+      .leftJoin('credentials as signIn', join =>
+        join
+          .onRef('signIn.signInId', '=', 'access.signInId')
+          .on('signIn.kind', '=', 'Grant'),
+      )
+      .leftJoin('agents', 'agents.id', 'access.accountId')
+      .select(['agents.id', 'orgId', 'role', 'active', 'signIn.signInId'])
+      .where('access.idHash', '=', tokenHash)
+      .where('access.kind', '=', 'AccessToken')
+      .where('access.expiresAt', '>', now),
 );
 
 /** Who holds this bearer token. */
@@ -47,7 +42,7 @@ export async function identify(
     }
     return { kind: 'agent', id, orgId, role, signInId };
   }
-  const visitor = await findVisitorByHash(db, tokenHash);
+  const visitor = await findVisitByHash(db, tokenHash);
   if (visitor) {
     return { kind: 'visitor', ...visitor };
   }

@@ -1,9 +1,9 @@
 import { Refusal } from '../../protocol/errors';
-import { takeOffDuty } from '../agents/commands';
 import { revokeSignIn } from '../base/auth/revoke';
 import type { AgentPrincipal } from '../base/principal';
 import { audience } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
+import { takeOffDuty } from '../presence/status';
 import { revokeTokens, revokeWorkstation } from './revoke';
 
 type SignIn = Pick<AgentPrincipal, 'id' | 'signInId'>;

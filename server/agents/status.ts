@@ -1,11 +1,12 @@
 import type { Updateable } from 'kysely';
 import type { Status } from '../../protocol/agents';
-import { limits } from '../../protocol/limits';
+import { limits, periods } from '../../protocol/limits';
+import { type Param, write } from '../base/db/prepared';
 import { updateRow } from '../base/db/rows';
 import type { Tables } from '../base/db/tables';
 import type { Change } from '../desk/change';
+import { deadline, stopwatch } from '../desk/timers';
 import type { AgentRow } from '../schema/tables/desk';
-import { getAgent } from './views';
 
 type AgentUpdate = Updateable<Tables['agents']>;
 
@@ -19,13 +20,42 @@ export async function updateAgent(
   change.agents.add(agentId);
 }
 
-/** Every status move goes through here, so that none leaves a timer or a reason behind. */
+const closeStatusSpan = write(
+  (db, agentId: Param<string>, now: Param<number>) =>
+    db
+      .insertInto('statusSpans')
+      .columns([
+        'orgId',
+        'agentId',
+        'status',
+        'sessionId',
+        'startedAt',
+        'endedAt',
+      ])
+      .expression(
+        db
+          .selectFrom('agents')
+          .select(eb => [
+            'orgId',
+            'id',
+            'status',
+            'wrapUpSessionId',
+            'lastStatusAt',
+            eb.cast(now, 'bigint').as('endedAt'),
+          ])
+          .where('id', '=', agentId)
+          .where('lastStatusAt', '<', now),
+      ),
+);
+
+/** Every status move goes through here, so that each is recorded and none leaves a timer or a reason behind. */
 export async function setStatus(
   change: Change,
   agentId: string,
   status: Status,
   extra: AgentUpdate = {},
 ): Promise<void> {
+  await closeStatusSpan(change.tx, agentId, change.now);
   await updateAgent(change, agentId, {
     status,
     lastStatusAt: change.now,
@@ -38,6 +68,14 @@ export async function setStatus(
     ...extra,
   });
   change.reroute();
+}
+
+/** An agent who acts with no socket, through the API alone, is still timed out like any other. */
+export function graceWithoutSocket(
+  change: Change,
+  agent: AgentRow,
+): { offlineAt: number | null } {
+  return { offlineAt: agent.socketId ? null : change.now + periods.agentGrace };
 }
 
 export function beginWrapUp(
@@ -57,15 +95,20 @@ export function endWrapUp(change: Change, agent: AgentRow): Promise<void> {
 
 export async function countMiss(
   change: Change,
-  agentId: string,
+  agent: AgentRow,
 ): Promise<void> {
-  const missedInRow = (await getAgent(change.tx, agentId)).missedInRow + 1;
+  const missedInRow = agent.missedInRow + 1;
   if (missedInRow >= limits.missesBeforeAway) {
-    await setStatus(change, agentId, 'away', {
+    await setStatus(change, agent.id, 'away', {
       missedInRow,
       statusReason: 'missed_offers',
     });
   } else {
-    await updateAgent(change, agentId, { missedInRow });
+    await updateAgent(change, agent.id, { missedInRow });
   }
 }
+
+export const agentTimers = {
+  wrapUp: deadline('agents', 'wrapUpEndsAt', endWrapUp),
+  status: stopwatch('agents', 'lastStatusAt'),
+};

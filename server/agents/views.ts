@@ -1,21 +1,27 @@
 import type { Me, WrapUp } from '../../protocol/agents';
 import { Refusal } from '../../protocol/errors';
+import { isAmong } from '../base/db/lists';
 import type { Db } from '../base/db/open';
-import { allRows, oneRow } from '../base/db/prepared';
-import type { AgentRow } from '../schema/tables/desk';
+import { allRows, oneRow, type Param } from '../base/db/prepared';
 
-export const getAgent = oneRow((db, agentId: string) =>
+export const getAgent = oneRow((db, agentId: Param<string>) =>
   db.selectFrom('agents').selectAll().where('id', '=', agentId),
 );
 
-/** One row for each of the agent's skills, or a single row if they have none. */
-const listProfile = allRows((db, agentId: string) =>
+/** One row for each of an agent's skills, or a single row if they have none. */
+const listProfileRows = allRows((db, agentIds: Param<string[]>) =>
   db
     .selectFrom('agents')
     .innerJoin('organisations', 'organisations.id', 'agents.orgId')
+    .leftJoin('callRecords', join =>
+      join
+        .onRef('callRecords.sessionId', '=', 'wrapUpSessionId')
+        .onRef('callRecords.agentId', '=', 'agents.id'),
+    )
     .leftJoin('agentSkills', 'agentSkills.agentId', 'agents.id')
     .leftJoin('skills', 'skills.id', 'agentSkills.skillId')
     .select([
+      'agents.id',
       'agents.orgId',
       'displayName',
       'email',
@@ -27,6 +33,10 @@ const listProfile = allRows((db, agentId: string) =>
       'afterWrapUp',
       'wrapUpSessionId',
       'wrapUpEndsAt',
+      'partyName',
+      'durationSec',
+      'dropped',
+      'callRecords.version',
       'slug',
       'organisations.name as orgName',
       'offerSeconds',
@@ -35,56 +45,43 @@ const listProfile = allRows((db, agentId: string) =>
       'skills.name',
       'level',
     ])
-    .where('agents.id', '=', agentId)
+    .where(isAmong(db, 'agents.id', agentIds))
     .orderBy('skills.nameKey'),
 );
 
-const getRecordToWrapUp = oneRow((db, agentId: string, sessionId: string) =>
-  db
-    .selectFrom('callRecords')
-    .select(['sessionId', 'partyName', 'durationSec', 'dropped', 'version'])
-    .where('sessionId', '=', sessionId)
-    .where('agentId', '=', agentId),
-);
+type ProfileRow = Awaited<ReturnType<typeof listProfileRows>>[number];
 
-async function readWrapUp(
-  db: Db,
-  agentId: string,
-  {
-    wrapUpSessionId,
-    wrapUpEndsAt,
-  }: Pick<AgentRow, 'wrapUpSessionId' | 'wrapUpEndsAt'>,
-): Promise<WrapUp | null> {
-  if (wrapUpSessionId === null || wrapUpEndsAt === null) {
+function wrapUpOf(row: ProfileRow): WrapUp | null {
+  const { wrapUpSessionId: sessionId, wrapUpEndsAt: endsAt } = row;
+  if (sessionId === null || endsAt === null) {
     return null;
   }
-  const record = await getRecordToWrapUp(db, agentId, wrapUpSessionId);
-  return { ...record, dropped: record.dropped === 1, endsAt: wrapUpEndsAt };
+  return {
+    sessionId,
+    endsAt,
+    partyName: row.partyName ?? '',
+    durationSec: row.durationSec ?? 0,
+    dropped: row.dropped === 1,
+    version: row.version ?? 0,
+  };
 }
 
-export async function readMe(db: Db, agentId: string): Promise<Me> {
-  const rows = await listProfile(db, agentId);
-  const [agent] = rows;
-  if (!agent) {
-    throw new Refusal('not_found');
-  }
-  const { orgId, slug, orgName, offerSeconds, wrapUpSeconds } = agent;
+function profileOf(row: ProfileRow): Me {
+  const { id, orgId, slug, orgName, offerSeconds, wrapUpSeconds } = row;
   return {
-    id: agentId,
+    id,
     orgId,
-    displayName: agent.displayName,
-    email: agent.email,
-    role: agent.role,
-    status: agent.status,
-    statusReason: agent.statusReason,
+    displayName: row.displayName,
+    email: row.email,
+    role: row.role,
+    status: row.status,
+    statusReason: row.statusReason,
     maxConcurrent: 1,
-    missedInRow: agent.missedInRow,
-    lastStatusAt: agent.lastStatusAt,
-    afterWrapUp: agent.afterWrapUp,
-    wrapUp: await readWrapUp(db, agentId, agent),
-    skills: rows.flatMap(({ skillId, name, level }) =>
-      skillId && name && level ? { skillId, name, level } : [],
-    ),
+    missedInRow: row.missedInRow,
+    lastStatusAt: row.lastStatusAt,
+    afterWrapUp: row.afterWrapUp,
+    wrapUp: wrapUpOf(row),
+    skills: [],
     organisation: {
       id: orgId,
       slug,
@@ -93,4 +90,27 @@ export async function readMe(db: Db, agentId: string): Promise<Me> {
       wrapUpSeconds,
     },
   };
+}
+
+export async function readProfiles(db: Db, agentIds: string[]): Promise<Me[]> {
+  const profiles = new Map<string, Me>();
+  for (const row of agentIds.length
+    ? await listProfileRows(db, agentIds)
+    : []) {
+    const { id, skillId, name, level } = row;
+    const me = profiles.get(id) ?? profileOf(row);
+    profiles.set(id, me);
+    if (skillId && name && level) {
+      me.skills.push({ skillId, name, level });
+    }
+  }
+  return [...profiles.values()];
+}
+
+export async function readMe(db: Db, agentId: string): Promise<Me> {
+  const [me] = await readProfiles(db, [agentId]);
+  if (!me) {
+    throw new Refusal('not_found');
+  }
+  return me;
 }

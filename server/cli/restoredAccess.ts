@@ -25,7 +25,7 @@ export function closeOldWaysIn(db: Db, later: Access): Promise<void> {
     await tx.deleteFrom('credentials').execute();
     await tx.updateTable('workstations').set({ revoked: 1 }).execute();
     await tx
-      .updateTable('visitors')
+      .updateTable('visits')
       .set({ tokenHash: sql`'restored ' || id` })
       .execute();
     await tx

@@ -7,7 +7,7 @@ import { nowhere } from '../../protocol/cobrowsePlace';
 import { Refusal } from '../../protocol/errors';
 import type { CommandTable } from '../base/sockets/commands';
 import { type DeskSocket, peerOf } from '../base/sockets/hub';
-import { listSeated } from '../sessions/queries';
+import { listSeated } from '../seats/queries';
 import type { Control } from './control';
 import type { Mirror } from './mirror';
 import { answer, arrive, assertLeads, open } from './navigation';

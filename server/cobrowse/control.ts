@@ -3,8 +3,8 @@ import { Refusal } from '../../protocol/errors';
 import type { DeskSocket } from '../base/sockets/hub';
 import type { Context } from '../context';
 import type { Change } from '../desk/change';
-import type { ParticipantRow } from '../schema/tables/desk';
-import { getOwnSeat, listSeated } from '../sessions/queries';
+import type { SeatRow } from '../schema/tables/calls';
+import { getOwnSeat, listSeated } from '../seats/queries';
 import { putInSpotlight, takeFromSpotlight } from '../spotlight/spotlight';
 import type { Mirror } from './mirror';
 import { nextTurn, successor, withNewSecret } from './rules';
@@ -24,7 +24,7 @@ export type Outcome = { next: Cobrowse | null; place?: Place };
 
 export type Situation<Current> = {
   change: Change;
-  seat: ParticipantRow;
+  seat: SeatRow;
   current: Current;
 };
 type Rule<Current> = (

@@ -2,7 +2,7 @@ import type { Visited } from '../../protocol/cobrowse';
 import { cobrowseLimits } from '../../protocol/cobrowsePlace';
 import { randomToken } from '../base/secrets';
 import type { Change } from '../desk/change';
-import type { ParticipantRow } from '../schema/tables/desk';
+import type { SeatRow } from '../schema/tables/calls';
 import { type Cobrowse, isListed, showing } from './store';
 
 /** A phone's, until the customer's page says what it has. */
@@ -11,7 +11,7 @@ const FIRST_VIEWPORT = { width: 390, height: 520 };
 /** A name for a load that everyone must make afresh. */
 const newDocument = (): string => randomToken().slice(0, 8);
 
-export function begin({ org }: Change, seat: ParticipantRow): Cobrowse {
+export function begin({ org }: Change, seat: SeatRow): Cobrowse {
   return {
     ...FIRST_VIEWPORT,
     sessionId: seat.sessionId,
@@ -77,9 +77,7 @@ export function withNewSecret(change: Change, cobrowse: Cobrowse): Cobrowse {
 }
 
 /** An agent; or the customer, while they wait alone for the next one. */
-export function successor(
-  seated: ParticipantRow[],
-): ParticipantRow | undefined {
+export function successor(seated: SeatRow[]): SeatRow | undefined {
   const agents = seated.filter(({ kind }) => kind === 'agent');
   return agents.find(agent => !agent.releaseAt) ?? agents[0] ?? seated[0];
 }

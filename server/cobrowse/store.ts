@@ -121,10 +121,10 @@ export function listLeaderless(
       // A join here would let SQLite start from every seat there has ever been.
       .where(
         ({ selectFrom }) =>
-          selectFrom('participants')
+          selectFrom('seats')
             .select('leftAt')
-            .whereRef('participants.sessionId', '=', 'cobrowses.sessionId')
-            .whereRef('participants.id', '=', 'cobrowses.leaderId'),
+            .whereRef('seats.sessionId', '=', 'cobrowses.sessionId')
+            .whereRef('seats.id', '=', 'cobrowses.leaderId'),
         'is not',
         null,
       )

@@ -15,14 +15,14 @@ function visibleTo(principal: Principal): Expression<SqlBool> {
     return eb('sharedItems.orgId', '=', principal.orgId);
   }
   const seats = eb
-    .selectFrom('participants')
-    .select('participants.sessionId')
+    .selectFrom('seats')
+    .select('seats.sessionId')
     .where('userId', '=', principal.id);
   // Starting from a visitor's one seat spares a walk through every call that ever shared the file.
   return principal.kind === 'visitor'
     ? eb('sharedItems.sessionId', 'in', seats.where('leftAt', 'is', null))
     : eb.exists(
-        seats.whereRef('participants.sessionId', '=', 'sharedItems.sessionId'),
+        seats.whereRef('seats.sessionId', '=', 'sharedItems.sessionId'),
       );
 }
 

@@ -7,13 +7,13 @@ import type { CommandTable } from '../base/sockets/commands';
 import { audience } from '../base/sockets/hub';
 import type { Context } from '../context';
 import type { Change } from '../desk/change';
-import type { ParticipantRow } from '../schema/tables/desk';
-import { getOwnSeat } from '../sessions/queries';
-import { runSeated } from '../sessions/seated';
+import type { SeatRow } from '../schema/tables/calls';
+import { getOwnSeat } from '../seats/queries';
+import { runSeated } from '../seats/seated';
 
 async function postMessage(
   change: Change,
-  seat: ParticipantRow,
+  seat: SeatRow,
   draft: NewChatMessage,
 ): Promise<ChatMessage> {
   const own = change.tx
@@ -46,7 +46,7 @@ async function postMessage(
 }
 
 /** A colleague who joins reads it all. A guest does not read what was typed before they came. */
-function listMessages(db: Db, seat: ParticipantRow): Promise<ChatMessage[]> {
+function listMessages(db: Db, seat: SeatRow): Promise<ChatMessage[]> {
   return db
     .selectFrom('chatMessages')
     .selectAll()

@@ -11,8 +11,8 @@ import type { Principal } from '../base/principal';
 import type { CommandTable } from '../base/sockets/commands';
 import type { DeskSocket } from '../base/sockets/hub';
 import type { Context } from '../context';
-import { getOwnSeat } from '../sessions/queries';
-import { runSeated } from '../sessions/seated';
+import { getOwnSeat } from '../seats/queries';
+import { runSeated } from '../seats/seated';
 import { listShared } from './access';
 import {
   closeForAll,

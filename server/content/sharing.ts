@@ -7,8 +7,8 @@ import type { SharedItem } from '../../protocol/share';
 import type { Db } from '../base/db/open';
 import { audience } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
+import type { SeatRow } from '../schema/tables/calls';
 import type { DescribedRow, SharedRow } from '../schema/tables/content';
-import type { ParticipantRow } from '../schema/tables/desk';
 import { putInSpotlight, takeFromSpotlight } from '../spotlight/spotlight';
 import { releaseFile, storeSource } from './files';
 import { getContent } from './library';
@@ -39,7 +39,7 @@ async function announceEnd(
 
 function insertShared(
   { tx, org, now }: Change,
-  seat: ParticipantRow,
+  seat: SeatRow,
   { title, type, url, fileId }: Omit<DescribedRow, 'id'>,
   contentId: string | null,
 ): Promise<SharedRow> {
@@ -67,7 +67,7 @@ function insertShared(
 
 export function getItemInCall(
   db: Db,
-  { sessionId }: ParticipantRow,
+  { sessionId }: SeatRow,
   id: string,
 ): Promise<SharedRow> {
   return db
@@ -103,7 +103,7 @@ export async function closeForAll(
 /** An item that the call already has opens again at the page it was left on. */
 export async function shareFromLibrary(
   change: Change,
-  seat: ParticipantRow,
+  seat: SeatRow,
   contentId: string,
 ): Promise<void> {
   const content = await getContent(change.tx, change.org.id, contentId);
@@ -122,10 +122,7 @@ export async function shareFromLibrary(
   );
 }
 
-export async function assertMayShareMore(
-  db: Db,
-  seat: ParticipantRow,
-): Promise<void> {
+export async function assertMayShareMore(db: Db, seat: SeatRow): Promise<void> {
   if (seat.kind === 'agent') {
     throw new Refusal('forbidden');
   }
@@ -143,7 +140,7 @@ export async function assertMayShareMore(
 /** What a customer or guest sends joins the list, and opens only when someone chooses it. */
 export async function shareAsVisitor(
   change: Change,
-  seat: ParticipantRow,
+  seat: SeatRow,
   source: Upload | NewContent,
 ): Promise<SharedItem> {
   await assertMayShareMore(change.tx, seat);

@@ -1,15 +1,22 @@
 import type { Events, Stamp } from '../../protocol/events';
 import type { WithdrawalReason } from '../../protocol/offers';
+import type { Departure } from '../../protocol/sessions';
 import type { Db } from '../base/db/open';
 import type { Hub } from '../base/sockets/hub';
 import type { Config } from '../config';
-import type { OfferRow, OrgRow, ParticipantRow } from '../schema/tables/desk';
+import type { SeatRow } from '../schema/tables/calls';
+import type { OrgRow } from '../schema/tables/desk';
+import type { CallEvent, NewCallEvent } from '../schema/tables/history';
+import type { OfferRow } from '../schema/tables/queue';
 
 export type Effect = (hub: Hub) => void;
 
+/** A seat that was given up. */
+export type Exit = { seat: SeatRow; reason: Departure };
+
 /**
  * One command's transaction, under its organisation's lock. Rules write through `tx` and note
- * here whom they affected; the desk tells those people after the commit.
+ * here what happened and to whom; the desk tells those people after the commit.
  */
 export class Change {
   readonly tx: Db;
@@ -17,12 +24,16 @@ export class Change {
   readonly now: number;
   readonly config: Config;
 
+  /** Whose state is to be sent again. */
   readonly agents = new Set<string>();
   readonly visits = new Set<string>();
   readonly sessions = new Set<string>();
+  /** Sessions that have lost someone, or someone they waited for, and so may be over. */
+  readonly unsettled = new Set<string>();
   readonly opened: OfferRow[] = [];
   readonly closed: { offer: OfferRow; reason: WithdrawalReason }[] = [];
-  readonly departed: ParticipantRow[] = [];
+  readonly exits: Exit[] = [];
+  readonly history: CallEvent[] = [];
   readonly preparations: Effect[] = [];
   readonly events: Effect[] = [];
   needsRouting = false;
@@ -51,6 +62,11 @@ export class Change {
     this.needsRouting = true;
   }
 
+  /** Adds a fact to the calls' history, in this transaction. */
+  record(event: NewCallEvent): void {
+    this.history.push({ orgId: this.org.id, at: this.now, ...event });
+  }
+
   /** For room membership, which must be right before anything is sent. */
   beforeEvents(effect: Effect): void {
     this.preparations.push(effect);
@@ -66,5 +82,17 @@ export class Change {
     data: Events[Name],
   ): void {
     this.afterCommit(hub => hub.emit(to, name, data));
+  }
+
+  /** Takes over what an earlier command of the same commit left to route, store and tell. */
+  absorb(earlier: Change): void {
+    for (const set of ['agents', 'visits', 'sessions', 'reranked'] as const) {
+      earlier[set].forEach(id => this[set].add(id));
+    }
+    this.opened.push(...earlier.opened);
+    this.closed.push(...earlier.closed);
+    this.exits.push(...earlier.exits);
+    this.history.push(...earlier.history);
+    this.needsRouting ||= earlier.needsRouting;
   }
 }

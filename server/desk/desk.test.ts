@@ -48,9 +48,9 @@ test('among commands that share a commit, one that fails is undone alone and ann
 test('someone whose disconnection could not be stored is still timed out', async () => {
   const server = await startServer({ logLevel: 'silent' });
   const ada = await server.availableAgent('Ada');
-  await sql`alter table participants rename to hidden`.execute(server.db);
+  await sql`alter table seats rename to hidden`.execute(server.db);
   await server.disconnect(ada);
-  await sql`alter table hidden rename to participants`.execute(server.db);
+  await sql`alter table hidden rename to seats`.execute(server.db);
 
   await server.advance(1000);
   await server.advance(60_000);

@@ -1,17 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { Batches } from '../base/batches';
-import type { Context } from '../context';
-import type { ParticipantRow } from '../schema/tables/desk';
-import { announcements } from './announce';
+import type { SeatRow } from '../schema/tables/calls';
 import type { Change, Effect } from './change';
-import { commit, type Job } from './commit';
-import { Receipts } from './receipts';
-import { Ringer } from './ringer';
+import { commit, type Job, type Parts } from './commit';
+import { Downtime } from './downtime';
+import type { Rules } from './rules';
 
 type DeskEvents = {
   /** Someone's seat ended, in a command that has committed on this node. */
-  departure: [ParticipantRow];
+  departure: [SeatRow];
   queueChanged: [orgId: string];
   /** A command that nobody will repeat has failed, so the database is behind the sockets. */
   outOfStep: [];
@@ -27,11 +25,11 @@ const EFFECTS_PER_TURN = 16;
  */
 export class Desk extends EventEmitter<DeskEvents> {
   readonly nodeId = randomUUID();
+  readonly rules: Rules;
+  readonly downtime: Downtime;
   closing = false;
 
-  private readonly parts: Omit<Context, 'desk'>;
-  private readonly ringer: Ringer;
-  private readonly receipts: Receipts;
+  private readonly parts: Parts;
 
   private readonly commands = new Batches<Job>(
     COMMANDS_PER_COMMIT,
@@ -44,17 +42,11 @@ export class Desk extends EventEmitter<DeskEvents> {
     async (_orgId, effects) => effects.forEach(effect => this.apply(effect)),
   );
 
-  constructor(parts: Omit<Context, 'desk'>) {
+  constructor(parts: Parts, rulesFor: (desk: Desk) => Rules) {
     super();
     this.parts = parts;
-    this.receipts = new Receipts(parts, (orgId, command) =>
-      this.runUnasked(orgId, command),
-    );
-    this.ringer = new Ringer(parts.hub, receipt => {
-      if (!this.closing) {
-        this.receipts.add(receipt);
-      }
-    });
+    this.rules = rulesFor(this);
+    this.downtime = new Downtime(parts, this.rules, this.nodeId);
   }
 
   /** All or nothing: the command, then routing if it is called for. Events follow the commit. */
@@ -80,18 +72,21 @@ export class Desk extends EventEmitter<DeskEvents> {
 
   /** Resolves once every command asked for so far has finished. */
   async idle(): Promise<void> {
-    await this.receipts.idle();
     await this.commands.idle();
     await this.effects.idle();
   }
 
   private async serve(orgId: string, jobs: Job[]): Promise<void> {
     try {
-      const { effects, routing } = await commit(
+      await this.downtime.forgiveStall();
+      const { effects, exits, routing } = await commit(
         this.parts,
+        this.rules,
         orgId,
         jobs,
-        change => this.announce(change),
+      );
+      effects.push(
+        ...exits.map(exit => () => this.emit('departure', exit.seat)),
       );
       if (routing === 'finished') {
         effects.push(() => this.emit('queueChanged', orgId));
@@ -105,13 +100,6 @@ export class Desk extends EventEmitter<DeskEvents> {
     } catch (error) {
       jobs.forEach(job => job.reject(error));
     }
-  }
-
-  private async announce(change: Change): Promise<Effect[]> {
-    const departures = change.departed.map(
-      seat => () => this.emit('departure', seat),
-    );
-    return [...(await announcements(change, this.ringer)), ...departures];
   }
 
   private apply(effect: Effect): void {

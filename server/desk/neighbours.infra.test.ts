@@ -2,7 +2,7 @@ import { Redis } from 'ioredis';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { updateAgent } from '../agents/status';
-import { holdAfterDecline } from '../routing/requests';
+import { holdAfterDecline } from '../queue/stays';
 import { scratchDatabase } from '../testing/database';
 import { freePort } from '../testing/ports';
 import { TestServer } from '../testing/server';

@@ -219,9 +219,9 @@ test('losing Redis, PostgreSQL or either node ends no call and loses no offer or
     .where('id', '=', ben.id)
     .execute();
   await db
-    .updateTable('requests')
+    .updateTable('stays')
     .set({ expiresAt: Date.now() })
-    .where('id', '=', waiting.id)
+    .where('requestId', '=', waiting.id)
     .execute();
   await expect
     .poll(
@@ -231,7 +231,7 @@ test('losing Redis, PostgreSQL or either node ends no call and loses no offer or
   await expect
     .poll(() =>
       db
-        .selectFrom('visitors')
+        .selectFrom('visits')
         .select('dropped')
         .where('id', '=', waiting.id)
         .execute(),

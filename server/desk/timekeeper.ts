@@ -1,51 +1,36 @@
-import type { Context } from '../context';
-import { eraseOldOffers } from '../offers/sweep';
-import { QueueBoard } from '../routing/board';
-import { type Due, findDue, meetDeadline } from './deadlines';
-import { beat, joinNodes, leaveNodes } from './nodes';
+import type { Parts } from './commit';
+import { meetDueDeadlines } from './deadlines';
+import type { Desk } from './desk';
+import { beat, joinNodes, leaveNodes, NODE_SILENCE_MS } from './nodes';
 
 const TICK_MS = 200;
 const BEAT_MS = 1000;
-const SWEEP_MS = 60_000;
 
-async function meetDueDeadlines({
-  db,
-  desk,
-  clock,
-  log,
-}: Context): Promise<void> {
-  const byOrg = new Map<string, Due[]>();
-  for (const due of await findDue(db, clock.now())) {
-    byOrg.set(due.orgId, [...(byOrg.get(due.orgId) ?? []), due]);
-  }
-  for (const [orgId, batch] of byOrg) {
-    await desk
-      .run(orgId, async change => {
-        for (const due of batch) {
-          await meetDeadline(change, due);
-        }
-      })
-      .catch((error: unknown) =>
-        log.error({ err: error, orgId }, 'deadlines failed'),
-      );
-  }
-}
-
-/** Everything that happens because time passes. Resolves to the function that stops it. */
-export async function keepTime(context: Context): Promise<() => Promise<void>> {
-  const { clock, db, desk, log } = context;
-  const board = new QueueBoard(context);
+/** Keeps this node among the running ones, and meets deadlines. Resolves to the function that stops it. */
+export async function keepTime(
+  parts: Parts,
+  desk: Desk,
+): Promise<() => Promise<void>> {
+  const { clock, hub, log } = parts;
   let joined = false;
   let beatAt = 0;
+  let stalled = clock.stalled();
 
   async function stayJoined(): Promise<void> {
+    await desk.downtime.forgiveStall();
+    // After a long stall, clients have given up on their sockets and on their countdowns.
+    joined &&= clock.stalled() - stalled < NODE_SILENCE_MS;
+    stalled = clock.stalled();
     if (joined && clock.now() - beatAt < BEAT_MS) {
       return;
     }
-    if (!joined || !(await beat(context))) {
-      await joinNodes(context);
+    if (!joined || !(await beat(parts, desk))) {
+      await joinNodes(parts, desk);
     }
     joined = true;
+    if (await desk.downtime.followSystemClock()) {
+      hub.resyncAll();
+    }
     beatAt = clock.now();
   }
 
@@ -57,8 +42,7 @@ export async function keepTime(context: Context): Promise<() => Promise<void>> {
   const stopTicking = clock.repeat(TICK_MS, async () => {
     try {
       await stayJoined();
-      await meetDueDeadlines(context);
-      await board.publish();
+      await meetDueDeadlines(parts, desk);
     } catch (error) {
       if (joined) {
         log.error({ err: error }, 'the database is not answering');
@@ -66,17 +50,12 @@ export async function keepTime(context: Context): Promise<() => Promise<void>> {
       joined = false;
     }
   });
-  const stopSweeping = clock.repeat(SWEEP_MS, () =>
-    eraseOldOffers(db, clock.now()).catch((error: unknown) =>
-      log.error({ err: error }, 'old offers were not erased'),
-    ),
-  );
 
   return async () => {
     desk.closing = true;
-    await Promise.all([stopTicking(), stopSweeping()]);
+    await stopTicking();
     await desk.idle();
-    await leaveNodes(context).catch((error: unknown) =>
+    await leaveNodes(parts, desk).catch((error: unknown) =>
       log.warn({ err: error }, 'sockets were not released'),
     );
   };

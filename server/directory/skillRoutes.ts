@@ -8,7 +8,7 @@ import {
 import { agentOf } from '../base/http/access';
 import type { Api } from '../base/http/api';
 import type { Context } from '../context';
-import { readQueueStatistics } from './queues';
+import { readQueueStatistics } from '../queue/statistics';
 import { addSkill, deleteSkill, editSkill, listSkills } from './skills';
 
 export function skillRoutes(api: Api, { db, desk, clock }: Context): void {

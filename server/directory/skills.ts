@@ -7,7 +7,7 @@ import type { Db } from '../base/db/open';
 import type { Tables } from '../base/db/tables';
 import type { Change } from '../desk/change';
 import { skillKeyOf } from '../orgs/create';
-import { QUEUED_STATES } from '../routing/requests';
+import { isQueued } from '../queue/order';
 import { readPageByName } from './byName';
 
 type SkillRow = Selectable<Tables['skills']>;
@@ -110,10 +110,10 @@ export async function deleteSkill(change: Change, id: string): Promise<void> {
   const { tx, org } = change;
   await getSkill(change, id);
   const waiting = await tx
-    .selectFrom('requests')
+    .selectFrom('stays')
     .select('id')
     .where('orgId', '=', org.id)
-    .where('state', 'in', QUEUED_STATES)
+    .where(isQueued)
     .where('skillId', '=', id)
     .limit(1)
     .executeTakeFirst();

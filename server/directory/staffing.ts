@@ -13,7 +13,7 @@ import type { Change } from '../desk/change';
 import { withdrawOfferOf } from '../offers/refuse';
 import { openOfferWhere } from '../offers/ring';
 import { createAgent } from '../orgs/create';
-import { getRequest } from '../routing/requests';
+import { findOpenStay } from '../queue/stays';
 import { getMember, readAgent } from './roster';
 import { nameKeyOf } from './search';
 
@@ -50,8 +50,8 @@ async function assignSkills(
   }
   const offer = await openOfferWhere(tx, 'agentId', agentId);
   if (offer?.requestId) {
-    const { skillId } = await getRequest(tx, offer.requestId);
-    if (!skillIds.some(id => id === skillId)) {
+    const stay = await findOpenStay(tx, offer.requestId);
+    if (!skillIds.some(id => id === stay?.skillId)) {
       await withdrawOfferOf(change, agentId);
     }
   }

@@ -1,41 +1,42 @@
-import type { WithdrawalReason } from '../../protocol/offers';
 import { countMiss } from '../agents/status';
 import { getAgent } from '../agents/views';
 import type { Change } from '../desk/change';
-import { holdAfterDecline } from '../routing/requests';
-import type { OfferRow } from '../schema/tables/desk';
-import { endInvitation, endTransfer } from '../sessions/asks';
-import { settleSession } from '../sessions/leave';
-import { getInvitation, getTransfer } from '../sessions/queries';
-import { closeOffer, openOfferWhere } from './ring';
+import { findOpenStay, passOver } from '../queue/stays';
+import type { OfferRow } from '../schema/tables/queue';
+import { getVisit } from '../visits/visits';
+import { closeOffer, closeOfferWhere } from './ring';
 import { assertStillRinging, getOwnOffer } from './stale';
 
-/** Ends an offer that was not taken. Routing tries someone else; an agent who asked is told no. */
-export async function dropOffer(
+/** Ends an offer that its agent did not take. Only a queue's offers count as misses. */
+async function missOffer(
   change: Change,
   offer: OfferRow,
-  reason: WithdrawalReason,
+  reason: 'declined' | 'expired',
 ): Promise<void> {
+  const { tx } = change;
+  const { agentId, requestId, sessionId } = offer;
   await closeOffer(change, offer, reason);
-  if (offer.requestId) {
+  const stay = requestId && (await findOpenStay(tx, requestId));
+  if (!stay) {
     return;
   }
-  const state = reason === 'declined' ? 'declined' : 'expired';
-  if (offer.transferId) {
-    await endTransfer(
-      change,
-      await getTransfer(change.tx, offer.transferId),
-      state,
-    );
+  const agent = await getAgent(tx, agentId);
+  if (reason === 'declined') {
+    await passOver(change, stay, agentId);
+  } else if (!agent.socketId || !(await getVisit(tx, requestId)).socketId) {
+    // With one of the two not there, there was no call to answer.
+    return;
   }
-  if (offer.invitationId) {
-    await endInvitation(
-      change,
-      await getInvitation(change.tx, offer.invitationId),
-      state,
-    );
-  }
-  await settleSession(change, offer.sessionId);
+  const { skillId } = stay;
+  change.record({
+    kind: 'missed',
+    reason,
+    agentId,
+    requestId,
+    sessionId,
+    skillId,
+  });
+  await countMiss(change, agent);
 }
 
 export async function declineOffer(
@@ -44,35 +45,20 @@ export async function declineOffer(
   offerId: string,
 ): Promise<void> {
   const offer = await getOwnOffer(change, agentId, offerId);
-  if (offer.state === 'declined') {
-    return;
-  }
-  assertStillRinging(change, offer);
-  await dropOffer(change, offer, 'declined');
-  if (offer.requestId) {
-    await holdAfterDecline(change, offer.requestId, agentId);
-    await countMiss(change, agentId);
+  if (offer.state !== 'declined') {
+    assertStillRinging(change, offer);
+    await missOffer(change, offer, 'declined');
   }
 }
 
-export async function offerExpired(
-  change: Change,
-  offer: OfferRow,
-): Promise<void> {
-  await dropOffer(change, offer, 'expired');
-  // With no socket the agent has not been back since a restart, and could not have answered.
-  if (offer.requestId && (await getAgent(change.tx, offer.agentId)).socketId) {
-    await countMiss(change, offer.agentId);
-  }
+export function offerExpired(change: Change, offer: OfferRow): Promise<void> {
+  return missOffer(change, offer, 'expired');
 }
 
 /** The agent can no longer take whatever is ringing. It is no miss. */
-export async function withdrawOfferOf(
+export function withdrawOfferOf(
   change: Change,
   agentId: string,
 ): Promise<void> {
-  const offer = await openOfferWhere(change.tx, 'agentId', agentId);
-  if (offer) {
-    await dropOffer(change, offer, 'unavailable');
-  }
+  return closeOfferWhere(change, 'agentId', agentId, 'unavailable');
 }

@@ -3,34 +3,45 @@ import { sql } from 'kysely';
 import { Refusal } from '../../protocol/errors';
 import { periods } from '../../protocol/limits';
 import type { WithdrawalReason } from '../../protocol/offers';
+import { isOpen, isReady } from '../agents/readiness';
 import { selectList } from '../base/db/lists';
 import type { Db } from '../base/db/open';
-import { write } from '../base/db/prepared';
+import { maybeRow, type Param, write } from '../base/db/prepared';
 import { updateRow } from '../base/db/rows';
 import { audience } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
-import { leaveRanks } from '../routing/ranking';
-import type { AgentRow, OfferRow } from '../schema/tables/desk';
-import { isOpen, isReady } from './conditions';
+import type { AgentRow } from '../schema/tables/desk';
+import type { OfferRow } from '../schema/tables/queue';
 import { type OfferCard, ringingPeers } from './views';
 
 export type NewOffer = Pick<OfferRow, 'agentId' | 'kind' | 'sessionId'> &
   Partial<Pick<OfferRow, 'requestId' | 'transferId' | 'invitationId'>> & {
+    skillId?: string;
     card: OfferCard;
     expiresAt: number;
   };
 
+type Key = 'agentId' | 'requestId' | 'transferId' | 'invitationId';
+type Finder = (db: Db, id: string) => Promise<OfferRow | undefined>;
+
+const findOpenBy = (key: Key): Finder =>
+  maybeRow((db, id: Param<string>) =>
+    db.selectFrom('offers').selectAll().where(key, '=', id).where(isOpen),
+  );
+
+const finders: Record<Key, Finder> = {
+  agentId: findOpenBy('agentId'),
+  requestId: findOpenBy('requestId'),
+  transferId: findOpenBy('transferId'),
+  invitationId: findOpenBy('invitationId'),
+};
+
 export function openOfferWhere(
   db: Db,
-  column: 'agentId' | 'requestId' | 'transferId' | 'invitationId',
-  value: string,
+  key: Key,
+  id: string,
 ): Promise<OfferRow | undefined> {
-  return db
-    .selectFrom('offers')
-    .selectAll()
-    .where(column, '=', value)
-    .where(isOpen)
-    .executeTakeFirst();
+  return finders[key](db, id);
 }
 
 /** The colleague that an agent chose to ring. */
@@ -71,7 +82,7 @@ const COLUMNS = [
   'acknowledgeBy',
 ] as const;
 
-const insertOffers = write((db, offers: OfferRow[]) =>
+const insertOffers = write((db, offers: Param<OfferRow[]>) =>
   db
     .insertInto('offers')
     .columns(COLUMNS)
@@ -100,10 +111,16 @@ export async function openOffers(
     }),
   );
   await insertOffers(change.tx, rows);
-  await leaveRanks(
-    change.tx,
-    rows.map(({ agentId }) => agentId),
-  );
+  for (const { agentId, requestId, sessionId, skillId, kind } of offers) {
+    change.record({
+      kind: 'offered',
+      reason: kind,
+      agentId,
+      requestId,
+      sessionId,
+      skillId,
+    });
+  }
   for (const offer of rows) {
     change.opened.push(offer);
     change.beforeEvents(hub => {
@@ -114,7 +131,24 @@ export async function openOffers(
   }
 }
 
-/** Stops the ringing. A routed request goes back to waiting, until the caller says otherwise. */
+/** Rings an agent whom a colleague chose. */
+export async function ringColleague(
+  change: Change,
+  offer: NewOffer,
+): Promise<void> {
+  await openOffers(change, [offer]);
+  change.reroute(offer.agentId);
+}
+
+const resumeWaiting = write((db, requestId: Param<string>) =>
+  db
+    .updateTable('stays')
+    .set({ state: 'waiting' })
+    .where('requestId', '=', requestId)
+    .where('state', '=', sql.lit('offered')),
+);
+
+/** Stops the ringing. A routed call that was not accepted goes back to waiting. */
 export async function closeOffer(
   change: Change,
   offer: OfferRow,
@@ -128,8 +162,10 @@ export async function closeOffer(
     acknowledgeBy: null,
     card: '{}',
   });
-  if (offer.requestId) {
-    await updateRow(tx, 'requests', offer.requestId, { state: 'waiting' });
+  if (!offer.requestId) {
+    change.unsettled.add(offer.sessionId);
+  } else if (reason !== 'accepted') {
+    await resumeWaiting(tx, offer.requestId);
     change.visits.add(offer.requestId);
   }
   if (reason !== 'accepted') {
@@ -145,12 +181,27 @@ export async function closeOffer(
 
 export async function closeOfferWhere(
   change: Change,
-  column: 'requestId' | 'transferId' | 'invitationId',
-  value: string,
+  key: Key,
+  id: string,
   reason: WithdrawalReason,
 ): Promise<void> {
-  const offer = await openOfferWhere(change.tx, column, value);
+  const offer = await openOfferWhere(change.tx, key, id);
   if (offer) {
     await closeOffer(change, offer, reason);
   }
+}
+
+/** How a chosen colleague's offer came to nothing in this command, if it did. A queue tries someone else. */
+export function refusalOf(
+  { closed }: Change,
+  key: 'transferId' | 'invitationId',
+  id: string,
+): 'declined' | 'expired' | null {
+  const ended = closed.find(
+    ({ offer }) => offer[key] === id && !offer.requestId,
+  );
+  if (!ended) {
+    return null;
+  }
+  return ended.reason === 'declined' ? 'declined' : 'expired';
 }

@@ -1,36 +1,15 @@
 import { IdParams } from '../../protocol/fields';
-import { Session } from '../../protocol/sessions';
 import { agentOf } from '../base/http/access';
 import type { Api } from '../base/http/api';
 import type { Context } from '../context';
-import { acceptOffer } from './accept';
 import { declineOffer } from './refuse';
 
+/** Accepting starts a session, so that route is in `sessions/`. */
 export function offerRoutes(api: Api, { desk }: Context): void {
-  const config = { access: 'agent' } as const;
-
-  api.post(
-    '/offers/:id/accept',
-    {
-      config,
-      schema: {
-        summary: 'Answer a call, transfer or invitation',
-        params: IdParams,
-        response: { 200: Session },
-      },
-    },
-    request => {
-      const { id, orgId } = agentOf(request);
-      return desk.run(orgId, change =>
-        acceptOffer(change, id, request.params.id),
-      );
-    },
-  );
-
   api.post(
     '/offers/:id/decline',
     {
-      config,
+      config: { access: 'agent' },
       schema: {
         summary: 'Decline a call, transfer or invitation',
         params: IdParams,

@@ -1,7 +1,7 @@
 import { type ErrorCode, Refusal } from '../../protocol/errors';
-import { maybeRow } from '../base/db/prepared';
+import { maybeRow, type Param } from '../base/db/prepared';
 import type { Change } from '../desk/change';
-import type { OfferRow } from '../schema/tables/desk';
+import type { OfferRow } from '../schema/tables/queue';
 
 const refusalByState: Partial<Record<OfferRow['state'], ErrorCode>> = {
   accepted: 'offer_accepted',
@@ -10,7 +10,7 @@ const refusalByState: Partial<Record<OfferRow['state'], ErrorCode>> = {
   caller_left: 'caller_left',
 };
 
-const findOwnOffer = maybeRow((db, agentId: string, id: string) =>
+const findOwnOffer = maybeRow((db, agentId: Param<string>, id: Param<string>) =>
   db
     .selectFrom('offers')
     .selectAll()

@@ -1,12 +1,18 @@
 import type { Offer } from '../../protocol/offers';
-import type { Room } from '../../protocol/rooms';
+import type { Peer, Room } from '../../protocol/rooms';
 import type { Change } from '../desk/change';
 import { iceConfigFor } from '../relay/credentials';
-import type { OfferRow } from '../schema/tables/desk';
+import type { OfferRow } from '../schema/tables/queue';
 
 export type OfferCard = Pick<
   Offer,
-  'customerName' | 'skillName' | 'channel' | 'fromName' | 'note' | 'warm'
+  | 'customerName'
+  | 'skillName'
+  | 'channel'
+  | 'language'
+  | 'fromName'
+  | 'note'
+  | 'warm'
 >;
 
 /** The two who connect while a new call rings. Their seats will have these ids. */
@@ -21,45 +27,39 @@ export function ringingPeers(
     : [];
 }
 
-/** The room of a ringing call, from one side. The customer learns no name until it is answered. */
+/** The room of a ringing call, from one side. */
 export function ringingRoom(
   { config, now }: Change,
-  offer: OfferRow,
-  side: 'agent' | 'customer',
-): Room | null {
-  const [agent, customer] = ringingPeers(offer);
-  if (!agent || !customer) {
-    return null;
-  }
-  const isAgent = side === 'agent';
-  const selfId = isAgent ? agent.peerId : customer.peerId;
-  const { customerName } = JSON.parse(offer.card) as OfferCard;
+  name: string,
+  selfId: string,
+  other: Omit<Peer, 'connected'>,
+): Room {
+  const isAgent = other.kind !== 'agent';
   return {
-    name: offer.sessionId,
+    name,
     selfId,
-    peers: [
-      isAgent
-        ? {
-            id: customer.peerId,
-            kind: 'customer',
-            displayName: customerName,
-            connected: true,
-          }
-        : { id: agent.peerId, kind: 'agent', displayName: '', connected: true },
-    ],
+    peers: [{ ...other, connected: true }],
     live: false,
     ice: iceConfigFor(config, { id: selfId, isAgent }, now),
   };
 }
 
 export function offerView(change: Change, offer: OfferRow): Offer {
+  const card = JSON.parse(offer.card) as OfferCard;
+  const [, customer] = ringingPeers(offer);
   return {
     id: offer.id,
     kind: offer.kind,
     requestId: offer.requestId ?? undefined,
     createdAt: offer.createdAt,
     expiresAt: offer.expiresAt ?? change.now,
-    ...(JSON.parse(offer.card) as OfferCard),
-    room: ringingRoom(change, offer, 'agent'),
+    ...card,
+    room: customer
+      ? ringingRoom(change, offer.sessionId, offer.id, {
+          id: customer.peerId,
+          kind: 'customer',
+          displayName: card.customerName,
+        })
+      : null,
   };
 }

@@ -4,6 +4,7 @@ import { Id, pageOf } from '../../protocol/fields';
 import {
   CallRecord,
   CallsQuery,
+  CallStory,
   RecordQuery,
   RecordSave,
 } from '../../protocol/records';
@@ -11,6 +12,7 @@ import { agentOf } from '../base/http/access';
 import type { Api } from '../base/http/api';
 import type { Context } from '../context';
 import { deleteNotes, saveRecord } from './save';
+import { readStory } from './story';
 import { getRecord, listRecords } from './views';
 
 export function recordRoutes(api: Api, { db, desk }: Context): void {
@@ -51,6 +53,19 @@ export function recordRoutes(api: Api, { db, desk }: Context): void {
       }
       return getRecord(db, orgId, request.params.sessionId, agentId);
     },
+  );
+
+  api.get(
+    '/sessions/:sessionId/story',
+    {
+      config,
+      schema: {
+        summary: 'Who took part in a call, and each transfer',
+        params: oneRecord.params,
+        response: { 200: CallStory },
+      },
+    },
+    request => readStory(db, agentOf(request), request.params.sessionId),
   );
 
   api.put(

@@ -4,6 +4,7 @@ import { Id, type Page } from '../../protocol/fields';
 import type { CallRecord, CallsQuery } from '../../protocol/records';
 import type { Db } from '../base/db/open';
 import { readPage } from '../base/db/paging';
+import { maybeRow, type Param } from '../base/db/prepared';
 import type { Flag } from '../base/db/tables';
 import type { AgentPrincipal } from '../base/principal';
 
@@ -41,17 +42,26 @@ function selectRecords(db: Db) {
     ]);
 }
 
+const findRecord = maybeRow(
+  (
+    db,
+    orgId: Param<string>,
+    sessionId: Param<string>,
+    agentId: Param<string>,
+  ) =>
+    selectRecords(db)
+      .where('sessionId', '=', sessionId)
+      .where('agentId', '=', agentId)
+      .where('callRecords.orgId', '=', orgId),
+);
+
 export async function getRecord(
   db: Db,
   orgId: string,
   sessionId: string,
   agentId: string,
 ): Promise<CallRecord> {
-  const row = await selectRecords(db)
-    .where('sessionId', '=', sessionId)
-    .where('agentId', '=', agentId)
-    .where('callRecords.orgId', '=', orgId)
-    .executeTakeFirst();
+  const row = await findRecord(db, orgId, sessionId, agentId);
   if (!row) {
     throw new Refusal('not_found');
   }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { chooseStatus } from '../agents/commands';
+import { chooseStatus } from '../presence/status';
 import { startServer } from '../testing/setup';
 import { OFFERS_PER_PASS } from './pass';
 
@@ -35,7 +35,7 @@ test('a backlog that takes several passes is offered as one pass over all of it 
         fc.constantFrom(...agents.slice(-20).map(({ id }) => id)),
         { maxLength: 10 },
       ),
-      heldUntil: fc.constantFrom(null, server.clock.now() + 5000),
+      passedUntil: fc.constantFrom(null, server.clock.now() + 5000),
     }),
     REQUESTS,
   ).map((request, arrival) => ({ id: randomUUID(), arrival, ...request }));
@@ -68,44 +68,47 @@ test('a backlog that takes several passes is offered as one pass over all of it 
       ),
     )
     .execute();
-  await db
-    .insertInto('visitors')
-    .values(
-      requests.map(({ id }) => ({
-        ...own(id),
-        tokenHash: id,
-        displayName: 'Caller',
-      })),
-    )
-    .execute();
-  await db
-    .insertInto('requests')
-    .values(
-      requests.map(({ passed, ...request }) => ({
-        ...own(request.id),
-        ...request,
-        customerName: 'Caller',
-        channel: 'web',
-        createdAt: 0,
-        state: 'waiting',
-        passedBy: JSON.stringify(passed),
-      })),
-    )
-    .execute();
+  const insert = (table, columnsOf) =>
+    db
+      .insertInto(table)
+      .values(requests.map(each => ({ ...own(each.id), ...columnsOf(each) })))
+      .execute();
+  await insert('customers', () => ({ name: 'Caller', createdAt: 0 }));
+  await insert('visits', ({ id }) => ({
+    customerId: id,
+    tokenHash: id,
+    displayName: 'Caller',
+  }));
+  await insert('requests', () => ({
+    customerName: 'Caller',
+    channel: 'web',
+    createdAt: 0,
+  }));
+  await insert('stays', ({ passed, ...stay }) => ({
+    ...stay,
+    requestId: stay.id,
+    turn: 1,
+    cause: 'arrival',
+    precedence: stay.priority,
+    state: 'waiting',
+    startedAt: 0,
+    passedBy: JSON.stringify(passed),
+  }));
   await server.app.context.desk.run(org.id, async change =>
     change.reroute(...agents.map(({ id }) => id)),
   );
   await server.settle();
 
   const expected = {};
-  for (const { id, skillId, passed, heldUntil } of requests.sort(
+  for (const { id, skillId, passed, passedUntil } of requests.sort(
     (a, b) => b.priority - a.priority,
   )) {
     const free = agents
       .filter(agent => agent.levels[skillId] && !expected[agent.id])
       .sort((a, b) => b.levels[skillId] - a.levels[skillId]);
     const chosen =
-      free.find(agent => !passed.includes(agent.id)) ?? (!heldUntil && free[0]);
+      free.find(agent => !passed.includes(agent.id)) ??
+      (!passedUntil && free[0]);
     if (chosen) {
       expected[chosen.id] = id;
     }

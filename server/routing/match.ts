@@ -1,104 +1,101 @@
 import { sql } from 'kysely';
 import { limits } from '../../protocol/limits';
-import type { Channel } from '../../protocol/queue';
 import { isAmong } from '../base/db/lists';
-import { allRows, rowCount } from '../base/db/prepared';
-import type { Change } from '../desk/change';
-import { type Pair, ReadyAgents, type Waiting } from './readyAgents';
-import { isBehind } from './requests';
+import type { Db } from '../base/db/open';
+import { allRows, type Param } from '../base/db/prepared';
+import { isBehind, isQueued } from '../queue/order';
+import { listBestAgents, listReadySkills } from './ranking';
 
-export type Routable = Waiting & {
-  id: string;
-  customerName: string;
-  channel: Channel;
-  skillName: string;
-  socketId: string | null;
-};
-
-export type Match = Pair<Routable>;
-
-/** Most passes make one offer, so the first pages are small. */
-const FIRST_PAGES = [4, 32];
+const PAGE = 32;
 
 /** The queue from a place onwards, among callers who are present. */
 const listWaiting = allRows(
   (
     db,
-    orgId: string,
-    skillIds: string[],
-    priority: number,
-    arrival: number,
-    limit: number,
+    orgId: Param<string>,
+    skillIds: Param<string[]>,
+    precedence: Param<number>,
+    arrival: Param<number>,
   ) =>
     db
-      .selectFrom('requests')
-      .innerJoin('visitors', 'visitors.id', 'requests.id')
-      .innerJoin('skills', 'skills.id', 'requests.skillId')
+      .selectFrom('stays')
+      .innerJoin('requests', 'requests.id', 'stays.requestId')
+      .innerJoin('visits', 'visits.id', 'stays.requestId')
+      .innerJoin('skills', 'skills.id', 'stays.skillId')
       .select([
-        'requests.id',
+        'stays.id',
+        'requestId',
         'skills.id as skillId',
         'skills.name as skillName',
         'customerName',
         'channel',
-        'passedBy',
-        'heldUntil',
+        'language',
         'socketId',
-        'priority',
+        'cause',
+        'passedBy',
+        'passedUntil',
+        'precedence',
         'arrival',
       ])
-      .where('requests.orgId', '=', orgId)
+      .where('stays.orgId', '=', orgId)
+      .where(isQueued)
       .where('state', '=', sql.lit('waiting'))
       .where('dropped', '=', sql.lit(0))
-      .where(isAmong(db, 'requests.skillId', skillIds))
-      .where(isBehind(priority, arrival))
-      .orderBy('priority', 'desc')
+      .where(isAmong(db, 'stays.skillId', skillIds))
+      .where(isBehind(precedence, arrival))
+      .orderBy('precedence', 'desc')
       .orderBy('arrival')
-      .limit(rowCount(limit)),
+      .limit(sql.lit(PAGE)),
 );
 
-type WaitingRow = Awaited<ReturnType<typeof listWaiting>>[number];
+export type Waiting = Awaited<ReturnType<typeof listWaiting>>[number];
+export type Match = { stay: Waiting; agentId: string };
 
-// Spelled out: a spread of the row takes longer than matching it.
-function routable(row: WaitingRow): Routable {
-  return {
-    id: row.id,
-    skillId: row.skillId,
-    skillName: row.skillName,
-    customerName: row.customerName,
-    channel: row.channel,
-    socketId: row.socketId,
-    passedBy: JSON.parse(row.passedBy) as string[],
-    held: row.heldUntil !== null,
-  };
+/** Gives each stay in turn its best free agent. Someone who passed on it is rung only when nobody else is left. */
+async function matchPage(tx: Db, page: Waiting[]): Promise<Match[]> {
+  const passes = page.map(({ passedBy }) => JSON.parse(passedBy) as string[]);
+  // No stay looks past those whom the others took and those who passed on it.
+  const depth = page.length + Math.max(...passes.map(({ length }) => length));
+  const rankings = new Map<string, string[]>();
+  for (const skillId of new Set(page.map(stay => stay.skillId))) {
+    const best = await listBestAgents(tx, skillId, depth);
+    rankings.set(
+      skillId,
+      best.map(({ agentId }) => agentId),
+    );
+  }
+  const taken = new Set<string>();
+  return page.flatMap((stay, index) => {
+    const free = rankings.get(stay.skillId)?.filter(id => !taken.has(id)) ?? [];
+    const agentId =
+      free.find(id => !passes[index]?.includes(id)) ??
+      (stay.passedUntil === null ? free[0] : undefined);
+    if (!agentId) {
+      return [];
+    }
+    taken.add(agentId);
+    return { stay, agentId };
+  });
 }
 
-/** Pairs waiting requests, in queue order, with the best agents. It reads only as far as it must. */
-export async function matchWaitingCalls(
-  { tx, org }: Change,
-  most: number,
-): Promise<Match[]> {
-  const agents = await ReadyAgents.of(tx, org.id);
-  const matches: Match[] = [];
-  let place = { priority: limits.priority + 1, arrival: 0 };
-  for (let turn = 0; matches.length < most; turn += 1) {
-    const { skillIds } = agents;
-    if (skillIds.length === 0) {
-      break;
+/** Pairs waiting calls with agents, a page at a time. Take each page's agents out of the ranks before asking for the next. */
+export async function* matchWaitingCalls(
+  tx: Db,
+  orgId: string,
+): AsyncGenerator<Match[]> {
+  let place: Pick<Waiting, 'precedence' | 'arrival'> | undefined = {
+    precedence: limits.priority + 1,
+    arrival: 0,
+  };
+  while (place) {
+    const skillIds = (await listReadySkills(tx, orgId)).map(({ id }) => id);
+    const page: Waiting[] = skillIds.length
+      ? await listWaiting(tx, orgId, skillIds, place.precedence, place.arrival)
+      : [];
+    const matches = await matchPage(tx, page);
+    if (matches.length > 0) {
+      yield matches;
     }
-    const size = Math.min(FIRST_PAGES[turn] ?? most, most - matches.length);
-    const page = await listWaiting(
-      tx,
-      org.id,
-      skillIds,
-      place.priority,
-      place.arrival,
-      size,
-    );
-    matches.push(...(await agents.takeFor(page.map(routable))));
-    if (page.length < size) {
-      break;
-    }
-    place = page.at(-1) ?? place;
+    place = page[PAGE - 1];
   }
-  return matches;
 }

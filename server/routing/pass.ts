@@ -1,59 +1,49 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { isAmong } from '../base/db/lists';
-import { allRows, write } from '../base/db/prepared';
+import { maybeRow, type Param, write } from '../base/db/prepared';
 import type { Change } from '../desk/change';
+import type { Routing } from '../desk/rules';
 import { type NewOffer, openOffers } from '../offers/ring';
-import type { TransferRow } from '../schema/tables/desk';
-import { type Match, matchWaitingCalls, type Routable } from './match';
-import { refreshRanks } from './ranking';
+import { type Match, matchWaitingCalls } from './match';
+import { leaveRanks, refreshRanks } from './ranking';
 
 /** A backlog takes several commits, so that its first callers ring at once and other commands get a turn. */
-export const OFFERS_PER_PASS = 1000;
+export const OFFERS_PER_PASS = 200;
 
-const markOffered = write((db, ids: string[]) =>
+const markOffered = write((db, stayIds: Param<string[]>) =>
   db
-    .updateTable('requests')
+    .updateTable('stays')
     .set({ state: 'offered' })
-    .where(isAmong(db, 'id', ids)),
+    .where(isAmong(db, 'id', stayIds)),
 );
 
-const listSkillTransfers = allRows((db, requestIds: string[]) =>
+const findSkillTransfer = maybeRow((db, requestId: Param<string>) =>
   db
     .selectFrom('transfers')
     .innerJoin('sessions', 'sessions.id', 'transfers.sessionId')
     .selectAll('transfers')
-    .select('requestId')
     .where('transfers.state', '=', sql.lit('pending'))
-    .where('toSkillId', 'is not', null)
-    .where(isAmong(db, 'requestId', requestIds)),
+    .where('requestId', '=', requestId),
 );
 
-/** The transfers that put any of these requests in the queue, by request. */
-async function readTransfers(
-  { tx }: Change,
-  requests: Routable[],
-): Promise<Map<string | null, TransferRow>> {
-  const sentBack = requests
-    .filter(({ passedBy }) => passedBy.length > 0)
-    .map(({ id }) => id);
-  const transfers =
-    sentBack.length > 0 ? await listSkillTransfers(tx, sentBack) : [];
-  return new Map(transfers.map(transfer => [transfer.requestId, transfer]));
-}
-
-function offerFor(
-  { now, org }: Change,
-  { request, agentId }: Match,
-  transfer?: TransferRow,
-): NewOffer {
-  const { customerName, skillName, channel } = request;
+async function offerFor(
+  { tx, now, org }: Change,
+  { stay, agentId }: Match,
+): Promise<NewOffer> {
+  const { requestId, skillId, customerName, skillName, channel, language } =
+    stay;
+  const transfer =
+    stay.cause === 'transfer'
+      ? await findSkillTransfer(tx, requestId)
+      : undefined;
   return {
     agentId,
     kind: transfer ? 'transfer' : 'call',
-    requestId: request.id,
+    requestId,
+    skillId,
     sessionId: transfer?.sessionId ?? randomUUID(),
-    transferId: transfer?.id ?? null,
+    transferId: transfer?.id,
     expiresAt: Math.min(
       now + org.offerSeconds * 1000,
       transfer?.expiresAt ?? Infinity,
@@ -62,6 +52,7 @@ function offerFor(
       customerName,
       skillName,
       channel,
+      language,
       fromName: transfer?.fromName ?? null,
       note: transfer?.note ?? null,
       warm: transfer?.warm === 1,
@@ -69,33 +60,39 @@ function offerFor(
   };
 }
 
-export type Routing = 'needless' | 'finished' | 'unfinished';
+async function ringMatches(change: Change, matches: Match[]): Promise<void> {
+  const offers: NewOffer[] = [];
+  for (const match of matches) {
+    offers.push(await offerFor(change, match));
+    if (match.stay.socketId) {
+      change.visits.add(match.stay.requestId);
+    }
+  }
+  await openOffers(change, offers);
+  await markOffered(
+    change.tx,
+    matches.map(({ stay }) => stay.id),
+  );
+  await leaveRanks(
+    change.tx,
+    matches.map(({ agentId }) => agentId),
+  );
+}
 
-/** Offers waiting requests to those who can take them. Another pass must follow an unfinished one. */
+/** Offers waiting calls to those who can take them. */
 export async function routeWaitingCalls(change: Change): Promise<Routing> {
-  const { tx, moved, needsRouting } = change;
+  const { tx, org, moved, needsRouting } = change;
   if (!needsRouting) {
     return 'needless';
   }
   await refreshRanks(tx, moved);
-  const matches = await matchWaitingCalls(change, OFFERS_PER_PASS);
-  if (matches.length === 0) {
-    return 'finished';
+  let offered = 0;
+  for await (const matches of matchWaitingCalls(tx, org.id)) {
+    await ringMatches(change, matches);
+    offered += matches.length;
+    if (offered >= OFFERS_PER_PASS) {
+      return 'unfinished';
+    }
   }
-  const requests = matches.map(({ request }) => request);
-  const transfers = await readTransfers(change, requests);
-  await markOffered(
-    tx,
-    requests.map(({ id }) => id),
-  );
-  requests
-    .filter(({ socketId }) => socketId)
-    .forEach(({ id }) => change.visits.add(id));
-  await openOffers(
-    change,
-    matches.map(match =>
-      offerFor(change, match, transfers.get(match.request.id)),
-    ),
-  );
-  return matches.length < OFFERS_PER_PASS ? 'finished' : 'unfinished';
+  return 'finished';
 }

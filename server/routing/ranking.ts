@@ -1,14 +1,14 @@
-import { sql } from 'kysely';
+import { isReady } from '../agents/readiness';
 import { isAmong } from '../base/db/lists';
 import type { Db } from '../base/db/open';
-import { allRows, rowCount, write } from '../base/db/prepared';
-import { isReady } from '../offers/conditions';
+import { allRows, type Param, rowCount, write } from '../base/db/prepared';
+import { stopwatch } from '../desk/timers';
 
-export const leaveRanks = write((db, agentIds: string[]) =>
+export const leaveRanks = write((db, agentIds: Param<string[]>) =>
   db.deleteFrom('ranks').where(isAmong(db, 'agentId', agentIds)),
 );
 
-const enterRanks = write((db, agentIds: string[]) =>
+const enterRanks = write((db, agentIds: Param<string[]>) =>
   db
     .insertInto('ranks')
     .columns(['agentId', 'skillId', 'level', 'readySince'])
@@ -30,43 +30,32 @@ export async function refreshRanks(tx: Db, agentIds: string[]): Promise<void> {
   }
 }
 
-/** Who can be rung for a row of `skills`: highest level first, then longest idle. */
-const ORDER = sql`order by level desc, "readySince", "agentId"`;
-const RANKED = sql`from ranks where "skillId" = skills.id ${ORDER}`;
-
-/** Each of an organisation's skills, with the agent who would be rung first. */
-export const listFirstAgents = allRows((db, orgId: string) =>
+/** The skills for which someone can be rung. */
+export const listReadySkills = allRows((db, orgId: Param<string>) =>
   db
     .selectFrom('skills')
-    .select([
-      'id as skillId',
-      sql<string | null>`(select "agentId" ${RANKED} limit 1)`.as('agentId'),
-    ])
-    .where('orgId', '=', orgId),
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('ranks')
+          .select('agentId')
+          .whereRef('skillId', '=', 'skills.id'),
+      ),
+    ),
 );
 
-// One text for each skill, because SQLite has no lateral join.
-const listBestAsText = allRows((db, skillIds: string[], depth: number) =>
-  db
-    .selectFrom('skills')
-    .select([
-      'id as skillId',
-      sql<string | null>`(
-        select string_agg("agentId", ',' ${ORDER})
-        from (select * ${RANKED} limit ${rowCount(depth)}) as best
-      )`.as('agents'),
-    ])
-    .where(isAmong(db, 'id', skillIds)),
+/** Highest level first, then longest idle. */
+export const listBestAgents = allRows(
+  (db, skillId: Param<string>, count: Param<number>) =>
+    db
+      .selectFrom('ranks')
+      .select('agentId')
+      .where('skillId', '=', skillId)
+      .orderBy('level', 'desc')
+      .orderBy('readySince')
+      .orderBy('agentId')
+      .limit(rowCount(count)),
 );
 
-/** The start of each of these skills' rankings. */
-export async function listBestAgents(
-  db: Db,
-  skillIds: string[],
-  depth: number,
-): Promise<Map<string, string[]>> {
-  const rows = await listBestAsText(db, skillIds, depth);
-  return new Map(
-    rows.map(({ skillId, agents }) => [skillId, agents?.split(',') ?? []]),
-  );
-}
+export const rankStopwatch = stopwatch('ranks', 'readySince');

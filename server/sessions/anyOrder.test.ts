@@ -151,7 +151,7 @@ const scripts = fc.array(
 async function expectScreensToAgree(world: World) {
   const { db } = world.server;
   const seats = await db
-    .selectFrom('participants')
+    .selectFrom('seats')
     .select(['userId', 'id'])
     .where('leftAt', 'is', null)
     .execute();

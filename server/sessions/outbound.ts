@@ -1,16 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../protocol/errors';
 import type { NewOutboundCall, Session } from '../../protocol/sessions';
-import { graceWithoutSocket } from '../agents/commands';
+import { graceWithoutSocket } from '../agents/status';
 import { updateAgent } from '../agents/status';
 import { getAgent } from '../agents/views';
+import { insertRow } from '../base/db/rows';
 import type { Change } from '../desk/change';
+import { type Issued, issueInvitation } from '../invitations/invite';
+import { findInvitee } from '../invitations/invitees';
 import { withdrawOfferOf } from '../offers/refuse';
-import { type Issued, issueInvitation } from './invitations';
-import { findInvitee } from './invitees';
-import { findSeat, getOwnSeat } from './queries';
-import { seatAgent } from './seats';
-import { readSession } from './views';
+import type { SessionRow } from '../schema/tables/calls';
+import { readCall } from '../seats/call';
+import { findSeat } from '../seats/queries';
+import { seatAgent } from '../seats/take';
+import { sessionView } from './views';
 
 /** An outbound call is a session of one, with an invitation that decides its fate. */
 export async function dial(
@@ -30,27 +33,26 @@ export async function dial(
   await withdrawOfferOf(change, agentId);
 
   const id = randomUUID();
-  await tx
-    .insertInto('sessions')
-    .values({
-      id,
-      orgId: org.id,
-      roomName: id,
-      direction: 'outbound',
-      state: 'connecting',
-      partyName: invitee.displayName,
-      startedAt: now,
-    })
-    .execute();
-  await seatAgent(change, id, agentId, randomUUID());
+  const session: SessionRow = {
+    id,
+    orgId: org.id,
+    roomName: id,
+    direction: 'outbound',
+    requestId: null,
+    state: 'connecting',
+    partyName: invitee.displayName,
+    skillName: null,
+    startedAt: now,
+    endedAt: null,
+  };
+  await insertRow(tx, 'sessions', session);
+  change.record({ kind: 'dialled', sessionId: id, agentId });
+  const seat = await seatAgent(change, session, agentId, randomUUID());
   await updateAgent(change, agentId, {
     statusBeforeDialling: agent.status,
     ...graceWithoutSocket(change, agent),
   });
-  const issued = await issueInvitation(
-    change,
-    await getOwnSeat(tx, agentId),
-    invitee,
-  );
-  return { ...issued, session: (await readSession(change, id)).session };
+  const call = { session, seated: [seat], invitations: [], transfer: null };
+  const issued = await issueInvitation(change, call, seat, invitee);
+  return { ...issued, session: sessionView(change, await readCall(tx, id)) };
 }

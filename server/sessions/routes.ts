@@ -1,42 +1,36 @@
-import type { FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
 import { Id, IdParams } from '../../protocol/fields';
-import { VisitorPass } from '../../protocol/queue';
-import {
-  Invitation,
-  Leave,
-  LinkCode,
-  LinkPreview,
-  Redemption,
-  NewInvitation,
-  NewOutboundCall,
-  NewTransfer,
-  Session,
-  Transfer,
-} from '../../protocol/sessions';
+import { Leave, NewOutboundCall, Session } from '../../protocol/sessions';
 import { agentOf } from '../base/http/access';
 import type { Api } from '../base/http/api';
 import type { Context } from '../context';
-import type { Change } from '../desk/change';
-import type { ParticipantRow } from '../schema/tables/desk';
-import { endOwnPart, removeGuest } from './commands';
-import { cancelInvitation, invite } from './invitations';
-import { getLink, getOpenLink, redeemLink, sendLink } from './links';
+import { sendLink } from '../invitations/links';
+import { runFromSeat } from '../seats/seated';
+import { acceptOffer } from './accept';
+import { endOwnPart, removeGuest } from './leave';
 import { dial } from './outbound';
-import { runSeated } from './seated';
-import { cancelTransfer, startTransfer } from './transfers';
 
 export function sessionRoutes(api: Api, context: Context): void {
-  const { db, desk, clock } = context;
+  const { desk } = context;
   const config = { access: 'agent' } as const;
 
-  /** Runs a command for an agent who is seated in the session that the path names. */
-  function fromSeat<Result>(
-    request: FastifyRequest & { params: { id: string } },
-    command: (change: Change, seat: ParticipantRow) => Promise<Result>,
-  ): Promise<Result> {
-    return runSeated(desk, agentOf(request), request.params.id, command);
-  }
+  api.post(
+    '/offers/:id/accept',
+    {
+      config,
+      schema: {
+        summary: 'Answer a call, transfer or invitation',
+        params: IdParams,
+        response: { 200: Session },
+      },
+    },
+    request => {
+      const { id, orgId } = agentOf(request);
+      return desk.run(orgId, change =>
+        acceptOffer(change, id, request.params.id),
+      );
+    },
+  );
 
   api.post(
     '/calls/outbound',
@@ -71,77 +65,7 @@ export function sessionRoutes(api: Api, context: Context): void {
     async (request, reply) => {
       const { id, orgId } = agentOf(request);
       await desk.run(orgId, change =>
-        endOwnPart(change, id, request.params.id, request.body?.reason),
-      );
-      return reply.status(204).send();
-    },
-  );
-
-  api.post(
-    '/sessions/:id/transfer',
-    {
-      config,
-      schema: {
-        summary: 'Transfer to an agent or a skill',
-        params: IdParams,
-        body: NewTransfer,
-        response: { 201: Transfer },
-      },
-    },
-    async (request, reply) =>
-      reply
-        .status(201)
-        .send(
-          await fromSeat(request, (change, seat) =>
-            startTransfer(change, seat, request.body),
-          ),
-        ),
-  );
-
-  api.delete(
-    '/sessions/:id/transfer',
-    {
-      config,
-      schema: { summary: 'Cancel the pending transfer', params: IdParams },
-    },
-    async (request, reply) => {
-      await fromSeat(request, cancelTransfer);
-      return reply.status(204).send();
-    },
-  );
-
-  api.post(
-    '/sessions/:id/invite',
-    {
-      config,
-      schema: {
-        summary: 'Invite a colleague, a contact or someone by name',
-        params: IdParams,
-        body: NewInvitation,
-        response: { 201: Invitation },
-      },
-    },
-    async (request, reply) => {
-      const issued = await fromSeat(request, (change, seat) =>
-        invite(change, seat, request.body),
-      );
-      sendLink(context, issued);
-      return reply.status(201).send(issued.invitation);
-    },
-  );
-
-  api.delete(
-    '/sessions/:id/invitations/:invitationId',
-    {
-      config,
-      schema: {
-        summary: 'Cancel an invitation',
-        params: z.extend(IdParams, { invitationId: Id }),
-      },
-    },
-    async (request, reply) => {
-      await fromSeat(request, (change, seat) =>
-        cancelInvitation(change, seat, request.params.invitationId),
+        endOwnPart(change, id, request.params.id, request.body ?? {}),
       );
       return reply.status(204).send();
     },
@@ -157,43 +81,10 @@ export function sessionRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      await fromSeat(request, (change, seat) =>
+      await runFromSeat(desk, request, (change, seat) =>
         removeGuest(change, seat, request.params.participantId),
       );
       return reply.status(204).send();
-    },
-  );
-
-  api.post(
-    '/invitations/preview',
-    {
-      config: { access: 'public' },
-      schema: {
-        summary: 'What a link is for, without using it up',
-        body: LinkCode,
-        response: { 200: LinkPreview },
-      },
-    },
-    request => getOpenLink(db, request.body.code, clock.now()),
-  );
-
-  api.post(
-    '/invitations/redeem',
-    {
-      config: { access: 'public' },
-      schema: {
-        summary: 'Join with a link, once',
-        body: Redemption,
-        response: { 201: VisitorPass },
-      },
-    },
-    async (request, reply) => {
-      const { orgId } = await getLink(db, request.body.code);
-      return reply
-        .status(201)
-        .send(
-          await desk.run(orgId, change => redeemLink(change, request.body)),
-        );
     },
   );
 }

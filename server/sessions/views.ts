@@ -1,122 +1,45 @@
 import type { Seat } from '../../protocol/events';
-import type {
-  Invitation,
-  Participant,
-  Session,
-  Transfer,
-} from '../../protocol/sessions';
+import type { Session } from '../../protocol/sessions';
 import type { Change } from '../desk/change';
+import { invitationView } from '../invitations/views';
 import { iceConfigFor } from '../relay/credentials';
-import type {
-  InvitationRow,
-  ParticipantRow,
-  TransferRow,
-} from '../schema/tables/desk';
-import {
-  findLatestTransfer,
-  getSession,
-  listInvitations,
-  listSeated,
-} from './queries';
-
-export type SessionView = { session: Session; seated: ParticipantRow[] };
-
-export function participantView({
-  id,
-  kind,
-  refId,
-  displayName,
-  joinedAt,
-  releaseAt,
-}: ParticipantRow): Participant {
-  return {
-    id,
-    kind,
-    refId,
-    displayName,
-    joinedAt,
-    connected: releaseAt === null,
-  };
-}
-
-export function transferView(transfer: TransferRow): Transfer {
-  const {
-    id,
-    sessionId,
-    fromAgentId,
-    toAgentId,
-    toSkillId,
-    toName,
-    state,
-    createdAt,
-    expiresAt,
-  } = transfer;
-  return {
-    id,
-    sessionId,
-    fromAgentId,
-    toAgentId,
-    toSkillId,
-    toName,
-    state,
-    createdAt,
-    expiresAt,
-    warm: transfer.warm === 1,
-  };
-}
-
-export function invitationView(
-  { config, org }: Change,
-  invitation: InvitationRow,
-): Invitation {
-  const { id, displayName, agentId, state, expiresAt, delivery, code } =
-    invitation;
-  const link =
-    code && state === 'pending'
-      ? `${config.publicUrl}/join/${org.slug}#invite=${code}`
-      : null;
-  return { id, displayName, agentId, state, expiresAt, delivery, link };
-}
-
-/** Whether the target takes the sender's seat. Any other transfer holds a seat of its own. */
-export function swapsSeats({ warm, toAgentId }: TransferRow): boolean {
-  return !warm && toAgentId !== null;
-}
+import type { SeatRow } from '../schema/tables/calls';
+import { type Call, seatsTaken } from '../seats/call';
+import { participantView } from '../seats/views';
+import { transferView } from '../transfers/views';
 
 /** A session as its agents see it. */
-export async function readSession(
-  change: Change,
-  sessionId: string,
-): Promise<SessionView> {
-  const { tx } = change;
-  const row = await getSession(tx, sessionId);
-  const seated = await listSeated(tx, sessionId);
-  const invitations = await listInvitations(tx, sessionId);
-  const transfer = await findLatestTransfer(tx, sessionId);
-  const invited = invitations.filter(({ state }) => state === 'pending').length;
-  const awaited = transfer?.state === 'pending' && !swapsSeats(transfer);
-  const session: Session = {
-    ...row,
+export function sessionView(change: Change, call: Call): Session {
+  const { session, seated, invitations, transfer } = call;
+  return {
+    id: session.id,
+    orgId: session.orgId,
+    roomName: session.roomName,
+    direction: session.direction,
+    requestId: session.requestId,
+    state: session.state,
+    startedAt: session.startedAt,
+    endedAt: session.endedAt,
+    partyName: session.partyName,
+    skillName: session.skillName,
     participants: seated.map(participantView),
-    seatsTaken: seated.length + invited + Number(awaited),
-    invitations: invitations.map(invitation =>
-      invitationView(change, invitation),
-    ),
-    transfer: transfer ? transferView(transfer) : null,
+    seatsTaken: seatsTaken(call),
+    invitations: invitations.map(each => invitationView(change, each)),
+    transfer: transfer && transferView(transfer),
   };
-  return { session, seated };
 }
 
 /** What one participant is sent. Invitations and each person's `refId` are for agents alone. */
 export function seatView(
-  { config, now }: Change,
-  { session }: SessionView,
-  { id, kind }: ParticipantRow,
+  change: Change,
+  call: Call,
+  { id, kind }: SeatRow,
 ): Seat {
   const isAgent = kind === 'agent';
+  const session = sessionView(change, call);
   return {
     id,
-    ice: iceConfigFor(config, { id, isAgent }, now),
+    ice: iceConfigFor(change.config, { id, isAgent }, change.now),
     session: isAgent
       ? session
       : {

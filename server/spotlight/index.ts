@@ -2,7 +2,7 @@ import { spotlightInputs as inputs } from '../../protocol/spotlight';
 import type { Api } from '../base/http/api';
 import type { CommandTable } from '../base/sockets/commands';
 import type { Context } from '../context';
-import { getOwnSeat } from '../sessions/queries';
+import { getOwnSeat } from '../seats/queries';
 import {
   getSpotlight,
   noteSeen,

@@ -2,12 +2,12 @@ import fastifyStatic from '@fastify/static';
 import * as z from 'zod/mini';
 import type { ButtonStatus } from '../../protocol/button';
 import { Refusal } from '../../protocol/errors';
+import { isOnline } from '../agents/readiness';
 import type { Db } from '../base/db/open';
 import { asPublicPage } from '../base/http/access';
 import type { Api } from '../base/http/api';
 import { isListed } from '../cobrowse/store';
 import type { Context } from '../context';
-import { isOnline } from '../routing/counts';
 import type { OrgRow } from '../schema/tables/desk';
 import { policyFor } from './policy';
 

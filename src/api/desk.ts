@@ -3,6 +3,7 @@ import { AuthConfig } from '../../protocol/auth';
 import { Refusal } from '../../protocol/errors';
 import type { Page } from '../../protocol/fields';
 import type { CallRequest } from '../../protocol/queue';
+import type { Leave } from '../../protocol/sessions';
 import { byCursor, type Cursor, queries } from '../store/queries';
 import { http } from './client';
 
@@ -46,12 +47,9 @@ export async function postOfferAnswer(
 /** POST /sessions/{id}/leave */
 export async function postLeave(
   sessionId: string,
-  dropped: boolean,
+  leave: Leave,
 ): Promise<void> {
-  await http.post(
-    `/sessions/${sessionId}/leave`,
-    dropped ? { reason: 'connection_lost' } : {},
-  );
+  await http.post(`/sessions/${sessionId}/leave`, leave);
 }
 
 export const { useAuthConfigQuery, useQueueInfiniteQuery } =

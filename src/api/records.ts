@@ -2,6 +2,7 @@ import type { Page } from '../../protocol/fields';
 import type {
   CallRecord,
   CallsQuery,
+  CallStory,
   RecordSave,
 } from '../../protocol/records';
 import { byCursor, type Cursor, queries } from '../store/queries';
@@ -24,6 +25,11 @@ export async function getRecord({
     .data;
 }
 
+/** GET /sessions/{id}/story */
+async function getStory(sessionId: string): Promise<CallStory> {
+  return (await http.get(`/sessions/${sessionId}/story`)).data;
+}
+
 /** PUT /callrecords/{sessionId} */
 export async function putRecord(
   sessionId: string,
@@ -37,7 +43,7 @@ export async function deleteNotes(sessionId: string): Promise<CallRecord> {
   return (await http.delete(`/callrecords/${sessionId}/notes`)).data;
 }
 
-export const { useCallsInfiniteQuery, useRecordQuery } =
+export const { useCallsInfiniteQuery, useRecordQuery, useStoryQuery } =
   queries.injectEndpoints({
     endpoints: build => ({
       calls: build.infiniteQuery<Page<CallRecord>, CallScope, Cursor>({
@@ -52,6 +58,11 @@ export const { useCallsInfiniteQuery, useRecordQuery } =
         query: key => () => getRecord(key),
         providesTags: ['Calls'],
         // A kept copy would be older than the row that opens it next.
+        keepUnusedDataFor: 0,
+      }),
+      story: build.query<CallStory, string>({
+        query: sessionId => () => getStory(sessionId),
+        providesTags: ['Calls'],
         keepUnusedDataFor: 0,
       }),
     }),

@@ -13,6 +13,7 @@ import {
   Screen,
   Text,
 } from '../components/kit';
+import { CallStory } from '../components/records/CallStory';
 import { DiscardNotes } from '../components/records/DiscardNotes';
 import { RecordForm } from '../components/records/RecordForm';
 import { RecordBadge } from '../components/records/RecordRow';
@@ -154,6 +155,7 @@ export function CallDetailScreen({
             </Text>
           </View>
         )}
+        <CallStory sessionId={sessionId} />
         <SharedInCall sessionId={sessionId} />
       </FormScroll>
     </Screen>

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import type { Connection } from '../../client/connection';
 import type { ChosenStatus } from '../../protocol/agents';
 import { postOfferAnswer, putStatus } from '../api/desk';
 import { errorText } from '../i18n';
@@ -10,7 +11,7 @@ import { offerDismissed } from './desk';
 import { requestCapture, requestNotifications } from './device';
 import { callLeft } from './notes';
 import { flushOutbox } from './outbox';
-import { selectMe, selectSeat } from './selectors';
+import { selectMe, selectOnline, selectSeat } from './selectors';
 import { toastShown } from './toast';
 
 /** Dispatch it straight from the tap, which is what lets a browser play the ringtone later. */
@@ -60,9 +61,9 @@ export const declineOffer =
     await postOfferAnswer(id, 'decline').catch(() => {});
   };
 
-/** End, with or without a connection. `now` is the server's clock. */
+/** End, with or without a connection. Time without one is no part of the talk. */
 export const leaveCall =
-  (now: number, { dropped = false } = {}): AppThunk =>
+  (connection: Connection, { dropped = false } = {}): AppThunk =>
   (dispatch, getState) => {
     const seat = selectSeat(getState());
     const me = selectMe(getState());
@@ -78,12 +79,14 @@ export const leaveCall =
     } = seat.session;
     const joinedAt =
       participants.find(({ id }) => id === seat.id)?.joinedAt ?? startedAt;
+    const leftAt = connection.lastConnectedAt();
+    const talkedMs = Math.max(0, leftAt - Math.max(startedAt, joinedAt));
     const wrapUp = {
       sessionId,
       partyName,
       dropped,
-      durationSec: Math.round((now - Math.max(startedAt, joinedAt)) / 1000),
-      endsAt: now + me.organisation.wrapUpSeconds * 1000,
+      durationSec: Math.round(talkedMs / 1000),
+      endsAt: connection.now() + me.organisation.wrapUpSeconds * 1000,
       version: 0,
     };
     connectionLog.add('call', dropped ? 'gave up reconnecting' : 'ended here');
@@ -91,6 +94,7 @@ export const leaveCall =
       callLeft({
         sessionId,
         dropped,
+        leftAt: selectOnline(getState()) ? undefined : leftAt,
         wrapUp: state === 'live' ? wrapUp : null,
       }),
     );

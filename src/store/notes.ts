@@ -20,10 +20,12 @@ export type Save = Draft & {
   refusal?: ErrorCode;
 };
 
-/** A call that ended here while the server still holds the seat. */
+/** A call that ended here while the server still keeps the seat. */
 export type Leaving = {
   sessionId: string;
   dropped: boolean;
+  /** Set for an End that could not be sent at once. */
+  leftAt?: number;
   wrapUp: WrapUp | null;
 };
 

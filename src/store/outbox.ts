@@ -15,8 +15,12 @@ const sendAll = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
 
   // First, since a wrap-up that arrived before its call had ended would not end the wrap-up.
   if (notes.leaving) {
+    const { sessionId, dropped, leftAt } = notes.leaving;
     try {
-      await postLeave(notes.leaving.sessionId, notes.leaving.dropped);
+      await postLeave(sessionId, {
+        reason: dropped ? 'connection_lost' : undefined,
+        leftAt,
+      });
     } catch (error) {
       if (mayWorkLater(error)) {
         return;

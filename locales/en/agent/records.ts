@@ -63,5 +63,28 @@ export const records = {
     deleteMessage: 'The call and its outcome stay in the history.',
     deleted: 'Notes deleted',
   },
+  story: {
+    people: 'Who took part',
+    kind: { agent: 'Agent', customer: 'Customer', contact: 'Guest' },
+    stayed: '{{kind}} · joined {{time}} · {{duration}}',
+    stillIn: '{{kind}} · joined {{time}} · still in the call',
+    departure: {
+      transferred: 'Handed over',
+      removed: 'Removed',
+      connection_lost: 'Connection lost',
+    },
+    transfers: 'Transfers',
+    transfer: '{{from}} to {{to}}',
+    warm: 'Warm · {{time}} · {{ending}}',
+    cold: 'Cold · {{time}} · {{ending}}',
+    ending: {
+      pending: 'waiting for an answer',
+      accepted: 'accepted',
+      declined: 'declined',
+      expired: 'not answered',
+      cancelled: 'cancelled',
+    },
+    takenBy: 'taken by {{name}}',
+  },
   time: { today: 'Today {{time}}', yesterday: 'Yesterday {{time}}' },
 } as const;

@@ -1,5 +1,6 @@
 import { type RawBuilder, sql, type SqlBool, SqliteAdapter } from 'kysely';
 import type { Db } from './open';
+import type { Param } from './prepared';
 
 // Lists inside a prepared query, so that one statement serves any length.
 // The two databases spell these differently.
@@ -10,9 +11,9 @@ const isSqlite = (db: Db): boolean =>
 export function isAmong(
   db: Db,
   column: string,
-  ids: string[],
+  list: Param<string[]>,
 ): RawBuilder<SqlBool> {
-  const [id, list] = [sql.ref(column), sql.val(ids)];
+  const id = sql.ref(column);
   return isSqlite(db)
     ? sql`${id} in (select value from json_each(${list}))`
     : sql`${id} = any(array(select json_array_elements_text(${list})))`;
@@ -23,9 +24,8 @@ export function selectList<Row>(
   db: Db,
   table: string,
   columns: readonly (keyof Row & string)[],
-  rows: Row[],
+  list: Param<Row[]>,
 ): RawBuilder<unknown> {
-  const list = sql.val(rows);
   if (isSqlite(db)) {
     const values = columns.map(column => sql`value ->> ${sql.lit(column)}`);
     return sql`select ${sql.join(values)} from json_each(${list})`;

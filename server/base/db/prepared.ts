@@ -1,6 +1,7 @@
 import {
   type Compilable,
   type CompiledQuery,
+  type Expression,
   type QueryResult,
   type RawBuilder,
   sql,
@@ -9,42 +10,58 @@ import { fingerprint } from '../secrets';
 import type { Db } from './open';
 
 // Building a query costs more than SQLite takes to run it, so those on every call's path are
-// built once. `build` gets stand-ins for its arguments: it may bind them, and nothing else.
-// A list is bound as one JSON text, which `lists.ts` reads.
+// built once. A list is bound as one JSON text, which `lists.ts` reads.
 
-type Build<Args extends unknown[], Row> = (
+/** An argument's place in a query. It can be bound, but has no value to compute with. */
+export type Param<Value> = Expression<Value>;
+
+type ValuesOf<Params> = {
+  [Index in keyof Params]: Params[Index] extends Param<infer Value>
+    ? Value
+    : never;
+};
+type Build<Params extends Param<unknown>[], Row> = (
   db: Db,
-  ...args: Args
+  ...params: Params
 ) => Compilable<Row>;
-export type Prepared<Args extends unknown[], Result> = (
+export type Prepared<Params extends Param<unknown>[], Result> = (
   db: Db,
-  ...args: Args
+  ...values: ValuesOf<Params>
 ) => Promise<Result>;
+
+class Placeholder {
+  readonly index: number;
+
+  constructor(index: number) {
+    this.index = index;
+  }
+}
 
 /** A name for the text of each query that has been built here. */
 export const statementNames = new Map<string, string>();
 
 /** For `limit`. Given a bare parameter there, SQLite plans the query again on every run. */
-export const rowCount = (count: number): RawBuilder<number> =>
+export const rowCount = (count: Param<number>): RawBuilder<number> =>
   sql`cast(${count} as integer)`;
 
-export function prepare<Args extends unknown[], Row>(
-  build: Build<Args, Row>,
+export function prepare<Params extends Param<unknown>[], Row>(
+  build: Build<Params, Row>,
   arity = build.length - 1,
-): Prepared<Args, QueryResult<Row>> {
-  const standIns = Array.from({ length: arity }, (_, index) => `\0${index}`);
+): Prepared<Params, QueryResult<Row>> {
+  const params = Array.from({ length: arity }, (_, index) =>
+    sql.val(new Placeholder(index)),
+  ) as Param<unknown>[] as Params;
   const byDialect = new WeakMap<object, CompiledQuery<Row>>();
   function compile(db: Db): CompiledQuery<Row> {
-    const query = build(db, ...(standIns as Args)).compile();
+    const query = build(db, ...params).compile();
     byDialect.set(db.getExecutor().adapter, query);
     statementNames.set(query.sql, fingerprint(query.sql));
     return query;
   }
-  return (db, ...args) => {
+  return (db, ...values) => {
     const query = byDialect.get(db.getExecutor().adapter) ?? compile(db);
-    const parameters = query.parameters.map(parameter => {
-      const index = standIns.indexOf(parameter as string);
-      const value = index < 0 ? parameter : args[index];
+    const parameters = query.parameters.map(bound => {
+      const value = bound instanceof Placeholder ? values[bound.index] : bound;
       return Array.isArray(value) ? JSON.stringify(value) : value;
     });
     return db.executeQuery<Row>({ ...query, parameters });
@@ -52,34 +69,34 @@ export function prepare<Args extends unknown[], Row>(
 }
 
 /** An insert, update or delete, which resolves to how many rows it changed. */
-export function write<Args extends unknown[]>(
-  build: Build<Args, unknown>,
-): Prepared<Args, number> {
+export function write<Params extends Param<unknown>[]>(
+  build: Build<Params, unknown>,
+): Prepared<Params, number> {
   const run = prepare(build);
-  return async (db, ...args) =>
-    Number((await run(db, ...args)).numAffectedRows);
+  return async (db, ...values) =>
+    Number((await run(db, ...values)).numAffectedRows);
 }
 
-export function allRows<Args extends unknown[], Row>(
-  build: Build<Args, Row>,
-): Prepared<Args, Row[]> {
+export function allRows<Params extends Param<unknown>[], Row>(
+  build: Build<Params, Row>,
+): Prepared<Params, Row[]> {
   const run = prepare(build);
-  return async (db, ...args) => (await run(db, ...args)).rows;
+  return async (db, ...values) => (await run(db, ...values)).rows;
 }
 
-export function maybeRow<Args extends unknown[], Row>(
-  build: Build<Args, Row>,
-): Prepared<Args, Row | undefined> {
+export function maybeRow<Params extends Param<unknown>[], Row>(
+  build: Build<Params, Row>,
+): Prepared<Params, Row | undefined> {
   const read = allRows(build);
-  return async (db, ...args) => (await read(db, ...args))[0];
+  return async (db, ...values) => (await read(db, ...values))[0];
 }
 
-export function oneRow<Args extends unknown[], Row>(
-  build: Build<Args, Row>,
-): Prepared<Args, Row> {
+export function oneRow<Params extends Param<unknown>[], Row>(
+  build: Build<Params, Row>,
+): Prepared<Params, Row> {
   const read = maybeRow(build);
-  return async (db, ...args) => {
-    const row = await read(db, ...args);
+  return async (db, ...values) => {
+    const row = await read(db, ...values);
     if (!row) {
       throw new Error('A row that must exist is missing.');
     }

@@ -1,6 +1,6 @@
 import type { Compilable, Insertable, Updateable } from 'kysely';
 import type { Db } from './open';
-import { prepare, type Prepared } from './prepared';
+import { type Param, prepare, type Prepared } from './prepared';
 import type { Tables } from './tables';
 
 // Writes of one row, prepared once for each table and set of columns.
@@ -10,24 +10,24 @@ type TableWithId = {
   [Table in keyof Tables]: Tables[Table] extends { id: string } ? Table : never;
 }[keyof Tables];
 
-const statements = new Map<string, Prepared<unknown[], unknown>>();
+const statements = new Map<string, Prepared<Param<unknown>[], unknown>>();
 
 async function run(
   db: Db,
   name: string,
   row: Values,
-  build: (on: Db, standIns: Values) => Compilable,
+  build: (on: Db, params: Values) => Compilable,
 ): Promise<void> {
   const columns = Object.keys(row).filter(column => row[column] !== undefined);
   const key = `${name} ${columns}`;
   const statement =
     statements.get(key) ??
     prepare(
-      (on, ...standIns: unknown[]) =>
+      (on, ...params: Param<unknown>[]) =>
         build(
           on,
           Object.fromEntries(
-            columns.map((column, index) => [column, standIns[index]]),
+            columns.map((column, index) => [column, params[index]]),
           ),
         ),
       columns.length,
@@ -60,6 +60,6 @@ export function updateRow<Table extends TableWithId>(
       on
         .updateTable(table as TableWithId)
         .set(values)
-        .where('id', '=', id as string),
+        .where('id', '=', id as Param<string>),
   );
 }

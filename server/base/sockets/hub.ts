@@ -12,6 +12,14 @@ type Untyped = DefaultEventsMap;
 export type DeskServer = Server<Untyped, Untyped, Untyped, SocketData>;
 export type DeskSocket = Socket<Untyped, Untyped, Untyped, SocketData>;
 
+export type SocketLoss = {
+  socketId: string | null;
+  /** The last sign of its client. */
+  heardAt: number;
+  /** The server ended it, or went away itself. */
+  byServer: boolean;
+};
+
 /** Socket.IO rooms. Being in one is also what permits signalling, with no query per message. */
 export const audience = {
   user: (userId: string): string => `user:${userId}`,
@@ -37,7 +45,6 @@ export function peerOf(
 }
 
 const RESYNC = 'hub.resync';
-const TRICKLE = 'hub.trickle';
 const BATCH = { sockets: 100, pauseMs: 100 };
 
 /** Typed sending to people, on whichever node they are connected. */
@@ -50,9 +57,6 @@ export class Hub {
     this.io = io;
     this.clustered = clustered;
     io.on(RESYNC, () => this.resyncAll());
-    io.on(TRICKLE, (room: string, name: string, data: unknown) =>
-      this.trickle(room, name, data),
-    );
   }
 
   /** Makes a socket one of its person's, for as long as it is connected. */
@@ -83,16 +87,18 @@ export class Hub {
     this.io.to(to).emit(name as string, data);
   }
 
-  /** For a room of thousands, where one broadcast would hold up every call for half a second. */
-  emitGradually<Name extends keyof Events>(
+  /**
+   * To this node's sockets in a room of thousands, where one broadcast would hold up every call
+   * for half a second. Returns how many they are.
+   */
+  trickle<Name extends keyof Events>(
     room: string,
     name: Name,
     data: Events[Name],
-  ): void {
-    void this.trickle(room, name, data);
-    if (this.clustered) {
-      this.io.serverSideEmit(TRICKLE, room, name, data);
-    }
+  ): number {
+    const ids = [...(this.io.sockets.adapter.rooms.get(room) ?? [])];
+    void this.emitInBatches([...ids], name, data);
+    return ids.length;
   }
 
   // A cluster adapter applies these only when its own message comes back, too late for the next emit.
@@ -134,12 +140,11 @@ export class Hub {
     }
   }
 
-  private async trickle(
-    room: string,
+  private async emitInBatches(
+    ids: string[],
     name: string,
     data: unknown,
   ): Promise<void> {
-    const ids = [...(this.io.sockets.adapter.rooms.get(room) ?? [])];
     while (ids.length > 0) {
       this.io.local.to(ids.splice(0, BATCH.sockets)).emit(name, data);
       await pause(BATCH.pauseMs, undefined, { ref: false });

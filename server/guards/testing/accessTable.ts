@@ -114,7 +114,10 @@ export const routes: Record<string, Row> = {
     }),
   ],
   'GET /requests/:id': [colleagues, w => at(w.callers.customer.id)],
-  'DELETE /requests/:id': [['customer'], w => at(w.callers.customer.id)],
+  'DELETE /requests/:id': [
+    ['otherCustomer', 'supervisor'],
+    w => at(w.callers.otherCustomer.id),
+  ],
   'POST /requests/:id/reconnect': [
     ['customer'],
     async ({ server, callers, sessionId }) => {
@@ -166,6 +169,7 @@ export const routes: Record<string, Row> = {
       query: { agentId: w.callers.agent.id },
     }),
   ],
+  'GET /sessions/:sessionId/story': [['agent', 'supervisor'], record],
   'PUT /callrecords/:sessionId': [
     ['agent'],
     async w => ({

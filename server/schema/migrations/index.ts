@@ -9,6 +9,7 @@ import { saltedAddresses } from './008-salted-addresses';
 import { livePage } from './009-live-page';
 import { fileParts } from './010-file-parts';
 import { skillOrder } from './011-skill-order';
+import { callModel } from './012-call-model';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -23,4 +24,5 @@ export const migrations = {
   '009-live-page': livePage,
   '010-file-parts': fileParts,
   '011-skill-order': skillOrder,
+  '012-call-model': callModel,
 };

@@ -10,13 +10,17 @@ import { ensureSkill } from '../../orgs/create';
 import { emptyDatabase } from '../../testing/database';
 import { migrations } from '.';
 
+async function migrateTo(db, name) {
+  const earlier = Object.entries(migrations).filter(([key]) => key <= name);
+  await migrate(db, Object.fromEntries(earlier));
+}
+
 async function databaseAt(name) {
   const { url, drop } = await emptyDatabase();
   const dialect = url ? postgresDialect(url) : sqliteDialect(':memory:');
   const db = new Kysely<any>({ dialect });
   onTestFinished(() => db.destroy().then(drop));
-  const earlier = Object.entries(migrations).filter(([key]) => key <= name);
-  await migrate(db, Object.fromEntries(earlier));
+  await migrateTo(db, name);
   return db;
 }
 
@@ -125,7 +129,7 @@ test('007 keeps each seat, and still allows one for each person and one open off
     db.selectFrom('participants').selectAll().orderBy('id').execute();
   const seats = await read();
 
-  await migrate(db, migrations);
+  await migrateTo(db, '007-exclusive-indexes');
 
   expect(await read()).toEqual(seats);
   await expect(insert(seat('second', null))).rejects.toThrow(/unique/i);

@@ -5,6 +5,7 @@ import { gunzipSync } from 'node:zlib';
 import sharp from 'sharp';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { download } from '../../content/testing/files';
+import { brokenInvariants } from '../../sessions/testing/invariants';
 import { manualClock } from '../../testing/clocks';
 import { emptyDatabase } from '../../testing/database';
 import { scratchFolder, startServer } from '../../testing/setup';
@@ -12,13 +13,6 @@ import { refresh, signIn } from '../../testing/signIn';
 import type { Day } from './testing/day';
 
 const UPGRADE_MS = 20 * 60 * 1000;
-
-/** A wait does not count the time for which the server was down, so its start moves. */
-function lessDowntime(_key: string, value: any) {
-  return value?.state === 'waiting'
-    ? { ...value, queuedAt: expect.toSatisfy(at => at > value.queuedAt) }
-    : value;
-}
 
 /** Today's server on what 0.1.0 stored, started some time after that one was stopped. */
 async function upgrade() {
@@ -47,13 +41,12 @@ async function upgrade() {
 
   // The OpenID library reads the system's date, by which the stored tokens would lapse one day.
   vi.setSystemTime(stoppedAt + UPGRADE_MS);
-  onTestFinished(() => void vi.useRealTimers());
+  onTestFinished(() => {
+    vi.useRealTimers();
+  });
   const clock = manualClock(Date.now());
   const server = await startServer({ dataDir, databaseUrl, clock });
-  const day: Day = JSON.parse(
-    text.replaceAll(origin, server.url),
-    lessDowntime,
-  );
+  const day: Day = JSON.parse(text.replaceAll(origin, server.url));
   const as = (name: string) =>
     server.client(day.people[name].id, day.people[name].token);
   return { server, day, as };
@@ -142,4 +135,34 @@ test('a caller who was waiting under 0.1.0 keeps their place and is answered', a
   const session = await server.accept(cleo);
   expect(session.partyName).toBe('Walter Waiting');
   expect(walter.state.seat!.session.id).toBe(session.id);
+});
+
+test('calls of 0.1.0 have their story, their stays and their events', async () => {
+  const { server, as } = await upgrade();
+  const { items } = await as('ada').must('GET', '/calls');
+  const { sessionId } = items.find(call => call.partyName === 'Rita Requeued');
+  const { participants, transfers } = await as('ada').must(
+    'GET',
+    `/sessions/${sessionId}/story`,
+  );
+  expect(participants.map(({ kind }) => kind)).toEqual([
+    'customer',
+    'agent',
+    'agent',
+  ]);
+  expect(transfers).toMatchObject([{ warm: false, state: 'accepted' }]);
+
+  const requestId = participants[0].id;
+  const stays = await server.db
+    .selectFrom('stays')
+    .selectAll()
+    .where('requestId', '=', requestId)
+    .orderBy('turn')
+    .execute();
+  expect(stays).toMatchObject([
+    { cause: 'arrival', state: 'answered', priority: 0 },
+    { cause: 'transfer', state: 'answered', priority: 1 },
+  ]);
+  expect(stays[0].skillId).not.toBe(stays[1].skillId);
+  expect(await brokenInvariants(server.db)).toEqual([]);
 });

@@ -1,12 +1,18 @@
+import type { CallTables } from './calls';
 import type { CobrowseTables } from './cobrowse';
 import type { ContentTables } from './content';
 import type { DeskTables } from './desk';
 import type { DirectoryTables } from './directory';
+import type { HistoryTables } from './history';
+import type { QueueTables } from './queue';
 import type { SpotlightTables } from './spotlight';
 
 declare module '../../base/db/tables' {
   interface Tables
     extends DeskTables,
+      QueueTables,
+      CallTables,
+      HistoryTables,
       DirectoryTables,
       ContentTables,
       SpotlightTables,

@@ -2,23 +2,24 @@ import type { Db } from '../../base/db/open';
 
 const TABLES = [
   'agents',
-  'visitors',
-  'requests',
+  'visits',
+  'stays',
   'sessions',
-  'participants',
+  'seats',
   'offers',
   'invitations',
   'transfers',
   'agentSkills',
   'ranks',
+  'callEvents',
 ] as const;
 
 /** What must hold after every command, as a list of whatever does not. */
 export async function brokenInvariants(db: Db) {
   const [
     agents,
-    visitors,
-    requests,
+    visits,
+    stays,
     sessions,
     participants,
     offers,
@@ -26,6 +27,7 @@ export async function brokenInvariants(db: Db) {
     transfers,
     agentSkills,
     ranks,
+    callEvents,
   ]: any[][] = await db.transaction().execute(async tx => {
     await tx
       .updateTable('organisations')
@@ -40,11 +42,9 @@ export async function brokenInvariants(db: Db) {
   const seats = participants.filter(({ leftAt }) => leftAt === null);
   const seatsOf = id => seats.filter(({ userId }) => userId === id);
   const ringing = offers.filter(({ state }) => state === 'open');
+  const isOpen = ({ state }) => ['waiting', 'offered'].includes(state);
   const isQueued = id =>
-    requests.some(
-      request =>
-        request.id === id && ['waiting', 'offered'].includes(request.state),
-    );
+    stays.some(stay => stay.requestId === id && isOpen(stay));
 
   for (const session of sessions) {
     const within = rows =>
@@ -136,20 +136,22 @@ export async function brokenInvariants(db: Db) {
       'disconnected for ever',
     );
   }
-  for (const request of requests) {
-    const [seat] = seatsOf(request.id);
+  for (const stay of stays) {
+    const { requestId } = stay;
+    const [seat] = seatsOf(requestId);
+    const isLatest = !stays.some(
+      other => other.requestId === requestId && other.turn > stay.turn,
+    );
+    demand(isLatest || !isOpen(stay), 'two stays at once');
     demand(
-      (request.state === 'offered') ===
-        ringing.some(offer => offer.requestId === request.id),
+      (stay.state === 'offered') ===
+        (isLatest && ringing.some(offer => offer.requestId === requestId)),
       'offered without an offer, or the reverse',
     );
-    demand(
-      isQueued(request.id) === (request.expiresAt !== null),
-      'a wait without an end',
-    );
+    demand(isOpen(stay) === (stay.expiresAt !== null), 'a wait without an end');
     demand(
       !seat ||
-        !isQueued(request.id) ||
+        !isOpen(stay) ||
         transfers.some(
           ({ sessionId, state, toSkillId }) =>
             sessionId === seat.sessionId && state === 'pending' && toSkillId,
@@ -157,12 +159,30 @@ export async function brokenInvariants(db: Db) {
       'queued while in a call',
     );
   }
-  for (const visitor of visitors) {
+  for (const visitor of visits) {
     const present = seatsOf(visitor.id).length > 0 || isQueued(visitor.id);
     demand(
       present === (visitor.ending === null),
       'a visit with no ending and nothing to wait for, or the reverse',
     );
   }
+  const count = (...kinds) =>
+    callEvents.filter(({ kind }) => kinds.includes(kind)).length;
+  demand(
+    count('queued') === stays.length &&
+      count('answered', 'abandoned', 'expired', 'removed', 'withdrawn') ===
+        stays.filter(stay => !isOpen(stay)).length &&
+      count('joined') === participants.length &&
+      count('left') === participants.length - seats.length &&
+      count('transferred') ===
+        transfers.filter(({ state }) => state === 'accepted').length &&
+      count('ended') ===
+        sessions.filter(({ endedAt }) => endedAt !== null).length,
+    'the events do not tell what the rows do',
+  );
+  demand(
+    callEvents.every(({ lastedMs }) => !(lastedMs < 0)),
+    'a negative duration',
+  );
   return broken;
 }

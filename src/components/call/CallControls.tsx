@@ -113,7 +113,7 @@ export function CallControls({ seat }: Props): ReactElement {
         icon="call"
         caption={t('end')}
         look="hangUp"
-        onPress={() => dispatch(leaveCall(connection.now()))}
+        onPress={() => dispatch(leaveCall(connection))}
       />
     </View>
   );

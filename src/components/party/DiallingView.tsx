@@ -43,7 +43,7 @@ export function DiallingView({ seat: { session } }: Props): ReactElement {
           variant="danger"
           icon="close"
           label={t('dial.cancel')}
-          onPress={() => dispatch(leaveCall(connection.now()))}
+          onPress={() => dispatch(leaveCall(connection))}
         />
       </View>
     </ScrollView>

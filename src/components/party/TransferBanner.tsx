@@ -52,7 +52,7 @@ export function TransferBanner({ seat }: PanelProps): ReactElement | null {
         actions={[
           {
             label: t('transfer.complete'),
-            onPress: () => dispatch(leaveCall(connection.now())),
+            onPress: () => dispatch(leaveCall(connection)),
           },
         ]}
       />

@@ -13,8 +13,8 @@ export function isFull({ seatsTaken }: Session): boolean {
   return seatsTaken >= limits.participants;
 }
 
-export function isPending(ask: Invitation | Transfer | null): boolean {
-  return ask?.state === 'pending';
+export function isPending(sent: Invitation | Transfer | null): boolean {
+  return sent?.state === 'pending';
 }
 
 /** How an invitation came to nothing; null if it is open, taken or cancelled. */
@@ -58,16 +58,6 @@ export function ownTransfer({ id, session }: Seat): Transfer | null {
 
 /** The colleague who accepted this agent's warm transfer, while they are in the call. */
 export function successorIn(seat: Seat): Participant | undefined {
-  const transfer = ownTransfer(seat);
-  if (transfer?.state !== 'accepted') {
-    return undefined;
-  }
-  return seat.session.participants.find(
-    ({ id, kind, refId, joinedAt }) =>
-      kind === 'agent' &&
-      id !== seat.id &&
-      (transfer.toAgentId
-        ? refId === transfer.toAgentId
-        : joinedAt >= transfer.createdAt),
-  );
+  const takenBy = ownTransfer(seat)?.takenBy;
+  return seat.session.participants.find(({ id }) => id === takenBy);
 }

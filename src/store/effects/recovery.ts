@@ -16,7 +16,7 @@ export function recoverFromOutages(scope: Scope): void {
     reconnecting =>
       reconnecting
         ? after(periods.seatGrace, () =>
-            dispatch(leaveCall(connection.now(), { dropped: true })),
+            dispatch(leaveCall(connection, { dropped: true })),
           )
         : undefined,
   );

@@ -1,0 +1,79 @@
+import { Refusal } from '../../protocol/errors';
+import type { Change } from '../desk/change';
+import { closeOfferWhere } from '../offers/ring';
+import { endStay, findOpenStay } from '../queue/stays';
+import { hasAgent, pendingTransfer, readCall } from '../seats/call';
+import { leaveSeat } from '../seats/leave';
+import { findSeat } from '../seats/queries';
+import { dropTransfer } from '../transfers/end';
+import { endVisit } from '../visits/visits';
+
+const STAY_ENDINGS = {
+  left: 'abandoned',
+  place_lost: 'abandoned',
+  expired: 'expired',
+  removed: 'removed',
+} as const;
+
+/** Takes a customer out of the queue, and out of the session they were waiting in. */
+export async function endWait(
+  change: Change,
+  id: string,
+  ending: keyof typeof STAY_ENDINGS,
+): Promise<void> {
+  const state = STAY_ENDINGS[ending];
+  const withdrawal = state === 'abandoned' ? 'caller_left' : 'cancelled';
+  await closeOfferWhere(change, 'requestId', id, withdrawal);
+  await endStay(change, id, state);
+  const seat = await findSeat(change.tx, id);
+  if (seat) {
+    await leaveSeat(change, seat, 'left');
+  }
+  await endVisit(change, id, ending);
+}
+
+/** The desk stops a wait. A customer who is talking to someone meanwhile loses only the transfer. */
+export async function giveUpWait(
+  change: Change,
+  id: string,
+  ending: 'expired' | 'removed',
+): Promise<void> {
+  const seat = await findSeat(change.tx, id);
+  const call = seat && (await readCall(change.tx, seat.sessionId));
+  const transfer = call && hasAgent(call) && pendingTransfer(call);
+  if (transfer) {
+    const state = ending === 'expired' ? 'expired' : 'cancelled';
+    await dropTransfer(change, transfer, state);
+  } else {
+    await endWait(change, id, ending);
+  }
+}
+
+/** A supervisor takes a call out of the queue. It may have ended meanwhile, but not been answered. */
+export async function removeWaitingCall(
+  change: Change,
+  id: string,
+): Promise<void> {
+  const { tx, org } = change;
+  await tx
+    .selectFrom('requests')
+    .select('id')
+    .where('id', '=', id)
+    .where('orgId', '=', org.id)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  if (await findOpenStay(tx, id)) {
+    await giveUpWait(change, id, 'removed');
+  } else if (await findSeat(tx, id)) {
+    throw new Refusal('already_answered');
+  }
+}
+
+/** The customer or guest hangs up, at any stage. */
+export async function visitorLeaves(change: Change, id: string): Promise<void> {
+  const seat = await findSeat(change.tx, id);
+  if (seat) {
+    await leaveSeat(change, seat, 'left');
+  } else if (await findOpenStay(change.tx, id)) {
+    await endWait(change, id, 'left');
+  }
+}

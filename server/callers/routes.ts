@@ -1,0 +1,150 @@
+import type { FastifyRequest } from 'fastify';
+import * as z from 'zod/mini';
+import { Refusal } from '../../protocol/errors';
+import { IdParams } from '../../protocol/fields';
+import { NewRequest, Topics, VisitorPass } from '../../protocol/queue';
+import { maybeRow, type Param } from '../base/db/prepared';
+import { bearerToken, memberOf } from '../base/http/access';
+import { limitedAddress } from '../base/http/address';
+import type { Api } from '../base/http/api';
+import type { Principal } from '../base/principal';
+import type { Context } from '../context';
+import { createRequest, reconnectVisitor } from './arrive';
+import { removeWaitingCall, visitorLeaves } from './leave';
+
+const SlugParams = z.object({
+  slug: z
+    .string()
+    .check(
+      z.trim(),
+      z.toLowerCase(),
+      z.regex(/^[a-z0-9-]{1,64}$/, 'unknown_organisation'),
+    ),
+});
+
+const findOrganisation = maybeRow((db, slug: Param<string>) =>
+  db
+    .selectFrom('organisations')
+    .select(['id', 'name'])
+    .where('slug', '=', slug),
+);
+
+/** A visitor's token is good for their own request alone. */
+function ownerOf(
+  request: FastifyRequest & { params: { id: string } },
+): Principal {
+  const principal = memberOf(request);
+  if (principal.kind !== 'visitor' || principal.id !== request.params.id) {
+    throw new Refusal('forbidden');
+  }
+  return principal;
+}
+
+function isSupervisorOf(orgId: string, caller: Principal | null): boolean {
+  return (
+    caller?.kind === 'agent' &&
+    caller.role === 'supervisor' &&
+    caller.orgId === orgId
+  );
+}
+
+export function callerRoutes(api: Api, context: Context): void {
+  const { db, desk } = context;
+
+  async function getOrganisation(
+    slug: string,
+  ): Promise<{ id: string; name: string }> {
+    const org = await findOrganisation(db, slug);
+    if (!org) {
+      throw new Refusal('unknown_organisation');
+    }
+    return org;
+  }
+
+  api.get(
+    '/orgs/:slug/topics',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'The topics that a customer can call about',
+        params: SlugParams,
+        response: { 200: Topics },
+      },
+    },
+    async request => {
+      const org = await getOrganisation(request.params.slug);
+      const items = await db
+        .selectFrom('skills')
+        .select(['id', 'name'])
+        .where('orgId', '=', org.id)
+        .where('active', '=', 1)
+        .orderBy('nameKey')
+        .execute();
+      return { organisationName: org.name, items };
+    },
+  );
+
+  api.post(
+    '/orgs/:slug/requests',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: "Join the queue; a priority needs a supervisor's token",
+        params: SlugParams,
+        body: NewRequest,
+        response: { 201: VisitorPass },
+      },
+    },
+    async (request, reply) => {
+      const org = await getOrganisation(request.params.slug);
+      if (bearerToken(request) && !request.principal) {
+        throw new Refusal('unauthenticated');
+      }
+      const trusted = isSupervisorOf(org.id, request.principal);
+      if (request.body.priority && !trusted) {
+        throw new Refusal('priority_forbidden');
+      }
+      const address = trusted ? null : limitedAddress(request.ip);
+      const pass = await desk.run(org.id, change =>
+        createRequest(
+          change,
+          request.body,
+          address && context.salt.hash(address),
+        ),
+      );
+      return reply.status(201).send(pass);
+    },
+  );
+
+  api.delete(
+    '/requests/:id',
+    {
+      config: { access: 'member' },
+      schema: {
+        summary: 'Leave, at any stage; for a supervisor, remove a waiting call',
+        params: IdParams,
+      },
+    },
+    async (request, reply) => {
+      const caller = memberOf(request);
+      const removes = isSupervisorOf(caller.orgId, caller);
+      const { orgId } = removes ? caller : ownerOf(request);
+      const command = removes ? removeWaitingCall : visitorLeaves;
+      await desk.run(orgId, change => command(change, request.params.id));
+      return reply.status(204).send();
+    },
+  );
+
+  api.post(
+    '/requests/:id/reconnect',
+    {
+      config: { access: 'member' },
+      schema: { summary: 'Queue again after a failed call', params: IdParams },
+    },
+    async (request, reply) => {
+      const { id, orgId } = ownerOf(request);
+      await desk.run(orgId, change => reconnectVisitor(change, id));
+      return reply.status(204).send();
+    },
+  );
+}

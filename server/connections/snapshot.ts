@@ -1,0 +1,48 @@
+import type { Snapshot } from '../../protocol/events';
+import { readMe } from '../agents/views';
+import type { Principal } from '../base/principal';
+import { audience } from '../base/sockets/hub';
+import { readVisits } from '../callers/views';
+import type { Change } from '../desk/change';
+import { openOfferWhere } from '../offers/ring';
+import { offerView } from '../offers/views';
+import { readCall } from '../seats/call';
+import { findSeat } from '../seats/queries';
+import { seatView } from '../sessions/views';
+
+export async function readSnapshot(
+  change: Change,
+  { kind, id }: Principal,
+): Promise<Snapshot> {
+  const { tx } = change;
+  const participant = await findSeat(tx, id);
+  const seat = participant
+    ? seatView(change, await readCall(tx, participant.sessionId), participant)
+    : null;
+  if (kind === 'visitor') {
+    const [visit = null] = await readVisits(change, [id]);
+    return { me: null, offer: null, seat, visit };
+  }
+  const offer = await openOfferWhere(tx, 'agentId', id);
+  return {
+    me: await readMe(tx, id),
+    offer: offer ? offerView(change, offer) : null,
+    seat,
+    visit: null,
+  };
+}
+
+/** The Socket.IO rooms that go with this state. */
+export function roomsFor({ me, offer, visit, seat }: Snapshot): string[] {
+  const ringing = offer?.room ?? visit?.ringing;
+  return [
+    ...(me ? [audience.agents(me.orgId)] : []),
+    ...(ringing ? [audience.peer(ringing.name, ringing.selfId)] : []),
+    ...(seat
+      ? [
+          audience.session(seat.session.id),
+          audience.peer(seat.session.id, seat.id),
+        ]
+      : []),
+  ];
+}

@@ -1,0 +1,50 @@
+import { CallAddress } from '../../protocol/callAddress';
+import { Refusal } from '../../protocol/errors';
+import type { NewInvitation } from '../../protocol/sessions';
+import { parseInput } from '../base/http/refusals';
+import type { Change } from '../desk/change';
+import { getReadyColleague } from '../offers/ring';
+import type { InvitationRow } from '../schema/tables/calls';
+
+export type Invitee = Pick<
+  InvitationRow,
+  'displayName' | 'kind' | 'agentId' | 'contactId'
+> & {
+  address: string | null;
+};
+
+/** A colleague, one of the agent's own contacts, or someone typed in on the spot. */
+export async function findInvitee(
+  change: Change,
+  inviterId: string,
+  { agentId, contactId, name = '', callAddress }: NewInvitation,
+): Promise<Invitee> {
+  const nobody = { agentId: null, contactId: null, address: null };
+  if (agentId) {
+    const { displayName } = await getReadyColleague(change, inviterId, agentId);
+    return { ...nobody, kind: 'agent', displayName, agentId };
+  }
+  if (!contactId) {
+    const address = callAddress?.trim()
+      ? parseInput(CallAddress, callAddress)
+      : null;
+    return { ...nobody, kind: 'contact', displayName: name, address };
+  }
+  const contact = await change.tx
+    .selectFrom('contacts')
+    .select(['name', 'kind', 'callAddress'])
+    .where('id', '=', contactId)
+    .where('ownerAgentId', '=', inviterId)
+    .executeTakeFirst();
+  if (!contact) {
+    throw new Refusal('not_found');
+  }
+  const kind = contact.kind === 'customer' ? 'customer' : 'contact';
+  return {
+    ...nobody,
+    kind,
+    displayName: contact.name,
+    contactId,
+    address: contact.callAddress,
+  };
+}

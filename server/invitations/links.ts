@@ -1,0 +1,111 @@
+import { Refusal } from '../../protocol/errors';
+import type { VisitorPass } from '../../protocol/queue';
+import type { Redemption } from '../../protocol/sessions';
+import type { Db } from '../base/db/open';
+import { updateRow } from '../base/db/rows';
+import type { Context } from '../context';
+import { deliverLink } from '../delivery/courier';
+import type { Change } from '../desk/change';
+import type { InvitationRow } from '../schema/tables/calls';
+import { seatVisitor } from '../seats/take';
+import { admitOnce, beginVisit } from '../visits/passes';
+import { getVisit } from '../visits/visits';
+import { takeInvitation } from './end';
+import { getInvitation } from './end';
+import type { Issued } from './invite';
+
+type Link = InvitationRow & { organisationName: string };
+
+export function getLink(db: Db, code: string): Promise<Link> {
+  return db
+    .selectFrom('invitations')
+    .innerJoin('organisations', 'organisations.id', 'invitations.orgId')
+    .selectAll('invitations')
+    .select('organisations.name as organisationName')
+    .where('code', '=', code)
+    .executeTakeFirstOrThrow(() => new Refusal('link_unknown'));
+}
+
+/** The invitation behind a link that still works. */
+export async function getOpenLink(
+  db: Db,
+  code: string,
+  now: number,
+): Promise<Link> {
+  const invitation = await getLink(db, code);
+  if (invitation.state === 'accepted') {
+    throw new Refusal('link_used');
+  }
+  if (invitation.expiresAt === null || invitation.expiresAt <= now) {
+    throw new Refusal('link_expired');
+  }
+  return invitation;
+}
+
+export function redeemLink(
+  change: Change,
+  redemption: Redemption,
+): Promise<VisitorPass> {
+  return admitOnce(change, redemption, async token => {
+    const invitation = await getOpenLink(
+      change.tx,
+      redemption.code,
+      change.now,
+    );
+    const { sessionId, displayName, kind, contactId } = invitation;
+    const pass = await beginVisit(change, { name: displayName }, token);
+    await takeInvitation(change, invitation);
+    const visit = await getVisit(change.tx, pass.id);
+    await seatVisitor(change, sessionId, visit, { kind, refId: contactId });
+    return pass;
+  });
+}
+
+async function deliver(
+  { db, desk, config, log }: Context,
+  id: string,
+  link: string,
+  address: string,
+): Promise<void> {
+  const { orgId, sessionId, inviterName, displayName, expiresAt } =
+    await getInvitation(db, id);
+  const org = await db
+    .selectFrom('organisations')
+    .selectAll()
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+  const delivery = await deliverLink(config, org, {
+    address,
+    link,
+    inviterName,
+    displayName,
+    expiresAt,
+  }).then(
+    () => 'sent' as const,
+    (error: Error & { code?: string }) => {
+      // Only the code is logged: a mail server's reply quotes the address.
+      log.warn(
+        { invitationId: id, cause: error.code ?? error.name },
+        'a link was not delivered',
+      );
+      return 'failed' as const;
+    },
+  );
+  await desk.run(orgId, async change => {
+    await updateRow(change.tx, 'invitations', id, { delivery });
+    change.sessions.add(sessionId);
+  });
+}
+
+/** Sends a link in the background; the session then shows whether it went. */
+export function sendLink(
+  context: Context,
+  { invitation, sendTo }: Issued,
+): void {
+  if (invitation.link && sendTo) {
+    deliver(context, invitation.id, invitation.link, sendTo).catch(
+      (error: unknown) =>
+        context.log.error({ err: error }, 'a delivery was not recorded'),
+    );
+  }
+}

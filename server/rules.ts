@@ -1,0 +1,46 @@
+import { agentTimers } from './agents/status';
+import { callerDeadlines } from './callers/deadlines';
+import { announce } from './connections/announce';
+import { releaseSockets } from './connections/release';
+import type { Parts } from './desk/commit';
+import type { Desk } from './desk/desk';
+import type { Rules } from './desk/rules';
+import { invitationDeadline } from './invitations/end';
+import { offerDeadlines } from './offers/deadlines';
+import { Receipts } from './offers/receipts';
+import { Ringer } from './offers/ringer';
+import { agentGrace } from './presence/agentSocket';
+import { passDeadline, waitStopwatch } from './queue/stays';
+import { routeWaitingCalls } from './routing/pass';
+import { rankStopwatch } from './routing/ranking';
+import { seatStopwatches } from './seats/take';
+import { settleSessions } from './sessions/settle';
+import { transferDeadline } from './transfers/end';
+
+/** Puts the subjects' rules together for the desk. */
+export function deskRules(parts: Parts, desk: Desk): Rules {
+  const receipts = new Receipts(desk);
+  const ringer = new Ringer(parts.hub, receipt => receipts.add(receipt));
+  return {
+    settle: settleSessions,
+    route: routeWaitingCalls,
+    announce: change => announce(change, ringer),
+    releaseSockets: nodeId => releaseSockets(parts.db, desk, nodeId),
+    // Of two that fall due together, the earlier in this list is met first.
+    deadlines: [
+      ...callerDeadlines,
+      transferDeadline,
+      invitationDeadline,
+      ...offerDeadlines,
+      passDeadline,
+      agentGrace,
+      agentTimers.wrapUp,
+    ],
+    stopwatches: [
+      agentTimers.status,
+      rankStopwatch,
+      waitStopwatch,
+      ...seatStopwatches,
+    ],
+  };
+}

@@ -1,0 +1,97 @@
+import type { Generated, Selectable } from 'kysely';
+import type { Outcome } from '../../../protocol/records';
+import type {
+  AnswerState,
+  Delivery,
+  Departure,
+  Direction,
+  ParticipantKind,
+  SessionState,
+} from '../../../protocol/sessions';
+import type { Flag } from '../../base/db/tables';
+import type { Due, Owned } from './desk';
+
+export type CallTables = {
+  sessions: Owned & {
+    roomName: string;
+    direction: Direction;
+    requestId: string | null;
+    state: SessionState;
+    partyName: string;
+    skillName: string | null;
+    startedAt: number;
+    endedAt: number | null;
+  };
+  /** One person's place in a session. */
+  seats: Owned & {
+    sessionId: string;
+    kind: ParticipantKind;
+    refId: string | null;
+    /** The agent's or the visit's id. */
+    userId: string;
+    displayName: string;
+    language: string | null;
+    joinedAt: number;
+    arrival: number;
+    /** When its holder was last heard, while they have no socket. */
+    lostAt: number | null;
+    releaseAt: Due;
+    leftAt: number | null;
+    departure: Departure | null;
+  };
+  invitations: Owned & {
+    sessionId: string;
+    inviterName: string;
+    displayName: string;
+    agentId: string | null;
+    contactId: string | null;
+    /** What the guest is seated as. */
+    kind: ParticipantKind;
+    code: string | null;
+    delivery: Delivery | null;
+    state: AnswerState;
+    arrival: number;
+    expiresAt: Due;
+  };
+  transfers: Owned & {
+    sessionId: string;
+    fromAgentId: string;
+    fromName: string;
+    toAgentId: string | null;
+    toSkillId: string | null;
+    toName: string;
+    warm: Flag;
+    note: string | null;
+    /** The seat of the colleague who accepted it. */
+    takenBySeatId: string | null;
+    state: AnswerState;
+    createdAt: number;
+    arrival: number;
+    expiresAt: Due;
+  };
+  /** Created when the agent is seated, so that notes can be saved from then on. */
+  callRecords: {
+    sessionId: string;
+    agentId: string;
+    orgId: string;
+    /** As this agent saw it: a colleague's call is outbound for one and inbound for the other. */
+    direction: Direction;
+    partyName: string;
+    /** The session's skill when this agent joined; a transfer may change it later. */
+    skillName: string | null;
+    startedAt: number;
+    endedAt: number | null;
+    durationSec: Generated<number>;
+    answered: Generated<Flag>;
+    dropped: Generated<Flag>;
+    outcome: Outcome | null;
+    notes: Generated<string>;
+    savedAt: number | null;
+    version: Generated<number>;
+  };
+};
+
+export type SessionRow = Selectable<CallTables['sessions']>;
+export type SeatRow = Selectable<CallTables['seats']>;
+export type InvitationRow = Selectable<CallTables['invitations']>;
+export type TransferRow = Selectable<CallTables['transfers']>;

@@ -1,0 +1,118 @@
+import dayjs from 'dayjs';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatDuration } from '../../../client/duration';
+import type { CallStory as Story } from '../../../protocol/records';
+import { useStoryQuery } from '../../api/records';
+import { space } from '../../theme';
+import { ErrorBanner, Text } from '../kit';
+
+type Props = { sessionId: string };
+
+const timeOf = (at: number): string => dayjs(at).format('HH:mm');
+
+function Section({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={styles.section}>
+      <Text variant="label" color="label" role="heading">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+function Person({
+  person,
+}: {
+  person: Story['participants'][number];
+}): ReactElement {
+  const { t } = useTranslation('records');
+  const { displayName, joinedAt, leftAt, departure } = person;
+  const joined = {
+    kind: t(`story.kind.${person.kind}`),
+    time: timeOf(joinedAt),
+  };
+  const facts = [
+    leftAt === null
+      ? t('story.stillIn', joined)
+      : t('story.stayed', {
+          ...joined,
+          duration: formatDuration(Math.round((leftAt - joinedAt) / 1000)),
+        }),
+    departure && departure !== 'left' && departure !== 'session_ended'
+      ? t(`story.departure.${departure}`)
+      : null,
+  ];
+  return (
+    <View>
+      <Text variant="rowTitle">{displayName}</Text>
+      <Text variant="meta" color="secondary">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+    </View>
+  );
+}
+
+function HandOver({
+  transfer,
+}: {
+  transfer: Story['transfers'][number];
+}): ReactElement {
+  const { t } = useTranslation('records');
+  const { fromName, toName, takenByName, state, note } = transfer;
+  const ending =
+    takenByName && takenByName !== toName
+      ? t('story.takenBy', { name: takenByName })
+      : t(`story.ending.${state}`);
+  return (
+    <View>
+      <Text variant="rowTitle">
+        {t('story.transfer', { from: fromName, to: toName })}
+      </Text>
+      <Text variant="meta" color="secondary">
+        {t(transfer.warm ? 'story.warm' : 'story.cold', {
+          time: timeOf(transfer.createdAt),
+          ending,
+        })}
+      </Text>
+      {note ? <Text selectable>{note}</Text> : null}
+    </View>
+  );
+}
+
+/** Who took part in a call, and each transfer with its note. */
+export function CallStory({ sessionId }: Props): ReactElement {
+  const { t } = useTranslation('records');
+  const { currentData: story, error, refetch } = useStoryQuery(sessionId);
+  if (!story) {
+    return <ErrorBanner error={error} onRetry={refetch} />;
+  }
+  return (
+    <>
+      <Section title={t('story.people')}>
+        {story.participants.map(person => (
+          <Person key={person.id} person={person} />
+        ))}
+      </Section>
+      {story.transfers.length > 0 && (
+        <Section title={t('story.transfers')}>
+          {story.transfers.map(transfer => (
+            <HandOver key={transfer.id} transfer={transfer} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm },
+});
