@@ -228,7 +228,11 @@ describe('Transfer', () => {
     await inSession();
     // Cy joined by invitation after Ben, who took the transfer, had left.
     await sessionBecomes({
-      transfer: transferToBen({ state: 'accepted', toAgentId: null, takenBy: 'ben-seat' }),
+      transfer: transferToBen({
+        state: 'accepted',
+        toAgentId: null,
+        takenBy: 'ben-seat',
+      }),
       participants: [...seated(), person('cy', 'Cy Young', 'agent')],
     });
     expect(screen.queryByText('Complete transfer')).toBeNull();

@@ -7,7 +7,8 @@ import { revokeTokens } from '../accounts/revoke';
 import { randomPassword, storePassword } from '../base/auth/passwords';
 import { issueScriptToken } from '../base/auth/scriptTokens';
 import type { Db } from '../base/db/open';
-import { createAgent, skillKeyOf } from '../orgs/create';
+import { createAgent } from '../orgs/create';
+import { skillKeyOf } from '../schema/skillKey';
 import {
   type DataOption,
   dataOption,

@@ -5,10 +5,10 @@ import type { Contact, ContactFields } from '../../protocol/contacts';
 import { Refusal } from '../../protocol/errors';
 import type { Page } from '../../protocol/fields';
 import type { SearchQuery } from '../../protocol/search';
+import { readPageByName } from '../base/db/byName';
 import type { Db } from '../base/db/open';
+import { matches, nameKeyOf, searchText } from '../base/db/search';
 import type { Tables } from '../base/db/tables';
-import { readPageByName } from './byName';
-import { matches, nameKeyOf, searchText } from './search';
 
 type Columns = Omit<Tables['contacts'], 'id' | 'ownerAgentId' | 'createdAt'>;
 

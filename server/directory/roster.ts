@@ -2,11 +2,11 @@ import { sql } from 'kysely';
 import { Refusal } from '../../protocol/errors';
 import type { Page } from '../../protocol/fields';
 import type { Agent, AgentsQuery } from '../../protocol/roster';
+import { readPageByName } from '../base/db/byName';
 import type { Db } from '../base/db/open';
+import { matches } from '../base/db/search';
 import type { AgentPrincipal } from '../base/principal';
 import type { AgentRow } from '../schema/tables/desk';
-import { readPageByName } from './byName';
-import { matches } from './search';
 
 async function agentViews(db: Db, rows: AgentRow[]): Promise<Agent[]> {
   if (rows.length === 0) {

@@ -3,12 +3,12 @@ import type { Selectable } from 'kysely';
 import { Refusal } from '../../protocol/errors';
 import type { Page, PageQuery } from '../../protocol/fields';
 import type { Skill, SkillFields } from '../../protocol/skills';
+import { readPageByName } from '../base/db/byName';
 import type { Db } from '../base/db/open';
 import type { Tables } from '../base/db/tables';
 import type { Change } from '../desk/change';
-import { skillKeyOf } from '../orgs/create';
 import { isQueued } from '../queue/order';
-import { readPageByName } from './byName';
+import { skillKeyOf } from '../schema/skillKey';
 
 type SkillRow = Selectable<Tables['skills']>;
 

@@ -9,13 +9,13 @@ import { unlinkIdentity } from '../accounts/agentAccounts';
 import { shutOut, signOutEverywhere } from '../accounts/signOut';
 import { updateAgent } from '../agents/status';
 import { storePassword } from '../base/auth/passwords';
+import { nameKeyOf } from '../base/db/search';
 import type { Change } from '../desk/change';
 import { withdrawOfferOf } from '../offers/refuse';
 import { openOfferWhere } from '../offers/ring';
 import { createAgent } from '../orgs/create';
 import { findOpenStay } from '../queue/stays';
 import { getMember, readAgent } from './roster';
-import { nameKeyOf } from './search';
 
 async function assertOwnSkills(
   { tx, org }: Change,

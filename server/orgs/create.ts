@@ -1,9 +1,9 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { Role } from '../../protocol/agents';
 import { Refusal } from '../../protocol/errors';
-import { tidyLine } from '../../protocol/fields';
 import type { Db } from '../base/db/open';
-import { nameKeyOf } from '../directory/search';
+import { nameKeyOf } from '../base/db/search';
+import { skillKeyOf } from '../schema/skillKey';
 
 export async function createOrganisation(
   db: Db,
@@ -20,19 +20,6 @@ export async function createOrganisation(
     .values({ id, ...org })
     .execute();
   return id;
-}
-
-/**
- * Names that differ only in case, spacing or Unicode form are one skill. The key sorts like any
- * name's, and its ending keeps apart those that differ in an accent or a mark.
- */
-export function skillKeyOf(name: string): string {
-  const exact = tidyLine(name.normalize('NFKC'))
-    .toLowerCase()
-    .toUpperCase()
-    .toLowerCase();
-  const hash = createHash('sha256').update(exact).digest('base64url');
-  return `${nameKeyOf(exact)}\t${hash.slice(0, 16)}`;
 }
 
 /** The skill of this name, made if it is missing. */

@@ -1,5 +1,5 @@
 import { type Kysely, type Migration, PostgresAdapter, sql } from 'kysely';
-import { skillKeyOf } from '../../orgs/create';
+import { skillKeyOf } from '../skillKey';
 
 // A skill's key kept its accents, which put "É" after "Z".
 export const skillOrder: Migration = {

@@ -1,7 +1,12 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import * as z from 'zod/mini';
-import { freeText, Id, type Page, type PageQuery } from '../../protocol/fields';
-import { readPage } from '../base/db/paging';
+import {
+  freeText,
+  Id,
+  type Page,
+  type PageQuery,
+} from '../../../protocol/fields';
+import { readPage } from './paging';
 
 const NameCursor = z.tuple([freeText(1000, 'invalid_cursor'), Id]);
 

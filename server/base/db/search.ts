@@ -1,6 +1,6 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
-import { dialledDigits } from '../../protocol/callAddress';
-import { westernDigits } from '../../protocol/search';
+import { dialledDigits } from '../../../protocol/callAddress';
+import { westernDigits } from '../../../protocol/search';
 
 // Neither database folds case or accents outside ASCII in the same way as the other, so text is
 // folded here, both when it is stored and when it is looked for.
