@@ -23,7 +23,7 @@ export const Topics = z.object({
 export type Topics = z.infer<typeof Topics>;
 
 /** A BCP 47 tag, such as `es` or `pt-BR`. */
-const LanguageTag = z
+export const LanguageTag = z
   .string()
   .check(z.regex(/^[a-z]{2,3}(-[a-z0-9]{1,8}){0,4}$/i));
 

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { freeText, Id, Name, Time } from './fields';
 import { limits } from './limits';
-import { RetryKey } from './queue';
+import { LanguageTag, RetryKey } from './queue';
 
 export const ParticipantKind = z.enum(['agent', 'customer', 'contact']);
 export type ParticipantKind = z.infer<typeof ParticipantKind>;
@@ -130,7 +130,12 @@ export const NewTransfer = z
   );
 export type NewTransfer = z.infer<typeof NewTransfer>;
 
-const callee = { agentId: z.optional(Id), contactId: z.optional(Id) };
+const callee = {
+  agentId: z.optional(Id),
+  contactId: z.optional(Id),
+  /** Of the message that carries the link. One that the server lacks gives English. */
+  language: z.optional(LanguageTag),
+};
 
 /** POST /calls/outbound */
 export const NewOutboundCall = z

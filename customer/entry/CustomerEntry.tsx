@@ -6,6 +6,7 @@ import { type Address, topicIdFor } from '../address';
 import { site } from '../embedded/site';
 import { engine } from '../engine';
 import { request } from '../http';
+import { currentLanguage } from '../language';
 import { t } from '../strings';
 import { ActionButton } from '../ui/ActionButton';
 import { Message } from '../ui/Message';
@@ -41,6 +42,7 @@ export function CustomerEntry({ address, onQueued }: Props): JSX.Element {
       ...chosen,
       channel,
       retryKey,
+      language: currentLanguage(),
       pageUrl: site?.pageUrl,
     };
     onQueued(await request('POST', `/orgs/${slug}/requests`, { body }));

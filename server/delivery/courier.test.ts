@@ -75,7 +75,7 @@ async function startGateway(server: TestServer, status: number) {
 async function call(
   server: TestServer,
   callAddress: string,
-  { name = 'Pat', agentName = 'Ada' } = {},
+  { name = 'Pat', agentName = 'Ada', language = undefined } = {},
 ) {
   const agent = await server.availableAgent(agentName);
   const { id } = await agent.must('POST', '/contacts', {
@@ -83,7 +83,10 @@ async function call(
     name,
     callAddress,
   });
-  await server.act(agent, 'POST', '/calls/outbound', { contactId: id });
+  await server.act(agent, 'POST', '/calls/outbound', {
+    contactId: id,
+    language,
+  });
   const invitation = () => agent.state.seat!.session.invitations[0];
   await expect
     .poll(() => invitation().delivery, { timeout: 15_000 })
@@ -109,6 +112,16 @@ describe('a link for an email address', () => {
     const code = link!.split('#invite=')[1];
     await server.client().must('POST', '/invitations/preview', { code });
     await server.client().must('POST', '/invitations/redeem', { code });
+  });
+
+  it('is sent in the language that the agent chose', async () => {
+    const { mails, host } = await startMailServer();
+    await call(await startDesk(`smtp://${host}`), 'pat@example.com', {
+      language: 'es',
+    });
+
+    expect(mails[0].headers).toContain('Content-Language: es');
+    expect(mails[0].body).toContain('Hola, ');
   });
 
   it('keeps markup, placeholders and line breaks in names as text', async () => {

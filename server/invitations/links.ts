@@ -66,6 +66,7 @@ async function deliver(
   id: string,
   link: string,
   address: string,
+  language: string | undefined,
 ): Promise<void> {
   const { orgId, sessionId, inviterName, displayName, expiresAt } =
     await getInvitation(db, id);
@@ -76,6 +77,7 @@ async function deliver(
     .executeTakeFirstOrThrow();
   const delivery = await deliverLink(config, org, {
     address,
+    language,
     link,
     inviterName,
     displayName,
@@ -101,9 +103,10 @@ async function deliver(
 export function sendLink(
   context: Context,
   { invitation, sendTo }: Issued,
+  language: string | undefined,
 ): void {
   if (invitation.link && sendTo) {
-    deliver(context, invitation.id, invitation.link, sendTo).catch(
+    deliver(context, invitation.id, invitation.link, sendTo, language).catch(
       (error: unknown) =>
         context.log.error({ err: error }, 'a delivery was not recorded'),
     );

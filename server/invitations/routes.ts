@@ -34,7 +34,7 @@ export function invitationRoutes(api: Api, context: Context): void {
       const issued = await runFromSeat(desk, request, (change, seat) =>
         invite(change, seat, request.body),
       );
-      sendLink(context, issued);
+      sendLink(context, issued, request.body.language);
       return reply.status(201).send(issued.invitation);
     },
   );

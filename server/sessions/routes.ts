@@ -47,7 +47,7 @@ export function sessionRoutes(api: Api, context: Context): void {
       const dialled = await desk.run(orgId, change =>
         dial(change, id, request.body),
       );
-      sendLink(context, dialled);
+      sendLink(context, dialled, request.body.language);
       return reply.status(201).send(dialled.session);
     },
   );

@@ -1,11 +1,11 @@
 import { t } from 'i18next';
 import type { Connection } from '../../client/connection';
+import { codeOf, isTransient } from '../../client/refusals';
 import type { ChosenStatus } from '../../protocol/agents';
 import { postOfferAnswer, putStatus } from '../api/desk';
 import { errorText } from '../i18n';
 import { ringer } from '../platform/ringer';
 import { connectionLog } from '../utils/connectionLog';
-import { codeOf, isTransient } from '../utils/refusals';
 import type { AppThunk } from '.';
 import { offerDismissed } from './desk';
 import { requestCapture, requestNotifications } from './device';

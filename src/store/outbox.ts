@@ -1,6 +1,6 @@
+import { codeOf, isTransient } from '../../client/refusals';
 import { postLeave } from '../api/desk';
 import { putRecord } from '../api/records';
-import { codeOf, isTransient } from '../utils/refusals';
 import type { AppThunk } from '.';
 import { type Save, saveArrived, saveQueued, saveRefused } from './notes';
 import { queries } from './queries';

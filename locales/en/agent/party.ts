@@ -47,6 +47,7 @@ export const party = {
     },
   },
   link: {
+    language: 'Language of the invitation',
     copyNamed: 'Copy the link for {{name}}',
     sending: 'Sending the link…',
     sent: 'Link sent',

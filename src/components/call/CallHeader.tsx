@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Seat } from '../../../protocol/events';
 import type { Quality } from '../../../protocol/media';
 import { useAppSelector } from '../../hooks';
+import { useLanguageName } from '../../hooks/useLanguageName';
 import { mediaRoom, useMediaState } from '../../media';
 import { selectOnline, selectStatus } from '../../store/selectors';
 import { type ColorName, space } from '../../theme';
@@ -43,7 +44,14 @@ export function CallHeader({
   const status = useAppSelector(selectStatus);
   const online = useAppSelector(selectOnline);
   const count = session.participants.length;
-  const facts = [session.skillName, count > 2 && t('people', { count })]
+  const language = useLanguageName(
+    session.participants.find(person => person.language)?.language,
+  );
+  const facts = [
+    session.skillName,
+    language,
+    count > 2 && t('people', { count }),
+  ]
     .filter(Boolean)
     .join(' · ');
 

@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Offer } from '../../../protocol/offers';
 import { useAction, useAppDispatch } from '../../hooks';
+import { useLanguageName } from '../../hooks/useLanguageName';
 import { FloatingSheet } from '../../platform/FloatingSheet';
 import { useFocusWhile } from '../../platform/keys';
 import { acceptOffer, declineOffer } from '../../store/calls';
@@ -32,6 +33,7 @@ export function IncomingSheet({ offer, onHeight }: Props): ReactElement {
   const bottomInset = useSafeAreaInsets().bottom + space.xl;
   const accept = useAction(() => dispatch(acceptOffer(offer.id)));
   const sheet = useFocusWhile(true, { loop: true });
+  const language = useLanguageName(offer.language);
   const reason = describeOffer(offer);
   const announcement = `${reason} ${offer.customerName}`;
   useEffect(() => {
@@ -64,6 +66,7 @@ export function IncomingSheet({ offer, onHeight }: Props): ReactElement {
               {offer.skillName ? (
                 <Badge icon="pricetag-outline" label={offer.skillName} />
               ) : null}
+              {language && <Badge icon="language-outline" label={language} />}
               {offer.channel && (
                 <Badge
                   icon={

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAddress } from '../../../protocol/callAddress';
 import type { Contact } from '../../../protocol/contacts';
@@ -10,6 +10,7 @@ import {
   Labelled,
   Text,
 } from '../kit';
+import { LanguagePicker } from '../party/LanguagePicker';
 import { useDial } from '../party/useDial';
 
 type Props = { contact: Contact; onEdit: () => void; onClose: () => void };
@@ -17,6 +18,7 @@ type Props = { contact: Contact; onEdit: () => void; onClose: () => void };
 export function ContactCard({ contact, onEdit, onClose }: Props): ReactElement {
   const { t } = useTranslation(['directory', 'common']);
   const dial = useDial();
+  const [language, setLanguage] = useState<string>();
   const facts = [
     [t('contact.callAddress'), formatAddress(contact.callAddress)],
     [t('contact.organisation'), contact.organisation],
@@ -35,6 +37,7 @@ export function ContactCard({ contact, onEdit, onClose }: Props): ReactElement {
           </Labelled>
         ) : null,
       )}
+      <LanguagePicker value={language} onChange={setLanguage} />
       <ErrorBanner error={dial.error} />
       <DialogActions>
         <Button variant="text" label={t('common:close')} onPress={onClose} />
@@ -44,7 +47,7 @@ export function ContactCard({ contact, onEdit, onClose }: Props): ReactElement {
           label={t('contacts.call')}
           busy={dial.busy}
           onPress={async () =>
-            (await dial.run({ contactId: contact.id })) && onClose()
+            (await dial.run({ contactId: contact.id, language })) && onClose()
           }
         />
       </DialogActions>

@@ -7,6 +7,7 @@ import { Name } from '../../../protocol/fields';
 import { validateWith } from '../../utils/validate';
 import { Button, Field, FormScroll } from '../kit';
 import type { Guest, GuestDraft } from './guestDraft';
+import { LanguagePicker } from './LanguagePicker';
 
 type Props = GuestDraft & { onInvite: (guest: Guest) => Promise<unknown> };
 
@@ -56,6 +57,12 @@ export function GuestForm({
         autoCapitalize="none"
         autoCorrect={false}
       />
+      {form.values.callAddress.trim() ? (
+        <LanguagePicker
+          value={form.values.language}
+          onChange={language => change({ language })}
+        />
+      ) : null}
       <Button
         label={t('add.createLink')}
         busy={form.isSubmitting}

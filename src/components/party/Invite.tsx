@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { NewInvitation, Session } from '../../../protocol/sessions';
 import { invite } from '../../api/sessions';
 import { useAction } from '../../hooks';
@@ -9,6 +10,7 @@ import { ContactList } from './ContactList';
 import { type GuestDraft, NO_GUEST } from './guestDraft';
 import { GuestForm } from './GuestForm';
 import { inset } from './inset';
+import { LanguagePicker } from './LanguagePicker';
 import { isPending } from './rules';
 import { Searched } from './Searched';
 
@@ -27,6 +29,7 @@ export function Invite({
   const [source, setSource] = useState<(typeof SOURCES)[number]>(
     guest.name || guest.callAddress ? 'guest' : 'colleagues',
   );
+  const [language, setLanguage] = useState<string>();
   const send = useAction(async (invitee: NewInvitation) => {
     await invite(session.id, invitee);
     if ('name' in invitee) {
@@ -89,12 +92,17 @@ export function Invite({
         </Searched>
       )}
       {source === 'contacts' && (
+        <View style={inset}>
+          <LanguagePicker value={language} onChange={setLanguage} />
+        </View>
+      )}
+      {source === 'contacts' && (
         <Searched label={t('add.searchContacts')}>
           {search => (
             <ContactList
               search={search}
               renderAction={({ id, name }) =>
-                addButton(name, { contactId: id }, !involved.has(id))
+                addButton(name, { contactId: id, language }, !involved.has(id))
               }
             />
           )}

@@ -1,4 +1,4 @@
-export type Guest = { name: string; callAddress: string };
+export type Guest = { name: string; callAddress: string; language?: string };
 
 /** What has been typed. The panel holds it, so that it outlasts the form. */
 export type GuestDraft = {

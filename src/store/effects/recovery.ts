@@ -1,11 +1,10 @@
+import { resend } from '../../../client/resend';
 import { periods } from '../../../protocol/limits';
 import { leaveCall } from '../calls';
 import { flushOutbox } from '../outbox';
 import { queries } from '../queries';
 import { selectOnline, selectSeat } from '../selectors';
 import { after, type Scope } from './Scope';
-
-const RESEND_MS = 5000;
 
 /** Rides out a lost connection: gives up on the call in time, and catches up afterwards. */
 export function recoverFromOutages(scope: Scope): void {
@@ -27,16 +26,9 @@ export function recoverFromOutages(scope: Scope): void {
     }
     dispatch(queries.internalActions.onOnline());
     // The socket can work while a request fails, so the outbox does not wait for a reconnect.
-    let open = true;
-    let cancel = after(0, async function resend() {
+    return resend(async () => {
       await dispatch(flushOutbox());
-      if (open) {
-        cancel = after(RESEND_MS, resend);
-      }
+      return 'again';
     });
-    return () => {
-      open = false;
-      cancel();
-    };
   });
 }

@@ -1,1 +1,0 @@
-export { codeOf, isTransient } from '../../client/refusals';
