@@ -78,7 +78,7 @@ module.exports = {
     ...mayImport('src', ['protocol', 'client']),
     {
       // The browser twin shows the page in the same frame as the customer's page does.
-      files: ['src/platform/CobrowsePage.web.tsx'],
+      files: ['src/platform/Cobrowse*.web.tsx'],
       rules: { 'no-restricted-imports': 'off' },
     },
     {
