@@ -30,6 +30,22 @@ export const isTextField = (element: Element): boolean =>
   !isToggle(element) &&
   !element.matches('select, [type=range i]');
 
+/** Through a walker, since some frameworks make `childNodes` and `parentNode` mimic a shadow tree. */
+export function childNodesOf(parent: Node): Node[] {
+  const walker = document.createTreeWalker(parent);
+  const children: Node[] = [];
+  for (let child = walker.firstChild(); child; child = walker.nextSibling()) {
+    children.push(child);
+  }
+  return children;
+}
+
+export function parentNodeOf(node: Node): Node | null {
+  const walker = document.createTreeWalker(document);
+  walker.currentNode = node;
+  return walker.parentNode();
+}
+
 /** The shadow root or the frame's document that an element shows, if it can be read. */
 export function rootIn(element: Element): Root | null {
   return element.matches('iframe, frame')
@@ -39,7 +55,7 @@ export function rootIn(element: Element): Root | null {
 
 /** The parent as things are drawn: through slots, shadow roots and frames. */
 export function parentOf(element: Element): Element | null {
-  const parent = element.assignedSlot ?? element.parentNode;
+  const parent = element.assignedSlot ?? parentNodeOf(element);
   if (isElement(parent) || !parent) {
     return parent;
   }

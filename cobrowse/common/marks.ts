@@ -3,6 +3,7 @@ import type { Point } from './dom';
 
 const BLUE = '#2563eb';
 const PRESS_MS = 8000;
+export const PRESS_ANIMATION = 'video-desk-press';
 
 const prefersStillness = (): boolean =>
   matchMedia('(prefers-reduced-motion: reduce)').matches;
@@ -69,6 +70,11 @@ export function outlineToPress(element: Element): void {
       outline: [outline, outline],
       outlineOffset: ['2px', prefersStillness() ? '2px' : '7px'],
     },
-    { duration: 500, iterations: PRESS_MS / 500, direction: 'alternate' },
+    {
+      id: PRESS_ANIMATION,
+      duration: 500,
+      iterations: PRESS_MS / 500,
+      direction: 'alternate',
+    },
   );
 }

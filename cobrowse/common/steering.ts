@@ -9,6 +9,8 @@ import { applyScroll, pageScroller, readScroll } from './scroll';
 const LEAST_GAP_MS = 12;
 const TAP_SLOP_PX = 10;
 const REST_MS = 120;
+/** A move from the host this soon after the leader's own may have crossed it on the way. */
+const CROSSING_MS = 1000;
 
 const HELD_BACK = `click auxclick dblclick mousedown pointerdown pointerup wheel
   touchmove keydown beforeinput`.split(/\s+/);
@@ -35,13 +37,17 @@ export class Steering {
   private pointer: Pointer | null = null;
   /** Where each box was put from outside, until it is scrolled here. */
   private readonly held = new Map<string, Scroll>();
-  private readonly placed = new WeakMap<Element, string>();
+  private readonly placed = new WeakMap<
+    Element,
+    { position: string; extent: number }
+  >();
   private readonly unreported = new Set<Element>();
   private pointed: Point | undefined;
   private hovering: Point | undefined;
   private pressed: Point | undefined;
   private taps = 0;
   private reportedAt = 0;
+  private scrolledAt = -Infinity;
   private timer = 0;
   private restTimer = 0;
 
@@ -58,6 +64,13 @@ export class Steering {
     const { signal, holdsBack } = this.options;
     const options = { capture: true, passive: true, signal };
     root.addEventListener('scroll', this.onScroll, options);
+    root.addEventListener('load', this.onShift, options);
+    root.addEventListener('transitionend', this.onShift, options);
+    (root as Document).fonts?.addEventListener(
+      'loadingdone',
+      this.onShift,
+      options,
+    );
     const view = (root as Document).defaultView;
     for (const type of ['move', 'down', 'up', 'out'] as const) {
       view?.addEventListener(`pointer${type}`, this.onPointer, options);
@@ -90,7 +103,8 @@ export class Steering {
         this.hold(move);
       }
     }
-    if (this.leading && !wasLeading) {
+    const mayHaveCrossed = performance.now() - this.scrolledAt < CROSSING_MS;
+    if (this.leading && (!wasLeading || mayHaveCrossed)) {
       this.reportSoon(pageScroller());
     }
   }
@@ -99,7 +113,10 @@ export class Steering {
     this.held.set(scroll[0], scroll);
     const box = applyScroll(this.options.nodes, scroll);
     if (box) {
-      this.placed.set(box, positionOf(box));
+      this.placed.set(box, {
+        position: positionOf(box),
+        extent: box.scrollHeight,
+      });
     }
   }
 
@@ -111,6 +128,7 @@ export class Steering {
 
   /** For another page, whose nodes have other ids. */
   forget(): void {
+    this.scrolledAt = -Infinity;
     this.held.clear();
     this.showPointer(null);
   }
@@ -132,6 +150,9 @@ export class Steering {
     }
   }
 
+  private readonly onShift = (): void =>
+    this.options.isLive ? this.showPointer() : this.restore();
+
   private readonly holdBack = (event: Event): void => {
     // Tab still moves the focus, so that a keyboard is never trapped in the page.
     const isTab = (event as KeyboardEvent).key === 'Tab';
@@ -146,15 +167,20 @@ export class Steering {
       ? target
       : (target as Document).scrollingElement;
     this.showPointer();
-    if (!box || this.placed.get(box) === positionOf(box)) {
+    const placed = box && this.placed.get(box);
+    if (!box || placed?.position === positionOf(box)) {
       return;
     }
     this.placed.delete(box);
-    if (!this.leading && !this.options.isLive) {
+    // The browser also scrolls, to keep its place as the layout shifts.
+    const hasShifted =
+      this.held.size > 0 && placed && placed.extent !== box.scrollHeight;
+    if (!this.options.isLive && (!this.leading || hasShifted)) {
       this.restore();
       return;
     }
     this.held.clear();
+    this.scrolledAt = performance.now();
     this.reportSoon(box);
     // The page has moved under a mouse that has not.
     clearTimeout(this.restTimer);

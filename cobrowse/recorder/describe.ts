@@ -1,5 +1,6 @@
 import { MASK, NAMESPACES, type Props, ROOT } from '../common/content';
 import {
+  childNodesOf,
   type Field,
   isElement,
   isField,
@@ -10,9 +11,10 @@ import {
 import { words } from '../common/vocabulary';
 import type { Assets } from './assets';
 import { attributesOf, statesOf } from './attributes';
+import { addStyle, computedCss, copyStyle } from './inlineStyle';
+import { describeKind } from './kinds';
 import { isPrivate, type Masks } from './masks';
 import type { NamedInCss } from './named';
-import { pictureOf, symbolFor } from './pictures';
 import type { Sheets } from './sheets';
 import type { Description } from './tree';
 
@@ -34,6 +36,7 @@ export type Sources = {
   sheets: Sheets;
   /** The last edit that a viewer made to each field. */
   edits: WeakMap<Element, string>;
+  animated: Map<Element, string[]>;
 };
 
 /** An option has no box of its own, and a drawing's hidden parts are used elsewhere. */
@@ -53,41 +56,6 @@ function tagOf({ localName, namespaceURI }: Element): string {
   return FRAMES.has(localName) ? 'div' : localName;
 }
 
-function addStyle(props: Props, css: string): void {
-  props.style = `${props.style ?? ''};${css}`;
-}
-
-function copyStyle(
-  props: Props,
-  element: Element,
-  names: Iterable<string>,
-): void {
-  const computed = getComputedStyle(element);
-  const copied = Array.from(
-    names,
-    name => `${name}:${computed.getPropertyValue(name)}`,
-  );
-  addStyle(
-    props,
-    copied.join(';').replace(/display:inline(;|$)/, 'display:inline-block;'),
-  );
-}
-
-/** A page that offers both is drawn in the host's, whatever a viewer prefers. */
-function schemeOf(root: Element): string {
-  const meta = root.querySelector<HTMLMetaElement>(
-    'head > meta[name=color-scheme]',
-  );
-  const offered = getComputedStyle(root).colorScheme.replace(
-    'normal',
-    meta?.content ?? '',
-  );
-  const prefersDark = matchMedia('(prefers-color-scheme: dark)').matches;
-  return offered.includes('dark') && (prefersDark || !offered.includes('light'))
-    ? 'dark'
-    : 'light';
-}
-
 function childrenOf(
   parent: Node,
   { masks }: Sources,
@@ -95,7 +63,7 @@ function childrenOf(
 ): (Node | string)[] {
   const children: (Node | string)[] = [];
   const isHead = parent.nodeName === 'HEAD';
-  for (const child of parent.childNodes) {
+  for (const child of childNodesOf(parent)) {
     const { assignedSlot } = child as Text;
     if (assignedSlot && masks.surround(assignedSlot)) {
       continue;
@@ -168,78 +136,6 @@ function describeFrame(frame: Element, described: Description): void {
   }
 }
 
-/** What one kind of element needs beyond its attributes and children. */
-function describeKind(
-  element: Element,
-  described: Description,
-  sources: Sources,
-): void {
-  const { assets, sheets } = sources;
-  const { props, isHidden } = described;
-  const name = (address: string): string =>
-    isHidden ? '' : assets.name(address, element.baseURI);
-  const href =
-    element.getAttribute('href') ?? element.getAttribute('xlink:href');
-  switch (element.localName) {
-    case 'html':
-      props['vd-root'] = '';
-      return addStyle(props, `color-scheme:${schemeOf(element)}`);
-    case 'style':
-      described.children = sheets.textOf(element as HTMLStyleElement);
-      return;
-    case 'link': {
-      const link = element as HTMLLinkElement;
-      if (
-        !link.disabled &&
-        !link.sheet?.disabled &&
-        !link.relList.contains('alternate')
-      ) {
-        props.href = assets.name(href ?? '', link.baseURI);
-      }
-      return;
-    }
-    case 'a':
-      Object.assign(props, href !== null && { href: '#' });
-      return;
-    case 'input':
-    case 'img': {
-      const { currentSrc, src, srcset, naturalWidth } =
-        element as HTMLImageElement;
-      const source = src && element.matches('img, [type=image i]') ? src : '';
-      Object.assign(
-        props,
-        (currentSrc || source) && { src: name(currentSrc || source) },
-      );
-      if (naturalWidth && (srcset || currentSrc !== src)) {
-        props['.width'] = String(naturalWidth);
-      }
-      return;
-    }
-    case 'textarea':
-      described.children = [];
-      return;
-    case 'canvas': {
-      const picture = isHidden ? '' : pictureOf(element as HTMLCanvasElement);
-      props[picture === null ? '.placeholder' : '.picture'] =
-        picture ?? 'drawing';
-      return;
-    }
-    case 'video':
-      props['.placeholder'] = 'video';
-      delete props.controls;
-      return copyStyle(props, element, ['width', 'height']);
-    case 'image':
-      props.href = name(href ?? '');
-      return;
-  }
-  if (href && element.namespaceURI === NAMESPACES.svg) {
-    const symbol = href.startsWith('#') ? null : symbolFor(element, href);
-    props.href = href.startsWith('#') ? href : `#${symbol?.id ?? ''}`;
-    described.children = symbol ? [symbol] : described.children;
-    described.isRestless = props.href === '#';
-  }
-}
-
 function describeElement(
   element: Element,
   withinHidden: boolean,
@@ -278,6 +174,13 @@ function describeElement(
     getComputedStyle(element).outlineStyle === 'auto'
   ) {
     copyStyle(props, element, ['outline', 'outline-offset']);
+  }
+  const animated = sources.animated.get(element);
+  if (animated && !isMasked) {
+    addStyle(
+      props,
+      sources.assets.css(computedCss(element, animated), element.baseURI),
+    );
   }
   if (element.matches('dialog[open]') && element.matches(':modal')) {
     props['.layer'] = 'modal';

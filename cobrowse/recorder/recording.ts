@@ -14,7 +14,7 @@ import {
   targetOf,
 } from '../common/dom';
 import { outlineToPress } from '../common/marks';
-import { readScroll } from '../common/scroll';
+import { pageScroller, readScroll } from '../common/scroll';
 import { Steering } from '../common/steering';
 import { Assets } from './assets';
 import { Forwarded } from './forwarded';
@@ -76,6 +76,7 @@ export class Recording {
         assets,
         masks,
         edits,
+        animated: new Map(),
         named: new NamedInCss(),
         sheets: new Sheets(assets),
       },
@@ -110,6 +111,7 @@ export class Recording {
     }, POLL_MS);
     this.watcher.start();
     this.sendSnapshot();
+    this.steering.reportSoon(pageScroller());
   }
 
   stop(): void {

@@ -3,9 +3,11 @@ import {
   chainOf,
   focusedElement,
   isElement,
+  parentNodeOf,
   type Root,
   targetOf,
 } from '../common/dom';
+import { animatedIn } from './animations';
 import { describe, isUndisplayed, type Sources } from './describe';
 import { hookInto, hooks } from './hooks';
 import { sheetsIn } from './sheets';
@@ -69,7 +71,13 @@ export class Watcher {
 
   /** Looks again at all that can change unannounced, such as a value that a script sets. */
   poll(): void {
-    this.tree.restless.forEach(({ node }) => this.tree.touch(node));
+    const { tree, sources } = this;
+    const before = sources.animated;
+    sources.animated = animatedIn(this.roots);
+    [...before.keys(), ...sources.animated.keys()].forEach(element =>
+      tree.touch(element),
+    );
+    tree.restless.forEach(({ node }) => tree.touch(node));
   }
 
   takeChanges(): Op[] {
@@ -136,7 +144,7 @@ export class Watcher {
     this.sources.masks.notice(mutations);
     for (const { type, target, removedNodes } of mutations) {
       removedNodes.forEach(node => this.tree.remove(node));
-      this.tree.touch(type === 'characterData' ? target.parentNode : target);
+      this.tree.touch(type === 'characterData' ? parentNodeOf(target) : target);
     }
   }
 

@@ -3,7 +3,7 @@ import type { Op } from '../common/content';
 import { focusedElement } from '../common/dom';
 import { SAME_EVERYWHERE, viewportMeta } from '../common/layout';
 import { outlineToPress } from '../common/marks';
-import { pageScroller } from '../common/scroll';
+
 import { Steering } from '../common/steering';
 import { forwardInput } from './hands';
 import { Inbox } from './inbox';
@@ -69,7 +69,7 @@ export class Viewer {
         });
       }
     });
-    document.addEventListener('load', () => this.steering.restore(), true);
+
     port.listen(command => {
       if (command.type === 'start') {
         this.options = command;
@@ -111,7 +111,7 @@ export class Viewer {
     veil.remove();
     this.veil = undefined;
     this.steering.restore();
-    this.steering.reportSoon(pageScroller());
+
     if (focusedId !== undefined) {
       this.apply([['focus', focusedId]]);
     }

@@ -27,7 +27,8 @@ export function visibleText(page: Page | Frame): Promise<string> {
     if (node.nodeType === 3) {
       const range = node.ownerDocument.createRange();
       range.selectNode(node);
-      return range.getClientRects().length ? node.data : '';
+      const isFolded = node.parentElement?.closest('[hidden=until-found]');
+      return range.getClientRects().length && !isFolded ? node.data : '';
     }
     if (node.matches?.('input, textarea, select')) {
       if (!node.checkVisibility() || node.matches('[type=password], [type=file]')) return '';
@@ -36,7 +37,7 @@ export function visibleText(page: Page | Frame): Promise<string> {
     }
     if (node.dataset?.videoDesk) return '';
     const inner = node.shadowRoot ?? node.contentDocument;
-    return [...(inner ? [inner] : []), ...node.childNodes].map(read).join(' ');
+    return [...(inner ? [inner] : []), ...Reflect.get(Node.prototype, 'childNodes', node)].map(read).join(' ');
   })(document).replace(/\\s+/g, ' ').trim()`);
 }
 
@@ -44,7 +45,9 @@ export function visibleText(page: Page | Frame): Promise<string> {
 export async function likeness(host: Page, viewer: Page, name: string) {
   // Left as it is, since hiding the caret would write to the live page's fields.
   const pictures = await Promise.all(
-    [host, viewer].map(page => page.screenshot({ caret: 'initial' })),
+    [host, viewer].map(page =>
+      page.screenshot({ caret: 'initial', animations: 'disabled' }),
+    ),
   );
   const folder = process.env.SCREENSHOTS;
   if (folder) {

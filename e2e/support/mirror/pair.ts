@@ -20,10 +20,10 @@ import {
 } from '../../../protocol/mirrorPages';
 import { distDir } from '../../../scripts/lib/bundles';
 
-const built = (name: string) =>
+export const built = (name: string) =>
   readFileSync(join(distDir, `cobrowse/${name}.js`), 'utf8');
 
-const LABELS = {
+export const LABELS = {
   frame: 'A frame that is not shared',
   video: 'A video that is not shared',
   drawing: 'A drawing that is not shared',
