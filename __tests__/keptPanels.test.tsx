@@ -3,21 +3,22 @@ import { Dimensions, StyleSheet } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import Pdf from 'react-native-pdf';
 import { WebView } from 'react-native-webview';
-import { panels } from '../src/components/call/panels';
-import { inCall, mediaRoom, pass, press, script, server } from './support/desk';
+import type { CallPanel } from '../src/components/call/CallPanel';
+import { inCall, mediaRoom, press, script, server } from './support/desk';
 
 jest.mock('../src/platform/fileDownload', () => ({
   downloadFile: async () => ({ uri: 'file:///guide.pdf', erase() {} }),
 }));
 
+// Loaded after the desk, which stands in for the socket and the video.
+const panels: CallPanel[] = require('../src/components/call/panels').panels;
 const kept = panels.filter(panel => panel.keepMounted);
 const region = (label: string) =>
   screen
     .getAllByLabelText(label, { includeHiddenElements: true })
     .find(({ props }) => props.role === 'region')!;
 const styleOf = view => StyleSheet.flatten(view.props.style) ?? {};
-const open = (panel: (typeof panels)[number]) =>
-  press(new RegExp(`^${panel.label()}`));
+const open = (panel: CallPanel) => press(new RegExp(`^${panel.label()}`));
 
 async function hold(width: number, height: number) {
   const size = { width, height, scale: 2, fontScale: 1 };
@@ -30,7 +31,7 @@ async function expectToSurviveTheCall(find: () => any) {
   const changes = [
     ...panels.map(panel => () => open(panel)),
     () => hold(820, 1180),
-    () => press(/^Close /),
+    () => press('Close Notes'),
     () => press('Fullscreen'),
     () => hold(1180, 820),
     () => act(async () => mediaRoom.emit('tap')),
@@ -78,7 +79,7 @@ test('a kept panel survives them too, and while closed keeps its size but takes 
       region(panel.label()).props.onLayout({ nativeEvent: { layout } }),
     );
     jest.mocked(KeyboardController.dismiss).mockClear();
-    await press(/^Close /);
+    await press(`Close ${panel.label()}`);
     expect(styleOf(region(panel.label()))).toMatchObject({
       ...layout,
       pointerEvents: 'none',
@@ -88,6 +89,8 @@ test('a kept panel survives them too, and while closed keeps its size but takes 
     await expectToSurviveTheCall(() =>
       region(panel.label()).findByType(panel.Body),
     );
-    await press(/^Close /);
+    for (const name of [/^Close (Share|Co-browse)/, /^Close /]) {
+      await press(name);
+    }
   }
 });

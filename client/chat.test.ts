@@ -7,14 +7,21 @@ async function customerChat() {
   const server = await startServer();
   const { agent, customer, session } = await server.liveCall();
   const inCall = await connectionInCall(customer);
+  let kept = 'null';
+  const keeper = {
+    read: async () => JSON.parse(kept),
+    write: async value => {
+      kept = JSON.stringify(value);
+    },
+  };
   const load = () => {
-    const chat = new CallChat(inCall.connection, inCall.seat);
+    const chat = new CallChat(inCall.connection, inCall.seat, keeper);
     onTestFinished(chat.start());
     return chat;
   };
   const agentSays = (text: string) =>
     agent.ask('chat', { sessionId: session.id, id: `message-${text}`, text });
-  return { ...inCall, server, agent, agentSays, load };
+  return { ...inCall, server, agent, agentSays, keeper, load };
 }
 
 const shown = (chat: CallChat) =>
@@ -38,6 +45,28 @@ test('a reply lost with the connection, and messages typed or sent meanwhile, ea
   await server.settle();
   expect(agent.received('chat').map(({ text }) => text)).toEqual(inOrder);
   expect(chat.state.unread).toBe(1);
+});
+
+test('pending messages outlive a reload, arrive once, and leave nothing on the device', async () => {
+  const { server, agent, connection, open, keeper, load, seat } =
+    await customerChat();
+  // A page that reloads never stops its chat.
+  const before = new CallChat(connection, seat, keeper);
+  before.send('stored, but never confirmed');
+  connection.close();
+  await expect.poll(() => agent.received('chat')).toHaveLength(1);
+  before.send('never sent');
+
+  const chat = load();
+  await expect
+    .poll(() => shown(chat))
+    .toEqual(['stored, but never confirmed…', 'never sent…']);
+  await open();
+  const texts = ['stored, but never confirmed', 'never sent'];
+  await expect.poll(() => shown(chat)).toEqual(texts);
+  await server.settle();
+  expect(agent.received('chat').map(({ text }) => text)).toEqual(texts);
+  expect(await keeper.read()).toBeNull();
 });
 
 test("unread counts others' messages while the chat is out of view, and survives a reload", async () => {

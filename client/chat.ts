@@ -18,21 +18,40 @@ export type ChatState = { bubbles: Bubble[]; unread: number };
 
 type Unsent = { id: string; text: string; refusal: ErrorCode | null };
 
+/** Keeps unsent messages on the device, across a reload. Null erases them. */
+export type OutboxKeeper = {
+  read(): Promise<KeptOutbox | null>;
+  write(kept: KeptOutbox | null): Promise<void>;
+};
+type KeptOutbox = { seatId: string; unsent: Unsent[] };
+
 const keyOf = (senderId: string, id: string): string => `${senderId} ${id}`;
 
 const newId = (): string =>
   `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
 
-/** One call's chat, in the server's order. What is typed while offline is sent on return. */
+/** One call's chat, in the server's order. What is typed while offline is sent on return, also after a reload. */
 export class CallChat extends CallStore<ChatState> {
   private readonly messages = new Map<string, ChatMessage>();
   private outbox: Unsent[] = [];
   private sending = false;
   private reading = false;
   private readRev = 0;
+  private readonly keeper: OutboxKeeper;
 
-  constructor(server: ServerConnection, seat: Seat) {
+  constructor(server: ServerConnection, seat: Seat, keeper: OutboxKeeper) {
     super(server, seat, { bubbles: [], unread: 0 });
+    this.keeper = keeper;
+  }
+
+  /** A reload does not stop it, but the call's end does, and leaves nothing on the device. */
+  override start(): () => void {
+    this.restore().catch(failure => this.retryLater(failure));
+    const stop = super.start();
+    return () => {
+      stop();
+      this.keep([]);
+    };
   }
 
   /** Queues a message, or throws the `Refusal` that the server would give. */
@@ -42,6 +61,7 @@ export class CallChat extends CallStore<ChatState> {
       throw new Refusal(error.issues[0]?.message as ErrorCode);
     }
     this.outbox.push({ id: newId(), text, refusal: null });
+    this.keep(this.outbox);
     this.publish();
     this.flush().catch(failure => this.retryLater(failure));
   }
@@ -60,6 +80,26 @@ export class CallChat extends CallStore<ChatState> {
     const { sessionId } = this;
     this.receive(await this.server.ask('chat.sync', { sessionId }));
     await this.flush();
+  }
+
+  /** Each keeps its id, so one that the server had already stored is not doubled. */
+  private async restore(): Promise<void> {
+    const kept = await this.keeper.read();
+    if (kept?.seatId === this.selfId) {
+      const earlier = kept.unsent.filter(
+        ({ id }) => !this.outbox.some(each => each.id === id),
+      );
+      this.outbox = [...earlier, ...this.outbox];
+      this.receive([]);
+      await this.flush();
+    }
+  }
+
+  /** A device that cannot store them still sends them, unless it reloads first. */
+  private keep(unsent: Unsent[]): void {
+    this.keeper
+      .write(unsent.length > 0 ? { seatId: this.selfId, unsent } : null)
+      .catch(() => {});
   }
 
   /** One at a time, so that messages keep the order they were typed in. */
@@ -91,9 +131,13 @@ export class CallChat extends CallStore<ChatState> {
         this.messages.set(keyOf(message.senderId, message.id), message);
       }
     }
-    this.outbox = this.outbox.filter(
+    const unsent = this.outbox.filter(
       ({ id }) => !this.messages.has(keyOf(this.selfId, id)),
     );
+    if (unsent.length < this.outbox.length) {
+      this.outbox = unsent;
+      this.keep(unsent);
+    }
     this.publish();
   }
 

@@ -1,4 +1,5 @@
 import type { Seat } from '../protocol/events';
+import type { Tile } from '../protocol/media';
 import type { Participant } from '../protocol/sessions';
 import type { Spotlight, Subject } from '../protocol/spotlight';
 import { CallStore, type ServerConnection } from './callStore';
@@ -6,8 +7,12 @@ import { CallStore, type ServerConnection } from './callStore';
 type SpotlightState = {
   /** Changes each time that the subject is put in front of everyone. Null while another is. */
   cue: number | null;
+  /** Whose screen it is, while the subject is a screen. */
+  presenterId: string | null;
   seenBy: string[];
 };
+
+const ELSEWHERE: SpotlightState = { cue: null, presenterId: null, seenBy: [] };
 
 /** Tells one subject's panel when to come forward, and the others whether it has. */
 export class CallSpotlight extends CallStore<SpotlightState> {
@@ -17,7 +22,7 @@ export class CallSpotlight extends CallStore<SpotlightState> {
   private sharingScreen = false;
 
   constructor(server: ServerConnection, seat: Seat, subject: Subject) {
-    super(server, seat, { cue: null, seenBy: [] });
+    super(server, seat, ELSEWHERE);
     this.subject = subject;
   }
 
@@ -26,6 +31,13 @@ export class CallSpotlight extends CallStore<SpotlightState> {
     return participants.filter(
       ({ id, connected }) =>
         id !== this.selfId && !(connected && this.state.seenBy.includes(id)),
+    );
+  }
+
+  /** Whether the screen that everyone is to look at has reached this person. */
+  isWatching(tiles: Tile[]): boolean {
+    return tiles.some(
+      ({ id, sharingScreen }) => sharingScreen && id === this.state.presenterId,
     );
   }
 
@@ -50,21 +62,21 @@ export class CallSpotlight extends CallStore<SpotlightState> {
   }
 
   protected async catchUp(): Promise<void> {
-    const spotlight = await this.server.ask('spotlight.sync', {});
-    this.receive(spotlight);
+    this.receive(await this.server.ask('spotlight.sync', {}));
     // A reload ends a screen share without a word.
-    if (spotlight.presenterId === this.selfId && !this.sharingScreen) {
+    if (this.state.presenterId === this.selfId && !this.sharingScreen) {
       await this.server.ask('spotlight.screen', { sharing: false });
     }
   }
 
-  private receive({ sessionId, rev, subject, since, seenBy }: Spotlight): void {
+  private receive(spotlight: Spotlight): void {
+    const { sessionId, rev, subject, since, presenterId, seenBy } = spotlight;
     if (sessionId !== this.sessionId || rev < this.rev) {
       return;
     }
     this.rev = rev;
     const isOurs = subject === this.subject;
-    this.update({ cue: isOurs ? since : null, seenBy: isOurs ? seenBy : [] });
+    this.update(isOurs ? { cue: since, presenterId, seenBy } : ELSEWHERE);
     if (seenBy.includes(this.selfId) !== this.seen) {
       this.reportSeen();
     }

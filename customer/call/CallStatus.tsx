@@ -1,10 +1,15 @@
-import type { JSX } from 'preact';
+import type { ComponentChildren, JSX } from 'preact';
 import type { Session } from '../../protocol/sessions';
 import { t } from '../strings';
 import type { VisitState } from '../visit/state';
 import { placeLine, transferLine } from './wording';
 
-type Props = { session: Session; state: VisitState; notice: string | null };
+type Props = {
+  session: Session;
+  state: VisitState;
+  notice: string | null;
+  children: ComponentChildren;
+};
 
 function lasting({ session: { transfer }, state }: Props): string[] {
   const { link, place } = state;
@@ -39,6 +44,7 @@ export function CallStatus(props: Props): JSX.Element {
           </span>
         </p>
       )}
+      {props.children}
       {props.notice && <p>{props.notice}</p>}
     </div>
   );

@@ -14,8 +14,11 @@ import { CallStatus } from './CallStatus';
 import { Control } from './Control';
 import { DeviceControls } from './DeviceControls';
 import { Elapsed } from './Elapsed';
+import { Picture } from './Picture';
+import { SharingStatus } from './SharingStatus';
 import { useAnswerAlert } from './useAnswerAlert';
 import { useNotice } from './useNotice';
+import { useVisibleArea } from './useVisibleArea';
 import { useWakeLock } from './useWakeLock';
 import { Waiting } from './Waiting';
 
@@ -29,6 +32,7 @@ export function Room({ client, visit }: Props): JSX.Element {
   const [notice, notify] = useNotice(connection);
   const leave = (): void => client.leave();
   useWakeLock();
+  useVisibleArea();
   useCallWindow(seat !== null, panels);
   useAnswerAlert(
     seat?.session.participants.some(({ kind }) => kind === 'agent') ?? false,
@@ -47,13 +51,15 @@ export function Room({ client, visit }: Props): JSX.Element {
         ) : (
           <Waiting visit={visit} state={state} />
         )}
-        <div class={seat ? 'call' : 'mirror'} data-panel={panels.open?.size}>
+        <div class={seat ? 'call' : 'mirror'} data-panel={panels.size}>
           {seat && (
-            <CallStatus session={seat.session} state={state} notice={notice} />
+            <CallStatus session={seat.session} state={state} notice={notice}>
+              <SharingStatus panels={panels} />
+            </CallStatus>
           )}
-          <div class="picture">
+          <Picture>
             <Stage engine={engine} />
-          </div>
+          </Picture>
           {seat && (
             <Panels
               panels={panels}

@@ -23,7 +23,11 @@
 }
 
 .frame.live {
-  height: 100dvh;
+  container: live / size;
+  position: fixed;
+  inset: var(--visible-top, 0) 0 auto;
+  height: var(--visible-height, 100dvh);
+  min-height: 0;
   background: var(--ink);
 }
 
@@ -58,6 +62,10 @@
   --panel: 1.8fr;
 }
 
+.call[data-panel='narrow']:has([data-source='screen']) {
+  --panel: 1fr;
+}
+
 .call[data-panel='wide'] {
   --panel: 3.4fr;
 }
@@ -86,6 +94,26 @@
   background: var(--surface);
   font-size: 0.9375rem;
   font-weight: 600;
+}
+
+.call-status .with-buttons {
+  gap: 8px;
+  padding-block: 6px;
+  padding-inline-end: 6px;
+}
+
+.call-status .with-buttons > span {
+  flex: 1;
+}
+
+.call-status .with-buttons > .button {
+  flex: none;
+  min-height: 44px;
+  padding-block: 0;
+}
+
+.call-status .sharing {
+  background: var(--warn-tint);
 }
 
 .call-status small {
@@ -143,7 +171,14 @@
   }
 }
 
-@media (max-height: 480px) {
+/* Above a keyboard, the faces and the messages share what is left. */
+@container live (max-height: 480px) and (max-width: 599px) {
+  .live:has([data-panel]) > .masthead:not(.embedded *) {
+    display: none;
+  }
+}
+
+@container live (max-height: 480px) {
   .live > .masthead {
     padding-block: 4px;
   }

@@ -2,7 +2,8 @@ import { arrowUp } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
 import { withNumbersInOrder } from '../../client/bidi';
-import { type Bubble, CallChat } from '../../client/chat';
+import { type Bubble, CallChat, type OutboxKeeper } from '../../client/chat';
+import { runsOf } from '../../client/links';
 import type { chat } from '../../locales/en/customer/chat';
 import { translator } from '../../locales/i18n';
 import { errorText, explain } from '../i18n';
@@ -13,13 +14,35 @@ import './chat.css';
 
 const t = translator<typeof chat>('chat');
 
+const OUTBOX_KEY = 'video-desk.chatOutbox';
+const keeper: OutboxKeeper = {
+  read: async () => JSON.parse(sessionStorage.getItem(OUTBOX_KEY) ?? 'null'),
+  write: async kept => sessionStorage.setItem(OUTBOX_KEY, JSON.stringify(kept)),
+};
+
 function ChatBubble({ bubble }: { bubble: Bubble }): JSX.Element {
   const { own, senderName, text, pending, refusal } = bubble;
   return (
     <div class={own ? 'chat-message own' : 'chat-message'}>
       {own && <span class="visually-hidden">{t('you')}</span>}
       {senderName && <bdi class="hint">{senderName}</bdi>}
-      <p dir="auto">{withNumbersInOrder(text)}</p>
+      <p dir="auto">
+        {runsOf(withNumbersInOrder(text)).map((run, index) =>
+          run.url ? (
+            <a
+              key={index}
+              dir="ltr"
+              href={run.url}
+              target="_blank"
+              rel="noreferrer"
+            >
+              {run.text}
+            </a>
+          ) : (
+            run.text
+          ),
+        )}
+      </p>
       {refusal && <span class="error">{errorText(refusal)}</span>}
       {pending && <span class="hint">{t('sending')}</span>}
     </div>
@@ -31,8 +54,9 @@ export function ChatPanel({
   seat,
   open,
   setBadge,
+  setTyping,
 }: PanelProps): JSX.Element {
-  const chat = useCallStore(() => new CallChat(connection, seat));
+  const chat = useCallStore(() => new CallChat(connection, seat, keeper));
   const { bubbles, unread } = chat.state;
   const [draft, setDraft] = useState('');
   const [error, setError] = useState<string | null>(null);
@@ -40,6 +64,8 @@ export function ChatPanel({
 
   useLayoutEffect(() => chat.setReading(open), [chat, open]);
   useEffect(() => setBadge(unread), [setBadge, unread]);
+  const typing = draft.trim() !== '';
+  useLayoutEffect(() => setTyping(typing), [setTyping, typing]);
 
   function send(event: Event): void {
     event.preventDefault();

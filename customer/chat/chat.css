@@ -33,6 +33,11 @@
   white-space: pre-wrap;
 }
 
+.chat-message a {
+  color: inherit;
+  text-decoration: underline;
+}
+
 .chat-message.own {
   align-items: flex-end;
 }

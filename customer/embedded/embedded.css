@@ -34,11 +34,10 @@
   }
 
   .embedded .frame > .masthead,
-  .embedded :is(.eyebrow, .lead, .actions, .call-status small, .stage-role),
+  .embedded :is(.eyebrow, .lead, .actions, .call-status small),
   .embedded .sheet .picture,
   .embedded .call-status button,
   .embedded .intro:has(.note) h1,
-  .embedded .stage-tile[data-featured='false'],
   .embedded .control:not(:first-child, .danger, :has(.count)) {
     display: none !important;
   }

@@ -48,12 +48,13 @@ export function Panels({ panels, ...call }: Props & CallProps): JSX.Element {
 }
 
 export function PanelButtons({ panels }: Props): JSX.Element {
-  const { all, open, badges, offered } = panels;
+  const { all, open, badges, offered, choose } = panels;
   return (
     <>
       {all
         .filter(({ id }) => offered[id] !== false)
-        .map(({ id, icon, handles }) => {
+        .map(panel => {
+          const { id, icon, handles } = panel;
           const count = badges[id] ?? 0;
           const shown = open?.id === id;
           return (
@@ -65,7 +66,7 @@ export function PanelButtons({ panels }: Props): JSX.Element {
               tone={shown ? 'lit' : 'plain'}
               badge={count}
               expanded={shown}
-              onPress={shown ? handles.hide : handles.show}
+              onPress={shown ? handles.hide : () => choose(panel)}
             />
           );
         })}

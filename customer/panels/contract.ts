@@ -14,8 +14,13 @@ export type PanelProps = {
   /** Events are missed before mounting and while false, so ask for state when it is true. */
   online: boolean;
   open: boolean;
+  /** Everyone is to look at this panel. It waits while this person is typing. */
   show: () => void;
   hide: () => void;
+  /** Whether the chat holds unsent text. */
+  setTyping: (typing: boolean) => void;
+  /** Another person's screen is what everyone is looking at, and needs the room. */
+  setScreenLeads: (leads: boolean) => void;
   /** The count on the panel's button; 0 clears it. */
   setBadge: (count: number) => void;
   /** Whether the panel has a button at present. */

@@ -1,46 +1,49 @@
 import { desktopOutline, imageOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useRef, useState } from 'preact/hooks';
-import { assertUploadable } from '../../client/files';
 import type { CallShare } from '../../client/share';
 import { useMediaState } from '../../media/stage/useMediaState';
 import { PICKABLE_FILES } from '../../protocol/content';
 import { contentLimits } from '../../protocol/contentLimits';
 import { engine } from '../engine';
-import { request } from '../http';
 import { explain } from '../i18n';
 import { Icon } from '../ui/Icon';
 import { t } from './strings';
+import { upload } from './upload';
 
-type Props = { share: CallShare; token: string; sessionId: string };
+type Props = {
+  share: CallShare;
+  token: string;
+  sessionId: string;
+  /** Set while the form is out of view, where a failure beside it would be missed. */
+  onUnseenFailure?: (text: string) => void;
+};
 
-function useSending(): {
+function useSending({ onUnseenFailure }: Props): {
   busy: boolean;
   error: string | null;
   run: (send: () => Promise<unknown>) => void;
 } {
   const [busy, setBusy] = useState(false);
   const [error, setError] = useState<string | null>(null);
+  const tell = useRef(onUnseenFailure);
+  tell.current = onUnseenFailure;
   function run(send: () => Promise<unknown>): void {
     setBusy(true);
     setError(null);
     send()
-      .catch((cause: unknown) => setError(explain(cause)))
+      .catch((cause: unknown) => {
+        setError(explain(cause));
+        tell.current?.(t('notSent', { reason: explain(cause) }));
+      })
       .finally(() => setBusy(false));
   }
   return { busy, error, run };
 }
 
-function SendFile({ token, sessionId }: Props): JSX.Element {
-  const { busy, error, run } = useSending();
+function SendFile(props: Props): JSX.Element {
+  const { busy, error, run } = useSending(props);
   const input = useRef<HTMLInputElement>(null);
-
-  async function upload(file: File): Promise<void> {
-    assertUploadable(file.size);
-    const body = new FormData();
-    body.append('file', file);
-    await request('POST', `/sessions/${sessionId}/uploads`, { token, body });
-  }
 
   return (
     <div class="share-field">
@@ -54,7 +57,7 @@ function SendFile({ token, sessionId }: Props): JSX.Element {
           // Emptied, so that the same file can be chosen again after a failure.
           currentTarget.value = '';
           if (file) {
-            run(() => upload(file));
+            run(() => upload(props, file));
           }
         }}
       />
@@ -79,13 +82,13 @@ function SendFile({ token, sessionId }: Props): JSX.Element {
   );
 }
 
-function SendLink({ share }: Props): JSX.Element {
-  const { busy, error, run } = useSending();
+function SendLink(props: Props): JSX.Element {
+  const { busy, error, run } = useSending(props);
   const [url, setUrl] = useState('');
 
   function submit(event: Event): void {
     event.preventDefault();
-    run(() => share.shareLink(url).then(() => setUrl('')));
+    run(() => props.share.shareLink(url).then(() => setUrl('')));
   }
 
   return (
@@ -119,7 +122,7 @@ function SendLink({ share }: Props): JSX.Element {
 }
 
 export function SendForm(props: Props): JSX.Element {
-  const { canShareDisplay, screen } = useMediaState(engine);
+  const { canShareDisplay, screen, screenFailed } = useMediaState(engine);
   return (
     <>
       <SendFile {...props} />
@@ -131,6 +134,11 @@ export function SendForm(props: Props): JSX.Element {
           <Icon src={desktopOutline} />
           {t(screen ? 'stopScreen' : 'shareScreen')}
         </button>
+      )}
+      {screenFailed && (
+        <p class="error" role="alert">
+          {t('screenFailed')}
+        </p>
       )}
       <SendLink {...props} />
     </>

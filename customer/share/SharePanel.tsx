@@ -2,12 +2,11 @@ import type { JSX } from 'preact';
 import { useEffect, useRef, useState } from 'preact/hooks';
 import { CallShare } from '../../client/share';
 import { CallSpotlight } from '../../client/spotlight';
-import { useMediaState } from '../../media/stage/useMediaState';
-import { engine } from '../engine';
 import type { PanelProps } from '../panels/contract';
 import { useCallStore } from '../panels/useCallStore';
 import { ItemList } from './ItemList';
 import { SendForm } from './SendForm';
+import { useScreenSpotlight } from './useScreenSpotlight';
 import { Viewer } from './Viewer';
 import './share.css';
 
@@ -19,6 +18,8 @@ export function SharePanel({
   show,
   hide,
   setBadge,
+  setScreenLeads,
+  notify,
 }: PanelProps): JSX.Element {
   const share = useCallStore(() => new CallShare(connection, seat));
   const spotlight = useCallStore(
@@ -30,11 +31,9 @@ export function SharePanel({
   const isSeen = open && drawn && item?.id === shownId;
   const listed = open && !item;
   const following = useRef(false);
-  const { tiles, screen } = useMediaState(engine);
-  const screenInView = tiles.some(tile => tile.sharingScreen);
+  useScreenSpotlight({ connection, seat, setScreenLeads });
 
   useEffect(() => spotlight.setSeen(isSeen), [spotlight, isSeen]);
-  useEffect(() => spotlight.setSharingScreen(!!screen), [spotlight, screen]);
   useEffect(() => {
     if (cue !== null) {
       show();
@@ -46,12 +45,6 @@ export function SharePanel({
     }
     following.current = item?.id === shownId;
   }, [hide, item?.id, shownId]);
-  // Someone's screen needs the room that this panel takes.
-  useEffect(() => {
-    if (screenInView) {
-      hide();
-    }
-  }, [hide, screenInView]);
   useEffect(() => {
     if (listed) {
       share.markSeen();
@@ -72,7 +65,12 @@ export function SharePanel({
       )}
       {/* Kept mounted, so that an upload or a half-typed link outlasts what an agent opens. */}
       <div class="share-list" hidden={!!item}>
-        <SendForm share={share} token={token} sessionId={seat.session.id} />
+        <SendForm
+          share={share}
+          token={token}
+          sessionId={seat.session.id}
+          onUnseenFailure={listed ? undefined : notify}
+        />
         <ItemList
           items={items}
           selfId={seat.id}

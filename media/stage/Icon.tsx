@@ -1,7 +1,23 @@
-import { desktop, mic, micOff, pin, volumeHigh } from 'ionicons/icons';
+import {
+  camera,
+  desktop,
+  radioButtonOn,
+  mic,
+  micOff,
+  pin,
+  volumeHigh,
+} from 'ionicons/icons';
 import type { VNode } from 'preact';
 
-const ICONS = { desktop, mic, micOff, pin, volume: volumeHigh };
+const ICONS = {
+  camera,
+  desktop,
+  point: radioButtonOn,
+  mic,
+  micOff,
+  pin,
+  volume: volumeHigh,
+};
 
 type Props = { name: keyof typeof ICONS; label?: string };
 

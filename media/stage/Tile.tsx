@@ -1,6 +1,7 @@
 import type { ComponentChildren, VNode } from 'preact';
-import { useRef, useState } from 'preact/hooks';
+import { useRef } from 'preact/hooks';
 import type { Quality } from '../../protocol/media';
+import type { Point } from '../../protocol/pointing';
 import type { Size } from '../peer/messages';
 import { Icon } from './Icon';
 import { initialsOf } from './initials';
@@ -13,34 +14,52 @@ export type TileProps = {
   name: string;
   role?: string;
   track: MediaStreamTrack | null;
+  /** Its place on the stage. Without one it is not drawn. */
+  style: Record<string, string> | undefined;
+  aspect: number;
   /** Says why there is no picture, and covers what is left of it. */
   mark: string | null;
-  uncropped: boolean;
+  point: Point | null;
   featured: boolean;
+  mirrored?: boolean;
   muted?: boolean;
   speaking?: boolean;
   quality?: Quality;
   pinned?: boolean;
+  overlay?: ComponentChildren;
   onPin?: () => void;
   onSize?: (size: Size) => void;
+  onAspect: (aspect: number) => void;
   onBlocked: () => void;
+  /** More for its label. */
   children?: ComponentChildren;
 };
 
+function PointMark({ point }: { point: Point }): VNode {
+  return (
+    <span
+      class="stage-point"
+      role="img"
+      aria-label={t('pointedBy', { name: point.byName })}
+      style={{ left: `${100 * point.x}%`, top: `${100 * point.y}%` }}
+    />
+  );
+}
+
 export function Tile(props: TileProps): VNode {
   const {
-    source,
     name,
     role,
     mark,
+    point,
+    aspect,
     quality = 'unknown',
     pinned = false,
     onPin,
   } = props;
   const box = useRef<HTMLDivElement>(null);
   const video = usePlayback<HTMLVideoElement>(props.track, props.onBlocked);
-  const [upright, setUpright] = useState(false);
-  useDrawnSize(box, props.onSize);
+  useDrawnSize(box, props.onSize, pinned);
 
   return (
     <div
@@ -48,21 +67,25 @@ export function Tile(props: TileProps): VNode {
       class="stage-tile"
       role="group"
       aria-label={name}
-      data-source={source}
+      hidden={!props.style}
+      style={{ ...props.style, '--aspect': aspect }}
+      data-source={props.source}
       data-featured={props.featured}
       data-speaking={props.speaking}
-      data-uncropped={props.uncropped}
-      data-upright={upright}
+      data-upright={aspect < 1}
     >
-      <video
-        ref={video}
-        muted
-        playsInline
-        aria-hidden
-        onResize={({ currentTarget }) =>
-          setUpright(currentTarget.videoHeight > currentTarget.videoWidth)
-        }
-      />
+      <div class="stage-picture" data-mirrored={props.mirrored}>
+        <video
+          ref={video}
+          muted
+          playsInline
+          aria-hidden
+          onResize={({ currentTarget: { videoWidth, videoHeight } }) =>
+            videoHeight > 0 && props.onAspect(videoWidth / videoHeight)
+          }
+        />
+        {point && <PointMark key={`${point.x} ${point.y}`} point={point} />}
+      </div>
       {mark && (
         <div class="stage-mark">
           <span class="stage-initials" aria-hidden>
@@ -71,8 +94,8 @@ export function Tile(props: TileProps): VNode {
           {mark}
         </div>
       )}
+      {props.overlay}
       <div class="stage-label">
-        {pinned && <Icon name="pin" label={t('pinned')} />}
         {props.muted && <Icon name="micOff" label={t('muted')} />}
         <bdi class="stage-name">{name}</bdi>
         {role && <span class="stage-role">{role}</span>}
@@ -96,9 +119,15 @@ export function Tile(props: TileProps): VNode {
           type="button"
           class="stage-pin"
           aria-label={t('pin', { name })}
+          title={t('pin', { name })}
           aria-pressed={pinned}
           onClick={onPin}
-        />
+        >
+          <span>
+            <Icon name="pin" />
+            {pinned && <span aria-hidden>{t('pinned')}</span>}
+          </span>
+        </button>
       )}
     </div>
   );

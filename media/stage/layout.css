@@ -1,5 +1,4 @@
 .stage {
-  --gap: 8px;
   --veil: rgb(15 23 42 / 78%);
   container: stage / size;
   position: relative;
@@ -27,7 +26,6 @@
   outline-offset: -3px;
 }
 
-/* One or two people: the featured picture fills the stage, and the self-view floats. */
 .stage-tiles {
   position: absolute;
   inset: 0;
@@ -35,97 +33,49 @@
 .stage-tile {
   container: tile / size;
   position: absolute;
-  inset: 0;
   overflow: hidden;
-  background: #1e293b;
+}
+.stage-tiles:not([data-glimpse='true'])[data-mode='live'] > .stage-tile {
+  border-radius: 10px;
 }
 .stage-tile[data-featured='false'] {
-  inset-block: auto 12px;
-  inset-inline: auto 12px;
-  width: clamp(96px, 24cqmax, 220px);
-  aspect-ratio: 16 / 10;
-  border-radius: 10px;
+  background: #1e293b;
+}
+/* The self-view may float over the other's picture. */
+.stage-tile[data-source='self'][data-featured='false'] {
   outline: 1px solid rgb(255 255 255 / 25%);
+  outline-offset: -1px;
 }
-.stage-tile[data-featured='false'][data-upright='true'] {
-  width: clamp(72px, 14cqmax, 140px);
-  aspect-ratio: 3 / 4;
+.stage[data-layout='fullscreen'] .stage-tiles > .stage-tile[data-source] {
+  border-radius: 0;
 }
-
-/* More: the featured picture above a strip, which wraps after three on a tall stage. */
-[data-layout='tiles'] > [data-several='true'] {
-  --columns: var(--thumbnails);
-  --rows: 1;
-  --width: min(240px, (100cqw - var(--gap)) / var(--columns) - var(--gap));
-  --height: min(22cqh, var(--width) * 0.7);
-  display: flex;
-  flex-wrap: wrap;
-  justify-content: center;
-  align-content: flex-start;
-  gap: var(--gap);
-  padding: var(--gap);
-}
-@container stage (orientation: portrait) {
-  [data-layout='tiles'] > [data-several='true'][data-crowded='true'] {
-    --columns: 3;
-    --rows: var(--rows-of-three);
-  }
-}
-[data-layout='tiles'] > [data-several='true'] > .stage-tile[data-featured] {
-  position: relative;
-  inset: auto;
-  width: calc(var(--width) - 0.1px);
-  height: var(--height);
-  aspect-ratio: auto;
-  border-radius: 10px;
-  outline: 0;
-}
-[data-layout='tiles']
-  > [data-several='true']
-  > .stage-tile[data-featured='true'] {
-  order: -1;
-  width: 100%;
-  height: calc(100% - var(--rows) * (var(--height) + var(--gap)));
-}
-
-.stage[data-layout='hidden'] .stage-tiles,
-.stage[data-layout='fullscreen'] [data-featured='false'] {
+.stage[data-layout='hidden'] .stage-tiles {
   display: none;
 }
 
-.stage-tile video {
+/* The whole picture and no more, so that a place in this box is a place in the picture. */
+.stage-picture {
+  position: absolute;
+  inset: 0;
+  width: min(100cqw, 100cqh * var(--aspect));
+  height: min(100cqh, 100cqw / var(--aspect));
+  margin: auto;
+}
+.stage-picture[data-mirrored='true'] {
+  transform: scaleX(-1);
+}
+.stage-picture video {
   position: absolute;
   width: 100%;
   height: 100%;
-  object-fit: cover;
-}
-.stage-tile[data-uncropped='true'] video {
   object-fit: contain;
 }
-.stage-tile[data-source='self'][data-uncropped='false'] video {
-  transform: scaleX(-1);
-}
-/* Filling a wide tile with a phone's upright picture would leave only a nose. */
-@container tile (orientation: landscape) {
-  .stage-tile[data-upright='true'] video {
-    object-fit: contain;
-  }
-}
-/* Nor may a tall tile cut a wide picture to a sliver. */
-[data-layout='tiles'] [data-upright='false'][data-uncropped='false'] video {
-  inset: 0;
-  max-height: 100cqw;
-  margin: auto;
-}
-@container tile (min-width: 360px) {
-  [data-layout='tiles'] [data-upright='false'][data-uncropped='false'] video {
-    max-height: 135cqw;
-  }
-}
 
-/* On a narrow stage the self-view floats above the name, not beside it. */
-@container stage (max-width: 480px) {
-  [data-several='false'] > .stage-tile[data-featured='false'] {
-    bottom: 48px;
-  }
+.stage-more {
+  position: absolute;
+  top: 4px;
+  inset-inline-start: 4px;
+  padding: 2px 7px;
+  border-radius: 999px;
+  background: var(--veil);
 }

@@ -50,11 +50,7 @@
   border-radius: 999px;
   background: var(--veil);
   white-space: nowrap;
-}
-@container stage (min-width: 481px) {
-  [data-several='false'] > [data-source='camera'] .stage-label {
-    max-width: calc(100% - 256px);
-  }
+  pointer-events: none;
 }
 .stage-name {
   overflow: hidden;
@@ -65,7 +61,7 @@
   color: #cbd5e1;
 }
 
-@container tile (max-height: 200px) {
+@container tile (max-height: 200px) or (max-width: 220px) {
   .stage-initials {
     display: none;
   }
@@ -82,7 +78,7 @@
     font-size: 12px;
   }
 }
-@container tile (max-width: 180px) {
+@container tile (max-width: 200px) {
   /* Above the name, where there is no room beside it. */
   .stage-role {
     position: absolute;
@@ -94,10 +90,14 @@
     font-size: 11px;
   }
 }
-@container tile (max-height: 64px) {
-  .stage-role {
+@container tile (max-width: 112px) {
+  .stage-role,
+  .stage-bars[data-quality='good'] {
     display: none;
   }
+}
+[data-glimpse='true'] .stage-role {
+  display: none;
 }
 
 .stage-bars {
@@ -147,18 +147,68 @@
   transform-origin: right;
 }
 
-.stage-pin {
+.stage .stage-pin {
+  position: absolute;
+  top: 0;
+  inset-inline-end: 0;
+  display: grid;
+  place-content: start end;
+  min-width: 44px;
+  height: 44px;
+  padding: min(8px, 3cqmin);
+  background: none;
+  color: #fff;
+}
+.stage-pin > span {
+  display: flex;
+  align-items: center;
+  gap: 4px;
+  padding: 4px;
+  border-radius: 999px;
+  background: var(--veil);
+  font-size: 12px;
+}
+.stage-pin > span > span + span {
+  padding-inline-end: 4px;
+}
+.stage-pin[aria-pressed='true'] > span {
+  background: #fff;
+  color: #0f172a;
+}
+@container tile (max-width: 180px) {
+  .stage-pin > span > span + span {
+    display: none;
+  }
+}
+
+.stage-tile[data-speaking='true']::after {
+  content: '';
   position: absolute;
   inset: 0;
-  width: 100%;
   border-radius: inherit;
-  background: none;
-}
-.stage-pin:active {
-  background: rgb(255 255 255 / 12%);
-}
-[data-speaking='true'][data-featured='false'] .stage-pin {
   box-shadow: inset 0 0 0 2px #4ade80;
+  pointer-events: none;
+}
+
+/* A ring, so that the spot itself stays in view. Its dark edges show on any picture. */
+.stage-point {
+  position: absolute;
+  width: clamp(24px, 12cqmin, 56px);
+  aspect-ratio: 1;
+  border: 3px solid #fbbf24;
+  border-radius: 50%;
+  box-shadow: 0 0 0 2px #0f172a, inset 0 0 0 2px #0f172a;
+  translate: -50% -50%;
+}
+@media (prefers-reduced-motion: no-preference) {
+  .stage-point {
+    animation: stage-point 0.3s ease-out;
+  }
+}
+@keyframes stage-point {
+  from {
+    scale: 2.5;
+  }
 }
 
 .stage-notices {
@@ -193,6 +243,22 @@
   pointer-events: auto;
 }
 
+/* Fullscreen hides the app's own sign. */
+.stage-sharing {
+  position: absolute;
+  bottom: 12px;
+  inset-inline-end: 12px;
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  margin: 0;
+  padding: 5px 10px;
+  border-radius: 999px;
+  background: #fffbeb;
+  color: #b45309;
+  font-weight: 600;
+}
+
 .stage .stage-play {
   position: absolute;
   top: 50%;
@@ -210,7 +276,21 @@
   white-space: nowrap;
   transform: translate(-50%, -50%);
 }
+.stage-pin:active,
 .stage-play:active,
 .stage-notices button:active {
   opacity: 0.7;
+}
+
+/* Floating over something shared, there is room for the picture and the way to sound, no more. */
+[data-glimpse='true'][data-mode='live'] ~ .stage-notices {
+  clip-path: inset(50%);
+}
+.stage [data-glimpse='true'] ~ .stage-play {
+  z-index: 1;
+  width: 90%;
+  padding: 4px 8px;
+  border-radius: 12px;
+  font-size: 12px;
+  white-space: normal;
 }

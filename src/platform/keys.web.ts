@@ -98,7 +98,9 @@ export function useFocusWhile(
       return;
     }
     scope.tabIndex = -1;
-    if (!scope.contains(document.activeElement)) {
+    // A panel that someone else opens must not take the keys from a field beside it.
+    const typing = !loop && document.activeElement?.matches('input, textarea');
+    if (!typing && !scope.contains(document.activeElement)) {
       scope.focus({ preventScroll: true });
     }
     const onKey = (event: KeyboardEvent): unknown =>

@@ -1,13 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { seatChanged } from './actions';
 
-export type PanelId =
-  | 'notes'
-  | 'share'
-  | 'cobrowse'
-  | 'chat'
-  | 'addParticipant'
-  | 'transfer';
+/** What everyone can look at together. */
+const WIDE_PANELS = ['share', 'cobrowse'];
+
+export const isWide = (panelId: string): boolean =>
+  WIDE_PANELS.includes(panelId);
 
 export type Frame = {
   left: number;
@@ -17,14 +15,21 @@ export type Frame = {
 };
 
 type CallView = {
-  panel: PanelId | null;
+  /** The panel of the shared thing. */
+  wide: string | null;
+  /** The panel in the side pane. */
+  side: string | null;
+  /** Another person's screen is what everyone is looking at. */
+  screenLeads: boolean;
   fullscreen: boolean;
   /** Where a screen wants the camera's picture, outside a call. */
   previewFrame: Frame | null;
 };
 
 const initialState: CallView = {
-  panel: null,
+  wide: null,
+  side: null,
+  screenLeads: false,
   fullscreen: false,
   previewFrame: null,
 };
@@ -33,25 +38,53 @@ export const callViewSlice = createSlice({
   name: 'callView',
   initialState,
   reducers: {
-    panelOpened: (state, { payload }: PayloadAction<PanelId>) => ({
+    panelOpened: (state, { payload }: PayloadAction<string>) => ({
       ...state,
-      panel: payload,
+      [isWide(payload) ? 'wide' : 'side']: payload,
       fullscreen: false,
     }),
     previewPlaced: (state, { payload }: PayloadAction<Frame | null>) => ({
       ...state,
       previewFrame: payload,
     }),
-    panelClosed: state => ({ ...state, panel: null }),
+    panelClosed: (state, { payload }: PayloadAction<string>) => ({
+      ...state,
+      wide: state.wide === payload ? null : state.wide,
+      side: state.side === payload ? null : state.side,
+    }),
+    screenLed: (state, { payload }: PayloadAction<boolean>) => ({
+      ...state,
+      screenLeads: payload,
+      wide: payload ? null : state.wide,
+    }),
+    /** Back and Escape undo one thing at a time. */
+    steppedBack: state =>
+      state.fullscreen
+        ? { ...state, fullscreen: false }
+        : { ...state, [state.side ? 'side' : 'wide']: null },
     fullscreenToggled: state => ({ ...state, fullscreen: !state.fullscreen }),
   },
   extraReducers: builder =>
     builder.addCase(seatChanged, state => ({
       ...state,
-      panel: null,
+      wide: null,
+      side: null,
+      screenLeads: false,
       fullscreen: false,
     })),
 });
 
-export const { panelOpened, panelClosed, fullscreenToggled, previewPlaced } =
-  callViewSlice.actions;
+export const {
+  panelOpened,
+  panelClosed,
+  screenLed,
+  steppedBack,
+  fullscreenToggled,
+  previewPlaced,
+} = callViewSlice.actions;
+
+/** Fullscreen puts the open panels out of view. */
+export const selectPanelInView =
+  (id: string) =>
+  ({ callView: { wide, side, fullscreen } }: { callView: CallView }): boolean =>
+    !fullscreen && (wide === id || side === id);

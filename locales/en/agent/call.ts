@@ -39,6 +39,10 @@ export const call = {
   },
   reconnecting: 'Reconnecting…',
   closePanel: 'Close {{label}}',
+  covered: {
+    title: 'Hidden while you share your screen',
+    hint: 'The others would see it. Share a single tab to keep it in view.',
+  },
   ended: {
     left: 'Call ended',
     removed: 'Call ended',

@@ -17,7 +17,12 @@ export const share = {
     start: 'Share my screen',
     stop: 'Stop sharing my screen',
     panelOnly: 'A tablet shows only this panel, never your notes or contacts.',
-    sharingPanel: 'Everyone can see this panel as you see it.',
+    stopShort: 'Stop sharing',
+    sharing: 'You are sharing your screen.',
+    sharingPanel: 'You are sharing the Share panel, as you see it.',
+    notSeenBy: 'Not on screen for {{names}}.',
+    failed:
+      "Your screen wasn't shared. If you didn't cancel, allow this browser to record the screen in your system's settings.",
     captureFailed: "This panel couldn't be captured, so sharing stopped.",
   },
   viewer: {

@@ -79,6 +79,11 @@ export const page = {
   cobrowse: 'Co-browse',
   withBadge_one: '{{label}}, {{count}} new',
   withBadge_other: '{{label}}, {{count}} new',
+  movePicture: 'Move the video to the next corner',
+  sharingScreen: 'Everyone in the call can see your screen.',
+  stopSharing: 'Stop',
+  somethingShown: 'There is something for you to look at.',
+  look: 'Show',
   panelFailed: "This didn't load. Reload the page: your call will carry on.",
 
   transferToAgent: 'Transferring the call to {{name}}…',

@@ -7,6 +7,9 @@ export const share = {
   sendLink: 'Send link',
   shareScreen: 'Share my screen',
   stopScreen: 'Stop sharing my screen',
+  screenFailed:
+    "Your screen wasn't shared. If you didn't cancel, allow this browser to record the screen in your system's settings.",
+  notSent: "That wasn't sent. {{reason}}",
   inThisCall: 'In this call',
   from: 'From {{name}}',
   fromYou: 'From you',

@@ -6,6 +6,13 @@ export const stage = {
   screenOf: '{{name}}’s screen',
   pin: 'Pin {{name}}',
   pinned: 'Pinned',
+  pointedBy: '{{name}} is pointing here',
+  tools: {
+    show: 'Tools for {{name}}’s picture',
+    point: 'Point',
+    pointHint: 'Tap the spot to point at, or move it with the arrow keys',
+    photo: 'Take photo',
+  },
   muted: 'Muted',
   sharing: 'Sharing your screen',
   level: 'Microphone level',

@@ -10,15 +10,12 @@ import {
 } from '../../hooks';
 import { mediaRoom, useMediaState } from '../../media';
 import { leaveCall } from '../../store/calls';
-import {
-  fullscreenToggled,
-  panelClosed,
-  panelOpened,
-} from '../../store/callView';
+import { fullscreenToggled } from '../../store/callView';
 import { space } from '../../theme';
 import { CallButton } from './CallButton';
 import type { CallPanel } from './CallPanel';
-import { panels } from './panels';
+import { buttonPanels } from './panels';
+import { usePanel } from './usePanel';
 
 type Props = { seat: Seat };
 
@@ -59,10 +56,7 @@ function PanelButton({
   panel,
 }: Props & { panel: CallPanel }): ReactElement {
   const { t } = useTranslation('call', { keyPrefix: 'controls' });
-  const dispatch = useAppDispatch();
-  const isOpen = useAppSelector(
-    ({ callView }) => callView.panel === panel.id && !callView.fullscreen,
-  );
+  const { isOpen, open, close } = usePanel(panel);
   const badge = panel.useBadge?.(seat);
   const disabled = panel.useDisabled?.(seat);
   const label = panel.label();
@@ -79,7 +73,7 @@ function PanelButton({
       expanded={isOpen}
       badge={badge}
       disabled={disabled}
-      onPress={() => dispatch(isOpen ? panelClosed() : panelOpened(panel.id))}
+      onPress={isOpen ? close : open}
     />
   );
 }
@@ -105,7 +99,7 @@ export function CallControls({ seat }: Props): ReactElement {
         onPress={() => dispatch(fullscreenToggled())}
       />
       {gap}
-      {panels.map(panel => (
+      {buttonPanels.map(panel => (
         <PanelButton key={panel.id} seat={seat} panel={panel} />
       ))}
       {gap}

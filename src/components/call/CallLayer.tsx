@@ -27,6 +27,7 @@ import { CallNotices } from './CallNotices';
 import { IncomingSheet, SHEET_WIDTH } from './IncomingSheet';
 import { PanelHost } from './PanelHost';
 import { useCallChrome } from './useCallChrome';
+import { usePlaces } from './usePlaces';
 
 type Props = { seat: Seat | null; offer: Offer | null };
 
@@ -47,12 +48,12 @@ function Layout({ seat, offer }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const landscape = useLandscape();
   const previewFrame = useAppSelector(state => state.callView.previewFrame);
-  const hasPanel = useAppSelector(state => state.callView.panel !== null);
   const { fullscreen, shown, reveal } = useCallChrome(
     seat !== null,
     offer !== null,
   );
   const [sheetHeight, setSheetHeight] = useState(0);
+  const { places, onLayout } = usePlaces(seat);
 
   const dialling = seat?.session.state === 'connecting';
   const live = dialling ? null : seat;
@@ -82,10 +83,15 @@ function Layout({ seat, offer }: Props): ReactElement {
         </View>
       )}
       <View
+        onLayout={onLayout}
         style={[
           styles.body,
-          seat && landscape && styles.sideBySide,
-          seat && !fullscreen && sides,
+          dialling && landscape && styles.sideBySide,
+          seat &&
+            !fullscreen && {
+              marginLeft: insets.left + space.xs,
+              marginRight: insets.right + space.xs,
+            },
           dialling && {
             paddingTop: insets.top + space.sm,
             paddingBottom: insets.bottom + space.sm,
@@ -106,9 +112,9 @@ function Layout({ seat, offer }: Props): ReactElement {
           style={
             seat
               ? [
-                  styles.stage,
+                  places.faces ?? styles.stage,
                   !fullscreen && styles.framed,
-                  hasPanel && styles.byPanel,
+                  places.faces && styles.byPanel,
                 ]
               : offer
               ? styles.selfView
@@ -117,7 +123,9 @@ function Layout({ seat, offer }: Props): ReactElement {
         >
           <KeptStage />
         </View>
-        {live && <PanelHost key={live.session.id} seat={live} />}
+        {live && (
+          <PanelHost key={live.session.id} seat={live} places={places} />
+        )}
         {seat && dialling && (
           <View style={styles.body}>
             <DiallingView seat={seat} />
@@ -177,8 +185,7 @@ const styles = StyleSheet.create({
   },
   stage: { flex: 1 },
   framed: {
-    marginHorizontal: space.sm,
-    marginVertical: space.xs,
+    margin: space.xs,
     borderRadius: radius.card,
     overflow: 'hidden',
   },

@@ -1,19 +1,32 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Seat } from '../../../protocol/events';
-import { useAppDispatch, useAppSelector } from '../../hooks';
-import { panelClosed } from '../../store/callView';
+import { useAppSelector } from '../../hooks';
 import { selectOnline } from '../../store/selectors';
 import { Banner } from '../kit';
 import { CaptureBanner } from '../PermissionBanners';
+import type { CallPanel } from './CallPanel';
 import { panels } from './panels';
+import { usePanel } from './usePanel';
+
+type Props = { seat: Seat };
+
+function PanelNotices({
+  seat,
+  panel,
+}: Props & { panel: CallPanel }): ReactElement | undefined {
+  const { isOpen, close } = usePanel(panel);
+  return (
+    panel.Presence && (
+      <panel.Presence seat={seat} isOpen={isOpen} close={close} />
+    )
+  );
+}
 
 /** The banners above the video, each panel's among them. */
-export function CallNotices({ seat }: { seat: Seat }): ReactElement {
+export function CallNotices({ seat }: Props): ReactElement {
   const { t } = useTranslation('call');
-  const dispatch = useAppDispatch();
   const online = useAppSelector(selectOnline);
-  const openId = useAppSelector(state => state.callView.panel);
   return (
     <>
       {!online && (
@@ -24,17 +37,9 @@ export function CallNotices({ seat }: { seat: Seat }): ReactElement {
         />
       )}
       <CaptureBanner />
-      {panels.map(
-        ({ id, Presence }) =>
-          Presence && (
-            <Presence
-              key={id}
-              seat={seat}
-              isOpen={id === openId}
-              close={() => id === openId && dispatch(panelClosed())}
-            />
-          ),
-      )}
+      {panels.map(panel => (
+        <PanelNotices key={panel.id} seat={seat} panel={panel} />
+      ))}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import type { ComponentType } from 'react';
 import type { Seat } from '../../../protocol/events';
-import type { PanelId } from '../../store/callView';
 import type { IconName } from '../kit';
 
 export type PanelProps = { seat: Seat; isOpen: boolean; close: () => void };
@@ -10,15 +9,19 @@ export type PanelProps = { seat: Seat; isOpen: boolean; close: () => void };
  * label and Close. It opens itself with `dispatch(panelOpened(id))`.
  */
 export type CallPanel = {
-  id: PanelId;
+  id: string;
   icon: IconName;
   label: () => string;
   /** Under its button, where the label is too long for one line. */
   caption?: () => string;
-  /** Takes most of the screen, for a page or a document. */
+  /** Takes the large place, for a page or a document. Any other opens in the side pane. */
   wide?: boolean;
   /** Once opened, the body stays mounted and hidden until the call ends. */
   keepMounted?: boolean;
+  /** The body draws its own Close, in place of the header. */
+  ownHeader?: boolean;
+  /** Holds nothing private, so it stays uncovered while the screen is shared. */
+  seenByAll?: boolean;
   Body: ComponentType<PanelProps>;
   /** Mounted for the whole call, above the video: the place to listen, and to show a `Banner`. */
   Presence?: ComponentType<PanelProps>;

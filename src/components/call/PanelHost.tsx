@@ -1,40 +1,69 @@
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import {
+  type ReactElement,
+  type RefObject,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import type { Seat } from '../../../protocol/events';
-import { useAppDispatch, useAppSelector, useLandscape } from '../../hooks';
+import { useAppSelector } from '../../hooks';
+import { mediaRoom, useMediaState } from '../../media';
 import { KeyboardController } from '../../platform/keyboard';
 import { useFocusWhile } from '../../platform/keys';
-import { panelClosed } from '../../store/callView';
+import { isWide } from '../../store/callView';
 import { colors, radius, space } from '../../theme';
 import { CrashBoundary } from '../CrashBoundary';
-import { Header, IconButton } from '../kit';
+import { EmptyState } from '../kit';
 import type { CallPanel } from './CallPanel';
+import { PanelHeader } from './PanelHeader';
 import { panels } from './panels';
+import type { Places } from './places';
+import { usePanel } from './usePanel';
 
-type Props = { seat: Seat };
+type Props = { seat: Seat; places: Places };
+type PanelFrameProps = Props & {
+  panel: CallPanel;
+  /** The panel that has the focus. */
+  focused: RefObject<CallPanel | null>;
+};
+
+function Cover(): ReactElement {
+  const { t } = useTranslation('call', { keyPrefix: 'covered' });
+  return (
+    <ScrollView contentContainerStyle={styles.cover}>
+      <EmptyState icon="eye-off-outline" title={t('title')} hint={t('hint')} />
+    </ScrollView>
+  );
+}
 
 function Panel({
   seat,
+  places,
   panel,
-}: Props & { panel: CallPanel }): ReactElement | null {
-  const { t } = useTranslation('call');
-  const dispatch = useAppDispatch();
-  const landscape = useLandscape();
-  const chosen = useAppSelector(state => state.callView.panel === panel.id);
-  const fullscreen = useAppSelector(state => state.callView.fullscreen);
-  const close = useCallback(() => dispatch(panelClosed()), [dispatch]);
-  const isOpen = chosen && !fullscreen;
+  focused,
+}: PanelFrameProps): ReactElement | null {
+  const { isOpen, close } = usePanel(panel);
+  const chosen = useAppSelector(
+    ({ callView: { wide, side } }) => wide === panel.id || side === panel.id,
+  );
+  const wide = isWide(panel.id);
+  const { appOnShow } = useMediaState(mediaRoom);
+  const covered = appOnShow && !wide && !panel.seenByAll;
   const region = useFocusWhile(isOpen);
   const [openSize, setOpenSize] = useState<{ width: number; height: number }>();
   // A field that stays mounted would keep the keyboard up, and go on taking keys unseen.
   useEffect(() => {
+    const isOthers = (): boolean => (focused.current ?? panel) !== panel;
     if (isOpen && panel.keepMounted) {
       return () => {
-        void KeyboardController.dismiss();
+        if (!isOthers()) {
+          void KeyboardController.dismiss();
+        }
       };
     }
-  }, [isOpen, panel]);
+  }, [isOpen, panel, focused]);
   const [wasOpened, setWasOpened] = useState(false);
   if (chosen && !wasOpened) {
     setWasOpened(true);
@@ -43,44 +72,42 @@ function Panel({
     return null;
   }
 
-  const label = panel.label();
-  const narrow = landscape ? styles.narrowBeside : styles.narrowBelow;
-  const place = [
-    landscape ? styles.beside : styles.below,
-    panel.wide ? styles.wide : narrow,
-  ];
+  const place = wide ? places.wide : places.side;
   return (
     <View
       ref={region}
       role="region"
-      aria-label={label}
+      aria-label={panel.label()}
       aria-hidden={!isOpen}
       collapsable={false}
       onLayout={({ nativeEvent: { layout } }) =>
         isOpen && setOpenSize({ width: layout.width, height: layout.height })
       }
-      style={[styles.panel, isOpen ? place : [styles.parked, openSize]]}
+      onFocus={() => (focused.current = panel)}
+      onBlur={() => (focused.current = null)}
+      style={[
+        styles.panel,
+        isOpen ? [styles.open, place] : [styles.parked, openSize],
+      ]}
     >
-      <Header title={label}>
-        <IconButton
-          icon="close"
-          label={t('closePanel', { label })}
-          onPress={close}
-        />
-      </Header>
-      <CrashBoundary>
-        <panel.Body seat={seat} isOpen={isOpen} close={close} />
-      </CrashBoundary>
+      {!panel.ownHeader && <PanelHeader seat={seat} panel={panel} />}
+      {covered && <Cover />}
+      <View style={covered ? styles.hidden : styles.body}>
+        <CrashBoundary>
+          <panel.Body seat={seat} isOpen={isOpen} close={close} />
+        </CrashBoundary>
+      </View>
     </View>
   );
 }
 
-/** The open panel: beside the video in landscape, and below it in portrait. */
-export function PanelHost({ seat }: Props): ReactElement {
+/** The shared thing and the side pane, each in its place. */
+export function PanelHost(props: Props): ReactElement {
+  const focused = useRef<CallPanel>(null);
   return (
     <>
       {panels.map(panel => (
-        <Panel key={panel.id} seat={seat} panel={panel} />
+        <Panel key={panel.id} {...props} panel={panel} focused={focused} />
       ))}
     </>
   );
@@ -92,11 +119,10 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.surface,
   },
-  beside: { marginRight: space.sm, marginVertical: space.xs },
-  below: { marginHorizontal: space.sm, marginVertical: space.xs },
-  narrowBeside: { width: 400 },
-  narrowBelow: { flex: 1.2 },
-  wide: { flex: 2.8 },
+  open: { margin: space.xs },
+  body: { flex: 1 },
+  cover: { flexGrow: 1 },
+  hidden: { display: 'none' },
   // Not `display: 'none'`: iOS would destroy the native views inside, and a WebView's page with
   // them. The panel keeps the size that it had, so that its page is not laid out again.
   parked: {

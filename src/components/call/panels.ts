@@ -7,7 +7,7 @@ import { sharePanel } from '../share/SharePanel';
 import type { CallPanel } from './CallPanel';
 
 /** In the order of their buttons. */
-export const panels: readonly CallPanel[] = [
+export const buttonPanels: readonly CallPanel[] = [
   sharePanel,
   cobrowsePanel,
   addParticipantPanel,
@@ -15,3 +15,8 @@ export const panels: readonly CallPanel[] = [
   chatPanel,
   notesPanel,
 ];
+
+/** The side pane's tabs, in order. A tab needs no button of its own. */
+export const tabPanels: readonly CallPanel[] = [notesPanel, chatPanel];
+
+export const panels = [...new Set([...buttonPanels, ...tabPanels])];

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { useAppDispatch, useAppSelector, useBackButton } from '../../hooks';
 import { mediaRoom } from '../../media';
 import { keyboardIsOnButton, onTabKey } from '../../platform/keys';
-import { fullscreenToggled, panelClosed } from '../../store/callView';
+import { steppedBack } from '../../store/callView';
 import { selectOnline } from '../../store/selectors';
 
 const REVEAL_MS = 3000;
@@ -51,9 +51,7 @@ export function useCallChrome(inCall: boolean, ringing: boolean): CallChrome {
   }, [ringing]);
 
   // Back steps out of fullscreen or a panel, and never out of the call.
-  useBackButton(inCall || ringing, () =>
-    dispatch(fullscreen ? fullscreenToggled() : panelClosed()),
-  );
+  useBackButton(inCall || ringing, () => dispatch(steppedBack()));
 
   // While reconnecting there is no picture to enjoy, and End must be in reach.
   return { fullscreen, shown: !fullscreen || revealed || !online, reveal };

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { withNumbersInOrder } from '../../../client/bidi';
 import type { Bubble } from '../../../client/chat';
+import { runsOf } from '../../../client/links';
 import { errorText } from '../../i18n';
 import { colors, radius, space } from '../../theme';
 import { Text } from '../kit';
@@ -13,6 +14,7 @@ export function ChatBubble({
   bubble: { own, senderName, text, pending, refusal },
 }: Props): ReactElement {
   const { t } = useTranslation('chat');
+  const color = own ? 'onInk' : 'text';
   return (
     <View style={[styles.message, own && styles.ownMessage]}>
       {senderName !== null && (
@@ -21,8 +23,22 @@ export function ChatBubble({
         </Text>
       )}
       <View style={[styles.bubble, own && styles.ownBubble]}>
-        <Text selectable color={own ? 'onInk' : 'text'}>
-          {withNumbersInOrder(text)}
+        <Text selectable color={color}>
+          {runsOf(withNumbersInOrder(text)).map(({ text: run, url }, index) =>
+            url ? (
+              <Text
+                key={index}
+                role="link"
+                color={color}
+                onPress={() => Linking.openURL(url)}
+                style={styles.link}
+              >
+                {run}
+              </Text>
+            ) : (
+              run
+            ),
+          )}
         </Text>
       </View>
       {pending && (
@@ -49,5 +65,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.bubble,
     backgroundColor: colors.divider,
   },
+  link: { textDecorationLine: 'underline' },
   ownBubble: { backgroundColor: colors.ink },
 });

@@ -2,9 +2,10 @@ import i18next from 'i18next';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { CallChat } from '../../../client/chat';
+import { CallChat, type OutboxKeeper } from '../../../client/chat';
 import { callStoreHook } from '../../hooks/callStoreHook';
 import { space } from '../../theme';
+import { storage } from '../../utils/storage';
 import type { CallPanel, PanelProps } from '../call/CallPanel';
 import { EmptyState } from '../kit';
 import { ChatBubble } from './ChatBubble';
@@ -13,8 +14,14 @@ import { ChatComposer } from './ChatComposer';
 /** How far above the newest message someone counts as reading back. */
 const NEAR_END = 80;
 
+const OUTBOX_KEY = 'chatOutbox';
+const keeper: OutboxKeeper = {
+  read: () => storage.read(OUTBOX_KEY),
+  write: kept => storage.write(OUTBOX_KEY, kept),
+};
+
 const useChat = callStoreHook(
-  (connection, seat) => new CallChat(connection, seat),
+  (connection, seat) => new CallChat(connection, seat, keeper),
 );
 
 function ChatPresence({ seat, isOpen }: PanelProps): null {
@@ -83,6 +90,7 @@ export const chatPanel: CallPanel = {
   icon: 'chatbubble-outline',
   label: () => i18next.t('title', { ns: 'chat' }),
   keepMounted: true,
+  seenByAll: true,
   Body: ChatBody,
   Presence: ChatPresence,
   useBadge: seat => useChat(seat).state.unread,

@@ -47,6 +47,11 @@ export function ShareMenu({
             label={t(screen.active ? 'screen.stop' : 'screen.start')}
             onPress={screen.toggle}
           />
+          {screen.failed && (
+            <Text variant="meta" color="danger" role="alert">
+              {t('screen.failed')}
+            </Text>
+          )}
           {screen.source === 'frames' && (
             <Text variant="meta" color="secondary">
               {t('screen.panelOnly')}

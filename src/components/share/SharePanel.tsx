@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CallShare } from '../../../client/share';
@@ -7,13 +7,14 @@ import { CallSpotlight } from '../../../client/spotlight';
 import { useAction, useAppDispatch, useToast } from '../../hooks';
 import { callStoreHook } from '../../hooks/callStoreHook';
 import { errorText } from '../../i18n';
-import { mediaRoom, useMediaState } from '../../media';
 import { ItemViewer } from '../../platform/deferred';
 import { useFocusKept } from '../../platform/keys';
 import { panelOpened } from '../../store/callView';
 import { colors } from '../../theme';
 import type { CallPanel, PanelProps } from '../call/CallPanel';
 import { Banner, Button, ErrorBanner, IconButton } from '../kit';
+import { namesOf } from './namesOf';
+import { ScreenSign } from './ScreenSign';
 import { ShareMenu } from './ShareMenu';
 import { useScreenShare } from './useScreenShare';
 
@@ -24,11 +25,7 @@ const useSpotlight = callStoreHook(
   (connection, seat) => new CallSpotlight(connection, seat, 'document'),
 );
 
-function SharePresence({
-  seat,
-  isOpen,
-  close,
-}: PanelProps): ReactElement | null {
+function SharePresence({ seat, isOpen }: PanelProps): ReactElement {
   const { t } = useTranslation('share');
   const dispatch = useAppDispatch();
   const toast = useToast();
@@ -38,9 +35,6 @@ function SharePresence({
   const { cue } = spotlight.state;
   const listed = isOpen && !open;
   const newest = unseen.at(-1);
-  const { tiles, screen } = useMediaState(mediaRoom);
-  const screenInView = tiles.some(tile => tile.sharingScreen);
-  const makeRoom = useEffectEvent(() => isOpen && close());
 
   useEffect(() => share.start(), [share]);
   useEffect(() => spotlight.start(), [spotlight]);
@@ -48,35 +42,34 @@ function SharePresence({
     () => spotlight.setSeen(isOpen && !!open),
     [spotlight, isOpen, open],
   );
-  useEffect(() => spotlight.setSharingScreen(!!screen), [spotlight, screen]);
   useEffect(() => {
     if (cue !== null) {
       dispatch(panelOpened('share'));
     }
   }, [dispatch, cue]);
   useEffect(() => {
-    if (screenInView) {
-      makeRoom();
-    }
-  }, [screenInView]);
-  useEffect(() => {
     if (listed && newest) {
       share.markSeen();
     }
   }, [share, listed, newest]);
 
-  if (!newest || listed) {
-    return null;
-  }
-  const openNewest = (): Promise<void> =>
-    share.openForAll(newest.id).catch(error => toast(errorText(error)));
+  const openForAll = (id: string): Promise<void> =>
+    share.openForAll(id).catch(error => toast(errorText(error)));
   return (
-    <Banner
-      icon="attach"
-      text={t('arrived', { name: newest.sharedByName, title: newest.title })}
-      actions={[{ label: t('open'), onPress: openNewest }]}
-      onDismiss={() => share.markSeen()}
-    />
+    <>
+      <ScreenSign seat={seat} />
+      {newest && !listed && (
+        <Banner
+          icon="attach"
+          text={t('arrived', {
+            name: newest.sharedByName,
+            title: newest.title,
+          })}
+          actions={[{ label: t('open'), onPress: () => openForAll(newest.id) }]}
+          onDismiss={() => share.markSeen()}
+        />
+      )}
+    </>
   );
 }
 
@@ -97,12 +90,6 @@ function ShareBody({ seat, isOpen }: PanelProps): ReactElement {
         onRetry={command.retry}
         onDismiss={command.clear}
       />
-      {open && screen.active && screen.source === 'frames' && (
-        <Banner
-          text={t('screen.sharingPanel')}
-          actions={[{ label: t('screen.stop'), onPress: screen.toggle }]}
-        />
-      )}
       <View ref={panel} collapsable={false} style={styles.fill}>
         {open ? (
           <ItemViewer
@@ -110,11 +97,7 @@ function ShareBody({ seat, isOpen }: PanelProps): ReactElement {
             item={open}
             subtitle={
               away.length > 0
-                ? t('viewer.notSeenBy', {
-                    names: away
-                      .map(({ displayName }) => displayName)
-                      .join(', '),
-                  })
+                ? t('viewer.notSeenBy', { names: namesOf(away) })
                 : t('viewer.forAll')
             }
             onTurn={page => share.turnPage(open.id, page)}
@@ -151,7 +134,6 @@ export const sharePanel: CallPanel = {
   id: 'share',
   icon: 'share-outline',
   label: () => i18next.t('title', { ns: 'share' }),
-  wide: true,
   keepMounted: true,
   Body: ShareBody,
   Presence: SharePresence,

@@ -10,6 +10,7 @@ export type ScreenShare = {
   /** How this device can share, if at all. */
   source: ScreenSource | null;
   active: boolean;
+  failed: boolean;
   toggle: () => void;
 };
 
@@ -22,7 +23,7 @@ export function useScreenShare(
 ): ScreenShare {
   const { t } = useTranslation('share');
   const toast = useToast();
-  const { canShareDisplay, screen } = useMediaState(mediaRoom);
+  const { canShareDisplay, screen, screenFailed } = useMediaState(mediaRoom);
   const source = canShareDisplay ? 'display' : captureView && 'frames';
 
   useEffect(() => {
@@ -61,6 +62,7 @@ export function useScreenShare(
   return {
     source,
     active: screen !== null,
+    failed: screenFailed,
     toggle: () => mediaRoom.shareScreen(screen ? null : source),
   };
 }
