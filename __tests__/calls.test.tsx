@@ -23,7 +23,7 @@ test('an offer rings with its facts, and Accept leads to two tiles, a timer and 
     expect(screen.getByText(fact)).toBeOnTheScreen();
   }
   expect(tablet.sound).toMatch(/chime/);
-  expect(mediaRoom.room).toMatchObject({ live: false });
+  expect(mediaRoom.room).toMatchObject({ place: 'ringing' });
   expect(screen.getByLabelText('20 seconds left')).toBeOnTheScreen();
   await pass(5000);
   expect(screen.getByLabelText('15 seconds left')).toBeOnTheScreen();
@@ -149,7 +149,7 @@ test('a lost connection shows Reconnecting, recovers within 30 seconds, and afte
   await server.setReachable(true);
   await pass(5000);
   expect(screen.queryByText('Reconnecting…')).toBeNull();
-  expect(mediaRoom.room).toMatchObject({ live: true });
+  expect(mediaRoom.room).toMatchObject({ place: 'main' });
 
   await server.setReachable(false);
   await pass(29_000);
@@ -217,7 +217,7 @@ test('another device takes the call and the camera, and taking it back asks firs
   await press('Use this device');
   expect(mediaRoom.room).toBeNull();
   await press('Move the call here');
-  expect(mediaRoom.room).toMatchObject({ live: true });
+  expect(mediaRoom.room).toMatchObject({ place: 'main' });
   expect(server.sent('POST /sessions/call-1/leave')).toEqual([]);
 });
 
@@ -230,6 +230,6 @@ test('a device that gave up on a call does not end it for the device that picked
   await server.setReachable(true);
   await press('Move the call here');
   await pass(10_000);
-  expect(mediaRoom.room).toMatchObject({ live: true });
+  expect(mediaRoom.room).toMatchObject({ place: 'main' });
   expect(server.sent('POST /sessions/call-1/leave')).toEqual([]);
 });

@@ -4,7 +4,13 @@ import { type FromStage, STAGE_VERSION } from '../protocol/stage';
 import { StageRoom } from '../src/media/StageRoom';
 
 const ice = { iceServers: [], iceTransportPolicy: 'all' as const };
-const room: Room = { name: 'room', selfId: 'me', peers: [], live: true, ice };
+const room: Room = {
+  name: 'room',
+  selfId: 'me',
+  peers: [],
+  place: 'main',
+  ice,
+};
 
 function bridge() {
   const media = new StageRoom();

@@ -132,7 +132,7 @@ async function relaySignals(
   await waitFor(() =>
     expect(stage.wishes()).toMatchObject({
       online: true,
-      room: { live: true },
+      room: { place: 'main' },
     }),
   );
   const { name: room, selfId, peers } = stage.wishes().room;
@@ -172,7 +172,10 @@ async function keepTheCallThroughInterruptions() {
   await stage.crash();
   await waitFor(() => expect(stage.view() === mounted).toBe(false));
   await stage.load();
-  expect(stage.wishes()).toMatchObject({ muted: true, room: { live: true } });
+  expect(stage.wishes()).toMatchObject({
+    muted: true,
+    room: { place: 'main' },
+  });
 }
 
 async function wrapUp() {

@@ -1,12 +1,13 @@
 import { Refusal } from '../protocol/errors';
 import type { Seat } from '../protocol/events';
+import { placeOf } from '../protocol/hold';
 import type { Connection } from './connection';
 
 export type ServerConnection = Pick<Connection, 'on' | 'ask'>;
 
 const RETRY_MS = 2000;
 
-/** State that one call's people share: it follows events, and catches up after each reconnect. */
+/** State that one call's people share: it follows events, and catches up after each reconnect or hold. */
 export abstract class CallStore<State> {
   protected readonly server: ServerConnection;
   protected readonly sessionId: string;
@@ -14,6 +15,7 @@ export abstract class CallStore<State> {
   private current: State;
   private readonly listeners = new Set<() => void>();
   private running = false;
+  private place: string;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   protected constructor(server: ServerConnection, seat: Seat, initial: State) {
@@ -21,6 +23,7 @@ export abstract class CallStore<State> {
     this.sessionId = seat.session.id;
     this.selfId = seat.id;
     this.current = initial;
+    this.place = placeOf(seat);
   }
 
   /** A new object after each change. */
@@ -39,7 +42,12 @@ export abstract class CallStore<State> {
   start(): () => void {
     const stops = [
       ...this.listen(),
-      this.server.on('snapshot', () => this.resync()),
+      this.server.on('snapshot', ({ seat }) => this.resync(seat)),
+      this.server.on('session.update', ({ seat }) => {
+        if (placeOf(seat) !== this.place) {
+          this.resync(seat);
+        }
+      }),
     ];
     this.running = true;
     this.resync();
@@ -60,15 +68,17 @@ export abstract class CallStore<State> {
   }
 
   protected retryLater(error: unknown): void {
-    const seatLost =
-      error instanceof Refusal && error.code === 'not_in_session';
-    if (this.running && !seatLost) {
+    const isFutile =
+      error instanceof Refusal &&
+      ['not_in_session', 'on_hold'].includes(error.code);
+    if (this.running && !isFutile) {
       clearTimeout(this.retryTimer);
       this.retryTimer = setTimeout(() => this.resync(), RETRY_MS);
     }
   }
 
-  private resync(): void {
+  private resync(seat?: Seat | null): void {
+    this.place = seat ? placeOf(seat) : this.place;
     clearTimeout(this.retryTimer);
     this.catchUp().catch(error => this.retryLater(error));
   }

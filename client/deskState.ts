@@ -1,4 +1,5 @@
 import type { Snapshot, StateEvents } from '../protocol/events';
+import { placeOf } from '../protocol/hold';
 import type { Room } from '../protocol/rooms';
 
 type Part = keyof Snapshot;
@@ -76,7 +77,7 @@ export function roomOf({ seat, offer, visit }: Snapshot): Room | null {
     name: seat.session.roomName,
     selfId: seat.id,
     peers: seat.session.participants.filter(({ id }) => id !== seat.id),
-    live: true,
+    place: placeOf(seat),
     ice: seat.ice,
   };
 }

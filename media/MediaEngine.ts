@@ -5,6 +5,7 @@ import type {
   ScreenSource,
   Signalling,
 } from '../protocol/media';
+import type { Place } from '../protocol/places';
 import type { Room } from '../protocol/rooms';
 import { Devices } from './capture/Devices';
 import {
@@ -25,6 +26,7 @@ export type Scene = MeshView &
 
 const NO_MESH: MeshView = {
   people: [],
+  withheldFrom: [],
   speakerId: null,
   talkingIds: [],
   quality: 'unknown',
@@ -43,7 +45,7 @@ export class MediaEngine {
   private readonly microphone = new MicrophoneWatch(() => this.publish());
   private readonly listeners = new Set<() => void>();
   private mesh: Mesh | null = null;
-  private live = false;
+  private place: Place = 'ringing';
   private previewing = false;
   private signalling: Signalling | null = null;
   private stopListening: (() => void) | undefined;
@@ -89,19 +91,23 @@ export class MediaEngine {
     if (this.mesh && !(room && this.mesh.isFor(room))) {
       this.mesh.close();
       this.mesh = null;
-      this.live = false;
+      this.place = 'ringing';
       this.screen.share(null);
       this.log('left the room');
     }
     if (room) {
-      if (room.live && !this.live) {
+      if (room.place !== 'ringing' && !this.live) {
         this.log(
           `live, ${
             room.ice.iceServers.length > 0 ? 'with' : 'without'
           } a relay`,
         );
       }
-      this.live = room.live;
+      // A screen was shared with those in one place, and must not follow to the other.
+      if (room.place !== this.place) {
+        this.screen.share(null);
+      }
+      this.place = room.place;
       this.mesh ??= new Mesh(room, {
         signalling: () => this.signalling,
         capture: () => this.capture(),
@@ -155,6 +161,10 @@ export class MediaEngine {
     this.mesh?.want(peerId, source, size);
   }
 
+  private get live(): boolean {
+    return this.place !== 'ringing';
+  }
+
   private openOrCloseDevices(): void {
     this.devices.setActive(this.previewing || this.mesh !== null);
     this.publish();
@@ -197,6 +207,7 @@ export class MediaEngine {
       microphoneHint: this.microphone.hint,
       state: {
         tiles: view.people.map(({ tile }) => tile),
+        withheldFrom: view.withheldFrom,
         quality: view.quality,
         muted,
         cameraOn,

@@ -1,9 +1,10 @@
 import type { Quality, Signalling, Tile } from '../protocol/media';
+import { mayReceive } from '../protocol/places';
 import type { IceConfig, IncomingSignal, Peer, Room } from '../protocol/rooms';
 import { ActiveSpeaker } from './ActiveSpeaker';
 import type { FailureCause } from './peer/diagnose';
 import type { Size, VideoSource } from './peer/messages';
-import { type Outgoing, PeerLink } from './peer/PeerLink';
+import { NO_TRACKS, type Outgoing, PeerLink } from './peer/PeerLink';
 import type { Tracks } from './peer/Senders';
 import { TICK_MS } from './peer/Watchdog';
 import { attribute, isBad } from './quality';
@@ -19,6 +20,7 @@ export type Person = {
 
 export type MeshView = {
   people: Person[];
+  withheldFrom: string[];
   speakerId: string | null;
   talkingIds: string[];
   quality: Quality;
@@ -33,6 +35,13 @@ export type MeshOptions = {
 };
 
 const RENEWAL_PATIENCE_MS = 1500;
+/** All that someone who may not see or hear this side learns of its devices. */
+const UNTOLD = {
+  muted: false,
+  camera: 'on',
+  uncropped: false,
+  sharingScreen: false,
+} as const;
 
 /** One room: a link to each of the others, all closed together. */
 export class Mesh {
@@ -52,7 +61,9 @@ export class Mesh {
 
   /** Nobody is shown, and so nothing is played, until the server has confirmed the call. */
   get view(): MeshView {
-    const seated = (this.room.live ? this.room.peers : []).flatMap(peer => {
+    const seated = (
+      this.room.place === 'ringing' ? [] : this.room.peers
+    ).flatMap(peer => {
       const link = this.links.get(peer.id);
       return link ? [{ peer, link }] : [];
     });
@@ -66,8 +77,11 @@ export class Mesh {
     );
     return {
       people: seated.map(({ peer, link }) =>
-        personOf(peer, link, others[peer.id]),
+        personOf(peer, link, !this.plays(peer), others[peer.id]),
       ),
+      withheldFrom: seated
+        .filter(({ peer, link }) => !this.sendsTo(peer.id) && link.withholding)
+        .map(({ peer }) => peer.id),
       speakerId: this.speaker.id,
       talkingIds: seated
         .map(({ peer }) => peer.id)
@@ -97,7 +111,7 @@ export class Mesh {
         this.links.set(peer.id, this.linkTo(peer));
       }
     }
-    this.speaker.keepAmong(ids);
+    this.speaker.keepAmong([...this.levels().keys()]);
     this.update();
   }
 
@@ -134,6 +148,26 @@ export class Mesh {
     this.links.clear();
   }
 
+  private sendsTo(id: string): boolean {
+    const peer = this.room.peers.find(each => each.id === id);
+    return peer !== undefined && mayReceive(peer, 'live', this.room.place);
+  }
+
+  /** An altered peer may send what it should not. */
+  private plays({ place }: Peer): boolean {
+    return mayReceive(this.room, 'live', place);
+  }
+
+  /** The loudness of those who are heard. With nobody to hear, anyone may be drawn large. */
+  private levels(): Map<string, number> {
+    const heard = this.room.peers.filter(peer => this.plays(peer));
+    return new Map(
+      heard.length > 0
+        ? heard.map(({ id }) => [id, this.links.get(id)?.level ?? 0])
+        : this.room.peers.map(({ id }) => [id, 0]),
+    );
+  }
+
   private linkTo({ id, kind }: Peer): PeerLink {
     const label = `${kind} ${++this.linksMade}`;
     return new PeerLink({
@@ -144,10 +178,11 @@ export class Mesh {
       send: signal => this.send(id, signal),
       outgoing: () => {
         const { tracks, status } = this.options.capture();
+        const live = this.sendsTo(id);
         return {
-          live: this.room.live,
+          live,
           tracks,
-          status: { ...status, echoMs: this.echo.meanMs },
+          status: { ...(live ? status : UNTOLD), echoMs: this.echo.meanMs },
         };
       },
       log: line => this.options.log(`${label}: ${line}`),
@@ -178,7 +213,7 @@ export class Mesh {
   private tick(): void {
     const online = this.options.signalling() !== null;
     const links = [...this.links];
-    this.speaker.tick(new Map(links.map(([id, link]) => [id, link.level])));
+    this.speaker.tick(this.levels());
     this.echo.tick(online && links.some(([, link]) => isBad(link.quality)));
     // A connection that closes meanwhile refuses to give statistics.
     Promise.allSettled(links.map(([, link]) => link.tick(online))).then(
@@ -190,9 +225,12 @@ export class Mesh {
 function personOf(
   { id, displayName, kind, connected }: Peer,
   link: PeerLink,
+  apart: boolean,
   quality: Quality = 'unknown',
 ): Person {
-  const { muted, camera, sharingScreen, uncropped } = link.status;
+  const { muted, camera, sharingScreen, uncropped } = apart
+    ? UNTOLD
+    : link.status;
   // Media does not need the socket, so a lost one matters only once the path is lost too.
   const path =
     connected || link.path === 'connected' ? link.path : 'reconnecting';
@@ -206,8 +244,9 @@ function personOf(
       camera,
       sharingScreen,
       quality,
+      apart,
     },
-    tracks: link.tracks,
+    tracks: apart ? NO_TRACKS : link.tracks,
     uncropped,
     failure: path === 'failed' ? link.failure : null,
   };

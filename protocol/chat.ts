@@ -12,10 +12,13 @@ export const NewChatMessage = z.object({
   sessionId: Id,
   id: z.string().check(z.regex(/^[\w-]{8,64}$/)),
   text: ChatText,
+  /** True is for those aside alone, and false for everyone. Left out, it stays where its sender is. */
+  aside: z.optional(z.boolean()),
 });
 export type NewChatMessage = z.infer<typeof NewChatMessage>;
 
 export type ChatMessage = NewChatMessage & {
+  aside: boolean;
   /** The participant's id. */
   senderId: string;
   senderName: string;

@@ -3,6 +3,7 @@ import type { Me } from './agents';
 import type { ChatCommands, ChatEvents } from './chat';
 import type { CobrowseCommands, CobrowseEvents } from './cobrowse';
 import type { ErrorBody } from './errors';
+import type { HoldCommands } from './hold';
 import type { Offer, WithdrawalReason } from './offers';
 import type { QueuePlace, SkillCounts } from './queue';
 import type { IceConfig, IncomingSignal, OutgoingSignal } from './rooms';
@@ -77,6 +78,7 @@ export type Commands = {
   /** Proves that the connection works. */
   heartbeat: { input: Record<string, never>; output: void };
 } & ChatCommands &
+  HoldCommands &
   ShareCommands &
   SpotlightCommands &
   CobrowseCommands;

@@ -33,6 +33,8 @@ export type Tile = {
   camera: CameraState;
   sharingScreen: boolean;
   quality: Quality;
+  /** A hold keeps the two from seeing and hearing each other. */
+  apart: boolean;
 };
 
 /** `display` is the browser's own capture; `frames` are pictures that the host pushes. */
@@ -41,6 +43,8 @@ export type ScreenSource = 'display' | 'frames';
 export type MediaState = {
   /** Empty until the call is live. The self-view is not among them. */
   tiles: Tile[];
+  /** Those to whom this device has been checked to send no sound or picture. */
+  withheldFrom: string[];
   muted: boolean;
   cameraOn: boolean;
   /** The camera and microphone are being opened, perhaps behind a permission prompt. */
@@ -63,6 +67,7 @@ const NO_MENU: DeviceMenu = { options: [], current: null, missing: false };
 
 export const idleMediaState: MediaState = {
   tiles: [],
+  withheldFrom: [],
   muted: false,
   cameraOn: true,
   opening: false,

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { Id } from './fields';
+import type { Place } from './places';
 import type { Participant } from './sessions';
 
 export type IceConfig = {
@@ -10,7 +11,7 @@ export type IceConfig = {
 export type Peer = Pick<
   Participant,
   'id' | 'kind' | 'displayName' | 'connected'
->;
+> & { place: Place };
 
 /**
  * Who one client should be connected to. A ringing call and the session it becomes
@@ -20,8 +21,8 @@ export type Room = {
   name: string;
   selfId: string;
   peers: Peer[];
-  /** False while ringing: connect, but send and play nothing. */
-  live: boolean;
+  /** Everyone connects to everyone. `mayReceive` says what is sent and played. */
+  place: Place;
   ice: IceConfig;
 };
 

@@ -18,6 +18,8 @@ export const Participant = z.object({
   joinedAt: Time,
   /** False while the seat is kept for someone whose connection dropped. */
   connected: z.boolean(),
+  /** `aside` only during a hold. */
+  place: z.enum(['main', 'aside']),
 });
 export type Participant = z.infer<typeof Participant>;
 
@@ -73,6 +75,14 @@ export const Transfer = z.object({
 });
 export type Transfer = z.infer<typeof Transfer>;
 
+const Hold = z.object({
+  since: Time,
+  /** The revision at which someone last went aside. */
+  rev: z.number(),
+  /** Those aside whose device has yet to say that it sends nothing to the main room. */
+  waitingFor: z.array(Id),
+});
+
 export const Direction = z.enum(['inbound', 'outbound']);
 export type Direction = z.infer<typeof Direction>;
 
@@ -99,6 +109,7 @@ export const Session = z.object({
   invitations: z.array(Invitation),
   /** The latest transfer. */
   transfer: z.nullable(Transfer),
+  hold: z.nullable(Hold),
 });
 export type Session = z.infer<typeof Session>;
 

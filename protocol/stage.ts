@@ -11,7 +11,7 @@ import type { IceConfig, IncomingSignal, OutgoingSignal, Room } from './rooms';
  * The JSON bridge between the agent app and /stage/. An installed app may be older or newer
  * than its server, so raise this with any change that the other side could not follow.
  */
-export const STAGE_VERSION = 1;
+export const STAGE_VERSION = 2;
 
 /** All that the app wants of the stage. It is sent whole, so a reloaded stage can rejoin. */
 export type StageWishes = {

@@ -41,6 +41,7 @@ const SERVER_LAYERS = [
   'offers',
   'routing',
   'seats',
+  'hold',
   'transfers',
   'invitations',
   'sessions',

@@ -30,6 +30,7 @@ import type { Context } from './context';
 import { Desk } from './desk/desk';
 import { keepTime } from './desk/timekeeper';
 import { serveDirectory } from './directory';
+import { serveHold } from './hold';
 import { invitationRoutes } from './invitations/routes';
 import { offerRoutes } from './offers/routes';
 import { sweepOffers } from './offers/sweep';
@@ -94,6 +95,7 @@ export async function buildApp(
   }
   signallingCommands(commands, context);
   for (const serve of [
+    serveHold,
     serveDirectory,
     serveContent,
     serveCobrowse,

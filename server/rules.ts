@@ -5,6 +5,7 @@ import { releaseSockets } from './connections/release';
 import type { Parts } from './desk/commit';
 import type { Desk } from './desk/desk';
 import type { Rules } from './desk/rules';
+import { holdStopwatch } from './hold/hold';
 import { invitationDeadline } from './invitations/end';
 import { offerDeadlines } from './offers/deadlines';
 import { Receipts } from './offers/receipts';
@@ -40,6 +41,7 @@ export function deskRules(parts: Parts, desk: Desk): Rules {
       agentTimers.status,
       rankStopwatch,
       waitStopwatch,
+      holdStopwatch,
       ...seatStopwatches,
     ],
   };

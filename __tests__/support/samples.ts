@@ -9,6 +9,7 @@ const carmen = {
   kind: 'customer' as const,
   displayName: 'Carmen Ruiz',
   connected: true,
+  place: 'main' as const,
 };
 
 export const ada: Me = {
@@ -46,7 +47,13 @@ export function offerAt(now: number, change: Partial<Offer> = {}): Offer {
     fromName: null,
     note: null,
     warm: false,
-    room: { name: 'room', selfId: 'seat', peers: [carmen], live: false, ice },
+    room: {
+      name: 'room',
+      selfId: 'seat',
+      peers: [carmen],
+      place: 'ringing',
+      ice,
+    },
     ...change,
   };
 }
@@ -57,6 +64,7 @@ export function seatAt(now: number, sessionId = 'call-1'): Seat {
     kind: 'agent' as const,
     displayName: ada.displayName,
     connected: true,
+    place: 'main' as const,
   };
   return {
     id: self.id,
@@ -80,6 +88,7 @@ export function seatAt(now: number, sessionId = 'call-1'): Seat {
       seatsTaken: 2,
       invitations: [],
       transfer: null,
+      hold: null,
     },
   };
 }

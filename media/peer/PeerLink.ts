@@ -14,8 +14,8 @@ import { Senders, type Tracks } from './Senders';
 import { StatusChannel } from './StatusChannel';
 import { TICK_MS, Watchdog } from './Watchdog';
 
-/** What this side offers every peer alike. */
 export type Outgoing = {
+  /** Whether this peer may receive the tracks. */
   live: boolean;
   tracks: Tracks;
   status: Omit<Status, 'wants' | 'quality' | 'line'>;
@@ -34,7 +34,11 @@ export type PeerLinkOptions = Omit<
 
 const CLOSE_WATCH_MS = 80;
 const NOTHING = { camera: 'hidden', screen: 'hidden' } as const;
-const NO_TRACKS: Tracks = { microphone: null, camera: null, screen: null };
+export const NO_TRACKS: Tracks = {
+  microphone: null,
+  camera: null,
+  screen: null,
+};
 
 /** The link to one other person. It outlives the connections that it makes. */
 export class PeerLink {
@@ -76,6 +80,10 @@ export class PeerLink {
 
   get path(): PathState {
     return this.watchdog.path;
+  }
+
+  get withholding(): boolean {
+    return this.senders?.withholding ?? true;
   }
 
   /** The worse of the two directions. */
@@ -262,6 +270,7 @@ export class PeerLink {
         line: this.status.line,
       }),
       this.options.log,
+      this.options.onChange,
     );
     this.senders.update();
     this.options.onChange();

@@ -14,7 +14,7 @@ export type Tracks = Record<
 
 export type Sending = {
   tracks: Tracks;
-  /** Until then no track of these is attached. */
+  /** Whether the peer may receive them. Otherwise no track of these is attached. */
   live: boolean;
   connected: boolean;
   status: { muted: boolean };
@@ -33,6 +33,8 @@ function shorterSide(track: MediaStreamTrack | null): number {
 
 /** Keeps one connection's senders in step with what is captured and what the peer draws. */
 export class Senders {
+  /** No captured track is attached, or on its way to be. */
+  withholding = true;
   private readonly queue: TaskQueue;
   private readonly applied = new Map<
     keyof Tracks,
@@ -46,6 +48,7 @@ export class Senders {
     private readonly senders: RTCRtpSender[],
     private readonly wanted: () => Sending,
     log: (line: string) => void,
+    private readonly onWithheld: () => void = () => {},
   ) {
     this.queue = new TaskQueue(name => log(`sending failed: ${name}`));
   }
@@ -53,9 +56,11 @@ export class Senders {
   update(): void {
     const [microphone, camera, screen] = this.senders;
     this.queue.add(async () => {
-      if (camera && !this.wanted().live) {
-        await this.warmUp(camera);
+      if (!this.wanted().live) {
+        await this.withhold();
+        await (camera && this.warmUp(camera));
       }
+      this.withholding &&= !this.wanted().live;
       const changes = [
         camera && this.attach(camera, 'camera'),
         camera && this.configure(camera, 'camera'),
@@ -83,8 +88,22 @@ export class Senders {
     this.phaseTimers.forEach(clearTimeout);
   }
 
+  /** Comes before anything that could fail or be slow. Video will open small again, for a quick first frame. */
+  private async withhold(): Promise<void> {
+    if (this.withholding) {
+      return;
+    }
+    await Promise.all(this.senders.map(sender => sender.replaceTrack(null)));
+    this.phaseTimers.splice(0).forEach(clearTimeout);
+    this.phase = 'opening';
+    this.blank?.stop();
+    this.blank = null;
+    this.withholding = true;
+    this.onWithheld();
+  }
+
   /**
-   * An encoder is set up by its first frame, and drops it. So while the call rings it is switched
+   * An encoder is set up by its first frame, and drops it. So while the call rings or is held it is switched
    * off and shown a blank one: the camera's would leak if the peer's next offer switched it on.
    */
   private async warmUp(sender: RTCRtpSender): Promise<void> {

@@ -19,7 +19,7 @@ test('the room made while ringing carries on into the call, and the server names
   const ringing = roomOf(agent.state)!;
   expect(roomOf(customer.state)).toMatchObject({
     name: ringing.name,
-    live: false,
+    place: 'ringing',
     peers: [{ id: ringing.selfId, displayName: '' }],
   });
 
@@ -37,8 +37,8 @@ test('the room made while ringing carries on into the call, and the server names
   expect([...roomNames]).toEqual([ringing.name]);
   expect(roomOf(agent.state)).toMatchObject({
     selfId: ringing.selfId,
-    live: true,
-    peers: ringing.peers,
+    place: 'main',
+    peers: ringing.peers.map(peer => ({ ...peer, place: 'main' })),
   });
 });
 

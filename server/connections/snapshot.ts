@@ -1,4 +1,5 @@
 import type { Snapshot } from '../../protocol/events';
+import { placeOf } from '../../protocol/hold';
 import { readMe } from '../agents/views';
 import type { Principal } from '../base/principal';
 import { audience } from '../base/sockets/hub';
@@ -8,6 +9,7 @@ import { openOfferWhere } from '../offers/ring';
 import { offerView } from '../offers/views';
 import { readCall } from '../seats/call';
 import { findSeat } from '../seats/queries';
+import { roomsOf } from '../seats/views';
 import { seatView } from '../sessions/views';
 
 export async function readSnapshot(
@@ -39,10 +41,11 @@ export function roomsFor({ me, offer, visit, seat }: Snapshot): string[] {
     ...(me ? [audience.agents(me.orgId)] : []),
     ...(ringing ? [audience.peer(ringing.name, ringing.selfId)] : []),
     ...(seat
-      ? [
-          audience.session(seat.session.id),
-          audience.peer(seat.session.id, seat.id),
-        ]
+      ? roomsOf({
+          sessionId: seat.session.id,
+          id: seat.id,
+          place: placeOf(seat),
+        })
       : []),
   ];
 }

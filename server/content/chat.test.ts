@@ -72,7 +72,7 @@ test('text is kept as typed, within limits', async () => {
 
   const rest = Array.from(
     { length: chatLimits.messagesPerPerson - 1 },
-    (_, index) => ({ ...data, id: `earlier-${index}` }),
+    (_, index) => ({ ...data, aside: 0, id: `earlier-${index}` }),
   );
   await server.db.insertInto('chatMessages').values(rest).execute();
   expect((await say(customer, 'One more')).code).toBe('chat_full');

@@ -1,15 +1,22 @@
 import { type ChatMessage, NewChatMessage } from '../../protocol/chat';
 import { chatLimits } from '../../protocol/contentLimits';
 import { Refusal } from '../../protocol/errors';
+import { mayReceive, type Place } from '../../protocol/places';
 import { InSession } from '../../protocol/share';
 import type { Db } from '../base/db/open';
 import type { CommandTable } from '../base/sockets/commands';
-import { audience } from '../base/sockets/hub';
 import type { Context } from '../context';
 import type { Change } from '../desk/change';
 import type { SeatRow } from '../schema/tables/calls';
 import { getOwnSeat } from '../seats/queries';
 import { runSeated } from '../seats/seated';
+import { tellCall } from '../seats/tell';
+
+const originOf = ({ aside }: ChatMessage): Place => (aside ? 'aside' : 'main');
+
+const messageView = (
+  row: Omit<ChatMessage, 'aside'> & { aside: number },
+): ChatMessage => ({ ...row, aside: row.aside === 1 });
 
 async function postMessage(
   change: Change,
@@ -25,7 +32,7 @@ async function postMessage(
     .where('id', '=', draft.id)
     .executeTakeFirst();
   if (repeated) {
-    return repeated;
+    return messageView(repeated);
   }
   const { count } = await own
     .select(eb => eb.fn.countAll<number>().as('count'))
@@ -33,27 +40,44 @@ async function postMessage(
   if (count >= chatLimits.messagesPerPerson) {
     throw new Refusal('chat_full');
   }
+  // What was typed aside stays aside, even if it arrives after Resume.
+  const { aside = seat.place === 'aside' } = draft;
+  if (aside && seat.kind === 'customer') {
+    throw new Refusal('forbidden');
+  }
   const message = {
     ...draft,
+    aside,
     senderId: seat.id,
     senderName: seat.displayName,
     sentAt: change.now,
     rev: change.org.revision,
   };
-  await change.tx.insertInto('chatMessages').values(message).execute();
-  change.emit(audience.session(seat.sessionId), 'chat', message);
+  await change.tx
+    .insertInto('chatMessages')
+    .values({ ...message, aside: aside ? 1 : 0 })
+    .execute();
+  const origin = { sessionId: seat.sessionId, place: originOf(message) };
+  await tellCall(change, origin, 'chat', message);
   return message;
 }
 
-/** A colleague who joins reads it all. A guest does not read what was typed before they came. */
-function listMessages(db: Db, seat: SeatRow): Promise<ChatMessage[]> {
-  return db
+/** A colleague who joins reads it all. A guest does not read what was typed before they came, to the call or aside. */
+async function listMessages(db: Db, seat: SeatRow): Promise<ChatMessage[]> {
+  const rows = await db
     .selectFrom('chatMessages')
     .selectAll()
     .where('sessionId', '=', seat.sessionId)
-    .where('rev', '>=', seat.kind === 'agent' ? 0 : seat.arrival)
     .orderBy('rev')
     .execute();
+  const cameAfter = ({ rev, aside }: ChatMessage): boolean =>
+    seat.kind !== 'agent' && rev < (aside ? seat.movedRev : seat.arrival);
+  return rows
+    .map(messageView)
+    .filter(
+      message =>
+        mayReceive(seat, 'message', originOf(message)) && !cameAfter(message),
+    );
 }
 
 export function chatCommands(

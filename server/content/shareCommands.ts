@@ -13,6 +13,7 @@ import type { DeskSocket } from '../base/sockets/hub';
 import type { Context } from '../context';
 import { getOwnSeat } from '../seats/queries';
 import { runSeated } from '../seats/seated';
+import { assertReachesMainRoom } from '../seats/tell';
 import { listShared } from './access';
 import {
   closeForAll,
@@ -30,6 +31,13 @@ function agentOn({ data: { principal } }: DeskSocket): Principal {
   }
   return principal;
 }
+
+/** Everyone has the same documents open, so nobody aside changes them. */
+const runForAll: typeof runSeated = (desk, principal, sessionId, command) =>
+  runSeated(desk, principal, sessionId, (change, seat) => {
+    assertReachesMainRoom(seat);
+    return command(change, seat);
+  });
 
 export function shareCommands(
   commands: CommandTable,
@@ -53,7 +61,7 @@ export function shareCommands(
   });
 
   commands.on('share.item', LibraryShare, ({ sessionId, contentId }, socket) =>
-    runSeated(desk, agentOn(socket), sessionId, (change, seat) =>
+    runForAll(desk, agentOn(socket), sessionId, (change, seat) =>
       shareFromLibrary(change, seat, contentId),
     ),
   );
@@ -63,7 +71,7 @@ export function shareCommands(
     ['share.close', closeForAll],
   ] as const) {
     commands.on(name, ItemInSession, ({ sessionId, id }, socket) =>
-      runSeated(desk, agentOn(socket), sessionId, async (change, seat) =>
+      runForAll(desk, agentOn(socket), sessionId, async (change, seat) =>
         act(change, await getItemInCall(change.tx, seat, id)),
       ),
     );
@@ -79,7 +87,7 @@ export function shareCommands(
   });
 
   commands.on('share.page', PageTurn, ({ sessionId, id, page }, { data }) =>
-    runSeated(desk, data.principal, sessionId, async (change, seat) =>
+    runForAll(desk, data.principal, sessionId, async (change, seat) =>
       turnPage(change, await getItemInCall(change.tx, seat, id), page),
     ),
   );

@@ -5,19 +5,23 @@ import { contentLimits } from '../../protocol/contentLimits';
 import { Refusal } from '../../protocol/errors';
 import type { SharedItem } from '../../protocol/share';
 import type { Db } from '../base/db/open';
-import { audience } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
 import type { SeatRow } from '../schema/tables/calls';
 import type { DescribedRow, SharedRow } from '../schema/tables/content';
+import { assertReachesMainRoom, mainRoomOf, tellCall } from '../seats/tell';
 import { putInSpotlight, takeFromSpotlight } from '../spotlight/spotlight';
 import { releaseFile, storeSource } from './files';
 import { getContent } from './library';
 import type { Upload } from './uploads';
 import { sharedView } from './views';
 
-function announce(change: Change, row: SharedRow, shown: boolean): SharedItem {
+async function announce(
+  change: Change,
+  row: SharedRow,
+  shown: boolean,
+): Promise<SharedItem> {
   const item = sharedView(change.config, row);
-  change.emit(audience.session(row.sessionId), 'share.item', {
+  await tellCall(change, mainRoomOf(row.sessionId), 'share.item', {
     ...item,
     shown,
     rev: change.org.revision,
@@ -31,7 +35,7 @@ async function announceEnd(
   { id, sessionId, shown }: SharedRow,
 ): Promise<void> {
   const rev = change.org.revision;
-  change.emit(audience.session(sessionId), name, { id, sessionId, rev });
+  await tellCall(change, mainRoomOf(sessionId), name, { id, sessionId, rev });
   if (shown) {
     await takeFromSpotlight(change, sessionId, 'document');
   }
@@ -84,7 +88,7 @@ export async function showToAll(change: Change, row: SharedRow): Promise<void> {
     .set({ shown: sql`CASE WHEN id = ${row.id} THEN 1 ELSE 0 END` })
     .where('sessionId', '=', row.sessionId)
     .execute();
-  announce(change, row, true);
+  await announce(change, row, true);
   await putInSpotlight(change, row.sessionId, 'document');
 }
 
@@ -126,6 +130,7 @@ export async function assertMayShareMore(db: Db, seat: SeatRow): Promise<void> {
   if (seat.kind === 'agent') {
     throw new Refusal('forbidden');
   }
+  assertReachesMainRoom(seat);
   const own = await db
     .selectFrom('sharedItems')
     .select('id')
@@ -160,7 +165,7 @@ export async function turnPage(
     .where('id', '=', id)
     .execute();
   const rev = change.org.revision;
-  change.emit(audience.session(sessionId), 'share.page', {
+  await tellCall(change, mainRoomOf(sessionId), 'share.page', {
     id,
     sessionId,
     page,

@@ -32,14 +32,14 @@ export function ringingRoom(
   { config, now }: Change,
   name: string,
   selfId: string,
-  other: Omit<Peer, 'connected'>,
+  other: Omit<Peer, 'connected' | 'place'>,
 ): Room {
   const isAgent = other.kind !== 'agent';
   return {
     name,
     selfId,
-    peers: [{ ...other, connected: true }],
-    live: false,
+    peers: [{ ...other, connected: true, place: 'ringing' }],
+    place: 'ringing',
     ice: iceConfigFor(config, { id: selfId, isAgent }, now),
   };
 }

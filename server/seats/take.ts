@@ -13,7 +13,14 @@ import { participantView, particularsOf, roomsOf } from './views';
 
 type Newcomer = Pick<
   SeatRow,
-  'id' | 'sessionId' | 'kind' | 'refId' | 'userId' | 'displayName' | 'language'
+  | 'id'
+  | 'sessionId'
+  | 'kind'
+  | 'refId'
+  | 'userId'
+  | 'displayName'
+  | 'language'
+  | 'place'
 >;
 
 async function takeSeat(
@@ -32,6 +39,8 @@ async function takeSeat(
     releaseAt: socketId ? null : now + periods.seatGrace,
     leftAt: null,
     departure: null,
+    movedRev: org.revision,
+    unconfirmed: 0,
   };
   await insertRow(tx, 'seats', seat);
   change.record({ kind: 'joined', ...particularsOf(seat) });
@@ -72,10 +81,13 @@ const openRecord = write(
       ),
 );
 
-/** `session` is as this agent's record will show it. */
+/** `session` is as this agent's record will show it. During a hold they arrive aside. */
 export async function seatAgent(
   change: Change,
-  session: Pick<SessionRow, 'id' | 'direction' | 'partyName' | 'skillName'>,
+  session: Pick<
+    SessionRow,
+    'id' | 'direction' | 'partyName' | 'skillName' | 'heldAt'
+  >,
   agentId: string,
   seatId: string,
 ): Promise<SeatRow> {
@@ -92,6 +104,7 @@ export async function seatAgent(
       userId: agentId,
       displayName,
       language: null,
+      place: session.heldAt === null ? 'main' : 'aside',
     },
     socketId,
   );
@@ -118,7 +131,7 @@ export function seatVisitor(
   change.visits.add(id);
   return takeSeat(
     change,
-    { id, sessionId, userId: id, displayName, language, ...as },
+    { id, sessionId, userId: id, displayName, language, place: 'main', ...as },
     socketId,
   );
 }

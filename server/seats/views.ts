@@ -5,14 +5,22 @@ import type { SeatRow } from '../schema/tables/calls';
 import type { Call } from './call';
 
 export function participantView(seat: SeatRow): Participant {
-  const { id, kind, refId, displayName, language, joinedAt } = seat;
+  const { id, kind, refId, displayName, language, joinedAt, place } = seat;
   const connected = seat.releaseAt === null;
-  return { id, kind, refId, displayName, language, joinedAt, connected };
+  return { id, kind, refId, displayName, language, joinedAt, connected, place };
 }
 
 /** The socket rooms that go with a seat. */
-export function roomsOf({ sessionId, id }: SeatRow): string[] {
-  return [audience.session(sessionId), audience.peer(sessionId, id)];
+export function roomsOf({
+  sessionId,
+  id,
+  place,
+}: Pick<SeatRow, 'sessionId' | 'id' | 'place'>): string[] {
+  return [
+    ...(place === 'aside' ? [audience.aside(sessionId)] : []),
+    audience.session(sessionId),
+    audience.peer(sessionId, id),
+  ];
 }
 
 /** What a call event says of a seat. */

@@ -34,6 +34,7 @@ async function startSession(
     skillName: (JSON.parse(offer.card) as OfferCard).skillName,
     startedAt: now,
     endedAt: null,
+    heldAt: null,
   };
   await insertRow(tx, 'sessions', session);
   await endStay(change, requestId, 'answered', { agentId, sessionId });

@@ -1,4 +1,5 @@
 import { Refusal } from '../../protocol/errors';
+import { consultedBy } from '../../protocol/hold';
 import type { Leave } from '../../protocol/sessions';
 import { maybeRow, type Param } from '../base/db/prepared';
 import type { Change } from '../desk/change';
@@ -47,18 +48,27 @@ export async function endOwnPart(
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
 }
 
-export async function removeGuest(
+/** Removes an invited guest, or lets a consulted colleague go. */
+export async function removeParticipant(
   change: Change,
-  { sessionId }: SeatRow,
+  by: SeatRow,
   participantId: string,
 ): Promise<void> {
-  const { session, seated } = await readCall(change.tx, sessionId);
-  const guest = seated.find(({ id }) => id === participantId);
-  if (!guest) {
+  const { session, seated } = await readCall(change.tx, by.sessionId);
+  const seat = seated.find(({ id }) => id === participantId);
+  if (!seat) {
     return;
   }
-  if (guest.kind !== 'contact' || guest.userId === session.requestId) {
+  if (consultedBy(seated, by.id).includes(seat)) {
+    // A warm transfer had made the request theirs.
+    await change.tx
+      .updateTable('requests')
+      .set({ agentId: by.userId })
+      .where('id', '=', session.requestId ?? '')
+      .where('agentId', '=', seat.userId)
+      .execute();
+  } else if (seat.kind !== 'contact' || seat.userId === session.requestId) {
     throw new Refusal('cannot_remove');
   }
-  await leaveSeat(change, guest, 'removed');
+  await leaveSeat(change, seat, 'removed');
 }

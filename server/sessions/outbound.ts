@@ -44,6 +44,7 @@ export async function dial(
     skillName: null,
     startedAt: now,
     endedAt: null,
+    heldAt: null,
   };
   await insertRow(tx, 'sessions', session);
   change.record({ kind: 'dialled', sessionId: id, agentId });

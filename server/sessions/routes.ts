@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { sendLink } from '../invitations/links';
 import { runFromSeat } from '../seats/seated';
 import { acceptOffer } from './accept';
-import { endOwnPart, removeGuest } from './leave';
+import { endOwnPart, removeParticipant } from './leave';
 import { dial } from './outbound';
 
 export function sessionRoutes(api: Api, context: Context): void {
@@ -76,13 +76,13 @@ export function sessionRoutes(api: Api, context: Context): void {
     {
       config,
       schema: {
-        summary: 'Remove a guest',
+        summary: 'Remove a guest, or let a consulted colleague go',
         params: z.extend(IdParams, { participantId: Id }),
       },
     },
     async (request, reply) => {
       await runFromSeat(desk, request, (change, seat) =>
-        removeGuest(change, seat, request.params.participantId),
+        removeParticipant(change, seat, request.params.participantId),
       );
       return reply.status(204).send();
     },

@@ -1,5 +1,6 @@
 import { updateRow } from '../base/db/rows';
 import type { Change } from '../desk/change';
+import { resume } from '../hold/hold';
 import { endInvitation, settleInvitations } from '../invitations/end';
 import {
   type Call,
@@ -49,7 +50,7 @@ async function endSession(change: Change, call: Call): Promise<void> {
   change.record({ kind: 'ended', sessionId, requestId, reason: state });
 }
 
-/** After each command: ends the transfers, invitations and sessions that it left without a purpose. */
+/** After each command: ends the transfers, invitations, holds and sessions that it left without a purpose. */
 export async function settleSessions(change: Change): Promise<void> {
   for (const sessionId of change.unsettled) {
     let call = await readCall(change.tx, sessionId);
@@ -60,7 +61,11 @@ export async function settleSessions(change: Change): Promise<void> {
     if (changes.includes(true)) {
       call = await readCall(change.tx, sessionId);
     }
-    if (call.session.endedAt === null && !hasReasonToGoOn(call)) {
+    const isOver = call.session.endedAt === null && !hasReasonToGoOn(call);
+    if (isOver || !hasAgent(call)) {
+      await resume(change, call);
+    }
+    if (isOver) {
       await endSession(change, call);
     }
   }

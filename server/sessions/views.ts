@@ -1,6 +1,7 @@
 import type { Seat } from '../../protocol/events';
 import type { Session } from '../../protocol/sessions';
 import type { Change } from '../desk/change';
+import { holdView } from '../hold/views';
 import { invitationView } from '../invitations/views';
 import { iceConfigFor } from '../relay/credentials';
 import type { SeatRow } from '../schema/tables/calls';
@@ -26,6 +27,7 @@ export function sessionView(change: Change, call: Call): Session {
     seatsTaken: seatsTaken(call),
     invitations: invitations.map(each => invitationView(change, each)),
     transfer: transfer && transferView(transfer),
+    hold: holdView(call),
   };
 }
 

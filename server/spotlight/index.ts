@@ -3,6 +3,7 @@ import type { Api } from '../base/http/api';
 import type { CommandTable } from '../base/sockets/commands';
 import type { Context } from '../context';
 import { getOwnSeat } from '../seats/queries';
+import { reachesMainRoom } from '../seats/tell';
 import {
   getSpotlight,
   noteSeen,
@@ -22,16 +23,21 @@ export function serveSpotlight(
 
   commands.on('spotlight.screen', inputs.screen, ({ sharing }, { data }) =>
     desk.run(data.principal.orgId, async change => {
-      const { id, sessionId } = await getOwnSeat(change.tx, data.principal.id);
-      const move = sharing ? putInSpotlight : takeFromSpotlight;
-      await move(change, sessionId, 'screen', id);
+      const seat = await getOwnSeat(change.tx, data.principal.id);
+      // A screen that is shared aside is no news for those on hold.
+      const move =
+        sharing && reachesMainRoom(seat) ? putInSpotlight : takeFromSpotlight;
+      await move(change, seat.sessionId, 'screen', seat.id);
     }),
   );
 
   commands.on('spotlight.seen', inputs.seen, (input, { data }) =>
-    desk.run(data.principal.orgId, async change =>
-      noteSeen(change, await getOwnSeat(change.tx, data.principal.id), input),
-    ),
+    desk.run(data.principal.orgId, async change => {
+      const seat = await getOwnSeat(change.tx, data.principal.id);
+      if (reachesMainRoom(seat)) {
+        await noteSeen(change, seat, input);
+      }
+    }),
   );
 
   async function endScreenOf(

@@ -1,7 +1,7 @@
 import type { Spotlight, Subject } from '../../protocol/spotlight';
 import type { Db } from '../base/db/open';
-import { audience } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
+import { mainRoomOf, tellCall } from '../seats/tell';
 
 export async function getSpotlight(
   db: Db,
@@ -35,7 +35,7 @@ async function save(
     .values(row)
     .onConflict(conflict => conflict.column('sessionId').doUpdateSet(row))
     .execute();
-  change.emit(audience.session(next.sessionId), 'spotlight', spotlight);
+  await tellCall(change, mainRoomOf(next.sessionId), 'spotlight', spotlight);
 }
 
 /** Puts something in front of everyone, also of those who had looked away from it. */

@@ -1,6 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 import type { Events } from '../../../protocol/events';
+import type { Place } from '../../../protocol/places';
 import type { Principal } from '../principal';
 
 type SocketData = {
@@ -24,21 +25,35 @@ export type SocketLoss = {
 export const audience = {
   user: (userId: string): string => `user:${userId}`,
   agents: (orgId: string): string => `agents:${orgId}`,
-  /** Everyone seated in a session. */
+  /** Everyone seated in a session, for the desk's own news. What people say goes through `tellCall`. */
   session: (sessionId: string): string => `session:${sessionId}`,
+  /** Those of them who are aside. */
+  aside: (sessionId: string): string => `aside:${sessionId}`,
   /** One person in a media room, ringing or seated. */
   peer: (room: string, peerId: string): string => `peer:${room}:${peerId}`,
 };
 
-/** The media room that this socket is ringing or seated in, and who it is there. */
+function placeOf({ rooms }: DeskSocket, room: string): Place {
+  if (!rooms.has(audience.session(room))) {
+    return 'ringing';
+  }
+  return rooms.has(audience.aside(room)) ? 'aside' : 'main';
+}
+
+/** The media room that this socket is ringing or seated in, and who and where it is there. */
 export function peerOf(
   socket: DeskSocket,
-): { room: string; id: string; seated: boolean } | null {
+): { room: string; id: string; place: Place; seated: boolean } | null {
   // The latest counts: from another node, the end of an offer can overtake its start.
   for (const name of [...socket.rooms].reverse()) {
     const [kind, room, id] = name.split(':');
     if (kind === 'peer' && room && id) {
-      return { room, id, seated: socket.rooms.has(audience.session(room)) };
+      return {
+        room,
+        id,
+        place: placeOf(socket, room),
+        seated: socket.rooms.has(audience.session(room)),
+      };
     }
   }
   return null;

@@ -146,6 +146,15 @@ export const routes: Record<string, Row> = {
       }),
   ],
   'DELETE /sessions/:id/transfer': [['agent'], w => at(w.sessionId)],
+  'POST /sessions/:id/hold': [['agent'], w => at(w.sessionId)],
+  'DELETE /sessions/:id/hold': [['agent'], w => at(w.sessionId)],
+  'PUT /sessions/:id/aside/:participantId': [
+    ['agent'],
+    async ({ server, callers, sessionId: id }) => {
+      await server.act(callers.agent, 'POST', `/sessions/${id}/hold`);
+      return { params: { id, participantId: callers.guest.id } };
+    },
+  ],
   'POST /sessions/:id/invite': [
     ['agent'],
     w => at(w.sessionId, { name: 'Jo', callAddress: 'jo@example.com' }),
@@ -277,6 +286,7 @@ export const commands: Record<string, Row> = {
   'ice.renew': [[...seated, 'otherAgent', 'otherCustomer']],
   chat: [seated, inCall(() => ({ id: randomUUID(), text: 'Hi' }))],
   'chat.sync': [seated, inCall()],
+  'hold.confirm': [seated, just({ rev: 1 })],
   'share.sync': [seated, inCall()],
   'share.item': [['agent'], inCall(w => ({ contentId: w.contentId }))],
   'share.open': [['agent'], inCall(w => ({ id: w.sharedLinkId }))],

@@ -10,6 +10,7 @@ import { livePage } from './009-live-page';
 import { fileParts } from './010-file-parts';
 import { skillOrder } from './011-skill-order';
 import { callModel } from './012-call-model';
+import { hold } from './013-hold';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -25,4 +26,5 @@ export const migrations = {
   '010-file-parts': fileParts,
   '011-skill-order': skillOrder,
   '012-call-model': callModel,
+  '013-hold': hold,
 };

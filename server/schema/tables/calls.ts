@@ -5,6 +5,7 @@ import type {
   Delivery,
   Departure,
   Direction,
+  Participant,
   ParticipantKind,
   SessionState,
 } from '../../../protocol/sessions';
@@ -21,6 +22,8 @@ export type CallTables = {
     skillName: string | null;
     startedAt: number;
     endedAt: number | null;
+    /** When the present hold began. */
+    heldAt: number | null;
   };
   /** One person's place in a session. */
   seats: Owned & {
@@ -38,6 +41,11 @@ export type CallTables = {
     releaseAt: Due;
     leftAt: number | null;
     departure: Departure | null;
+    place: Participant['place'];
+    /** The revision at which its holder came to that place. */
+    movedRev: number;
+    /** Moved aside, and their device has yet to say that it stopped sending. */
+    unconfirmed: Flag;
   };
   invitations: Owned & {
     sessionId: string;

@@ -51,6 +51,7 @@ export type ContentTables = {
     id: string;
     senderName: string;
     text: string;
+    aside: Generated<0 | 1>;
     sentAt: number;
     rev: number;
   };

@@ -12,6 +12,8 @@ type CallEventKind =
   | 'joined'
   | 'lost'
   | 'returned'
+  | 'held'
+  | 'resumed'
   | 'transferred'
   | 'left'
   | 'ended';
@@ -24,7 +26,7 @@ type Particulars = {
   skillId: string | null;
   /** A word of the server's own, such as a stay's cause. Never anyone's text. */
   reason: string | null;
-  /** The length of the wait or the talk that this ends. */
+  /** The length of the wait, the hold or the talk that this ends. */
   lastedMs: number | null;
 };
 

@@ -56,6 +56,25 @@ export async function brokenInvariants(db: Db) {
       pending(invitations),
       pending(transfers),
     ];
+    const isHeld = session.heldAt !== null;
+    const holds = within(callEvents).map(({ kind }) => kind);
+    demand(
+      holds.filter(kind => kind === 'held').length ===
+        holds.filter(kind => kind === 'resumed').length + Number(isHeld),
+      'the events do not tell of the holds',
+    );
+    demand(
+      !isHeld || seated.some(({ kind }) => kind === 'agent'),
+      'on hold with no agent',
+    );
+    demand(
+      seated.every(({ kind, place }) =>
+        place === 'aside'
+          ? isHeld && kind !== 'customer'
+          : !isHeld || kind !== 'agent',
+      ),
+      'someone is in the wrong place',
+    );
     if (session.endedAt !== null) {
       demand(
         !seated.length &&

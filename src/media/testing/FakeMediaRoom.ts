@@ -4,6 +4,7 @@ import type {
   ScreenSource,
   StageLayout,
 } from '../../../protocol/media';
+import { mayReceive } from '../../../protocol/places';
 import type { Room } from '../../../protocol/rooms';
 import type { MediaRoom } from '../MediaRoom';
 import { RoomEvents } from '../RoomEvents';
@@ -19,12 +20,17 @@ export class FakeMediaRoom extends RoomEvents implements MediaRoom {
   signalThrough() {}
 
   join(room: Room) {
-    this.room = room;
+    this.room = Object.assign({ live: room.place !== 'ringing' }, room);
+    const live = room.place !== 'ringing';
     this.update({
       canSwitchCamera: true,
-      quality: room.live ? 'good' : 'unknown',
-      tiles: (room.live ? room.peers : []).map(({ connected, ...peer }) => ({
+      withheldFrom: room.peers
+        .filter(peer => !mayReceive(peer, 'live', room.place))
+        .map(({ id }) => id),
+      quality: live ? 'good' : 'unknown',
+      tiles: (live ? room.peers : []).map(({ connected, place, ...peer }) => ({
         ...peer,
+        apart: !mayReceive(room, 'live', place),
         path: connected ? 'connected' : 'reconnecting',
         muted: false,
         camera: 'on',
