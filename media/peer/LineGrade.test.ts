@@ -39,6 +39,6 @@ test.each([
 
 test('speech waits only on a bad line, and only where a second try can arrive in time', () => {
   const bad = gradeAfter(times(10, 3));
-  expect([20, 200, 400].map(ms => bad.waitMs(ms))).toEqual([240, 300, null]);
+  expect([20, 200, 400].map(ms => bad.waitMs(ms))).toEqual([220, 280, null]);
   expect(gradeAfter(times(20, 1)).waitMs(20)).toBeNull();
 });

@@ -6,9 +6,9 @@ const BAD_FROM = 0.05;
 /** Loss comes and goes, and each change of the buffer stretches or hurries the speech. */
 const HOLD_TICKS = 20_000 / TICK_MS;
 /** The longest gap that a packet asked for again should still fill. */
-const GAP_MS = 220;
+const GAP_MS = 200;
 /** Past this, people talk over each other. */
-const LONGEST_WAIT_MS = 300;
+const LONGEST_WAIT_MS = 280;
 
 /** Grades what arrives from one peer by its loss: down at once, and back up slowly. */
 export class LineGrade {

@@ -1,4 +1,6 @@
 const START_KBPS = 1000;
+/** Twice the usual, so that a repeat spans a longer gap, and for fewer headers. */
+const LOSSY_PACKET_MS = 40;
 
 /**
  * Tunes how this side sends, which the remote description governs. Video starts at 1 Mbit/s
@@ -57,7 +59,8 @@ function tuneSpeech(section: string, repeat: boolean): string {
   if (!repeat) {
     return addSetting(tuned, opus, 'usedtx=1');
   }
-  return red ? listFirst(tuned, red) : tuned;
+  const longer = addLine(tuned, opus, `a=ptime:${LOSSY_PACKET_MS}`);
+  return red ? listFirst(longer, red) : longer;
 }
 
 function listFirst(section: string, payload: string): string {

@@ -55,19 +55,20 @@ test('each section’s codecs are tuned once, with or without settings of their 
   ]);
 });
 
-test('speech is repeated only where the peer has RED', () => {
-  const opus = ['a=rtpmap:111 opus/48000/2', 'a=rtcp-fb:111 nack'];
+test('on a lossy line speech goes in longer packets, repeated only where the peer has RED', () => {
+  const [opus, nack] = ['a=rtpmap:111 opus/48000/2', 'a=rtcp-fb:111 nack'];
   const red = 'a=rtpmap:63 red/48000/2';
+  const tuned = [opus, 'a=ptime:40', nack];
   const tune = (...lines: string[]) =>
     tuneRemoteSdp(lines.join('\r\n'), true).split('\r\n');
-  expect(tune('m=audio 9 RTP 111 63 9', ...opus, red)).toEqual([
+  expect(tune('m=audio 9 RTP 111 63 9', opus, nack, red)).toEqual([
     'm=audio 9 RTP 63 111 9',
-    ...opus,
+    ...tuned,
     red,
   ]);
-  expect(tune('m=audio 9 RTP 111 9', ...opus)).toEqual([
+  expect(tune('m=audio 9 RTP 111 9', opus)).toEqual([
     'm=audio 9 RTP 111 9',
-    ...opus,
+    ...tuned,
   ]);
 });
 
