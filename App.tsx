@@ -16,6 +16,7 @@ import { KeyboardProvider } from './src/platform/keyboard';
 import './src/i18n';
 import { GestureRoot } from './src/platform/GestureRoot';
 import { SystemBars } from './src/platform/SystemBars';
+import { TapGuard } from './src/platform/TapGuard';
 import { SignInScreen } from './src/screens/SignInScreen';
 import { createStore } from './src/store';
 import { restoreSignIn } from './src/store/auth';
@@ -48,7 +49,9 @@ export default function App(): ReactElement {
           <Provider store={store}>
             <PortalProvider>
               <CrashBoundary>
-                <Gate />
+                <TapGuard>
+                  <Gate />
+                </TapGuard>
               </CrashBoundary>
               <Toast />
             </PortalProvider>

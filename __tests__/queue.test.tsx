@@ -35,6 +35,7 @@ test('the queue goes from an error to empty to live rows, with waits on the serv
     skillName: 'Billing',
     channel: 'web',
     priority: 4,
+    disconnected: true,
     state: 'waiting',
     createdAt: 0,
     queuedAt: server.now() - 90_000,
@@ -44,7 +45,8 @@ test('the queue goes from an error to empty to live rows, with waits on the serv
   for (const fact of [
     '<b>{{name}}</b>',
     'Billing · Web',
-    'Priority 4',
+    'High priority · 4',
+    'Disconnected',
     '01:30',
   ]) {
     expect(screen.getByText(fact)).toBeOnTheScreen();
@@ -59,6 +61,8 @@ test('offline forces Offline with a banner, and waking replaces a dead socket an
   expect(chosen()).toHaveAccessibleName('Offline');
   expect(chosen()).toBeDisabled();
   expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+  await act(async () => tablet.setNetwork('wifi'));
+  expect(screen.getByText(/Can't reach the server/)).toBeOnTheScreen();
   expect(tablet.sound).toBeNull();
   server.offer = null;
   await server.setReachable(true);
@@ -118,7 +122,29 @@ test('access withdrawn in a call shows a banner there, and wrap-up does not end 
   await server.endCall();
   expect(server.sent(STATUS)).toEqual([]);
   await server.update({ status: 'available', wrapUp: null });
-  expect(server.sent(STATUS)).toMatchObject([{ body: { status: 'away' } }]);
+  expect(server.sent(STATUS)).toMatchObject([
+    { body: { status: 'away', reason: 'devices' } },
+  ]);
+});
+
+test('unplugging the last microphone sets Away with the reason, and one that fails blocks Available', async () => {
+  await atHome();
+  const { devices } = mediaRoom.state;
+  const microphone = { ...devices.microphone, missing: true };
+  await act(async () =>
+    mediaRoom.update({ devices: { ...devices, microphone } }),
+  );
+  await pass();
+  await server.update({ status: 'away', statusReason: 'devices' });
+  expect(screen.getByText(/was blocked or unplugged/)).toBeOnTheScreen();
+
+  await act(async () => mediaRoom.update({ devices, microphoneFault: 'busy' }));
+  await press('Go Available');
+  expect(screen.getByText(/microphone is missing or in use/)).toBeOnTheScreen();
+  expect(server.sent(STATUS)).toMatchObject([
+    { body: { status: 'away', reason: 'devices' } },
+  ]);
+  await act(async () => mediaRoom.update({ microphoneFault: null }));
 });
 
 test('an iPad that goes to the background while Available goes Away and says so', async () => {

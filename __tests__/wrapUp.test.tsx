@@ -156,7 +156,9 @@ test('an offline save outlives a restart and an expired token, and is sent once,
 
   await launch();
   await pass(1000);
-  expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/are kept on this device, and will sync/),
+  ).toBeOnTheScreen();
   await signOut();
   await server.setReachable(true);
   await signIn({ id: 'ben' });

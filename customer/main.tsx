@@ -3,6 +3,7 @@ import './ui/fonts.css';
 import './ui/base.css';
 import i18next from 'i18next';
 import { render } from 'preact';
+import { ignoreStrayClicks } from '../client/strayClicks.web';
 import { unloaded } from '../locales/en/unloaded';
 import { readAddress } from './address';
 import { App } from './App';
@@ -10,6 +11,8 @@ import { meetSite } from './embedded/site';
 import { loadFirstLanguage } from './language';
 
 const address = readAddress(location.href);
+
+ignoreStrayClicks();
 
 // Drawing again in a new language keeps every component's state, and the call.
 i18next.on('languageChanged', () =>

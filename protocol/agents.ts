@@ -21,6 +21,7 @@ export const StatusReason = z.enum([
   'missed_offers',
   'connection_lost',
   'background',
+  'devices',
 ]);
 export type StatusReason = z.infer<typeof StatusReason>;
 
@@ -76,7 +77,7 @@ export type Me = z.infer<typeof Me>;
 /** PUT /agents/me/status */
 export const StatusChange = z.object({
   status: ChosenStatus,
-  reason: z.optional(z.literal('background')),
+  reason: z.optional(z.enum(['background', 'devices'])),
 });
 export type StatusChange = z.infer<typeof StatusChange>;
 

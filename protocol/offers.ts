@@ -29,6 +29,8 @@ export type WithdrawalReason =
   | 'declined'
   | 'expired'
   | 'caller_left'
+  /** They keep their place, and are offered again when they are back. */
+  | 'caller_disconnected'
   | 'cancelled'
   | 'unacknowledged'
   | 'unavailable';

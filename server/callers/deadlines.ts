@@ -15,7 +15,7 @@ import { keepPlace, markDropped } from './visitorSocket';
 /** A request with nobody behind it stops ringing, and is nobody's miss. */
 async function neverConnected(change: Change, visit: VisitRow): Promise<void> {
   await markDropped(change, visit);
-  await closeOfferWhere(change, 'requestId', visit.id, 'caller_left');
+  await closeOfferWhere(change, 'requestId', visit.id, 'caller_disconnected');
 }
 
 async function losePlace(change: Change, { id }: VisitRow): Promise<void> {

@@ -70,6 +70,6 @@ export async function visitorSocketLost(
   }
   await keepSeat(change, id, heardAt);
   if (!byServer) {
-    await closeOfferWhere(change, 'requestId', id, 'caller_left');
+    await closeOfferWhere(change, 'requestId', id, 'caller_disconnected');
   }
 }

@@ -18,6 +18,18 @@ test('a working app whose acknowledgement was lost is rung again', async () => {
   expect(agent.state.offer?.customerName).toBe('Carmen');
 });
 
+test('a caller who reloads while ringing has not left, and rings again', async () => {
+  const server = await startServer();
+  const agent = await server.availableAgent('Ada');
+  const customer = await server.caller('Carmen');
+  await server.disconnect(customer);
+  await expect
+    .poll(() => agent.received('offer.withdrawn'))
+    .toMatchObject([{ reason: 'caller_disconnected' }]);
+  await customer.connect();
+  await expect.poll(() => agent.state.offer?.customerName).toBe('Carmen');
+});
+
 test('a closed offer explains itself to a late answer, and is gone after an hour', async () => {
   const server = await startServer();
   const agent = await server.availableAgent('Ada');

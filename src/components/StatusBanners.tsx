@@ -17,6 +17,7 @@ const BRIEF_GAP_MS = 700;
 function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation(['desk', 'common']);
   const connection = useConnection();
+  const networked = useAppSelector(state => state.device.networked);
   const [lasting, setLasting] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setLasting(true), BRIEF_GAP_MS);
@@ -26,7 +27,7 @@ function OfflineBanner(): ReactElement | null {
     <Banner
       tone="warning"
       icon="cloud-offline-outline"
-      text={t('status.offline')}
+      text={t(networked ? 'status.serverDown' : 'status.offline')}
       actions={[{ label: t('common:retry'), onPress: () => connection.wake() }]}
     />
   ) : null;

@@ -2,7 +2,7 @@ import { createMaterialTopTabNavigator } from '@react-navigation/material-top-ta
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, Screen, StatusBadge } from '../components/kit';
-import { RefusedSaveBanners } from '../components/records/RefusedSaveBanners';
+import { UnsentSaveBanners } from '../components/records/UnsentSaveBanners';
 import { useAppSelector } from '../hooks';
 import { ContactsScreen } from '../platform/deferred';
 import { QueueScreen } from '../screens/QueueScreen';
@@ -31,7 +31,7 @@ export function Home(): ReactElement {
   return (
     <Screen>
       <HomeHeader />
-      <RefusedSaveBanners />
+      <UnsentSaveBanners />
       <Tabs.Navigator
         screenLayout={tabLayout}
         screenOptions={({ route }) => ({

@@ -15,6 +15,9 @@ export const lifecycle: Lifecycle = {
 
   onNetworkChange(listener) {
     const report = (): void => listener(navigator.onLine);
+    if (!navigator.onLine) {
+      report();
+    }
     addEventListener('online', report);
     addEventListener('offline', report);
     return () => {

@@ -101,7 +101,7 @@ export type Lifecycle = {
   /** Android would otherwise stop every timer while the app is in the background. */
   keepTimersRunning(): Unsubscribe;
   onForegroundChange(listener: (foreground: boolean) => void): Unsubscribe;
-  /** Fires on going on or off line, and on a switch between networks. */
+  /** Fires on going on or off line, on a switch between networks, and at the start if offline. */
   onNetworkChange(listener: (online: boolean) => void): Unsubscribe;
   /** Runs the task when the system wakes the app, at most every 15 minutes. */
   onBackgroundFetch(task: () => Promise<void>): Unsubscribe;
@@ -113,4 +113,9 @@ export type CrashReports = {
   record(error: unknown): void;
 };
 
-export type SystemBarsProps = { hidden: boolean; overDark: boolean };
+export type SystemBarsProps = {
+  hidden: boolean;
+  overDark: boolean;
+  /** The system brought them back, as a browser does on Escape. */
+  onShown?: () => void;
+};

@@ -4,6 +4,7 @@ import { codeOf, isTransient } from '../../client/refusals';
 import type { ChosenStatus } from '../../protocol/agents';
 import { postOfferAnswer, putStatus } from '../api/desk';
 import { errorText } from '../i18n';
+import { mediaRoom } from '../media';
 import { ringer } from '../platform/ringer';
 import { connectionLog } from '../utils/connectionLog';
 import type { AppThunk } from '.';
@@ -28,6 +29,13 @@ export const chooseStatus =
       if (!(await dispatch(requestCapture()))) {
         dispatch(toastShown(t('permissions.blocked', { ns: 'desk' })));
         return;
+      }
+      if (await mediaRoom.testMicrophone()) {
+        dispatch(toastShown(t('devices.noMicrophone', { ns: 'desk' })));
+        return;
+      }
+      if (mediaRoom.state.devices.camera.missing) {
+        dispatch(toastShown(t('devices.noCamera', { ns: 'desk' })));
       }
       if (getState().device.permissions.notifications === 'unasked') {
         void dispatch(requestNotifications());

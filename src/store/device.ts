@@ -9,6 +9,9 @@ import type { AppThunk } from '.';
 type Device = {
   id: string;
   foreground: boolean;
+  /** It has a network, whether or not the server answers there. */
+  networked: boolean;
+  microphoneMissing: boolean;
   permissions: PermissionStatuses;
   ringtone: Ringtone;
   /** Set when this app and the server's video stage cannot work together. */
@@ -18,6 +21,8 @@ type Device = {
 const initialState: Device = {
   id: '',
   foreground: true,
+  networked: true,
+  microphoneMissing: false,
   permissions: {
     camera: 'unasked',
     microphone: 'unasked',

@@ -55,11 +55,35 @@ export const desk = {
       missed_offers: 'You were set to Away after two missed calls in a row.',
       connection_lost:
         'You were set to Offline because your connection was lost.',
+      devices:
+        'You were set to Away because your camera or microphone was blocked or unplugged.',
       background:
         "You were set to Away because calls can't ring while the app is in the background.",
     },
     offline: "You're offline, so calls can't reach you. Reconnecting…",
+    serverDown:
+      "Can't reach the server, so calls can't reach you. This device still has a network. Reconnecting…",
+    unsent:
+      "Your notes for {{name}} are kept on this device, and will sync once you're back online.",
+    next: {
+      title: 'Status after this call',
+      button: '{{now}}, then {{next}}. Choose your status after this call',
+      away: 'then Away',
+    },
     finishWrapUp: 'Finish wrap-up',
+  },
+  devices: {
+    choose: {
+      microphone: 'Choose microphone and speaker',
+      camera: 'Choose camera',
+    },
+    microphone: 'Microphone',
+    speaker: 'Speaker',
+    camera: 'Camera',
+    default: 'System default',
+    noMicrophone:
+      'Your microphone is missing or in use. Connect one to go Available',
+    noCamera: "No camera was found, so callers won't see you",
   },
   skills: {
     label: 'Your skills',
@@ -70,8 +94,13 @@ export const desk = {
     title: 'Waiting calls',
     empty: 'No one is waiting',
     emptyHint: 'Calls for your skills appear here as they come in.',
-    priority: 'Priority {{priority}}',
+    priority: {
+      normal: 'Normal priority',
+      raised: 'High priority · {{priority}}',
+    },
     ringing: 'Ringing',
+    disconnected: 'Disconnected',
+    callerDisconnected: '{{name}} is reconnecting, and keeps their place',
     offline: 'No connection',
     offlineHint: 'Waiting calls will show again once you are back online.',
   },

@@ -6,10 +6,11 @@ import type { Quality } from '../../../protocol/media';
 import { useAppSelector } from '../../hooks';
 import { useLanguageName } from '../../hooks/useLanguageName';
 import { mediaRoom, useMediaState } from '../../media';
-import { selectOnline, selectStatus } from '../../store/selectors';
+import { selectOnline } from '../../store/selectors';
 import { type ColorName, space } from '../../theme';
 import { Clock } from '../Clock';
-import { Icon, StatusBadge, Text } from '../kit';
+import { Icon, Text } from '../kit';
+import { NextStatus } from './NextStatus';
 
 const qualityColors: Record<Quality, ColorName> = {
   unknown: 'onInkSecondary',
@@ -41,7 +42,6 @@ export function CallHeader({
   seat: Seat;
 }): ReactElement {
   const { t } = useTranslation('call');
-  const status = useAppSelector(selectStatus);
   const online = useAppSelector(selectOnline);
   const count = session.participants.length;
   const language = useLanguageName(
@@ -75,7 +75,7 @@ export function CallHeader({
           color="onInk"
           testID="call-time"
         />
-        <StatusBadge status={status} />
+        <NextStatus />
       </View>
     </View>
   );

@@ -11,21 +11,34 @@ import { Badge, EmptyState, ListRow, PagedList, Text } from '../kit';
 function WaitingRow({ request }: { request: CallRequest }): ReactElement {
   const { t } = useTranslation(['desk', 'call']);
   const { channel, priority } = request;
+  const facts = [
+    request.skillName,
+    t(`call:channel.${channel}`),
+    priority === 0 && t('queue.priority.normal'),
+  ];
   return (
     <ListRow
       icon={channel === 'web' ? 'globe-outline' : 'phone-portrait-outline'}
       title={request.customerName}
-      subtitle={`${request.skillName} · ${t(`call:channel.${channel}`)}`}
+      subtitle={facts.filter(Boolean).join(' · ')}
       trailing={
         <>
           {request.state === 'offered' && (
             <Badge tone="good" icon="call" label={t('queue.ringing')} />
           )}
-          <Badge
-            tone={priority > 0 ? 'warning' : 'neutral'}
-            icon={priority > 0 ? 'flag' : undefined}
-            label={t('queue.priority', { priority })}
-          />
+          {request.disconnected && (
+            <Badge
+              icon="cloud-offline-outline"
+              label={t('queue.disconnected')}
+            />
+          )}
+          {priority > 0 && (
+            <Badge
+              tone="warning"
+              icon="flag"
+              label={t('queue.priority.raised', { priority })}
+            />
+          )}
           <Clock
             since={request.queuedAt ?? request.createdAt}
             variant="rowTitle"

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { limits } from '../../../protocol/limits';
 import { Notes } from '../../../protocol/records';
 import { Field } from '../kit';
+import type { CaretProps } from './useKeptCaret';
 
 type Props = Pick<
   ComponentProps<typeof Field>,
   'onChangeText' | 'labelHidden' | 'style' | 'containerStyle'
-> & { value: string };
+> &
+  CaretProps & { value: string };
 
 /** A long paste is kept whole and flagged, where `maxLength` would cut it without a word. */
 export function NotesField({ value, ...props }: Props): ReactElement {

@@ -7,13 +7,16 @@ import { space } from '../../theme';
 import type { CallPanel, PanelProps } from '../call/CallPanel';
 import { Text } from '../kit';
 import { NotesField } from './NotesField';
+import { useLeftCaret } from './useKeptCaret';
 
 function NotesBody({ seat }: PanelProps): ReactElement {
   const { t } = useTranslation('records');
   const [{ notes }, change] = useDraft(seat.session.id, BLANK_DRAFT);
+  const caret = useLeftCaret(seat.session.id);
   return (
     <View style={styles.body}>
       <NotesField
+        {...caret}
         labelHidden
         value={notes}
         onChangeText={text => change({ notes: text })}

@@ -12,6 +12,7 @@ import { validateWith } from '../../utils/validate';
 import { Button, Picker } from '../kit';
 import { NotesField } from './NotesField';
 import { RefusedSave } from './RefusedSave';
+import { useTakenCaret } from './useKeptCaret';
 
 type Props = {
   sessionId: string;
@@ -37,6 +38,7 @@ export function RecordForm({
   const dispatch = useAppDispatch();
   const toast = useToast();
   const [stored, storeChange] = useDraft(sessionId, start);
+  const caret = useTakenCaret(sessionId);
   const refusal = useAppSelector(
     state => state.notes.outbox[sessionId]?.refusal,
   );
@@ -88,6 +90,7 @@ export function RecordForm({
         onChange={outcome => storeChange({ outcome })}
       />
       <NotesField
+        {...caret}
         value={draft.notes}
         onChangeText={notes => storeChange({ notes })}
         style={styles.notes}

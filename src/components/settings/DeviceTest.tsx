@@ -1,16 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useBackButton } from '../../hooks';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useBackButton, useLandscape } from '../../hooks';
 import { space } from '../../theme';
+import { DeviceChoices } from '../devices/DeviceChoices';
 import { Header, Screen, Text } from '../kit';
 import { CaptureBanner } from '../PermissionBanners';
 import { StageSlot } from '../StageSlot';
 
-/** It does not scroll, since the stage is drawn over the screen and would not be clipped. */
+/** The picture does not scroll, since the stage is drawn over the screen and would not be clipped. */
 export function DeviceTest({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('directory');
+  const landscape = useLandscape();
   useBackButton(true, onClose);
   // Coming back to Settings must not turn the camera on again unasked.
   useFocusEffect(useCallback(() => onClose, [onClose]));
@@ -23,7 +25,14 @@ export function DeviceTest({ onClose }: { onClose: () => void }): ReactElement {
         <Text variant="detail" color="secondary">
           {t('settings.testInstructions')}
         </Text>
-        <StageSlot style={styles.stage} />
+        <View style={[styles.panes, landscape && styles.sideBySide]}>
+          <StageSlot style={styles.stage} />
+          <View style={styles.choices}>
+            <ScrollView>
+              <DeviceChoices kinds={['microphone', 'speaker', 'camera']} />
+            </ScrollView>
+          </View>
+        </View>
       </View>
     </Screen>
   );
@@ -31,5 +40,8 @@ export function DeviceTest({ onClose }: { onClose: () => void }): ReactElement {
 
 const styles = StyleSheet.create({
   body: { flex: 1, gap: space.lg, padding: space.lg },
-  stage: { flex: 1, maxHeight: 600 },
+  panes: { flex: 1, gap: space.xl },
+  sideBySide: { flexDirection: 'row' },
+  stage: { flex: 3, maxHeight: 600 },
+  choices: { flex: 2 },
 });

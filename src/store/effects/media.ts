@@ -3,6 +3,7 @@ import { roomOf } from '../../../client/deskState';
 import { signallingOver } from '../../../client/signalling';
 import { mediaRoom } from '../../media';
 import { connectionLog } from '../../utils/connectionLog';
+import { deviceChanged } from '../device';
 import { selectOffer, selectSeat } from '../selectors';
 import type { Scope } from './Scope';
 
@@ -14,6 +15,15 @@ const selectRoom = createSelector(selectSeat, selectOffer, (seat, offer) =>
 export function driveMedia(scope: Scope): void {
   mediaRoom.signalThrough(signallingOver(scope.connection));
   scope.onClose(mediaRoom.on('log', line => connectionLog.add('video', line)));
+  scope.onClose(
+    mediaRoom.on('change', ({ devices: { microphone } }) => {
+      if (microphone.missing !== scope.state.device.microphoneMissing) {
+        scope.dispatch(
+          deviceChanged({ microphoneMissing: microphone.missing }),
+        );
+      }
+    }),
+  );
   scope.watch(selectRoom, room =>
     room ? mediaRoom.join(room) : mediaRoom.leave(),
   );

@@ -10,6 +10,11 @@ export function newsOf(event: StateEvent, before: AppState): string | null {
     switch (event.data.reason) {
       case 'caller_left':
         return t('caller_left', { ns: 'errors' });
+      case 'caller_disconnected':
+        return t('queue.callerDisconnected', {
+          ns: 'desk',
+          name: offer.customerName,
+        });
       case 'expired':
         return t('offer.missed', { ns: 'call', name: offer.customerName });
       case 'cancelled':

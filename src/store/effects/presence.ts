@@ -33,9 +33,11 @@ export function followDevice(scope: Scope): void {
   void dispatch(checkPermissions());
   scope.onClose(permissions.onChange(() => dispatch(checkPermissions())));
 
+  dispatch(deviceChanged({ networked: true }));
   scope.onClose(
     lifecycle.onNetworkChange(online => {
       connectionLog.add('device', online ? 'network changed' : 'network lost');
+      dispatch(deviceChanged({ networked: online }));
       if (online) {
         connection.networkJoined();
       } else {
@@ -89,7 +91,12 @@ export function followDevice(scope: Scope): void {
   scope.when(
     state =>
       selectStatus(state) === 'available' &&
-      (selectCaptureDenied(state) ?? state.device.outdated) !== null,
+      (selectCaptureDenied(state) !== null || state.device.microphoneMissing),
+    () => goAway('devices'),
+  );
+  scope.when(
+    state =>
+      selectStatus(state) === 'available' && state.device.outdated !== null,
     goAway,
   );
 

@@ -1,0 +1,5 @@
+import { ignoreStrayClicks } from '../../client/strayClicks.web';
+
+ignoreStrayClicks();
+
+export { Fragment as TapGuard } from 'react';
