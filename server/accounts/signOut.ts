@@ -1,7 +1,6 @@
 import { Refusal } from '../../protocol/errors';
 import { revokeSignIn } from '../base/auth/revoke';
 import type { AgentPrincipal } from '../base/principal';
-import { audience } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
 import { takeOffDuty } from '../presence/status';
 import { revokeTokens, revokeWorkstation } from './revoke';
@@ -66,10 +65,4 @@ export async function signOutEverywhere(
 ): Promise<void> {
   await revokeTokens(change.tx, agentId, keptSignInId);
   await clearRevokedWorkstation(change, agentId);
-}
-
-/** Signs a deactivated agent out, and first tells their devices why. */
-export async function shutOut(change: Change, agentId: string): Promise<void> {
-  change.afterCommit(hub => hub.dismiss(audience.user(agentId), 'deactivated'));
-  await signOutEverywhere(change, agentId);
 }

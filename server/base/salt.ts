@@ -14,7 +14,8 @@ function keptIn(file: string): string {
 
 /**
  * Hashes what is easily guessed, such as a network address. All of IPv4 can be tried in minutes, so
- * the salt stays out of the database and its backups. Losing it only restarts the counts by address.
+ * the salt stays out of the database and its backups. Losing it only restarts the counts by address,
+ * and hides the open invitations' links from their agents.
  */
 export class SecretSalt {
   private value: string;
@@ -27,6 +28,14 @@ export class SecretSalt {
 
   hash(text: string): string {
     return createHmac('sha256', this.value).update(text).digest('base64url');
+  }
+
+  /** A secret that follows from `id`, and so need not be stored. No `hash` of anything gives it. */
+  secretOf(id: string): string {
+    return createHmac('sha256', `secret ${this.value}`)
+      .update(id)
+      .digest('base64url')
+      .slice(0, 32);
   }
 
   /** Every node takes the salt of the first one to offer it. */

@@ -2,6 +2,7 @@ import type { Events, Stamp } from '../../protocol/events';
 import type { WithdrawalReason } from '../../protocol/offers';
 import type { Departure } from '../../protocol/sessions';
 import type { Db } from '../base/db/open';
+import type { SecretSalt } from '../base/salt';
 import type { Hub } from '../base/sockets/hub';
 import type { Config } from '../config';
 import type { SeatRow } from '../schema/tables/calls';
@@ -23,6 +24,7 @@ export class Change {
   readonly org: OrgRow;
   readonly now: number;
   readonly config: Config;
+  readonly salt: SecretSalt;
 
   /** Whose state is to be sent again. */
   readonly agents = new Set<string>();
@@ -40,11 +42,17 @@ export class Change {
 
   private readonly reranked = new Set<string>();
 
-  constructor(tx: Db, org: OrgRow, now: number, config: Config) {
+  constructor(
+    tx: Db,
+    org: OrgRow,
+    now: number,
+    { config, salt }: Pick<Change, 'config' | 'salt'>,
+  ) {
     this.tx = tx;
     this.org = org;
     this.now = now;
     this.config = config;
+    this.salt = salt;
   }
 
   get stamp(): Stamp {

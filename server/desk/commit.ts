@@ -37,17 +37,18 @@ const lockOrganisation = oneRow(
  * alone. Routing, history and the reading of everyone's new state follow them all, once.
  */
 export function commit(
-  { db, clock, config }: Parts,
+  parts: Parts,
   rules: Rules,
   orgId: string,
   jobs: Job[],
 ): Promise<Outcome> {
+  const { db, clock } = parts;
   const isShared = jobs.length > 1;
   return db.transaction().execute(async (tx: Db) => {
     const org = await lockOrganisation(tx, orgId, jobs.length + 1);
     let revision = org.revision - jobs.length - 1;
     const nextChange = (): Change =>
-      new Change(tx, { ...org, revision: ++revision }, clock.now(), config);
+      new Change(tx, { ...org, revision: ++revision }, clock.now(), parts);
 
     const done: Change[] = [];
     const answers: Effect[] = [];

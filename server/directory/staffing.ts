@@ -6,7 +6,7 @@ import {
   type SkillLevels,
 } from '../../protocol/roster';
 import { unlinkIdentity } from '../accounts/agentAccounts';
-import { shutOut, signOutEverywhere } from '../accounts/signOut';
+import { signOutEverywhere } from '../accounts/signOut';
 import { updateAgent } from '../agents/status';
 import { storePassword } from '../base/auth/passwords';
 import { nameKeyOf } from '../base/db/search';
@@ -130,7 +130,7 @@ export async function editAgent(
     await assignSkills(change, id, skills);
   }
   if (!active) {
-    await shutOut(change, id);
+    await signOutEverywhere(change, id);
   }
   change.reroute();
 }

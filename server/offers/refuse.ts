@@ -1,3 +1,4 @@
+import { periods } from '../../protocol/limits';
 import { countMiss } from '../agents/status';
 import { getAgent } from '../agents/views';
 import type { Change } from '../desk/change';
@@ -6,8 +7,9 @@ import type { OfferRow } from '../schema/tables/queue';
 import { getVisit } from '../visits/visits';
 import { closeOffer, closeOfferWhere } from './ring';
 import { assertStillRinging, getOwnOffer } from './stale';
+import type { OfferCard } from './views';
 
-/** Ends an offer that its agent did not take. Only a queue's offers count as misses. */
+/** Ends an offer that its agent did not take. Only a caller left waiting makes it a miss. */
 async function missOffer(
   change: Change,
   offer: OfferRow,
@@ -20,9 +22,13 @@ async function missOffer(
   if (!stay) {
     return;
   }
+  if ((JSON.parse(offer.card) as OfferCard).warm) {
+    // The customer still has an agent, and one refusal holds for the whole transfer.
+    return passOver(change, stay, agentId, periods.transfer);
+  }
   const agent = await getAgent(tx, agentId);
   if (reason === 'declined') {
-    await passOver(change, stay, agentId);
+    await passOver(change, stay, agentId, periods.declinedPause);
   } else if (!agent.socketId || !(await getVisit(tx, requestId)).socketId) {
     // With one of the two not there, there was no call to answer.
     return;

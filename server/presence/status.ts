@@ -68,11 +68,13 @@ export async function forceOffline(
   });
 }
 
-/** For a sign-out, a reset password or a deactivation. */
+/** For a sign-out, a reset password or a deactivation. Their devices are told which. */
 export async function takeOffDuty(
   change: Change,
   agentId: string,
 ): Promise<void> {
   await forceOffline(change, agentId, null);
-  change.afterCommit(hub => hub.dismiss(audience.user(agentId), 'signed_out'));
+  const { active } = await getAgent(change.tx, agentId);
+  const reason = active ? 'signed_out' : 'deactivated';
+  change.afterCommit(hub => hub.dismiss(audience.user(agentId), reason));
 }

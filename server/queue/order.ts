@@ -7,6 +7,9 @@ export const isQueued = sql<SqlBool>`stays.state in ('waiting', 'offered')`;
 /** The precedence of a call from an address that already has its share of the queue. */
 export const BEHIND_EVERYONE = -1;
 
+/** Above every precedence, those of calls that a supervisor moved to the front included. */
+export const AHEAD_OF_EVERYONE = 2 ** 31 - 1;
+
 /** True of a stay that comes after this place in the queue. */
 export function isBehind(
   precedence: number | Param<number>,

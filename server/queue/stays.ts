@@ -145,16 +145,17 @@ export async function endStay(
   change.reroute();
 }
 
-/** Someone else is rung first, and for a few seconds this agent is not rung at all. */
+/** Someone else is rung first, and for `pauseMs` this agent is not rung at all. */
 export async function passOver(
   change: Change,
   stay: StayRow,
   agentId: string,
+  pauseMs: number,
 ): Promise<void> {
   const passedBy = new Set(JSON.parse(stay.passedBy) as string[]).add(agentId);
   await updateRow(change.tx, 'stays', stay.id, {
     passedBy: JSON.stringify([...passedBy]),
-    passedUntil: change.now + periods.declinedPause,
+    passedUntil: change.now + pauseMs,
   });
 }
 

@@ -1,14 +1,40 @@
 import { sql } from 'kysely';
-import { limits } from '../../protocol/limits';
 import { isAmong } from '../base/db/lists';
 import type { Db } from '../base/db/open';
 import { allRows, type Param } from '../base/db/prepared';
-import { isBehind, isQueued } from '../queue/order';
+import { AHEAD_OF_EVERYONE, isBehind, isQueued } from '../queue/order';
 import { listBestAgents, listReadySkills } from './ranking';
 
 const PAGE = 32;
 
-/** The queue from a place onwards, among callers who are present. */
+/** The stays in the queue whose callers are present. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers it
+export function selectPresent(db: Db) {
+  return db
+    .selectFrom('stays')
+    .innerJoin('requests', 'requests.id', 'stays.requestId')
+    .innerJoin('visits', 'visits.id', 'stays.requestId')
+    .innerJoin('skills', 'skills.id', 'stays.skillId')
+    .select([
+      'stays.id',
+      'requestId',
+      'skills.id as skillId',
+      'skills.name as skillName',
+      'customerName',
+      'channel',
+      'language',
+      'socketId',
+      'cause',
+      'passedBy',
+      'passedUntil',
+      'precedence',
+      'arrival',
+    ])
+    .where(isQueued)
+    .where('dropped', '=', sql.lit(0));
+}
+
+/** The queue from a place onwards. */
 const listWaiting = allRows(
   (
     db,
@@ -17,30 +43,9 @@ const listWaiting = allRows(
     precedence: Param<number>,
     arrival: Param<number>,
   ) =>
-    db
-      .selectFrom('stays')
-      .innerJoin('requests', 'requests.id', 'stays.requestId')
-      .innerJoin('visits', 'visits.id', 'stays.requestId')
-      .innerJoin('skills', 'skills.id', 'stays.skillId')
-      .select([
-        'stays.id',
-        'requestId',
-        'skills.id as skillId',
-        'skills.name as skillName',
-        'customerName',
-        'channel',
-        'language',
-        'socketId',
-        'cause',
-        'passedBy',
-        'passedUntil',
-        'precedence',
-        'arrival',
-      ])
+    selectPresent(db)
       .where('stays.orgId', '=', orgId)
-      .where(isQueued)
       .where('state', '=', sql.lit('waiting'))
-      .where('dropped', '=', sql.lit(0))
       .where(isAmong(db, 'stays.skillId', skillIds))
       .where(isBehind(precedence, arrival))
       .orderBy('precedence', 'desc')
@@ -84,7 +89,7 @@ export async function* matchWaitingCalls(
   orgId: string,
 ): AsyncGenerator<Match[]> {
   let place: Pick<Waiting, 'precedence' | 'arrival'> | undefined = {
-    precedence: limits.priority + 1,
+    precedence: AHEAD_OF_EVERYONE,
     arrival: 0,
   };
   while (place) {

@@ -60,7 +60,10 @@ async function offerFor(
   };
 }
 
-async function ringMatches(change: Change, matches: Match[]): Promise<void> {
+export async function ringMatches(
+  change: Change,
+  matches: Match[],
+): Promise<void> {
   const offers: NewOffer[] = [];
   for (const match of matches) {
     offers.push(await offerFor(change, match));
