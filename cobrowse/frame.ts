@@ -1,14 +1,78 @@
-import type { Surface, SurfaceListener } from '../protocol/cobrowseBridge';
+import type {
+  MirrorClient,
+  PageClient,
+  Surface,
+  SurfaceListener,
+  ViewerSurface,
+} from '../protocol/cobrowseSurface';
 
-// No popups, downloads, dialogs or navigating of the page around it.
-const SANDBOX = 'allow-scripts allow-same-origin allow-forms';
+// No popups, and no navigating of the page around it.
+const SANDBOX =
+  'allow-scripts allow-same-origin allow-forms allow-modals allow-downloads';
 const DENIED = ['camera', 'microphone', 'display-capture', 'geolocation'];
 
-/** How long after a page has loaded its bridge may take to speak. */
-const BRIDGE_GRACE_MS = 3000;
+/** How long after a page has loaded its recorder may take to speak. */
+const RECORDER_GRACE_MS = 5000;
 
-/** Shows the co-browsed page in a frame that fills `container`. */
-export class FrameSurface implements Surface {
+function frameOf(
+  title: string,
+  sandbox: string,
+  src: string,
+): HTMLIFrameElement {
+  const frame = document.createElement('iframe');
+  frame.title = title;
+  frame.setAttribute('sandbox', sandbox);
+  frame.allow = DENIED.map(feature => `${feature} 'none'`).join('; ');
+  frame.referrerPolicy = 'no-referrer';
+  frame.style.cssText =
+    'display: block; width: 100%; height: 100%; border: 0; background: #fff; color-scheme: light';
+  frame.src = src;
+  return frame;
+}
+
+/** Shows the viewer in a frame that fills `container`, until the returned function is called. */
+export function showMirror(
+  container: HTMLElement,
+  title: string,
+  mirror: MirrorClient,
+  url: string,
+  labels: ViewerSurface['labels'],
+): () => void {
+  const frame = frameOf(title, 'allow-scripts', url);
+  const onMessage = ({ source, data }: MessageEvent): void => {
+    // Its origin is opaque, so it is known by its window.
+    if (source === frame.contentWindow) {
+      mirror.receive(data);
+    }
+  };
+  addEventListener('message', onMessage);
+  container.append(frame);
+  mirror.attach({
+    post: data => frame.contentWindow?.postMessage(data, '*'),
+    labels,
+  });
+  return () => {
+    mirror.attach(null);
+    removeEventListener('message', onMessage);
+    frame.remove();
+  };
+}
+
+/** Runs the live page in a frame that fills `container`, until the returned function is called. */
+export function showPage(
+  container: HTMLElement,
+  title: string,
+  page: PageClient,
+): () => void {
+  const surface = new FrameSurface(container, title, page);
+  page.attach(surface);
+  return () => {
+    page.detach(surface);
+    surface.close();
+  };
+}
+
+class FrameSurface implements Surface {
   private readonly container: HTMLElement;
   private readonly title: string;
   private readonly listener: SurfaceListener;
@@ -16,6 +80,7 @@ export class FrameSurface implements Surface {
   private frameOrigin = '';
   private site = '';
   private graceTimer = 0;
+  private notices: MessagePort | undefined;
 
   constructor(
     container: HTMLElement,
@@ -37,24 +102,18 @@ export class FrameSurface implements Surface {
     }
     this.site = new URL(url).origin;
     this.frameOrigin = frameOrigin;
-    const frame = document.createElement('iframe');
-    frame.title = this.title;
-    frame.setAttribute('sandbox', SANDBOX);
-    frame.allow = DENIED.map(feature => `${feature} 'none'`).join('; ');
-    frame.referrerPolicy = 'no-referrer';
-    frame.style.cssText =
-      'display: block; width: 100%; height: 100%; border: 0; background: #fff; color-scheme: light';
-    frame.src = frameOrigin + url.slice(this.site.length);
-    frame.addEventListener('load', () => this.awaitBridge());
+    const frame = frameOf(
+      this.title,
+      SANDBOX,
+      frameOrigin + url.slice(this.site.length),
+    );
+    frame.addEventListener('load', () => this.awaitRecorder());
     this.frame = frame;
     this.container.append(frame);
   }
 
-  post(message: Parameters<Surface['post']>[0]): void {
-    this.frame?.contentWindow?.postMessage(
-      JSON.stringify(message),
-      this.frameOrigin,
-    );
+  post(data: string): void {
+    this.frame?.contentWindow?.postMessage(data, this.frameOrigin);
   }
 
   close(): void {
@@ -64,21 +123,32 @@ export class FrameSurface implements Surface {
 
   private clear(): void {
     clearTimeout(this.graceTimer);
+    this.notices?.close();
     this.frame?.remove();
     this.frame = null;
   }
 
   /** A browser does not say why a frame is empty, so silence is the only sign. */
-  private awaitBridge(): void {
+  private awaitRecorder(): void {
     clearTimeout(this.graceTimer);
     this.graceTimer = window.setTimeout(
       () =>
         this.listener.failed(
           this.frameOrigin === this.site ? 'no_bridge' : 'unreachable',
         ),
-      BRIDGE_GRACE_MS,
+      RECORDER_GRACE_MS,
     );
-    this.post({ type: 'ping' });
+    // The recorder sends its notices through this channel, which only the expected site is given.
+    const { port1, port2 } = new MessageChannel();
+    const { site } = this;
+    this.notices?.close();
+    this.notices = port1;
+    port1.onmessage = ({ data }) => this.listener.receive(data, site);
+    this.frame?.contentWindow?.postMessage(
+      JSON.stringify({ type: 'ping' }),
+      this.frameOrigin,
+      [port2],
+    );
   }
 
   private readonly onMessage = ({
@@ -88,7 +158,11 @@ export class FrameSurface implements Surface {
   }: MessageEvent): void => {
     if (this.frame && source === this.frame.contentWindow) {
       clearTimeout(this.graceTimer);
-      this.listener.heard(
+      // A site that is framed directly may redirect to another.
+      if (this.frameOrigin === this.site && origin !== 'null') {
+        this.frameOrigin = this.site = origin;
+      }
+      this.listener.receive(
         data,
         origin === this.frameOrigin ? this.site : origin,
       );

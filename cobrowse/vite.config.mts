@@ -19,6 +19,5 @@ export default defineConfig({
   environments: {
     client: script('recorder'),
     viewer: script('viewer'),
-    bridge: script('bridge'),
   },
 });

@@ -1,4 +1,4 @@
-// Free of zod, because the bridge and the first script of the customer's page import it.
+// Free of zod, because the recorder and the first script of the customer's page import it.
 
 export const cobrowseLimits = {
   pathLength: 600,
@@ -6,8 +6,8 @@ export const cobrowseLimits = {
   scrollers: 8,
   history: 50,
   sites: 50,
-  width: { min: 240, max: 1600 },
-  height: { min: 160, max: 1600 },
+  width: { min: 240, max: 4096 },
+  height: { min: 160, max: 4096 },
 } as const;
 
 /** The path that stands for the page itself among the scrolled boxes. */
@@ -61,7 +61,17 @@ export function scrollYOf({ scrolls }: Place): number {
   return scrolls.find(([box]) => box === WHOLE_PAGE)?.[2] ?? 0;
 }
 
-/** The origin of a normalised https URL; null for anything else. */
+/** What is left of a place once its page is loaded again, and its nodes have other ids. */
+export function withoutAnchors({ scrolls }: Place): Place {
+  return {
+    pointer: null,
+    scrolls: scrolls
+      .filter(([box]) => box === WHOLE_PAGE)
+      .map(([box, left, top, extent]) => [box, left, top, extent, '', 0]),
+  };
+}
+
+/** The origin of a normalised web address; null for anything else. */
 export function siteOf(url: string): string | null {
-  return /^https:\/\/[^/?#@\\]+(?=[/?#]|$)/.exec(url)?.[0] ?? null;
+  return /^https?:\/\/[^/?#@\\]+(?=[/?#]|$)/.exec(url)?.[0] ?? null;
 }

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import type { Me } from './agents';
 import type { ChatCommands, ChatEvents } from './chat';
 import type { CobrowseCommands, CobrowseEvents } from './cobrowse';
+import type { RelayCommands, RelayEvents } from './cobrowseRelay';
 import type { ErrorBody } from './errors';
 import type { HoldCommands } from './hold';
 import type { Offer, WithdrawalReason } from './offers';
@@ -68,7 +69,8 @@ export type Events = StateEvents & {
 } & ChatEvents &
   ShareEvents &
   SpotlightEvents &
-  CobrowseEvents;
+  CobrowseEvents &
+  RelayEvents;
 
 /** What clients send, by name, with the data that acknowledges each. */
 export type Commands = {
@@ -81,7 +83,8 @@ export type Commands = {
   HoldCommands &
   ShareCommands &
   SpotlightCommands &
-  CobrowseCommands;
+  CobrowseCommands &
+  RelayCommands;
 
 export type CommandName = keyof Commands;
 export type Input<Name extends CommandName> = Commands[Name]['input'];

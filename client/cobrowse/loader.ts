@@ -1,5 +1,8 @@
 import type { Failure, Viewing, Visited } from '../../protocol/cobrowse';
-import type { PageMessage, Surface } from '../../protocol/cobrowseBridge';
+import type { Surface } from '../../protocol/cobrowseSurface';
+import type { RecorderMessage } from '../../protocol/mirror';
+
+export type PageMessage = Extract<RecorderMessage, { type: 'page' }>;
 
 /** A little over the gateway's own limit, so that its reason comes first. */
 const LOAD_TIMEOUT_MS = 30_000;
@@ -23,7 +26,7 @@ export class Loader {
 
   private readonly surface: Surface;
   private readonly onTimeout: () => void;
-  /** What the surface was last told to show, or moved to with the others following. */
+  /** What the surface was last told to show, or moved to by itself. */
   private aimed: Visited | null = null;
   /** A WebView's last page goes on talking until the next one replaces it. */
   private retired: string | undefined;
@@ -48,11 +51,11 @@ export class Loader {
       this.surface.load({ url: goal.url, frameOrigin });
     } else if (needsRoute && this.page && !this.loading) {
       this.aimed = goal;
-      this.surface.post({ type: 'route', url: goal.url });
+      this.surface.post(JSON.stringify({ type: 'route', url: goal.url }));
     }
   }
 
-  /** The leader's page has got here by itself. */
+  /** The page has got here by itself. */
   adopt(visited: Visited): void {
     this.aimed = visited;
   }
@@ -94,11 +97,10 @@ export class Loader {
     this.end(null, failure);
   }
 
-  viewing(url: string): Viewing {
-    if (this.failure || this.loading) {
-      return this.failure ?? 'loading';
-    }
-    return this.page?.url === url ? 'following' : 'elsewhere';
+  get viewing(): Viewing {
+    return (
+      this.failure ?? (this.page && !this.loading ? 'following' : 'loading')
+    );
   }
 
   /** How far the page has got, from 0 to 1; null when nothing is loading. */

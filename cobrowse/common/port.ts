@@ -33,15 +33,27 @@ export function webViewPort<Sent, Heard>(): Port<Sent, Heard> {
 }
 
 /** To the parent window, if that is at `origin`, which may be `*`. */
-export function framePort<Sent, Heard>(origin: string): Port<Sent, Heard> {
+export function framePort<Sent extends { type: string }, Heard>(
+  origin: string,
+): Port<Sent, Heard> {
   const { parent } = window;
+  // Chromium keeps a window's messages back while `confirm()` is open, and a channel's it does not.
+  let noticePort: MessagePort | undefined;
   return {
-    send: message => parent.postMessage(JSON.stringify(message), origin),
+    send(message) {
+      const data = JSON.stringify(message);
+      if (noticePort && message.type === 'notice') {
+        noticePort.postMessage(data);
+      } else {
+        parent.postMessage(data, origin);
+      }
+    },
     listen: handle =>
-      listenFor(
-        event =>
-          event.source === parent && ['*', event.origin].includes(origin),
-        handle,
-      ),
+      listenFor(event => {
+        const isOurs =
+          event.source === parent && ['*', event.origin].includes(origin);
+        noticePort = (isOurs && event.ports[0]) || noticePort;
+        return isOurs;
+      }, handle),
   };
 }

@@ -1,72 +1,65 @@
-import { arrowBack, arrowForward, lockClosed, refresh } from 'ionicons/icons';
+import { arrowBack, arrowForward, refresh } from 'ionicons/icons';
 import type { JSX } from 'preact';
-import { useState } from 'preact/hooks';
+import { addressBarOf } from '../../client/cobrowse/addressBar';
 import type { Cobrowsing } from '../../client/cobrowse/cobrowsing';
-import type { Shared } from '../../protocol/cobrowse';
 import { Icon } from '../ui/Icon';
 import { t } from './words';
 
-type Props = { cobrowsing: Cobrowsing; shared: Shared; leading: boolean };
+const stepIcons = { back: arrowBack, forward: arrowForward, reload: refresh };
 
 /** Always the site's own address, and never the gateway's. */
 export function AddressBar({
   cobrowsing,
-  shared,
-  leading,
-}: Props): JSX.Element {
-  const [typed, setTyped] = useState<{ text: string; over: string }>();
-  const url = leading && typed?.over === shared.url ? typed.text : shared.url;
-  const steps = [
-    { by: -1, label: t('back'), icon: arrowBack, can: shared.canGoBack },
-    {
-      by: 1,
-      label: t('forward'),
-      icon: arrowForward,
-      can: shared.canGoForward,
-    },
-    { by: 0, label: t('reload'), icon: refresh, can: true },
-  ] as const;
+}: {
+  cobrowsing: Cobrowsing;
+}): JSX.Element {
+  const { leading, sites } = cobrowsing.state;
+  const { text, steps } = addressBarOf(cobrowsing.state);
 
   async function submit(event: Event): Promise<void> {
     event.preventDefault();
     const field = (event.currentTarget as Element).querySelector('input');
-    if (leading && (await cobrowsing.command('cobrowse.open', { url }))) {
-      setTyped(undefined);
+    if (leading && (await cobrowsing.openDraft())) {
       field?.blur();
     }
   }
 
   return (
-    <form class="cobrowse-bar" onSubmit={submit}>
-      <label class="cobrowse-address">
-        <Icon src={lockClosed} />
-        <input
-          aria-label={t('address')}
-          value={url}
-          readOnly={!leading}
-          dir="ltr"
-          inputMode="url"
-          enterKeyHint="go"
-          autocapitalize="none"
-          autocomplete="off"
-          spellcheck={false}
-          onInput={({ currentTarget }) =>
-            setTyped({ text: currentTarget.value, over: shared.url })
-          }
-          onBlur={() => setTyped(undefined)}
-        />
-      </label>
-      {leading &&
-        steps.map(({ by, label, icon, can }) => (
+    <form class="cobrowse-bar cobrowse-top" onSubmit={submit}>
+      <input
+        class="cobrowse-address"
+        aria-label={t('address')}
+        value={text}
+        readOnly={!leading}
+        list={leading && sites.length > 0 ? 'cobrowse-sites' : undefined}
+        dir="ltr"
+        inputMode="url"
+        enterKeyHint="go"
+        autocapitalize="none"
+        autocomplete="off"
+        spellcheck={false}
+        onInput={({ currentTarget }) =>
+          cobrowsing.setDraft(currentTarget.value)
+        }
+        onBlur={() => cobrowsing.setDraft(null)}
+      />
+      <datalist id="cobrowse-sites">
+        {sites.map(site => (
+          <option key={site} value={site} />
+        ))}
+      </datalist>
+      {steps
+        .filter(({ enabled }) => leading || enabled)
+        .map(({ by, name, enabled }) => (
           <button
-            key={by}
+            key={name}
             type="button"
             class="icon-button"
-            aria-label={label}
-            disabled={!can}
+            aria-label={t(name)}
+            disabled={!enabled}
             onClick={() => cobrowsing.command('cobrowse.step', { by })}
           >
-            <Icon src={icon} />
+            <Icon src={stepIcons[name]} directional={by !== 0} />
           </button>
         ))}
     </form>

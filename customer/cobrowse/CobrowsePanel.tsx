@@ -1,19 +1,21 @@
-import { close, cloudOfflineOutline, eyeOffOutline } from 'ionicons/icons';
+import { close } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useEffect, useLayoutEffect, useRef } from 'preact/hooks';
 import { Cobrowsing } from '../../client/cobrowse/cobrowsing';
 import { wordingOf } from '../../client/cobrowse/wording';
 import { CallSpotlight } from '../../client/spotlight';
-import { viewportOwner } from '../../protocol/cobrowse';
+import { isPermitted, viewportOwner } from '../../protocol/cobrowse';
+import { ownTab } from '../ownTab';
 import type { PanelProps } from '../panels/contract';
 import { useCallStore } from '../panels/useCallStore';
 import { Icon } from '../ui/Icon';
 import { AddressBar } from './AddressBar';
+import { LeadBar } from './LeadBar';
+import { PageCover } from './PageCover';
 import { PageFrame } from './PageFrame';
+import { SharingSign } from './SharingSign';
 import { t, words } from './words';
 import './cobrowse.css';
-
-const coverIcons = { failed: cloudOfflineOutline, private: eyeOffOutline };
 
 export function CobrowsePanel({
   connection,
@@ -24,57 +26,67 @@ export function CobrowsePanel({
   setOffered,
   notify,
 }: PanelProps): JSX.Element | null {
-  const cobrowsing = useCallStore(() => new Cobrowsing(connection, seat));
-  const { shared, leading, progress } = cobrowsing.state;
+  const cobrowsing = useCallStore(
+    () => new Cobrowsing(connection, seat, ownTab),
+  );
   const { cue } = useCallStore(
     () => new CallSpotlight(connection, seat, 'page'),
   ).state;
+  const { sharedTab } = cobrowsing;
+  const { shared, progress } = cobrowsing.state;
+  const wording = wordingOf(words, cobrowsing.state, seat);
+  const { cover, notice, seenBy } = wording;
   const started = shared !== null;
-  const wasStarted = useRef(false);
+  // The customer's own tab is behind this panel, and a refusal leaves nothing to look at.
+  const isIdle = !started || !!sharedTab || cover?.kind === 'declined';
+  const everStarted = useRef(false);
 
-  useLayoutEffect(() => cobrowsing.page.setVisible(open), [cobrowsing, open]);
+  useLayoutEffect(() => cobrowsing.setVisible(open), [cobrowsing, open]);
   useEffect(() => {
-    if (cue !== null) {
+    if (isIdle) {
+      hide();
+    } else if (cue !== null) {
       show();
     }
-  }, [cue, show]);
+  }, [cue, isIdle, show, hide]);
   useEffect(() => {
     setOffered(started);
-    if (!started && wasStarted.current) {
-      hide();
-      notify(t('stopped'));
+    // A new start takes the last notice down, since it is no longer true.
+    if (everStarted.current) {
+      notify(started ? '' : t('stopped'));
     }
-    wasStarted.current = started;
-  }, [started, hide, setOffered, notify]);
+    everStarted.current ||= started;
+  }, [started, setOffered, notify]);
+  useEffect(() => {
+    if (seenBy) {
+      sharedTab?.sign(seenBy, () => cobrowsing.stop());
+    }
+  }, [cobrowsing, sharedTab, seenBy]);
+  const noticeForTab = sharedTab && notice?.text;
+  useEffect(() => {
+    if (noticeForTab) {
+      notify(noticeForTab);
+    }
+  }, [noticeForTab, notify]);
 
   if (!shared) {
     return null;
   }
-  const { participants } = seat.session;
-  const wording = wordingOf(words, cobrowsing.state, seat);
-  const { cover, notice, followers } = wording;
-  const agent = participants.find(({ kind }) => kind === 'agent');
-  const nextLeader = leading ? agent?.id : seat.id;
-  const follower =
-    followers.find(({ tone }) => tone !== 'good') ?? followers[0];
+  const answer = (agree: boolean): Promise<boolean> =>
+    cobrowsing.command('cobrowse.consent', { load: shared.load, agree });
 
   return (
     <>
-      <AddressBar cobrowsing={cobrowsing} shared={shared} leading={leading} />
+      <AddressBar cobrowsing={cobrowsing} />
       <PageFrame
         cobrowsing={cobrowsing}
         viewport={shared.viewport}
-        ownsViewport={viewportOwner(participants)?.id === seat.id}
+        ownsViewport={viewportOwner(seat.session.participants)?.id === seat.id}
         covered={!!cover}
       >
-        {cover && (
-          <div class="cobrowse-cover" role="alert">
-            <Icon src={coverIcons[cover.kind]} />
-            <strong>{cover.title}</strong>
-            <p>{cover.hint}</p>
-          </div>
-        )}
-        {progress !== null && (
+        {cover && <PageCover cover={cover} onAnswer={answer} />}
+        {sharedTab && !cover && <p class="cobrowse-cover">{t('sharingTab')}</p>}
+        {progress !== null && !cover && (
           <progress aria-label={t('loading')} value={progress} />
         )}
         {notice && (
@@ -90,29 +102,13 @@ export function CobrowsePanel({
           </div>
         )}
       </PageFrame>
-      <div class="cobrowse-bar cobrowse-lead">
-        <p>
-          <strong role="status">{wording.leader}</strong>
-          <small>{follower?.text ?? t('notSharedBriefly')}</small>
-        </p>
-        {nextLeader && (
-          <button
-            class="button"
-            onClick={() =>
-              cobrowsing.command('cobrowse.lead', { leaderId: nextLeader })
-            }
-          >
-            {t(leading ? 'giveControl' : 'takeControl')}
-          </button>
-        )}
-        <button
-          class="button danger"
-          aria-label={t('stopLabel')}
-          onClick={() => cobrowsing.command('cobrowse.stop', {})}
-        >
-          {t('stop')}
-        </button>
-      </div>
+      {isPermitted(shared) && (
+        <LeadBar cobrowsing={cobrowsing} seat={seat} wording={wording} />
+      )}
+      {/* Seen whichever panel is open, since the page is shared all the while. */}
+      {seenBy && !sharedTab && !open && (
+        <SharingSign text={seenBy} onStop={() => cobrowsing.stop()} />
+      )}
     </>
   );
 }

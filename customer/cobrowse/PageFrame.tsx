@@ -1,7 +1,9 @@
 import type { ComponentChildren, JSX } from 'preact';
 import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
-import { type Cobrowsing, scaleToFit } from '../../client/cobrowse/cobrowsing';
-import { FrameSurface } from '../../cobrowse/frame';
+import type { Cobrowsing } from '../../client/cobrowse/cobrowsing';
+import { contentOf, scaleToFit } from '../../client/cobrowse/view';
+import { mirrorLabels } from '../../client/cobrowse/wording';
+import { showMirror, showPage } from '../../cobrowse/frame';
 import type { Viewport } from '../../protocol/cobrowse';
 import { t } from './words';
 
@@ -37,15 +39,21 @@ export function PageFrame({
     return () => sizes.disconnect();
   }, []);
 
+  const content = contentOf(cobrowsing.state);
+  const viewerUrl = content?.kind === 'mirror' ? content.url : null;
   useLayoutEffect(() => {
-    const { page } = cobrowsing;
-    const surface = new FrameSurface(inner.current!, t('page'), page);
-    page.attach(surface);
-    return () => {
-      page.attach(null);
-      surface.close();
-    };
-  }, [cobrowsing]);
+    const { page, mirror } = cobrowsing;
+    if (viewerUrl) {
+      return showMirror(
+        inner.current!,
+        t('page'),
+        mirror,
+        viewerUrl,
+        mirrorLabels({ t }),
+      );
+    }
+    return content?.key ? showPage(inner.current!, t('page'), page) : undefined;
+  }, [cobrowsing, content?.key, viewerUrl]);
 
   useEffect(
     () => cobrowsing.offerRoom(ownsViewport ? room : null),

@@ -8,40 +8,73 @@
 }
 
 .cobrowse-address {
-  display: flex;
   flex: 1;
-  align-items: center;
-  gap: 6px;
   min-width: 0;
   height: 44px;
   padding-inline: 10px;
+  border: 0;
   border-radius: 8px;
   background: var(--divider);
-}
-
-.cobrowse-address > .icon {
-  color: var(--secondary);
-  font-size: 11px;
-}
-
-.cobrowse-address > input {
-  width: 100%;
-  height: 100%;
-  padding: 0;
-  border: 0;
-  outline: none;
-  background: none;
   font-size: 0.875rem;
   text-overflow: ellipsis;
 }
 
 /* Smaller text makes iOS zoom the page when the field takes the focus. */
-.cobrowse-address > input:focus {
+.cobrowse-address:focus {
   font-size: 1rem;
 }
 
-.cobrowse-address:focus-within {
-  outline: 2px solid var(--link);
+/* The page needs the height, so Close shares the address's row and the picture is a strip. */
+.panel:has(.cobrowse-top) {
+  position: relative;
+}
+
+.panel:has(.cobrowse-top) > header {
+  position: absolute;
+  inset-inline-end: 0;
+  height: 3.25rem;
+  padding: 0;
+  border: 0;
+}
+
+.panel:has(.cobrowse-top) > header > h2 {
+  display: none;
+}
+
+.panel:has(.cobrowse-top) .cobrowse-top {
+  padding-inline-end: 44px;
+}
+
+.call:has(.panel:not([hidden]) .cobrowse-top) {
+  --panel: 6fr;
+}
+
+@media (max-width: 599px) {
+  .live:has(.panel:not([hidden]) .cobrowse-top) > .masthead {
+    display: none;
+  }
+
+  /* The strip is too low for the self-view's usual place, or to crop the speaker. */
+  .call:has(.panel:not([hidden]) .cobrowse-top)
+    [data-several='false']
+    > .stage-tile[data-featured='false'] {
+    inset-block: 8px;
+    height: auto;
+  }
+
+  .call:has(.panel:not([hidden]) .cobrowse-top)
+    .stage-tile[data-featured='true']
+    video {
+    object-fit: contain;
+  }
+
+  .call:has(.panel:not([hidden]) .cobrowse-top) > .call-status p {
+    margin-block: 8px;
+  }
+
+  .call:has(.panel:not([hidden]) .cobrowse-top) > .controls {
+    padding-block: 4px;
+  }
 }
 
 .cobrowse-room {
@@ -87,9 +120,10 @@
   position: absolute;
   inset: 0;
   display: grid;
-  place-content: center;
+  place-content: safe center;
   justify-items: center;
   gap: 8px;
+  overflow: auto;
   padding: 24px;
   background: var(--surface);
   text-align: center;
@@ -105,12 +139,21 @@
   font-size: 0.875rem;
 }
 
+.cobrowse-answers {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  gap: 8px;
+  margin-top: 8px;
+}
+
+/* At the top, since the button that a notice speaks of is usually at the foot. */
 .cobrowse-notice {
   position: absolute;
-  inset: auto 0 0;
+  inset: 0 0 auto;
   display: flex;
   align-items: center;
-  border-top: 1px solid var(--hairline);
+  border-bottom: 1px solid var(--hairline);
   background: var(--raised);
   color: var(--label);
   font-size: 0.8125rem;
@@ -164,4 +207,30 @@
   min-height: 44px;
   padding: 0 10px;
   font-size: 0.875rem;
+}
+
+.cobrowse-lead.sharing {
+  background: var(--warn-tint);
+}
+
+/* Every name must be readable, so these wrap. */
+.cobrowse-lead.sharing > p {
+  max-height: 100%;
+  overflow: auto;
+  font-size: 0.8125rem;
+}
+
+.cobrowse-lead.sharing strong {
+  white-space: normal;
+}
+
+.call-status .cobrowse-sign {
+  justify-content: space-between;
+  padding-block: 4px;
+  background: var(--warn-tint);
+}
+
+.cobrowse-sign > .button {
+  flex: none;
+  min-height: 44px;
 }

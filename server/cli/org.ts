@@ -24,6 +24,8 @@ type Changes = Timers & {
   storageMegabytes?: number;
   cobrowseSite?: string[];
   cobrowseSites: boolean;
+  cobrowseMask?: string[];
+  cobrowseMasks: boolean;
   webhook?: string | false;
 };
 
@@ -45,6 +47,17 @@ function addSite(text: string, earlier: string[] = []): string[] {
     );
   }
   return [...new Set([...earlier, url.origin])];
+}
+
+/** The server has no CSS engine. A page masks everything for a selector that it cannot read. */
+function addMask(text: string, earlier: string[] = []): string[] {
+  const selector = text.trim();
+  if (!/^[^{}]{1,500}$/.test(selector) || earlier.length >= 100) {
+    throw new InvalidArgumentError(
+      'Give a CSS selector of up to 500 characters, such as ".account-number", and at most 100 of them.',
+    );
+  }
+  return [...new Set([...earlier, selector])];
 }
 
 function parseWebhook(text: string): string {
@@ -79,12 +92,14 @@ async function describe(db: Db, slug: string): Promise<void> {
   const org = await getOrg(db, slug);
   const { used, cap } = await readStorage(db, org.id);
   const sites = JSON.parse(org.cobrowseSites) as string[];
+  const masks = JSON.parse(org.cobrowseMasks) as string[];
   console.log(`${org.name} (${org.slug})
   Customers' page  /join/${org.slug}
   Offer            ${org.offerSeconds} s
   Wrap-up          ${org.wrapUpSeconds} s
   Storage          ${Math.ceil(used)} of ${cap} MB
   Co-browse sites  ${sites.join(', ') || 'none'}
+  Co-browse masks  ${masks.join(', ') || 'none'}
   Webhook          ${org.webhookUrl ?? 'none'}`);
 }
 
@@ -109,12 +124,15 @@ function setOrg(
     data,
     cobrowseSite,
     cobrowseSites,
+    cobrowseMask,
+    cobrowseMasks,
     webhook,
     storageMegabytes,
     ...fields
   }: DataOption & Changes,
 ): Promise<void> {
   const sites = cobrowseSites ? cobrowseSite : [];
+  const masks = cobrowseMasks ? cobrowseMask : [];
   const webhookSecret = webhook ? randomToken() : null;
   return withDatabase({ data }, async db => {
     const { id } = await getOrg(db, slug);
@@ -123,6 +141,7 @@ function setOrg(
       .set(eb => ({
         ...fields,
         ...(sites && { cobrowseSites: JSON.stringify(sites) }),
+        ...(masks && { cobrowseMasks: JSON.stringify(masks) }),
         ...(webhook !== undefined && {
           webhookUrl: webhook || null,
           webhookSecret,
@@ -181,6 +200,12 @@ export function orgCommands(program: Command): void {
       addSite,
     )
     .option('--no-cobrowse-sites', 'empty that list')
+    .option(
+      '--cobrowse-mask <selector>',
+      'what co-browse never shows to others; repeat it to give the whole list',
+      addMask,
+    )
+    .option('--no-cobrowse-masks', 'empty that list')
     .option(
       '--webhook <url>',
       'where links for phone numbers are sent; prints a new secret',

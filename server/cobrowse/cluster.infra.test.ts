@@ -2,9 +2,15 @@ import { expect, onTestFinished, test } from 'vitest';
 import { scratchDatabase } from '../testing/database';
 import { freePort } from '../testing/ports';
 import { TestServer } from '../testing/server';
-import { reportOf, scrolledTo, seatId, stateOf } from './testing/calls';
+import {
+  reportOf,
+  scrolledTo,
+  seatId,
+  snapshotOf,
+  stateOf,
+} from './testing/calls';
 
-test('leader and follower may be on different nodes', async () => {
+test('host and viewer may be on different nodes', async () => {
   const { url: databaseUrl, drop } = await scratchDatabase();
   const first = await TestServer.start({
     databaseUrl,
@@ -43,6 +49,40 @@ test('leader and follower may be on different nodes', async () => {
   await customer.ask('cobrowse.state', reportOf(customer, 900));
   await expect.poll(() => stateOf(agent).scrollY).toBe(900);
 
+  await customer.ask('cobrowse.behind');
+  await expect
+    .poll(() => agent.received('cobrowse.demand'))
+    .toEqual([{ type: 'snapshot' }]);
+  await agent.ask('cobrowse.chunk', snapshotOf('one'));
+  await expect
+    .poll(() => customer.received('cobrowse.chunk'))
+    .toEqual([snapshotOf('one')]);
+
+  // The viewer's node serves an asset that only the host's browser has.
+  const id = '0123456789abcdef';
+  const address =
+    second.url + new URL(stateOf(customer).assetBase).pathname + id;
+  await agent.ask('cobrowse.assets', {
+    type: 'assets',
+    assets: [{ id, url: null }],
+    traits: [],
+  });
+  const asset = fetch(address);
+  await expect
+    .poll(() => agent.received('cobrowse.demand').at(-1))
+    .toEqual({ type: 'fetch', id });
+  await agent.ask('cobrowse.assets', {
+    type: 'asset',
+    id,
+    mime: 'image/png',
+    gzip: false,
+    part: 0,
+    parts: 1,
+    data: btoa('portrait'),
+  });
+  expect(await (await asset).text()).toBe('portrait');
+
   await customer.ask('cobrowse.stop');
+  expect((await fetch(address)).status).toBe(404);
   await expect.poll(() => agent.received('cobrowse.stopped')).toHaveLength(1);
 });

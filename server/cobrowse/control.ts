@@ -4,23 +4,31 @@ import type { DeskSocket } from '../base/sockets/hub';
 import type { Context } from '../context';
 import type { Change } from '../desk/change';
 import type { SeatRow } from '../schema/tables/calls';
+import type { OrgRow } from '../schema/tables/desk';
 import { getOwnSeat, listSeated } from '../seats/queries';
 import { putInSpotlight, takeFromSpotlight } from '../spotlight/spotlight';
-import type { Mirror } from './mirror';
-import { nextTurn, successor, withNewSecret } from './rules';
+import { withPeoplePresent } from './hosting';
+import type { LivePages } from './live';
 import {
   admitSite,
   type Cobrowse,
   deleteCobrowse,
   findCobrowse,
-  listLeaderless,
+  listDeserted,
   relabelSites,
   saveCobrowse,
-  sharedView,
 } from './store';
+import { committedView } from './views';
 
-/** What a command comes to. Null stops co-browsing, and without `place` everyone stays put. */
-export type Outcome = { next: Cobrowse | null; place?: Place };
+/** What a command comes to. */
+export type Outcome = {
+  /** Null stops co-browsing. */
+  next: Cobrowse | null;
+  /** Without it everyone stays put, or goes back to where that address was left. */
+  place?: Place;
+  /** Brings the page in front of those who are looking at something else. */
+  forEveryone?: boolean;
+};
 
 export type Situation<Current> = {
   change: Change;
@@ -34,11 +42,11 @@ type Rule<Current> = (
 /** Runs co-browse commands under the organisation's lock, so that racing ones have an order. */
 export class Control {
   private readonly context: Context;
-  private readonly mirror: Mirror;
+  private readonly live: LivePages;
 
-  constructor(context: Context, mirror: Mirror) {
+  constructor(context: Context, live: LivePages) {
     this.context = context;
-    this.mirror = mirror;
+    this.live = live;
   }
 
   run(socket: DeskSocket, rule: Rule<Cobrowse | undefined>): Promise<void> {
@@ -47,16 +55,7 @@ export class Control {
       const seat = await getOwnSeat(change.tx, id);
       const current = await findCobrowse(change.tx, seat.sessionId);
       const outcome = await rule({ change, seat, current });
-      if (outcome.next !== current) {
-        await this.commit(change, seat.sessionId, outcome);
-        if (
-          seat.kind === 'agent' &&
-          outcome.next &&
-          outcome.next.turn !== current?.turn
-        ) {
-          await putInSpotlight(change, seat.sessionId, 'page');
-        }
-      }
+      await this.commit(change, seat.sessionId, current, outcome);
     });
   }
 
@@ -69,76 +68,69 @@ export class Control {
     });
   }
 
-  /** Brings the mirror up to the database, which it lags after a restart. */
-  async refresh(orgId: string, sessionId: string): Promise<void> {
+  /** Brings memory up to the database, which it lags after a restart. */
+  async refresh(org: OrgRow, sessionId: string): Promise<void> {
     const { db, config } = this.context;
-    const known = this.mirror.shared(sessionId);
+    const known = this.live.committed(sessionId);
     const cobrowse = await findCobrowse(db, sessionId);
     if (cobrowse) {
-      const org = await db
-        .selectFrom('organisations')
-        .selectAll()
-        .where('id', '=', orgId)
-        .executeTakeFirstOrThrow();
-      const shared = sharedView(config, org, cobrowse);
-      this.mirror.publish(sessionId, {
-        kind: 'commit',
-        rev: shared.rev,
-        shared,
-      });
+      const committed = committedView(config, org, cobrowse);
+      const { rev } = cobrowse;
+      this.live.publish(sessionId, { kind: 'commit', rev, committed });
     } else if (known) {
-      const rev = known.rev + 1;
-      this.mirror.publish(sessionId, { kind: 'commit', rev, shared: null });
+      const rev = known.shared.rev + 1;
+      this.live.publish(sessionId, { kind: 'commit', rev, committed: null });
     }
   }
 
-  /** Hands on the lead of those who have left, and erases what ended sessions leave behind. */
-  async replaceLeaders(onlyIn?: string): Promise<void> {
-    const { db, desk } = this.context;
-    for (const { orgId, sessionId } of await listLeaderless(db, onlyIn)) {
-      await desk.run(orgId, async change => {
-        const current = await findCobrowse(change.tx, sessionId);
-        const seated = await listSeated(change.tx, sessionId);
-        if (current && !seated.some(({ id }) => id === current.leaderId)) {
-          const leaderId = successor(seated)?.id;
-          await this.commit(change, sessionId, {
-            next: leaderId ? nextTurn(change, { ...current, leaderId }) : null,
-          });
-        }
-      });
-    }
-  }
-
-  /** Moves every opened site to a new host, so that someone who has left can read none of them. */
-  async changeHosts(orgId: string, sessionId: string): Promise<void> {
-    await this.context.desk.run(orgId, async change => {
+  /** Finds the page a host and a leader among those who are there, or stops it. */
+  fillRoles(orgId: string, sessionId: string): Promise<void> {
+    return this.context.desk.run(orgId, async change => {
       const current = await findCobrowse(change.tx, sessionId);
       if (current) {
-        const next = withNewSecret(change, current);
-        await relabelSites(change.tx, next);
-        await this.commit(change, sessionId, { next });
+        const seated = await listSeated(change.tx, sessionId);
+        const next = withPeoplePresent(change, current, seated);
+        await this.commit(change, sessionId, current, { next });
       }
     });
+  }
+
+  /** Replaces those who have left, and erases what ended sessions leave behind. */
+  async replaceDeparted(onlyIn?: string): Promise<void> {
+    const deserted = await listDeserted(this.context.db, onlyIn);
+    for (const { orgId, sessionId } of deserted) {
+      await this.fillRoles(orgId, sessionId);
+    }
   }
 
   private async commit(
     change: Change,
     sessionId: string,
-    { next, place }: Outcome,
+    current: Cobrowse | undefined,
+    { next, place, forEveryone }: Outcome,
   ): Promise<void> {
+    if (next === current) {
+      return;
+    }
     const { tx, org, config } = change;
     const rev = org.revision;
     const saved = next && { ...next, rev };
+    const committed = saved && committedView(config, org, saved);
     if (saved) {
       await saveCobrowse(tx, saved);
+      if (saved.secret !== current?.secret) {
+        await relabelSites(tx, saved);
+      }
       await admitSite(tx, saved);
     } else {
       await deleteCobrowse(tx, sessionId);
       await takeFromSpotlight(change, sessionId, 'page');
     }
-    const shared = saved && sharedView(config, org, saved);
     change.afterCommit(() =>
-      this.mirror.publish(sessionId, { kind: 'commit', rev, shared, place }),
+      this.live.publish(sessionId, { kind: 'commit', rev, committed, place }),
     );
+    if (forEveryone) {
+      await putInSpotlight(change, sessionId, 'page');
+    }
   }
 }

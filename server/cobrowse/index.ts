@@ -1,10 +1,15 @@
 import type { Api } from '../base/http/api';
 import type { CommandTable } from '../base/sockets/commands';
 import type { Context } from '../context';
-import { controlCommands, mirrorCommands } from './commands';
+import { AssetStore } from './assets/store';
+import { controlCommands } from './commands';
 import { Control } from './control';
 import { serveGateway } from './gateway/serve';
-import { Mirror } from './mirror';
+import { LivePages } from './live';
+import { liveCommands } from './liveCommands';
+import { Relay } from './relay';
+import { relayCommands } from './relayCommands';
+import { mirrorRoutes } from './routes';
 
 const SWEEP_MS = 60_000;
 
@@ -13,29 +18,29 @@ export async function serveCobrowse(
   commands: CommandTable,
   context: Context,
 ): Promise<void> {
-  const { desk, clock, config, log } = context;
-  const mirror = new Mirror(context);
-  const control = new Control(context, mirror);
+  const { desk, clock, hub, log } = context;
+  const live = new LivePages(context);
+  const control = new Control(context, live);
+  const relay = new Relay(hub, live);
+  const assets = new AssetStore(context, live, relay);
   controlCommands(commands, control);
-  mirrorCommands(commands, control, mirror);
+  liveCommands(commands, context, control, live);
+  relayCommands(commands, live, relay, assets);
   serveGateway(api, context);
+  await api.register(async (pages: Api) =>
+    mirrorRoutes(pages, context, { control, live, assets }),
+  );
 
-  const replaceLeaders = (sessionId?: string): Promise<void> =>
-    control.replaceLeaders(sessionId).catch((error: unknown) => {
-      log.error({ err: error }, 'a co-browse leader was not replaced');
+  const replaceDeparted = (sessionId?: string): Promise<void> =>
+    control.replaceDeparted(sessionId).catch((error: unknown) => {
+      log.error({ err: error }, 'a co-browse host or leader was not replaced');
     });
-  desk.on('departure', ({ orgId, sessionId, kind }) => {
-    if (desk.closing) {
-      return;
-    }
-    void replaceLeaders(sessionId);
-    // Anyone can read a public site without the gateway, and any agent can open a private one.
-    if (kind !== 'agent' && config.cobrowse.intranet.length > 0) {
-      control.changeHosts(orgId, sessionId).catch((error: unknown) => {
-        log.error({ err: error }, 'co-browse hosts were not changed');
-      });
+  desk.on('departure', ({ sessionId }) => {
+    if (!desk.closing) {
+      void replaceDeparted(sessionId);
     }
   });
   // The sweep covers a node that died between a departure and its hand-over.
-  api.addHook('preClose', clock.repeat(SWEEP_MS, replaceLeaders));
+  api.addHook('preClose', clock.repeat(SWEEP_MS, replaceDeparted));
+  api.addHook('preClose', async () => assets.close());
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { scratchFolder, startServer } from '../testing/setup';
-import { MOST_IN_FLIGHT } from './outlet';
+import { MOST_IN_FLIGHT } from './placeOutlet';
 import {
   browsingCall,
   does,
@@ -41,7 +41,6 @@ test('what a follower sends is dropped', async () => {
   for (const [command, input] of [
     ['move', [turn, scrolledTo(50)]],
     ['state', reportOf(customer, 50)],
-    ['pause', { turn }],
     ['step', { by: 0 }],
     ['open', { url: `${HELP}/more` }],
   ] as const) {
@@ -68,7 +67,11 @@ test('when everyone takes control together, all agree on one leader', async () =
   const replies = await Promise.all(
     people.map(person => person.ask('cobrowse.state', reportOf(person, 5))),
   );
-  expect(replies.filter(({ ok }) => ok)).toHaveLength(1);
+  expect(replies.map(({ ok }) => ok)).toEqual(
+    people.map(
+      person => person === agent || seatId(person) === stateOf(agent).leaderId,
+    ),
+  );
 });
 
 test('taking control in mid-navigation: the last write wins, whichever it is', async () => {
@@ -241,7 +244,7 @@ test('a restart keeps the leader, the address and the gateway host, and the call
   const dataDir = scratchFolder();
   const server = await startServer({ dataDir });
   const { agent, customer, session } = await browsingCall(server);
-  const { leaderId, url, turn, frameOrigin } = stateOf(customer);
+  const { leaderId, url, turn, hosting } = stateOf(agent);
   await server.restart();
   for (const client of [agent, customer]) {
     await client.connect();
@@ -253,9 +256,9 @@ test('a restart keeps the leader, the address and the gateway host, and the call
     leaderId,
     url,
     turn,
-    frameOrigin,
     scrollY: 64,
   });
+  expect(stateOf(agent).hosting).toEqual(hosting);
 
   await server.act(agent, 'POST', `/sessions/${session.id}/leave`);
   for (const table of ['cobrowses', 'cobrowseOrigins'] as const) {

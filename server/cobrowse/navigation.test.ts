@@ -109,13 +109,16 @@ test('a customer moves within opened and listed sites, and needs an agent for an
   await does(server, customer, 'open', { url: `${listed}/book` });
   expect(stateOf(agent)).toMatchObject({
     url: `${listed}/book`,
-    frameOrigin: listed,
+    home: 'frame',
   });
   await does(server, customer, 'open', { url: `${HELP}/returns` });
 
   // Neither a report nor a lookalike gets round the question.
   expect(
     await customer.ask('cobrowse.state', reportOf(customer, 0, { url: BANK })),
+  ).toMatchObject({ code: 'cobrowse_not_host' });
+  expect(
+    await agent.ask('cobrowse.state', reportOf(agent, 0, { url: BANK })),
   ).toMatchObject({ code: 'forbidden' });
   for (const url of [
     'https://shop.example:8443/',
@@ -150,7 +153,7 @@ test('a customer moves within opened and listed sites, and needs an agent for an
   });
 });
 
-test('nothing moves while the leader is on a private page', async () => {
+test('nothing moves while the host is on a private page', async () => {
   const server = await startServer();
   const { agent, customer } = await browsingCall(server);
   const { turn } = stateOf(agent);
@@ -164,8 +167,8 @@ test('nothing moves while the leader is on a private page', async () => {
 
 test('without a gateway domain, browsers are told that there is nowhere to load the site from', async () => {
   const server = await startServer({ cobrowse: { gatewayUrl: null } });
-  const { customer } = await browsingCall(server);
-  expect(stateOf(customer)).toMatchObject({ url: HELP, frameOrigin: null });
+  const { agent } = await browsingCall(server);
+  expect(stateOf(agent).hosting.frameOrigin).toBeNull();
 });
 
 test('sites and places are bounded, and Stop starts afresh', async () => {

@@ -3,12 +3,12 @@ import { cobrowseLimits } from '../../protocol/cobrowsePlace';
 import { randomToken } from '../base/secrets';
 import type { Change } from '../desk/change';
 import type { SeatRow } from '../schema/tables/calls';
-import { type Cobrowse, isListed, showing } from './store';
+import { type Cobrowse, showing } from './store';
 
 /** A phone's, until the customer's page says what it has. */
 const FIRST_VIEWPORT = { width: 390, height: 520 };
 
-/** A name for a load that everyone must make afresh. */
+/** A name for a load that the host must make afresh. */
 const newDocument = (): string => randomToken().slice(0, 8);
 
 export function begin({ org }: Change, seat: SeatRow): Cobrowse {
@@ -18,6 +18,11 @@ export function begin({ org }: Change, seat: SeatRow): Cobrowse {
     orgId: org.id,
     secret: randomToken(),
     leaderId: seat.id,
+    hostId: seat.id,
+    home: 'agent',
+    consent: null,
+    load: org.revision,
+    reopened: 0,
     rev: org.revision,
     turn: org.revision,
     history: [],
@@ -27,9 +32,20 @@ export function begin({ org }: Change, seat: SeatRow): Cobrowse {
   };
 }
 
-/** Ends whatever the leader's page was in the middle of: its later reports are dropped. */
+/** Ends whatever the leader was in the middle of: their later reports are dropped. */
 export function nextTurn({ org }: Change, cobrowse: Cobrowse): Cobrowse {
-  return { ...cobrowse, turn: org.revision, paused: 0, request: null };
+  return { ...cobrowse, turn: org.revision, request: null };
+}
+
+/** Makes the host show the entry of the history that is now current. */
+function moved(change: Change, cobrowse: Cobrowse): Cobrowse {
+  const { revision } = change.org;
+  return nextTurn(change, {
+    ...cobrowse,
+    load: revision,
+    paused: 0,
+    reopened: 0,
+  });
 }
 
 /** History as a browser keeps it. The address that is showing is never entered twice. */
@@ -39,6 +55,10 @@ export function visit(
   replace: boolean,
 ): Cobrowse {
   const { history, position } = cobrowse;
+  // Where a customer has been is not kept, and nobody else steps back through it.
+  if (cobrowse.home !== 'agent') {
+    return { ...cobrowse, history: [visited], position: 0 };
+  }
   if (position >= 0 && (replace || showing(cobrowse).url === visited.url)) {
     return { ...cobrowse, history: history.with(position, visited) };
   }
@@ -55,7 +75,7 @@ export function load(
   replace: boolean,
 ): Cobrowse {
   const visited = { url, document: newDocument() };
-  return nextTurn(change, visit(cobrowse, visited, replace));
+  return moved(change, visit(cobrowse, visited, replace));
 }
 
 /** Back, reload or forward. At either end of the history nothing moves. */
@@ -65,19 +85,15 @@ export function step(change: Change, cobrowse: Cobrowse, by: number): Cobrowse {
   }
   const position = cobrowse.position + by;
   return cobrowse.history[position]
-    ? nextTurn(change, { ...cobrowse, position })
+    ? moved(change, { ...cobrowse, position })
     : cobrowse;
 }
 
-/** A relayed page is loaded again at its new host. A listed site is framed directly, and stays. */
-export function withNewSecret(change: Change, cobrowse: Cobrowse): Cobrowse {
-  const next = { ...cobrowse, secret: randomToken() };
-  const { origin } = new URL(showing(cobrowse).url);
-  return isListed(change.org, origin) ? next : step(change, next, 0);
+export function reopen(change: Change, cobrowse: Cobrowse): Cobrowse {
+  return { ...step(change, cobrowse, 0), reopened: 1 };
 }
 
-/** An agent; or the customer, while they wait alone for the next one. */
-export function successor(seated: SeatRow[]): SeatRow | undefined {
+export function agentAmong(seated: SeatRow[]): SeatRow | undefined {
   const agents = seated.filter(({ kind }) => kind === 'agent');
-  return agents.find(agent => !agent.releaseAt) ?? agents[0] ?? seated[0];
+  return agents.find(agent => !agent.releaseAt) ?? agents[0];
 }

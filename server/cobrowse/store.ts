@@ -1,11 +1,10 @@
-import type { Shared, SiteRequest, Visited } from '../../protocol/cobrowse';
+import type { SiteRequest, Visited } from '../../protocol/cobrowse';
 import { cobrowseLimits } from '../../protocol/cobrowsePlace';
 import { Refusal } from '../../protocol/errors';
 import type { Db } from '../base/db/open';
-import type { Config } from '../config';
 import type { CobrowseRow } from '../schema/tables/cobrowse';
 import type { OrgRow } from '../schema/tables/desk';
-import { gatewayOrigin, labelFor } from './hosts';
+import { labelFor } from './hosts';
 
 /** A row with its JSON read. */
 export type Cobrowse = Omit<CobrowseRow, 'history' | 'request'> & {
@@ -13,12 +12,25 @@ export type Cobrowse = Omit<CobrowseRow, 'history' | 'request'> & {
   request: SiteRequest | null;
 };
 
-export function isListed(org: OrgRow, origin: string): boolean {
-  return (JSON.parse(org.cobrowseSites) as string[]).includes(origin);
-}
+export const listedSites = (org: OrgRow): string[] =>
+  JSON.parse(org.cobrowseSites);
+
+export const isListed = (org: OrgRow, origin: string): boolean =>
+  listedSites(org).includes(origin);
 
 export const showing = ({ history, position }: Cobrowse): Visited =>
   history[position]!;
+
+export const siteShowing = (cobrowse: Cobrowse): string =>
+  new URL(showing(cobrowse).url).origin;
+
+export function getOrganisation(db: Db, id: string): Promise<OrgRow> {
+  return db
+    .selectFrom('organisations')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+}
 
 export async function findCobrowse(
   db: Db,
@@ -67,7 +79,7 @@ export async function listOpened(db: Db, sessionId: string): Promise<string[]> {
 /** Notes the site that is showing as opened, which is what lets the gateway serve it. */
 export async function admitSite(db: Db, cobrowse: Cobrowse): Promise<void> {
   const { sessionId, secret } = cobrowse;
-  const { origin } = new URL(showing(cobrowse).url);
+  const origin = siteShowing(cobrowse);
   const opened = await listOpened(db, sessionId);
   if (opened.includes(origin)) {
     return;
@@ -95,22 +107,31 @@ export async function relabelSites(
   }
 }
 
-/** The site behind a gateway host, while its session lasts. */
+/** The site behind a gateway host, while the agent who was told that host is in the call. */
 export function findLiveSite(
   db: Db,
   label: string,
 ): Promise<{ sessionId: string; origin: string } | undefined> {
   return db
     .selectFrom('cobrowseOrigins')
-    .innerJoin('sessions', 'sessions.id', 'cobrowseOrigins.sessionId')
-    .select(['sessionId', 'origin'])
+    .innerJoin('cobrowses', 'cobrowses.sessionId', 'cobrowseOrigins.sessionId')
+    .select(['cobrowses.sessionId', 'origin'])
     .where('label', '=', label)
-    .where('sessions.endedAt', 'is', null)
+    .where('home', '=', 'agent')
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('seats')
+          .select('seats.id')
+          .whereRef('seats.sessionId', '=', 'cobrowses.sessionId')
+          .whereRef('seats.id', '=', 'cobrowses.hostId')
+          .where('leftAt', 'is', null),
+      ),
+    )
     .executeTakeFirst();
 }
 
-/** Those whose leader has no seat any more, in one session or in all. */
-export function listLeaderless(
+/** Those whose leader or host has no seat any more, in one session or in all. */
+export function listDeserted(
   db: Db,
   sessionId?: string,
 ): Promise<{ sessionId: string; orgId: string }[]> {
@@ -119,43 +140,23 @@ export function listLeaderless(
       .selectFrom('cobrowses')
       .select(['sessionId', 'orgId'])
       // A join here would let SQLite start from every seat there has ever been.
-      .where(
-        ({ selectFrom }) =>
-          selectFrom('seats')
-            .select('leftAt')
-            .whereRef('seats.sessionId', '=', 'cobrowses.sessionId')
-            .whereRef('seats.id', '=', 'cobrowses.leaderId'),
-        'is not',
-        null,
+      .where(({ eb, or, selectFrom }) =>
+        or(
+          (['cobrowses.leaderId', 'cobrowses.hostId'] as const).map(role =>
+            eb(
+              selectFrom('seats')
+                .select('leftAt')
+                .whereRef('seats.sessionId', '=', 'cobrowses.sessionId')
+                .whereRef('seats.id', '=', role),
+              'is not',
+              null,
+            ),
+          ),
+        ),
       )
       .$if(sessionId !== undefined, query =>
         query.where('cobrowses.sessionId', '=', sessionId!),
       )
       .execute()
   );
-}
-
-export function sharedView(
-  config: Config,
-  org: OrgRow,
-  cobrowse: Cobrowse,
-): Shared {
-  const { sessionId, rev, turn, leaderId, request } = cobrowse;
-  const { history, position, width, height, secret } = cobrowse;
-  const { origin } = new URL(showing(cobrowse).url);
-  return {
-    sessionId,
-    rev,
-    turn,
-    leaderId,
-    request,
-    ...showing(cobrowse),
-    frameOrigin: isListed(org, origin)
-      ? origin
-      : gatewayOrigin(config, labelFor(secret, origin)),
-    viewport: { width, height },
-    paused: cobrowse.paused === 1,
-    canGoBack: position > 0,
-    canGoForward: position < history.length - 1,
-  };
 }

@@ -15,6 +15,7 @@ const DENIALS = [
   'not_in_session',
   'priority_forbidden',
   'cobrowse_not_leader',
+  'cobrowse_not_host',
   'cobrowse_agents_only',
 ];
 

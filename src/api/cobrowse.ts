@@ -1,9 +1,9 @@
-import { BRIDGE_PATH } from '../../protocol/cobrowseBridge';
+import { RECORDER_PATH } from '../../protocol/mirrorPages';
 import { http } from './client';
 
-/** GET /cobrowse/bridge.js. From the server, so that tablets and browsers run one version. */
-export async function fetchBridge(): Promise<string> {
-  const { data } = await http.get<string>(BRIDGE_PATH, {
+/** GET /cobrowse/recorder.js. From the server, so that tablets and browsers run one version. */
+export async function fetchRecorder(): Promise<string> {
+  const { data } = await http.get<string>(RECORDER_PATH, {
     responseType: 'text',
   });
   return data;

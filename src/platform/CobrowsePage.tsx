@@ -2,12 +2,12 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { WebView } from 'react-native-webview';
 
 import type { Failure } from '../../protocol/cobrowse';
+import { siteOf } from '../../protocol/cobrowsePlace';
 import {
   COBROWSE_USER_AGENT,
-  type HostMessage,
-  injectedBridge,
-} from '../../protocol/cobrowseBridge';
-import { siteOf } from '../../protocol/cobrowsePlace';
+  type Surface,
+} from '../../protocol/cobrowseSurface';
+import { recorderWith } from '../../protocol/mirrorPages';
 import type { CobrowsePageProps } from './CobrowsePage.types';
 
 /** Android's `WebViewClient` codes, then iOS's `NSURLError` ones. */
@@ -22,42 +22,42 @@ const EMBEDDED = /^(about|blob|data):/;
 
 type Mount = { url: string; script: string; key: number };
 
-/** The real page in a WebView, which stays on the one site that the server has opened. */
+/** The live page in a WebView, which stays on the one site that the server has opened. */
 export function CobrowsePage({
   page,
   title,
-  fetchBridge,
+  fetchRecorder,
 }: CobrowsePageProps): ReactElement | null {
   const view = useRef<WebView>(null);
   const [mount, setMount] = useState<Mount | null>(null);
-  /** Unless a bridge is `speaking`, only a new WebView can load. `left` is the address before. */
+  /** Unless a recorder is `speaking`, only a new WebView can load. `left` is the address before. */
   const now = useRef({ url: '', speaking: false, left: '' }).current;
 
   useEffect(() => {
-    const post = (message: HostMessage): void =>
-      view.current?.postMessage(JSON.stringify(message));
-    page.attach({
+    const post = (data: string): void => view.current?.postMessage(data);
+    async function load(url: string): Promise<void> {
+      if (!(await page.mayLoad())) {
+        return;
+      }
+      const { speaking } = now;
+      Object.assign(now, { url, speaking: false, left: now.url });
+      if (speaking) {
+        post(JSON.stringify({ type: 'load', url }));
+        return;
+      }
+      const script = recorderWith(
+        { setting: 'webview' },
+        await fetchRecorder(),
+      );
+      setMount(last => ({ url: now.url, script, key: (last?.key ?? 0) + 1 }));
+    }
+    const surface: Surface = {
       post,
-      load({ url }) {
-        const { speaking } = now;
-        Object.assign(now, { url, speaking: false, left: now.url });
-        if (speaking) {
-          post({ type: 'load', url });
-          return;
-        }
-        fetchBridge().then(
-          source =>
-            setMount(last => ({
-              url: now.url,
-              script: injectedBridge(source),
-              key: (last?.key ?? 0) + 1,
-            })),
-          () => page.failed('unreachable'),
-        );
-      },
-    });
-    return () => page.attach(null);
-  }, [page, fetchBridge, now]);
+      load: ({ url }) => load(url).catch(() => page.failed('unreachable')),
+    };
+    page.attach(surface);
+    return () => page.detach(surface);
+  }, [page, fetchRecorder, now]);
 
   const isOpened = (url: string): boolean => siteOf(url) === siteOf(now.url);
 
@@ -77,7 +77,7 @@ export function CobrowsePage({
       page.diverted(url);
       return false;
     }
-    return siteOf(url) !== null;
+    return url.startsWith('https:');
   }
 
   return (
@@ -87,14 +87,14 @@ export function CobrowsePage({
         ref={view}
         source={{ uri: mount.url }}
         accessibilityLabel={title}
-        // Android may run the first too late, or not at all. The bridge starts once.
+        // Android may run the first too late, or not at all. The recorder starts once.
         injectedJavaScriptBeforeContentLoaded={mount.script}
         injectedJavaScript={mount.script}
         onMessage={({ nativeEvent: { data, url } }) => {
           // Frames within the page can post too.
           if (isOpened(url)) {
             now.speaking = true;
-            page.heard(data, siteOf(url));
+            page.receive(data, siteOf(url));
           }
         }}
         // What fails the whitelist opens in the system browser, so the next prop does the refusing.

@@ -1,8 +1,20 @@
-import type { SharedPage } from '../../client/cobrowse/sharedPage';
+import type { HostedPage } from '../../client/cobrowse/hostedPage';
+import type {
+  MirrorClient,
+  ViewerSurface,
+} from '../../protocol/cobrowseSurface';
 
 export type CobrowsePageProps = {
-  page: SharedPage;
+  page: HostedPage;
   title: string;
-  /** Fetches the bridge, for a platform that must inject it. */
-  fetchBridge: () => Promise<string>;
+  /** Fetches the recorder, for a platform that must inject it. */
+  fetchRecorder: () => Promise<string>;
+};
+
+export type CobrowseMirrorProps = {
+  mirror: MirrorClient;
+  title: string;
+  /** The viewer's page. */
+  url: string;
+  labels: ViewerSurface['labels'];
 };

@@ -7,8 +7,9 @@ import { callAsCustomer, untilInCall } from '../customer';
 import { Panel } from './screens';
 
 /** A server whose gateway may reach the test's own sites. */
-export function startCobrowseServer() {
+export function startCobrowseServer(dataDir: string | null = null) {
   return TestServer.start({
+    dataDir,
     clock: skippingClock(),
     cobrowse: loopbackIntranet(),
   });

@@ -1,5 +1,5 @@
-import type { Frame, Locator, Page } from 'playwright-core';
 import { setTimeout as pause } from 'node:timers/promises';
+import type { Frame, Locator, Page } from 'playwright-core';
 
 /** Test sites have a certificate of their own, which browsers meet when they load them directly. */
 export const TRUST_TEST_SITES = ['--ignore-certificate-errors'];
@@ -15,7 +15,7 @@ async function until(check: () => Promise<unknown>, what: string) {
   }
 }
 
-/** One person's copy of the co-browsed page. */
+/** The co-browsed page on one person's screen: the live one, or a mirror. */
 export abstract class PageCopy {
   /** The present document. A frame is replaced at each load, so never keep one. */
   abstract frame(): Frame | undefined;
@@ -37,6 +37,7 @@ export abstract class PageCopy {
         this.read(
           wanted =>
             document.readyState === 'complete' &&
+            document.querySelector('h1')?.checkVisibility() &&
             document.querySelector('h1')?.textContent === wanted,
           heading,
         ),
@@ -144,6 +145,36 @@ export abstract class PageCopy {
     await frame.page().touchscreen.tap(...(await this.onScreen(x, y)));
   }
 
+  /** Taps the middle of an element. */
+  async tapOn(selector: string) {
+    const frame = await this.drawn();
+    const { x, y } = await frame.evaluate(wanted => {
+      const element = document.querySelector(wanted)!;
+      element.scrollIntoView({ block: 'nearest', behavior: 'instant' });
+      const box = element.getBoundingClientRect();
+      return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+    }, selector);
+    await this.drawn();
+    await frame.page().touchscreen.tap(...(await this.onScreen(x, y)));
+  }
+
+  async typeIn(selector: string, text: string) {
+    await this.tapOn(selector);
+    await until(
+      () =>
+        this.read(wanted => document.activeElement?.matches(wanted), selector),
+      `the focus in ${selector}`,
+    );
+    await this.frame()!.page().keyboard.type(text);
+  }
+
+  valueOf(selector: string) {
+    return this.read(
+      wanted => document.querySelector<HTMLInputElement>(wanted)?.value,
+      selector,
+    );
+  }
+
   async wheel(by: number) {
     const { mouse } = (await this.drawn()).page();
     await mouse.move(...(await this.onScreen(150, 200)));
@@ -181,17 +212,14 @@ export class Panel extends PageCopy {
   }
 
   frame() {
-    const { origin } = new URL(this.page.url());
     return this.page
       .mainFrame()
       .childFrames()
-      .find(
-        frame => /^http/.test(frame.url()) && !frame.url().startsWith(origin),
-      );
+      .find(frame => /^http(?!.*\/stage\/$)/.test(frame.url()));
   }
 
   get address() {
-    return this.region.getByRole('textbox', { name: 'Web address' });
+    return this.region.getByLabel('Web address');
   }
 
   async open(url: string) {

@@ -43,6 +43,18 @@ const ROUTER = `
   localStorage.setItem('visited', 'yes');
   draw();`;
 
+/** 20,000 nodes, of which 1,000 change each second until `calm()`. */
+const BUSY = `
+  rows.innerHTML = '<div>row</div>'.repeat(10000);
+  let tick = 0;
+  const timer = setInterval(() => {
+    count.textContent = 'Tick ' + ++tick;
+    for (let at = 0; at < 100; at++) {
+      rows.children[(tick * 100 + at) % 10000].textContent = 'row ' + tick;
+    }
+  }, 100);
+  window.calm = () => clearInterval(timer);`;
+
 const PICTURE =
   '<svg xmlns="http://www.w3.org/2000/svg" width="350" height="420"><rect width="350" height="420" fill="#fed7aa"/></svg>';
 
@@ -62,7 +74,7 @@ export function startPartner() {
 
 /**
  * A site that refuses framing. Given `desk`, it is instead an organisation's own site, which
- * includes the bridge and allows that frame.
+ * includes the recorder and allows that frame.
  */
 export function startShop(partner: string, desk?: string) {
   const page = (title: string, body: string, head = '') =>
@@ -115,6 +127,10 @@ export function startShop(partner: string, desk?: string) {
       <a href="/account?statement=42">Statement</a> <a href="/terms">Terms</a>`,
       desk ? '<meta name="video-desk" content="private">' : '',
     ),
+    '/busy': page(
+      'Busy',
+      '<p id="count"></p><div id="rows"></div><script src="/busy.js"></script>',
+    ),
     '/bare': '<!doctype html><h1>No bridge here</h1>',
   });
 
@@ -133,10 +149,11 @@ export function startShop(partner: string, desk?: string) {
     const html = pages(own, url, await text(request))[path];
     const [type, body] = {
       '/style.css': ['text/css', STYLE],
+      '/busy.js': ['text/javascript', BUSY],
       '/router.js': ['text/javascript', ROUTER],
       '/scripted.js': [
         'text/javascript',
-        `scripted.onclick = () => { location.href = '${own}/search?q=script' }`,
+        `scripted.onclick = () => { if (confirm('Search?')) location.href = '${own}/search?q=script' }`,
       ],
       '/guide.pdf': ['application/pdf', '%PDF-1.4'],
     }[path] ?? ['text/html', html];

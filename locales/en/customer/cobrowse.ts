@@ -18,9 +18,7 @@ export const cobrowse = {
   loading: 'Loading the page',
   emptyTitle: 'Browse a page together',
   emptyHint:
-    'Enter an https address, and everyone in the call sees the same place on it.',
-  notShared: 'Signing in, typed text and opened menus are not shared.',
-  notSharedBriefly: 'Typing is not shared',
+    'Enter an https address. Everyone in the call sees the same page, and what is typed on it.',
   stopped: 'Co-browsing has stopped',
   youLead: 'You are leading',
   leads: '{{name}} is leading',
@@ -28,13 +26,10 @@ export const cobrowse = {
 
   'viewer-following': '{{name}} is following',
   'viewer-loading': '{{name}} is loading the page',
-  'viewer-elsewhere': '{{name}} is on a different address',
   'viewer-away': '{{name}} is not looking',
   'viewer-disconnected': '{{name}} is reconnecting',
   'viewer-failed': 'The page failed for {{name}}',
-  viewerFailure: 'The page failed for {{name}}. {{reason}}',
 
-  password: 'Signing in is not shared. Nobody else sees what is typed here.',
   privateOwn: 'This page is private. The others cannot see it.',
   privateOther: '{{name}} is on a private page',
   privateHint: 'You will follow again when they leave it.',
@@ -46,11 +41,59 @@ export const cobrowse = {
     'This form cannot be sent while co-browsing. Use it in your own browser.',
   'obstacle-form_password':
     'This form was not sent, because it would show your password to the others.',
-  'obstacle-private_link': 'Other sites cannot be opened from a private page.',
+  'obstacle-private_link':
+    'That leads to another site, which cannot be opened from this page.',
+
+  sites: 'Listed sites',
+  listedHint:
+    "Opens on the customer's device, with their sign-in, if they agree",
+  askForTab: 'Ask to see their page',
+  askForTabHint: 'They called from {{site}}',
+  openHere: 'Open it here, without their sign-in',
+
+  consentSite: 'Open {{site}} together?',
+  consentTab: 'Share the page that you have open on {{site}}?',
+  consentHint:
+    '{{names}}, and anyone who joins this call, will see the page as you do, also when you are signed in. They can follow links and fill in fields. They cannot see password or card fields, or press a button that sends or pays. You can stop at any time.',
+  consentAgree: 'Share the page',
+  consentDecline: 'Not now',
+  consentAwaited: 'Waiting for {{name}} to agree',
+  consentAwaitedHint: 'They have been asked to share {{site}}.',
+  consentDeclined: '{{name}} chose not to share the page',
+  consentDeclinedOwn: 'You are not sharing the page',
+  seenBy: '{{names}} can see this page',
+  seenByNext: 'The next agent will see this page',
+  sharingTab: 'You are sharing the page behind this call.',
+
+  'viewer-waiting': '{{name}} sees no page yet',
+  noHost: 'The page has closed',
+  noHostHint: 'It will open again when the next agent joins.',
+  hostAway: 'Waiting for {{name}} to open the page',
+  hostReconnecting: 'The page is paused while {{name}} reconnects.',
+  reopened: 'The page had to be opened again, so anything typed on it is gone.',
+  partlyMirrored:
+    'The others cannot see a frame, video or drawing on this page.',
+
+  askedToPress: '{{name}} has highlighted something that only you can press.',
+  onlyHostPresses: 'Only {{name}} can press that. It is highlighted for them.',
+  onlyHostTypes: 'That field is private. Only {{name}} can type in it.',
+  chooseFile: 'The page asks for a file, which only you can choose.',
+  'host-file_picker':
+    'The page asks for a file, which only {{name}} can choose.',
+  'host-dialog':
+    'The page is showing {{name}} a message, and waits for their answer.',
+  'host-download':
+    'The page offers a file. Only the device of {{name}} can download it.',
+  'obstacle-too_large': 'This page is too large to share.',
+
+  'placeholder-frame': 'Content from another site is not shared',
+  'placeholder-video': 'Video is not shared',
+  'placeholder-drawing': 'This drawing is not shared',
+  'placeholder-masked': 'Hidden for privacy',
 
   failed: 'This page did not load',
   'failure-no_gateway':
-    'This server has no co-browse gateway domain, so browsers can show only the sites that the organisation lists.',
+    "This server has no co-browse gateway domain, so an agent's browser can open only listed sites, on the customer's device.",
   'failure-no_bridge':
     'This listed site lacks the co-browse script here, or does not allow our frame.',
   'failure-not_found': 'No site has this name. Check the spelling.',

@@ -15,6 +15,7 @@ export const errors = {
   cobrowse_own_site: 'Video Desk cannot open its own pages here.',
   cobrowse_agents_only: 'Only an agent can do that.',
   cobrowse_not_started: 'Co-browsing has stopped.',
+  cobrowse_not_host: 'The page is open on another device.',
   cobrowse_not_leader: 'Someone else is leading now.',
   cobrowse_too_many_sites: 'Too many sites. Stop, then start again.',
   invalid_input: 'The request is not valid.',

@@ -20,6 +20,9 @@ const LIGHT_COMMANDS: string[] = [
   'heartbeat',
   'signal',
   'cobrowse.move',
+  'cobrowse.chunk',
+  'cobrowse.assets',
+  'cobrowse.input',
 ] satisfies CommandName[];
 const HEAVY_COST = 5;
 

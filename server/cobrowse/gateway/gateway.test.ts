@@ -2,10 +2,10 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { does } from '../testing/calls';
 import { AS_PAGE, HTML, mockSite, PAGE, relaying } from '../testing/gateway';
-import { BRIDGE_TAG, INJECTED_PATH } from './inject';
+import { RECORDER_TAG, INJECTED_PATH } from './inject';
 import { failureOf } from './upstream';
 
-test('a page keeps its bytes and Content-Type, gains the bridge, and may be framed by us alone', async () => {
+test('a page keeps its bytes and Content-Type, gains the recorder, and may be framed by us alone', async () => {
   const korean = Buffer.from([0xb0, 0xa1, 0xb3, 0xaa]);
   const type = 'text/html; charset=EUC-KR';
   const { get, server, site, hostNow } = await relaying((_asked, answer) =>
@@ -27,10 +27,10 @@ test('a page keeps its bytes and Content-Type, gains the bridge, and may be fram
   expect(site.requests[0].url).toBe('/%B0%A1?q=1');
   expect([status, headers['content-type']]).toEqual([404, type]);
   expect(gunzipSync(body)).toEqual(
-    Buffer.concat([Buffer.from(BRIDGE_TAG), korean]),
+    Buffer.concat([Buffer.from(RECORDER_TAG), korean]),
   );
   expect(headers['content-security-policy']).toBe(
-    `sandbox allow-scripts allow-same-origin allow-forms; frame-ancestors 'self' ${server.url}`,
+    `sandbox allow-scripts allow-same-origin allow-forms allow-modals allow-downloads; frame-ancestors 'self' ${server.url}`,
   );
   expect(headers['permissions-policy']).toMatch(/camera=\(\), microphone=\(\)/);
   expect([headers['x-frame-options'], headers.refresh]).toEqual([
@@ -53,7 +53,7 @@ test('the injected script names the site and the desk, and holds no token', asyn
     site: site.origin,
   });
   expect((await get(INJECTED_PATH)).text).toBe(
-    `(function(videoDeskSettings){bridge()\n})(${settings});true;`,
+    `(function(videoDeskSettings){recorder()\n})(${settings});true;`,
   );
 });
 

@@ -1,5 +1,5 @@
 import type { IncomingHttpHeaders, OutgoingHttpHeaders } from 'node:http';
-import { COBROWSE_USER_AGENT } from '../../../protocol/cobrowseBridge';
+import { COBROWSE_USER_AGENT } from '../../../protocol/cobrowseSurface';
 
 // Both directions pass only what is listed, so cookies and credentials cross in neither.
 const TO_SITE = ['accept', 'range', 'if-range'];
@@ -50,7 +50,7 @@ export function confinement(desk: string): Map<string, string> {
   return new Map([
     [
       'content-security-policy',
-      `sandbox allow-scripts allow-same-origin allow-forms; frame-ancestors 'self' ${desk}`,
+      `sandbox allow-scripts allow-same-origin allow-forms allow-modals allow-downloads; frame-ancestors 'self' ${desk}`,
     ],
     [
       'permissions-policy',

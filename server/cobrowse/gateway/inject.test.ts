@@ -2,10 +2,10 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { BRIDGE_TAG, injectBridge } from './inject';
+import { RECORDER_TAG, injectRecorder } from './inject';
 
 const injected = (...chunks: Buffer[]) =>
-  buffer(injectBridge(Readable.from(chunks)));
+  buffer(injectRecorder(Readable.from(chunks)));
 
 test.each([
   '<!DOCTYPE html>\n<html lang="en">\n<head>|<script src="app.js"></script>',
@@ -16,16 +16,18 @@ test.each([
   '|<p>A fragment',
   '|<!-- never closed',
   '|',
-])('the bridge goes at the bar in %j', async page => {
+])('the recorder goes at the bar in %j', async page => {
   const result = await injected(Buffer.from(page.replace('|', '')));
-  expect(result.toString()).toBe(page.replace('|', BRIDGE_TAG));
+  expect(result.toString()).toBe(page.replace('|', RECORDER_TAG));
 });
 
 test('a UTF-16 page gets the tag in its own byte order', async () => {
   const wide = (text: string) =>
     Buffer.from(`\ufeff<!doctype html>${text}<p>é`, 'utf16le');
-  expect(await injected(wide(''))).toEqual(wide(BRIDGE_TAG));
-  expect(await injected(wide('').swap16())).toEqual(wide(BRIDGE_TAG).swap16());
+  expect(await injected(wide(''))).toEqual(wide(RECORDER_TAG));
+  expect(await injected(wide('').swap16())).toEqual(
+    wide(RECORDER_TAG).swap16(),
+  );
 });
 
 test('every other byte stays as it was, however the page is cut into chunks', async () => {
@@ -47,7 +49,7 @@ test('every other byte stays as it was, however the page is cut into chunks', as
         );
         expect(
           result.equals(
-            Buffer.concat([start, Buffer.from(BRIDGE_TAG), ...rest]),
+            Buffer.concat([start, Buffer.from(RECORDER_TAG), ...rest]),
           ),
         ).toBe(true);
       },

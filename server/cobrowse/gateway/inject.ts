@@ -1,6 +1,6 @@
 /** On every gateway host. Short, so that a `<meta charset>` stays within the first kilobyte. */
 export const INJECTED_PATH = '/.video-desk.js';
-export const BRIDGE_TAG = `<script src="${INJECTED_PATH}"></script>`;
+export const RECORDER_TAG = `<script src="${INJECTED_PATH}"></script>`;
 
 /** Enough to get past a licence comment to the doctype. */
 const HEAD_BYTES = 16 * 1024;
@@ -16,7 +16,7 @@ const PROLOGUE = new RegExp(
   'i',
 );
 
-function withBridge(head: Buffer): Buffer {
+function withRecorder(head: Buffer): Buffer {
   const mark = head.toString('hex', 0, 2);
   const isWide = mark === 'fffe' || mark === 'feff';
   const inOrder = (bytes: Buffer): Buffer =>
@@ -29,13 +29,13 @@ function withBridge(head: Buffer): Buffer {
   const at = Buffer.byteLength(PROLOGUE.exec(text)?.[0] ?? '', encoding);
   return Buffer.concat([
     head.subarray(0, at),
-    inOrder(Buffer.from(BRIDGE_TAG, encoding)),
+    inOrder(Buffer.from(RECORDER_TAG, encoding)),
     head.subarray(at),
   ]);
 }
 
-/** Adds the bridge ahead of the page's own scripts, and leaves every other byte as it was. */
-export async function* injectBridge(
+/** Adds the recorder ahead of the page's own scripts, and leaves every other byte as it was. */
+export async function* injectRecorder(
   page: AsyncIterable<Buffer>,
 ): AsyncGenerator<Buffer> {
   let head: Buffer | null = Buffer.alloc(0);
@@ -46,11 +46,11 @@ export async function* injectBridge(
     }
     head = Buffer.concat([head, chunk]);
     if (head.length >= HEAD_BYTES) {
-      yield withBridge(head);
+      yield withRecorder(head);
       head = null;
     }
   }
   if (head) {
-    yield withBridge(head);
+    yield withRecorder(head);
   }
 }

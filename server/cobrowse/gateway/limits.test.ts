@@ -72,7 +72,10 @@ test('the rate is bounded for each session', async () => {
     failure: 'rate_limited',
   });
   expect(
-    (await get('/', { host: new URL(stateOf(other.agent).frameOrigin).host }))
-      .status,
+    (
+      await get('/', {
+        host: new URL(stateOf(other.agent).hosting.frameOrigin).host,
+      })
+    ).status,
   ).toBe(200);
 });

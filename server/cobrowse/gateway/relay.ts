@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { constants, createGunzip, createGzip } from 'node:zlib';
 import type { Failure } from '../../../protocol/cobrowse';
 import { headersFromSite, headersToSite } from './headers';
-import { injectBridge } from './inject';
+import { injectRecorder } from './inject';
 import { failureOf, getUpstream } from './upstream';
 
 export const gatewayLimits = {
@@ -73,11 +73,11 @@ function sendPage(
         answer,
         createGunzip(),
         bounded,
-        injectBridge,
+        injectRecorder,
         createGzip({ flush: constants.Z_SYNC_FLUSH }),
         response,
       )
-    : pipeline(answer, bounded, injectBridge, response);
+    : pipeline(answer, bounded, injectRecorder, response);
 }
 
 function sendAsset(

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import type { Duplex } from 'node:stream';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Failure } from '../../../protocol/cobrowse';
-import { BRIDGE_PATH, bridgeWith } from '../../../protocol/cobrowseBridge';
+import { RECORDER_PATH, recorderWith } from '../../../protocol/mirrorPages';
 import type { Api } from '../../base/http/api';
 import type { Context } from '../../context';
 import { labelIn } from '../hosts';
@@ -56,10 +56,10 @@ export function serveGateway(api: Api, { config, db, log }: Context): void {
   });
   const confined = confinement(config.publicUrl);
 
-  async function bridgeFor(site: string, notice?: Notice): Promise<string> {
-    return bridgeWith(
+  async function recorderFor(site: string, notice?: Notice): Promise<string> {
+    return recorderWith(
       { setting: 'gateway', desk: config.publicUrl, site, ...notice },
-      await readFile(join(config.distDir, BRIDGE_PATH), 'utf8'),
+      await readFile(join(config.distDir, RECORDER_PATH), 'utf8'),
     );
   }
 
@@ -77,7 +77,7 @@ export function serveGateway(api: Api, { config, db, log }: Context): void {
     if (request.url !== INJECTED_PATH) {
       return relay(agent, site.origin, request, response);
     }
-    const script = await bridgeFor(site.origin);
+    const script = await recorderFor(site.origin);
     response.writeHead(200, { 'content-type': 'text/javascript' }).end(script);
     return null;
   }
@@ -97,9 +97,9 @@ export function serveGateway(api: Api, { config, db, log }: Context): void {
     if (!notice) {
       return;
     }
-    // The panel words the notice. This page only carries it there, through the bridge.
+    // The panel words the notice. This page only carries it there, through the recorder.
     const page = wantsPage(request)
-      ? `<!doctype html><script>${await bridgeFor(
+      ? `<!doctype html><script>${await recorderFor(
           site.origin,
           notice,
         )}</script>`

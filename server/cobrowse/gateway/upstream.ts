@@ -1,7 +1,9 @@
+import { lookup } from 'node:dns/promises';
 import { once } from 'node:events';
 import type { IncomingMessage, OutgoingHttpHeaders } from 'node:http';
 import { type Agent, get } from 'node:https';
 import { rootCertificates, createSecureContext } from 'node:tls';
+import ipaddr from 'ipaddr.js';
 import { RequestFilteringHttpsAgent } from 'request-filtering-agent';
 import type { Failure } from '../../../protocol/cobrowse';
 import type { Config } from '../../config';
@@ -49,4 +51,28 @@ export function failureOf(error: unknown): Failure {
   return /CERT|TLS|SSL|SIGNATURE|EPROTO/.test(code)
     ? 'certificate'
     : 'unreachable';
+}
+
+/** The gateway's rule about private addresses, for a tablet, which loads the site by itself. */
+export async function faultInAddress(
+  { intranet }: Config['cobrowse'],
+  url: string,
+): Promise<Failure | null> {
+  const ranges = intranet.map(entry =>
+    entry.includes('/')
+      ? ipaddr.parseCIDR(entry)
+      : ipaddr.parseCIDR(`${entry}/${entry.includes(':') ? 128 : 32}`),
+  );
+  const isAllowed = ({ address }: { address: string }): boolean => {
+    const ip = ipaddr.process(address);
+    return (
+      ip.range() === 'unicast' ||
+      ranges.some(range => range[0].kind() === ip.kind() && ip.match(range))
+    );
+  };
+  const name = new URL(url).hostname.replace(/^\[|\]$/g, '');
+  return lookup(name, { all: true }).then(
+    found => (found.every(isAllowed) ? null : 'private_address'),
+    failureOf,
+  );
 }

@@ -25,14 +25,14 @@ export async function mockSite(
 export async function relaying(handle?: RequestListener, cobrowse = {}) {
   const distDir = scratchFolder();
   mkdirSync(join(distDir, 'cobrowse'));
-  writeFileSync(join(distDir, 'cobrowse/bridge.js'), 'bridge()');
+  writeFileSync(join(distDir, 'cobrowse/recorder.js'), 'recorder()');
   const site = await mockSite(handle);
   const server = await startServer({
     distDir,
     cobrowse: { ...loopbackIntranet(), ...cobrowse },
   });
   const call = await browsingCall(server, site.origin);
-  const hostNow = () => new URL(stateOf(call.customer).frameOrigin).host;
+  const hostNow = () => new URL(stateOf(call.agent).hosting.frameOrigin).host;
 
   async function begin(path: string, headers = {}, method = 'GET') {
     const asking = request({

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { CLINIC, listSites, snapshotOf } from '../../cobrowse/testing/calls';
 import { guide } from '../../content/testing/files';
 import { type Caller, SITE, type World } from './world';
 
@@ -58,6 +59,9 @@ export const publicPages = [
   'GET /',
   'GET /openapi.json',
   'GET /join/:slug',
+  'GET /cobrowse/viewer',
+  'GET /cobrowse/bridge.js',
+  'GET /mirror/:pass/:id',
   'GET /join/:slug/',
   'GET /button.js',
   'GET /button/call.js',
@@ -270,7 +274,7 @@ const inCall =
   (world: World) => ({ body: { sessionId: world.sessionId, ...more(world) } });
 const just = (body: unknown) => () => ({ body });
 
-/** In the world, the agent leads the co-browse. */
+/** In the world, the agent hosts and leads the co-browse. */
 export const commands: Record<string, Row> = {
   heartbeat: [connected],
   signal: [
@@ -320,6 +324,34 @@ export const commands: Record<string, Row> = {
         pointer: null,
       },
     }),
+  ],
+  'cobrowse.consent': [['agent'], just({ load: 1, agree: true })],
+  'cobrowse.tab': [
+    ['customer'],
+    async ({ server }) => {
+      await listSites(server, CLINIC);
+      return { body: { site: CLINIC } };
+    },
+  ],
+  'cobrowse.reopen': [['agent']],
+  'cobrowse.vet': [
+    ['agent'],
+    async ({ callers }) => {
+      // An address that needs no look-up.
+      await callers.agent.ask('cobrowse.open', { url: 'https://127.0.0.1/' });
+      return { body: {} };
+    },
+  ],
+  'cobrowse.chunk': [['agent'], just(snapshotOf('one'))],
+  'cobrowse.assets': [
+    ['agent'],
+    just({ type: 'assets', assets: [], traits: [] }),
+  ],
+  'cobrowse.happened': [['agent'], just({ happening: 'dialog' })],
+  'cobrowse.behind': [seated],
+  'cobrowse.input': [
+    ['agent'],
+    ({ turn }) => ({ body: [turn, { stream: 'one', node: 1, kind: 'focus' }] }),
   ],
   'cobrowse.stop': [seated],
 };

@@ -6,6 +6,7 @@ export const livePage = migrationOf(`
   ALTER TABLE cobrowses ADD COLUMN "hostId" TEXT;
   ALTER TABLE cobrowses ADD COLUMN home TEXT NOT NULL DEFAULT 'agent';
   ALTER TABLE cobrowses ADD COLUMN consent TEXT;
+  ALTER TABLE cobrowses ADD COLUMN "load" BIGINT NOT NULL DEFAULT 0;
   ALTER TABLE cobrowses ADD COLUMN reopened INTEGER NOT NULL DEFAULT 0;
 
   CREATE TABLE spotlights (

@@ -1,13 +1,19 @@
+import type { Consent, Home } from '../../../protocol/cobrowse';
 import type { Flag } from '../../base/db/tables';
 
 export type CobrowseTables = {
-  /** One row for each session that is co-browsing now. Scroll and pointer are never stored. */
+  /** One row for each session that is co-browsing now. The page's content is never stored. */
   cobrowses: {
     sessionId: string;
     orgId: string;
-    /** The key from which this session's gateway hosts are derived. */
+    /** The key to the gateway's hosts and the page's assets. Each host gets a new one. */
     secret: string;
     leaderId: string;
+    hostId: string | null;
+    home: Home;
+    consent: Consent | null;
+    load: number;
+    reopened: Flag;
     rev: number;
     turn: number;
     /** A JSON array of `Visited`, and the index of the one showing. */

@@ -1,58 +1,53 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
-import type {
-  CobrowseView,
-  Cobrowsing,
-} from '../../../client/cobrowse/cobrowsing';
+import { addressBarOf } from '../../../client/cobrowse/addressBar';
+import type { Cobrowsing } from '../../../client/cobrowse/cobrowsing';
 import { colors, radius, sizes, space, type } from '../../theme';
-import { Button, IconButton } from '../kit';
+import { Button, Dialog, DialogActions, IconButton } from '../kit';
+import { SiteList } from './SiteList';
 
-type Props = { cobrowsing: Cobrowsing; view: CobrowseView };
+type Props = {
+  cobrowsing: Cobrowsing;
+  /** Buttons at the end of the bar. */
+  children: ReactNode;
+};
 
-export function AddressBar({ cobrowsing, view }: Props): ReactElement {
-  const { t } = useTranslation('cobrowse');
-  const { shared, leading } = view;
-  // A draft outlasts the page moving under it, and gives way once someone else leads.
-  const [draft, setDraft] = useState<{ text: string; turn?: number }>();
-  const isEdited = draft !== undefined && draft.turn === shared?.turn;
-  const url = isEdited ? draft.text : shared?.url ?? '';
-  const steps = [
-    { by: -1, label: 'back', icon: 'arrow-back', can: shared?.canGoBack },
-    {
-      by: 1,
-      label: 'forward',
-      icon: 'arrow-forward',
-      can: shared?.canGoForward,
-    },
-    { by: 0, label: 'reload', icon: 'refresh', can: true },
-  ] as const;
+const stepIcons = {
+  back: 'arrow-back',
+  forward: 'arrow-forward',
+  reload: 'refresh',
+} as const;
+
+export function AddressBar({ cobrowsing, children }: Props): ReactElement {
+  const { t } = useTranslation(['cobrowse', 'common']);
+  const [choosing, setChoosing] = useState(false);
+  const { shared, draft, sites } = cobrowsing.state;
+  const { text, steps } = addressBarOf(cobrowsing.state);
 
   async function open(): Promise<void> {
-    if (await cobrowsing.command('cobrowse.open', { url })) {
-      setDraft(undefined);
+    if (await cobrowsing.openDraft()) {
       Keyboard.dismiss();
     }
   }
 
   return (
     <View style={styles.bar}>
-      {shared &&
-        steps.map(({ by, label, icon, can }) => (
-          <IconButton
-            key={by}
-            icon={icon}
-            label={t(label)}
-            disabled={!leading || !can}
-            onPress={() => cobrowsing.command('cobrowse.step', { by })}
-          />
-        ))}
+      {steps.map(({ by, name, enabled }) => (
+        <IconButton
+          key={name}
+          icon={stepIcons[name]}
+          label={t(name)}
+          disabled={!enabled}
+          onPress={() => cobrowsing.command('cobrowse.step', { by })}
+        />
+      ))}
       <TextInput
         aria-label={t('address')}
         placeholder={t('addressExample')}
         placeholderTextColor={colors.secondary}
-        value={url}
-        onChangeText={text => setDraft({ text, turn: shared?.turn })}
+        value={text}
+        onChangeText={typed => cobrowsing.setDraft(typed)}
         onSubmitEditing={open}
         submitBehavior="submit"
         selectTextOnFocus
@@ -63,15 +58,38 @@ export function AddressBar({ cobrowsing, view }: Props): ReactElement {
         autoCorrect={false}
         style={styles.field}
       />
-      {(isEdited || !shared) && (
-        <Button label={t('open')} disabled={!url.trim()} onPress={open} />
+      {(draft !== null || !shared) && (
+        <Button label={t('open')} disabled={!text.trim()} onPress={open} />
+      )}
+      {shared && sites.length > 0 && (
+        <IconButton
+          icon="bookmarks-outline"
+          label={t('sites')}
+          onPress={() => setChoosing(true)}
+        />
+      )}
+      {children}
+      {choosing && (
+        <Dialog title={t('sites')} onClose={() => setChoosing(false)}>
+          <SiteList
+            cobrowsing={cobrowsing}
+            onChosen={() => setChoosing(false)}
+          />
+          <DialogActions>
+            <Button
+              variant="secondary"
+              label={t('common:cancel')}
+              onPress={() => setChoosing(false)}
+            />
+          </DialogActions>
+        </Dialog>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', padding: space.sm },
+  bar: { flexDirection: 'row', alignItems: 'center', padding: space.xs },
   field: {
     ...type.body,
     flex: 1,

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Cobrowsing } from '../../../client/cobrowse/cobrowsing';
 import {
   type Wording,
@@ -17,14 +17,18 @@ import { errorText } from '../../i18n';
 import { panelOpened } from '../../store/callView';
 import { colors } from '../../theme';
 import type { CallPanel, PanelProps } from '../call/CallPanel';
-import { Banner, EmptyState } from '../kit';
+import { Banner, Button, EmptyState, IconButton } from '../kit';
 import { AddressBar } from './AddressBar';
 import { LeadBar } from './LeadBar';
 import { PageRoom } from './PageRoom';
+import { SiteList } from './SiteList';
 
 const coverIcons = {
   failed: 'cloud-offline-outline',
   private: 'eye-off-outline',
+  declined: 'eye-off-outline',
+  waiting: 'hourglass-outline',
+  question: 'eye-outline',
 } as const;
 
 const useCobrowsing = callStoreHook(
@@ -57,7 +61,7 @@ function CobrowsePresence({ seat, isOpen }: PanelProps): ReactElement | null {
 
   useEffect(() => spotlight.start(), [spotlight]);
   useEffect(() => cobrowsing.start(), [cobrowsing]);
-  useEffect(() => cobrowsing.page.setVisible(isOpen), [cobrowsing, isOpen]);
+  useEffect(() => cobrowsing.setVisible(isOpen), [cobrowsing, isOpen]);
   useEffect(() => {
     if (cue !== null) {
       dispatch(panelOpened('cobrowse'));
@@ -80,8 +84,8 @@ function CobrowsePresence({ seat, isOpen }: PanelProps): ReactElement | null {
   );
 }
 
-function CobrowseBody({ seat }: PanelProps): ReactElement {
-  const { t } = useTranslation('cobrowse');
+function CobrowseBody({ seat, close }: PanelProps): ReactElement {
+  const { t } = useTranslation(['cobrowse', 'call']);
   const cobrowsing = useCobrowsing(seat);
   const wording = useWording(cobrowsing, seat);
   const { shared, leading, progress } = cobrowsing.state;
@@ -96,7 +100,13 @@ function CobrowseBody({ seat }: PanelProps): ReactElement {
 
   return (
     <View style={styles.body}>
-      <AddressBar cobrowsing={cobrowsing} view={cobrowsing.state} />
+      <AddressBar cobrowsing={cobrowsing}>
+        <IconButton
+          icon="close"
+          label={t('call:closePanel', { label: t('title') })}
+          onPress={close}
+        />
+      </AddressBar>
       {shared ? (
         <>
           <PageRoom
@@ -105,7 +115,7 @@ function CobrowseBody({ seat }: PanelProps): ReactElement {
             ownsViewport={
               viewportOwner(seat.session.participants)?.id === seat.id
             }
-            progress={progress}
+            progress={cover ? null : progress}
           >
             {cover && (
               <View role="alert" style={styles.cover}>
@@ -113,6 +123,22 @@ function CobrowseBody({ seat }: PanelProps): ReactElement {
                   icon={coverIcons[cover.kind]}
                   title={cover.title}
                   hint={cover.hint}
+                  action={
+                    shared.home !== 'agent' &&
+                    cover.kind !== 'private' &&
+                    shared.url.startsWith('https:') && (
+                      <Button
+                        variant="secondary"
+                        label={t('openHere')}
+                        onPress={() =>
+                          cobrowsing.command('cobrowse.open', {
+                            url: shared.url,
+                            home: 'agent',
+                          })
+                        }
+                      />
+                    )
+                  }
                 />
               </View>
             )}
@@ -128,11 +154,14 @@ function CobrowseBody({ seat }: PanelProps): ReactElement {
       ) : (
         <>
           {banner}
-          <EmptyState
-            icon="globe-outline"
-            title={t('emptyTitle')}
-            hint={`${t('emptyHint')} ${t('notShared')}`}
-          />
+          <ScrollView contentContainerStyle={styles.start}>
+            <SiteList cobrowsing={cobrowsing} />
+            <EmptyState
+              icon="globe-outline"
+              title={t('emptyTitle')}
+              hint={t('emptyHint')}
+            />
+          </ScrollView>
         </>
       )}
     </View>
@@ -145,6 +174,7 @@ export const cobrowsePanel: CallPanel = {
   label: () => i18next.t('title', { ns: 'cobrowse' }),
   wide: true,
   keepMounted: true,
+  ownHeader: true,
   Body: CobrowseBody,
   Presence: CobrowsePresence,
   useBadge: seat => useCobrowsing(seat).state.shared !== null,
@@ -152,6 +182,7 @@ export const cobrowsePanel: CallPanel = {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  start: { flexGrow: 1 },
   cover: { position: 'absolute', inset: 0, backgroundColor: colors.surface },
-  notice: { position: 'absolute', bottom: 0, left: 0, right: 0 },
+  notice: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

@@ -58,7 +58,7 @@ export function LeadBar({
         <Text variant="rowTitle" role="status" numberOfLines={1}>
           {leader}
         </Text>
-        {leading ? (
+        {leading && (
           <ScrollView horizontal contentContainerStyle={styles.followers}>
             {followers.map(({ person, text, tone }) => (
               <Badge
@@ -69,10 +69,6 @@ export function LeadBar({
               />
             ))}
           </ScrollView>
-        ) : (
-          <Text variant="meta" color="secondary" numberOfLines={2}>
-            {t('notShared')}
-          </Text>
         )}
       </View>
       <Button
@@ -84,7 +80,7 @@ export function LeadBar({
         variant="dangerText"
         label={t('stop')}
         accessibilityLabel={t('stopLabel')}
-        onPress={() => cobrowsing.command('cobrowse.stop', {})}
+        onPress={() => cobrowsing.stop()}
       />
       {choosing && leading && (
         <Dialog title={t('giveControl')} onClose={() => setChoosing(false)}>
@@ -114,12 +110,17 @@ export function LeadBar({
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: 64,
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
   },
-  people: { flex: 1, gap: 2 },
+  people: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
   followers: { gap: space.xs },
 });

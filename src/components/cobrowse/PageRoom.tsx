@@ -1,12 +1,18 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  type Cobrowsing,
-  scaleToFit,
-} from '../../../client/cobrowse/cobrowsing';
+import type { Cobrowsing } from '../../../client/cobrowse/cobrowsing';
+import { contentOf, scaleToFit } from '../../../client/cobrowse/view';
+import { mirrorLabels, type Words } from '../../../client/cobrowse/wording';
 import type { Viewport } from '../../../protocol/cobrowse';
-import { fetchBridge } from '../../api/cobrowse';
+import { fetchRecorder } from '../../api/cobrowse';
+import { CobrowseMirror } from '../../platform/CobrowseMirror';
 import { CobrowsePage } from '../../platform/CobrowsePage';
 import { colors } from '../../theme';
 
@@ -19,7 +25,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** The page, laid out at the shared viewport and scaled to fit. */
+/** The live page or its mirror, laid out at the shared viewport and scaled to fit. */
 export function PageRoom({
   cobrowsing,
   viewport,
@@ -34,6 +40,8 @@ export function PageRoom({
     [cobrowsing, ownsViewport, room],
   );
   const scale = room ? scaleToFit(viewport, room) : 1;
+  const content = contentOf(cobrowsing.state);
+  const labels = useMemo(() => mirrorLabels({ t: t as Words['t'] }), [t]);
 
   return (
     <View
@@ -44,11 +52,23 @@ export function PageRoom({
       }
     >
       <View style={[styles.page, viewport, { transform: [{ scale }] }]}>
-        <CobrowsePage
-          page={cobrowsing.page}
-          title={t('page')}
-          fetchBridge={fetchBridge}
-        />
+        {content?.kind === 'page' && (
+          <CobrowsePage
+            key={content.key}
+            page={cobrowsing.page}
+            title={t('page')}
+            fetchRecorder={fetchRecorder}
+          />
+        )}
+        {content?.kind === 'mirror' && (
+          <CobrowseMirror
+            key={content.key}
+            mirror={cobrowsing.mirror}
+            title={t('page')}
+            url={content.url}
+            labels={labels}
+          />
+        )}
       </View>
       {children}
       {progress !== null && (

@@ -7,8 +7,8 @@ export const MOST_IN_FLIGHT = 12;
 
 type Paced = 'cobrowse.state' | 'cobrowse.move';
 
-/** Paces one follower. One that falls behind is sent nothing more, then only the newest state. */
-export class Outlet {
+/** Paces one follower's scroll and pointer. One that falls behind is sent nothing more, then only the newest state. */
+export class PlaceOutlet {
   private readonly socket: DeskSocket;
   private sent = 0;
   private seen = 0;

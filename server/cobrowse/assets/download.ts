@@ -1,0 +1,69 @@
+import type { IncomingMessage } from 'node:http';
+import type { Agent } from 'node:https';
+import { MIMEType } from 'node:util';
+import { COBROWSE_USER_AGENT } from '../../../protocol/cobrowseSurface';
+import { getUpstream } from '../gateway/upstream';
+
+const MOST_ASSET_BYTES = 6 * 1024 * 1024;
+const MOST_REDIRECTS = 5;
+const TIMEOUT_MS = 10_000;
+const HEADERS = {
+  'user-agent': COBROWSE_USER_AGENT,
+  accept: 'text/css, image/webp, image/*, */*;q=0.8',
+};
+
+/** Stylesheets, pictures and fonts, which many servers send as plain bytes. */
+const MIRRORED =
+  /^(text\/css|(image|font)\/[\w.+-]+|application\/(octet-stream|[\w.+-]*font[\w.+-]*))$/;
+
+export const isMirrored = (mime: string): boolean => MIRRORED.test(mime);
+
+export type Download = { url: string; type: MIMEType; body: Buffer };
+
+async function bodyOf(response: IncomingMessage): Promise<Buffer> {
+  const parts: Buffer[] = [];
+  let bytes = 0;
+  for await (const part of response) {
+    bytes += part.length;
+    if (bytes > MOST_ASSET_BYTES) {
+      throw new RangeError('The asset is over the size limit.');
+    }
+    parts.push(part);
+  }
+  return Buffer.concat(parts);
+}
+
+/** Gets an asset with no cookies, over https alone. Rejects for anything that is not one. */
+export async function download(
+  agentFor: (url: URL) => Agent,
+  address: string,
+  stopped: AbortSignal,
+): Promise<Download> {
+  const signal = AbortSignal.any([stopped, AbortSignal.timeout(TIMEOUT_MS)]);
+  let url = new URL(address);
+  for (let hop = 0; hop <= MOST_REDIRECTS && !url.username; hop += 1) {
+    const response = await getUpstream(
+      agentFor(url),
+      url.href,
+      HEADERS,
+      signal,
+    );
+    try {
+      const { statusCode, headers } = response;
+      if (statusCode === 200) {
+        const type = new MIMEType(headers['content-type'] ?? '');
+        if (!isMirrored(type.essence) || headers['content-encoding']) {
+          break;
+        }
+        return { url: url.href, type, body: await bodyOf(response) };
+      }
+      if (!headers.location) {
+        break;
+      }
+      url = new URL(headers.location, url);
+    } finally {
+      response.destroy();
+    }
+  }
+  throw new Error('The site did not answer with an asset.');
+}
