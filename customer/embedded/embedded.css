@@ -83,6 +83,10 @@
     padding: 4px 0;
   }
 
+  .embedded .device-menu-place {
+    display: none;
+  }
+
   .embedded .control {
     flex: 0 1 44px;
     justify-content: center;

@@ -5,12 +5,11 @@ import { selectSeat } from '../store/selectors';
 
 /** Keeps the screens as they were under a call, out of reach of the keyboard and screen readers. */
 export function Covered({ children }: { children: ReactNode }): ReactElement {
-  const covered = useDeferredValue(
-    useAppSelector(
-      state =>
-        selectSeat(state) !== null || state.desk.link.status === 'refused',
-    ),
+  const hidden = useAppSelector(
+    state => selectSeat(state) !== null || state.desk.link.status === 'refused',
   );
+  // Covering can wait for Accept's first frame. Uncovering cannot, since wrap-up takes the caret.
+  const covered = useDeferredValue(hidden) && hidden;
   return (
     <View
       aria-hidden={covered}

@@ -12,6 +12,7 @@ import { mediaRoom, useMediaState } from '../../media';
 import { leaveCall } from '../../store/calls';
 import { fullscreenToggled } from '../../store/callView';
 import { space } from '../../theme';
+import { DeviceMenu } from '../devices/DeviceMenu';
 import { CallButton } from './CallButton';
 import type { CallPanel } from './CallPanel';
 import { buttonPanels } from './panels';
@@ -19,7 +20,7 @@ import { usePanel } from './usePanel';
 
 type Props = { seat: Seat };
 
-const ONE_ROW_FROM = 720;
+const ONE_ROW_FROM = 740;
 
 function DeviceButtons(): ReactElement {
   const { t } = useTranslation('call', { keyPrefix: 'controls' });
@@ -32,12 +33,14 @@ function DeviceButtons(): ReactElement {
         look={muted ? 'on' : 'plain'}
         onPress={() => mediaRoom.mute(!muted)}
       />
+      <DeviceMenu name="microphone" />
       <CallButton
         icon={cameraOn ? 'videocam' : 'videocam-off'}
         caption={t(cameraOn ? 'cameraOff' : 'cameraOn')}
         look={cameraOn ? 'plain' : 'on'}
         onPress={() => mediaRoom.camera(!cameraOn)}
       />
+      <DeviceMenu name="camera" />
       {canSwitchCamera && (
         <CallButton
           icon="camera-reverse"

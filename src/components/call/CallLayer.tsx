@@ -16,6 +16,7 @@ import { KeyboardAvoidingView } from '../../platform/keyboard';
 import { inertIf } from '../../platform/keys';
 import { SystemBars } from '../../platform/SystemBars';
 import type { AppState } from '../../store';
+import { fullscreenToggled } from '../../store/callView';
 import { deviceChanged } from '../../store/device';
 import { selectOffer, selectSeat } from '../../store/selectors';
 import { colors, radius, space } from '../../theme';
@@ -24,7 +25,7 @@ import { DiallingView } from '../party/DiallingView';
 import { CallControls } from './CallControls';
 import { CallHeader } from './CallHeader';
 import { CallNotices } from './CallNotices';
-import { IncomingSheet, SHEET_WIDTH } from './IncomingSheet';
+import { IncomingSheet } from './IncomingSheet';
 import { PanelHost } from './PanelHost';
 import { useCallChrome } from './useCallChrome';
 import { usePlaces } from './usePlaces';
@@ -45,6 +46,7 @@ const KeptStage = memo(ReportingStage);
 
 /** The stage keeps its place in this tree in every state, since unmounting it would end the call. */
 function Layout({ seat, offer }: Props): ReactElement {
+  const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const landscape = useLandscape();
   const previewFrame = useAppSelector(state => state.callView.previewFrame);
@@ -72,7 +74,11 @@ function Layout({ seat, offer }: Props): ReactElement {
         seat ? styles.inCall : offer ? styles.ringing : styles.idle,
       ]}
     >
-      <SystemBars hidden={fullscreen} overDark={!idle} />
+      <SystemBars
+        hidden={fullscreen}
+        overDark={!idle}
+        onShown={() => dispatch(fullscreenToggled())}
+      />
       {live && (
         <View
           key={live.session.id}
@@ -194,8 +200,8 @@ const styles = StyleSheet.create({
   selfView: {
     flex: 1,
     width: '100%',
-    maxWidth: SHEET_WIDTH,
-    maxHeight: (SHEET_WIDTH * 9) / 16,
+    maxWidth: 256,
+    maxHeight: 144,
     borderRadius: radius.dialog,
     overflow: 'hidden',
     backgroundColor: colors.ink,

@@ -18,7 +18,7 @@ import { describeOffer } from '../../utils/describeOffer';
 import { Badge, Button, ErrorBanner, Text } from '../kit';
 import { Countdown } from './Countdown';
 
-export const SHEET_WIDTH = 560;
+const SHEET_WIDTH = 560;
 
 type Props = {
   offer: Offer;
