@@ -52,14 +52,16 @@ export function commit(
 
     const done: Change[] = [];
     const answers: Effect[] = [];
+    const save = (): Promise<unknown> | false =>
+      isShared && tx.executeQuery(SAVEPOINT);
+    await save();
     for (const job of jobs) {
       const change = nextChange();
-      if (isShared) {
-        await tx.executeQuery(SAVEPOINT);
-      }
       try {
         const result = await job.command(change);
         await rules.settle(change);
+        // Within the `try`, since this is where a write that was not waited for fails.
+        await save();
         done.push(change);
         answers.push(() => job.resolve(result));
       } catch (error) {

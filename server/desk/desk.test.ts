@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { Refusal } from '../../protocol/errors';
 import { setStatus } from '../agents/status';
+import { insertRow } from '../base/db/rows';
 import { startServer } from '../testing/setup';
 
 test('among commands that share a commit, one that fails is undone alone and announces nothing', async () => {
@@ -79,3 +80,34 @@ test('events trail the commits by one at most, however many there are', async ()
 
   expect(await chain(5)).toBeGreaterThanOrEqual(3 * EVENTS);
 });
+
+test.each([[['bad']], [['good', 'bad', 'good']]])(
+  'a last write that the database refuses fails its own command, and no other: %j',
+  async kinds => {
+    const server = await startServer();
+    const orgId = server.org.id;
+    const outcomes = await Promise.allSettled(
+      kinds.map((name, index) =>
+        server.app.context.desk.run(orgId, async ({ tx }) => {
+          const customer = { orgId, name, createdAt: 0 };
+          await insertRow(tx, 'customers', { ...customer, id: `a${index}` });
+          await insertRow(tx, 'customers', {
+            ...customer,
+            id: `b${index}`,
+            orgId: name === 'bad' ? 'none' : orgId,
+          });
+        }),
+      ),
+    );
+    expect(outcomes.map(({ status }) => status)).toEqual(
+      kinds.map(name => (name === 'bad' ? 'rejected' : 'fulfilled')),
+    );
+    const stored = await server.db
+      .selectFrom('customers')
+      .select('name')
+      .execute();
+    expect(stored.map(({ name }) => name)).toEqual(
+      kinds.flatMap(name => (name === 'bad' ? [] : [name, name])),
+    );
+  },
+);

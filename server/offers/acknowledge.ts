@@ -1,18 +1,19 @@
 import { sql } from 'kysely';
 import { isAmong } from '../base/db/lists';
-import { type Param, write } from '../base/db/prepared';
+import { allRows, type Param, write } from '../base/db/prepared';
 import { updateRow } from '../base/db/rows';
 import type { Change } from '../desk/change';
 import type { OfferRow } from '../schema/tables/queue';
 import { closeOffer } from './ring';
 import type { Receipt } from './ringer';
 
-const clearAcknowledgeBy = write((db, offerIds: Param<string[]>) =>
+const clearAcknowledgeBy = allRows((db, offerIds: Param<string[]>) =>
   db
     .updateTable('offers')
     .set({ acknowledgeBy: null })
     .where(isAmong(db, 'id', offerIds))
-    .where('state', '!=', sql.lit('unacknowledged')),
+    .where('state', '!=', sql.lit('unacknowledged'))
+    .returning('id'),
 );
 
 const markResponsive = write((db, agentIds: Param<string[]>) =>
@@ -31,7 +32,7 @@ export async function acknowledgeOffers(
     change.tx,
     offers.map(({ id }) => id),
   );
-  if (onTime < offers.length) {
+  if (onTime.length < offers.length) {
     const agentIds = offers.map(({ agentId }) => agentId);
     await markResponsive(change.tx, agentIds);
     change.reroute(...agentIds);

@@ -1,5 +1,6 @@
 import { type Dialect, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { BEGINS, pipelined } from './pipeline';
 import { driverUrl } from './postgresUrl';
 import { statementNames } from './prepared';
 
@@ -19,7 +20,7 @@ function namedQuery(text: string, values: unknown[]): pg.QueryConfig {
 
 /** A pooler may give each transaction another session, so nothing is left in one: no name and no setting. */
 function pooledQuery(text: string, values: unknown[]): pg.QueryConfig {
-  const begins = /^(begin|start transaction)\b/.test(text);
+  const begins = BEGINS.test(text);
   return { text: begins ? `${text}; set local ${IDLE_LIMIT}` : text, values };
 }
 
@@ -33,7 +34,7 @@ async function setUp(client: pg.ClientBase): Promise<void> {
   const query = client.query.bind(client);
   const shape = pooled ? pooledQuery : namedQuery;
   Object.assign(client, {
-    query: (text: string, values: unknown[]) => query(shape(text, values)),
+    query: pipelined((text, values) => query(shape(text, values))),
   });
 }
 
@@ -44,6 +45,7 @@ export function postgresDialect(databaseUrl: string): Dialect {
       new pg.Pool({
         connectionString: await driverUrl(databaseUrl),
         connectionTimeoutMillis: 5000,
+        pipeline: true,
         onConnect: setUp,
       }).on('error', () => {}),
   });

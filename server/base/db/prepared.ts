@@ -40,13 +40,17 @@ class Placeholder {
 /** A name for the text of each query that has been built here. */
 export const statementNames = new Map<string, string>();
 
+/** The texts of those that were built by `write`. */
+export const unreadStatements = new Set<string>();
+
 /** For `limit`. Given a bare parameter there, SQLite plans the query again on every run. */
 export const rowCount = (count: Param<number>): RawBuilder<number> =>
   sql`cast(${count} as integer)`;
 
-export function prepare<Params extends Param<unknown>[], Row>(
+function prepare<Params extends Param<unknown>[], Row>(
   build: Build<Params, Row>,
   arity = build.length - 1,
+  onBuilt?: (text: string) => void,
 ): Prepared<Params, QueryResult<Row>> {
   const params = Array.from({ length: arity }, (_, index) =>
     sql.val(new Placeholder(index)),
@@ -56,6 +60,7 @@ export function prepare<Params extends Param<unknown>[], Row>(
     const query = build(db, ...params).compile();
     byDialect.set(db.getExecutor().adapter, query);
     statementNames.set(query.sql, fingerprint(query.sql));
+    onBuilt?.(query.sql);
     return query;
   }
   return (db, ...values) => {
@@ -68,13 +73,18 @@ export function prepare<Params extends Param<unknown>[], Row>(
   };
 }
 
-/** An insert, update or delete, which resolves to how many rows it changed. */
+/**
+ * An insert, update or delete whose result is not read. In a transaction it may resolve before it
+ * has run, and its failure is then that of the next query.
+ */
 export function write<Params extends Param<unknown>[]>(
   build: Build<Params, unknown>,
-): Prepared<Params, number> {
-  const run = prepare(build);
-  return async (db, ...values) =>
-    Number((await run(db, ...values)).numAffectedRows);
+  arity = build.length - 1,
+): Prepared<Params, void> {
+  const run = prepare(build, arity, text => unreadStatements.add(text));
+  return async (db, ...values) => {
+    await run(db, ...values);
+  };
 }
 
 export function allRows<Params extends Param<unknown>[], Row>(

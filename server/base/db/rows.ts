@@ -1,6 +1,6 @@
 import type { Compilable, Insertable, Updateable } from 'kysely';
 import type { Db } from './open';
-import { type Param, prepare, type Prepared } from './prepared';
+import { type Param, type Prepared, write } from './prepared';
 import type { Tables } from './tables';
 
 // Writes of one row, prepared once for each table and set of columns.
@@ -22,7 +22,7 @@ async function run(
   const key = `${name} ${columns}`;
   const statement =
     statements.get(key) ??
-    prepare(
+    write(
       (on, ...params: Param<unknown>[]) =>
         build(
           on,

@@ -42,6 +42,8 @@ export function sqliteDialect(file: string): Dialect {
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
+  // Savepoints would otherwise copy pages to a temporary file, which is slow and is never scrubbed.
+  sqlite.pragma('temp_store = MEMORY');
 
   const statements = new Map<string, Sqlite.Statement>();
   function prepare(text: string): Sqlite.Statement {
