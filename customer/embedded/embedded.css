@@ -38,7 +38,7 @@
   .embedded .sheet .picture,
   .embedded .call-status button,
   .embedded .intro:has(.note) h1,
-  .embedded .control:not(:first-child, .danger, :has(.count)) {
+  .embedded .controls > :not(:first-child, .danger, :has(.count)) {
     display: none !important;
   }
 
