@@ -7,6 +7,16 @@ import { nameFault, tidyLine } from './names';
 export const Id = z.uuid();
 export const IdParams = z.object({ id: Id });
 
+export const SlugParams = z.object({
+  slug: z
+    .string()
+    .check(
+      z.trim(),
+      z.toLowerCase(),
+      z.regex(/^[a-z0-9-]{1,64}$/, 'unknown_organisation'),
+    ),
+});
+
 /** Milliseconds since the Unix epoch, on the server's clock. */
 export const Time = z.number();
 

@@ -34,6 +34,7 @@ import { serveHold } from './hold';
 import { invitationRoutes } from './invitations/routes';
 import { offerRoutes } from './offers/routes';
 import { sweepOffers } from './offers/sweep';
+import { organisationRoutes } from './orgs/routes';
 import { agentRoutes } from './presence/routes';
 import { runQueueBoard } from './queue/board';
 import { queueRoutes } from './queue/routes';
@@ -90,6 +91,7 @@ export async function buildApp(
     transferRoutes,
     invitationRoutes,
     recordRoutes,
+    organisationRoutes,
   ]) {
     routes(api, context);
   }

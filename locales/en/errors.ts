@@ -73,6 +73,9 @@ export const errors: Record<ErrorCode, string> = {
   skill_missing: 'One of these skills has been deleted.',
   skill_repeated: 'Each skill can be given only once.',
   level_invalid: 'A level is a whole number from 1 to 5.',
+  time_zone_unknown:
+    'That time zone is not known. Give one such as Europe/London or America/New_York.',
+  logo_not_image: 'A logo must be a picture, such as a PNG or a JPEG.',
   own_password: 'Change your own password in Settings.',
   agent_changed:
     'Another supervisor has just changed this agent. Cancel, then open the agent again to see their change.',

@@ -14,4 +14,6 @@ export const directoryErrors = {
   own_password: 409,
   agent_changed: 409,
   last_supervisor: 409,
+  time_zone_unknown: 400,
+  logo_not_image: 400,
 } as const;

@@ -1,9 +1,10 @@
 import { Refusal } from '../../protocol/errors';
 import { maybeRow, type Param } from '../base/db/prepared';
-import type { Principal } from '../base/principal';
+import type { Bearer } from '../base/principal';
 import { fingerprint } from '../base/secrets';
 import type { Context } from '../context';
 import { findVisitByHash } from '../visits/passes';
+import { findApiKey } from './apiKeys';
 
 const findAccount = maybeRow(
   (db, tokenHash: Param<string>, now: Param<number>) =>
@@ -25,7 +26,7 @@ const findAccount = maybeRow(
 export async function identify(
   { db, clock }: Pick<Context, 'db' | 'clock'>,
   token: string,
-): Promise<Principal> {
+): Promise<Bearer> {
   const tokenHash = fingerprint(token);
   const account = await findAccount(db, tokenHash, clock.now());
   if (account) {
@@ -45,6 +46,10 @@ export async function identify(
   const visitor = await findVisitByHash(db, tokenHash);
   if (visitor) {
     return { kind: 'visitor', ...visitor };
+  }
+  const key = await findApiKey(db, tokenHash);
+  if (key) {
+    return { kind: 'key', ...key };
   }
   throw new Refusal('unauthenticated');
 }

@@ -13,5 +13,10 @@ export type VisitorPrincipal = { kind: 'visitor'; id: string; orgId: string };
 
 export type Principal = AgentPrincipal | VisitorPrincipal;
 
+/** Another system, with an API key. It has no socket, and only the routes that say so admit it. */
+export type KeyPrincipal = { kind: 'key'; id: string; orgId: string };
+
+export type Bearer = Principal | KeyPrincipal;
+
 /** Who holds this bearer token. It throws a `Refusal` if nobody does. */
-export type Identify = (token: string) => Promise<Principal>;
+export type Identify = (token: string) => Promise<Bearer>;

@@ -1,26 +1,15 @@
 import type { FastifyRequest } from 'fastify';
-import * as z from 'zod/mini';
 import { Refusal } from '../../protocol/errors';
-import { IdParams } from '../../protocol/fields';
+import { IdParams, SlugParams } from '../../protocol/fields';
 import { NewRequest, Topics, VisitorPass } from '../../protocol/queue';
 import { maybeRow, type Param } from '../base/db/prepared';
 import { bearerToken, memberOf } from '../base/http/access';
 import { limitedAddress } from '../base/http/address';
 import type { Api } from '../base/http/api';
-import type { Principal } from '../base/principal';
+import type { Bearer, Principal } from '../base/principal';
 import type { Context } from '../context';
 import { createRequest, reconnectVisitor } from './arrive';
 import { removeWaitingCall, visitorLeaves } from './leave';
-
-const SlugParams = z.object({
-  slug: z
-    .string()
-    .check(
-      z.trim(),
-      z.toLowerCase(),
-      z.regex(/^[a-z0-9-]{1,64}$/, 'unknown_organisation'),
-    ),
-});
 
 const findOrganisation = maybeRow((db, slug: Param<string>) =>
   db
@@ -40,7 +29,7 @@ function ownerOf(
   return principal;
 }
 
-function isSupervisorOf(orgId: string, caller: Principal | null): boolean {
+function isSupervisorOf(orgId: string, caller: Bearer | null): boolean {
   return (
     caller?.kind === 'agent' &&
     caller.role === 'supervisor' &&

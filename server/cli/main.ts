@@ -5,6 +5,7 @@ import { version } from '../base/version';
 import { agentCommands } from './agent';
 import { backupCommand } from './backup';
 import { checkCommand } from './check';
+import { keyCommands } from './key';
 import { orgCommands } from './org';
 import { restoreCommand } from './restore';
 import { serveCommand } from './serve';
@@ -18,6 +19,7 @@ for (const addTo of [
   serveCommand,
   orgCommands,
   agentCommands,
+  keyCommands,
   backupCommand,
   restoreCommand,
   checkCommand,

@@ -1,3 +1,4 @@
+import { Refusal } from '../../protocol/errors';
 import { Handshake } from '../../protocol/events';
 import { identify } from '../accounts/identify';
 import { takeWorkstation } from '../accounts/signOut';
@@ -30,6 +31,9 @@ async function authenticate(
 ): Promise<void> {
   const { token } = parseInput(Handshake, socket.handshake.auth);
   const principal = await identify(context, token);
+  if (principal.kind === 'key') {
+    throw new Refusal('forbidden');
+  }
   context.rates.count(
     'connections',
     addressOf(socket.request, context.config),

@@ -51,6 +51,10 @@ export const decoders = {
   avif: `${SHARP}
     const decode = async bytes => save(open(bytes), (await open(bytes).metadata()).hasAlpha ? 'png' : 'jpeg');`,
 
+  // Three times the size that the customer's page draws it at.
+  logo: `${SHARP}
+    const decode = bytes => save(open(bytes).resize(360, 84, { fit: 'inside', withoutEnlargement: true }), 'png');`,
+
   // sharp's builds leave HEVC out. libheif turns the picture upright itself.
   heic: `${SHARP}
     import libheif from 'libheif-js/wasm-bundle.js';

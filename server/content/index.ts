@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { chatCommands, eraseEndedChats } from './chat';
 import { FilesInFlight } from './inFlight';
 import { libraryRoutes } from './libraryRoutes';
+import { logoRoutes } from './logoRoutes';
 import { shareCommands } from './shareCommands';
 import { sharedRoutes } from './sharedRoutes';
 
@@ -28,6 +29,7 @@ export async function serveContent(
     });
     const inFlight = new FilesInFlight();
     libraryRoutes(scope, context, inFlight);
+    logoRoutes(scope, context, inFlight);
     sharedRoutes(scope, context, inFlight);
   });
   shareCommands(commands, context);

@@ -29,6 +29,7 @@ async function startSession(
     roomName: sessionId,
     direction: 'inbound',
     requestId,
+    customerId: visit.customerId,
     state: 'live',
     partyName: visit.displayName,
     skillName: (JSON.parse(offer.card) as OfferCard).skillName,

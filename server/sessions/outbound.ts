@@ -39,6 +39,7 @@ export async function dial(
     roomName: id,
     direction: 'outbound',
     requestId: null,
+    customerId: null,
     state: 'connecting',
     partyName: invitee.displayName,
     skillName: null,

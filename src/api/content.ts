@@ -11,7 +11,7 @@ import type { LocalFile, PickedFile } from '../platform/sharing.types';
 import { byCursor, type Cursor, queries } from '../store/queries';
 import { accessToken, http, serverUrl } from './client';
 
-const UPLOAD_TIMEOUT_MS = 5 * 60_000;
+export const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 
 /** GET /content */
 async function getContent(params: PageQuery): Promise<Page<ContentItem>> {

@@ -7,6 +7,7 @@ import { CopyRow } from '../components/admin/CopyRow';
 import { QueuesTab } from '../components/admin/QueuesTab';
 import { SkillsTab } from '../components/admin/SkillsTab';
 import { Header, Screen } from '../components/kit';
+import { OrganisationTab } from '../components/organisation/OrganisationTab';
 import { ContentTab } from '../components/share/ContentTab';
 import { useMe } from '../hooks';
 import { tabLayout } from '../navigation/tabLayout';
@@ -17,6 +18,7 @@ const tabs = [
   ['Agents', AgentsTab],
   ['Content', ContentTab],
   ['Queues', QueuesTab],
+  ['Organisation', OrganisationTab],
 ] as const;
 
 const Tabs = createMaterialTopTabNavigator();

@@ -8,6 +8,7 @@ import {
   Icon,
   Labelled,
   ListRow,
+  RowGroup,
   Screen,
   Segmented,
   Text,
@@ -22,7 +23,6 @@ import { type Ringtone, RINGTONES } from '../platform/types';
 import { chooseRingtone, requestCapture } from '../store/device';
 import { useKeepsPasswords } from '../store/directory';
 import { selectRingtone } from '../store/selectors';
-import { colors, radius } from '../theme';
 
 const chevron = <Icon name="chevron-forward" color="secondary" />;
 
@@ -75,7 +75,7 @@ export function SettingsScreen(): ReactElement {
             onChange={tryRingtone}
           />
         </Labelled>
-        <View style={styles.rows}>
+        <RowGroup>
           <ListRow
             icon="videocam-outline"
             title={t('settings.test')}
@@ -99,7 +99,7 @@ export function SettingsScreen(): ReactElement {
             trailing={chevron}
             onPress={() => navigation.navigate('ConnectionLog')}
           />
-        </View>
+        </RowGroup>
         <SignOutButton
           variant="secondary"
           icon="log-out-outline"
@@ -120,11 +120,5 @@ export function SettingsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  rows: {
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    borderRadius: radius.card,
-    overflow: 'hidden',
-  },
   version: { textAlign: 'center' },
 });

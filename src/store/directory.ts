@@ -17,7 +17,14 @@ import {
 } from '../hooks';
 import { byCursor, type Cursor, queries } from './queries';
 
-type List = 'Contacts' | 'Agents' | 'Skills' | 'Content' | 'QueueStats';
+type List =
+  | 'Contacts'
+  | 'Agents'
+  | 'Skills'
+  | 'Content'
+  | 'QueueStats'
+  | 'Organisation'
+  | 'Links';
 
 const endpoints = queries.injectEndpoints({
   endpoints: build => ({

@@ -28,6 +28,8 @@ export const queries = createApi({
     'Skills',
     'Content',
     'QueueStats',
+    'Organisation',
+    'Links',
   ],
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,

@@ -5,6 +5,7 @@ import { chat } from './chat';
 import { common } from './common';
 import { desk } from './desk';
 import { directory } from './directory';
+import { organisation } from './organisation';
 import { party } from './party';
 import { records } from './records';
 import { share } from './share';
@@ -19,6 +20,7 @@ export const agentStrings = {
   desk,
   directory,
   errors,
+  organisation,
   party,
   records,
   share,

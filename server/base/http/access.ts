@@ -1,6 +1,12 @@
 import type { FastifyRequest, RouteOptions } from 'fastify';
 import { type ErrorCode, Refusal } from '../../../protocol/errors';
-import type { AgentPrincipal, Identify, Principal } from '../principal';
+import type {
+  AgentPrincipal,
+  Bearer,
+  Identify,
+  KeyPrincipal,
+  Principal,
+} from '../principal';
 import type { Services } from '../services';
 import type { Api } from './api';
 import { assertShallow } from './nesting';
@@ -8,12 +14,20 @@ import { assertOwnOrigin } from './origin';
 import { resolveAddress } from './proxy';
 
 /** Who may call a route. `member` is any agent, customer or guest. Ownership is the route's to check. */
-export type Access = 'public' | 'member' | 'agent' | 'supervisor';
+export type Access =
+  | 'public'
+  | 'member'
+  | 'agent'
+  | 'supervisor'
+  | 'agentOrKey'
+  | 'supervisorOrKey';
 
 const ADMITTED = {
   member: ['visitor', 'agent', 'supervisor'],
   agent: ['agent', 'supervisor'],
   supervisor: ['supervisor'],
+  agentOrKey: ['agent', 'supervisor', 'key'],
+  supervisorOrKey: ['supervisor', 'key'],
 };
 
 declare module 'fastify' {
@@ -21,7 +35,7 @@ declare module 'fastify' {
     access?: Access;
   }
   interface FastifyRequest {
-    principal: Principal | null;
+    principal: Bearer | null;
   }
 }
 
@@ -35,11 +49,27 @@ export function bearerToken(request: FastifyRequest): string | undefined {
   return /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 
-export function memberOf({ principal }: FastifyRequest): Principal {
+function bearerOf({ principal }: FastifyRequest): Bearer {
   if (!principal) {
     throw new Refusal('unauthenticated');
   }
   return principal;
+}
+
+export function memberOf(request: FastifyRequest): Principal {
+  const principal = bearerOf(request);
+  if (principal.kind === 'key') {
+    throw new Refusal('forbidden');
+  }
+  return principal;
+}
+
+/** Who acts for the organisation, on a route that admits API keys. */
+export function staffOf(
+  request: FastifyRequest,
+): AgentPrincipal | KeyPrincipal {
+  const principal = bearerOf(request);
+  return principal.kind === 'key' ? principal : agentOf(request);
 }
 
 export function agentOf(request: FastifyRequest): AgentPrincipal {
@@ -59,7 +89,7 @@ function accessOf({ is404, routeOptions }: FastifyRequest): Access {
 async function callerOf(
   request: FastifyRequest,
   identify: Identify,
-): Promise<Principal | ErrorCode> {
+): Promise<Bearer | ErrorCode> {
   const token = bearerToken(request);
   try {
     return token ? await identify(token) : 'unauthenticated';
@@ -85,7 +115,7 @@ async function judge(
   if (typeof caller === 'string') {
     return new Refusal(caller);
   }
-  const role = caller.kind === 'agent' ? caller.role : 'visitor';
+  const role = caller.kind === 'agent' ? caller.role : caller.kind;
   return ADMITTED[access].includes(role) ? null : new Refusal('forbidden');
 }
 

@@ -12,6 +12,8 @@ const CALLERS = {
   member: 'For agents, customers and guests.',
   agent: 'For agents.',
   supervisor: 'For supervisors.',
+  agentOrKey: 'For agents and API keys.',
+  supervisorOrKey: 'For supervisors and API keys.',
 };
 
 /** OpenAPI, made from the schemas of the routes that are added after this. */

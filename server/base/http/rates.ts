@@ -1,6 +1,6 @@
 import { Refusal } from '../../../protocol/errors';
 import type { Clock } from '../clock';
-import type { Principal } from '../principal';
+import type { Bearer } from '../principal';
 import { limitedAddress } from './address';
 
 export const RATE_WINDOW_SECONDS = 10;
@@ -42,7 +42,7 @@ export class Rates {
   }
 
   /** Counts against the address, or against the person at it, and refuses past the rate. */
-  count(name: keyof typeof rates, ip: string, person?: Principal): void {
+  count(name: keyof typeof rates, ip: string, person?: Bearer): void {
     const address = limitedAddress(ip);
     if (address && this.add(`${name} ${person?.id ?? address}`) > rates[name]) {
       throw new Refusal('rate_limited');
@@ -50,7 +50,7 @@ export class Rates {
   }
 
   /** Anyone can get a customer's token, so those count against their address as well. */
-  countRequest(ip: string, caller: Principal | null): void {
+  countRequest(ip: string, caller: Bearer | null): void {
     if (caller) {
       this.count('person', ip, caller);
     }

@@ -11,6 +11,7 @@ import { fileParts } from './010-file-parts';
 import { skillOrder } from './011-skill-order';
 import { callModel } from './012-call-model';
 import { hold } from './013-hold';
+import { knownCallers } from './014-known-callers';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -27,4 +28,5 @@ export const migrations = {
   '011-skill-order': skillOrder,
   '012-call-model': callModel,
   '013-hold': hold,
+  '014-known-callers': knownCallers,
 };

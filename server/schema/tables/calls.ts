@@ -17,6 +17,8 @@ export type CallTables = {
     roomName: string;
     direction: Direction;
     requestId: string | null;
+    /** Whose history this call is part of. */
+    customerId: string | null;
     state: SessionState;
     partyName: string;
     skillName: string | null;

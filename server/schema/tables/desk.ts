@@ -30,8 +30,14 @@ export type DeskTables = {
     cobrowseMasks: Generated<string>;
     webhookUrl: string | null;
     webhookSecret: string | null;
+    /** An IANA name. */
+    timeZone: Generated<string>;
+    privacyUrl: string | null;
+    /** 1 once a link has named an agent. Until then, routing does not look for such calls. */
+    namesAgents: Generated<Flag>;
     revision: Generated<number>;
   };
+  logos: { orgId: string; digest: string; png: Buffer };
   agents: Owned &
     Presence & {
       authIssuer: string;

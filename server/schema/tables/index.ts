@@ -4,6 +4,7 @@ import type { ContentTables } from './content';
 import type { DeskTables } from './desk';
 import type { DirectoryTables } from './directory';
 import type { HistoryTables } from './history';
+import type { LinkTables } from './links';
 import type { QueueTables } from './queue';
 import type { SpotlightTables } from './spotlight';
 
@@ -13,6 +14,7 @@ declare module '../../base/db/tables' {
       QueueTables,
       CallTables,
       HistoryTables,
+      LinkTables,
       DirectoryTables,
       ContentTables,
       SpotlightTables,

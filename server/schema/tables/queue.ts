@@ -21,6 +21,10 @@ export type QueueTables = {
   customers: Owned & {
     reference: string | null;
     name: string;
+    callAddress: string | null;
+    language: string | null;
+    /** A JSON object of what the organisation tells its agents about them. */
+    details: Generated<string>;
     createdAt: number;
   };
   /** One browser's token, from its arrival to its ending. Its request, if any, has the same id. */
@@ -37,6 +41,11 @@ export type QueueTables = {
       dropped: Generated<Flag>;
       placeLostAt: Due;
       ending: VisitEnding | null;
+      /** The personal link that it came by. */
+      linkId: string | null;
+      /** Set while it is early for an appointment: when it joins a queue, and which. */
+      queueAt: Due;
+      queueSkillId: string | null;
     };
   /** A customer's wish for an agent. Where it stands is in its latest stay. */
   requests: Owned & {
@@ -71,6 +80,10 @@ export type QueueTables = {
     expiresAt: Due;
     /** A fingerprint of the caller's address, kept only while they wait. */
     origin: string | null;
+    /** The agent whom its link names, until they miss it or the stay ends. */
+    namedAgentId: string | null;
+    /** Until then, nobody but that agent is rung. */
+    keptUntil: Due;
   };
   offers: Owned & {
     agentId: string;

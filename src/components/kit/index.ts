@@ -17,6 +17,7 @@ export { Labelled } from './Labelled';
 export { ListRow } from './ListRow';
 export { PagedList, type PagedQuery } from './PagedList';
 export { Picker } from './Picker';
+export { RowGroup } from './RowGroup';
 export { FormScroll, Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { Segmented } from './Segmented';

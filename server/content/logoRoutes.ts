@@ -1,0 +1,86 @@
+import { Refusal } from '../../protocol/errors';
+import { SlugParams } from '../../protocol/fields';
+import { OrganisationProfile } from '../../protocol/organisation';
+import { agentOf } from '../base/http/access';
+import type { Api } from '../base/http/api';
+import type { Context } from '../context';
+import { readProfile } from '../orgs/profile';
+import { decode } from './decode';
+import type { FilesInFlight } from './inFlight';
+import { exceptBody, readUpload, uploadSchema } from './uploads';
+
+/** The organisation's logo, which is kept as a small PNG whatever was uploaded. */
+export function logoRoutes(
+  api: Api,
+  { db, desk, config }: Context,
+  inFlight: FilesInFlight,
+): void {
+  api.get(
+    '/orgs/:slug/logo',
+    {
+      config: { access: 'public' },
+      schema: { summary: "An organisation's logo", params: SlugParams },
+    },
+    async (request, reply) => {
+      const { png } = await db
+        .selectFrom('logos')
+        .innerJoin('organisations', 'organisations.id', 'logos.orgId')
+        .select('png')
+        .where('slug', '=', request.params.slug)
+        .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+      return reply
+        .type('image/png')
+        .header('cache-control', 'public, max-age=86400')
+        .send(png);
+    },
+  );
+
+  api.post(
+    '/organisation/logo',
+    {
+      config: { access: 'supervisor' },
+      validatorCompiler: exceptBody,
+      schema: {
+        summary: 'Upload or replace the logo',
+        ...uploadSchema,
+        response: { 200: OrganisationProfile },
+      },
+    },
+    async (request, reply) => {
+      const { orgId } = agentOf(request);
+      await inFlight.hold(reply, async flight => {
+        const { type, bytes, digest } = await readUpload(
+          request,
+          config,
+          flight,
+        );
+        if (type !== 'image') {
+          throw new Refusal('logo_not_image');
+        }
+        const png = await decode('logo', bytes, flight.signal);
+        await desk.run(orgId, ({ tx }) =>
+          tx
+            .insertInto('logos')
+            .values({ orgId, digest, png })
+            .onConflict(old => old.column('orgId').doUpdateSet({ digest, png }))
+            .execute(),
+        );
+      });
+      return readProfile(db, 'id', orgId);
+    },
+  );
+
+  api.delete(
+    '/organisation/logo',
+    {
+      config: { access: 'supervisor' },
+      schema: { summary: 'Remove the logo' },
+    },
+    async (request, reply) => {
+      await desk.run(agentOf(request).orgId, ({ tx, org }) =>
+        tx.deleteFrom('logos').where('orgId', '=', org.id).execute(),
+      );
+      return reply.status(204).send();
+    },
+  );
+}

@@ -1,0 +1,43 @@
+import type {
+  OrganisationChange,
+  OrganisationProfile,
+} from '../../protocol/organisation';
+import type { PickedFile } from '../platform/sharing.types';
+import { queries } from '../store/queries';
+import { http } from './client';
+import { UPLOAD_TIMEOUT_MS } from './content';
+
+/** GET /organisation */
+async function getOrganisation(): Promise<OrganisationProfile> {
+  return (await http.get('/organisation')).data;
+}
+
+/** PUT /organisation */
+export async function putOrganisation(
+  change: OrganisationChange,
+): Promise<void> {
+  await http.put('/organisation', change);
+}
+
+/** POST /organisation/logo */
+export async function postLogo(file: PickedFile): Promise<void> {
+  const form = new FormData();
+  form.append('file', file.part as Blob);
+  await http.postForm('/organisation/logo', form, {
+    timeout: UPLOAD_TIMEOUT_MS,
+  });
+}
+
+/** DELETE /organisation/logo */
+export async function deleteLogo(): Promise<void> {
+  await http.delete('/organisation/logo');
+}
+
+export const { useOrganisationQuery } = queries.injectEndpoints({
+  endpoints: build => ({
+    organisation: build.query<OrganisationProfile, void>({
+      query: () => getOrganisation,
+      providesTags: ['Organisation'],
+    }),
+  }),
+});

@@ -1,0 +1,78 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+import { assertUploadable } from '../../../client/files';
+import type { OrganisationProfile } from '../../../protocol/organisation';
+import { serverUrl } from '../../api/client';
+import { deleteLogo, postLogo } from '../../api/organisation';
+import { pickFile } from '../../platform/filePicker';
+import { useListChange } from '../../store/directory';
+import { ActionDialog } from '../form/ActionDialog';
+import { Button, ErrorBanner, IconButton, ListRow } from '../kit';
+
+export function LogoRow({
+  profile: { logoUrl },
+}: {
+  profile: OrganisationProfile;
+}): ReactElement {
+  const { t } = useTranslation('organisation');
+  const [removing, setRemoving] = useState(false);
+  const remove = useListChange('Organisation', deleteLogo);
+  const upload = useListChange('Organisation', async () => {
+    const file = await pickFile();
+    if (file) {
+      assertUploadable(file.size);
+      await postLogo(file);
+    }
+  });
+
+  return (
+    <>
+      <ListRow
+        icon="image-outline"
+        title={t('logo.title')}
+        subtitle={logoUrl ? undefined : t('none')}
+        trailing={
+          logoUrl && (
+            <Image
+              accessibilityLabel={t('logo.title')}
+              source={{ uri: serverUrl() + logoUrl }}
+              resizeMode="contain"
+              style={styles.logo}
+            />
+          )
+        }
+        actions={
+          <>
+            <Button
+              variant="secondary"
+              label={t('logo.choose')}
+              accessibilityLabel={t('logo.chooseLogo')}
+              busy={upload.busy}
+              onPress={() => upload.run()}
+            />
+            {logoUrl && (
+              <IconButton
+                icon="trash-outline"
+                label={t('logo.removeLogo')}
+                onPress={() => setRemoving(true)}
+              />
+            )}
+          </>
+        }
+      />
+      <ErrorBanner error={upload.error} />
+      {removing && (
+        <ActionDialog
+          title={t('logo.removeTitle')}
+          message={t('logo.removeMessage')}
+          confirmLabel={t('logo.remove')}
+          action={remove}
+          onClose={() => setRemoving(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ logo: { width: 96, height: 36 } });

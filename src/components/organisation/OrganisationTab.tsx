@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useOrganisationQuery } from '../../api/organisation';
+import { FormScroll, LoadFailed, Loading, RowGroup, Screen } from '../kit';
+import { LogoRow } from './LogoRow';
+import { ProfileRow } from './ProfileRow';
+
+export function OrganisationTab(): ReactElement {
+  const { data: profile, error, refetch } = useOrganisationQuery();
+  if (!profile) {
+    return error ? <LoadFailed error={error} onRetry={refetch} /> : <Loading />;
+  }
+  return (
+    <Screen>
+      <FormScroll>
+        <RowGroup>
+          <ProfileRow profile={profile} field="name" />
+          <LogoRow profile={profile} />
+          <ProfileRow profile={profile} field="timeZone" />
+          <ProfileRow profile={profile} field="privacyUrl" />
+        </RowGroup>
+      </FormScroll>
+    </Screen>
+  );
+}
