@@ -1,12 +1,12 @@
 // Free of zod, because the call button imports it.
 
 /**
- * The bridge's way out of the customer's own tab. Whoever puts the bridge in a page of that tab
+ * The recorder's way out of the customer's own tab. Whoever puts the recorder in a page of that tab
  * first sets this as `videoDeskTab` on the page's window. The text in both directions is opaque.
  */
 export type TabPort = {
   send(data: string): void;
-  /** Set by the bridge as it starts. */
+  /** Set by the recorder as it starts. */
   receive?: (data: string) => void;
 };
 
@@ -18,7 +18,7 @@ export type SharedTab = {
   load(url: string): void;
   /** Says on the page who sees it. Its Stop ends the recorder there, and then calls `onStop`. */
   sign(text: string, onStop: () => void): void;
-  /** Sharing has ended: later pages get no bridge. */
+  /** Sharing has ended: later pages get no recorder. */
   close(): void;
 };
 
@@ -27,7 +27,7 @@ export type OwnTab = {
   /** Its origin, as the browser vouches. It must be a site that the organisation lists. */
   site: string;
   /**
-   * Puts the bridge in the page that is showing and in each later one, and passes on what they
+   * Puts the recorder in the page that is showing and in each later one, and passes on what they
    * send. It is called only once the customer has agreed.
    */
   share(receive: (data: string) => void): SharedTab;

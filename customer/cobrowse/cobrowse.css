@@ -24,7 +24,7 @@
   font-size: 1rem;
 }
 
-/* The page needs the height, so Close shares the address's row and the picture is a strip. */
+/* The page needs the height, so Close shares the address's row. */
 .panel:has(.cobrowse-top) {
   position: relative;
 }
@@ -43,38 +43,6 @@
 
 .panel:has(.cobrowse-top) .cobrowse-top {
   padding-inline-end: 44px;
-}
-
-.call:has(.panel:not([hidden]) .cobrowse-top) {
-  --panel: 6fr;
-}
-
-@media (max-width: 599px) {
-  .live:has(.panel:not([hidden]) .cobrowse-top) > .masthead {
-    display: none;
-  }
-
-  /* The strip is too low for the self-view's usual place, or to crop the speaker. */
-  .call:has(.panel:not([hidden]) .cobrowse-top)
-    [data-several='false']
-    > .stage-tile[data-featured='false'] {
-    inset-block: 8px;
-    height: auto;
-  }
-
-  .call:has(.panel:not([hidden]) .cobrowse-top)
-    .stage-tile[data-featured='true']
-    video {
-    object-fit: contain;
-  }
-
-  .call:has(.panel:not([hidden]) .cobrowse-top) > .call-status p {
-    margin-block: 8px;
-  }
-
-  .call:has(.panel:not([hidden]) .cobrowse-top) > .controls {
-    padding-block: 4px;
-  }
 }
 
 .cobrowse-room {
@@ -137,6 +105,11 @@
 .cobrowse-cover > p {
   color: var(--secondary);
   font-size: 0.875rem;
+}
+
+/* High up, clear of the picture that floats over a phone's panel. */
+.cobrowse-cover:has(.cobrowse-answers) {
+  align-content: start;
 }
 
 .cobrowse-answers {
@@ -222,15 +195,4 @@
 
 .cobrowse-lead.sharing strong {
   white-space: normal;
-}
-
-.call-status .cobrowse-sign {
-  justify-content: space-between;
-  padding-block: 4px;
-  background: var(--warn-tint);
-}
-
-.cobrowse-sign > .button {
-  flex: none;
-  min-height: 44px;
 }
