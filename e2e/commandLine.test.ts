@@ -36,12 +36,14 @@ test('an operator sets up, changes and backs up a running server, whose log hold
     ...[
       '--cobrowse-site',
       'WWW.example.com/prices',
+      '--cobrowse-mask',
+      ' .iban, #diagnosis ',
       '--webhook',
       'http://localhost:1/sms',
     ],
   );
   expect(changed).toMatch(
-    /https:\/\/www\.example\.com\n.*Webhook secret \(shown once\): \S{32}/s,
+    /https:\/\/www\.example\.com\n.*masks +\.iban, #diagnosis\n.*Webhook secret \(shown once\): \S{32}/s,
   );
   expect((await agent.must('GET', '/me')).organisation).toMatchObject({
     name: 'Lakeside',
@@ -174,6 +176,7 @@ test('a mistake is named, and changes nothing', async () => {
       ['org', 'set', 'clinic', '--cobrowse-site', 'http://example.com'],
       'https://',
     ],
+    [['org', 'set', 'clinic', '--cobrowse-mask', ' '], 'a CSS selector'],
     [[...addAda, 'bank'], 'no organisation "bank"'],
     [[...addAda, 'clinic', '--skill', 'Billing:6'], 'from 1 to 5'],
     [['token', 'ada@example.com'], 'No agent has the address'],
