@@ -80,7 +80,7 @@
   .embedded .controls {
     justify-content: space-evenly;
     height: 52px;
-    padding: 4px 0;
+    padding: 4px 0 !important;
   }
 
   .embedded .device-menu-place {
