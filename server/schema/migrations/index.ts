@@ -12,6 +12,7 @@ import { skillOrder } from './011-skill-order';
 import { callModel } from './012-call-model';
 import { hold } from './013-hold';
 import { knownCallers } from './014-known-callers';
+import { pageScroll } from './015-page-scroll';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -29,4 +30,5 @@ export const migrations = {
   '012-call-model': callModel,
   '013-hold': hold,
   '014-known-callers': knownCallers,
+  '015-page-scroll': pageScroll,
 };

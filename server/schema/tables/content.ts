@@ -40,6 +40,8 @@ export type ContentTables = {
     sharedByName: string;
     contentId: string | null;
     page: number;
+    /** How far that page is scrolled, from 0 to 1. */
+    scroll: Generated<number>;
     /** 1 for the one that is open for everyone. */
     shown: 0 | 1;
     sharedAt: number;
