@@ -4,6 +4,8 @@ import { defineConfig } from 'vite';
 const script = (name: string): object => ({
   consumer: 'client',
   build: {
+    // A page in another encoding would misread anything else.
+    rolldownOptions: { output: { charset: 'ascii' } },
     lib: {
       entry: `${name}/main.ts`,
       formats: ['iife'],

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { screenshot } from './support/browser';
-import { expectAlike, useMirrors } from './support/mirror/pages';
+import { expectAlike, mirrorsForFile } from './support/mirror/pages';
 
-const { mirror, serve } = useMirrors();
+const { mirror, serve } = mirrorsForFile();
 
 const square = (colour: string) =>
   `<svg xmlns="http://www.w3.org/2000/svg" width="80" height="80"><path d="M0 0h80v80H0z" fill="${colour}"/>

@@ -2,9 +2,9 @@ import { deflateRawSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
 import { toParts } from '../cobrowse/common/parts';
 import { screenshot } from './support/browser';
-import { useMirrors } from './support/mirror/pages';
+import { mirrorsForFile } from './support/mirror/pages';
 
-const { mirror, mirrorOf, serve } = useMirrors();
+const { mirror, mirrorOf, serve } = mirrorsForFile();
 
 describe('masking', () => {
   const PAGE = `<title>SECRET-title</title><meta name="csrf" content="SECRET-meta">

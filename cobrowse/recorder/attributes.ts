@@ -1,4 +1,4 @@
-import { STATES } from '../../protocol/mirrorCss';
+import { rewriteCss, STATES } from '../../protocol/mirrorCss';
 import type { Props } from '../common/content';
 import { PLAIN, WORDED, words } from '../common/vocabulary';
 import type { Assets } from './assets';
@@ -55,7 +55,9 @@ export function attributesOf(
     exposure !== 'masked' &&
     (element as HTMLElement).style?.length
   ) {
-    props.style = assets.css(style, element.baseURI);
+    props.style = isShown
+      ? assets.css(style, element.baseURI)
+      : rewriteCss(style, () => '');
   }
   if (props.media) {
     props.media = assets.css(props.media, element.baseURI);

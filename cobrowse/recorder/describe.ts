@@ -1,4 +1,4 @@
-import { MASK, NAMESPACES, type Props, ROOT } from '../common/content';
+import { MASK, NAMESPACES, ROOT } from '../common/content';
 import {
   childNodesOf,
   type Field,

@@ -9,7 +9,7 @@ import {
   type Root,
 } from '../common/dom';
 import type { Sources } from './describe';
-import { fire, fireKey, firePointer, type } from './gestures';
+import { fire, fireKey, firePointer, typeInto } from './gestures';
 import { hooks } from './hooks';
 import { controlOf, othersMayPress, othersMayUse } from './permission';
 
@@ -68,7 +68,8 @@ export class Forwarded {
     const { customersPage, masks } = this.options;
     const control = controlOf(element);
     if (input.kind === 'blur') {
-      return void this.focus(undefined);
+      this.focus(undefined);
+      return;
     }
     if (masks.surround(element) || masks.surround(control)) {
       return input.kind === 'focus'
@@ -78,12 +79,15 @@ export class Forwarded {
     const isAllowed = !customersPage || othersMayUse(control);
     switch (input.kind) {
       case 'focus':
-        return void this.focus(isAllowed ? element : undefined);
+        this.focus(isAllowed ? element : undefined);
+        return;
       case 'edit':
-        return void this.edit(element, input);
+        this.edit(element, input);
+        return;
       case 'key':
         if (!customersPage || othersMayPress(input.key, control)) {
-          return void this.press(customersPage ? control : element, input);
+          this.press(customersPage ? control : element, input);
+          return;
         }
         return /^(Enter| )$/.test(input.key)
           ? this.refuse(defaultButtonOf(control) ?? control)
@@ -148,7 +152,7 @@ export class Forwarded {
       }
       fire(element, 'input');
     } else if (typeof value === 'string') {
-      type(
+      typeInto(
         element,
         element.maxLength < 0 ? value : value.slice(0, element.maxLength),
       );
@@ -170,6 +174,7 @@ export class Forwarded {
     if (fireKey(element, 'keydown', key, shift)) {
       if (
         key === 'Enter' &&
+        !this.options.customersPage &&
         element.matches('input') &&
         fireKey(element, 'keypress', key)
       ) {

@@ -70,7 +70,7 @@ export function fireKey(
 }
 
 /** Through the browser's own setter, since React hides a plain assignment from its handlers. */
-export function type(field: Field, value: string): void {
+export function typeInto(field: Field, value: string): void {
   const view = viewOf(field);
   const { prototype } =
     field.localName === 'input'

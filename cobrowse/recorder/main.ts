@@ -46,7 +46,12 @@ function run(port: Host, settings: RecorderSettings | undefined): void {
     return;
   }
   let recording: Recording | undefined;
-  let place: Steering = { type: 'place', leading: false, place: nowhere };
+  /** Who leads, and a place that came before there was a recording to take it. */
+  let place: Steering & { type: 'place' } = {
+    type: 'place',
+    leading: false,
+    place: nowhere,
+  };
   let isEngaged = false;
   let isStopped = false;
   // After Stop, not even the address leaves until the page is asked again.
@@ -71,6 +76,7 @@ function run(port: Host, settings: RecorderSettings | undefined): void {
         recording?.stop();
         recording = new Recording(host, command);
         recording.obey(place);
+        place = { ...place, place: nowhere };
         announcer.isCustomers = command.customersPage;
         return announcer.announce();
       case 'stop':
@@ -86,7 +92,9 @@ function run(port: Host, settings: RecorderSettings | undefined): void {
       case 'load':
         return load(command.url);
       default:
-        place = command.type === 'place' ? command : place;
+        if (command.type === 'place') {
+          place = recording ? { ...command, place: nowhere } : command;
+        }
         recording?.obey(command);
     }
   }

@@ -47,7 +47,7 @@ export class Viewer {
     isLive: false,
   });
   private readonly inbox: Inbox = new Inbox({
-    snapshot: (ops, isNewPage) => void this.draw(ops, isNewPage),
+    snapshot: (ops, isNewPage) => this.draw(ops, isNewPage),
     change: ops => this.apply(ops),
     inStep: () => this.sayDrawn(),
     behind: () => this.port.send({ type: 'behind' }),

@@ -15,7 +15,7 @@ const TYPES: Record<string, string> = {
 type Options = Parameters<typeof Pair.open>[2];
 
 /** Gives a test file ways to mirror pages, and closes them after each test. */
-export function useMirrors() {
+export function mirrorsForFile() {
   let browser: Browser;
   const opened: { close(): Promise<void> }[] = [];
   beforeAll(async () => {
