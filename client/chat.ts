@@ -7,6 +7,8 @@ export type Bubble = {
   key: string;
   text: string;
   own: boolean;
+  /** Written for those aside alone. */
+  aside: boolean;
   /** Null for this person's own, and while the same sender goes on. */
   senderName: string | null;
   /** On its way to the server. */
@@ -16,7 +18,12 @@ export type Bubble = {
 
 export type ChatState = { bubbles: Bubble[]; unread: number };
 
-type Unsent = { id: string; text: string; refusal: ErrorCode | null };
+type Unsent = {
+  id: string;
+  text: string;
+  aside: boolean;
+  refusal: ErrorCode | null;
+};
 
 /** Keeps unsent messages on the device, across a reload. Null erases them. */
 export type OutboxKeeper = {
@@ -55,12 +62,12 @@ export class CallChat extends CallStore<ChatState> {
   }
 
   /** Queues a message, or throws the `Refusal` that the server would give. */
-  send(typed: string): void {
+  send(typed: string, aside = false): void {
     const { data: text, error } = ChatText.safeParse(typed);
     if (text === undefined) {
       throw new Refusal(error.issues[0]?.message as ErrorCode);
     }
-    this.outbox.push({ id: newId(), text, refusal: null });
+    this.outbox.push({ id: newId(), text, aside, refusal: null });
     this.keep(this.outbox);
     this.publish();
     this.flush().catch(failure => this.retryLater(failure));
@@ -110,9 +117,11 @@ export class CallChat extends CallStore<ChatState> {
     }
     this.sending = true;
     try {
-      const { id, text } = next;
+      const { id, text, aside } = next;
       const { sessionId } = this;
-      this.receive([await this.server.ask('chat', { sessionId, id, text })]);
+      this.receive([
+        await this.server.ask('chat', { sessionId, id, text, aside }),
+      ]);
     } catch (error) {
       if (!(error instanceof Refusal) || error.code !== 'chat_full') {
         throw error;
@@ -156,6 +165,7 @@ export class CallChat extends CallStore<ChatState> {
         key: keyOf(message.senderId, message.id),
         text: message.text,
         own: own(message),
+        aside: message.aside,
         senderName:
           own(message) || sent[index - 1]?.senderId === message.senderId
             ? null
@@ -163,10 +173,11 @@ export class CallChat extends CallStore<ChatState> {
         pending: false,
         refusal: null,
       })),
-      ...this.outbox.map(({ id, text, refusal }) => ({
+      ...this.outbox.map(({ id, text, aside, refusal }) => ({
         key: keyOf(this.selfId, id),
         text,
         own: true,
+        aside,
         senderName: null,
         pending: !refusal,
         refusal,

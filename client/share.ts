@@ -30,6 +30,8 @@ export class CallShare extends CallStore<ShareState> {
   private openId: string | null = null;
   /** This person's latest turn, drawn before the server confirms it. */
   private turn: { id: string; page: number } | null = null;
+  /** Aside, what is opened and turned changes nothing for anyone else. */
+  private alone = false;
 
   constructor(server: ServerConnection, seat: Seat) {
     super(server, seat, {
@@ -44,6 +46,16 @@ export class CallShare extends CallStore<ShareState> {
   view(id: string | null): void {
     this.openId = id;
     this.publish();
+  }
+
+  /** Coming back from aside returns to what everyone has open. */
+  setAlone(alone: boolean): void {
+    const hasReturned = this.alone && !alone;
+    this.alone = alone;
+    if (hasReturned) {
+      this.turn = null;
+      this.view(this.state.shownId);
+    }
   }
 
   markSeen(): void {
@@ -63,8 +75,11 @@ export class CallShare extends CallStore<ShareState> {
     });
   }
 
-  openForAll(id: string): Promise<void> {
-    return this.server.ask('share.open', { sessionId: this.sessionId, id });
+  async openForAll(id: string): Promise<void> {
+    if (this.alone) {
+      return this.view(id);
+    }
+    await this.server.ask('share.open', { sessionId: this.sessionId, id });
   }
 
   closeForAll(id: string): Promise<void> {
@@ -85,9 +100,11 @@ export class CallShare extends CallStore<ShareState> {
     };
     this.turn = turn;
     this.publish();
-    this.server
-      .ask('share.page', { sessionId: this.sessionId, ...turn })
-      .then(settle, settle);
+    if (!this.alone) {
+      this.server
+        .ask('share.page', { sessionId: this.sessionId, ...turn })
+        .then(settle, settle);
+    }
   }
 
   protected listen(): (() => void)[] {

@@ -108,6 +108,21 @@ describe('a page that the agent hosts', () => {
     );
   });
 
+  test('a hold pauses it, and Resume brings the customer up to date', async () => {
+    await agentOpens(`${shop.origin}/help`, 'Help');
+    await app.button('Hold').click();
+    await customer.says('Co-browse is paused');
+    await customer.page.getByText('You are on hold').waitFor();
+    await agent.read(() => {
+      document.querySelector('h1')!.textContent = 'Changed meanwhile';
+    });
+    await inspect(app.page, 'cobrowse-agent-held');
+    await inspect(customer.page, 'cobrowse-customer-held');
+    await app.button('Resume').click();
+    await bothShow('Changed meanwhile');
+    await agent.says('Carmen Ruiz is following');
+  });
+
   test('a leading customer types, follows links and goes back, and asks before another site', async () => {
     await agentOpens(`${shop.host}/help`, 'Help');
     await agent.press('Give control');

@@ -25,6 +25,7 @@ export const periods = {
   seatGrace: 30 * SECOND,
   agentGrace: 60 * SECOND,
   transfer: 30 * SECOND,
+  holdReminder: 2 * MINUTE,
   colleagueInvitation: 30 * SECOND,
   linkInvitation: 10 * MINUTE,
   dialling: 45 * SECOND,

@@ -55,8 +55,12 @@ class ScriptedSocket {
     acknowledge?.(script.reachable ? null : new Error('timed out'));
   }
 
-  async emitWithAck(name: string) {
-    return { ok: true, data: script.answers[name] };
+  async emitWithAck(name: string, input: unknown) {
+    const answer = script.answers[name];
+    return {
+      ok: true,
+      data: typeof answer === 'function' ? answer(input) : answer,
+    };
   }
 }
 
@@ -67,7 +71,7 @@ export const script = {
   /** The error code with which to turn a handshake away, if any. */
   refuse: (_handshake: any): string | null => null,
   snapshot: (): unknown => ({}),
-  /** What each command is answered with. */
+  /** What each command is answered with, or a function of its input. */
   answers: {} as Record<string, unknown>,
 };
 

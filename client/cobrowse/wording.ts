@@ -2,8 +2,11 @@ import type { cobrowse } from '../../locales/en/customer/cobrowse';
 import { Failure, type Viewing } from '../../protocol/cobrowse';
 import type { ErrorCode } from '../../protocol/errors';
 import type { Seat } from '../../protocol/events';
+import { placeOf } from '../../protocol/hold';
 import type { ViewerOptions } from '../../protocol/mirror';
+import { mayReceive } from '../../protocol/places';
 import type { Participant } from '../../protocol/sessions';
+import { namesOf } from '../names';
 import { siteName } from './addressBar';
 import type { CobrowseView } from './view';
 
@@ -45,9 +48,6 @@ type Company = {
 
 const isFailure = (viewing: Viewing | undefined): viewing is Failure =>
   Failure.safeParse(viewing).success;
-
-const namesOf = (people: Participant[]): string =>
-  people.map(({ displayName }) => displayName).join(', ');
 
 function followerRemark(
   { t }: Words,
@@ -189,8 +189,9 @@ function coverOf(
 export function wordingOf(
   words: Words,
   view: CobrowseView,
-  { id: selfId, session }: Seat,
+  seat: Seat,
 ): Wording {
+  const { id: selfId, session } = seat;
   const { t } = words;
   const { shared, leading, hosts, viewers } = view;
   const others = session.participants.filter(({ id }) => id !== selfId);
@@ -202,13 +203,18 @@ export function wordingOf(
   const isAgent = session.participants.some(
     ({ id, kind }) => id === selfId && kind === 'agent',
   );
-  const cover = coverOf(words, view, company);
+  const isHeld = placeOf(seat) === 'aside' || host?.place === 'aside';
+  const cover: Cover | null = isHeld
+    ? { kind: 'private', title: t('held'), hint: t('heldHint') }
+    : coverOf(words, view, company);
+  const watchers = others.filter(each => mayReceive(each, 'live', 'main'));
+  const unwatched = session.hold ? 'seenAfterHold' : 'seenByNext';
   const remarks = cover ? [] : remarksOn(words, view, company);
   const request = isAgent && !shared?.request?.declined && shared?.request;
   const isShared = hosts && shared?.home !== 'agent';
   return {
     leader: leading ? t('youLead') : t('leads', { name }),
-    followers: (leading ? others : []).map(person => ({
+    followers: (leading && !isHeld ? watchers : []).map(person => ({
       person,
       ...(shared?.consent === 'asked' || shared?.consent === 'declined'
         ? {
@@ -218,8 +224,8 @@ export function wordingOf(
         : followerRemark(words, person, viewers[person.id])),
     })),
     seenBy: isShared
-      ? t(others.length > 0 ? 'seenBy' : 'seenByNext', {
-          names: namesOf(others),
+      ? t(watchers.length > 0 ? 'seenBy' : unwatched, {
+          names: namesOf(watchers),
         })
       : null,
     cover,

@@ -1,3 +1,4 @@
+import { HoldStatus } from './HoldStatus';
 import './room.css';
 import { call } from 'ionicons/icons';
 import type { JSX } from 'preact';
@@ -54,6 +55,14 @@ export function Room({ client, visit }: Props): JSX.Element {
         <div class={seat ? 'call' : 'mirror'} data-panel={panels.size}>
           {seat && (
             <CallStatus session={seat.session} state={state} notice={notice}>
+              {seat.session.hold && (
+                <HoldStatus
+                  connection={connection}
+                  seat={seat}
+                  since={seat.session.hold.since}
+                  online={state.link.status === 'online'}
+                />
+              )}
               <SharingStatus panels={panels} />
             </CallStatus>
           )}

@@ -102,6 +102,12 @@
   padding-inline-end: 6px;
 }
 
+.call-status .hold > .elapsed {
+  flex: none;
+  color: inherit;
+}
+
+.call-status .hold > :nth-child(2),
 .call-status .with-buttons > span {
   flex: 1;
 }

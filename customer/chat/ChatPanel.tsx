@@ -6,6 +6,7 @@ import { type Bubble, CallChat, type OutboxKeeper } from '../../client/chat';
 import { runsOf } from '../../client/links';
 import type { chat } from '../../locales/en/customer/chat';
 import { translator } from '../../locales/i18n';
+import { placeOf } from '../../protocol/hold';
 import { errorText, explain } from '../i18n';
 import type { PanelProps } from '../panels/contract';
 import { useCallStore } from '../panels/useCallStore';
@@ -21,7 +22,7 @@ const keeper: OutboxKeeper = {
 };
 
 function ChatBubble({ bubble }: { bubble: Bubble }): JSX.Element {
-  const { own, senderName, text, pending, refusal } = bubble;
+  const { own, aside, senderName, text, pending, refusal } = bubble;
   return (
     <div class={own ? 'chat-message own' : 'chat-message'}>
       {own && <span class="visually-hidden">{t('you')}</span>}
@@ -43,6 +44,7 @@ function ChatBubble({ bubble }: { bubble: Bubble }): JSX.Element {
           ),
         )}
       </p>
+      {aside && <span class="hint">{t('aside')}</span>}
       {refusal && <span class="error">{errorText(refusal)}</span>}
       {pending && <span class="hint">{t('sending')}</span>}
     </div>
@@ -59,6 +61,9 @@ export function ChatPanel({
   const chat = useCallStore(() => new CallChat(connection, seat, keeper));
   const { bubbles, unread } = chat.state;
   const [draft, setDraft] = useState('');
+  // A message that was begun aside stays there, also if the call resumes meanwhile.
+  const [begunAside, setBegunAside] = useState(false);
+  const aside = placeOf(seat) === 'aside' || (begunAside && draft !== '');
   const [error, setError] = useState<string | null>(null);
   const log = useRef<HTMLDivElement>(null);
 
@@ -70,7 +75,7 @@ export function ChatPanel({
   function send(event: Event): void {
     event.preventDefault();
     try {
-      chat.send(draft);
+      chat.send(draft, aside);
       setDraft('');
       log.current?.scrollTo({ top: 0 });
     } catch (refusal) {
@@ -103,13 +108,14 @@ export function ChatPanel({
         <input
           class="input"
           dir="auto"
-          aria-label={t('message')}
-          placeholder={t('message')}
+          aria-label={t(aside ? 'messageAside' : 'message')}
+          placeholder={t(aside ? 'messageAside' : 'message')}
           autocomplete="off"
           enterkeyhint="send"
           value={draft}
           onInput={({ currentTarget }) => {
             setDraft(currentTarget.value);
+            setBegunAside(aside);
             setError(null);
           }}
         />

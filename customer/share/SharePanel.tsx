@@ -2,6 +2,7 @@ import type { JSX } from 'preact';
 import { useEffect, useRef, useState } from 'preact/hooks';
 import { CallShare } from '../../client/share';
 import { CallSpotlight } from '../../client/spotlight';
+import { placeOf } from '../../protocol/hold';
 import type { PanelProps } from '../panels/contract';
 import { useCallStore } from '../panels/useCallStore';
 import { ItemList } from './ItemList';
@@ -33,6 +34,8 @@ export function SharePanel({
   const following = useRef(false);
   useScreenSpotlight({ connection, seat, setScreenLeads });
 
+  const aside = placeOf(seat) === 'aside';
+  useEffect(() => share.setAlone(aside), [share, aside]);
   useEffect(() => spotlight.setSeen(isSeen), [spotlight, isSeen]);
   useEffect(() => {
     if (cue !== null) {

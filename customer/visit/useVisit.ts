@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, useState } from 'preact/hooks';
 import { roomOf } from '../../client/deskState';
+import { holdConfirmer } from '../../client/hold';
 import { signallingOver } from '../../client/signalling';
 import type { VisitorPass } from '../../protocol/queue';
 import { engine } from '../engine';
@@ -70,6 +71,13 @@ export function useVisit(pass: VisitorPass, store: PassStore): VisitClient {
       }),
   );
   useKeptPass(store, pass, client.state);
+
+  const { seat } = client.state.desk;
+  useEffect(() => {
+    const confirm = holdConfirmer(client.connection);
+    confirm(seat, engine.state);
+    return engine.subscribe(() => confirm(seat, engine.state));
+  }, [client, seat]);
 
   useEffect(() => {
     const { connection } = client;

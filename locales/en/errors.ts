@@ -42,7 +42,6 @@ export const errors: Record<ErrorCode, string> = {
   nobody_to_transfer: 'Only a call with a customer can go to a queue.',
   cannot_remove:
     'Only an invited guest, or a colleague whom you are consulting, can be removed.',
-  on_hold: 'This has to wait until everyone is together again.',
   nobody_to_hold: 'There is no customer or guest to put on hold.',
   cannot_bring_aside:
     'Only a guest can be brought aside, while someone else is on hold.',

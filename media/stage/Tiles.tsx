@@ -160,7 +160,9 @@ export function Tiles({
     const { id, displayName, kind, path, camera, muted, quality } = person.tile;
     const pathMark = path === 'connected' ? null : t(`path.${path}`);
     const isPinned = pinned.includes(key);
-    const mark = pathMark ?? cameraMark(camera);
+    const apartMark = t(kind === 'agent' ? 'apart.agent' : 'apart.other');
+    const mark =
+      pathMark ?? (person.tile.apart ? apartMark : cameraMark(camera));
     const about: Pick<TileProps, 'name' | 'mark'> & Partial<TileProps> =
       source === 'screen'
         ? { name: t('screenOf', { name: displayName }), mark: pathMark }

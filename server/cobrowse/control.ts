@@ -6,6 +6,7 @@ import type { Change } from '../desk/change';
 import type { SeatRow } from '../schema/tables/calls';
 import type { OrgRow } from '../schema/tables/desk';
 import { getOwnSeat, listSeated } from '../seats/queries';
+import { assertReachesMainRoom } from '../seats/tell';
 import { putInSpotlight, takeFromSpotlight } from '../spotlight/spotlight';
 import { withPeoplePresent } from './hosting';
 import type { LivePages } from './live';
@@ -53,6 +54,7 @@ export class Control {
     const { id, orgId } = socket.data.principal;
     return this.context.desk.run(orgId, async change => {
       const seat = await getOwnSeat(change.tx, id);
+      assertReachesMainRoom(seat);
       const current = await findCobrowse(change.tx, seat.sessionId);
       const outcome = await rule({ change, seat, current });
       await this.commit(change, seat.sessionId, current, outcome);

@@ -1,3 +1,4 @@
+import { mayReceive } from '../../protocol/places';
 import {
   audience,
   type DeskSocket,
@@ -9,7 +10,7 @@ export type Recipient = { socket: DeskSocket; id: string };
 
 /**
  * The one place that decides who receives co-browse traffic: of those connected to this node,
- * everyone seated but the sender. What the desk itself sends has no `senderId`.
+ * everyone but the sender who may see the main room, where the page is. What the desk itself sends has no `senderId`.
  */
 export function recipientsOf(
   { io }: Hub,
@@ -20,8 +21,13 @@ export function recipientsOf(
   const socketIds = adapter.rooms.get(audience.session(sessionId)) ?? [];
   return [...socketIds].flatMap(socketId => {
     const socket = sockets.get(socketId);
-    const id = socket && peerOf(socket)?.id;
-    return socket && id && id !== senderId ? [{ socket, id }] : [];
+    const peer = socket && peerOf(socket);
+    return socket &&
+      peer &&
+      peer.id !== senderId &&
+      mayReceive(peer, 'live', 'main')
+      ? [{ socket, id: peer.id }]
+      : [];
   });
 }
 

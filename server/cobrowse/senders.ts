@@ -1,6 +1,7 @@
 import { isPermitted, type Shared } from '../../protocol/cobrowse';
 import { Refusal } from '../../protocol/errors';
 import { type DeskSocket, peerOf } from '../base/sockets/hub';
+import { assertReachesMainRoom } from '../seats/tell';
 import type { LivePages } from './live';
 
 type Sender = { sessionId: string; senderId: string };
@@ -10,9 +11,10 @@ type Browsing = Sender & { shared: Shared };
 
 export function seatedSender(socket: DeskSocket): Sender {
   const peer = peerOf(socket);
-  if (!peer?.seated) {
+  if (!peer || peer.place === 'ringing') {
     throw new Refusal('not_in_session');
   }
+  assertReachesMainRoom(peer);
   return { sessionId: peer.room, senderId: peer.id };
 }
 

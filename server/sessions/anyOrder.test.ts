@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import type { TestClient } from '../testing/client';
 import { TestServer } from '../testing/server';
 import { brokenInvariants } from './testing/invariants';
+import { leaksAmong, listenIn } from './testing/overheard';
 
 type World = {
   server: TestServer;
@@ -134,18 +136,67 @@ const moves = {
   ),
 };
 
-const scripts = fc.array(
-  fc.record({
-    name: fc.oneof(
-      ...Object.entries(moves).map(([name, { weight }]) => ({
-        weight,
-        arbitrary: fc.constant(name),
-      })),
-    ),
-    dice: fc.array(fc.nat(419), { minLength: 5, maxLength: 5 }),
+const inCall = (world: World) =>
+  everyone(world).filter(
+    ({ state, socket }) => state.seat && socket!.connected,
+  );
+
+/** Someone says or shows something, and it reaches only those who may receive it. */
+const utterance = (
+  weight: number,
+  name: string,
+  inputFor: (choose: Choose) => any,
+) =>
+  move(weight, inCall, async (client, world, choose) => {
+    const { server } = world;
+    const input = inputFor(choose);
+    const sessionId = client.state.seat!.session.id;
+    const faults = await listenIn(server.db, everyone(world), client);
+    const reply = await client.ask(name, { sessionId, ...input });
+    await server.settle();
+    expect(faults(name === 'chat' && reply.ok ? input : undefined)).toEqual([]);
+    return { body: reply.data?.aside ? { code: 'said_aside' } : reply };
+  });
+
+const asideMoves = {
+  hold: move(7, seated, agent =>
+    agent.http('POST', `${sessionPath(agent)}/hold`),
+  ),
+  resume: move(2, seated, agent =>
+    agent.http('DELETE', `${sessionPath(agent)}/hold`),
+  ),
+  bringAside: move(4, seated, (agent, _, choose) => {
+    const { id } = choose(agent.state.seat!.session.participants)!;
+    return agent.http('PUT', `${sessionPath(agent)}/aside/${id}`);
   }),
-  { minLength: 70, maxLength: 90 },
-);
+  chat: utterance(10, 'chat', choose => ({
+    id: randomUUID(),
+    text: 'Hello',
+    aside: choose([true, false, undefined]),
+  })),
+  shareLink: utterance(3, 'share.link', () => ({
+    url: 'https://example.com/',
+  })),
+  shareScreen: utterance(3, 'spotlight.screen', () => ({ sharing: true })),
+  cobrowse: utterance(4, 'cobrowse.open', () => ({
+    url: 'https://example.com/',
+  })),
+};
+const allMoves = { ...moves, ...asideMoves };
+
+const scriptsOf = (table: Partial<typeof allMoves>) =>
+  fc.array(
+    fc.record({
+      name: fc.oneof(
+        ...Object.entries(table).map(([name, { weight }]) => ({
+          weight,
+          arbitrary: fc.constant(name),
+        })),
+      ),
+      dice: fc.array(fc.nat(419), { minLength: 5, maxLength: 5 }),
+    }),
+    { minLength: 70, maxLength: 90 },
+  );
 
 /** Each connected client must show the seat and the offer that the database holds. */
 async function expectScreensToAgree(world: World) {
@@ -192,13 +243,14 @@ async function play(script, seen: Set<string>) {
     for (const { name, dice } of script) {
       const rolls = [...dice];
       const choose: Choose = items => items[rolls.pop() % items.length];
-      const client = choose(moves[name].who(world));
+      const client = choose(allMoves[name].who(world));
       const reply: any =
-        client && (await moves[name].act(client, world, choose));
+        client && (await allMoves[name].act(client, world, choose));
       await server.settle();
       expect(reply?.status ?? 0, name).toBeLessThan(500);
       expect(await brokenInvariants(server.db), name).toEqual([]);
       await expectScreensToAgree(world);
+      expect(await leaksAmong(server.db, everyone(world)), name).toEqual([]);
       seen.add(reply?.body?.code).add(reply?.body?.transfer?.state);
     }
   } finally {
@@ -206,18 +258,29 @@ async function play(script, seen: Set<string>) {
   }
 }
 
-test('invitations, transfers, departures and disconnects in any order leave nobody stranded', async () => {
+/** Resolves to the refusals and states that were met. */
+async function playMany(table: Partial<typeof allMoves>) {
   const seen = new Set<string>();
   await fc.assert(
-    fc.asyncProperty(scripts, script => play(script, seen)),
+    fc.asyncProperty(scriptsOf(table), script => play(script, seen)),
     {
       seed: 2027,
       numRuns: Number(process.env.PROPERTY_RUNS ?? 12),
       endOnFailure: true,
     },
   );
+  return [...seen];
+}
+
+test('invitations, transfers, departures and disconnects in any order leave nobody stranded', async () => {
   // The scripts reach the states that matter.
-  expect([...seen]).toEqual(
+  expect(await playMany(moves)).toEqual(
     expect.arrayContaining(['session_full', 'transfer_pending', 'accepted']),
+  );
+}, 600_000);
+
+test('with holds among them, nobody ever receives what their place forbids', async () => {
+  expect(await playMany(allMoves)).toEqual(
+    expect.arrayContaining(['said_aside', 'on_hold', 'cannot_bring_aside']),
   );
 }, 600_000);

@@ -29,7 +29,7 @@ export async function cancelInvitation(
 }
 
 /** DELETE /sessions/{id}/participants/{participantId} */
-export async function removeGuest(
+export async function removeParticipant(
   sessionId: string,
   participantId: string,
 ): Promise<void> {
@@ -47,4 +47,22 @@ export async function startTransfer(
 /** DELETE /sessions/{id}/transfer */
 export async function cancelTransfer(sessionId: string): Promise<void> {
   await http.delete(`/sessions/${sessionId}/transfer`);
+}
+
+/** POST /sessions/{id}/hold */
+export async function postHold(sessionId: string): Promise<void> {
+  await http.post(`/sessions/${sessionId}/hold`);
+}
+
+/** DELETE /sessions/{id}/hold */
+export async function deleteHold(sessionId: string): Promise<void> {
+  await http.delete(`/sessions/${sessionId}/hold`);
+}
+
+/** PUT /sessions/{id}/aside/{participantId} */
+export async function bringAside(
+  sessionId: string,
+  participantId: string,
+): Promise<void> {
+  await http.put(`/sessions/${sessionId}/aside/${participantId}`);
 }

@@ -11,6 +11,7 @@ import { authSlice } from './auth';
 import { callViewSlice } from './callView';
 import { deskSlice } from './desk';
 import { deviceSlice } from './device';
+import { holdSlice } from './hold';
 import { notesSlice } from './notes';
 import { queries } from './queries';
 import { toastSlice } from './toast';
@@ -20,6 +21,7 @@ const slices = combineSlices(
   deviceSlice,
   deskSlice,
   callViewSlice,
+  holdSlice,
   notesSlice,
   toastSlice,
   queries,

@@ -5,6 +5,7 @@ import { chat } from './chat';
 import { common } from './common';
 import { desk } from './desk';
 import { directory } from './directory';
+import { hold } from './hold';
 import { organisation } from './organisation';
 import { party } from './party';
 import { records } from './records';
@@ -20,6 +21,7 @@ export const agentStrings = {
   desk,
   directory,
   errors,
+  hold,
   organisation,
   party,
   records,

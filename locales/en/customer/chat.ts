@@ -2,6 +2,8 @@ export const chat = {
   empty: 'Messages go to everyone in this call.',
   messages: 'Messages',
   message: 'Message',
+  messageAside: 'Message to those aside',
+  aside: 'Aside',
   send: 'Send',
   sending: 'Sending…',
   you: 'You',

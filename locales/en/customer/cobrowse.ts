@@ -66,6 +66,9 @@ export const cobrowse = {
   sharingTab: 'You are sharing the page behind this call.',
 
   'viewer-waiting': '{{name}} sees no page yet',
+  seenAfterHold: 'The agent will see this page again after the hold',
+  held: 'Co-browse is paused',
+  heldHint: 'It goes on after the hold.',
   noHost: 'The page has closed',
   noHostHint: 'It will open again when the next agent joins.',
   hostAway: 'Waiting for {{name}} to open the page',

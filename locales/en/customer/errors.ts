@@ -59,6 +59,7 @@ export const errors = {
   chat_blank: 'Type a message.',
   chat_too_long:
     'A message can have at most {{chatLimits.textLength}} characters.',
+  on_hold: 'This has to wait until the hold is over.',
   chat_full:
     'You can send at most {{chatLimits.messagesPerPerson}} messages in one call.',
 };

@@ -1,6 +1,7 @@
 import { chat } from './chat';
 import { cobrowse } from './cobrowse';
 import { errors } from './errors';
+import { hold } from './hold';
 import { page } from './page';
 import { share } from './share';
 import { stage } from './stage';
@@ -10,6 +11,7 @@ export default {
   chat,
   cobrowse,
   errors,
+  hold,
   page,
   share,
   stage,

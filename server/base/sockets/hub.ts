@@ -43,17 +43,12 @@ function placeOf({ rooms }: DeskSocket, room: string): Place {
 /** The media room that this socket is ringing or seated in, and who and where it is there. */
 export function peerOf(
   socket: DeskSocket,
-): { room: string; id: string; place: Place; seated: boolean } | null {
+): { room: string; id: string; place: Place } | null {
   // The latest counts: from another node, the end of an offer can overtake its start.
   for (const name of [...socket.rooms].reverse()) {
     const [kind, room, id] = name.split(':');
     if (kind === 'peer' && room && id) {
-      return {
-        room,
-        id,
-        place: placeOf(socket, room),
-        seated: socket.rooms.has(audience.session(room)),
-      };
+      return { room, id, place: placeOf(socket, room) };
     }
   }
   return null;

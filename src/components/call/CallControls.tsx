@@ -13,6 +13,7 @@ import { leaveCall } from '../../store/calls';
 import { fullscreenToggled } from '../../store/callView';
 import { space } from '../../theme';
 import { DeviceMenu } from '../devices/DeviceMenu';
+import { HoldButton } from '../hold/HoldButton';
 import { CallButton } from './CallButton';
 import type { CallPanel } from './CallPanel';
 import { buttonPanels } from './panels';
@@ -20,7 +21,7 @@ import { usePanel } from './usePanel';
 
 type Props = { seat: Seat };
 
-const ONE_ROW_FROM = 740;
+const ONE_ROW_FROM = 800;
 
 function DeviceButtons(): ReactElement {
   const { t } = useTranslation('call', { keyPrefix: 'controls' });
@@ -95,6 +96,7 @@ export function CallControls({ seat }: Props): ReactElement {
       style={[styles.bar, narrow && styles.twoRows]}
     >
       <DeviceButtons />
+      <HoldButton seat={seat} />
       <CallButton
         icon={fullscreen ? 'contract' : 'expand'}
         caption={t(fullscreen ? 'exitFullscreenShort' : 'fullscreen')}
@@ -129,7 +131,7 @@ const styles = StyleSheet.create({
   // Six to a row, so that End is not left alone on the second.
   twoRows: {
     width: '100%',
-    maxWidth: 414,
+    maxWidth: 430,
     alignSelf: 'center',
     paddingHorizontal: 0,
   },

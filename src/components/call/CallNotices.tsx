@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Seat } from '../../../protocol/events';
 import { useAppSelector } from '../../hooks';
 import { selectOnline } from '../../store/selectors';
+import { HandOverBanner } from '../hold/HandOverNotes';
+import { HoldBanner } from '../hold/HoldBanner';
 import { Banner } from '../kit';
 import { CaptureBanner } from '../PermissionBanners';
 import type { CallPanel } from './CallPanel';
@@ -37,6 +39,8 @@ export function CallNotices({ seat }: Props): ReactElement {
         />
       )}
       <CaptureBanner />
+      <HoldBanner seat={seat} />
+      <HandOverBanner seat={seat} />
       {panels.map(panel => (
         <PanelNotices key={panel.id} seat={seat} panel={panel} />
       ))}

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
+  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -82,14 +83,11 @@ export function IncomingSheet({ offer, onHeight }: Props): ReactElement {
           <Countdown until={offer.expiresAt} />
         </View>
         {offer.note ? (
-          <Text
-            variant="detail"
-            color="label"
-            numberOfLines={8}
-            style={styles.note}
-          >
-            {offer.note}
-          </Text>
+          <ScrollView tabIndex={0} style={styles.note}>
+            <Text variant="detail" color="label" style={styles.noteText}>
+              {offer.note}
+            </Text>
+          </ScrollView>
         ) : null}
         <ErrorBanner
           error={accept.error}
@@ -138,8 +136,10 @@ const styles = StyleSheet.create({
     gap: space.sm,
     marginTop: space.xs,
   },
+  noteText: { padding: space.md },
   note: {
-    padding: space.md,
+    flexGrow: 0,
+    maxHeight: 200,
     borderRadius: radius.control,
     backgroundColor: colors.raised,
   },

@@ -5,16 +5,16 @@ import { withNumbersInOrder } from '../../../client/bidi';
 import type { Bubble } from '../../../client/chat';
 import { runsOf } from '../../../client/links';
 import { errorText } from '../../i18n';
-import { colors, radius, space } from '../../theme';
+import { colors, radius, space, tones } from '../../theme';
 import { Text } from '../kit';
 
 type Props = { bubble: Bubble };
 
 export function ChatBubble({
-  bubble: { own, senderName, text, pending, refusal },
+  bubble: { own, aside, senderName, text, pending, refusal },
 }: Props): ReactElement {
-  const { t } = useTranslation('chat');
-  const color = own ? 'onInk' : 'text';
+  const { t } = useTranslation(['chat', 'hold']);
+  const color = own && !aside ? 'onInk' : 'text';
   return (
     <View style={[styles.message, own && styles.ownMessage]}>
       {senderName !== null && (
@@ -22,7 +22,13 @@ export function ChatBubble({
           {senderName}
         </Text>
       )}
-      <View style={[styles.bubble, own && styles.ownBubble]}>
+      <View
+        style={[
+          styles.bubble,
+          own && styles.ownBubble,
+          aside && styles.asideBubble,
+        ]}
+      >
         <Text selectable color={color}>
           {runsOf(withNumbersInOrder(text)).map(({ text: run, url }, index) =>
             url ? (
@@ -41,6 +47,11 @@ export function ChatBubble({
           )}
         </Text>
       </View>
+      {aside && (
+        <Text variant="meta" color="secondary">
+          {t('hold:chat.mark')}
+        </Text>
+      )}
       {pending && (
         <Text variant="meta" color="secondary">
           {t('sending')}
@@ -67,4 +78,10 @@ const styles = StyleSheet.create({
   },
   link: { textDecorationLine: 'underline' },
   ownBubble: { backgroundColor: colors.ink },
+  asideBubble: {
+    backgroundColor: tones.warning.tint,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors[tones.warning.color],
+  },
 });

@@ -2,22 +2,32 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, sizes, space, type } from '../../theme';
-import { ErrorBanner, IconButton } from '../kit';
+import { ErrorBanner, IconButton, Segmented } from '../kit';
 
 type Props = {
   /** Throws if the text cannot be sent, and it stays in the field. */
-  onSend: (text: string) => void;
+  onSend: (text: string, aside: boolean) => void;
+  /** Whether the agent is aside now. */
+  aside: boolean;
 };
 
-export function ChatComposer({ onSend }: Props): ReactElement {
-  const { t } = useTranslation('chat');
+export function ChatComposer({ onSend, aside }: Props): ReactElement {
+  const { t } = useTranslation(['chat', 'hold']);
   const [draft, setDraft] = useState('');
   const [error, setError] = useState<unknown>(null);
+  // A message that was begun aside stays there, also if a colleague resumes the call meanwhile.
+  const [chosen, setChosen] = useState<'aside' | 'everyone' | null>(null);
+  if (!aside && chosen === 'everyone') {
+    setChosen(null);
+  }
+  const to = chosen ?? (aside ? 'aside' : 'everyone');
+  const label = t(to === 'aside' ? 'hold:chat.message' : 'message');
   const blank = draft.trim() === '';
 
   function send(): void {
     try {
-      onSend(draft);
+      onSend(draft, to === 'aside');
+      setChosen(null);
       setDraft('');
     } catch (refusal) {
       setError(refusal);
@@ -27,14 +37,31 @@ export function ChatComposer({ onSend }: Props): ReactElement {
   return (
     <View>
       <ErrorBanner error={error} />
+      {(aside || to === 'aside') && (
+        <Segmented
+          label={t('hold:chat.to')}
+          value={to}
+          options={[
+            {
+              value: 'aside',
+              label: t('hold:aside'),
+              icon: 'lock-closed-outline',
+            },
+            { value: 'everyone', label: t('hold:chat.everyone') },
+          ]}
+          onChange={setChosen}
+          style={styles.to}
+        />
+      )}
       <View style={styles.composer}>
         <TextInput
-          aria-label={t('message')}
-          placeholder={t('message')}
+          aria-label={label}
+          placeholder={label}
           placeholderTextColor={colors.secondary}
           value={draft}
           onChangeText={text => {
             setDraft(text);
+            setChosen(text ? chosen ?? (aside ? 'aside' : null) : null);
             setError(null);
           }}
           onSubmitEditing={() => !blank && send()}
@@ -57,6 +84,7 @@ export function ChatComposer({ onSend }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  to: { marginHorizontal: space.md, marginVertical: space.xs },
   composer: {
     flexDirection: 'row',
     alignItems: 'center',

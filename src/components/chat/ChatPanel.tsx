@@ -3,7 +3,10 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { CallChat, type OutboxKeeper } from '../../../client/chat';
+import { useAppSelector } from '../../hooks';
 import { callStoreHook } from '../../hooks/callStoreHook';
+import { mediaRoom, useMediaState } from '../../media';
+import { selectAside } from '../../store/hold';
 import { space } from '../../theme';
 import { storage } from '../../utils/storage';
 import type { CallPanel, PanelProps } from '../call/CallPanel';
@@ -32,9 +35,13 @@ function ChatPresence({ seat, isOpen }: PanelProps): null {
 }
 
 function ChatBody({ seat }: PanelProps): ReactElement {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'hold']);
   const chat = useChat(seat);
-  const { bubbles } = chat.state;
+  const aside = useAppSelector(selectAside);
+  const seenByCustomer = useMediaState(mediaRoom).appOnShow && !aside;
+  const bubbles = chat.state.bubbles.filter(
+    bubble => !(bubble.aside && seenByCustomer),
+  );
   const log = useRef<ScrollView>(null);
   const atEnd = useRef(true);
 
@@ -76,8 +83,9 @@ function ChatBody({ seat }: PanelProps): ReactElement {
         ))}
       </ScrollView>
       <ChatComposer
-        onSend={text => {
-          chat.send(text);
+        aside={aside}
+        onSend={(text, toAside) => {
+          chat.send(text, toAside);
           atEnd.current = true;
         }}
       />

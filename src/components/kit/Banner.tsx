@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { isTransient } from '../../../client/refusals';
@@ -22,6 +22,8 @@ type Props = {
   actions?: BannerAction[];
   onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
+  /** After the text, for what changes too often to be read out, such as a clock. */
+  children?: ReactNode;
 };
 
 const icons: Record<Tone, IconName> = {
@@ -38,6 +40,7 @@ export function Banner({
   actions = [],
   onDismiss,
   style,
+  children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { color, tint } = tones[tone];
@@ -53,6 +56,7 @@ export function Banner({
         >
           {text}
         </Text>
+        {children}
       </View>
       {actions.map(action => (
         <Button key={action.label} variant="text" {...action} />

@@ -2,11 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Seat } from '../../../protocol/events';
+import { mayBringAside } from '../../../protocol/hold';
 import type { Participant } from '../../../protocol/sessions';
-import { removeGuest } from '../../api/sessions';
+import { bringAside, removeParticipant } from '../../api/sessions';
 import { useAction } from '../../hooks';
 import { space } from '../../theme';
-import { Button, ConfirmDialog, ListRow, Text } from '../kit';
+import { Button, ConfirmDialog, ErrorBanner, ListRow, Text } from '../kit';
 import { InvitationRow } from './InvitationRow';
 import { invitationsToShow, isFull, isRemovable } from './rules';
 
@@ -14,31 +15,48 @@ type Props = { seat: Seat; onAdd: () => void };
 
 /** Who is invited and who is in the call. */
 export function People({ seat, onAdd }: Props): ReactElement {
-  const { t } = useTranslation('party');
+  const { t } = useTranslation(['party', 'hold']);
   const [toRemove, setToRemove] = useState<Participant | null>(null);
   const { session } = seat;
   const full = isFull(session);
   const remove = useAction(async ({ id }: Participant) => {
-    await removeGuest(session.id, id);
+    await removeParticipant(session.id, id);
     setToRemove(null);
   });
+  const invite = useAction((id: string) => bringAside(session.id, id));
 
   function renderPerson(person: Participant): ReactElement {
-    const { id, displayName: name, kind, connected } = person;
+    const { id, displayName: name, kind, connected, place } = person;
+    const role = t(connected ? `people.role.${kind}` : 'people.reconnecting');
     return (
       <ListRow
         key={id}
         icon={kind === 'agent' ? 'headset-outline' : 'person-outline'}
         title={id === seat.id ? t('people.you', { name }) : name}
-        subtitle={t(connected ? `people.role.${kind}` : 'people.reconnecting')}
+        subtitle={place === 'aside' ? `${role} · ${t('hold:aside')}` : role}
         actions={
           isRemovable(session, person) && (
-            <Button
-              variant="dangerText"
-              label={t('people.remove')}
-              accessibilityLabel={t('people.removeNamed', { name })}
-              onPress={() => setToRemove(person)}
-            />
+            <>
+              {mayBringAside(
+                session.participants,
+                session.requestId,
+                person,
+              ) && (
+                <Button
+                  variant="text"
+                  label={t('hold:bringAside')}
+                  accessibilityLabel={t('hold:bringAsideNamed', { name })}
+                  busy={invite.busy}
+                  onPress={() => invite.run(id)}
+                />
+              )}
+              <Button
+                variant="dangerText"
+                label={t('people.remove')}
+                accessibilityLabel={t('people.removeNamed', { name })}
+                onPress={() => setToRemove(person)}
+              />
+            </>
           )
         }
       />
@@ -60,6 +78,7 @@ export function People({ seat, onAdd }: Props): ReactElement {
           onPress={onAdd}
         />
       </View>
+      <ErrorBanner error={invite.error} onDismiss={invite.clear} />
       {invitationsToShow(session).map(invitation => (
         <InvitationRow
           key={invitation.id}

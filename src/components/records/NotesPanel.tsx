@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BLANK_DRAFT, useDraft } from '../../hooks/useDraft';
 import { space } from '../../theme';
 import type { CallPanel, PanelProps } from '../call/CallPanel';
+import { HandOverNotes } from '../hold/HandOverNotes';
 import { Text } from '../kit';
 import { NotesField } from './NotesField';
 import { useLeftCaret } from './useKeptCaret';
@@ -15,6 +16,7 @@ function NotesBody({ seat }: PanelProps): ReactElement {
   const caret = useLeftCaret(seat.session.id);
   return (
     <View style={styles.body}>
+      <HandOverNotes seat={seat} />
       <NotesField
         {...caret}
         labelHidden

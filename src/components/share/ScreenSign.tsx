@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { namesOf } from '../../../client/names';
 import { CallSpotlight } from '../../../client/spotlight';
 import type { Seat } from '../../../protocol/events';
 import { useAppDispatch } from '../../hooks';
@@ -7,7 +8,6 @@ import { callStoreHook } from '../../hooks/callStoreHook';
 import { mediaRoom, useMediaState } from '../../media';
 import { screenLed } from '../../store/callView';
 import { Banner } from '../kit';
-import { namesOf } from './namesOf';
 
 const useSpotlight = callStoreHook(
   (connection, seat) => new CallSpotlight(connection, seat, 'screen'),

@@ -2,18 +2,24 @@ import i18next from 'i18next';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { namesOf } from '../../../client/names';
 import { CallShare } from '../../../client/share';
 import { CallSpotlight } from '../../../client/spotlight';
-import { useAction, useAppDispatch, useToast } from '../../hooks';
+import {
+  useAction,
+  useAppDispatch,
+  useAppSelector,
+  useToast,
+} from '../../hooks';
 import { callStoreHook } from '../../hooks/callStoreHook';
 import { errorText } from '../../i18n';
 import { ItemViewer } from '../../platform/deferred';
 import { useFocusKept } from '../../platform/keys';
 import { panelOpened } from '../../store/callView';
+import { selectAside } from '../../store/hold';
 import { colors } from '../../theme';
 import type { CallPanel, PanelProps } from '../call/CallPanel';
 import { Banner, Button, ErrorBanner, IconButton } from '../kit';
-import { namesOf } from './namesOf';
 import { ScreenSign } from './ScreenSign';
 import { ShareMenu } from './ShareMenu';
 import { useScreenShare } from './useScreenShare';
@@ -36,7 +42,9 @@ function SharePresence({ seat, isOpen }: PanelProps): ReactElement {
   const listed = isOpen && !open;
   const newest = unseen.at(-1);
 
+  const aside = useAppSelector(selectAside);
   useEffect(() => share.start(), [share]);
+  useEffect(() => share.setAlone(aside), [share, aside]);
   useEffect(() => spotlight.start(), [spotlight]);
   useEffect(
     () => spotlight.setSeen(isOpen && !!open),
@@ -54,7 +62,10 @@ function SharePresence({ seat, isOpen }: PanelProps): ReactElement {
   }, [share, listed, newest]);
 
   const openForAll = (id: string): Promise<void> =>
-    share.openForAll(id).catch(error => toast(errorText(error)));
+    share.openForAll(id).then(
+      () => void dispatch(panelOpened('share')),
+      error => toast(errorText(error)),
+    );
   return (
     <>
       <ScreenSign seat={seat} />
@@ -74,8 +85,9 @@ function SharePresence({ seat, isOpen }: PanelProps): ReactElement {
 }
 
 function ShareBody({ seat, isOpen }: PanelProps): ReactElement {
-  const { t } = useTranslation('share');
+  const { t } = useTranslation(['share', 'hold']);
   const share = useShare(seat);
+  const aside = useAppSelector(selectAside);
   const { items, open } = share.state;
   const away = useSpotlight(seat).lookingAway(seat.session.participants);
   const panel = useRef<View>(null);
@@ -96,13 +108,15 @@ function ShareBody({ seat, isOpen }: PanelProps): ReactElement {
             key={open.id}
             item={open}
             subtitle={
-              away.length > 0
+              aside
+                ? t('hold:alone')
+                : away.length > 0
                 ? t('viewer.notSeenBy', { names: namesOf(away) })
                 : t('viewer.forAll')
             }
             onTurn={page => share.turnPage(open.id, page)}
           >
-            {away.length > 0 && (
+            {away.length > 0 && !aside && (
               <IconButton
                 icon="eye-outline"
                 label={t('viewer.showAgain')}
@@ -111,8 +125,12 @@ function ShareBody({ seat, isOpen }: PanelProps): ReactElement {
             )}
             <Button
               variant="secondary"
-              label={t('viewer.stop')}
-              onPress={() => command.run(() => share.closeForAll(open.id))}
+              label={t(aside ? 'hold:backToList' : 'viewer.stop')}
+              onPress={() =>
+                aside
+                  ? share.view(null)
+                  : command.run(() => share.closeForAll(open.id))
+              }
             />
           </ItemViewer>
         ) : (

@@ -20,7 +20,7 @@ export class FakeMediaRoom extends RoomEvents implements MediaRoom {
   signalThrough() {}
 
   join(room: Room) {
-    this.room = Object.assign({ live: room.place !== 'ringing' }, room);
+    this.room = room;
     const live = room.place !== 'ringing';
     this.update({
       canSwitchCamera: true,

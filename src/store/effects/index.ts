@@ -9,6 +9,7 @@ import { linkChanged, stateReceived } from '../desk';
 import { queries } from '../queries';
 import { selectSeat } from '../selectors';
 import { toastShown } from '../toast';
+import { keepHold } from './hold';
 import { keepNotes } from './keepNotes';
 import { driveMedia } from './media';
 import { logLineOf, newsOf } from './news';
@@ -64,6 +65,7 @@ export function openDesk(store: AppStore, connection: Connection): () => void {
 
   // First, since it is on the path from Accept to the first frame.
   driveMedia(scope);
+  keepHold(scope);
   keepNotes(scope);
   resumeRecords(scope);
   ringForOffers(scope);

@@ -1,14 +1,31 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { roomOf } from '../../../client/deskState';
 import { signallingOver } from '../../../client/signalling';
+import type { Room } from '../../../protocol/rooms';
 import { mediaRoom } from '../../media';
 import { connectionLog } from '../../utils/connectionLog';
+import type { AppState } from '..';
 import { deviceChanged } from '../device';
 import { selectOffer, selectSeat } from '../selectors';
 import type { Scope } from './Scope';
 
-const selectRoom = createSelector(selectSeat, selectOffer, (seat, offer) =>
-  roomOf({ seat, offer, me: null, visit: null }),
+/** The room as a hold will leave it, so that sending stops on the tap. */
+const withAgentsAside = (room: Room): Room => ({
+  ...room,
+  place: 'aside',
+  peers: room.peers.map(peer =>
+    peer.kind === 'agent' ? { ...peer, place: 'aside' } : peer,
+  ),
+});
+
+const selectRoom = createSelector(
+  selectSeat,
+  selectOffer,
+  (state: AppState) => state.holdAsked,
+  (seat, offer, holdAsked) => {
+    const room = roomOf({ seat, offer, me: null, visit: null });
+    return room && seat && holdAsked ? withAgentsAside(room) : room;
+  },
 );
 
 /** Keeps the camera and the peers in step with the store, ahead of any render. */

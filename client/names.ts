@@ -1,4 +1,4 @@
-import type { Participant } from '../../../protocol/sessions';
+import type { Participant } from '../protocol/sessions';
 
 export const namesOf = (people: Participant[]): string =>
   people.map(({ displayName }) => displayName).join(', ');
