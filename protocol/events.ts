@@ -55,6 +55,8 @@ export type StateEvents = {
 /** What the server sends, by name. */
 export type Events = StateEvents & {
   'queue.counts': { skills: SkillCounts[] };
+  /** To an agent, whose GET /appointments would now differ. */
+  'appointments.changed': Stamp;
   'queue.place': QueuePlace;
   'transfer.update': Transfer;
   'participant.joined': { sessionId: string; participant: Participant };

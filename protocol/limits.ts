@@ -1,11 +1,16 @@
 const SECOND = 1000;
 const MINUTE = 60 * SECOND;
+const HOUR = 60 * MINUTE;
+const DAY = 24 * HOUR;
 
 /** Sizes that both the forms and the server enforce. */
 export const limits = {
   nameLength: 100,
   notesLength: 4000,
   transferNoteLength: 280,
+  /** What an organisation tells its agents about one customer. */
+  details: 20,
+  detailLength: 500,
   participants: 6,
   priority: 9,
   /** Waiting calls from one network address that are not put behind everyone else's. */
@@ -28,6 +33,11 @@ export const periods = {
   holdReminder: 2 * MINUTE,
   colleagueInvitation: 30 * SECOND,
   linkInvitation: 10 * MINUTE,
+  personalLink: 7 * DAY,
+  longestLink: 366 * DAY,
+  lateForAppointment: 2 * HOUR,
+  /** How long a call waits for the agent whom its link names, while they finish another. */
+  namedAgent: 3 * MINUTE,
   dialling: 45 * SECOND,
   requestTimeout: 10 * SECOND,
 } as const;

@@ -1,7 +1,14 @@
 import type { Channel } from './queue';
+import type { Outcome } from './records';
 import type { Room } from './rooms';
 
 export type OfferKind = 'call' | 'transfer' | 'invitation' | 'colleague';
+
+export type CallerBrief = {
+  reference: string;
+  appointmentAt: number | null;
+  lastCall?: { startedAt: number; outcome: Outcome | null };
+};
 
 /** Anything that rings an agent. */
 export type Offer = {
@@ -16,6 +23,8 @@ export type Offer = {
   channel: Channel | null;
   /** The customer's own language, as a BCP 47 tag, if their page gave one. */
   language: string | null;
+  /** Only for a customer whom the organisation vouched for. */
+  verified?: CallerBrief;
   /** The agent who transfers, invites or calls. */
   fromName: string | null;
   note: string | null;

@@ -41,17 +41,35 @@ const PageUrl = z.pipe(
   }),
 );
 
+export const Priority = z.int().check(z.gte(0), z.lte(limits.priority));
+
+/** The secret in an invitation's or a personal link's fragment. */
+export const SecretCode = z
+  .string()
+  .check(z.regex(/^[\w-]{16,64}$/, 'link_unknown'));
+
 /** POST /orgs/{slug}/requests */
 export const NewRequest = z.object({
   skillId: z.uuid('unknown_skill'),
   customerName: Name,
   channel: Channel,
-  priority: z.optional(z.int().check(z.gte(0), z.lte(limits.priority))),
+  priority: z.optional(Priority),
   language: z.optional(LanguageTag),
   retryKey: RetryKey,
   pageUrl: z.optional(PageUrl),
 });
 export type NewRequest = z.infer<typeof NewRequest>;
+
+/** The same route with a personal link, which gives the name and the priority, and may give the skill. */
+export const LinkRequest = z.extend(
+  z.omit(NewRequest, { customerName: true, priority: true }),
+  {
+    link: SecretCode,
+    skillId: z.optional(NewRequest.shape.skillId),
+    channel: z._default(Channel, 'web'),
+  },
+);
+export type LinkRequest = z.infer<typeof LinkRequest>;
 
 /** What a customer or guest holds: `id` is the one that `/requests/{id}` takes. */
 export const VisitorPass = z.object({ id: Id, token: z.string() });

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { freeText, Id, Name, Time } from './fields';
 import { limits } from './limits';
-import { LanguageTag, RetryKey } from './queue';
+import { LanguageTag, SecretCode, RetryKey } from './queue';
 
 export const ParticipantKind = z.enum(['agent', 'customer', 'contact']);
 export type ParticipantKind = z.infer<typeof ParticipantKind>;
@@ -177,7 +177,7 @@ export type NewInvitation = z.infer<typeof NewInvitation>;
  * `/join/{slug}#invite={code}`: a fragment reaches no log, and only a POST uses it up.
  */
 export const LinkCode = z.object({
-  code: z.string().check(z.regex(/^[\w-]{16,64}$/, 'link_unknown')),
+  code: SecretCode,
 });
 
 export const Redemption = z.extend(LinkCode, { retryKey: RetryKey });

@@ -20,6 +20,8 @@ export type Visit = {
   skillName: string | null;
   /** In the queue, for a first answer or for a transfer to a skill. */
   waiting: boolean;
+  /** Set while they are early for an appointment: when they will join the queue. */
+  startsAt?: number;
   /** Set while an agent is being rung for a first answer. */
   ringing: Room | null;
   ending: VisitEnding | null;

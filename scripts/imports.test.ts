@@ -45,6 +45,7 @@ const SERVER_LAYERS = [
   'transfers',
   'invitations',
   'sessions',
+  'links',
   'callers',
   'presence',
   'records',

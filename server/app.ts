@@ -32,6 +32,7 @@ import { keepTime } from './desk/timekeeper';
 import { serveDirectory } from './directory';
 import { serveHold } from './hold';
 import { invitationRoutes } from './invitations/routes';
+import { linkRoutes } from './links/routes';
 import { offerRoutes } from './offers/routes';
 import { sweepOffers } from './offers/sweep';
 import { organisationRoutes } from './orgs/routes';
@@ -85,6 +86,7 @@ export async function buildApp(
     authRoutes,
     agentRoutes,
     callerRoutes,
+    linkRoutes,
     queueRoutes,
     offerRoutes,
     sessionRoutes,

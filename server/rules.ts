@@ -1,4 +1,5 @@
 import { agentTimers } from './agents/status';
+import { appointmentDeadline } from './callers/byLink';
 import { callerDeadlines } from './callers/deadlines';
 import { announce } from './connections/announce';
 import { releaseSockets } from './connections/release';
@@ -11,7 +12,7 @@ import { offerDeadlines } from './offers/deadlines';
 import { Receipts } from './offers/receipts';
 import { Ringer } from './offers/ringer';
 import { agentGrace } from './presence/agentSocket';
-import { passDeadline, waitStopwatch } from './queue/stays';
+import { namedAgentDeadline, passDeadline, waitStopwatch } from './queue/stays';
 import { routeWaitingCalls } from './routing/pass';
 import { rankStopwatch } from './routing/ranking';
 import { seatStopwatches } from './seats/take';
@@ -34,6 +35,8 @@ export function deskRules(parts: Parts, desk: Desk): Rules {
       invitationDeadline,
       ...offerDeadlines,
       passDeadline,
+      namedAgentDeadline,
+      appointmentDeadline,
       agentGrace,
       agentTimers.wrapUp,
     ],

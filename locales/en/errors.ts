@@ -75,6 +75,17 @@ export const errors: Record<ErrorCode, string> = {
   time_zone_unknown:
     'That time zone is not known. Give one such as Europe/London or America/New_York.',
   logo_not_image: 'A logo must be a picture, such as a PNG or a JPEG.',
+  reference_blank: 'Enter your own reference for this customer.',
+  reference_too_long: `A reference can have at most ${limits.nameLength} characters.`,
+  details_invalid:
+    'Each detail is a label with a text, a number, true or false.',
+  details_too_long: `Give at most ${limits.details} details, with labels of up to ${limits.nameLength} characters and values of up to ${limits.detailLength}.`,
+  time_invalid:
+    'Give a time in epoch milliseconds, or as in 2027-03-01T14:30:00Z.',
+  link_ends_too_soon:
+    'That time has passed, or the link would expire before its appointment.',
+  link_lasts_too_long: 'A link can last a year at most.',
+  unknown_agent: 'That agent is unknown or deactivated.',
   own_password: 'Change your own password in Settings.',
   agent_changed:
     'Another supervisor has just changed this agent. Cancel, then open the agent again to see their change.',

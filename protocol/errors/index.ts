@@ -4,6 +4,7 @@ import { cobrowseErrors } from './cobrowse';
 import { commonErrors } from './common';
 import { contentErrors } from './content';
 import { directoryErrors } from './directory';
+import { linkErrors } from './links';
 
 /** Every error code, with its HTTP status. The texts are in `locales/`. */
 const statuses = {
@@ -13,6 +14,7 @@ const statuses = {
   ...cobrowseErrors,
   ...contentErrors,
   ...directoryErrors,
+  ...linkErrors,
 };
 
 export type ErrorCode = keyof typeof statuses;

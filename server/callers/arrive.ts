@@ -8,14 +8,33 @@ import { admitOnce, beginVisit } from '../visits/passes';
 import { canReconnect, getStanding, isWaiting } from './views';
 import { keepPlace } from './visitorSocket';
 
+export function insertRequest(
+  { tx, org, now }: Change,
+  id: string,
+  {
+    customerName,
+    channel,
+    pageUrl,
+  }: Pick<NewRequest, 'customerName' | 'channel' | 'pageUrl'>,
+): Promise<void> {
+  return insertRow(tx, 'requests', {
+    id,
+    orgId: org.id,
+    customerName,
+    channel,
+    pageUrl: pageUrl ?? null,
+    createdAt: now,
+  });
+}
+
 /** `address` is null for a caller whose waiting requests are not limited. */
 export async function createRequest(
   change: Change,
   request: NewRequest,
   address: string | null,
 ): Promise<VisitorPass> {
-  const { tx, org, now } = change;
-  const { skillId, customerName, channel, language, priority = 0 } = request;
+  const { org } = change;
+  const { skillId, customerName, language, priority = 0 } = request;
   await getActiveSkill(change, skillId);
   return admitOnce(change, request, async token => {
     const pass = await beginVisit(
@@ -23,14 +42,7 @@ export async function createRequest(
       { name: customerName, language },
       token,
     );
-    await insertRow(tx, 'requests', {
-      id: pass.id,
-      orgId: org.id,
-      customerName,
-      channel,
-      pageUrl: request.pageUrl ?? null,
-      createdAt: now,
-    });
+    await insertRequest(change, pass.id, request);
     const origin = address && fingerprint(`${org.id} ${address}`);
     await enqueue(change, { requestId: pass.id, skillId, priority, origin });
     return pass;

@@ -18,8 +18,11 @@ async function neverConnected(change: Change, visit: VisitRow): Promise<void> {
   await closeOfferWhere(change, 'requestId', visit.id, 'caller_disconnected');
 }
 
-async function losePlace(change: Change, { id }: VisitRow): Promise<void> {
-  if (await findOpenStay(change.tx, id)) {
+async function losePlace(
+  change: Change,
+  { id, queueAt }: VisitRow,
+): Promise<void> {
+  if (queueAt !== null || (await findOpenStay(change.tx, id))) {
     await endWait(change, id, 'place_lost');
   } else {
     await updateRow(change.tx, 'visits', id, { placeLostAt: null });

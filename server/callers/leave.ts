@@ -1,12 +1,14 @@
 import { Refusal } from '../../protocol/errors';
 import type { Change } from '../desk/change';
+import { tellNamedAgent } from '../links/appointments';
 import { closeOfferWhere } from '../offers/ring';
 import { endStay, findOpenStay } from '../queue/stays';
 import { hasAgent, pendingTransfer, readCall } from '../seats/call';
 import { leaveSeat } from '../seats/leave';
 import { findSeat } from '../seats/queries';
 import { dropTransfer } from '../transfers/end';
-import { endVisit } from '../visits/visits';
+import { endVisit, getVisit } from '../visits/visits';
+import { getStanding, isWaiting } from './views';
 
 const STAY_ENDINGS = {
   left: 'abandoned',
@@ -29,7 +31,11 @@ export async function endWait(
   if (seat) {
     await leaveSeat(change, seat, 'left');
   }
+  const { linkId } = await getVisit(change.tx, id);
   await endVisit(change, id, ending);
+  if (linkId) {
+    await tellNamedAgent(change, linkId);
+  }
 }
 
 /** The desk stops a wait. A customer who is talking to someone meanwhile loses only the transfer. */
@@ -73,7 +79,7 @@ export async function visitorLeaves(change: Change, id: string): Promise<void> {
   const seat = await findSeat(change.tx, id);
   if (seat) {
     await leaveSeat(change, seat, 'left');
-  } else if (await findOpenStay(change.tx, id)) {
+  } else if (isWaiting(await getStanding(change.tx, id))) {
     await endWait(change, id, 'left');
   }
 }

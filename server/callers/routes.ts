@@ -1,15 +1,24 @@
 import type { FastifyRequest } from 'fastify';
+import * as z from 'zod/mini';
 import { Refusal } from '../../protocol/errors';
 import { IdParams, SlugParams } from '../../protocol/fields';
-import { NewRequest, Topics, VisitorPass } from '../../protocol/queue';
+import {
+  LinkRequest,
+  NewRequest,
+  Topics,
+  VisitorPass,
+} from '../../protocol/queue';
 import { maybeRow, type Param } from '../base/db/prepared';
-import { bearerToken, memberOf } from '../base/http/access';
+import { bearerToken, memberOf, staffOf } from '../base/http/access';
 import { limitedAddress } from '../base/http/address';
-import type { Api } from '../base/http/api';
+import { type Api, exceptBody } from '../base/http/api';
+import { parseInput } from '../base/http/refusals';
 import type { Bearer, Principal } from '../base/principal';
 import type { Context } from '../context';
 import { createRequest, reconnectVisitor } from './arrive';
+import { arriveByLink } from './byLink';
 import { removeWaitingCall, visitorLeaves } from './leave';
+import { revokeLink } from './revokeLink';
 
 const findOrganisation = maybeRow((db, slug: Param<string>) =>
   db
@@ -35,6 +44,13 @@ function isSupervisorOf(orgId: string, caller: Bearer | null): boolean {
     caller.role === 'supervisor' &&
     caller.orgId === orgId
   );
+}
+
+/** Checked as the one kind or the other, so that a refusal names the field at fault. */
+function readRequest(body: unknown): LinkRequest | NewRequest {
+  return Object.hasOwn(Object(body), 'link')
+    ? parseInput(LinkRequest, body)
+    : parseInput(NewRequest, body);
 }
 
 export function callerRoutes(api: Api, context: Context): void {
@@ -77,29 +93,34 @@ export function callerRoutes(api: Api, context: Context): void {
     '/orgs/:slug/requests',
     {
       config: { access: 'public' },
+      validatorCompiler: exceptBody,
       schema: {
-        summary: "Join the queue; a priority needs a supervisor's token",
+        summary:
+          "Join the queue, by name or by personal link; a priority needs a supervisor's token",
         params: SlugParams,
-        body: NewRequest,
+        body: z.union([LinkRequest, NewRequest]),
         response: { 201: VisitorPass },
       },
     },
     async (request, reply) => {
       const org = await getOrganisation(request.params.slug);
+      const body = readRequest(request.body);
+      if ('link' in body) {
+        const pass = await desk.run(org.id, change =>
+          arriveByLink(change, body),
+        );
+        return reply.status(201).send(pass);
+      }
       if (bearerToken(request) && !request.principal) {
         throw new Refusal('unauthenticated');
       }
       const trusted = isSupervisorOf(org.id, request.principal);
-      if (request.body.priority && !trusted) {
+      if (body.priority && !trusted) {
         throw new Refusal('priority_forbidden');
       }
       const address = trusted ? null : limitedAddress(request.ip);
       const pass = await desk.run(org.id, change =>
-        createRequest(
-          change,
-          request.body,
-          address && context.salt.hash(address),
-        ),
+        createRequest(change, body, address && context.salt.hash(address)),
       );
       return reply.status(201).send(pass);
     },
@@ -120,6 +141,23 @@ export function callerRoutes(api: Api, context: Context): void {
       const { orgId } = removes ? caller : ownerOf(request);
       const command = removes ? removeWaitingCall : visitorLeaves;
       await desk.run(orgId, change => command(change, request.params.id));
+      return reply.status(204).send();
+    },
+  );
+
+  api.delete(
+    '/links/:id',
+    {
+      config: { access: 'supervisorOrKey' },
+      schema: {
+        summary: 'Revoke a personal link, and end any wait by it',
+        params: IdParams,
+      },
+    },
+    async (request, reply) => {
+      await desk.run(staffOf(request).orgId, change =>
+        revokeLink(change, request.params.id),
+      );
       return reply.status(204).send();
     },
   );

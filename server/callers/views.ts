@@ -24,6 +24,7 @@ const listVisits = allRows((db, ids: Param<string[]>) =>
       'socketId',
       'dropped',
       'everConnected',
+      'queueAt',
       'stays.state',
       'skills.name as skillName',
       'offers.id as offerId',
@@ -35,8 +36,8 @@ const listVisits = allRows((db, ids: Param<string[]>) =>
 
 type Standing = Awaited<ReturnType<typeof listVisits>>[number];
 
-export function isWaiting({ state }: Standing): boolean {
-  return state === 'waiting' || state === 'offered';
+export function isWaiting({ state, queueAt }: Standing): boolean {
+  return queueAt !== null || state === 'waiting' || state === 'offered';
 }
 
 /** Only a call that was once connected, and that a lost connection ended. */
@@ -68,6 +69,7 @@ export async function readVisits(
         organisationName: change.org.name,
         skillName,
         waiting: isWaiting(visit),
+        startsAt: visit.queueAt ?? undefined,
         // The customer learns no name until the call is answered.
         ringing:
           offerKind === 'call' && offerId && sessionId

@@ -40,7 +40,7 @@ export async function keepPlace(
 /** A dropped caller keeps their place for a while, but is not offered. */
 export async function markDropped(
   change: Change,
-  { id, ending }: VisitRow,
+  { id, ending, queueAt }: VisitRow,
 ): Promise<void> {
   await updateRow(change.tx, 'visits', id, {
     socketId: null,
@@ -48,7 +48,7 @@ export async function markDropped(
     connectBy: null,
     dropped: 1,
   });
-  if (!ending && (await findOpenStay(change.tx, id))) {
+  if (!ending && (queueAt !== null || (await findOpenStay(change.tx, id)))) {
     await keepPlace(change, id);
     change.reroute();
   }

@@ -4,7 +4,7 @@ import { ContentEdit, ContentItem, NewContent } from '../../protocol/content';
 import { IdParams, pageOf, PageQuery } from '../../protocol/fields';
 import { Framing } from '../../protocol/share';
 import { agentOf } from '../base/http/access';
-import type { Api } from '../base/http/api';
+import { type Api, exceptBody } from '../base/http/api';
 import { guardedAgent } from '../cobrowse/gateway/upstream';
 import type { Context } from '../context';
 import type { FilesInFlight } from './inFlight';
@@ -16,7 +16,7 @@ import {
   listContent,
 } from './library';
 import { allowsFraming } from './remote';
-import { exceptBody, readUpload, type Upload, uploadSchema } from './uploads';
+import { readUpload, type Upload, uploadSchema } from './uploads';
 import { contentView } from './views';
 
 export function libraryRoutes(

@@ -2,12 +2,12 @@ import { Refusal } from '../../protocol/errors';
 import { SlugParams } from '../../protocol/fields';
 import { OrganisationProfile } from '../../protocol/organisation';
 import { agentOf } from '../base/http/access';
-import type { Api } from '../base/http/api';
+import { type Api, exceptBody } from '../base/http/api';
 import type { Context } from '../context';
 import { readProfile } from '../orgs/profile';
 import { decode } from './decode';
 import type { FilesInFlight } from './inFlight';
-import { exceptBody, readUpload, uploadSchema } from './uploads';
+import { readUpload, uploadSchema } from './uploads';
 
 /** The organisation's logo, which is kept as a small PNG whatever was uploaded. */
 export function logoRoutes(

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { IdParams } from '../../protocol/fields';
 import { Framing, SharedItem } from '../../protocol/share';
 import { agentOf, memberOf } from '../base/http/access';
-import type { Api } from '../base/http/api';
+import { type Api, exceptBody } from '../base/http/api';
 import { guardedAgent } from '../cobrowse/gateway/upstream';
 import type { Context } from '../context';
 import { getOwnSeat } from '../seats/queries';
@@ -13,7 +13,7 @@ import { getFile } from './files';
 import type { FilesInFlight } from './inFlight';
 import { allowsFraming } from './remote';
 import { assertMayShareMore, deleteShared, shareAsVisitor } from './sharing';
-import { exceptBody, readUpload, uploadSchema } from './uploads';
+import { readUpload, uploadSchema } from './uploads';
 import { sharedView } from './views';
 
 export function sharedRoutes(

@@ -1,6 +1,5 @@
 import type { MultipartFile } from '@fastify/multipart';
-import type { FastifyRequest, FastifySchemaCompiler } from 'fastify';
-import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
 import { Title, titleFromFileName } from '../../protocol/content';
 import { Refusal } from '../../protocol/errors';
@@ -20,12 +19,6 @@ export const uploadSchema = {
   consumes: ['multipart/form-data'],
   body: z.object({ title: z.optional(Title), file: z.file() }),
 };
-
-/** Leaves the body, which has yet to arrive, for `readUpload` to check. */
-export const exceptBody: FastifySchemaCompiler<unknown> = route =>
-  route.httpPart === 'body'
-    ? () => true
-    : validatorCompiler({ ...route, schema: route.schema as z.ZodMiniType });
 
 async function receive(
   request: FastifyRequest,

@@ -9,6 +9,7 @@ type Timer = { table: string; column: string };
 
 export type Deadline = Timer & {
   meet: (change: Change, row: never) => Promise<void>;
+  onCalendar?: true;
 };
 
 export type Stopwatch = Timer & { isRunning: Expression<SqlBool> };
@@ -21,6 +22,12 @@ export function deadline<Table extends keyof Tables>(
 ): Deadline {
   return { table, column, meet };
 }
+
+/** A deadline at a time of day that someone was told, which neither an outage nor a corrected clock moves. */
+export const calendarDeadline: typeof deadline = (table, column, meet) => ({
+  ...deadline(table, column, meet),
+  onCalendar: true,
+});
 
 /** A column that holds when something began, whose length will be measured from it. */
 export function stopwatch<Table extends keyof Tables>(
@@ -42,7 +49,7 @@ export async function shiftTimers(
     .updateTable('organisations')
     .set(eb => ({ revision: eb('revision', '+', 1) }))
     .execute();
-  for (const timer of timers) {
+  for (const timer of timers.filter(each => !('onCalendar' in each))) {
     const time = sql.ref(timer.column);
     const isSet =
       'isRunning' in timer ? timer.isRunning : sql`${time} is not null`;

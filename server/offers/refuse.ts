@@ -2,7 +2,7 @@ import { periods } from '../../protocol/limits';
 import { countMiss } from '../agents/status';
 import { getAgent } from '../agents/views';
 import type { Change } from '../desk/change';
-import { findOpenStay, passOver } from '../queue/stays';
+import { findOpenStay, leaveToSkill, passOver } from '../queue/stays';
 import type { OfferRow } from '../schema/tables/queue';
 import { getVisit } from '../visits/visits';
 import { closeOffer, closeOfferWhere } from './ring';
@@ -32,6 +32,9 @@ async function missOffer(
   } else if (!agent.socketId || !(await getVisit(tx, requestId)).socketId) {
     // With one of the two not there, there was no call to answer.
     return;
+  }
+  if (stay.namedAgentId === agentId) {
+    await leaveToSkill(change, stay, agentId);
   }
   const { skillId } = stay;
   change.record({

@@ -12,6 +12,7 @@ import { audience } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
 import type { AgentRow } from '../schema/tables/desk';
 import type { OfferRow } from '../schema/tables/queue';
+import { readSessionBrief } from '../visits/brief';
 import { type OfferCard, ringingPeers } from './views';
 
 export type NewOffer = Pick<OfferRow, 'agentId' | 'kind' | 'sessionId'> &
@@ -136,7 +137,8 @@ export async function ringColleague(
   change: Change,
   offer: NewOffer,
 ): Promise<void> {
-  await openOffers(change, [offer]);
+  const verified = await readSessionBrief(change.tx, offer.sessionId);
+  await openOffers(change, [{ ...offer, card: { ...offer.card, verified } }]);
   change.reroute(offer.agentId);
 }
 

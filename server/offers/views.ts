@@ -10,6 +10,7 @@ export type OfferCard = Pick<
   | 'skillName'
   | 'channel'
   | 'language'
+  | 'verified'
   | 'fromName'
   | 'note'
   | 'warm'

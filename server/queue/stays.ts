@@ -52,7 +52,12 @@ type NewStay = Pick<
   StayRow,
   'requestId' | 'turn' | 'cause' | 'skillId' | 'priority' | 'arrival'
 > &
-  Partial<Pick<StayRow, 'precedence' | 'passedBy' | 'origin'>>;
+  Partial<
+    Pick<
+      StayRow,
+      'precedence' | 'passedBy' | 'origin' | 'namedAgentId' | 'keptUntil'
+    >
+  >;
 
 async function beginStay(change: Change, stay: NewStay): Promise<void> {
   const { tx, org, now } = change;
@@ -74,7 +79,8 @@ async function beginStay(change: Change, stay: NewStay): Promise<void> {
 /** A request's first stay. `origin` is null for a caller whose address is not limited. */
 export async function enqueue(
   change: Change,
-  stay: Pick<StayRow, 'requestId' | 'skillId' | 'priority' | 'origin'>,
+  stay: Pick<StayRow, 'requestId' | 'skillId' | 'priority' | 'origin'> &
+    Pick<NewStay, 'namedAgentId'>,
 ): Promise<void> {
   const crowded = stay.origin && (await isCrowded(change, stay.origin));
   await beginStay(change, {
@@ -83,6 +89,7 @@ export async function enqueue(
     cause: 'arrival',
     precedence: crowded ? BEHIND_EVERYONE : stay.priority,
     arrival: change.org.revision,
+    keptUntil: stay.namedAgentId ? change.now + periods.namedAgent : null,
   });
 }
 
@@ -131,6 +138,8 @@ export async function endStay(
     expiresAt: null,
     passedUntil: null,
     origin: null,
+    namedAgentId: null,
+    keptUntil: null,
   });
   await passPlaceOn(change, stay);
   change.record({
@@ -158,6 +167,28 @@ export async function passOver(
     passedUntil: change.now + pauseMs,
   });
 }
+
+/** The agent whom a link names has missed the call, so it is anyone's. */
+export async function leaveToSkill(
+  change: Change,
+  stay: StayRow,
+  agentId: string,
+): Promise<void> {
+  await updateRow(change.tx, 'stays', stay.id, {
+    namedAgentId: null,
+    keptUntil: null,
+  });
+  await passOver(change, stay, agentId, periods.declinedPause);
+}
+
+export const namedAgentDeadline = deadline(
+  'stays',
+  'keptUntil',
+  async (change, { id }) => {
+    await updateRow(change.tx, 'stays', id, { keptUntil: null });
+    change.reroute();
+  },
+);
 
 export const passDeadline = deadline(
   'stays',

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
+import { Caller } from '../../protocol/caller';
 import { Refusal } from '../../protocol/errors';
-import { Id, pageOf } from '../../protocol/fields';
+import { Id, pageOf, PageQuery } from '../../protocol/fields';
 import {
   CallRecord,
   CallsQuery,
@@ -11,6 +12,7 @@ import {
 import { agentOf } from '../base/http/access';
 import type { Api } from '../base/http/api';
 import type { Context } from '../context';
+import { readCaller } from './caller';
 import { deleteNotes, saveRecord } from './save';
 import { readStory } from './story';
 import { getRecord, listRecords } from './views';
@@ -33,6 +35,21 @@ export function recordRoutes(api: Api, { db, desk }: Context): void {
       },
     },
     request => listRecords(db, agentOf(request), request.query),
+  );
+
+  api.get(
+    '/sessions/:sessionId/caller',
+    {
+      config: { access: 'agent' },
+      schema: {
+        summary: 'Who is calling, and their earlier calls',
+        params: oneRecord.params,
+        querystring: PageQuery,
+        response: { 200: Caller },
+      },
+    },
+    request =>
+      readCaller(db, agentOf(request), request.params.sessionId, request.query),
   );
 
   api.get(

@@ -23,7 +23,9 @@ export function selectPresent(db: Db) {
       'customerName',
       'channel',
       'language',
-      'socketId',
+      'customerId',
+      'linkId',
+      'visits.socketId',
       'cause',
       'passedBy',
       'passedUntil',
@@ -46,6 +48,7 @@ const listWaiting = allRows(
     selectPresent(db)
       .where('stays.orgId', '=', orgId)
       .where('state', '=', sql.lit('waiting'))
+      .where('keptUntil', 'is', null)
       .where(isAmong(db, 'stays.skillId', skillIds))
       .where(isBehind(precedence, arrival))
       .orderBy('precedence', 'desc')

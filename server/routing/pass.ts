@@ -5,7 +5,9 @@ import { maybeRow, type Param, write } from '../base/db/prepared';
 import type { Change } from '../desk/change';
 import type { Routing } from '../desk/rules';
 import { type NewOffer, openOffers } from '../offers/ring';
+import { readCallerBrief } from '../visits/brief';
 import { type Match, matchWaitingCalls } from './match';
+import { matchNamedCalls } from './named';
 import { leaveRanks, refreshRanks } from './ranking';
 
 /** A backlog takes several commits, so that its first callers ring at once and other commands get a turn. */
@@ -37,12 +39,14 @@ async function offerFor(
     stay.cause === 'transfer'
       ? await findSkillTransfer(tx, requestId)
       : undefined;
+  const sessionId = transfer?.sessionId ?? randomUUID();
+  const { customerId, linkId } = stay;
   return {
     agentId,
     kind: transfer ? 'transfer' : 'call',
     requestId,
     skillId,
-    sessionId: transfer?.sessionId ?? randomUUID(),
+    sessionId,
     transferId: transfer?.id,
     expiresAt: Math.min(
       now + org.offerSeconds * 1000,
@@ -53,6 +57,9 @@ async function offerFor(
       skillName,
       channel,
       language,
+      verified: linkId
+        ? await readCallerBrief(tx, customerId, { sessionId, linkId })
+        : undefined,
       fromName: transfer?.fromName ?? null,
       note: transfer?.note ?? null,
       warm: transfer?.warm === 1,
@@ -89,7 +96,11 @@ export async function routeWaitingCalls(change: Change): Promise<Routing> {
     return 'needless';
   }
   await refreshRanks(tx, moved);
-  let offered = 0;
+  const named = org.namesAgents ? await matchNamedCalls(tx, org.id) : [];
+  if (named.length > 0) {
+    await ringMatches(change, named);
+  }
+  let offered = named.length;
   for await (const matches of matchWaitingCalls(tx, org.id)) {
     await ringMatches(change, matches);
     offered += matches.length;

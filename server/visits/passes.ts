@@ -30,19 +30,29 @@ export async function admitOnce(
   return visit ? { id: visit.id, token } : admit(token);
 }
 
-/** A typed name never joins two visits, so each is a new customer's. */
+type Visitor = {
+  name: string;
+  language?: string;
+  customerId?: string | null;
+  linkId?: string;
+};
+
+/** A typed name never joins two visits, so without a `customerId` each is a new customer's. */
 export async function beginVisit(
   { tx, org, now }: Change,
-  { name, language }: { name: string; language?: string },
+  { name, language, customerId, linkId }: Visitor,
   token: string,
 ): Promise<VisitorPass> {
   const id = randomUUID();
   const orgId = org.id;
-  await insertRow(tx, 'customers', { id, orgId, name, createdAt: now });
+  if (!customerId) {
+    await insertRow(tx, 'customers', { id, orgId, name, createdAt: now });
+  }
   await insertRow(tx, 'visits', {
     id,
     orgId,
-    customerId: id,
+    customerId: customerId ?? id,
+    linkId,
     tokenHash: fingerprint(token),
     displayName: name,
     language: language ?? null,

@@ -16,6 +16,7 @@ export async function endVisit(
     ending,
     connectBy: null,
     placeLostAt: null,
+    queueAt: null,
   });
   change.visits.add(id);
 }

@@ -1,6 +1,7 @@
 import Fastify, {
   type FastifyBaseLogger,
   type FastifyInstance,
+  type FastifySchemaCompiler,
   LogController,
   type RawReplyDefaultExpression,
   type RawRequestDefaultExpression,
@@ -11,6 +12,7 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import type * as z from 'zod/mini';
 import type { BaseConfig } from '../config';
 import { loggerOptions } from './log';
 import { sendRefusal } from './refusals';
@@ -25,6 +27,12 @@ export type Api = FastifyInstance<
   FastifyBaseLogger,
   ZodTypeProvider
 >;
+
+/** Leaves the body for the route to check: an upload has yet to arrive, and a union's fault names no field. */
+export const exceptBody: FastifySchemaCompiler<unknown> = route =>
+  route.httpPart === 'body'
+    ? () => true
+    : validatorCompiler({ ...route, schema: route.schema as z.ZodMiniType });
 
 export function createApi(config: BaseConfig): Api {
   const api = Fastify({

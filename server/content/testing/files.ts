@@ -10,6 +10,8 @@ export const guide = textPdf(
 
 export const sample = (name: string) => readFileSync(join(__dirname, name));
 
+export const logo = sample('located.jpg');
+
 /** Needs a password to open. */
 export const lockedPdf = sample('locked.pdf');
 

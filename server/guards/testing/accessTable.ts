@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { CLINIC, listSites, snapshotOf } from '../../cobrowse/testing/calls';
-import { guide } from '../../content/testing/files';
+import { guide, logo, upload } from '../../content/testing/files';
 import { type Caller, SITE, type World } from './world';
 
 /** A request that is valid in the world. Whoever is not allowed must be refused, and change nothing. */
@@ -27,7 +27,13 @@ const connected: Caller[] = [
   'removedGuest',
   'otherCustomer',
 ];
-const anyone: Caller[] = [...connected, 'none', 'signedOut', 'deactivated'];
+const anyone: Caller[] = [
+  ...connected,
+  'key',
+  'none',
+  'signedOut',
+  'deactivated',
+];
 
 const at = (id: string, body?: unknown): Sample => ({ params: { id }, body });
 const record = ({ sessionId }: World): Sample => ({ params: { sessionId } });
@@ -49,6 +55,10 @@ async function afterCall(world: World) {
   );
   return record(world);
 }
+
+const linked = { reference: 'P-1', name: 'Cy' };
+const personalLink = ({ callers }: World) =>
+  callers.key.must('POST', '/links', { customer: linked });
 
 async function freeColleague({ server, org }: World) {
   return (await server.availableAgent('Fay', { org, skills: {} })).id;
@@ -106,6 +116,23 @@ export const routes: Record<string, Row> = {
     () => ({ body: { status: 'away' } }),
   ],
 
+  'GET /organisation': [agents],
+  'PUT /organisation': [
+    supervisors,
+    () => ({
+      body: { name: 'Acme', timeZone: 'Europe/Paris', privacyUrl: SITE },
+    }),
+  ],
+  'POST /organisation/logo': [supervisors, () => ({ file: logo })],
+  'DELETE /organisation/logo': [supervisors],
+  'GET /orgs/:slug': [anyone, ({ org }) => ({ params: { slug: org.slug } })],
+  'GET /orgs/:slug/logo': [
+    anyone,
+    async ({ org, callers }) => {
+      await upload(callers.supervisor, '/organisation/logo', logo);
+      return { params: { slug: org.slug } };
+    },
+  ],
   'GET /orgs/:slug/topics': [
     anyone,
     ({ org }) => ({ params: { slug: org.slug } }),
@@ -117,6 +144,31 @@ export const routes: Record<string, Row> = {
       body: { skillId, customerName: 'Vip', channel: 'web', priority: 5 },
     }),
   ],
+  'POST /links': [
+    [...supervisors, 'key'],
+    () => ({
+      body: {
+        customer: {
+          ...linked,
+          callAddress: 'cy@example.com',
+          language: 'es',
+          details: { Plan: 'Gold' },
+        },
+        priority: 2,
+      },
+    }),
+  ],
+  'GET /links': [[...supervisors, 'key']],
+  'DELETE /links/:id': [
+    ['supervisor', 'key'],
+    async w => at((await personalLink(w)).id),
+  ],
+  'POST /links/preview': [
+    anyone,
+    async w => ({ body: { link: (await personalLink(w)).url.split('=')[1] } }),
+  ],
+  'GET /appointments': [agents],
+  'GET /sessions/:sessionId/caller': [['agent', 'supervisor'], record],
   'GET /requests/:id': [colleagues, w => at(w.callers.customer.id)],
   'DELETE /requests/:id': [
     ['otherCustomer', 'supervisor'],

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addApiKey } from '../../accounts/apiKeys';
 import { addContent } from '../../content/library';
 import { guide } from '../../content/testing/files';
 import type { TestClient } from '../../testing/client';
@@ -74,6 +75,7 @@ export async function buildWorld(server: TestServer) {
     name: 'Pat',
     callAddress: '+442071838750',
   });
+  const key = await addApiKey(server.db, { orgId: org.id, name: 'CRM' }, 0);
   const former = await formerSupervisors(server, supervisor, org);
   await server.settle();
   const { turn } = await server.db
@@ -110,6 +112,7 @@ export async function buildWorld(server: TestServer) {
       supervisor,
       /** A supervisor of another organisation. */
       outsider,
+      key: server.client(key.id, key.token),
       ...former,
     },
   };

@@ -1,0 +1,35 @@
+import { Refusal } from '../../protocol/errors';
+import { updateRow } from '../base/db/rows';
+import type { Change } from '../desk/change';
+import { tellNamedAgent } from '../links/appointments';
+import { findSeat } from '../seats/queries';
+import { endWait } from './leave';
+
+/** Whoever waits by the link, or could reconnect by it, is turned away. A call under way goes on. */
+export async function revokeLink(change: Change, id: string): Promise<void> {
+  const { tx, org, now } = change;
+  const { revokedAt } = await tx
+    .selectFrom('links')
+    .select('revokedAt')
+    .where('id', '=', id)
+    .where('orgId', '=', org.id)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+  await updateRow(tx, 'links', id, { revokedAt: revokedAt ?? now });
+  const visits = await tx
+    .selectFrom('visits')
+    .select('id')
+    .where('linkId', '=', id)
+    .where(({ eb, or }) =>
+      or([
+        eb('ending', 'is', null),
+        eb('ending', 'in', ['agent_lost', 'connection_lost']),
+      ]),
+    )
+    .execute();
+  for (const visit of visits) {
+    if (!(await findSeat(tx, visit.id))) {
+      await endWait(change, visit.id, 'removed');
+    }
+  }
+  await tellNamedAgent(change, id);
+}

@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '../../protocol/errors';
+import { periods } from '../../protocol/limits';
+import type { IssuedLink, NewLink } from '../../protocol/links';
+import { insertRow, updateRow } from '../base/db/rows';
+import { fingerprint, randomToken } from '../base/secrets';
+import type { Change } from '../desk/change';
+import { getActiveSkill } from '../queue/stays';
+import { tellNamedAgent } from './appointments';
+
+/** The one customer with this reference, made or brought up to date. */
+async function vouchFor(
+  { tx, org, now }: Change,
+  { reference, details, ...fields }: NewLink['customer'],
+): Promise<string> {
+  const facts = { ...fields, details: details && JSON.stringify(details) };
+  const known = await tx
+    .selectFrom('customers')
+    .select('id')
+    .where('orgId', '=', org.id)
+    .where('reference', '=', reference)
+    .executeTakeFirst();
+  if (known) {
+    await updateRow(tx, 'customers', known.id, facts);
+    return known.id;
+  }
+  const id = randomUUID();
+  await insertRow(tx, 'customers', {
+    ...facts,
+    id,
+    orgId: org.id,
+    reference,
+    createdAt: now,
+  });
+  return id;
+}
+
+function expiryOf({ startsAt, expiresAt }: NewLink, now: number): number {
+  const end =
+    expiresAt ??
+    (startsAt === undefined
+      ? now + periods.personalLink
+      : startsAt + periods.lateForAppointment);
+  if (end <= Math.max(now, startsAt ?? now)) {
+    throw new Refusal('link_ends_too_soon');
+  }
+  if (end > now + periods.longestLink) {
+    throw new Refusal('link_lasts_too_long');
+  }
+  return end;
+}
+
+async function nameAgent({ tx, org }: Change, agentId: string): Promise<void> {
+  await tx
+    .selectFrom('agents')
+    .select('id')
+    .where('id', '=', agentId)
+    .where('orgId', '=', org.id)
+    .where('active', '=', 1)
+    .executeTakeFirstOrThrow(() => new Refusal('unknown_agent'));
+  await updateRow(tx, 'organisations', org.id, { namesAgents: 1 });
+}
+
+export async function issueLink(
+  change: Change,
+  link: NewLink,
+): Promise<IssuedLink> {
+  const { tx, org, now, config } = change;
+  const { skillId = null, agentId = null, startsAt = null } = link;
+  const expiresAt = expiryOf(link, now);
+  if (skillId) {
+    await getActiveSkill(change, skillId);
+  }
+  if (agentId) {
+    await nameAgent(change, agentId);
+  }
+  const id = randomUUID();
+  const code = randomToken();
+  await insertRow(tx, 'links', {
+    id,
+    orgId: org.id,
+    customerId: await vouchFor(change, link.customer),
+    codeHash: fingerprint(code),
+    skillId,
+    agentId,
+    priority: link.priority ?? 0,
+    createdAt: now,
+    startsAt,
+    expiresAt,
+  });
+  await tellNamedAgent(change, id);
+  // Browsers send a fragment to no server, and leave it out of referrers.
+  const url = `${config.publicUrl}/join/${org.slug}#link=${code}`;
+  return { id, url, expiresAt };
+}
