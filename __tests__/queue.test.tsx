@@ -63,6 +63,7 @@ test('offline forces Offline with a banner, and waking replaces a dead socket an
   expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
   await act(async () => tablet.setNetwork('wifi'));
   expect(screen.getByText(/Can't reach the server/)).toBeOnTheScreen();
+  await server.setReachable(false);
   expect(tablet.sound).toBeNull();
   server.offer = null;
   await server.setReachable(true);

@@ -10,7 +10,7 @@ import { RecentScreen } from '../screens/RecentScreen';
 import { selectMe, selectStatus } from '../store/selectors';
 import type { HomeTabs } from './routes';
 import { tabLayout } from './tabLayout';
-import { topTabOptions } from './topTabs';
+import { topTabKeyboard, topTabOptions } from './topTabs';
 
 const Tabs = createMaterialTopTabNavigator<HomeTabs>();
 
@@ -33,6 +33,7 @@ export function Home(): ReactElement {
       <HomeHeader />
       <UnsentSaveBanners />
       <Tabs.Navigator
+        {...topTabKeyboard}
         screenLayout={tabLayout}
         screenOptions={({ route }) => ({
           ...topTabOptions,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { onCaretLeft } from '../components/records/useKeptCaret';
 import { useAppSelector } from '../hooks';
 import { selectSeat, selectWrapUp } from '../store/selectors';
 
@@ -26,6 +27,13 @@ export function WrapUpOpener(): null {
       }
     }
   }, [navigation, inCall, wrapUp, saved]);
+
+  // The wrap-up's details come a message after the call's end, and keys would be lost meanwhile.
+  useEffect(
+    () =>
+      onCaretLeft(call => navigation.navigate('WrapUp', call, { merge: true })),
+    [navigation],
+  );
 
   return null;
 }

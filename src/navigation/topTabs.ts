@@ -1,5 +1,5 @@
 import type { MaterialTopTabNavigationOptions } from '@react-navigation/material-top-tabs';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { colors, space, type } from '../theme';
 
 /** The look of every row of top tabs. A tab loads when it is first opened. */
@@ -22,3 +22,9 @@ export const topTabOptions: MaterialTopTabNavigationOptions = {
     borderBottomColor: colors.hairline,
   },
 };
+
+/** Left to itself a row also drops the keyboard when a screen opens over it, and with it wrap-up's caret. */
+export const topTabKeyboard = {
+  keyboardDismissMode: 'on-drag',
+  screenListeners: { tabPress: () => Keyboard.dismiss() },
+} as const;

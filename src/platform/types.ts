@@ -113,6 +113,8 @@ export type CrashReports = {
   record(error: unknown): void;
 };
 
+export type Caret = { start: number; end: number };
+
 export type SystemBarsProps = {
   hidden: boolean;
   overDark: boolean;

@@ -1,33 +1,47 @@
 import { type Ref, useLayoutEffect, useRef, useState } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import { useStore } from 'react-redux';
+import { caretOf } from '../../platform/caret';
+import type { Caret } from '../../platform/types';
 import type { AppState } from '../../store';
 import { selectSeat } from '../../store/selectors';
 
-type Caret = { start: number; end: number };
 export type CaretProps = Pick<
   TextInputProps,
   'selection' | 'onSelectionChange' | 'onFocus' | 'onBlur'
 > & { ref?: Ref<TextInput> };
 
-/** Whichever of the two fields comes second completes the hand-over. */
+type Call = { sessionId: string; partyName: string };
+
+/** Kept until wrap-up's field is there to take it. */
 let left: { sessionId: string; caret: Caret } | null = null;
-const takers = new Set<() => void>();
+const listeners = new Set<(call: Call) => void>();
+
+/** A call has ended while its notes were being typed. */
+export function onCaretLeft(listener: (call: Call) => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
 
 /** For the notes in a call. If it ends in mid-sentence, they leave their caret for wrap-up. */
 export function useLeftCaret(sessionId: string): CaretProps {
   const store = useStore<AppState>();
+  const input = useRef<TextInput>(null);
   const field = useRef({ focused: false, caret: { start: 0, end: 0 } }).current;
-  useLayoutEffect(
-    () => () => {
-      if (field.focused && !selectSeat(store.getState())) {
-        left = { sessionId, caret: field.caret };
-        takers.forEach(take => take());
+  useLayoutEffect(() => {
+    const partyName = selectSeat(store.getState())?.session.partyName ?? '';
+    const box = input.current;
+    return () => {
+      const state = store.getState();
+      const moved = state.desk.link.status === 'refused';
+      if (field.focused && !selectSeat(state) && !moved) {
+        left = { sessionId, caret: caretOf(box, field.caret) };
+        listeners.forEach(listener => listener({ sessionId, partyName }));
       }
-    },
-    [field, sessionId, store],
-  );
+    };
+  }, [field, sessionId, store]);
   return {
+    ref: input,
     onFocus: () => (field.focused = true),
     onBlur: () => (field.focused = false),
     onSelectionChange: ({ nativeEvent }) =>
@@ -47,8 +61,7 @@ export function useTakenCaret(sessionId: string): CaretProps {
       }
     };
     take();
-    takers.add(take);
-    return () => void takers.delete(take);
+    return onCaretLeft(take);
   }, [sessionId]);
   useLayoutEffect(() => {
     if (selection) {
