@@ -6,6 +6,7 @@ import type { RelayCommands, RelayEvents } from './cobrowseRelay';
 import type { ErrorBody } from './errors';
 import type { HoldCommands } from './hold';
 import type { Offer, WithdrawalReason } from './offers';
+import type { PointingCommands, PointingEvents } from './pointing';
 import type { QueuePlace, SkillCounts } from './queue';
 import type { IceConfig, IncomingSignal, OutgoingSignal } from './rooms';
 import type { Departure, Participant, Session, Transfer } from './sessions';
@@ -69,6 +70,7 @@ export type Events = StateEvents & {
   /** The server is closing this socket for good. */
   dismissed: { reason: 'replaced' | 'signed_out' | 'deactivated' };
 } & ChatEvents &
+  PointingEvents &
   ShareEvents &
   SpotlightEvents &
   CobrowseEvents &
@@ -83,6 +85,7 @@ export type Commands = {
   heartbeat: { input: Record<string, never>; output: void };
 } & ChatCommands &
   HoldCommands &
+  PointingCommands &
   ShareCommands &
   SpotlightCommands &
   CobrowseCommands &

@@ -15,7 +15,7 @@ export type Spot = Omit<z.infer<typeof NewPoint>, 'sessionId'>;
 export type Point = Spot & { byName: string; own: boolean };
 
 export const PhotoAnswer = z.extend(InSession, {
-  state: z.enum(['taken', 'declined', 'failed']),
+  state: z.enum(['agreed', 'taken', 'declined', 'failed']),
 });
 
 export type PhotoEvent = z.infer<typeof CameraInSession> & {

@@ -9,9 +9,11 @@ export const SharedItem = z.extend(Viewable, {
   /** The participant's id. */
   sharedBy: Id,
   sharedByName: z.string(),
-  /** Null for what a customer or guest shared. It outlives the library item. */
+  /** Null for what was sent for this call alone. It outlives the library item. */
   contentId: z.nullable(Id),
   page: z.number(),
+  /** How far the page is scrolled, from 0 to 1. */
+  scroll: z.number(),
   sharedAt: Time,
 });
 export type SharedItem = z.infer<typeof SharedItem>;
@@ -25,7 +27,7 @@ type Revised = { sessionId: string; rev: number };
 export type ShareEvents = {
   /** `shown` when an agent opened it for everyone; otherwise it only joins the list. */
   'share.item': Revised & SharedItem & { shown: boolean };
-  'share.page': Revised & { id: string; page: number };
+  'share.page': Revised & { id: string; page: number; scroll: number };
   'share.closed': Revised & { id: string };
   'share.removed': Revised & { id: string };
 };
@@ -36,6 +38,7 @@ export const LibraryShare = z.extend(InSession, { contentId: Id });
 export const LinkShare = z.extend(InSession, { url: WebAddress });
 export const PageTurn = z.extend(ItemInSession, {
   page: z.int().check(z.gte(1), z.lte(contentLimits.pages)),
+  scroll: z.optional(z.number().check(z.gte(0), z.lte(1))),
 });
 
 type Command<Schema, Output> = { input: z.infer<Schema>; output: Output };

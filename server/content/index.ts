@@ -7,6 +7,7 @@ import { chatCommands, eraseEndedChats } from './chat';
 import { FilesInFlight } from './inFlight';
 import { libraryRoutes } from './libraryRoutes';
 import { logoRoutes } from './logoRoutes';
+import { pointingCommands } from './pointing';
 import { shareCommands } from './shareCommands';
 import { sharedRoutes } from './sharedRoutes';
 
@@ -34,6 +35,7 @@ export async function serveContent(
   });
   shareCommands(commands, context);
   chatCommands(commands, context);
+  pointingCommands(commands, context);
 
   const { clock, db, log } = context;
   const stopSweeping = clock.repeat(CHAT_SWEEP_MS, () =>

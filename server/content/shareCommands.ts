@@ -18,7 +18,7 @@ import { listShared } from './access';
 import {
   closeForAll,
   getItemInCall,
-  shareAsVisitor,
+  shareOnce,
   shareFromLibrary,
   showToAll,
   turnPage,
@@ -81,14 +81,25 @@ export function shareCommands(
     const title = url
       .replace(/^https:\/\/|\/$/g, '')
       .slice(0, contentLimits.titleLength);
-    await runSeated(desk, data.principal, sessionId, (change, seat) =>
-      shareAsVisitor(change, seat, { title, type: 'link', url }),
-    );
+    await runSeated(desk, data.principal, sessionId, (change, seat) => {
+      if (seat.kind === 'agent') {
+        throw new Refusal('forbidden');
+      }
+      return shareOnce(change, seat, { title, type: 'link', url });
+    });
   });
 
-  commands.on('share.page', PageTurn, ({ sessionId, id, page }, { data }) =>
-    runForAll(desk, data.principal, sessionId, async (change, seat) =>
-      turnPage(change, await getItemInCall(change.tx, seat, id), page),
-    ),
+  commands.on(
+    'share.page',
+    PageTurn,
+    ({ sessionId, id, page, scroll }, { data }) =>
+      runForAll(desk, data.principal, sessionId, async (change, seat) =>
+        turnPage(
+          change,
+          await getItemInCall(change.tx, seat, id),
+          page,
+          scroll,
+        ),
+      ),
   );
 }

@@ -12,7 +12,7 @@ import { countDownload, openFile, sendFile } from './download';
 import { getFile } from './files';
 import type { FilesInFlight } from './inFlight';
 import { allowsFraming } from './remote';
-import { assertMayShareMore, deleteShared, shareAsVisitor } from './sharing';
+import { assertMayShareMore, deleteShared, shareOnce } from './sharing';
 import { readUpload, uploadSchema } from './uploads';
 import { sharedView } from './views';
 
@@ -72,22 +72,24 @@ export function sharedRoutes(
       config: members,
       validatorCompiler: exceptBody,
       schema: {
-        summary: 'A customer or guest shares a PDF or image',
+        summary: 'Send a PDF or image to your call',
+        description:
+          "An agent's opens for everyone. A caller's joins the list.",
         ...uploadSchema,
         params: IdParams,
         response: { 201: SharedItem },
       },
     },
     async (request, reply) => {
-      const visitor = memberOf(request);
+      const sender = memberOf(request);
       const sessionId = request.params.id;
       // Also checked before the body is read, so that a stranger's file is never decoded.
-      await assertMayShareMore(db, await getOwnSeat(db, visitor.id, sessionId));
+      await assertMayShareMore(db, await getOwnSeat(db, sender.id, sessionId));
       const upload = await inFlight.hold(reply, flight =>
         readUpload(request, config, flight),
       );
-      const item = await runSeated(desk, visitor, sessionId, (change, seat) =>
-        shareAsVisitor(change, seat, upload),
+      const item = await runSeated(desk, sender, sessionId, (change, seat) =>
+        shareOnce(change, seat, upload),
       );
       return reply.status(201).send(item);
     },
@@ -124,7 +126,7 @@ export function sharedRoutes(
     {
       config: { access: 'supervisor' },
       schema: {
-        summary: 'Erase what a customer or guest shared',
+        summary: 'Erase what was sent for one call',
         params: IdParams,
         response: { 204: z.void() },
       },

@@ -148,6 +148,44 @@ test('commands check the role, the call and the page', async () => {
   expect(other.customer.received('share.item')).toEqual([]);
 });
 
+test('scrolling within a page is followed, by a late joiner too, and a turn starts at the top', async () => {
+  const { server, pdf, agent, customer, sessionId } = await callWithLibrary();
+  await agent.ask('share.item', { sessionId, contentId: pdf.id });
+  const synced = async () =>
+    (await customer.ask('share.sync', { sessionId })).data.items[0];
+  const { id } = await synced();
+  await agent.ask('share.page', { sessionId, id, page: 2, scroll: 0.375 });
+  expect(await synced()).toMatchObject({ page: 2, scroll: 0.375 });
+  await agent.ask('share.page', { sessionId, id, page: 3 });
+  await server.settle();
+  expect(customer.received('share.page').map(({ scroll }) => scroll)).toEqual([
+    0.375, 0,
+  ]);
+});
+
+test("an agent's own file opens for everyone, stays out of the library, and can be erased", async () => {
+  const { server, boss, pdf, agent, customer, sessionId } =
+    await callWithLibrary();
+  const { body: item } = await upload(
+    agent,
+    `/sessions/${sessionId}/uploads`,
+    guide,
+  );
+  await server.settle();
+  expect(customer.received('share.item')).toMatchObject([
+    { id: item.id, contentId: null, shown: true },
+  ]);
+  expect(customer.received('spotlight').at(-1).subject).toBe('document');
+  expect((await download(customer, item.fileId)).bytes).toEqual(guide);
+  expect((await boss.must('GET', '/content')).items).toMatchObject([
+    { id: pdf.id },
+  ]);
+  await boss.must('DELETE', `/shared/${item.id}`);
+  expect((await customer.ask('share.sync', { sessionId })).data.items).toEqual(
+    [],
+  );
+});
+
 test('a customer shares links as typed, up to a limit', async () => {
   const { server, agent, customer, sessionId } = await callWithLibrary();
   const share = (url: string) => customer.ask('share.link', { sessionId, url });

@@ -19,14 +19,12 @@ async function announce(
   change: Change,
   row: SharedRow,
   shown: boolean,
-): Promise<SharedItem> {
-  const item = sharedView(change.config, row);
+): Promise<void> {
   await tellCall(change, mainRoomOf(row.sessionId), 'share.item', {
-    ...item,
+    ...sharedView(change.config, row),
     shown,
     rev: change.org.revision,
   });
-  return item;
 }
 
 async function announceEnd(
@@ -127,23 +125,21 @@ export async function shareFromLibrary(
 }
 
 export async function assertMayShareMore(db: Db, seat: SeatRow): Promise<void> {
-  if (seat.kind === 'agent') {
-    throw new Refusal('forbidden');
-  }
   assertReachesMainRoom(seat);
   const own = await db
     .selectFrom('sharedItems')
     .select('id')
     .where('sessionId', '=', seat.sessionId)
     .where('sharedBy', '=', seat.id)
+    .where('contentId', 'is', null)
     .execute();
   if (own.length >= contentLimits.sharesPerVisitor) {
     throw new Refusal('too_many_shares');
   }
 }
 
-/** What a customer or guest sends joins the list, and opens only when someone chooses it. */
-export async function shareAsVisitor(
+/** An agent's file opens for everyone. What a caller sends only joins the list. */
+export async function shareOnce(
   change: Change,
   seat: SeatRow,
   source: Upload | NewContent,
@@ -151,17 +147,23 @@ export async function shareAsVisitor(
   await assertMayShareMore(change.tx, seat);
   const described = await storeSource(change.tx, change.org.id, source);
   const row = await insertShared(change, seat, described, null);
-  return announce(change, row, false);
+  if (seat.kind === 'agent') {
+    await showToAll(change, row);
+  } else {
+    await announce(change, row, false);
+  }
+  return sharedView(change.config, row);
 }
 
 export async function turnPage(
   change: Change,
   { id, sessionId }: SharedRow,
   page: number,
+  scroll = 0,
 ): Promise<void> {
   await change.tx
     .updateTable('sharedItems')
-    .set({ page })
+    .set({ page, scroll })
     .where('id', '=', id)
     .execute();
   const rev = change.org.revision;
@@ -169,11 +171,12 @@ export async function turnPage(
     id,
     sessionId,
     page,
+    scroll,
     rev,
   });
 }
 
-/** Erases what a customer or guest shared, name and all. */
+/** Erases what was sent for one call, name and all. */
 export async function deleteShared(
   change: Change,
   row: SharedRow,

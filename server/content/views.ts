@@ -27,7 +27,15 @@ export function contentView(config: Config, row: ContentRow): ContentItem {
 }
 
 export function sharedView(config: Config, row: SharedRow): SharedItem {
-  const { sessionId, sharedBy, sharedByName, contentId, page, sharedAt } = row;
+  const {
+    sessionId,
+    sharedBy,
+    sharedByName,
+    contentId,
+    page,
+    scroll,
+    sharedAt,
+  } = row;
   return {
     ...viewable(config, row),
     sessionId,
@@ -35,6 +43,7 @@ export function sharedView(config: Config, row: SharedRow): SharedItem {
     sharedByName,
     contentId,
     page,
+    scroll,
     sharedAt,
   };
 }

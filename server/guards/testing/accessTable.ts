@@ -311,7 +311,7 @@ export const routes: Record<string, Row> = {
   'GET /files/:id': [[...colleagues, 'customer', 'guest'], w => at(w.fileId!)],
   'GET /sessions/:id/shared': [['agent', 'supervisor'], w => at(w.sessionId)],
   'POST /sessions/:id/uploads': [
-    ['customer', 'guest'],
+    seated,
     w => ({ ...at(w.sessionId), file: guide }),
   ],
   'GET /shared/:id/framing': [
@@ -349,6 +349,9 @@ export const commands: Record<string, Row> = {
   'share.close': [['agent'], inCall(w => ({ id: w.sharedPdfId }))],
   'share.link': [['customer', 'guest'], inCall(() => ({ url: `${SITE}more` }))],
   'share.page': [seated, inCall(w => ({ id: w.sharedPdfId, page: 2 }))],
+  point: [['agent'], inCall(w => ({ ownerId: w.customerSeatId, x: 0, y: 0 }))],
+  'photo.ask': [['agent'], inCall(w => ({ ownerId: w.customerSeatId }))],
+  'photo.answer': [seated, inCall(() => ({ state: 'declined' }))],
   'spotlight.sync': [seated],
   'spotlight.screen': [seated, just({ sharing: true })],
   'spotlight.seen': [seated, just({ since: 1, seen: true })],
