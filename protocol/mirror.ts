@@ -112,7 +112,7 @@ export const Asset = z.object({
 export type Asset = z.infer<typeof Asset>;
 
 /** The media features that hold on the host's device, such as `prefers-color-scheme:dark`. */
-export const Traits = z.array(text(48)).check(z.maxLength(16));
+const Traits = z.array(text(48)).check(z.maxLength(16));
 
 export const RecorderMessage = z.discriminatedUnion('type', [
   /** At each load, before `start` too, and whenever any of it changes. Answer a new `document` with `start`. */

@@ -54,7 +54,7 @@ export function rootIn(element: Element): Root | null {
 }
 
 /** The parent as things are drawn: through slots, shadow roots and frames. */
-export function parentOf(element: Element): Element | null {
+function parentOf(element: Element): Element | null {
   const parent = element.assignedSlot ?? parentNodeOf(element);
   if (isElement(parent) || !parent) {
     return parent;
