@@ -85,6 +85,7 @@ export function seatAt(now: number, sessionId = 'call-1'): Seat {
         refId: null,
         joinedAt: now,
       })),
+      knownCustomer: false,
       seatsTaken: 2,
       invitations: [],
       transfer: null,

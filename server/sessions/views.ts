@@ -24,6 +24,7 @@ export function sessionView(change: Change, call: Call): Session {
     partyName: session.partyName,
     skillName: session.skillName,
     participants: seated.map(participantView),
+    knownCustomer: ![null, session.requestId].includes(session.customerId),
     seatsTaken: seatsTaken(call),
     invitations: invitations.map(each => invitationView(change, each)),
     transfer: transfer && transferView(transfer),

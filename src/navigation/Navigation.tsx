@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, type ReactElement, useEffect, useState } from 'react';
-import { ContactEditScreen } from '../platform/deferred';
+import { ContactEditScreen, LinksScreen } from '../platform/deferred';
 import { holdBrowserBack } from '../platform/keys';
 import { CallDetailScreen } from '../screens/CallDetailScreen';
 import { ConnectionLogScreen } from '../screens/ConnectionLogScreen';
@@ -59,6 +59,7 @@ function RootStack(): ReactElement {
           />
           <Stack.Screen name="CallDetail" component={CallDetailScreen} />
           <Stack.Screen name="ContactEdit" component={ContactEditScreen} />
+          <Stack.Screen name="Links" component={LinksScreen} />
           <Stack.Screen name="ConnectionLog">
             {({ navigation }) => (
               <ConnectionLogScreen onBack={navigation.goBack} />

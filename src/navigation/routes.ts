@@ -25,6 +25,7 @@ export type Routes = {
   };
   CallDetail: { record: CallRecord };
   ContactEdit: { contact?: Contact };
+  Links: undefined;
   ConnectionLog: undefined;
 };
 

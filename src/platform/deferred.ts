@@ -6,3 +6,4 @@ export { ContactEditScreen } from '../screens/ContactEditScreen';
 export { Workstation } from '../components/Workstation';
 export { ItemViewer } from '../components/share/ItemViewer';
 export { Invite } from '../components/party/Invite';
+export { LinksScreen } from '../screens/LinksScreen';

@@ -18,3 +18,6 @@ export const ItemViewer = onDemand(
 export const Invite = onDemand(
   async () => (await import('../components/party/Invite')).Invite,
 );
+export const LinksScreen = onDemand(
+  async () => (await import('../screens/LinksScreen')).LinksScreen,
+);

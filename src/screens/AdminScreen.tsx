@@ -1,4 +1,5 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { serverUrl } from '../api/client';
@@ -6,7 +7,7 @@ import { AgentsTab } from '../components/admin/AgentsTab';
 import { CopyRow } from '../components/admin/CopyRow';
 import { QueuesTab } from '../components/admin/QueuesTab';
 import { SkillsTab } from '../components/admin/SkillsTab';
-import { Header, Screen } from '../components/kit';
+import { Button, Header, Screen } from '../components/kit';
 import { OrganisationTab } from '../components/organisation/OrganisationTab';
 import { ContentTab } from '../components/share/ContentTab';
 import { useMe } from '../hooks';
@@ -24,11 +25,19 @@ const tabs = [
 const Tabs = createMaterialTopTabNavigator();
 
 export function AdminScreen(): ReactElement {
-  const { t } = useTranslation('directory');
+  const { t } = useTranslation(['directory', 'links']);
+  const navigation = useNavigation();
   const { organisation } = useMe();
   return (
     <Screen>
-      <Header title={t('admin.title')} subtitle={organisation.name} />
+      <Header title={t('admin.title')} subtitle={organisation.name}>
+        <Button
+          variant="secondary"
+          icon="link-outline"
+          label={t('links:title')}
+          onPress={() => navigation.navigate('Links')}
+        />
+      </Header>
       <CopyRow
         label={t('admin.link')}
         value={`${serverUrl()}/join/${organisation.slug}`}

@@ -5,6 +5,7 @@ import {
   CaptureBanner,
   NotificationsBanner,
 } from '../components/PermissionBanners';
+import { Appointments } from '../components/queue/Appointments';
 import { StatusCard } from '../components/queue/StatusCard';
 import { WaitingCalls } from '../components/queue/WaitingCalls';
 import { useLandscape } from '../hooks';
@@ -20,6 +21,7 @@ export function QueueScreen(): ReactElement {
         <View style={landscape ? styles.beside : styles.above}>
           <ScrollView>
             <StatusCard />
+            <Appointments />
           </ScrollView>
         </View>
         <WaitingCalls />

@@ -11,6 +11,9 @@ export function formatTime(at: number, now: number): string {
   if (moment.add(1, 'day').isSame(now, 'day')) {
     return t('time.yesterday', { ns: 'records', time });
   }
+  if (moment.subtract(1, 'day').isSame(now, 'day')) {
+    return t('time.tomorrow', { ns: 'records', time });
+  }
   return moment.format(
     moment.isSame(now, 'year') ? 'D MMM HH:mm' : 'D MMM YYYY HH:mm',
   );

@@ -1,11 +1,13 @@
 import { cobrowse } from '../customer/cobrowse';
 import { errors } from '../errors';
 import { call } from './call';
+import { caller } from './caller';
 import { chat } from './chat';
 import { common } from './common';
 import { desk } from './desk';
 import { directory } from './directory';
 import { hold } from './hold';
+import { links } from './links';
 import { organisation } from './organisation';
 import { party } from './party';
 import { records } from './records';
@@ -15,6 +17,7 @@ import { stage } from './stage';
 /** The agent app's namespaces. */
 export const agentStrings = {
   call,
+  caller,
   chat,
   cobrowse,
   common,
@@ -22,6 +25,7 @@ export const agentStrings = {
   directory,
   errors,
   hold,
+  links,
   organisation,
   party,
   records,

@@ -86,5 +86,9 @@ export const records = {
     },
     takenBy: 'taken by {{name}}',
   },
-  time: { today: 'Today {{time}}', yesterday: 'Yesterday {{time}}' },
+  time: {
+    today: 'Today {{time}}',
+    tomorrow: 'Tomorrow {{time}}',
+    yesterday: 'Yesterday {{time}}',
+  },
 } as const;

@@ -16,6 +16,8 @@ import { useFocusWhile } from '../../platform/keys';
 import { acceptOffer, declineOffer } from '../../store/calls';
 import { colors, radius, space } from '../../theme';
 import { describeOffer } from '../../utils/describeOffer';
+import { CallerInBrief } from '../caller/CallerInBrief';
+import { VerifiedBadge } from '../caller/VerifiedBadge';
 import { Badge, Button, ErrorBanner, Text } from '../kit';
 import { Countdown } from './Countdown';
 
@@ -63,7 +65,13 @@ export function IncomingSheet({ offer, onHeight }: Props): ReactElement {
             <Text variant="headline" numberOfLines={2}>
               {offer.customerName}
             </Text>
+            {offer.verified && (
+              <CallerInBrief brief={offer.verified} now={offer.createdAt} />
+            )}
             <View style={styles.facts}>
+              {(offer.verified || offer.requestId) && (
+                <VerifiedBadge verified={Boolean(offer.verified)} />
+              )}
               {offer.skillName ? (
                 <Badge icon="pricetag-outline" label={offer.skillName} />
               ) : null}

@@ -1,3 +1,4 @@
+import { callerPanel } from '../caller/CallerPanel';
 import { chatPanel } from '../chat/ChatPanel';
 import { cobrowsePanel } from '../cobrowse/CobrowsePanel';
 import { addParticipantPanel } from '../party/AddParticipantPanel';
@@ -17,6 +18,10 @@ export const buttonPanels: readonly CallPanel[] = [
 ];
 
 /** The side pane's tabs, in order. A tab needs no button of its own. */
-export const tabPanels: readonly CallPanel[] = [notesPanel, chatPanel];
+export const tabPanels: readonly CallPanel[] = [
+  callerPanel,
+  notesPanel,
+  chatPanel,
+];
 
 export const panels = [...new Set([...buttonPanels, ...tabPanels])];

@@ -4,22 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDuration } from '../../../client/duration';
 import { tidyLine } from '../../../protocol/fields';
-import type { CallRecord, Outcome } from '../../../protocol/records';
+import type { CallRecord } from '../../../protocol/records';
 import { useAppSelector, useConnection } from '../../hooks';
 import type { Draft, Save } from '../../store/notes';
-import { space, type Tone } from '../../theme';
+import { space } from '../../theme';
 import { formatTime } from '../../utils/formatTime';
 import { Badge, ListRow, Text } from '../kit';
+import { OutcomeBadge } from './OutcomeBadge';
 
 const SNIPPET_LENGTH = 200;
 const SIDE_BY_SIDE_FROM = 600;
-
-const outcomeTones: Record<Outcome, Tone> = {
-  resolved: 'good',
-  followup: 'neutral',
-  escalated: 'neutral',
-  dropped: 'danger',
-};
 
 type BadgeProps = { record: CallRecord; queued?: Save; draft?: Draft };
 
@@ -42,10 +36,7 @@ export function RecordBadge({
       (draft.notes !== record.notes || draft.outcome !== record.outcome) ? (
       <Badge tone="warning" icon="create" label={t('recent.draft')} />
     ) : (
-      <Badge
-        tone={outcomeTones[record.outcome]}
-        label={t(`outcome.${record.outcome}`)}
-      />
+      <OutcomeBadge outcome={record.outcome} />
     );
   }
   return record.answered ? (

@@ -1,0 +1,107 @@
+import dayjs from 'dayjs';
+import { t } from 'i18next';
+import * as z from 'zod/mini';
+import { tidyLine } from '../../../protocol/fields';
+import { LinkedCustomer, type NewLink } from '../../../protocol/links';
+import { westernDigits } from '../../../protocol/search';
+
+/** A picker's value for nothing in particular. */
+export const ANY = 'any';
+
+export const BLANK_LINK = {
+  name: '',
+  reference: '',
+  callAddress: '',
+  details: '',
+  language: ANY,
+  agentId: ANY,
+  skillId: ANY,
+  priority: '0',
+  /** An appointment's, as `YYYY-MM-DD`. */
+  day: ANY,
+  time: '',
+  lastsDays: '7',
+};
+export type LinkDraft = typeof BLANK_LINK;
+
+const chosen = (value: string): string | undefined =>
+  value === ANY ? undefined : value;
+
+/** `HH:mm`, from such as 14:30, 14.30, 1430, 14h30 and 2:30 pm. */
+function readClock(typed: string): string | null {
+  const text = westernDigits(typed.normalize('NFKC')).replace(/\s/g, '');
+  const [, hours, minutes = '00', half] =
+    /^(\d{1,2})[:.h]?([0-5]\d)?(?:([ap])\.?m\.?)?$/i.exec(text) ?? [];
+  let hour = Number(hours);
+  if (half) {
+    hour = hour > 12 ? NaN : (hour % 12) + (/p/i.test(half) ? 12 : 0);
+  }
+  return hour < 24 ? `${String(hour).padStart(2, '0')}:${minutes}` : null;
+}
+
+/** Null unless every line is a label and a value, and no label comes twice. */
+function readDetails(typed: string): Record<string, string> | null {
+  const lines = typed.split('\n').map(tidyLine).filter(Boolean);
+  const details = Object.fromEntries(
+    lines.flatMap(line => {
+      const [, label, value] = /^(.+?) ?[:：] ?(.+)$/.exec(line) ?? [];
+      return label && value ? [[label, value]] : [];
+    }),
+  );
+  return Object.keys(details).length === lines.length ? details : null;
+}
+
+function timeFault({ day, time }: LinkDraft, now: number): string | null {
+  const clock = readClock(time);
+  const start = dayjs(`${day}T${clock}`);
+  if (!clock) {
+    return t('form.timeInvalid', { ns: 'links' });
+  }
+  if (start.format('HH:mm') !== clock) {
+    return t('form.timeSkipped', { ns: 'links' });
+  }
+  return start.isBefore(now, 'minute')
+    ? t('form.timePassed', { ns: 'links' })
+    : null;
+}
+
+export function linkFrom(draft: LinkDraft, now: number): NewLink {
+  const { name, reference, callAddress, details, day, time } = draft;
+  return {
+    customer: {
+      name,
+      reference: tidyLine(reference),
+      callAddress: callAddress.trim() || undefined,
+      language: chosen(draft.language),
+      details: (details.trim() && readDetails(details)) || undefined,
+    },
+    skillId: chosen(draft.skillId),
+    agentId: chosen(draft.agentId),
+    priority: Number(draft.priority),
+    ...(day === ANY
+      ? { expiresAt: +dayjs(now).add(Number(draft.lastsDays), 'day') }
+      : { startsAt: +dayjs(`${day}T${readClock(time)}`) }),
+  };
+}
+
+/** Checks a draft by the server's own rules, and what only the form has to read. */
+export function linkDraftSchema(now: () => number): z.ZodMiniType {
+  return z.custom<LinkDraft>().check(({ value: draft, issues }) => {
+    const { customer } = linkFrom(draft, now());
+    const faults = [
+      ...(LinkedCustomer.safeParse(customer).error?.issues ?? []),
+      {
+        path: ['details'],
+        message:
+          !readDetails(draft.details) &&
+          t('form.detailsInvalid', { ns: 'links' }),
+      },
+      { path: ['time'], message: draft.day !== ANY && timeFault(draft, now()) },
+    ];
+    for (const { path, message } of faults) {
+      if (message) {
+        issues.push({ code: 'custom', path, message, input: draft });
+      }
+    }
+  });
+}

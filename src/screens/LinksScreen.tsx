@@ -1,0 +1,114 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PersonalLink } from '../../protocol/links';
+import { deleteLink, useLinksInfiniteQuery } from '../api/links';
+import { CopyRow } from '../components/admin/CopyRow';
+import { ActionDialog } from '../components/form/ActionDialog';
+import {
+  Badge,
+  Button,
+  Dialog,
+  DialogActions,
+  Header,
+  IconButton,
+  ListRow,
+  PagedList,
+  Screen,
+  Text,
+} from '../components/kit';
+import { LinkForm } from '../components/links/LinkForm';
+import { Toolbar } from '../components/Toolbar';
+import { useConnection } from '../hooks';
+import type { ScreenProps } from '../navigation/routes';
+import { useListChange } from '../store/directory';
+import { formatTime } from '../utils/formatTime';
+
+function LinkRow({ link }: { link: PersonalLink }): ReactElement {
+  const { t } = useTranslation('links');
+  const now = useConnection().now();
+  const { id, name, startsAt, expiresAt } = link;
+  const [revoking, setRevoking] = useState(false);
+  const revoke = useListChange('Links', () => deleteLink(id));
+  return (
+    <>
+      <ListRow
+        icon={startsAt ? 'calendar-outline' : 'link-outline'}
+        title={name}
+        subtitle={[link.reference, link.skillName, link.agentName]
+          .filter(Boolean)
+          .join(' · ')}
+        snippet={
+          startsAt
+            ? t('appointment', { time: formatTime(startsAt, now) })
+            : t('expires', { time: formatTime(expiresAt, now) })
+        }
+        trailing={link.usedAt !== null && <Badge label={t('used')} />}
+        actions={
+          <IconButton
+            icon="trash-outline"
+            label={t('revokeFor', { name })}
+            onPress={() => setRevoking(true)}
+          />
+        }
+      />
+      {revoking && (
+        <ActionDialog
+          title={t('revokeTitle', { name })}
+          message={t('revokeMessage')}
+          confirmLabel={t('revoke')}
+          action={revoke}
+          onClose={() => setRevoking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function LinksScreen({
+  navigation,
+}: ScreenProps<'Links'>): ReactElement {
+  const { t } = useTranslation(['links', 'common']);
+  const [adding, setAdding] = useState(false);
+  const [issued, setIssued] = useState<{ name: string; url: string }>();
+  const closeIssued = (): void => setIssued(undefined);
+
+  return (
+    <Screen>
+      <Header title={t('title')} onBack={navigation.goBack} />
+      <Toolbar
+        main={
+          <Text variant="detail" color="secondary">
+            {t('about')}
+          </Text>
+        }
+      >
+        <Button icon="add" label={t('add')} onPress={() => setAdding(true)} />
+      </Toolbar>
+      <PagedList
+        query={useLinksInfiniteQuery('links')}
+        keyOf={({ id }) => id}
+        renderRow={link => <LinkRow link={link} />}
+        empty={{
+          icon: 'link-outline',
+          title: t('empty'),
+          hint: t('emptyHint'),
+        }}
+      />
+      {adding && (
+        <LinkForm onIssued={setIssued} onClose={() => setAdding(false)} />
+      )}
+      {issued && !adding && (
+        <Dialog
+          title={t('issuedTitle', { name: issued.name })}
+          onClose={closeIssued}
+        >
+          <Text color="label">{t('issuedMessage')}</Text>
+          <CopyRow label={t('link')} value={issued.url} copyLabel={t('copy')} />
+          <DialogActions>
+            <Button label={t('common:done')} onPress={closeIssued} />
+          </DialogActions>
+        </Dialog>
+      )}
+    </Screen>
+  );
+}
