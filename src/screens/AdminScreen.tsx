@@ -12,7 +12,7 @@ import { OrganisationTab } from '../components/organisation/OrganisationTab';
 import { ContentTab } from '../components/share/ContentTab';
 import { useMe } from '../hooks';
 import { tabLayout } from '../navigation/tabLayout';
-import { topTabOptions } from '../navigation/topTabs';
+import { topTabKeyboard, topTabOptions } from '../navigation/topTabs';
 
 const tabs = [
   ['Skills', SkillsTab],
@@ -43,7 +43,11 @@ export function AdminScreen(): ReactElement {
         value={`${serverUrl()}/join/${organisation.slug}`}
         copyLabel={t('admin.copyLink')}
       />
-      <Tabs.Navigator screenLayout={tabLayout} screenOptions={topTabOptions}>
+      <Tabs.Navigator
+        {...topTabKeyboard}
+        screenLayout={tabLayout}
+        screenOptions={topTabOptions}
+      >
         {tabs.map(([name, component]) => (
           <Tabs.Screen
             key={name}

@@ -61,7 +61,8 @@ export function CallButton({
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    flexBasis: 60,
+    // Seven fit a row in a window as narrow as a phone.
+    flexBasis: 55,
     maxWidth: 76,
     alignItems: 'center',
     gap: space.xs,
