@@ -70,7 +70,7 @@ test('a shared screen is always announced, and the notes are covered while it ma
 });
 
 test('in every situation the open parts tile the screen without overlapping', () => {
-  const [width, height] = [1180, 680];
+  const [width, height, margins] = [1180, 680, 8];
   const length = (value, whole: number) =>
     typeof value === 'string' ? (parseFloat(value) * whole) / 100 : value;
   for (let flags = 0; flags < 32; flags += 1) {
@@ -81,7 +81,9 @@ test('in every situation the open parts tile the screen without overlapping', ()
     const areas = [places.faces, wide && places.wide, side && places.side]
       .filter(Boolean)
       .map((place: any) => {
-        const across = place.width ?? width - place.left - place.right;
+        const across = place.width
+          ? place.width + margins
+          : width - place.left - place.right;
         return (
           across *
           (height - length(place.top, height) - length(place.bottom, height))

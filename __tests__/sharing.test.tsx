@@ -100,6 +100,7 @@ async function open({ Presence, Body }, shown?) {
   render(panel(true));
   await act(() => jest.advanceTimersByTimeAsync(100));
   return {
+    store,
     hide: () => screen.rerender(panel(false)),
     asked: command =>
       connection.ask.mock.calls
@@ -155,6 +156,27 @@ test('a PDF that needs a password, or that the server could not fetch, says so',
   expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/');
 });
 
+test("a tablet hands an image to the system's Save, and says if that fails", async () => {
+  const writeDocuments = jest.fn(async () => [{ error: null }]);
+  Object.assign(NativeModules.RNDocumentPicker, { writeDocuments });
+  const { store } = await open(sharePanel, { ...item, type: 'image' });
+  const save = () =>
+    act(async () =>
+      fireEvent.press(screen.getByRole('button', { name: 'Save a copy' })),
+    );
+  await save();
+  expect(writeDocuments).toHaveBeenCalledWith(
+    expect.objectContaining({
+      sourceUris: [expect.stringMatching(/^file:\/\/\/cache/)],
+      copy: true,
+    }),
+  );
+  expect(JSON.stringify(store.getState().toast)).not.toMatch(/wasn't saved/);
+  writeDocuments.mockResolvedValue([{ error: 'No space' }]);
+  await save();
+  expect(JSON.stringify(store.getState().toast)).toMatch(/wasn't saved/);
+});
+
 test('a link gets no camera, stays on https, and says when it did not load', async () => {
   await open(sharePanel, link);
   const { props } = screen.UNSAFE_getByType(WebView);
@@ -180,6 +202,21 @@ test('a tablet shares pictures of the panel alone, and stops when it closes', as
   await act(() => jest.advanceTimersByTimeAsync(1000));
   expect(mediaRoom.state.screen).toBeNull();
   expect(mediaRoom.screenFrames).toHaveLength(3);
+});
+
+test('a web address in a message opens in the browser', async () => {
+  const { receive } = await open(chatPanel);
+  receive('chat', {
+    id: 'one',
+    senderId: 'carmen',
+    senderName: 'Carmen',
+    text: 'See www.example.com/bill.',
+    rev: 2,
+  });
+  fireEvent.press(screen.getByRole('link'));
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    'https://www.example.com/bill',
+  );
 });
 
 test('a message shows as sending until it returns, and one too long stays in the field', async () => {

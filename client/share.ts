@@ -5,6 +5,8 @@ import {
   replay,
   type ShareEvent,
   shareEventNames,
+  type Turn,
+  withEvent,
   withPage,
 } from './shareEvents';
 
@@ -25,11 +27,11 @@ export class CallShare extends CallStore<ShareState> {
     shownId: null,
     rev: 0,
   };
-  private readonly events: ShareEvent[] = [];
+  private events: ShareEvent[] = [];
   private readonly seen = new Set<string>();
   private openId: string | null = null;
   /** This person's latest turn, drawn before the server confirms it. */
-  private turn: { id: string; page: number } | null = null;
+  private turn: Turn | null = null;
   /** Aside, what is opened and turned changes nothing for anyone else. */
   private alone = false;
 
@@ -90,8 +92,8 @@ export class CallShare extends CallStore<ShareState> {
   }
 
   /** If the server does not confirm it, the page goes back to the one that the others see. */
-  turnPage(id: string, page: number): void {
-    const turn = { id, page };
+  turnPage(id: string, page: number, scroll = 0): void {
+    const turn = { id, page, scroll };
     const settle = (): void => {
       if (this.turn === turn) {
         this.turn = null;
@@ -111,7 +113,7 @@ export class CallShare extends CallStore<ShareState> {
     return shareEventNames.map(name =>
       this.server.on(name, data => {
         if (data.sessionId === this.sessionId) {
-          this.events.push({ name, data } as ShareEvent);
+          this.events = withEvent(this.events, { name, data } as ShareEvent);
           this.publish('shown' in data && data.shown ? data.id : null);
         }
       }),
@@ -128,7 +130,7 @@ export class CallShare extends CallStore<ShareState> {
     const before = this.state;
     const confirmed = replay(this.synced, this.events);
     const { items, shownId } = this.turn
-      ? withPage(confirmed, this.turn.id, this.turn.page)
+      ? withPage(confirmed, this.turn)
       : confirmed;
     const showing =
       shownId !== null &&

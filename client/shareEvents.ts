@@ -1,4 +1,4 @@
-import type { Shared, ShareEvents } from '../protocol/share';
+import type { Shared, SharedItem, ShareEvents } from '../protocol/share';
 
 export type ShareEvent = {
   [Name in keyof ShareEvents]: { name: Name; data: ShareEvents[Name] };
@@ -11,11 +11,13 @@ export const shareEventNames: readonly (keyof ShareEvents)[] = [
   'share.removed',
 ];
 
-export function withPage(shared: Shared, id: string, page: number): Shared {
+export type Turn = Pick<SharedItem, 'id' | 'page' | 'scroll'>;
+
+export function withPage(shared: Shared, { id, page, scroll }: Turn): Shared {
   return {
     ...shared,
     items: shared.items.map(item =>
-      item.id === id ? { ...item, page } : item,
+      item.id === id ? { ...item, page, scroll } : item,
     ),
   };
 }
@@ -32,7 +34,7 @@ function apply(shared: Shared, { name, data }: ShareEvent): Shared {
         shownId: data.shown ? data.id : shownId,
       };
     case 'share.page':
-      return withPage(shared, data.id, data.page);
+      return withPage(shared, data);
     case 'share.closed':
       return { items, shownId: otherShownId };
     case 'share.removed':
@@ -52,4 +54,17 @@ export function replay(
     .filter(({ data }) => data.rev > rev)
     .sort((a, b) => a.data.rev - b.data.rev)
     .reduce(apply, { items, shownId });
+}
+
+/** Only an item's newest place matters, and scrolling sends many. */
+export function withEvent(
+  events: ShareEvent[],
+  event: ShareEvent,
+): ShareEvent[] {
+  const isOutdone = ({ name, data }: ShareEvent): boolean =>
+    name === 'share.page' &&
+    event.name === name &&
+    data.id === event.data.id &&
+    data.rev < event.data.rev;
+  return [...events.filter(earlier => !isOutdone(earlier)), event];
 }

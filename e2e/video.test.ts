@@ -146,12 +146,12 @@ test('nothing is sent or played before Accept, and the call outlives its devices
 
   const seen = await tileOf(ada.page, 'Carmen Ruiz');
   await seen.getByLabel('Good connection').waitFor();
-  const fit = () =>
-    seen.locator('video').evaluate(video => getComputedStyle(video).objectFit);
-  expect(await fit()).toBe('cover');
+  const own = await tileOf(carmen, 'You');
+  const mirrored = () => own.locator('[data-mirrored=true]').count();
+  expect(await mirrored()).toBe(1);
   const front = await captured(carmen, 'video');
   await button(carmen, 'Switch camera').click();
-  await expect.poll(fit).toBe('contain');
+  await expect.poll(mirrored).toBe(0);
   expect(await front.evaluate(track => track.readyState)).toBe('ended');
   await unplugMicrophone(carmen);
   await expect.poll(() => microphonesSent(carmen)).toEqual([true]);
@@ -161,7 +161,7 @@ test('nothing is sent or played before Accept, and the call outlives its devices
   await seen.getByLabel('Muted').waitFor();
   await unplugMicrophone(carmen);
   await button(carmen, 'Switch camera').click();
-  await expect.poll(fit).toBe('cover');
+  await expect.poll(mirrored).toBe(1);
   await expect.poll(() => microphonesSent(carmen)).toEqual([false]);
 
   await (

@@ -1,4 +1,5 @@
 import type { Signalling, StageLayout } from '../protocol/media';
+import type { Point } from '../protocol/pointing';
 import type { IceConfig, IncomingSignal } from '../protocol/rooms';
 import {
   type FromStage,
@@ -65,6 +66,7 @@ class BridgedSignalling implements Signalling {
 /** An engine that the agent app drives. */
 export function bridgedEngine(
   onLayout: (layout: StageLayout) => void,
+  onPoint: (point: Point) => void,
 ): MediaEngine {
   const engine = new MediaEngine(line => post({ type: 'log', line }));
   const signalling = new BridgedSignalling();
@@ -110,6 +112,8 @@ export function bridgedEngine(
         return engine
           .testMicrophone()
           .then(fault => post({ type: 'microphoneTested', fault }));
+      case 'point':
+        return onPoint(message.point);
       case 'shareScreen':
         return engine.shareScreen(message.source);
       case 'screenFrame':

@@ -1,18 +1,28 @@
 import i18next from 'i18next';
-import { render } from 'preact';
+import { type ComponentProps, render } from 'preact';
 import { stage } from '../locales/en/customer/stage';
 import { startI18n } from '../locales/i18n';
-import type { StageLayout } from '../protocol/media';
 import { bridgedEngine, post } from './bridge';
 import './page.css';
 import { Stage } from './stage/Stage';
 
 startI18n(i18next, 'en', { stage });
 
-const engine = bridgedEngine(draw);
+const engine = bridgedEngine(
+  layout => draw({ layout }),
+  point => draw({ point }),
+);
 
-function draw(layout: StageLayout): void {
-  render(<Stage engine={engine} layout={layout} />, document.body);
+const props: ComponentProps<typeof Stage> = {
+  engine,
+  tools: {
+    point: spot => post({ type: 'point', spot }),
+    askForPhoto: ownerId => post({ type: 'photo', ownerId }),
+  },
+};
+
+function draw(change: Partial<typeof props>): void {
+  render(<Stage {...Object.assign(props, change)} />, document.body);
 }
 
 // The app cannot see input inside this page, and needs it to bring back its controls.

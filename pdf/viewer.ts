@@ -1,11 +1,18 @@
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
 import { Refusal } from '../protocol/errors';
+import { sharedScroll } from './scroll';
 
-export type PdfViewer = { turnTo(page: number): void; close(): void };
+export type PdfViewer = {
+  /** `scroll` runs from 0 to 1, so the line that far down the page is in view on any screen. */
+  turnTo(page: number, scroll?: number): void;
+  close(): void;
+};
 
 type Options = {
   url: string;
   onLoad: (pages: number) => void;
+  /** This person scrolled. */
+  onScroll: (page: number, scroll: number) => void;
   onError: (refusal: Refusal) => void;
 };
 
@@ -51,7 +58,7 @@ async function drawPage(
 /** Shows one page at a time at the width of `frame`, which scrolls. Loads pdf.js on first use. */
 export function showPdf(
   frame: HTMLElement,
-  { url, onLoad, onError }: Options,
+  { url, onLoad, onScroll, onError }: Options,
 ): PdfViewer {
   const loading = import('./document').then(({ loadDocument }) =>
     loadDocument(url),
@@ -61,6 +68,11 @@ export function showPdf(
   let drawn = { page: 0, width: 0 };
   let drawing = false;
   let closed = false;
+  const scroll = sharedScroll(frame, down => {
+    if (drawn.page === Math.min(wanted, pdf?.numPages ?? 0)) {
+      onScroll(drawn.page, down);
+    }
+  });
 
   function fail(error: Error): void {
     if (!closed) {
@@ -82,14 +94,17 @@ export function showPdf(
     drawing = false;
     if (!closed) {
       frame.replaceChildren(canvas);
-      frame.scrollTop = page === drawn.page ? frame.scrollTop : 0;
       drawn = { page, width };
+      scroll.restore();
       await draw();
     }
   }
 
   const redraw = (): Promise<void> => draw().catch(fail);
-  const resizes = new ResizeObserver(redraw);
+  const resizes = new ResizeObserver(() => {
+    scroll.restore();
+    void redraw();
+  });
   resizes.observe(frame);
   loading.then(
     task =>
@@ -102,13 +117,15 @@ export function showPdf(
   );
 
   return {
-    turnTo(page) {
+    turnTo(page, down = 0) {
+      scroll.follow(down, page !== wanted);
       wanted = page;
       void redraw();
     },
     close() {
       closed = true;
       resizes.disconnect();
+      scroll.stop();
       loading.then(task => task.destroy()).catch(fail);
     },
   };

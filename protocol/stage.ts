@@ -5,6 +5,7 @@ import type {
   ScreenSource,
   StageLayout,
 } from './media';
+import type { Point, Spot } from './pointing';
 import type { IceConfig, IncomingSignal, OutgoingSignal, Room } from './rooms';
 
 /**
@@ -30,6 +31,7 @@ export type ToStage =
   | { type: 'switchCamera' }
   | { type: 'chooseDevice'; kind: DeviceKind; id: string | null }
   | { type: 'testMicrophone' }
+  | { type: 'point'; point: Point }
   | { type: 'shareScreen'; source: ScreenSource | null }
   | { type: 'screenFrame'; dataUrl: string };
 
@@ -42,4 +44,6 @@ export type FromStage =
   | { type: 'renewIce' }
   | { type: 'probe' }
   | { type: 'tap' }
+  | { type: 'point'; spot: Spot }
+  | { type: 'photo'; ownerId: string }
   | { type: 'log'; line: string };

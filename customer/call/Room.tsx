@@ -15,10 +15,12 @@ import { CallStatus } from './CallStatus';
 import { Control } from './Control';
 import { DeviceControls } from './DeviceControls';
 import { Elapsed } from './Elapsed';
+import { PhotoQuestion } from './PhotoQuestion';
 import { Picture } from './Picture';
 import { SharingStatus } from './SharingStatus';
 import { useAnswerAlert } from './useAnswerAlert';
 import { useNotice } from './useNotice';
+import { usePoint } from './usePoint';
 import { useVisibleArea } from './useVisibleArea';
 import { useWakeLock } from './useWakeLock';
 import { Waiting } from './Waiting';
@@ -31,6 +33,7 @@ export function Room({ client, visit }: Props): JSX.Element {
   const { seat } = state.desk;
   const panels = usePanels();
   const [notice, notify] = useNotice(connection);
+  const point = usePoint(connection, seat?.id);
   const leave = (): void => client.leave();
   useWakeLock();
   useVisibleArea();
@@ -63,11 +66,17 @@ export function Room({ client, visit }: Props): JSX.Element {
                   online={state.link.status === 'online'}
                 />
               )}
+              <PhotoQuestion
+                connection={connection}
+                token={pass.token}
+                seat={seat}
+                notify={notify}
+              />
               <SharingStatus panels={panels} />
             </CallStatus>
           )}
           <Picture>
-            <Stage engine={engine} />
+            <Stage engine={engine} point={point} />
           </Picture>
           {seat && (
             <Panels

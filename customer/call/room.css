@@ -118,6 +118,19 @@
   padding-block: 0;
 }
 
+.call-status .question {
+  flex-wrap: wrap;
+  padding: 10px 12px;
+}
+
+.call-status .question > span {
+  flex-basis: 100%;
+}
+
+.call-status .question > .button {
+  flex: 1;
+}
+
 .call-status .sharing {
   background: var(--warn-tint);
 }

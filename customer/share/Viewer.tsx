@@ -5,7 +5,7 @@ import {
   openOutline,
 } from 'ionicons/icons';
 import type { JSX } from 'preact';
-import { useEffect, useRef, useState } from 'preact/hooks';
+import { useCallback, useEffect, useRef, useState } from 'preact/hooks';
 import { fetchFile } from '../../client/files';
 import { isTransient } from '../../client/refusals';
 import { type CallShare, LINK_SANDBOX } from '../../client/share';
@@ -15,6 +15,7 @@ import type { Framing, SharedItem } from '../../protocol/share';
 import { request } from '../http';
 import { explain } from '../i18n';
 import { Icon } from '../ui/Icon';
+import { Photo } from './Photo';
 import { t } from './strings';
 
 type Props = {
@@ -27,6 +28,10 @@ type BodyProps = {
   item: SharedItem;
   token: string;
   onError: (error: unknown) => void;
+};
+type PdfProps = {
+  onLoad: (pages: number) => void;
+  onScroll: (page: number, scroll: number) => void;
 };
 
 const Loading = (): JSX.Element => (
@@ -96,19 +101,20 @@ function PdfPages({
   item,
   url,
   onLoad,
+  onScroll,
   onError,
-}: Omit<BodyProps, 'token'> & {
-  url: string;
-  onLoad: (pages: number) => void;
-}): JSX.Element {
+}: Omit<BodyProps, 'token'> & PdfProps & { url: string }): JSX.Element {
   const frame = useRef<HTMLDivElement>(null);
   const [viewer, setViewer] = useState<PdfViewer>();
   useEffect(() => {
-    const shown = showPdf(frame.current!, { url, onLoad, onError });
+    const shown = showPdf(frame.current!, { url, onLoad, onScroll, onError });
     setViewer(shown);
     return shown.close;
-  }, [url, onLoad, onError]);
-  useEffect(() => viewer?.turnTo(item.page), [viewer, item.page]);
+  }, [url, onLoad, onScroll, onError]);
+  useEffect(
+    () => viewer?.turnTo(item.page, item.scroll),
+    [viewer, item.page, item.scroll],
+  );
   return (
     <div
       ref={frame}
@@ -123,9 +129,9 @@ function PdfPages({
 function FileBody({
   item,
   token,
-  onLoad,
   onError,
-}: BodyProps & { onLoad: (pages: number) => void }): JSX.Element {
+  ...pdf
+}: BodyProps & PdfProps): JSX.Element {
   const [url, setUrl] = useState<string>();
   useEffect(() => {
     const loading = fetchFile(`/files/${item.fileId}`, token).then(
@@ -141,12 +147,11 @@ function FileBody({
     return <Loading />;
   }
   return item.type === 'pdf' ? (
-    <PdfPages item={item} url={url} onLoad={onLoad} onError={onError} />
+    <PdfPages item={item} url={url} onError={onError} {...pdf} />
   ) : (
-    <img
-      class="share-page"
-      src={url}
-      alt={item.title}
+    <Photo
+      url={url}
+      title={item.title}
       onError={() => onError(new Refusal('file_corrupt'))}
     />
   );
@@ -157,7 +162,10 @@ export function Viewer({ item, share, token, onDrawn }: Props): JSX.Element {
   const [error, setError] = useState<unknown>(null);
   const page = Math.min(item.page, pages);
   const Body = item.type === 'link' ? LinkBody : FileBody;
-  const turnTo = (next: number): void => share.turnPage(item.id, next);
+  const turnTo = useCallback(
+    (next: number, scroll?: number) => share.turnPage(item.id, next, scroll),
+    [share, item.id],
+  );
   const drawn = !error && (item.type !== 'pdf' || pages > 0);
   useEffect(() => onDrawn(drawn), [onDrawn, drawn]);
 
@@ -198,6 +206,7 @@ export function Viewer({ item, share, token, onDrawn }: Props): JSX.Element {
             item={item}
             token={token}
             onLoad={setPages}
+            onScroll={turnTo}
             onError={setError}
           />
         )}

@@ -70,7 +70,27 @@
   flex: 1;
 }
 
-.share-bar a {
+/* The item needs the height, so Close shares the row of its title. */
+.panel:has(.share-bar) {
+  position: relative;
+}
+
+.panel:has(.share-bar) > header {
+  position: absolute;
+  inset-inline-end: 0;
+  border: 0;
+}
+
+.panel:has(.share-bar) > header > h2 {
+  display: none;
+}
+
+.panel .share-bar {
+  padding-inline-end: 48px;
+}
+
+.share-bar a,
+.share-pager a {
   color: inherit;
 }
 
@@ -97,7 +117,6 @@
   width: 100%;
   height: 100%;
   border: 0;
-  object-fit: contain;
 }
 
 div.share-page {
@@ -110,6 +129,42 @@ iframe.share-page {
 
 .share-page:focus-visible {
   outline-offset: -2px;
+}
+
+.share-photo {
+  display: flex;
+  flex-direction: column;
+}
+
+.share-photo > [role='group'] {
+  container-type: size;
+  flex: 1;
+  overflow: auto;
+  outline-offset: -2px;
+}
+
+.share-photo > [role='group'] > div {
+  --across: calc(100cqw * var(--zoom));
+  --down: calc(100cqh * var(--zoom));
+  position: relative;
+  width: var(--across);
+  height: var(--down);
+  overflow: hidden;
+}
+
+.share-photo img {
+  position: absolute;
+  top: 50%;
+  left: 50%;
+  width: var(--across);
+  height: var(--down);
+  object-fit: contain;
+  translate: -50% -50%;
+}
+
+.share-photo img[data-sideways='true'] {
+  width: var(--down);
+  height: var(--across);
 }
 
 .share-notice {

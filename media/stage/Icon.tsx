@@ -1,7 +1,7 @@
 import {
   camera,
   desktop,
-  radioButtonOn,
+  navigate,
   mic,
   micOff,
   pin,
@@ -12,7 +12,7 @@ import type { VNode } from 'preact';
 const ICONS = {
   camera,
   desktop,
-  point: radioButtonOn,
+  point: navigate,
   mic,
   micOff,
   pin,

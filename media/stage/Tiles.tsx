@@ -78,10 +78,11 @@ export function Tiles({
   const [pinnedKeys, setPinnedKeys] = useState<string[]>([]);
   const [toolsId, setToolsId] = useState<string | null>(null);
   const shownPoint = useRecent(point, POINT_SHOWN_MS);
-  const pointedKey = keyPointedAt(useRecent(point, POINTED_LARGE_MS));
+  const lastPoint = useRecent(point, POINTED_LARGE_MS);
 
   const { mode, tracks, status, state } = scene;
   const glimpse = width * height < GLIMPSE_AREA;
+  const pointedKey = keyPointedAt(glimpse ? shownPoint : lastPoint);
   const pictures = picturesOf(scene);
   const drawn = pictures.filter(
     ({ source }) => !glimpse || source !== 'screen',

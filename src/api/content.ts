@@ -1,7 +1,8 @@
-import type {
-  ContentEdit,
-  ContentItem,
-  NewContent,
+import {
+  type ContentEdit,
+  type ContentItem,
+  type NewContent,
+  titleFromFileName,
 } from '../../protocol/content';
 import { Refusal } from '../../protocol/errors';
 import type { Page, PageQuery } from '../../protocol/fields';
@@ -35,6 +36,22 @@ export async function uploadContent(
   await http.postForm('/content/uploads', form, {
     timeout: UPLOAD_TIMEOUT_MS,
     signal,
+  });
+}
+
+/** POST /sessions/{id}/uploads */
+export async function uploadToCall(
+  sessionId: string,
+  file: PickedFile,
+): Promise<void> {
+  const form = new FormData();
+  const title = titleFromFileName(file.name);
+  if (title) {
+    form.append('title', title);
+  }
+  form.append('file', file.part as Blob);
+  await http.postForm(`/sessions/${sessionId}/uploads`, form, {
+    timeout: UPLOAD_TIMEOUT_MS,
   });
 }
 

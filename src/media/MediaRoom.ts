@@ -7,6 +7,7 @@ import type {
   StageLayout,
   Tile,
 } from '../../protocol/media';
+import type { Point, Spot } from '../../protocol/pointing';
 import type { Room } from '../../protocol/rooms';
 
 export type MediaRoomEvents = {
@@ -15,6 +16,10 @@ export type MediaRoomEvents = {
   'participant.left': Tile;
   /** The stage was tapped, or a key was pressed on it. */
   tap: undefined;
+  /** The agent pointed at a spot of someone's picture. */
+  point: Spot;
+  /** The agent wants a photo from this participant's camera. */
+  photo: string;
   /** A line for the connection log: no names, addresses or content. */
   log: string;
 };
@@ -38,6 +43,7 @@ export interface MediaRoom {
   /** Opens the microphone for a moment, and says what is wrong with it, if the stage can tell. */
   testMicrophone(): Promise<DeviceFault | null>;
   layout(layout: StageLayout): void;
+  showPoint(point: Point): void;
   /** `display` must be asked for inside a press handler. Null stops sharing. */
   shareScreen(source: ScreenSource | null): void;
   /** The next picture while `frames` are shared, as an image data URL. */

@@ -20,6 +20,8 @@ export class RoomEvents {
     'participant.joined': new Set(),
     'participant.left': new Set(),
     tap: new Set(),
+    point: new Set(),
+    photo: new Set(),
     log: new Set(),
   };
 

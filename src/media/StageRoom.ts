@@ -6,6 +6,7 @@ import {
   type Signalling,
   type StageLayout,
 } from '../../protocol/media';
+import type { Point } from '../../protocol/pointing';
 import type { Room } from '../../protocol/rooms';
 import {
   type FromStage,
@@ -101,6 +102,10 @@ export class StageRoom extends RoomEvents implements MediaRoom {
     this.wish({ layout });
   }
 
+  showPoint(point: Point): void {
+    this.send({ type: 'point', point });
+  }
+
   shareScreen(source: ScreenSource | null): void {
     this.send({ type: 'shareScreen', source });
   }
@@ -155,6 +160,10 @@ export class StageRoom extends RoomEvents implements MediaRoom {
         return this.signalling?.probe();
       case 'tap':
         return this.emit('tap', undefined);
+      case 'point':
+        return this.emit('point', message.spot);
+      case 'photo':
+        return this.emit('photo', message.ownerId);
       case 'log':
         return this.emit('log', message.line);
     }

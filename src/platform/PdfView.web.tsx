@@ -12,23 +12,27 @@ export function PdfView({
   uri,
   title,
   page,
+  scroll,
   onLoad,
+  onTurn,
   onError,
 }: PdfViewProps): ReactElement {
   const frame = useRef<HTMLDivElement>(null);
   const viewer = useRef<PdfViewer>(null);
   const loaded = useEffectEvent(onLoad);
+  const scrolled = useEffectEvent(onTurn);
   const failed = useEffectEvent(onError);
 
   useEffect(() => {
     viewer.current = showPdf(frame.current!, {
       url: uri,
       onLoad: pages => loaded(pages),
+      onScroll: (onPage, down) => scrolled(onPage, down),
       onError: refusal => failed(refusal),
     });
     return viewer.current.close;
   }, [uri]);
-  useEffect(() => viewer.current?.turnTo(page), [uri, page]);
+  useEffect(() => viewer.current?.turnTo(page, scroll), [uri, page, scroll]);
 
   return (
     <div

@@ -2,25 +2,33 @@ import {
   errorCodes,
   isErrorWithCode,
   pick,
+  saveDocuments,
   types,
 } from '@react-native-documents/picker';
-import type { PickFile } from './sharing.types';
+import type { PickFile, SavePicture } from './sharing.types';
 
-export const pickFile: PickFile = async () => {
-  try {
-    const [{ uri, name, size }] = await pick({
-      type: [types.pdf, types.images],
-    });
+function unlessCancelled(error: unknown): null {
+  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    return null;
+  }
+  throw error;
+}
+
+export const pickFile: PickFile = () =>
+  pick({ type: [types.pdf, types.images] }).then(([{ uri, name, size }]) => {
     // The server goes by the content, but Android sends no part without a type.
     const part = { uri, name: 'upload', type: 'application/octet-stream' };
     return { name: name ?? '', size: size ?? 0, part };
-  } catch (error) {
-    if (
-      isErrorWithCode(error) &&
-      error.code === errorCodes.OPERATION_CANCELED
-    ) {
-      return null;
-    }
-    throw error;
+  }, unlessCancelled);
+
+export const savePicture: SavePicture = async (uri, title) => {
+  const saved = await saveDocuments({
+    sourceUris: [uri],
+    fileName: title,
+    mimeType: 'image/jpeg',
+    copy: true,
+  }).catch(unlessCancelled);
+  if (saved?.[0].error) {
+    throw new Error(saved[0].error);
   }
 };

@@ -1,5 +1,5 @@
 import { PICKABLE_FILES } from '../../protocol/content';
-import type { PickFile } from './sharing.types';
+import type { PickFile, SavePicture } from './sharing.types';
 
 export const pickFile: PickFile = () =>
   new Promise(resolve => {
@@ -16,3 +16,6 @@ export const pickFile: PickFile = () =>
     document.body.append(input);
     input.click();
   });
+
+export const savePicture: SavePicture = async (href, download) =>
+  Object.assign(document.createElement('a'), { href, download }).click();

@@ -8,6 +8,9 @@ export type PickedFile = { name: string; size: number; part: unknown };
 /** Null if the agent chose nothing. */
 export type PickFile = () => Promise<PickedFile | null>;
 
+/** Lets the agent keep a downloaded image. Cancelling is no failure. */
+export type SavePicture = (uri: string, title: string) => Promise<void>;
+
 export type LocalFile = { uri: string; erase(): void };
 
 /** Copies a file from our own server to this device; rejects with a `Refusal`. */
@@ -24,9 +27,11 @@ export type PdfViewProps = {
   uri: string;
   title: string;
   page: number;
+  /** How far down the page, from 0 to 1. A tablet shows each page whole. */
+  scroll?: number;
   onLoad: (pages: number) => void;
-  /** The agent swiped to another page. */
-  onTurn: (page: number) => void;
+  /** The agent swiped to another page, or scrolled within one. */
+  onTurn: (page: number, scroll?: number) => void;
   onError: (refusal: Refusal) => void;
 };
 

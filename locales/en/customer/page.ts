@@ -79,6 +79,16 @@ export const page = {
   cobrowse: 'Co-browse',
   withBadge_one: '{{label}}, {{count}} new',
   withBadge_other: '{{label}}, {{count}} new',
+  photo: {
+    question: '{{name}} would like to take a photo with your camera.',
+    kept: 'Everyone in the call can open it, and it is kept with the call’s record.',
+    allow: 'Take the photo',
+    decline: 'No',
+    taking: 'Hold still. Taking the photo…',
+    sent: 'The photo was sent.',
+    failed:
+      "The photo couldn't be taken or sent. Check that your camera is on.",
+  },
   movePicture: 'Move the video to the next corner',
   sharingScreen: 'Everyone in the call can see your screen.',
   stopSharing: 'Stop',

@@ -14,8 +14,6 @@ export type CallPanel = {
   label: () => string;
   /** Under its button, where the label is too long for one line. */
   caption?: () => string;
-  /** Takes the large place, for a page or a document. Any other opens in the side pane. */
-  wide?: boolean;
   /** Once opened, the body stays mounted and hidden until the call ends. */
   keepMounted?: boolean;
   /** The body draws its own Close, in place of the header. */

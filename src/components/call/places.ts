@@ -1,4 +1,5 @@
 import type { DimensionValue, ViewStyle } from 'react-native';
+import { space } from '../../theme';
 
 /** Where each part of a call goes. Without `faces`, they fill the screen. */
 export type Places = { faces?: ViewStyle; wide?: ViewStyle; side?: ViewStyle };
@@ -15,6 +16,8 @@ export type Situation = {
 
 const SIDE_WIDTH = 368;
 const FACES_WIDTH = 208;
+/** Each part has a margin, which a fixed width must leave room for. */
+const MARGINS = 2 * space.xs;
 
 type Edges = Partial<
   Record<'top' | 'bottom' | 'left' | 'right' | 'width', DimensionValue>
@@ -38,7 +41,7 @@ const row = (from: number, to: number): ViewStyle =>
   at({ left: 0, right: 0, ...between(from, to) });
 
 const column = (from: number, to: number): ViewStyle =>
-  at({ right: 0, width: SIDE_WIDTH, ...between(from, to) });
+  at({ right: 0, width: SIDE_WIDTH - MARGINS, ...between(from, to) });
 
 const large = at({ left: 0, right: SIDE_WIDTH });
 
@@ -50,7 +53,7 @@ function sideBySide({ wide, side, screenLeads, cramped }: Situation): Places {
   if (side && cramped) {
     return {
       wide: at({ left: 0, right: FACES_WIDTH + SIDE_WIDTH }),
-      faces: at({ right: SIDE_WIDTH, width: FACES_WIDTH }),
+      faces: at({ right: SIDE_WIDTH, width: FACES_WIDTH - MARGINS }),
       side: column(0, 100),
     };
   }

@@ -172,7 +172,6 @@ export const cobrowsePanel: CallPanel = {
   id: 'cobrowse',
   icon: 'globe-outline',
   label: () => i18next.t('title', { ns: 'cobrowse' }),
-  wide: true,
   keepMounted: true,
   ownHeader: true,
   Body: CobrowseBody,

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Linking, StyleSheet } from 'react-native';
+import { Linking } from 'react-native';
 import { isTransient } from '../../../client/refusals';
 import type { Viewable } from '../../../protocol/content';
 import { Refusal } from '../../../protocol/errors';
@@ -10,9 +10,14 @@ import { LINKS_ARE_FRAMED, LinkView } from '../../platform/LinkView';
 import { PdfView } from '../../platform/PdfView';
 import type { PdfViewProps } from '../../platform/sharing.types';
 import { Button, EmptyState, LoadFailed, Loading } from '../kit';
+import { Photo } from './Photo';
 
 /** An item of a call or, without a `sessionId`, of the library. */
-export type OpenItem = Viewable & { page: number; sessionId?: string };
+export type OpenItem = Viewable & {
+  page: number;
+  scroll?: number;
+  sessionId?: string;
+};
 
 type Props = { item: OpenItem } & Pick<PdfViewProps, 'onLoad' | 'onTurn'>;
 
@@ -72,7 +77,7 @@ function FileBody({
   onError,
   ...pdf
 }: Props & { onError: (error: unknown) => void }): ReactElement {
-  const { fileId, title, page } = item;
+  const { fileId, title, page, scroll } = item;
   const type = item.type === 'pdf' ? 'pdf' : 'image';
   const [uri, setUri] = useState<string | null>(null);
   useEffect(() => {
@@ -90,15 +95,19 @@ function FileBody({
     return <Loading />;
   }
   return type === 'pdf' ? (
-    <PdfView uri={uri} title={title} page={page} onError={onError} {...pdf} />
+    <PdfView
+      uri={uri}
+      title={title}
+      page={page}
+      scroll={scroll}
+      onError={onError}
+      {...pdf}
+    />
   ) : (
-    <Image
-      source={{ uri }}
-      accessibilityLabel={title}
-      resizeMode="contain"
-      resizeMethod="resize"
+    <Photo
+      uri={uri}
+      title={title}
       onError={() => onError(new Refusal('file_corrupt'))}
-      style={styles.image}
     />
   );
 }
@@ -118,5 +127,3 @@ export function ItemBody(props: Props): ReactElement {
     <NotShown item={props.item} why={errorText(error)} />
   );
 }
-
-const styles = StyleSheet.create({ image: { flex: 1 } });

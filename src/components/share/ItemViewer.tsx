@@ -8,7 +8,7 @@ import { ItemBody, type OpenItem } from './ItemBody';
 type Props = {
   item: OpenItem;
   subtitle?: string;
-  onTurn: (page: number) => void;
+  onTurn: (page: number, scroll?: number) => void;
   /** The button that closes it. */
   children: ReactNode;
 };

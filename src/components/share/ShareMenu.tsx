@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SharedItem } from '../../../protocol/share';
 import { useContentInfiniteQuery } from '../../api/content';
+import type { Action } from '../../hooks/useAction';
 import { space } from '../../theme';
 import { Button, PagedList, Text } from '../kit';
 import { ContentRow, SharedRow } from './ItemRows';
@@ -13,6 +14,7 @@ type Props = {
   screen: ScreenShare;
   onOpen: (id: string) => void;
   onShare: (contentId: string) => void;
+  sending: Action<[]>;
 };
 
 function Heading({ text }: { text: string }): ReactElement {
@@ -28,37 +30,47 @@ function Heading({ text }: { text: string }): ReactElement {
   );
 }
 
-/** All that an agent can show: their screen, what the call already has, and the library. */
+/** All that an agent can show: their screen, a file, what the call already has, and the library. */
 export function ShareMenu({
   items,
   screen,
   onOpen,
   onShare,
+  sending,
 }: Props): ReactElement {
   const { t } = useTranslation('share');
   const library = useContentInfiniteQuery();
   const header = (
     <>
-      {screen.source && (
-        <View style={styles.screen}>
+      <View style={styles.own}>
+        <View style={styles.buttons}>
+          {screen.source && (
+            <Button
+              variant="secondary"
+              icon="desktop-outline"
+              label={t(screen.active ? 'screen.stop' : 'screen.start')}
+              onPress={screen.toggle}
+            />
+          )}
           <Button
             variant="secondary"
-            icon="desktop-outline"
-            label={t(screen.active ? 'screen.stop' : 'screen.start')}
-            onPress={screen.toggle}
+            icon="attach"
+            label={t('sendFile')}
+            busy={sending.busy}
+            onPress={sending.run}
           />
-          {screen.failed && (
-            <Text variant="meta" color="danger" role="alert">
-              {t('screen.failed')}
-            </Text>
-          )}
-          {screen.source === 'frames' && (
-            <Text variant="meta" color="secondary">
-              {t('screen.panelOnly')}
-            </Text>
-          )}
         </View>
-      )}
+        {screen.failed && (
+          <Text variant="meta" color="danger" role="alert">
+            {t('screen.failed')}
+          </Text>
+        )}
+        {screen.source === 'frames' && (
+          <Text variant="meta" color="secondary">
+            {t('screen.panelOnly')}
+          </Text>
+        )}
+      </View>
       {items.length > 0 && <Heading text={t('sharedInCall')} />}
       {[...items].reverse().map(item => (
         <SharedRow key={item.id} item={item} onOpen={() => onOpen(item.id)} />
@@ -95,7 +107,8 @@ export function ShareMenu({
 }
 
 const styles = StyleSheet.create({
-  screen: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.lg },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  own: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.lg },
   heading: {
     paddingHorizontal: space.lg,
     paddingTop: space.lg,

@@ -20,9 +20,11 @@ import { selectAside } from '../../store/hold';
 import { colors } from '../../theme';
 import type { CallPanel, PanelProps } from '../call/CallPanel';
 import { Banner, Button, ErrorBanner, IconButton } from '../kit';
+import { PictureTools } from './PictureTools';
 import { ScreenSign } from './ScreenSign';
 import { ShareMenu } from './ShareMenu';
 import { useScreenShare } from './useScreenShare';
+import { useSendFile } from './useSendFile';
 
 const useShare = callStoreHook(
   (connection, seat) => new CallShare(connection, seat),
@@ -69,6 +71,7 @@ function SharePresence({ seat, isOpen }: PanelProps): ReactElement {
   return (
     <>
       <ScreenSign seat={seat} />
+      <PictureTools seat={seat} />
       {newest && !listed && (
         <Banner
           icon="attach"
@@ -93,6 +96,7 @@ function ShareBody({ seat, isOpen }: PanelProps): ReactElement {
   const panel = useRef<View>(null);
   const screen = useScreenShare(panel, isOpen);
   const command = useAction((send: () => Promise<void>) => send());
+  const sending = useSendFile(seat.session.id, isOpen);
   useFocusKept(panel, open?.id);
 
   return (
@@ -102,6 +106,7 @@ function ShareBody({ seat, isOpen }: PanelProps): ReactElement {
         onRetry={command.retry}
         onDismiss={command.clear}
       />
+      <ErrorBanner error={sending.error} onDismiss={sending.clear} />
       <View ref={panel} collapsable={false} style={styles.fill}>
         {open ? (
           <ItemViewer
@@ -114,7 +119,7 @@ function ShareBody({ seat, isOpen }: PanelProps): ReactElement {
                 ? t('viewer.notSeenBy', { names: namesOf(away) })
                 : t('viewer.forAll')
             }
-            onTurn={page => share.turnPage(open.id, page)}
+            onTurn={(page, scroll) => share.turnPage(open.id, page, scroll)}
           >
             {away.length > 0 && !aside && (
               <IconButton
@@ -138,6 +143,7 @@ function ShareBody({ seat, isOpen }: PanelProps): ReactElement {
             <ShareMenu
               items={items}
               screen={screen}
+              sending={sending}
               onOpen={id => command.run(() => share.openForAll(id))}
               onShare={id => command.run(() => share.shareContent(id))}
             />

@@ -76,6 +76,8 @@ export class FakeMediaRoom extends RoomEvents implements MediaRoom {
     this.shownAs = layout;
   }
 
+  showPoint() {}
+
   shareScreen(screen: ScreenSource | null) {
     this.update({ screen });
   }
