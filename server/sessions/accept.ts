@@ -36,6 +36,7 @@ async function startSession(
     startedAt: now,
     endedAt: null,
     heldAt: null,
+    rating: null,
   };
   await insertRow(tx, 'sessions', session);
   await endStay(change, requestId, 'answered', { agentId, sessionId });

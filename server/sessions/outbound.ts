@@ -46,6 +46,7 @@ export async function dial(
     startedAt: now,
     endedAt: null,
     heldAt: null,
+    rating: null,
   };
   await insertRow(tx, 'sessions', session);
   change.record({ kind: 'dialled', sessionId: id, agentId });

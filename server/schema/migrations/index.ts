@@ -13,6 +13,7 @@ import { callModel } from './012-call-model';
 import { hold } from './013-hold';
 import { knownCallers } from './014-known-callers';
 import { pageScroll } from './015-page-scroll';
+import { hoursAndStory } from './016-hours-and-story';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -31,4 +32,5 @@ export const migrations = {
   '013-hold': hold,
   '014-known-callers': knownCallers,
   '015-page-scroll': pageScroll,
+  '016-hours-and-story': hoursAndStory,
 };

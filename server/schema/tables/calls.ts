@@ -26,6 +26,8 @@ export type CallTables = {
     endedAt: number | null;
     /** When the present hold began. */
     heldAt: number | null;
+    /** The customer's, from 1 to 5. */
+    rating: number | null;
   };
   /** One person's place in a session. */
   seats: Owned & {

@@ -25,6 +25,8 @@ export type CobrowseTables = {
     /** The JSON of a `SiteRequest`. */
     request: string | null;
   };
+  /** The addresses that a call showed, each once and without query or fragment. They stay with its record. */
+  browsedPages: { sessionId: string; arrival: number; url: string };
   /** The sites opened so far. `label` is the first part of the site's gateway host. */
   cobrowseOrigins: { label: string; sessionId: string; origin: string };
 };

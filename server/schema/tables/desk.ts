@@ -33,6 +33,8 @@ export type DeskTables = {
     /** An IANA name. */
     timeZone: Generated<string>;
     privacyUrl: string | null;
+    /** The JSON of its `OpeningHours`; null if it is always open. */
+    hours: string | null;
     /** 1 once a link has named an agent. Until then, routing does not look for such calls. */
     namesAgents: Generated<Flag>;
     revision: Generated<number>;

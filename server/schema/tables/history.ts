@@ -16,6 +16,7 @@ type CallEventKind =
   | 'resumed'
   | 'transferred'
   | 'left'
+  | 'rated'
   | 'ended';
 
 type Particulars = {
