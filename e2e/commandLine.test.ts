@@ -3,7 +3,9 @@ import { statSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { carmen } from '../server/links/testing/links';
 import { DeskProcess } from '../server/testing/process';
+import { scratchFolder } from '../server/testing/setup';
 import { signIn, SignInAttempt } from '../server/testing/signIn';
 import { clinicWithRecord } from './support/installation';
 
@@ -184,4 +186,42 @@ test('a mistake is named, and changes nothing', async () => {
   for (const [args, cause] of mistakes) {
     expect(await refusal(desk, ...args)).toContain(cause);
   }
+});
+
+test('a key makes links until it is revoked, and a restore reopens nothing', async () => {
+  const desk = newDesk();
+  await clinicWithRecord(desk);
+  const add = async () => {
+    const added = await desk.run(
+      'key',
+      'add',
+      '--org',
+      'clinic',
+      '--name',
+      'CRM',
+    );
+    const [, id, token] = /id (\S+)\.\n.*: (\S+)/.exec(added)!;
+    return desk.client(id, token);
+  };
+  const [key, other] = [await add(), await add()];
+  const issue = () => key.must('POST', '/links', { customer: carmen });
+  const [kept, revoked] = [await issue(), await issue()];
+  const backup = join(scratchFolder(), 'backup');
+  await desk.run('backup', backup);
+  await key.must('DELETE', `/links/${revoked.id}`);
+  await desk.run('key', 'revoke', key.id);
+
+  await expect(issue()).rejects.toThrow('unauthenticated');
+  expect(await desk.run('key', 'list')).toMatch(
+    new RegExp(`^${other.id}  \\S+  clinic  CRM\\s*$`),
+  );
+  expect(await refusal(desk, 'key', 'revoke', 'nope')).toContain('No key');
+
+  await desk.kill();
+  await desk.run('restore', backup);
+  await desk.serve();
+  await expect(issue()).rejects.toThrow('unauthenticated');
+  expect((await (await add()).must('GET', '/links')).items).toMatchObject([
+    { id: kept.id },
+  ]);
 });

@@ -15,6 +15,7 @@ import {
 } from './options';
 import { runTool, runToolOn } from './postgresTools';
 import { type Access, closeOldWaysIn, readAccess } from './restoredAccess';
+import { readRevokedLinks, revokeKeysAndLinks } from './restoredLinks';
 
 const SIGNATURES = { SQLite: 'SQLite format 3', PostgreSQL: 'PGDMP' };
 
@@ -89,9 +90,14 @@ async function restoreSqlite(file: string, dataDir: string): Promise<Access> {
       assertOurs(file, await appliedMigrations(db).catch(() => []));
       await migrate(db, migrations);
       // A database that is being replaced may well be damaged.
-      const access = existsSync(join(dataDir, SQLITE_FILE))
-        ? await withConnection(sqliteIn(dataDir), readAccess).catch(() => [])
-        : [];
+      const readLater = async <Row>(
+        read: (db: Db) => Promise<Row[]>,
+      ): Promise<Row[]> =>
+        existsSync(join(dataDir, SQLITE_FILE))
+          ? withConnection(sqliteIn(dataDir), read).catch(() => [])
+          : [];
+      const access = await readLater(readAccess);
+      await revokeKeysAndLinks(db, await readLater(readRevokedLinks));
       await closeOldWaysIn(db, access);
       return access;
     });
@@ -127,6 +133,7 @@ async function restorePostgres(
     ]);
     await migrate(db, migrations);
     await closeOldWaysIn(db, []);
+    await revokeKeysAndLinks(db, []);
   });
   return [];
 }
@@ -136,7 +143,9 @@ async function restore(file: string, options: DataOption): Promise<void> {
   const later = await (databaseUrl
     ? restorePostgres(file, databaseUrl)
     : restoreSqlite(file, options.data));
-  console.log(`Restored ${file}. Everyone must sign in again.`);
+  console.log(
+    `Restored ${file}. Everyone must sign in again, and API keys must be made anew.`,
+  );
   console.log(
     later.length > 0
       ? 'Later password changes, deactivations and demotions were kept.'
