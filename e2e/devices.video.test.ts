@@ -123,7 +123,7 @@ test('both sides choose their devices, and nothing that the agent does is lost o
 
   await ada.openPanel('Notes');
   await ada.notes.pressSequentially('Send a router');
-  for (const _letter of 'router') {
+  for (let step = 0; step < 'router'.length; step += 1) {
     await page.keyboard.press('ArrowLeft');
   }
   const hungUp = hangUp(carmen);

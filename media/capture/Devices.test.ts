@@ -200,7 +200,7 @@ test.each([
   },
 );
 
-async function opened(...plugged: Device[]) {
+async function inUse(...plugged: Device[]) {
   const desk = machine(...plugged);
   desk.devices.setActive(true);
   await desk.allow();
@@ -208,7 +208,7 @@ async function opened(...plugged: Device[]) {
 }
 
 test('a choice is remembered, by its name where the id has changed, and waits while its device is away', async () => {
-  const desk = await opened(
+  const desk = await inUse(
     MICROPHONE,
     { ...WEBCAM_MICROPHONE, deviceId: 'webcam#1' },
     FRONT,
@@ -218,7 +218,7 @@ test('a choice is remembered, by its name where the id has changed, and waits wh
   desk.devices.choose('camera', 'rear');
   expect(await desk.allow()).toEqual(['rear', 'webcam#1']);
 
-  const nextDay = await opened(MICROPHONE, FRONT, REAR);
+  const nextDay = await inUse(MICROPHONE, FRONT, REAR);
   expect(await nextDay.allow()).toEqual(['built-in', 'rear']);
   nextDay.plug(
     MICROPHONE,
@@ -230,7 +230,7 @@ test('a choice is remembered, by its name where the id has changed, and waits wh
 });
 
 test('a headset is followed in and out, still muted, and a webcam’s microphone is not', async () => {
-  const desk = await opened(MICROPHONE, FRONT);
+  const desk = await inUse(MICROPHONE, FRONT);
   desk.devices.choose('microphone', 'built-in');
   desk.devices.mute(true);
   desk.plug(MICROPHONE, WEBCAM_MICROPHONE, FRONT);
@@ -245,20 +245,20 @@ test('a headset is followed in and out, still muted, and a webcam’s microphone
 });
 
 test('the system’s new default microphone is followed', async () => {
-  const desk = await opened(MICROPHONE, WEBCAM_MICROPHONE, FRONT);
+  const desk = await inUse(MICROPHONE, WEBCAM_MICROPHONE, FRONT);
   desk.plug(WEBCAM_MICROPHONE, MICROPHONE, FRONT);
   expect(await desk.allow()).toEqual(['front', 'webcam']);
 });
 
 test('the default stands in for a chosen device that will not open, and the menu says so', async () => {
-  const desk = await opened(MICROPHONE, { ...HEADSET, busy: true }, FRONT);
+  const desk = await inUse(MICROPHONE, { ...HEADSET, busy: true }, FRONT);
   desk.devices.choose('microphone', 'headset');
   expect(await desk.allow()).toEqual(['built-in', 'front']);
   expect(desk.devices.menus.microphone.current).toBeNull();
 });
 
 test('of two cameras chosen in quick succession, the second ends up open', async () => {
-  const desk = await opened(MICROPHONE, FRONT, REAR, {
+  const desk = await inUse(MICROPHONE, FRONT, REAR, {
     kind: 'video',
     deviceId: 'usb',
   });
