@@ -184,6 +184,18 @@ describe('Add participant', () => {
   });
 });
 
+test('an agent asks for a supervisor, and can take it back', async () => {
+  await inSession();
+  await press('Add participant');
+  await act(async () =>
+    fireEvent.press(screen.getByText('Ask a supervisor for help')),
+  );
+  expect(server.sent('POST /sessions/call-1/help')).toHaveLength(1);
+  await sessionBecomes({ helpAsked: true });
+  await press('Cancel request');
+  expect(server.sent('DELETE /sessions/call-1/help')).toHaveLength(1);
+});
+
 describe('Transfer', () => {
   test('a warm transfer is pending with Cancel, keeps its note when declined, and ends with Complete transfer', async () => {
     await inSession();
@@ -243,17 +255,57 @@ describe('Transfer', () => {
     expect(screen.queryByText('Complete transfer')).toBeNull();
   });
 
+  test('End asks first while a transfer rings', async () => {
+    await inSession({ transfer: transferToBen({ warm: false }) });
+    await press('End');
+    expect(screen.getByText('Ben Adler has not accepted yet')).toBeVisible();
+    await press('Keep waiting');
+    expect(server.sent('POST /sessions/call-1/leave')).toEqual([]);
+    await press('End');
+    await press('End anyway');
+    expect(server.sent('POST /sessions/call-1/leave')).toHaveLength(1);
+  });
+
+  test('fullscreen does not hide a decline', async () => {
+    await inSession({ transfer: transferToBen() });
+    await press('Fullscreen');
+    await server.emit('transfer.update', transferToBen({ state: 'declined' }));
+    expect(screen.getByText(/^Ben Adler declined the transfer/)).toBeVisible();
+  });
+
+  test("has no Cancel for a colleague's, no hand-over to someone disconnected, and none of a customer who left", async () => {
+    await inSession();
+    const ben = { ...person('ben', 'Ben Adler', 'agent'), connected: false };
+    await sessionBecomes({
+      transfer: transferToBen({ fromAgentId: 'ben' }),
+      participants: [...seated(), ben],
+    });
+    expect(screen.getByText(/^Transferring to/)).toBeVisible();
+    expect(screen.queryByText('Cancel transfer')).toBeNull();
+
+    await sessionBecomes({
+      transfer: transferToBen({ state: 'accepted', takenBy: 'ben-seat' }),
+    });
+    expect(screen.getByText(/^Ben Adler is reconnecting/)).toBeVisible();
+    expect(screen.queryByText('Complete transfer')).toBeNull();
+
+    await sessionBecomes({ partyLeft: true });
+    expect(screen.getByRole('heading', { name: / has left$/ })).toBeVisible();
+    expect(button('Transfer')).toBeDisabled();
+  });
+
   test('lists active skills, is cold at six, and shows a refusal', async () => {
     await inSession({ seatsTaken: 6 });
     server.replies['GET /skills'] = () =>
       page(
-        { id: 'claims', name: 'Claims', active: true },
+        { id: 'claims', name: 'Claims', active: true, colleaguesOnline: 2 },
         { id: 'fax', name: 'Fax', active: false },
       );
     server.replies[TRANSFER] = refusal('nobody_online');
     await press('Transfer');
     await press('Skill queue', 'radio');
     expect(screen.queryByText('Fax')).toBeNull();
+    expect(screen.getByText('2 colleagues online')).toBeVisible();
     await press('Choose Claims');
     expect(screen.getByText(/can only take your place/)).toBeVisible();
     await press('Transfer to Claims');

@@ -49,7 +49,8 @@ export function App({ address }: Props): JSX.Element {
         key={pass.id}
         pass={pass}
         store={store}
-        onStartAgain={address.invite === null ? startAgain : null}
+        isGuest={address.invite !== null}
+        onStartAgain={startAgain}
       />
     );
   }

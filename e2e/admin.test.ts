@@ -32,6 +32,7 @@ it('a supervisor sets up a skill and an agent, watches the queue, and goes throu
   await app.button('Copy customer link').click();
   await expect.poll(clipboard).toBe(`${server.url}/join/clinic`);
 
+  await app.openTab('Skills');
   await app.button('Add skill').click();
   await dialog.getByLabel('Name').fill('Lab results');
   await inspect(page, 'admin-skill-form');

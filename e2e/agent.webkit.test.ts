@@ -33,14 +33,14 @@ webKitTest('a supervisor uses every screen outside a call', async () => {
   await page.tap('Save');
   await page.shows('+44 20 7946 0958');
 
-  await open('Admin', 'Add skill');
+  await open('Admin', 'Abandoned today');
+  await open('Skills', 'Add skill');
   await page.tap('Add skill');
   await page.type('Name', 'Lab results');
   await page.tap('Save');
   await page.shows('Lab results');
   await open('Agents', sam.email);
   await open('Content', 'No content yet');
-  await open('Queues', 'Abandoned today');
 
   await open('Settings', 'Change password');
   await page.tap('Camera and microphone');

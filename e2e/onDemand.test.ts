@@ -25,5 +25,5 @@ test('Admin is fetched when it is opened, and a failed load offers a retry', asy
     app.button('Retry').click(),
   ]);
   await app.openTab('Admin');
-  await app.button('Add skill').waitFor();
+  await app.text('Live calls').waitFor();
 });

@@ -16,6 +16,8 @@ export type Person = {
   tracks: Tracks;
   uncropped: boolean;
   failure: FailureCause | null;
+  /** The ids of the others whom this person says they cannot reach. */
+  cutOffFrom: string[];
 };
 
 export type MeshView = {
@@ -29,7 +31,10 @@ export type MeshView = {
 export type MeshOptions = {
   /** Null while the socket is down. */
   signalling(): Signalling | null;
-  capture(): { tracks: Tracks; status: Omit<Outgoing['status'], 'echoMs'> };
+  capture(): {
+    tracks: Tracks;
+    status: Omit<Outgoing['status'], 'echoMs' | 'cutOffFrom'>;
+  };
   log(line: string): void;
   onChange(): void;
 };
@@ -148,6 +153,15 @@ export class Mesh {
     this.links.clear();
   }
 
+  private unreachable(): string[] {
+    return this.room.peers
+      .filter(
+        ({ id, connected }) =>
+          connected && this.links.get(id)?.path === 'failed',
+      )
+      .map(({ id }) => id);
+  }
+
   private sendsTo(id: string): boolean {
     const peer = this.room.peers.find(each => each.id === id);
     return peer !== undefined && mayReceive(peer, 'live', this.room.place);
@@ -182,7 +196,11 @@ export class Mesh {
         return {
           live,
           tracks,
-          status: { ...(live ? status : UNTOLD), echoMs: this.echo.meanMs },
+          status: {
+            ...(live ? status : UNTOLD),
+            echoMs: this.echo.meanMs,
+            cutOffFrom: this.unreachable(),
+          },
         };
       },
       log: line => this.options.log(`${label}: ${line}`),
@@ -249,5 +267,6 @@ function personOf(
     tracks: apart ? NO_TRACKS : link.tracks,
     uncropped,
     failure: path === 'failed' ? link.failure : null,
+    cutOffFrom: path === 'connected' && !apart ? link.status.cutOffFrom : [],
   };
 }

@@ -16,12 +16,13 @@ export const Status = z.enum([
 ]);
 export type Status = z.infer<typeof Status>;
 
-/** Why the system, rather than the agent, set Away or Offline. */
+/** Why something other than the agent's choice set Away or Offline. */
 export const StatusReason = z.enum([
   'missed_offers',
   'connection_lost',
   'background',
   'devices',
+  'supervisor',
 ]);
 export type StatusReason = z.infer<typeof StatusReason>;
 

@@ -12,6 +12,7 @@ import type { IceConfig, IncomingSignal, OutgoingSignal } from './rooms';
 import type { Departure, Participant, Session, Transfer } from './sessions';
 import type { ShareCommands, ShareEvents } from './share';
 import type { SpotlightCommands, SpotlightEvents } from './spotlight';
+import type { SupervisionEvents } from './supervision';
 import type { Visit } from './visits';
 
 /**
@@ -49,7 +50,7 @@ export type StateEvents = {
   /** This client's own part is over. An unanswered outbound call says what became of it. */
   'session.left': Stamp & {
     sessionId: string;
-    reason: Departure | 'no_answer' | 'declined';
+    reason: Departure | 'no_answer' | 'declined' | 'ended_by_supervisor';
   };
 };
 
@@ -73,6 +74,7 @@ export type Events = StateEvents & {
   PointingEvents &
   ShareEvents &
   SpotlightEvents &
+  SupervisionEvents &
   CobrowseEvents &
   RelayEvents;
 

@@ -112,6 +112,10 @@ export const Session = z.object({
   /** The latest transfer. */
   transfer: z.nullable(Transfer),
   hold: z.nullable(Hold),
+  /** The call goes on without the person whom `partyName` names. */
+  partyLeft: z.boolean(),
+  /** An agent in it asks for a supervisor. Customers and guests are not told. */
+  helpAsked: z.boolean(),
 });
 export type Session = z.infer<typeof Session>;
 

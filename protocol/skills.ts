@@ -9,6 +9,8 @@ export const Skill = z.object({
   name: z.string(),
   /** An inactive skill is hidden from customers and takes no transfers. */
   active: z.boolean(),
+  /** In GET /skills: how many agents with it are online, not counting the reader. */
+  colleaguesOnline: z.optional(z.number()),
 });
 export type Skill = z.infer<typeof Skill>;
 

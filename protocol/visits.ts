@@ -10,7 +10,10 @@ export type VisitEnding =
   | 'place_lost'
   | 'agent_lost'
   | 'connection_lost'
-  | 'removed';
+  /** An agent took them out of the call. */
+  | 'removed'
+  /** A supervisor took them out of the queue. */
+  | 'turned_away';
 
 /** A customer's or guest's stay, from the queue or a link to its ending. */
 export type Visit = {
@@ -25,6 +28,6 @@ export type Visit = {
   /** Set while an agent is being rung for a first answer. */
   ringing: Room | null;
   ending: VisitEnding | null;
-  /** POST /requests/{id}/reconnect would queue them again. */
+  /** POST /requests/{id}/reconnect would return them to their call, or else queue them again. */
   canReconnect: boolean;
 };

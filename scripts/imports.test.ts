@@ -53,6 +53,7 @@ const SERVER_LAYERS = [
   'accounts',
   'orgs',
   'directory',
+  'supervision',
   'spotlight',
   'cobrowse',
   'content',

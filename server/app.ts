@@ -44,6 +44,7 @@ import { deskRules } from './rules';
 import { migrations } from './schema/migrations';
 import { sessionRoutes } from './sessions/routes';
 import { serveSpotlight } from './spotlight';
+import { supervisionRoutes } from './supervision/routes';
 import { transferRoutes } from './transfers/routes';
 import { serveButton } from './web/button';
 import { servePages } from './web/pages';
@@ -93,6 +94,7 @@ export async function buildApp(
     transferRoutes,
     invitationRoutes,
     recordRoutes,
+    supervisionRoutes,
     organisationRoutes,
   ]) {
     routes(api, context);

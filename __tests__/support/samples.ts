@@ -90,6 +90,8 @@ export function seatAt(now: number, sessionId = 'call-1'): Seat {
       invitations: [],
       transfer: null,
       hold: null,
+      partyLeft: false,
+      helpAsked: false,
     },
   };
 }

@@ -17,7 +17,9 @@ import type { VisitClient } from './VisitClient';
 type Props = {
   client: VisitClient;
   ending: Ending;
-  onStartAgain: ((name?: string) => void) | null;
+  isGuest: boolean;
+  /** Back to the first page: a customer's details, or a guest's invitation. */
+  onStartAgain: (name?: string) => void;
 };
 
 const icons: Record<Ending, string> = {
@@ -25,6 +27,7 @@ const icons: Record<Ending, string> = {
   left: checkmarkCircleOutline,
   left_queue: exitOutline,
   removed: exitOutline,
+  turned_away: exitOutline,
   expired: timeOutline,
   place_lost: timeOutline,
   unknown: timeOutline,
@@ -36,11 +39,16 @@ const icons: Record<Ending, string> = {
 export function EndingPage({
   client,
   ending,
+  isGuest,
   onStartAgain,
 }: Props): JSX.Element {
   const { visit } = client.state.desk;
   const resumable = canResume(client.state);
   const dropped = icons[ending] === cloudOfflineOutline;
+  const canStartAgain = isGuest
+    ? ending === 'left' || ending === 'unknown'
+    : ending !== 'elsewhere';
+  const hint = ending === 'agent_lost' ? 'reconnectHint' : 'rejoinHint';
   return (
     <Sheet organisation={visit?.organisationName}>
       <Message
@@ -54,17 +62,17 @@ export function EndingPage({
             act={() => client.resume()}
           />
         )}
-        {ending !== 'elsewhere' && onStartAgain && (
+        {canStartAgain && (
           <button
             class="button"
             onClick={() => onStartAgain(visit?.displayName)}
           >
-            {t('newCall')}
+            {t(isGuest ? 'joinAgain' : 'newCall')}
           </button>
         )}
         <p class="hint">
-          {visit?.canReconnect && `${t('reconnectHint')} `}
-          {dropped && !resumable && !onStartAgain && `${t('askForLink')} `}
+          {visit?.canReconnect && `${t(hint)} `}
+          {dropped && !resumable && isGuest && `${t('askForLink')} `}
           {t('devicesOff')}
         </p>
       </Message>

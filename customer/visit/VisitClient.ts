@@ -1,6 +1,6 @@
 import { Connection } from '../../client/connection';
 import { applyStateEvent, emptyDeskState } from '../../client/deskState';
-import { isTransient } from '../../client/refusals';
+import { codeOf, isTransient } from '../../client/refusals';
 import { periods } from '../../protocol/limits';
 import type { VisitorPass } from '../../protocol/queue';
 import { request } from '../http';
@@ -54,14 +54,14 @@ export class VisitClient {
     sayLeft(this.pass, () => this.connection.close());
   }
 
-  /** Goes back to the queue after a failed call, or to a seat that is still held. */
+  /** Goes back to the call if it goes on, and otherwise to the queue. */
   async resume(): Promise<void> {
     if (endingOf(this.state) !== 'elsewhere') {
       const { id, token } = this.pass;
       await request('POST', `/requests/${id}/reconnect`, { token }).catch(
         (error: unknown) => {
           // After any other refusal, the snapshot tells how things stand.
-          if (isTransient(error)) {
+          if (isTransient(error) || codeOf(error) === 'session_full') {
             throw error;
           }
         },

@@ -12,19 +12,17 @@ import { useVisit } from './useVisit';
 type Props = {
   pass: VisitorPass;
   store: PassStore;
-  /** Null for a guest, who has no queue to call. */
-  onStartAgain: ((name?: string) => void) | null;
+  isGuest: boolean;
+  onStartAgain: (name?: string) => void;
 };
 
-export function VisitPage({ pass, store, onStartAgain }: Props): JSX.Element {
+export function VisitPage({ pass, store, ...onward }: Props): JSX.Element {
   const client = useVisit(pass, store);
   const { desk, link } = client.state;
   const ending = endingOf(client.state);
   useToldToWindow('visiting', !ending);
   if (ending) {
-    return (
-      <EndingPage client={client} ending={ending} onStartAgain={onStartAgain} />
-    );
+    return <EndingPage client={client} ending={ending} {...onward} />;
   }
   if (desk.visit && (desk.seat || desk.visit.waiting)) {
     return <Room client={client} visit={desk.visit} />;

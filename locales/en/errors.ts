@@ -40,6 +40,12 @@ export const errors: Record<ErrorCode, string> = {
   transfer_pending: 'A transfer is already under way.',
   transfer_note_too_long: `The note can have at most ${limits.transferNoteLength} characters.`,
   nobody_to_transfer: 'Only a call with a customer can go to a queue.',
+  call_ended: 'This call has ended.',
+  caller_disconnected:
+    'The caller is disconnected. Try again when they are back.',
+  no_supervisor: 'No other supervisor is connected right now.',
+  not_your_transfer: 'Only the agent who started this transfer can cancel it.',
+  party_left: 'The customer has left, so there is nobody to transfer.',
   cannot_remove:
     'Only an invited guest, or a colleague whom you are consulting, can be removed.',
   nobody_to_hold: 'There is no customer or guest to put on hold.',

@@ -21,6 +21,7 @@ export class StatusChannel {
       quality: 'unknown',
       line: 'clean',
       echoMs: null,
+      cutOffFrom: [],
     };
   }
 

@@ -36,6 +36,8 @@ export type Status = {
   line: Line;
   /** The sender's round trip to the server, measured while a path is bad. */
   echoMs: number | null;
+  /** The others whom the sender cannot reach. */
+  cutOffFrom: string[];
 };
 
 const MAX_CANDIDATES = 100;
@@ -91,6 +93,7 @@ export function readStatus(json: unknown): Status | null {
       quality: oneOf<Quality>(data.quality, 'unknown', 'good', 'fair', 'poor'),
       line: oneOf<Line>(data.line, 'clean', 'lossy', 'bad'),
       echoMs: Number.isFinite(data.echoMs) ? data.echoMs : null,
+      cutOffFrom: Array.isArray(data.cutOffFrom) ? data.cutOffFrom : [],
     };
   } catch {
     return null;

@@ -114,5 +114,6 @@ test('a peer’s status can hold only known values', () => {
     quality: 'unknown',
     line: 'clean',
     echoMs: null,
+    cutOffFrom: [],
   });
 });

@@ -1,6 +1,7 @@
 import type { VNode } from 'preact';
 import { useEffect, useRef, useState } from 'preact/hooks';
 import type { Scene } from '../MediaEngine';
+import { brokenPair } from './brokenPair';
 import { t } from './strings';
 
 const NEWS_MS = 5000;
@@ -49,8 +50,10 @@ function connectionTroubles({ people, quality }: Scene): string[] {
       }),
     );
   const own = quality === 'poor' && poor.length === 0 ? [t('poor.own')] : [];
+  const pair = brokenPair(people);
+  const cutOff = pair ? [t('cutOff', pair)] : [];
   // Five failures have one cause, and would cover the stage.
-  return [...failures.slice(0, 1), ...own, ...poor.slice(0, 1)];
+  return [...failures.slice(0, 1), ...cutOff, ...own, ...poor.slice(0, 1)];
 }
 
 type Props = { scene: Scene; onRetry: () => void };

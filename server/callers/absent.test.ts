@@ -141,7 +141,10 @@ test('a supervisor sees every skill’s waiting calls and removes one, but not o
 
   await server.act(sam, 'DELETE', `/requests/${dev.id}`);
   await server.act(sam, 'DELETE', `/requests/${dev.id}`);
-  expect(dev.state.visit).toMatchObject({ waiting: false, ending: 'removed' });
+  expect(dev.state.visit).toMatchObject({
+    waiting: false,
+    ending: 'turned_away',
+  });
   expect(ada.state).toMatchObject({ offer: null, me: { missedInRow: 0 } });
   expect((await sam.http('DELETE', `/requests/${customer.id}`)).body.code).toBe(
     'already_answered',

@@ -4,8 +4,10 @@ import { insertRow, updateRow } from '../base/db/rows';
 import { fingerprint } from '../base/secrets';
 import type { Change } from '../desk/change';
 import { enqueue, getActiveSkill, requeue } from '../queue/stays';
+import { isFull, readCall } from '../seats/call';
+import { reseatVisitor } from '../seats/rejoin';
 import { admitOnce, beginVisit } from '../visits/passes';
-import { canReconnect, getStanding, isWaiting } from './views';
+import { canRequeue, findCallDroppedFrom, getStanding } from './views';
 import { keepPlace } from './visitorSocket';
 
 export function insertRequest(
@@ -49,16 +51,23 @@ export async function createRequest(
   });
 }
 
-/** Queues a customer again after a failed connection ended their call. */
+/** After a failed connection: back to their call if it goes on, and otherwise to the queue. */
 export async function reconnectVisitor(
   change: Change,
   id: string,
 ): Promise<void> {
   const standing = await getStanding(change.tx, id);
-  if (isWaiting(standing)) {
+  if (!standing.ending) {
     return;
   }
-  if (!canReconnect(standing)) {
+  const sessionId = await findCallDroppedFrom(change.tx, standing);
+  if (sessionId) {
+    const hasRoom = !isFull(await readCall(change.tx, sessionId));
+    if (hasRoom || !canRequeue(standing)) {
+      return reseatVisitor(change, sessionId, id);
+    }
+  }
+  if (!canRequeue(standing)) {
     throw new Refusal('cannot_reconnect');
   }
   await updateRow(change.tx, 'visits', id, { ending: null });

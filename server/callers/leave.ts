@@ -14,7 +14,7 @@ const STAY_ENDINGS = {
   left: 'abandoned',
   place_lost: 'abandoned',
   expired: 'expired',
-  removed: 'removed',
+  turned_away: 'removed',
 } as const;
 
 /** Takes a customer out of the queue, and out of the session they were waiting in. */
@@ -42,7 +42,7 @@ export async function endWait(
 export async function giveUpWait(
   change: Change,
   id: string,
-  ending: 'expired' | 'removed',
+  ending: 'expired' | 'turned_away',
 ): Promise<void> {
   const seat = await findSeat(change.tx, id);
   const call = seat && (await readCall(change.tx, seat.sessionId));
@@ -68,7 +68,7 @@ export async function removeWaitingCall(
     .where('orgId', '=', org.id)
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
   if (await findOpenStay(tx, id)) {
-    await giveUpWait(change, id, 'removed');
+    await giveUpWait(change, id, 'turned_away');
   } else if (await findSeat(tx, id)) {
     throw new Refusal('already_answered');
   }

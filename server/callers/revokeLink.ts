@@ -28,7 +28,7 @@ export async function revokeLink(change: Change, id: string): Promise<void> {
     .execute();
   for (const visit of visits) {
     if (!(await findSeat(tx, visit.id))) {
-      await endWait(change, visit.id, 'removed');
+      await endWait(change, visit.id, 'turned_away');
     }
   }
   await tellNamedAgent(change, id);

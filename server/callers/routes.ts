@@ -166,7 +166,10 @@ export function callerRoutes(api: Api, context: Context): void {
     '/requests/:id/reconnect',
     {
       config: { access: 'member' },
-      schema: { summary: 'Queue again after a failed call', params: IdParams },
+      schema: {
+        summary: 'Return to a call that dropped, or queue again',
+        params: IdParams,
+      },
     },
     async (request, reply) => {
       const { id, orgId } = ownerOf(request);

@@ -6,6 +6,7 @@ import { allRows, type Param } from '../base/db/prepared';
 import type { Change } from '../desk/change';
 import { ringingRoom } from '../offers/views';
 import { isLatestStay } from '../queue/order';
+import { findCallLeft } from '../seats/rejoin';
 
 /** Each visit, with its latest stay and the offer that rings for it. */
 const listVisits = allRows((db, ids: Param<string[]>) =>
@@ -41,10 +42,18 @@ export function isWaiting({ state, queueAt }: Standing): boolean {
 }
 
 /** Only a call that was once connected, and that a lost connection ended. */
-export function canReconnect(visit: Standing): boolean {
+export function canRequeue(visit: Standing): boolean {
   const { ending, everConnected, skillName } = visit;
   const endedByFault = ending === 'agent_lost' || ending === 'connection_lost';
   return endedByFault && everConnected === 1 && skillName !== null;
+}
+
+/** The call that went on after this visitor's connection was lost. */
+export async function findCallDroppedFrom(
+  db: Db,
+  { id, ending }: Standing,
+): Promise<string | undefined> {
+  return ending === 'connection_lost' ? findCallLeft(db, id) : undefined;
 }
 
 export async function getStanding(db: Db, id: string): Promise<Standing> {
@@ -58,29 +67,33 @@ export async function readVisits(
   ids: string[],
 ): Promise<Visit[]> {
   const visits = ids.length > 0 ? await listVisits(change.tx, ids) : [];
-  return visits
-    .filter(({ socketId }) => socketId)
-    .map(visit => {
-      const { id, displayName, skillName, ending } = visit;
-      const { offerId, offerKind, sessionId } = visit;
-      return {
-        id,
-        displayName,
-        organisationName: change.org.name,
-        skillName,
-        waiting: isWaiting(visit),
-        startsAt: visit.queueAt ?? undefined,
-        // The customer learns no name until the call is answered.
-        ringing:
-          offerKind === 'call' && offerId && sessionId
-            ? ringingRoom(change, sessionId, id, {
-                id: offerId,
-                kind: 'agent',
-                displayName: '',
-              })
-            : null,
-        ending,
-        canReconnect: canReconnect(visit),
-      };
-    });
+  return Promise.all(
+    visits
+      .filter(({ socketId }) => socketId)
+      .map(async visit => {
+        const { id, displayName, skillName, ending } = visit;
+        const { offerId, offerKind, sessionId } = visit;
+        return {
+          id,
+          displayName,
+          organisationName: change.org.name,
+          skillName,
+          waiting: isWaiting(visit),
+          startsAt: visit.queueAt ?? undefined,
+          // The customer learns no name until the call is answered.
+          ringing:
+            offerKind === 'call' && offerId && sessionId
+              ? ringingRoom(change, sessionId, id, {
+                  id: offerId,
+                  kind: 'agent',
+                  displayName: '',
+                })
+              : null,
+          ending,
+          canReconnect:
+            canRequeue(visit) ||
+            (await findCallDroppedFrom(change.tx, visit)) !== undefined,
+        };
+      }),
+  );
 }

@@ -30,8 +30,8 @@ export function closeOldWaysIn(db: Db, later: Access): Promise<void> {
       .execute();
     await tx
       .updateTable('invitations')
-      .set({ code: null })
-      .where('code', 'is not', null)
+      .set({ codeHash: null })
+      .where('codeHash', 'is not', null)
       .execute();
     for (const { id, active, role, hash } of later) {
       const agent = tx.updateTable('agents').where('id', '=', id);

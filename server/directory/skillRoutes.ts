@@ -24,7 +24,7 @@ export function skillRoutes(api: Api, { db, desk, clock }: Context): void {
         response: { 200: pageOf(Skill) },
       },
     },
-    request => listSkills(db, agentOf(request).orgId, request.query),
+    request => listSkills(db, agentOf(request), request.query),
   );
 
   api.post(

@@ -44,7 +44,15 @@ it('adds, renames, hides and deletes a skill, and its holders see each change', 
 
   await sam.must('PUT', `/skills/${id}`, { name: 'Lab' });
   expect(await ada.must('GET', '/skills')).toEqual({
-    items: [{ id, orgId: server.org.id, name: 'Lab', active: false }],
+    items: [
+      {
+        id,
+        orgId: server.org.id,
+        name: 'Lab',
+        active: false,
+        colleaguesOnline: 0,
+      },
+    ],
     next: null,
   });
 

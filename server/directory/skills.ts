@@ -3,9 +3,11 @@ import type { Selectable } from 'kysely';
 import { Refusal } from '../../protocol/errors';
 import type { Page, PageQuery } from '../../protocol/fields';
 import type { Skill, SkillFields } from '../../protocol/skills';
+import { isOnline } from '../agents/readiness';
 import { readPageByName } from '../base/db/byName';
 import type { Db } from '../base/db/open';
 import type { Tables } from '../base/db/tables';
+import type { AgentPrincipal } from '../base/principal';
 import type { Change } from '../desk/change';
 import { isQueued } from '../queue/order';
 import { skillKeyOf } from '../schema/skillKey';
@@ -19,14 +21,30 @@ const skillView = (row: SkillRow): Skill => ({
 
 export async function listSkills(
   db: Db,
-  orgId: string,
+  { id: readerId, orgId }: AgentPrincipal,
   query: PageQuery,
 ): Promise<Page<Skill>> {
   const { items, next } = await readPageByName(
     db.selectFrom('skills').selectAll().where('orgId', '=', orgId),
     query,
   );
-  return { items: items.map(skillView), next };
+  const staffs = await db
+    .selectFrom('agents')
+    .innerJoin('agentSkills', 'agentSkills.agentId', 'agents.id')
+    .select(({ fn }) => ['skillId', fn.countAll<number>().as('online')])
+    .where('orgId', '=', orgId)
+    .where('agents.id', '!=', readerId)
+    .where(isOnline)
+    .groupBy('skillId')
+    .execute();
+  const online = new Map(staffs.map(staff => [staff.skillId, staff.online]));
+  return {
+    items: items.map(row => ({
+      ...skillView(row),
+      colleaguesOnline: online.get(row.id) ?? 0,
+    })),
+    next,
+  };
 }
 
 function getSkill({ tx, org }: Change, id: string): Promise<SkillRow> {

@@ -140,7 +140,7 @@ test('when the call ends, nobody is left ringing and no link works', async () =>
   expect(ben.state.offer).toBeNull();
   expect(
     (await server.client().http('POST', '/invitations/redeem', link)).body.code,
-  ).toBe('link_expired');
+  ).toBe('link_call_ended');
 });
 
 test('only an Available colleague of the same organisation can be invited', async () => {
@@ -155,4 +155,50 @@ test('only an Available colleague of the same organisation can be invited', asyn
   expect(await Promise.all([offline, outsider, agent].map(refusalFor))).toEqual(
     ['agent_unavailable', 'not_found', 'target_is_self'],
   );
+});
+
+test('a repeated invitation takes one seat, and a namesake elsewhere another', async () => {
+  const { agent, invite } = await callWithInvite();
+  const first = await invite({ name: 'Ines', callAddress: 'ines@example.com' });
+  expect(
+    await invite({ name: ' INES', callAddress: 'Ines@Example.com ' }),
+  ).toEqual(first);
+  expect(agent.state.seat!.session.seatsTaken).toBe(3);
+
+  await invite({ name: 'Ines' });
+  await invite({ name: 'Ines' });
+  expect(agent.state.seat!.session.seatsTaken).toBe(4);
+});
+
+test('a cancelled link says so', async () => {
+  const { server, agent, path, invite } = await callWithInvite();
+  const invitation = await invite({ name: 'Ines' });
+  await agent.must('DELETE', `${path}/invitations/${invitation.id}`);
+  const reply = await server
+    .client()
+    .http('POST', '/invitations/preview', codeOf(invitation));
+  expect(reply).toMatchObject({
+    status: 410,
+    body: { code: 'link_cancelled' },
+  });
+});
+
+test('a link is not stored, and is never shown wrongly once its salt is lost', async () => {
+  const { server, agent, invite } = await callWithInvite();
+  const invitation = await invite({ name: 'Ines' });
+  const { code } = codeOf(invitation);
+  const rows = await server.db.selectFrom('invitations').selectAll().execute();
+  expect(JSON.stringify(rows)).not.toContain(code);
+  await server.disconnect(agent);
+  await agent.connect();
+  expect(agent.state.seat!.session.invitations[0].link).toBe(invitation.link);
+
+  await server.app.context.salt.shareThrough(
+    { setnx() {}, get: () => 'another' } as any,
+    'salt',
+  );
+  await server.disconnect(agent);
+  await agent.connect();
+  expect(agent.state.seat!.session.invitations[0].link).toBeNull();
+  await server.client().must('POST', '/invitations/redeem', { code });
 });

@@ -1,20 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../protocol/errors';
-import { limits, periods } from '../../protocol/limits';
+import { periods } from '../../protocol/limits';
 import type { Invitation, NewInvitation } from '../../protocol/sessions';
-import { randomToken } from '../base/secrets';
+import { nameKeyOf } from '../base/db/search';
+import { fingerprint } from '../base/secrets';
 import { canDeliver } from '../delivery/courier';
 import type { Change } from '../desk/change';
 import { ringColleague } from '../offers/ring';
 import type { InvitationRow, SeatRow } from '../schema/tables/calls';
-import {
-  type Call,
-  pendingInvitations,
-  readCall,
-  seatsTaken,
-} from '../seats/call';
+import { type Call, pendingInvitations, readCall, isFull } from '../seats/call';
 import { cardOf } from '../seats/views';
-import { findInvitee, type Invitee } from './invitees';
+import { findInvitee, type Invitee, typedAddress } from './invitees';
 import { invitationView } from './views';
 
 /** An invitation, with the address that its link still has to be sent to. */
@@ -27,7 +23,7 @@ export async function issueInvitation(
   from: SeatRow,
   invitee: Invitee,
 ): Promise<Issued> {
-  const { tx, org, now, config } = change;
+  const { tx, org, now, config, salt } = change;
   const { address, ...who } = invitee;
   const { session } = call;
   const dialling = session.state === 'connecting';
@@ -36,15 +32,21 @@ export async function issueInvitation(
     : periods.linkInvitation;
   const expiresAt = now + (dialling ? periods.dialling : period);
   const sendTo = address && canDeliver(config, org, address) ? address : null;
+  const id = randomUUID();
   const row: InvitationRow = {
-    id: randomUUID(),
+    id,
     orgId: org.id,
     sessionId: session.id,
     inviterName: from.displayName,
     ...who,
     ...(who.agentId
-      ? { code: null, delivery: null }
-      : { code: randomToken(), delivery: sendTo ? 'sending' : 'manual' }),
+      ? { codeHash: null, delivery: null }
+      : {
+          codeHash: fingerprint(salt.secretOf(id)),
+          delivery: sendTo ? 'sending' : 'manual',
+        }),
+    addressHash: address && salt.hash(address),
+    visitId: null,
     state: 'pending',
     arrival: org.revision,
     expiresAt,
@@ -66,6 +68,21 @@ export async function issueInvitation(
   return { invitation: invitationView(change, row), sendTo };
 }
 
+/** The open invitation that this request repeats. Someone typed in is known by name and address. */
+function findRepeated(
+  { salt }: Change,
+  call: Call,
+  input: NewInvitation,
+): InvitationRow | undefined {
+  const address = typedAddress(input);
+  return pendingInvitations(call).find(open =>
+    input.name && !open.agentId && !open.contactId
+      ? nameKeyOf(open.displayName) === nameKeyOf(input.name) &&
+        open.addressHash === (address && salt.hash(address))
+      : open.agentId === input.agentId || open.contactId === input.contactId,
+  );
+}
+
 export async function invite(
   change: Change,
   from: SeatRow,
@@ -75,14 +92,11 @@ export async function invite(
   if (call.session.state !== 'live') {
     throw new Refusal('not_answered_yet');
   }
-  const repeated = pendingInvitations(call).find(
-    ({ agentId, contactId }) =>
-      agentId === input.agentId || contactId === input.contactId,
-  );
+  const repeated = findRepeated(change, call, input);
   if (repeated) {
     return { invitation: invitationView(change, repeated), sendTo: null };
   }
-  if (seatsTaken(call) >= limits.participants) {
+  if (isFull(call)) {
     throw new Refusal('session_full');
   }
   const invitee = await findInvitee(change, from.userId, input);

@@ -13,21 +13,24 @@ export type Invitee = Pick<
   address: string | null;
 };
 
+export function typedAddress({ callAddress }: NewInvitation): string | null {
+  return callAddress?.trim() ? parseInput(CallAddress, callAddress) : null;
+}
+
 /** A colleague, one of the agent's own contacts, or someone typed in on the spot. */
 export async function findInvitee(
   change: Change,
   inviterId: string,
-  { agentId, contactId, name = '', callAddress }: NewInvitation,
+  input: NewInvitation,
 ): Promise<Invitee> {
+  const { agentId, contactId, name = '' } = input;
   const nobody = { agentId: null, contactId: null, address: null };
   if (agentId) {
     const { displayName } = await getReadyColleague(change, inviterId, agentId);
     return { ...nobody, kind: 'agent', displayName, agentId };
   }
   if (!contactId) {
-    const address = callAddress?.trim()
-      ? parseInput(CallAddress, callAddress)
-      : null;
+    const address = typedAddress(input);
     return { ...nobody, kind: 'contact', displayName: name, address };
   }
   const contact = await change.tx

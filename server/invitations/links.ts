@@ -3,16 +3,18 @@ import type { VisitorPass } from '../../protocol/queue';
 import type { Redemption } from '../../protocol/sessions';
 import type { Db } from '../base/db/open';
 import { updateRow } from '../base/db/rows';
+import { fingerprint } from '../base/secrets';
 import type { Context } from '../context';
 import { deliverLink } from '../delivery/courier';
 import type { Change } from '../desk/change';
 import type { InvitationRow } from '../schema/tables/calls';
+import { getSession } from '../seats/queries';
 import { seatVisitor } from '../seats/take';
 import { admitOnce, beginVisit } from '../visits/passes';
 import { getVisit } from '../visits/visits';
-import { takeInvitation } from './end';
-import { getInvitation } from './end';
+import { getInvitation, takeInvitation } from './end';
 import type { Issued } from './invite';
+import { mayComeBack, readmit } from './readmit';
 
 type Link = InvitationRow & { organisationName: string };
 
@@ -22,7 +24,7 @@ export function getLink(db: Db, code: string): Promise<Link> {
     .innerJoin('organisations', 'organisations.id', 'invitations.orgId')
     .selectAll('invitations')
     .select('organisations.name as organisationName')
-    .where('code', '=', code)
+    .where('codeHash', '=', fingerprint(code))
     .executeTakeFirstOrThrow(() => new Refusal('link_unknown'));
 }
 
@@ -33,11 +35,18 @@ export async function getOpenLink(
   now: number,
 ): Promise<Link> {
   const invitation = await getLink(db, code);
-  if (invitation.state === 'accepted') {
-    throw new Refusal('link_used');
-  }
-  if (invitation.expiresAt === null || invitation.expiresAt <= now) {
+  const { state, sessionId, expiresAt } = invitation;
+  if (state === 'expired' || (expiresAt !== null && expiresAt <= now)) {
     throw new Refusal('link_expired');
+  }
+  if ((await getSession(db, sessionId)).endedAt !== null) {
+    throw new Refusal('link_call_ended');
+  }
+  if (state === 'cancelled') {
+    throw new Refusal('link_cancelled');
+  }
+  if (state !== 'pending' && !(await mayComeBack(db, invitation))) {
+    throw new Refusal('link_used');
   }
   return invitation;
 }
@@ -52,9 +61,13 @@ export function redeemLink(
       redemption.code,
       change.now,
     );
-    const { sessionId, displayName, kind, contactId } = invitation;
+    const { id, sessionId, displayName, kind, contactId, visitId } = invitation;
+    if (visitId) {
+      return readmit(change, sessionId, { id: visitId, token });
+    }
     const pass = await beginVisit(change, { name: displayName }, token);
     await takeInvitation(change, invitation);
+    await updateRow(change.tx, 'invitations', id, { visitId: pass.id });
     const visit = await getVisit(change.tx, pass.id);
     await seatVisitor(change, sessionId, visit, { kind, refId: contactId });
     return pass;

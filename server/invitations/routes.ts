@@ -74,7 +74,7 @@ export function invitationRoutes(api: Api, context: Context): void {
     {
       config: { access: 'public' },
       schema: {
-        summary: 'Join with a link, once',
+        summary: 'Join with a link, which holds one person at a time',
         body: Redemption,
         response: { 201: VisitorPass },
       },

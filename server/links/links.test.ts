@@ -59,7 +59,7 @@ test('it ends when it expires or is revoked, and works for one organisation', as
   await server.act(revoked.key, 'DELETE', `/links/${revoked.id}`);
   await server.act(revoked.key, 'DELETE', `/links/${revoked.id}`);
 
-  expect(waiting.state.visit!.ending).toBe('removed');
+  expect(waiting.state.visit!.ending).toBe('turned_away');
   await expect(openLink(server, revoked)).rejects.toThrow('link_expired');
   expect((await lasting.key.must('GET', '/links')).items).toMatchObject([
     { id: lasting.id, ...carmen },

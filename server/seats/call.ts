@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { limits } from '../../protocol/limits';
 import { isAmong } from '../base/db/lists';
 import type { Db } from '../base/db/open';
 import { allRows, type Param } from '../base/db/prepared';
@@ -97,6 +98,18 @@ export function hasAgent({ seated }: Call): boolean {
   return seated.some(({ kind }) => kind === 'agent');
 }
 
+/** The visit of the customer, or of whoever was dialled. A call between colleagues has none. */
+export function partyIdOf({ session, invitations }: Call): string | null {
+  const dialled = session.direction === 'outbound' ? invitations[0] : undefined;
+  return session.requestId ?? dialled?.visitId ?? null;
+}
+
+/** Whether the call goes on without the person whom it is about. */
+export function hasPartyLeft(call: Call): boolean {
+  const partyId = partyIdOf(call);
+  return partyId !== null && !call.seated.some(({ id }) => id === partyId);
+}
+
 /** Whether the target takes the sender's seat. Any other transfer needs a seat of its own. */
 export function swapsSeats({ warm, toAgentId }: TransferRow): boolean {
   return !warm && toAgentId !== null;
@@ -107,4 +120,8 @@ export function seatsTaken(call: Call): number {
   const transfer = pendingTransfer(call);
   const awaited = transfer && !swapsSeats(transfer) ? 1 : 0;
   return call.seated.length + pendingInvitations(call).length + awaited;
+}
+
+export function isFull(call: Call): boolean {
+  return seatsTaken(call) >= limits.participants;
 }

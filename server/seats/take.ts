@@ -41,6 +41,7 @@ async function takeSeat(
     departure: null,
     movedRev: org.revision,
     unconfirmed: 0,
+    asksForHelp: 0,
   };
   await insertRow(tx, 'seats', seat);
   change.record({ kind: 'joined', ...particularsOf(seat) });

@@ -11,6 +11,8 @@ type World = {
   agents: TestClient[];
   visitors: TestClient[];
   skills: string[];
+  /** Every link that was ever made, used or not. */
+  codes: string[];
 };
 type Choose = <Item>(items: Item[]) => Item | undefined;
 
@@ -20,12 +22,29 @@ const seated = ({ agents }: World) => agents.filter(({ state }) => state.seat);
 const rung = ({ agents }: World) => agents.filter(({ state }) => state.offer);
 const everyone = ({ agents, visitors }: World) => [...agents, ...visitors];
 
+const supervisors = ({ agents }: World) =>
+  agents.filter(({ state }) => state.me!.role === 'supervisor');
+const visitorsSeated = ({ visitors }: World) =>
+  visitors.filter(({ state }) => state.seat);
+
 /** Someone acts on what their own screen last showed, which may be stale. Refusals are allowed. */
 const move = (
   weight: number,
   who: (world: World) => TestClient[],
   act: (client: TestClient, world: World, choose: Choose) => unknown,
 ) => ({ weight, who, act });
+
+/** A supervisor acts on a call from one of their lists. */
+const supervise = (
+  weight: number,
+  list: string,
+  request: (id: string, agentId: string) => [string, string, unknown?],
+) =>
+  move(weight, supervisors, async (supervisor, { agents }, choose) => {
+    const call = choose<any>((await supervisor.must('GET', list)).items);
+    return call && supervisor.http(...request(call.id, choose(agents)!.id));
+  });
+const QUEUE = '/queue?scope=organisation';
 
 const moves = {
   call: move(
@@ -68,25 +87,37 @@ const moves = {
       agentId: choose(agents)!.id,
     }),
   ),
-  inviteGuest: move(6, seated, agent =>
-    agent.http('POST', `${sessionPath(agent)}/invite`, { name: 'Guest' }),
-  ),
-  redeem: move(4, seated, async (agent, { server, visitors }, choose) => {
-    const link = choose(
-      agent.state.seat!.session.invitations.filter(each => each.link),
-    )?.link;
-    const reply = link
-      ? await server
-          .client()
-          .http('POST', '/invitations/redeem', { code: link.split('=')[1] })
-      : undefined;
-    if (reply?.status === 201) {
-      visitors.push(
-        await server.client(reply.body.id, reply.body.token).connect(),
-      );
+  inviteGuest: move(7, seated, async (agent, { codes }, choose) => {
+    const name = choose([...'ABCDEFG']);
+    const reply = await agent.http('POST', `${sessionPath(agent)}/invite`, {
+      name,
+    });
+    if (reply.status === 201) {
+      codes.push(reply.body.link.split('=')[1]);
     }
     return reply;
   }),
+  redeem: move(
+    8,
+    ({ agents, codes }) => (codes.length ? agents : []),
+    async (_, world, choose) => {
+      const { server, codes } = world;
+      const code = choose(codes.slice(-3));
+      const reply = await server
+        .client()
+        .http('POST', '/invitations/redeem', { code });
+      if (reply.status === 201) {
+        const { id, token } = reply.body;
+        const guest = await server.client(id, token).connect();
+        // A guest who comes back has a new pass, and the old one is void.
+        world.visitors = [
+          ...world.visitors.filter(each => each.id !== id),
+          guest,
+        ];
+      }
+      return reply;
+    },
+  ),
   transfer: move(6, seated, (agent, { agents, skills }, choose) =>
     agent.http('POST', `${sessionPath(agent)}/transfer`, {
       ...choose([
@@ -117,6 +148,30 @@ const moves = {
     2,
     ({ visitors }) => visitors.filter(({ state }) => state.visit!.ending),
     visitor => visitor.http('POST', `/requests/${visitor.id}/reconnect`),
+  ),
+  dropAndReturn: move(2, visitorsSeated, async (visitor, { server }) => {
+    await server.disconnect(visitor);
+    await server.advance(30_000);
+    await visitor.connect();
+    return visitor.http('POST', `/requests/${visitor.id}/reconnect`);
+  }),
+  help: move(2, seated, (agent, _, choose) =>
+    agent.http(
+      choose(['POST', 'POST', 'DELETE'])!,
+      `${sessionPath(agent)}/help`,
+    ),
+  ),
+  join: supervise(3, '/sessions', id => ['POST', `/sessions/${id}/join`]),
+  endForAll: supervise(1, '/sessions', id => ['POST', `/sessions/${id}/end`]),
+  front: supervise(1, QUEUE, id => ['POST', `/requests/${id}/front`]),
+  assign: supervise(2, QUEUE, (id, agentId) => [
+    'POST',
+    `/requests/${id}/assign`,
+    { agentId },
+  ]),
+  remove: supervise(1, QUEUE, id => ['DELETE', `/requests/${id}`]),
+  setAway: move(1, supervisors, (supervisor, { agents }, choose) =>
+    supervisor.http('POST', `/agents/${choose(agents)!.id}/away`),
   ),
   disconnect: move(2, everyone, (client, { server }) =>
     server.disconnect(client),
@@ -195,7 +250,7 @@ const scriptsOf = (table: Partial<typeof allMoves>) =>
       ),
       dice: fc.array(fc.nat(419), { minLength: 5, maxLength: 5 }),
     }),
-    { minLength: 70, maxLength: 90 },
+    { minLength: 90, maxLength: 110 },
   );
 
 /** Each connected client must show the seat and the offer that the database holds. */
@@ -203,7 +258,7 @@ async function expectScreensToAgree(world: World) {
   const { db } = world.server;
   const seats = await db
     .selectFrom('seats')
-    .select(['userId', 'id'])
+    .select(['userId', 'id', 'sessionId'])
     .where('leftAt', 'is', null)
     .execute();
   const offers = await db
@@ -220,6 +275,15 @@ async function expectScreensToAgree(world: World) {
       offers.find(offer => offer.agentId === id)?.id,
     ]),
   );
+  // Nobody listens unseen: everyone in a call is shown everyone else.
+  for (const { seat } of connected.map(({ state }) => state)) {
+    expect(seat?.session.participants.map(({ id }) => id).sort() ?? []).toEqual(
+      seats
+        .filter(({ sessionId }) => sessionId === seat?.session.id)
+        .map(({ id }) => id)
+        .sort(),
+    );
+  }
 }
 
 async function play(script, seen: Set<string>) {
@@ -229,6 +293,7 @@ async function play(script, seen: Set<string>) {
       server,
       agents: [],
       visitors: [],
+      codes: [],
       skills: [await server.skillId('Billing'), await server.skillId('Loans')],
     };
     for (const skills of [
@@ -238,7 +303,8 @@ async function play(script, seen: Set<string>) {
       { Loans: 3 },
       { Loans: 5 },
     ]) {
-      world.agents.push(await server.availableAgent('Agent', { skills }));
+      const role = world.agents.length < 3 ? 'agent' : 'supervisor';
+      world.agents.push(await server.availableAgent('Agent', { skills, role }));
     }
     for (const { name, dice } of script) {
       const rolls = [...dice];
@@ -252,6 +318,16 @@ async function play(script, seen: Set<string>) {
       await expectScreensToAgree(world);
       expect(await leaksAmong(server.db, everyone(world)), name).toEqual([]);
       seen.add(reply?.body?.code).add(reply?.body?.transfer?.state);
+    }
+    for (const { kind, reason } of await server.db
+      .selectFrom('callEvents')
+      .selectAll()
+      .execute()) {
+      seen.add(kind === 'supervised' ? reason! : kind);
+    }
+    const seats = await server.db.selectFrom('seats').selectAll().execute();
+    for (const { id, userId, kind } of seats) {
+      seen.add(id === userId ? kind : `${kind} back`);
     }
   } finally {
     await server.stop();
@@ -272,10 +348,21 @@ async function playMany(table: Partial<typeof allMoves>) {
   return [...seen];
 }
 
-test('invitations, transfers, departures and disconnects in any order leave nobody stranded', async () => {
+test('invitations, transfers, supervisors, departures and returns in any order leave nobody stranded', async () => {
   // The scripts reach the states that matter.
   expect(await playMany(moves)).toEqual(
-    expect.arrayContaining(['session_full', 'transfer_pending', 'accepted']),
+    expect.arrayContaining([
+      'session_full',
+      'transfer_pending',
+      'accepted',
+      'asked',
+      'join',
+      'end',
+      'front',
+      'assign',
+      'customer back',
+      'contact back',
+    ]),
   );
 }, 600_000);
 

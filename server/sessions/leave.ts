@@ -7,6 +7,7 @@ import type { SeatRow } from '../schema/tables/calls';
 import { readCall } from '../seats/call';
 import { leaveSeat } from '../seats/leave';
 import { findSeat } from '../seats/queries';
+import { endVisit } from '../visits/visits';
 
 /** A transfer that an agent made from their present seat, and that a colleague took. */
 const findHandOver = maybeRow(
@@ -54,9 +55,19 @@ export async function removeParticipant(
   by: SeatRow,
   participantId: string,
 ): Promise<void> {
-  const { session, seated } = await readCall(change.tx, by.sessionId);
+  const { session, seated, invitations } = await readCall(
+    change.tx,
+    by.sessionId,
+  );
   const seat = seated.find(({ id }) => id === participantId);
   if (!seat) {
+    // A guest who hung up a moment earlier could otherwise come back.
+    if (
+      participantId !== session.requestId &&
+      invitations.some(({ visitId }) => visitId === participantId)
+    ) {
+      await endVisit(change, participantId, 'removed');
+    }
     return;
   }
   if (consultedBy(seated, by.id).includes(seat)) {

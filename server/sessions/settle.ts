@@ -20,7 +20,12 @@ function hasReasonToGoOn(call: Call): boolean {
   return (hasAgent(call) && call.seated.length > 1) || awaitsSkill;
 }
 
-async function endSession(change: Change, call: Call): Promise<void> {
+export async function endSession(
+  change: Change,
+  call: Call,
+  told?: 'ended_by_supervisor',
+): Promise<void> {
+  await resume(change, call);
   const { id: sessionId, requestId } = call.session;
   const dialling = call.session.state === 'connecting';
   const failed = change.exits.some(
@@ -39,7 +44,7 @@ async function endSession(change: Change, call: Call): Promise<void> {
   for (const seat of call.seated) {
     await leaveSeat(change, seat, 'session_ended', {
       failed,
-      told: dialling ? unanswered : undefined,
+      told: dialling ? unanswered : told,
     });
   }
   const state = failed || (dialling && hasAgent(call)) ? 'failed' : 'ended';
@@ -61,12 +66,10 @@ export async function settleSessions(change: Change): Promise<void> {
     if (changes.includes(true)) {
       call = await readCall(change.tx, sessionId);
     }
-    const isOver = call.session.endedAt === null && !hasReasonToGoOn(call);
-    if (isOver || !hasAgent(call)) {
-      await resume(change, call);
-    }
-    if (isOver) {
+    if (call.session.endedAt === null && !hasReasonToGoOn(call)) {
       await endSession(change, call);
+    } else if (!hasAgent(call)) {
+      await resume(change, call);
     }
   }
 }

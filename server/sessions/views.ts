@@ -5,7 +5,7 @@ import { holdView } from '../hold/views';
 import { invitationView } from '../invitations/views';
 import { iceConfigFor } from '../relay/credentials';
 import type { SeatRow } from '../schema/tables/calls';
-import { type Call, seatsTaken } from '../seats/call';
+import { type Call, hasPartyLeft, seatsTaken } from '../seats/call';
 import { participantView } from '../seats/views';
 import { transferView } from '../transfers/views';
 
@@ -29,6 +29,8 @@ export function sessionView(change: Change, call: Call): Session {
     invitations: invitations.map(each => invitationView(change, each)),
     transfer: transfer && transferView(transfer),
     hold: holdView(call),
+    partyLeft: hasPartyLeft(call),
+    helpAsked: seated.some(({ asksForHelp }) => asksForHelp),
   };
 }
 
@@ -48,6 +50,7 @@ export function seatView(
       : {
           ...session,
           invitations: [],
+          helpAsked: false,
           participants: session.participants.map(participant => ({
             ...participant,
             refId: null,

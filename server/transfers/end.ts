@@ -1,3 +1,4 @@
+import { Refusal } from '../../protocol/errors';
 import { updateRow } from '../base/db/rows';
 import type { Change } from '../desk/change';
 import { deadline } from '../desk/timers';
@@ -7,6 +8,7 @@ import type { SeatRow, TransferRow } from '../schema/tables/calls';
 import type { OfferRow } from '../schema/tables/queue';
 import {
   type Call,
+  partyIdOf,
   pendingTransfer,
   readCall,
   swapsSeats,
@@ -43,14 +45,23 @@ export async function dropTransfer(
   change.unsettled.add(transfer.sessionId);
 }
 
+/** A transfer is its sender's to cancel, for as long as they are in the call. */
 export async function cancelTransfer(
   change: Change,
-  { sessionId }: SeatRow,
+  by: SeatRow,
 ): Promise<void> {
-  const transfer = pendingTransfer(await readCall(change.tx, sessionId));
-  if (transfer) {
-    await dropTransfer(change, transfer, 'cancelled');
+  const call = await readCall(change.tx, by.sessionId);
+  const transfer = pendingTransfer(call);
+  if (!transfer) {
+    return;
   }
+  const sender = call.seated.find(
+    ({ userId }) => userId === transfer.fromAgentId,
+  );
+  if (sender && sender.id !== by.id) {
+    throw new Refusal('not_your_transfer');
+  }
+  await dropTransfer(change, transfer, 'cancelled');
 }
 
 export async function acceptTransfer(
@@ -65,8 +76,7 @@ export async function acceptTransfer(
     state: 'accepted',
     takenBySeatId: seatId,
   });
-  // A customer who left a call that went on without them may be in another by now.
-  if (requestId && call.seated.some(({ userId }) => userId === requestId)) {
+  if (requestId) {
     await endStay(change, requestId, 'answered', { agentId, sessionId });
     await updateRow(tx, 'requests', requestId, { agentId });
   }
@@ -102,14 +112,14 @@ export async function settleTransfer(
   if (!transfer) {
     return false;
   }
-  const { requestId } = call.session;
+  const partyId = partyIdOf(call);
   const hasLeft = (userId: string | null): boolean =>
     change.exits.some(({ seat }) => seat.userId === userId);
   const refusal = refusalOf(change, 'transferId', transfer.id);
 
-  if (requestId && hasLeft(requestId)) {
+  if (partyId && hasLeft(partyId)) {
     await closeOfferWhere(change, 'transferId', transfer.id, 'caller_left');
-    await endStay(change, requestId, 'abandoned');
+    await endStay(change, partyId, 'abandoned');
     await dropTransfer(change, transfer, 'cancelled');
   } else if (refusal) {
     await dropTransfer(change, transfer, refusal);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../protocol/errors';
-import { limits, periods } from '../../protocol/limits';
+import { periods } from '../../protocol/limits';
 import type { NewTransfer, Transfer } from '../../protocol/sessions';
 import { isOnline } from '../agents/readiness';
 import { insertRow, updateRow } from '../base/db/rows';
@@ -12,7 +12,9 @@ import {
   type Call,
   pendingTransfer,
   readCall,
-  seatsTaken,
+  hasPartyLeft,
+  isFull,
+  partyIdOf,
 } from '../seats/call';
 import { leaveSeat } from '../seats/leave';
 import { cardOf } from '../seats/views';
@@ -43,10 +45,12 @@ async function assertSomeoneOnline(
 /** The customer's request. An outbound call gets one now, for whoever was dialled. */
 async function requestToQueue(
   { tx, org, now }: Change,
-  { session, seated }: Call,
+  call: Call,
 ): Promise<string> {
+  const { session, seated } = call;
+  const partyId = partyIdOf(call);
   const party = seated.find(({ kind, userId }) =>
-    session.requestId ? userId === session.requestId : kind !== 'agent',
+    partyId ? userId === partyId : kind !== 'agent',
   );
   if (!party) {
     throw new Refusal('nobody_to_transfer');
@@ -101,7 +105,10 @@ export async function startTransfer(
   if (pendingTransfer(call)) {
     throw new Refusal('transfer_pending');
   }
-  if (warm && seatsTaken(call) >= limits.participants) {
+  if (hasPartyLeft(call)) {
+    throw new Refusal('party_left');
+  }
+  if (warm && isFull(call)) {
     throw new Refusal('session_full');
   }
 

@@ -13,6 +13,7 @@ import { CrashBoundary } from './CrashBoundary';
 import { DialogLayer } from './kit';
 import { SafeFrame } from './SafeFrame';
 import { StatusBanners } from './StatusBanners';
+import { HelpRequests } from './supervision/HelpRequests';
 
 /** All that a signed-in agent sees: the screens, and over them the stage with its call. */
 export function Workstation(): ReactElement {
@@ -28,6 +29,7 @@ export function Workstation(): ReactElement {
           <SafeFrame>
             <CrashBoundary>
               <StatusBanners />
+              <HelpRequests />
               <Navigation />
             </CrashBoundary>
           </SafeFrame>

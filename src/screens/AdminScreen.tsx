@@ -45,6 +45,7 @@ export function AdminScreen(): ReactElement {
       />
       <Tabs.Navigator
         {...topTabKeyboard}
+        initialRouteName="Queues"
         screenLayout={tabLayout}
         screenOptions={topTabOptions}
       >

@@ -23,6 +23,8 @@ type List =
   | 'Skills'
   | 'Content'
   | 'QueueStats'
+  | 'Queue'
+  | 'LiveCalls'
   | 'Organisation'
   | 'Links';
 
@@ -69,7 +71,7 @@ const endpoints = queries.injectEndpoints({
  * `queue.counts` follows every change of a status, a skill or a queue. A list on a screen that
  * is out of sight catches up when it comes back; one in a call's panel has no screen.
  */
-function useLive(list: List): void {
+export function useLive(list: List): void {
   const dispatch = useAppDispatch();
   const screen = useContext(NavigationContext);
   const refresh = useCallback(

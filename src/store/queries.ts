@@ -28,6 +28,7 @@ export const queries = createApi({
     'Skills',
     'Content',
     'QueueStats',
+    'LiveCalls',
     'Organisation',
     'Links',
   ],

@@ -17,6 +17,7 @@ export const call = {
   },
   channel: { web: 'Web', mobile: 'Mobile' },
   people: '{{count}} people',
+  partyLeft: '{{name}} has left',
   controls: {
     label: 'Call controls',
     mute: 'Mute',
@@ -47,6 +48,7 @@ export const call = {
     left: 'Call ended',
     removed: 'Call ended',
     session_ended: 'Call ended',
+    ended_by_supervisor: 'A supervisor ended the call',
     transferred: 'Call transferred',
     connection_lost: 'The call was dropped',
     no_answer: "{{name}} didn't answer",

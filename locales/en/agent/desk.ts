@@ -52,6 +52,7 @@ export const desk = {
       wrapup: 'Finish your wrap-up to take the next call.',
     },
     reason: {
+      supervisor: 'A supervisor set you to Away.',
       missed_offers: 'You were set to Away after two missed calls in a row.',
       connection_lost:
         'You were set to Offline because your connection was lost.',

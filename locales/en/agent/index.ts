@@ -13,6 +13,7 @@ import { party } from './party';
 import { records } from './records';
 import { share } from './share';
 import { stage } from './stage';
+import { supervision } from './supervision';
 
 /** The agent app's namespaces. */
 export const agentStrings = {
@@ -31,4 +32,5 @@ export const agentStrings = {
   records,
   share,
   stage,
+  supervision,
 };

@@ -12,6 +12,8 @@ export const errors = {
   link_unknown: 'This link is not valid. Check that you copied all of it.',
   link_expired: 'This link has expired. Ask for a new one.',
   link_in_use: 'This link is in a call on another device. End that call first.',
+  link_cancelled: 'This invitation was cancelled.',
+  link_call_ended: 'The call that this link was for has ended.',
   link_used: 'This link has already been used. Ask for a new one.',
   cobrowse_own_site: 'Video Desk cannot open its own pages here.',
   cobrowse_agents_only: 'Only an agent can do that.',

@@ -122,12 +122,17 @@ export const page = {
   connection_lostText: 'Check your Wi-Fi or mobile signal.',
   removedTitle: 'You were removed from the call',
   removedText: 'The agent ended your part in it.',
+  turned_awayTitle: "We couldn't take your call",
+  turned_awayText:
+    "It was taken out of the queue before anyone answered. We're sorry. Please try again later, or contact us another way.",
   elsewhereTitle: 'Your call continues in another window',
   elsewhereText: 'You can close this one, or bring the call back here.',
   unknownTitle: 'This call is no longer open',
   unknownText: 'It may have ended a while ago.',
   reconnect: 'Reconnect',
   reconnectHint: 'Reconnect puts you back in the queue, with priority.',
+  rejoinHint: 'Reconnect takes you back to the call if it is still going on.',
+  joinAgain: 'Join again',
   askForLink: 'To join again, ask for a new link.',
   devicesOff: 'Your camera and microphone are off.',
 };

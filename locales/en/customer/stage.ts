@@ -38,6 +38,7 @@ export const stage = {
     theirs: '{{name}}’s connection is poor.',
     shared: 'The connection between you and {{name}} is poor.',
   },
+  cutOff: '{{one}} and {{other}} cannot see or hear each other.',
   joined: '{{name}} joined',
   left: '{{name}} left',
   tapToPlay: 'Tap to turn on sound',

@@ -223,6 +223,21 @@ export const routes: Record<string, Row> = {
     ['agent'],
     w => ({ params: { id: w.sessionId, participantId: w.guestSeatId } }),
   ],
+  'GET /sessions': [supervisors],
+  'POST /sessions/:id/join': [['supervisor'], w => at(w.sessionId)],
+  'POST /sessions/:id/end': [['supervisor'], w => at(w.sessionId)],
+  'POST /sessions/:id/help': [['agent'], w => at(w.sessionId)],
+  'DELETE /sessions/:id/help': [['agent'], w => at(w.sessionId)],
+  'POST /requests/:id/front': [
+    ['supervisor'],
+    w => at(w.callers.otherCustomer.id),
+  ],
+  'POST /requests/:id/assign': [
+    ['supervisor'],
+    async w =>
+      at(w.callers.otherCustomer.id, { agentId: await freeColleague(w) }),
+  ],
+  'POST /agents/:id/away': [['supervisor'], w => at(w.callers.otherAgent.id)],
   'POST /invitations/preview': [anyone, w => ({ body: { code: w.linkCode } })],
   'POST /invitations/redeem': [anyone, w => ({ body: { code: w.linkCode } })],
 

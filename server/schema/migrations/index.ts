@@ -14,6 +14,7 @@ import { hold } from './013-hold';
 import { knownCallers } from './014-known-callers';
 import { pageScroll } from './015-page-scroll';
 import { hoursAndStory } from './016-hours-and-story';
+import { helpAndRejoining } from './017-help-and-rejoining';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -33,4 +34,5 @@ export const migrations = {
   '014-known-callers': knownCallers,
   '015-page-scroll': pageScroll,
   '016-hours-and-story': hoursAndStory,
+  '017-help-and-rejoining': helpAndRejoining,
 };

@@ -6,6 +6,7 @@ import { migrate } from '../../base/db/migrate';
 import { postgresDialect } from '../../base/db/postgres';
 import { sqliteDialect } from '../../base/db/sqlite';
 import { readParts } from '../../content/parts';
+import { getOpenLink } from '../../invitations/links';
 import { ensureSkill } from '../../orgs/create';
 import { emptyDatabase } from '../../testing/database';
 import { migrations } from '.';
@@ -155,4 +156,24 @@ test('008 drops unsalted hashes of addresses, and keeps each password', async ()
   expect(await read('passwords')).toEqual([
     { agentId: 'ada', hash: 'scrypt', familiarAddress: null },
   ]);
+});
+
+test('an open link keeps working, and its code is no longer stored', async () => {
+  const db = await databaseAt('007-exclusive-indexes');
+  const code = randomBytes(24).toString('base64url');
+  await sql`insert into organisations (id, slug, name) values ('org', 'clinic', 'Clinic')`.execute(
+    db,
+  );
+  await sql`insert into sessions (id, "orgId", "roomName", direction, state, "partyName", "startedAt")
+    values ('call', 'org', 'call', 'inbound', 'live', 'Carmen', 1)`.execute(db);
+  await sql`insert into invitations (id, "orgId", "sessionId", "inviterName", "displayName", kind, code, state, arrival, "expiresAt")
+    values ('ask', 'org', 'call', 'Ada', 'Ines', 'contact', ${code}, 'pending', 1, 600000)`.execute(
+    db,
+  );
+
+  await migrate(db, migrations);
+
+  const link = await getOpenLink(db, code, 2);
+  expect(link.displayName).toBe('Ines');
+  expect(JSON.stringify(link)).not.toContain(code);
 });

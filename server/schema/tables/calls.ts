@@ -50,6 +50,7 @@ export type CallTables = {
     movedRev: number;
     /** Moved aside, and their device has yet to say that it stopped sending. */
     unconfirmed: Flag;
+    asksForHelp: Flag;
   };
   invitations: Owned & {
     sessionId: string;
@@ -59,7 +60,12 @@ export type CallTables = {
     contactId: string | null;
     /** What the guest is seated as. */
     kind: ParticipantKind;
-    code: string | null;
+    /** The fingerprint of a link's code. */
+    codeHash: string | null;
+    /** A salted hash of where the link was to go, by which a repeated request is known. */
+    addressHash: string | null;
+    /** The guest who took the link. */
+    visitId: string | null;
     delivery: Delivery | null;
     state: AnswerState;
     arrival: number;

@@ -14,6 +14,8 @@ type CallEventKind =
   | 'returned'
   | 'held'
   | 'resumed'
+  | 'asked'
+  | 'supervised'
   | 'transferred'
   | 'left'
   | 'rated'

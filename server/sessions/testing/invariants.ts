@@ -85,6 +85,19 @@ export async function brokenInvariants(db: Db) {
       );
       continue;
     }
+    demand(
+      !transfer ||
+        !session.requestId ||
+        seated.some(({ userId }) => userId === session.requestId),
+      'a transfer of a customer who has left',
+    );
+    demand(
+      !within(participants).some(
+        ({ kind, departure, userId }) =>
+          kind !== 'agent' && departure === 'removed' && seatsOf(userId).length,
+      ),
+      'a removed guest is back',
+    );
     const hasAgent = seated.some(({ kind }) => kind === 'agent');
     const awaitsSkill = transfer?.toSkillId && isQueued(session.requestId);
     demand(

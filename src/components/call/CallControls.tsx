@@ -2,18 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Seat } from '../../../protocol/events';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useConnection,
-  useLandscape,
-} from '../../hooks';
+import { useAppDispatch, useAppSelector, useLandscape } from '../../hooks';
 import { mediaRoom, useMediaState } from '../../media';
-import { leaveCall } from '../../store/calls';
 import { fullscreenToggled } from '../../store/callView';
 import { space } from '../../theme';
 import { DeviceMenu } from '../devices/DeviceMenu';
 import { HoldButton } from '../hold/HoldButton';
+import { EndButton } from '../party/EndButton';
 import { CallButton } from './CallButton';
 import type { CallPanel } from './CallPanel';
 import { buttonPanels } from './panels';
@@ -85,7 +80,6 @@ function PanelButton({
 export function CallControls({ seat }: Props): ReactElement {
   const { t } = useTranslation('call', { keyPrefix: 'controls' });
   const dispatch = useAppDispatch();
-  const connection = useConnection();
   const fullscreen = useAppSelector(state => state.callView.fullscreen);
   const gap = useLandscape() && <View style={styles.gap} />;
   const narrow = useWindowDimensions().width < ONE_ROW_FROM;
@@ -108,12 +102,7 @@ export function CallControls({ seat }: Props): ReactElement {
         <PanelButton key={panel.id} seat={seat} panel={panel} />
       ))}
       {gap}
-      <CallButton
-        icon="call"
-        caption={t('end')}
-        look="hangUp"
-        onPress={() => dispatch(leaveCall(connection))}
-      />
+      <EndButton seat={seat} />
     </View>
   );
 }

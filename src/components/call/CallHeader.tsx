@@ -59,7 +59,9 @@ export function CallHeader({
     <View style={styles.header}>
       <View style={styles.words}>
         <Text variant="title" color="onInk" role="heading" numberOfLines={1}>
-          {session.partyName}
+          {session.partyLeft
+            ? t('partyLeft', { name: session.partyName })
+            : session.partyName}
         </Text>
         {facts ? (
           <Text variant="label" color="onInkSecondary" numberOfLines={1}>

@@ -13,6 +13,8 @@ export type BannerAction = {
   label: string;
   onPress: () => void;
   busy?: boolean;
+  /** For the action that the banner is there for. */
+  variant?: 'primary';
 };
 
 type Props = {
@@ -59,7 +61,12 @@ export function Banner({
         {children}
       </View>
       {actions.map(action => (
-        <Button key={action.label} variant="text" {...action} />
+        <Button
+          key={action.label}
+          variant="text"
+          style={action.variant && styles.filled}
+          {...action}
+        />
       ))}
       {onDismiss && (
         <IconButton icon="close" label={t('dismiss')} onPress={onDismiss} />
@@ -116,4 +123,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   text: { flex: 1 },
+  filled: { marginVertical: space.xs },
 });

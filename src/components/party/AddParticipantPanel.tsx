@@ -7,6 +7,7 @@ import { Invite } from '../../platform/deferred';
 import { panelOpened } from '../../store/callView';
 import type { CallPanel, PanelProps } from '../call/CallPanel';
 import { Banner } from '../kit';
+import { HelpAsked } from '../supervision/AskForHelp';
 import { type GuestDraft, NO_GUEST } from './guestDraft';
 import { People } from './People';
 import { isFull, isPending, missOf } from './rules';
@@ -54,22 +55,27 @@ function useMissNews(invitations: Invitation[]): void {
 }
 
 /** At six the panel's button is disabled, so this says why and leads to the people. */
-function Presence({ seat, isOpen }: PanelProps): ReactElement | null {
+function Presence({ seat, isOpen }: PanelProps): ReactElement {
   const { t } = useTranslation('party');
   const dispatch = useAppDispatch();
   useMissNews(seat.session.invitations);
-  return isFull(seat.session) && !isOpen ? (
-    <Banner
-      icon="people-outline"
-      text={t('add.full')}
-      actions={[
-        {
-          label: t('people.title'),
-          onPress: () => dispatch(panelOpened('addParticipant')),
-        },
-      ]}
-    />
-  ) : null;
+  return (
+    <>
+      <HelpAsked session={seat.session} />
+      {isFull(seat.session) && !isOpen && (
+        <Banner
+          icon="people-outline"
+          text={t('add.full')}
+          actions={[
+            {
+              label: t('people.title'),
+              onPress: () => dispatch(panelOpened('addParticipant')),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
 }
 
 export const addParticipantPanel: CallPanel = {

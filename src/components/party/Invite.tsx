@@ -6,6 +6,7 @@ import { invite } from '../../api/sessions';
 import { useAction } from '../../hooks';
 import { Colleagues } from '../Colleagues';
 import { Button, ErrorBanner, Icon, ListRow, Segmented } from '../kit';
+import { AskForHelp } from '../supervision/AskForHelp';
 import { ContactList } from './ContactList';
 import { type GuestDraft, NO_GUEST } from './guestDraft';
 import { GuestForm } from './GuestForm';
@@ -67,6 +68,7 @@ export function Invite({
         trailing={<Icon name="chevron-forward" color="secondary" />}
         onPress={onShowPeople}
       />
+      <AskForHelp session={session} />
       <Segmented
         label={t('add.who')}
         value={source}

@@ -6,10 +6,13 @@ import { useAction, useAppDispatch, useConnection } from '../../hooks';
 import { leaveCall } from '../../store/calls';
 import type { PanelProps } from '../call/CallPanel';
 import { Banner, ErrorBanner } from '../kit';
-import { ownTransfer, successorIn } from './rules';
+import { mayCancel, ownTransfer, successorIn } from './rules';
 import { useTimeLeft } from './useTimeLeft';
+import { useTransferNews } from './useTransferNews';
 
-function Pending({ transfer }: { transfer: Transfer }): ReactElement {
+type PendingProps = { transfer: Transfer; cancellable: boolean };
+
+function Pending({ transfer, cancellable }: PendingProps): ReactElement {
   const { t } = useTranslation('party');
   const time = useTimeLeft(transfer.expiresAt);
   const cancel = useAction(() => cancelTransfer(transfer.sessionId));
@@ -18,13 +21,17 @@ function Pending({ transfer }: { transfer: Transfer }): ReactElement {
       <Banner
         icon="swap-horizontal"
         text={t('transfer.pending', { name: transfer.toName, time })}
-        actions={[
-          {
-            label: t('transfer.cancel'),
-            busy: cancel.busy,
-            onPress: () => cancel.run(),
-          },
-        ]}
+        actions={
+          cancellable
+            ? [
+                {
+                  label: t('transfer.cancel'),
+                  busy: cancel.busy,
+                  onPress: () => cancel.run(),
+                },
+              ]
+            : []
+        }
       />
       <ErrorBanner error={cancel.error} onDismiss={cancel.clear} />
     </>
@@ -40,9 +47,20 @@ export function TransferBanner({ seat }: PanelProps): ReactElement | null {
   const { transfer } = seat.session;
   const own = ownTransfer(seat);
   const successor = successorIn(seat);
+  useTransferNews(seat);
 
   if (transfer?.state === 'pending') {
-    return <Pending transfer={transfer} />;
+    return (
+      <Pending transfer={transfer} cancellable={mayCancel(seat, transfer)} />
+    );
+  }
+  if (successor?.connected === false) {
+    return (
+      <Banner
+        tone="warning"
+        text={t('transfer.reconnecting', { name: successor.displayName })}
+      />
+    );
   }
   if (successor) {
     return (
@@ -52,6 +70,7 @@ export function TransferBanner({ seat }: PanelProps): ReactElement | null {
         actions={[
           {
             label: t('transfer.complete'),
+            variant: 'primary',
             onPress: () => dispatch(leaveCall(connection)),
           },
         ]}

@@ -95,5 +95,6 @@ export const transferPanel: CallPanel = {
   keepMounted: true,
   Body,
   Presence: TransferBanner,
-  useDisabled: ({ session }) => isPending(session.transfer),
+  useDisabled: ({ session }) =>
+    isPending(session.transfer) || session.partyLeft,
 };

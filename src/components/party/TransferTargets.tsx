@@ -40,12 +40,16 @@ function SkillList({ onChoose }: Props): ReactElement {
     <PagedList
       query={{ ...skills, data: pages && { pages } }}
       keyOf={({ id }) => id}
-      renderRow={({ id, name }) => (
+      renderRow={({ id, name, colleaguesOnline: count }) => (
         <ListRow
           title={name}
+          subtitle={
+            count ? t('transfer.online', { count }) : t('transfer.nobodyOnline')
+          }
           actions={
             <ChooseButton
               target={{ kind: 'skill', id, name }}
+              disabled={count === 0}
               onChoose={onChoose}
             />
           }

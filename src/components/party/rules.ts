@@ -9,7 +9,7 @@ import type {
 
 export type Miss = 'declined' | 'unanswered' | 'expired';
 
-export function isFull({ seatsTaken }: Session): boolean {
+export function isFull({ seatsTaken }: Pick<Session, 'seatsTaken'>): boolean {
   return seatsTaken >= limits.participants;
 }
 
@@ -54,6 +54,14 @@ export function ownTransfer({ id, session }: Seat): Transfer | null {
     transfer.createdAt >= self.joinedAt
     ? transfer
     : null;
+}
+
+/** Another agent's transfer is theirs to cancel, for as long as they are in the call. */
+export function mayCancel({ id, session }: Seat, transfer: Transfer): boolean {
+  const sender = session.participants.find(
+    ({ refId }) => refId === transfer.fromAgentId,
+  );
+  return !sender || sender.id === id;
 }
 
 /** The colleague who accepted this agent's warm transfer, while they are in the call. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CallRequest } from '../../../protocol/queue';
@@ -8,7 +8,9 @@ import { space } from '../../theme';
 import { Clock } from '../Clock';
 import { Badge, EmptyState, ListRow, PagedList, Text } from '../kit';
 
-function WaitingRow({ request }: { request: CallRequest }): ReactElement {
+type RowProps = { request: CallRequest; actions?: ReactNode };
+
+export function WaitingRow({ request, actions }: RowProps): ReactElement {
   const { t } = useTranslation(['desk', 'call']);
   const { channel, priority } = request;
   const facts = [
@@ -21,6 +23,7 @@ function WaitingRow({ request }: { request: CallRequest }): ReactElement {
       icon={channel === 'web' ? 'globe-outline' : 'phone-portrait-outline'}
       title={request.customerName}
       subtitle={facts.filter(Boolean).join(' · ')}
+      actions={actions}
       trailing={
         <>
           {request.state === 'offered' && (

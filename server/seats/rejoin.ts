@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '../../protocol/errors';
+import type { Db } from '../base/db/open';
+import { updateRow } from '../base/db/rows';
+import type { Change } from '../desk/change';
+import { getVisit } from '../visits/visits';
+import { isFull, readCall } from './call';
+import { seatVisitor } from './take';
+
+/** The id of a call that is going on without this customer or guest. */
+export async function findCallLeft(
+  db: Db,
+  visitId: string,
+): Promise<string | undefined> {
+  const theirs = db
+    .selectFrom('sessions')
+    .select('id')
+    .where('requestId', '=', visitId)
+    .union(
+      db
+        .selectFrom('invitations')
+        .select('sessionId as id')
+        .where('visitId', '=', visitId),
+    );
+  const session = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', 'in', theirs)
+    .where('state', '=', 'live')
+    .orderBy('startedAt', 'desc')
+    .executeTakeFirst();
+  return session?.id;
+}
+
+/**
+ * Seats a customer or guest again in a call that they were in. A visitor's seat has the id of
+ * their visit, which names them in chat, so the former seat stays in the call's story under another.
+ */
+export async function reseatVisitor(
+  change: Change,
+  sessionId: string,
+  visitId: string,
+): Promise<void> {
+  const { tx } = change;
+  if (isFull(await readCall(tx, sessionId))) {
+    throw new Refusal('session_full');
+  }
+  const theirSeat = tx
+    .updateTable('seats')
+    .where('sessionId', '=', sessionId)
+    .where('id', '=', visitId);
+  const { kind, refId, arrival } = await theirSeat
+    .set({ id: randomUUID() })
+    .returning(['kind', 'refId', 'arrival'])
+    .executeTakeFirstOrThrow();
+  await updateRow(tx, 'visits', visitId, { ending: null });
+  await seatVisitor(change, sessionId, await getVisit(tx, visitId), {
+    kind,
+    refId,
+  });
+  // Their chat begins where it first did.
+  await theirSeat.set({ arrival }).execute();
+}

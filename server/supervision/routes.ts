@@ -1,0 +1,141 @@
+import { IdParams, pageOf } from '../../protocol/fields';
+import { Agent } from '../../protocol/roster';
+import { Session } from '../../protocol/sessions';
+import {
+  Assignment,
+  LiveCall,
+  LiveCallsQuery,
+} from '../../protocol/supervision';
+import { agentOf } from '../base/http/access';
+import type { Api } from '../base/http/api';
+import type { Context } from '../context';
+import { readAgent } from '../directory/roster';
+import { runFromSeat } from '../seats/seated';
+import { setAway } from './away';
+import { endCallForAll, joinCall } from './calls';
+import { askForHelp, endHelp } from './help';
+import { listLiveCalls } from './liveCalls';
+import { assignCall, moveToFront } from './queue';
+
+export function supervisionRoutes(api: Api, { db, desk }: Context): void {
+  const config = { access: 'supervisor' } as const;
+
+  api.get(
+    '/sessions',
+    {
+      config,
+      schema: {
+        summary: 'The live calls',
+        querystring: LiveCallsQuery,
+        response: { 200: pageOf(LiveCall) },
+      },
+    },
+    request => listLiveCalls(db, agentOf(request).orgId, request.query),
+  );
+
+  api.post(
+    '/sessions/:id/join',
+    {
+      config,
+      schema: {
+        summary: 'Join a live call, seen by everyone in it',
+        params: IdParams,
+        response: { 200: Session },
+      },
+    },
+    request => {
+      const { id, orgId } = agentOf(request);
+      return desk.run(orgId, change => joinCall(change, id, request.params.id));
+    },
+  );
+
+  api.post(
+    '/sessions/:id/end',
+    {
+      config,
+      schema: { summary: 'End a call for everyone', params: IdParams },
+    },
+    async (request, reply) => {
+      const { id, orgId } = agentOf(request);
+      await desk.run(orgId, change =>
+        endCallForAll(change, id, request.params.id),
+      );
+      return reply.status(204).send();
+    },
+  );
+
+  api.post(
+    '/sessions/:id/help',
+    {
+      config: { access: 'agent' },
+      schema: { summary: 'Ask the supervisors for help', params: IdParams },
+    },
+    async (request, reply) => {
+      await runFromSeat(desk, request, askForHelp);
+      return reply.status(204).send();
+    },
+  );
+
+  api.delete(
+    '/sessions/:id/help',
+    {
+      config: { access: 'agent' },
+      schema: { summary: 'Stop asking for help', params: IdParams },
+    },
+    async (request, reply) => {
+      await runFromSeat(desk, request, endHelp);
+      return reply.status(204).send();
+    },
+  );
+
+  api.post(
+    '/requests/:id/front',
+    {
+      config,
+      schema: { summary: 'Move a waiting call to the front', params: IdParams },
+    },
+    async (request, reply) => {
+      const { id, orgId } = agentOf(request);
+      await desk.run(orgId, change =>
+        moveToFront(change, id, request.params.id),
+      );
+      return reply.status(204).send();
+    },
+  );
+
+  api.post(
+    '/requests/:id/assign',
+    {
+      config,
+      schema: {
+        summary: 'Ring one agent for a waiting call',
+        params: IdParams,
+        body: Assignment,
+      },
+    },
+    async (request, reply) => {
+      const { id, orgId } = agentOf(request);
+      await desk.run(orgId, change =>
+        assignCall(change, id, request.params.id, request.body.agentId),
+      );
+      return reply.status(204).send();
+    },
+  );
+
+  api.post(
+    '/agents/:id/away',
+    {
+      config,
+      schema: {
+        summary: 'Set an agent Away, after their call if they are in one',
+        params: IdParams,
+        response: { 200: Agent },
+      },
+    },
+    request =>
+      desk.run(agentOf(request).orgId, async change => {
+        await setAway(change, request.params.id);
+        return readAgent(change.tx, change.org.id, request.params.id);
+      }),
+  );
+}
