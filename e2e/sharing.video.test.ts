@@ -277,12 +277,31 @@ test('a customer chats, sends a photo and shares a screen, and a supervisor eras
   await sending.waitFor({ state: 'hidden' });
 
   await openPanel(customer, 'Share');
+  await customer.evaluate(() => {
+    const devices = navigator.mediaDevices;
+    const real = devices.getDisplayMedia;
+    devices.getDisplayMedia = async () => {
+      devices.getDisplayMedia = real;
+      throw new DOMException('Denied by the system', 'NotAllowedError');
+    };
+  });
   await button(customer, 'Share my screen').click();
+  await sending.getByText("Your screen wasn't shared").waitFor();
+  await button(customer, 'Share my screen').click();
+  await customer
+    .getByText('Everyone in the call can see your screen')
+    .waitFor();
   await expectScreen(page, 'screen-for-agent');
   await button(customer, 'Stop sharing my screen').click();
   await app.openPanel('Share');
   await app.button('Share my screen').click();
   await expectScreen(customer, 'screen-for-customer');
+  await app.openPanel('Notes');
+  await app.text('Hidden while you share your screen').waitFor();
+  expect(await app.notes.isVisible()).toBe(false);
+  await screenshot(page, 'screen-covers-notes');
+  await app.button('Stop sharing').click();
+  await app.notes.waitFor();
 
   await app.end();
   await app.wrapUp();

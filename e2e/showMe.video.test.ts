@@ -103,13 +103,15 @@ test('a customer shows a device, and the agent points, takes a photo for the rec
   expect(face.x).toBeGreaterThan(shared.x + shared.width);
   expect(notes.y).toBeGreaterThan(face.y + face.height);
   // The call has its own size of picture back.
-  await expect
-    .poll(() =>
-      own
-        .locator('video')
-        .evaluate((video: HTMLVideoElement) => video.videoWidth),
-    )
-    .toBe(320);
+  expect(
+    await customer.evaluate(() =>
+      probe.tracks
+        .filter(
+          ({ kind, readyState }) => kind === 'video' && readyState === 'live',
+        )
+        .map(track => track.getSettings().width),
+    ),
+  ).toEqual([320]);
   await expectMediaToFlow(page, { audio: false });
   await inspect(page, 'photo-and-notes');
   await button(customer, 'Rotate').click();

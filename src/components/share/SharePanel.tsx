@@ -65,7 +65,9 @@ function SharePresence({ seat, isOpen }: PanelProps): ReactElement {
 
   const openForAll = (id: string): Promise<void> =>
     share.openForAll(id).then(
-      () => void dispatch(panelOpened('share')),
+      () => {
+        dispatch(panelOpened('share'));
+      },
       error => toast(errorText(error)),
     );
   return (
