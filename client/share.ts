@@ -79,6 +79,7 @@ export class CallShare extends CallStore<ShareState> {
 
   async openForAll(id: string): Promise<void> {
     if (this.alone) {
+      this.seen.add(id);
       return this.view(id);
     }
     await this.server.ask('share.open', { sessionId: this.sessionId, id });

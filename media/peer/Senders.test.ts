@@ -18,6 +18,7 @@ function sending() {
       sender.track = track;
     }),
   };
+  const microphone: any = { track: null, replaceTrack: vi.fn() };
   const wanted: Sending = {
     tracks: { microphone: null, camera: camera(720), screen: null },
     live: true,
@@ -26,12 +27,12 @@ function sending() {
     wants: { camera: 'large', screen: 'hidden' },
     line: 'clean',
   };
-  const senders = new Senders([undefined, sender], () => wanted, vi.fn());
+  const senders = new Senders([microphone, sender], () => wanted, vi.fn());
   async function update() {
     senders.update();
     await settle();
   }
-  return { sender, wanted, update };
+  return { senders, sender, wanted, update };
 }
 
 test('a picture whose restart was refused once is restarted by the next update', async () => {
@@ -75,4 +76,15 @@ test('on a bad line the picture gives way', async () => {
   wanted.line = 'bad';
   await update();
   expect(sender.encodings[0].maxBitrate).toBe(400_000);
+});
+
+test('a hold takes the tracks off even if the browser refuses parameters, and says so only then', async () => {
+  const { senders, sender, wanted, update } = sending();
+  await update();
+  sender.setParameters.mockRejectedValue(new Error());
+  wanted.live = false;
+  expect(senders.withholding).toBe(false);
+  await update();
+  expect(sender.track).toBeNull();
+  expect(senders.withholding).toBe(true);
 });

@@ -10,7 +10,7 @@ export const hold = {
   together: 'Bring everyone together',
   letGo: 'Let {{name}} go',
   bringAside: 'Bring aside',
-  bringAsideNamed: 'Bring {{name}} aside',
+  bringAsideNamed: 'Bring aside {{name}}',
   aside: 'Aside',
   alone: 'Only you see this during the hold',
   backToList: 'Back to the list',

@@ -22,7 +22,7 @@ export const stage = {
     paused: 'Camera paused',
     unavailable: 'No camera',
   },
-  apart: { agent: 'Stepped away', other: 'Not with you now' },
+  apart: { agent: 'Stepped away', other: 'Elsewhere' },
   path: {
     connecting: 'Connecting…',
     reconnecting: 'Reconnecting…',

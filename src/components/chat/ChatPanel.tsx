@@ -75,7 +75,7 @@ function ChatBody({ seat }: PanelProps): ReactElement {
           <EmptyState
             icon="chatbubbles-outline"
             title={t('empty')}
-            hint={t('emptyHint')}
+            hint={aside ? undefined : t('emptyHint')}
           />
         )}
         {bubbles.map(bubble => (
