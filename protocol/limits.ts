@@ -16,6 +16,8 @@ export const limits = {
   /** Waiting calls from one network address that are not put behind everyone else's. */
   placesPerAddress: 20,
   missesBeforeAway: 2,
+  periodsPerDay: 6,
+  holidays: 100,
   pageSize: 50,
   maxPageSize: 200,
 } as const;
@@ -39,5 +41,8 @@ export const periods = {
   /** How long a call waits for the agent whom its link names, while they finish another. */
   namedAgent: 3 * MINUTE,
   dialling: 45 * SECOND,
+  /** How long after its time an appointment still passes a closed desk. */
+  lateAppointment: 60 * MINUTE,
+  takeaway: 30 * MINUTE,
   requestTimeout: 10 * SECOND,
 } as const;

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { contentLimits } from './contentLimits';
 import { Id, Name, PageQuery, Time } from './fields';
+import { Closure } from './hours';
 import { limits } from './limits';
 
 export const Channel = z.enum(['web', 'mobile']);
@@ -18,7 +19,9 @@ export type RequestState = z.infer<typeof RequestState>;
 /** GET /orgs/{slug}/topics */
 export const Topics = z.object({
   organisationName: z.string(),
-  items: z.array(z.object({ id: Id, name: z.string() })),
+  items: z.array(
+    z.object({ id: Id, name: z.string(), closed: z.optional(Closure) }),
+  ),
 });
 export type Topics = z.infer<typeof Topics>;
 
@@ -114,5 +117,15 @@ export const SkillCounts = z.object({
 });
 export type SkillCounts = z.infer<typeof SkillCounts>;
 
+/** How much longer a wait will probably last. */
+export type WaitRange = { fromMinutes: number; toMinutes: number };
+
 /** A waiting customer's place; position 1 is next. */
-export type QueuePlace = { position: number; agentsOnline: boolean };
+export type QueuePlace = {
+  position: number;
+  agentsOnline: boolean;
+  /** Left out when there is too little to go on. */
+  wait?: WaitRange;
+  /** Set once their topic has closed. They are still served while anyone is online. */
+  closed?: Closure;
+};

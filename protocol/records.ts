@@ -75,5 +75,19 @@ export const CallStory = z.object({
       createdAt: Time,
     }),
   ),
+  /** An agent reads it up to where they left, and a supervisor to its end. */
+  chat: z.array(
+    z.object({
+      senderName: z.string(),
+      text: z.string(),
+      /** The customer never saw it. */
+      aside: z.boolean(),
+      sentAt: Time,
+    }),
+  ),
+  /** The co-browsed addresses, with no query or fragment. */
+  pages: z.array(z.string()),
+  /** The customer's, from 1 to 5. */
+  rating: z.nullable(z.number()),
 });
 export type CallStory = z.infer<typeof CallStory>;

@@ -37,6 +37,7 @@ const SERVER_LAYERS = [
   'delivery',
   'agents',
   'visits',
+  'hours',
   'queue',
   'offers',
   'routing',

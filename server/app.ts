@@ -31,6 +31,7 @@ import { Desk } from './desk/desk';
 import { keepTime } from './desk/timekeeper';
 import { serveDirectory } from './directory';
 import { serveHold } from './hold';
+import { hoursRoutes } from './hours/routes';
 import { invitationRoutes } from './invitations/routes';
 import { linkRoutes } from './links/routes';
 import { offerRoutes } from './offers/routes';
@@ -96,6 +97,7 @@ export async function buildApp(
     recordRoutes,
     supervisionRoutes,
     organisationRoutes,
+    hoursRoutes,
   ]) {
     routes(api, context);
   }

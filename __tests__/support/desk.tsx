@@ -35,6 +35,20 @@ type Request = {
 /** The tablet's clock is five minutes slow in every test (R4). */
 const SKEW_MS = 5 * 60_000;
 const nothing = { items: [], next: null };
+const noStory = {
+  participants: [],
+  transfers: [],
+  chat: [],
+  pages: [],
+  rating: null,
+};
+const noHours = { hours: null, skills: [] };
+const emptyReplyTo = ({ line }: Request) =>
+  line.endsWith('/story')
+    ? noStory
+    : line.endsWith('/hours')
+    ? noHours
+    : nothing;
 
 export const refusal = (code: ErrorCode) => () => {
   throw new Refusal(code);
@@ -125,9 +139,7 @@ http.defaults.adapter = async config => {
   server.requests.push(request);
   const response = { config, headers: {}, statusText: '' };
   try {
-    const data = await (server.replies[request.line] ?? (() => nothing))(
-      request,
-    );
+    const data = await (server.replies[request.line] ?? emptyReplyTo)(request);
     return { ...response, status: 200, data };
   } catch (error) {
     const { status, code } = error as Refusal;

@@ -1,5 +1,5 @@
 import { periods } from '../../protocol/limits';
-import type { QueuePlace } from '../../protocol/queue';
+import type { QueuePlace, WaitRange } from '../../protocol/queue';
 import type { Transfer } from '../../protocol/sessions';
 import { t } from '../strings';
 
@@ -7,11 +7,19 @@ import { t } from '../strings';
 export const PLACE_KEPT_MINUTES = periods.queuePlaceGrace / 60_000;
 
 export function placeLine(place: QueuePlace | null): string {
-  if (!place) {
+  // A place is no promise while nobody is there to answer.
+  if (!place?.agentsOnline) {
     return t('inQueue');
   }
   const { position } = place;
   return position === 1 ? t('next') : t('position', { position });
+}
+
+export function waitLine({
+  fromMinutes: from,
+  toMinutes: to,
+}: WaitRange): string {
+  return from === 0 ? t('waitUpTo', { to }) : t('waitBetween', { from, to });
 }
 
 export function transferLine({ toAgentId, toName, warm }: Transfer): string {

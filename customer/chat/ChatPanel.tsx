@@ -104,6 +104,7 @@ export function ChatPanel({
           {error}
         </p>
       )}
+      <p class="hint chat-kept">{t('kept')}</p>
       <form class="chat-composer" onSubmit={send}>
         <input
           class="input"

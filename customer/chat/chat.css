@@ -16,6 +16,11 @@
   margin: auto;
 }
 
+.chat-kept {
+  padding: 0 12px 4px;
+  text-align: center;
+}
+
 .chat-message {
   position: relative;
   display: flex;

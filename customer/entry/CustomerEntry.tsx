@@ -5,6 +5,7 @@ import type { NewRequest, Topics, VisitorPass } from '../../protocol/queue';
 import { type Address, topicIdFor } from '../address';
 import { site } from '../embedded/site';
 import { engine } from '../engine';
+import { ClosedPage } from '../hours/ClosedPage';
 import { request } from '../http';
 import { currentLanguage } from '../language';
 import { t } from '../strings';
@@ -48,7 +49,7 @@ export function CustomerEntry({ address, onQueued }: Props): JSX.Element {
     onQueued(await request('POST', `/orgs/${slug}/requests`, { body }));
   }
 
-  function step(topics: Topics['items']): JSX.Element {
+  function step(topics: Topics['items'], reload: () => void): JSX.Element {
     if (topics.length === 0) {
       return (
         <Message
@@ -57,6 +58,9 @@ export function CustomerEntry({ address, onQueued }: Props): JSX.Element {
           text={t('closedText')}
         />
       );
+    }
+    if (topics.every(({ closed }) => closed)) {
+      return <ClosedPage topics={topics} onDue={reload} />;
     }
     if (!details || !checking) {
       return (
@@ -73,6 +77,16 @@ export function CustomerEntry({ address, onQueued }: Props): JSX.Element {
         />
       );
     }
+    const wanted = topics.find(({ id }) => id === details.skillId);
+    if (wanted?.closed) {
+      return (
+        <ClosedPage topics={[wanted]} name={wanted.name} onDue={reload}>
+          <button class="button" onClick={goBack}>
+            {t('back')}
+          </button>
+        </ClosedPage>
+      );
+    }
     return (
       <DeviceCheck title={t('checkTitle')} text={t('checkText')}>
         <ActionButton label={t('joinQueue')} act={() => joinQueue(details)} />
@@ -86,8 +100,8 @@ export function CustomerEntry({ address, onQueued }: Props): JSX.Element {
   // The topics are fetched again on each return to the form, as one may have been withdrawn.
   return (
     <Fetched key={returns} load={loadTopics} refusedTitle={t('cannotOpen')}>
-      {({ organisationName, items }) => (
-        <Sheet organisation={organisationName}>{step(items)}</Sheet>
+      {({ organisationName, items }, reload) => (
+        <Sheet organisation={organisationName}>{step(items, reload)}</Sheet>
       )}
     </Fetched>
   );

@@ -8,6 +8,7 @@ import {
 import type { JSX } from 'preact';
 import { PLACE_KEPT_MINUTES } from '../call/wording';
 import { t } from '../strings';
+import { TakeawayOnDemand } from '../takeaway';
 import { ActionButton } from '../ui/ActionButton';
 import { Message } from '../ui/Message';
 import { Sheet } from '../ui/Sheet';
@@ -56,6 +57,9 @@ export function EndingPage({
         title={t(`${ending}Title`)}
         text={t(`${ending}Text`, { count: PLACE_KEPT_MINUTES })}
       >
+        {(ending === 'completed' || ending === 'left' || dropped) && (
+          <TakeawayOnDemand pass={client.pass} />
+        )}
         {resumable && (
           <ActionButton
             label={t(ending === 'elsewhere' ? 'continueHere' : 'reconnect')}

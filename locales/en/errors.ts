@@ -78,6 +78,11 @@ export const errors: Record<ErrorCode, string> = {
   skill_missing: 'One of these skills has been deleted.',
   skill_repeated: 'Each skill can be given only once.',
   level_invalid: 'A level is a whole number from 1 to 5.',
+  hours_invalid: 'Write the times on the 24-hour clock, such as 09:00–17:00.',
+  too_many_periods: 'A day can have up to {{limits.periodsPerDay}} periods.',
+  holiday_invalid: 'Write each date with its year first, such as 2027-12-25.',
+  too_many_holidays:
+    'Keep it to {{limits.holidays}} holidays. Those that are past can go.',
   time_zone_unknown:
     'That time zone is not known. Give one such as Europe/London or America/New_York.',
   logo_not_image: 'A logo must be a picture, such as a PNG or a JPEG.',

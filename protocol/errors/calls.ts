@@ -1,6 +1,7 @@
 export const callErrors = {
   unknown_organisation: 404,
   unknown_skill: 400,
+  closed: 409,
   priority_forbidden: 403,
   too_many_waiting: 429,
   cannot_reconnect: 409,

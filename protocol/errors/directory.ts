@@ -16,4 +16,8 @@ export const directoryErrors = {
   last_supervisor: 409,
   time_zone_unknown: 400,
   logo_not_image: 400,
+  hours_invalid: 400,
+  too_many_periods: 400,
+  holiday_invalid: 400,
+  too_many_holidays: 400,
 } as const;

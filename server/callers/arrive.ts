@@ -3,6 +3,7 @@ import type { NewRequest, VisitorPass } from '../../protocol/queue';
 import { insertRow, updateRow } from '../base/db/rows';
 import { fingerprint } from '../base/secrets';
 import type { Change } from '../desk/change';
+import { assertOpen } from '../hours/closure';
 import { enqueue, getActiveSkill, requeue } from '../queue/stays';
 import { isFull, readCall } from '../seats/call';
 import { reseatVisitor } from '../seats/rejoin';
@@ -37,8 +38,9 @@ export async function createRequest(
 ): Promise<VisitorPass> {
   const { org } = change;
   const { skillId, customerName, language, priority = 0 } = request;
-  await getActiveSkill(change, skillId);
+  const skill = await getActiveSkill(change, skillId);
   return admitOnce(change, request, async token => {
+    assertOpen(org, skill, change.now);
     const pass = await beginVisit(
       change,
       { name: customerName, language },

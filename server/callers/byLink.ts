@@ -4,9 +4,10 @@ import { updateRow } from '../base/db/rows';
 import { fingerprint } from '../base/secrets';
 import type { Change } from '../desk/change';
 import { calendarDeadline } from '../desk/timers';
+import { assertOpen } from '../hours/closure';
 import { tellNamedAgent } from '../links/appointments';
-import { getOpenLink, listTopicsFor } from '../links/open';
-import { enqueue } from '../queue/stays';
+import { getOpenLink, ignoresHours, listTopicsFor } from '../links/open';
+import { enqueue, getActiveSkill } from '../queue/stays';
 import type { LinkRow } from '../schema/tables/links';
 import type { VisitRow } from '../schema/tables/queue';
 import { findSeat } from '../seats/queries';
@@ -80,6 +81,9 @@ async function beginLinkedVisit(
   const skillId = await chooseSkill(change, link, request.skillId);
   if (!skillId) {
     throw new Refusal('unknown_skill');
+  }
+  if (!ignoresHours(link, now)) {
+    assertOpen(org, await getActiveSkill(change, skillId), now);
   }
   const { name, customerId, startsAt } = link;
   const language = request.language ?? link.language ?? undefined;

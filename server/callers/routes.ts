@@ -15,6 +15,8 @@ import { type Api, exceptBody } from '../base/http/api';
 import { parseInput } from '../base/http/refusals';
 import type { Bearer, Principal } from '../base/principal';
 import type { Context } from '../context';
+import { closureOf } from '../hours/closure';
+import type { OrgRow } from '../schema/tables/desk';
 import { createRequest, reconnectVisitor } from './arrive';
 import { arriveByLink } from './byLink';
 import { removeWaitingCall, visitorLeaves } from './leave';
@@ -23,12 +25,12 @@ import { revokeLink } from './revokeLink';
 const findOrganisation = maybeRow((db, slug: Param<string>) =>
   db
     .selectFrom('organisations')
-    .select(['id', 'name'])
+    .select(['id', 'name', 'hours', 'timeZone'])
     .where('slug', '=', slug),
 );
 
 /** A visitor's token is good for their own request alone. */
-function ownerOf(
+export function ownerOf(
   request: FastifyRequest & { params: { id: string } },
 ): Principal {
   const principal = memberOf(request);
@@ -54,11 +56,11 @@ function readRequest(body: unknown): LinkRequest | NewRequest {
 }
 
 export function callerRoutes(api: Api, context: Context): void {
-  const { db, desk } = context;
+  const { db, desk, clock } = context;
 
   async function getOrganisation(
     slug: string,
-  ): Promise<{ id: string; name: string }> {
+  ): Promise<Pick<OrgRow, 'id' | 'name' | 'hours' | 'timeZone'>> {
     const org = await findOrganisation(db, slug);
     if (!org) {
       throw new Refusal('unknown_organisation');
@@ -78,13 +80,17 @@ export function callerRoutes(api: Api, context: Context): void {
     },
     async request => {
       const org = await getOrganisation(request.params.slug);
-      const items = await db
+      const skills = await db
         .selectFrom('skills')
-        .select(['id', 'name'])
+        .select(['id', 'name', 'hours'])
         .where('orgId', '=', org.id)
         .where('active', '=', 1)
         .orderBy('nameKey')
         .execute();
+      const items = skills.map(skill => ({
+        ...skill,
+        closed: closureOf(org, skill, clock.now()),
+      }));
       return { organisationName: org.name, items };
     },
   );

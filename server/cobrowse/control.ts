@@ -8,6 +8,7 @@ import type { OrgRow } from '../schema/tables/desk';
 import { getOwnSeat, listSeated } from '../seats/queries';
 import { assertReachesMainRoom } from '../seats/tell';
 import { putInSpotlight, takeFromSpotlight } from '../spotlight/spotlight';
+import { notePage } from './browsed';
 import { withPeoplePresent } from './hosting';
 import type { LivePages } from './live';
 import {
@@ -124,6 +125,7 @@ export class Control {
         await relabelSites(tx, saved);
       }
       await admitSite(tx, saved);
+      await notePage(tx, saved);
     } else {
       await deleteCobrowse(tx, sessionId);
       await takeFromSpotlight(change, sessionId, 'page');

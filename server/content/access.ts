@@ -4,6 +4,7 @@ import type { Db } from '../base/db/open';
 import type { Tables } from '../base/db/tables';
 import type { Principal } from '../base/principal';
 import type { SharedRow } from '../schema/tables/content';
+import { findTakeaway } from './takeaway';
 
 /**
  * A call's items are for its organisation's supervisors, the agents who took
@@ -60,6 +61,7 @@ export async function assertMayReadFile(
   db: Db,
   principal: Principal,
   fileId: string,
+  now: number,
 ): Promise<void> {
   const inLibrary =
     principal.kind === 'agent' &&
@@ -69,7 +71,12 @@ export async function assertMayReadFile(
       .where('fileId', '=', fileId)
       .where('orgId', '=', principal.orgId)
       .executeTakeFirst());
-  if (!inLibrary) {
+  const isTakeaway =
+    principal.kind === 'visitor' &&
+    (await findTakeaway(db, principal.id, now))?.items.some(
+      item => item.fileId === fileId,
+    );
+  if (!inLibrary && !isTakeaway) {
     await getShared(db, principal, 'fileId', fileId);
   }
 }

@@ -78,14 +78,21 @@ test('text is kept as typed, within limits', async () => {
   expect((await say(customer, 'One more')).code).toBe('chat_full');
 });
 
-test('chat is erased after the call, and not before', async () => {
-  const { server, agent, customer, sessionId, say, history } = await chat();
+test('chat stays with the record, for agents and never for the customer', async () => {
+  const { server, agent, customer, sessionId, say } = await chat();
   await say(customer, 'Hello');
-  await server.advance(60_000);
-  expect(await history(agent)).toEqual(['Hello']);
+  await agent.ask('chat', {
+    sessionId,
+    id: 'an-aside',
+    text: 'Psst',
+    aside: true,
+  });
   await server.act(agent, 'POST', `/sessions/${sessionId}/leave`);
   await server.advance(60_000);
-  expect(
-    await server.db.selectFrom('chatMessages').select('id').execute(),
-  ).toEqual([]);
+  const story = `/sessions/${sessionId}/story`;
+  expect((await agent.must('GET', story)).chat).toMatchObject([
+    { senderName: 'Carmen', text: 'Hello', aside: false },
+    { senderName: 'Ada', text: 'Psst', aside: true },
+  ]);
+  await expect(customer.must('GET', story)).rejects.toThrow();
 });

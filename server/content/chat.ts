@@ -94,18 +94,3 @@ export function chatCommands(
     listMessages(db, await getOwnSeat(db, data.principal.id, sessionId)),
   );
 }
-
-/** Chat is kept only so that people can catch up during the call. */
-export async function eraseEndedChats(db: Db): Promise<void> {
-  await db
-    .deleteFrom('chatMessages')
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('sessions')
-          .select('sessions.id')
-          .whereRef('sessions.id', '=', 'chatMessages.sessionId')
-          .where('endedAt', 'is not', null),
-      ),
-    )
-    .execute();
-}

@@ -3,15 +3,14 @@ import { MAX_FILE_BYTES } from '../../protocol/contentLimits';
 import type { Api } from '../base/http/api';
 import type { CommandTable } from '../base/sockets/commands';
 import type { Context } from '../context';
-import { chatCommands, eraseEndedChats } from './chat';
+import { chatCommands } from './chat';
 import { FilesInFlight } from './inFlight';
 import { libraryRoutes } from './libraryRoutes';
 import { logoRoutes } from './logoRoutes';
 import { pointingCommands } from './pointing';
 import { shareCommands } from './shareCommands';
 import { sharedRoutes } from './sharedRoutes';
-
-const CHAT_SWEEP_MS = 10_000;
+import { takeawayRoutes } from './takeawayRoutes';
 
 /** The content library, what is shared in calls, and chat. */
 export async function serveContent(
@@ -36,12 +35,5 @@ export async function serveContent(
   shareCommands(commands, context);
   chatCommands(commands, context);
   pointingCommands(commands, context);
-
-  const { clock, db, log } = context;
-  const stopSweeping = clock.repeat(CHAT_SWEEP_MS, () =>
-    eraseEndedChats(db).catch((error: unknown) =>
-      log.error({ err: error }, 'ended chats were not erased'),
-    ),
-  );
-  api.addHook('preClose', () => stopSweeping());
+  takeawayRoutes(api, context);
 }

@@ -40,7 +40,12 @@ export function sharedRoutes(
       },
     },
     async (request, reply) => {
-      await assertMayReadFile(db, memberOf(request), request.params.id);
+      await assertMayReadFile(
+        db,
+        memberOf(request),
+        request.params.id,
+        context.clock.now(),
+      );
       countDownload(rates, reply, 0);
       const row = await getFile(db, request.params.id);
       const file = await inFlight.hold(reply, flight =>

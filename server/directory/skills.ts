@@ -96,6 +96,7 @@ export async function addSkill(
     orgId: change.org.id,
     ...(await claimName(change, id, name)),
     active: active ? 1 : 0,
+    hours: null,
   };
   await change.tx.insertInto('skills').values(row).execute();
   change.reroute();

@@ -1,8 +1,9 @@
 import { Refusal } from '../../protocol/errors';
+import { periods } from '../../protocol/limits';
 import type { Welcome } from '../../protocol/links';
-import type { Topics } from '../../protocol/queue';
 import type { Db } from '../base/db/open';
 import { fingerprint } from '../base/secrets';
+import { closureOf } from '../hours/closure';
 import type { LinkRow } from '../schema/tables/links';
 
 export type OpenLink = LinkRow & { name: string; language: string | null };
@@ -30,7 +31,7 @@ export async function getOpenLink(
 export async function listTopicsFor(
   db: Db,
   { orgId, skillId, agentId }: LinkRow,
-): Promise<Topics['items']> {
+): Promise<{ id: string; name: string; hours: string | null }[]> {
   const skills = await db
     .selectFrom('skills')
     .leftJoin('agentSkills', join =>
@@ -38,7 +39,7 @@ export async function listTopicsFor(
         .onRef('agentSkills.skillId', '=', 'skills.id')
         .on('agentSkills.agentId', '=', agentId ?? ''),
     )
-    .select(['id', 'name', 'level'])
+    .select(['id', 'name', 'hours', 'level'])
     .where('orgId', '=', orgId)
     .where('active', '=', 1)
     .orderBy('nameKey')
@@ -48,6 +49,11 @@ export async function listTopicsFor(
     skills.find(({ id }) => id === skillId) ??
     skills.find(({ level }) => level === best);
   return settled ? [settled] : skills;
+}
+
+/** An appointment was agreed for its time, whatever the opening hours. */
+export function ignoresHours({ startsAt }: LinkRow, now: number): boolean {
+  return startsAt !== null && now < startsAt + periods.lateAppointment;
 }
 
 export async function readWelcome(
@@ -63,9 +69,15 @@ export async function readWelcome(
     .leftJoin('agents', join =>
       join.onRef('agents.id', '=', 'links.agentId').on('active', '=', 1),
     )
-    .select(['name as organisationName', 'displayName as agentName'])
+    .select([
+      'name as organisationName',
+      'displayName as agentName',
+      'hours',
+      'timeZone',
+    ])
     .where('links.id', '=', id)
     .executeTakeFirstOrThrow();
+  const topics = await listTopicsFor(db, link);
   return {
     ...names,
     id,
@@ -73,6 +85,11 @@ export async function readWelcome(
     language,
     startsAt,
     early: startsAt !== null && now < startsAt,
-    items: await listTopicsFor(db, link),
+    items: topics.map(topic => ({
+      ...topic,
+      closed: ignoresHours(link, now)
+        ? undefined
+        : closureOf(names, topic, now),
+    })),
   };
 }

@@ -1,5 +1,6 @@
 import type { Context } from '../context';
 import { CountsFeed } from './countsFeed';
+import { FORECAST_MS } from './estimates';
 import { PlacesFeed } from './placesFeed';
 
 const TICK_MS = 200;
@@ -41,9 +42,10 @@ class Rounds {
 /** Keeps agents told of the queue's counts, and customers of their places. Returns what stops it. */
 export function runQueueBoard(context: Context): () => Promise<void> {
   const { clock, desk, hub, log } = context;
-  const feeds = [new CountsFeed(context), new PlacesFeed(context)].map(
-    feed => new Rounds(feed),
-  );
+  const places = new PlacesFeed(context);
+  const placeRounds = new Rounds(places);
+  const feeds = [new Rounds(new CountsFeed(context)), placeRounds];
+  let ticks = 0;
   const changedHere = new Set<string>();
   const note = (orgId: string): void => feeds.forEach(feed => feed.note(orgId));
   desk.on('queueChanged', orgId => changedHere.add(orgId));
@@ -57,6 +59,10 @@ export function runQueueBoard(context: Context): () => Promise<void> {
       }
     }
     changedHere.clear();
+    ticks += 1;
+    if (ticks % (FORECAST_MS / TICK_MS) === 0) {
+      places.queueing.forEach(orgId => placeRounds.note(orgId));
+    }
     try {
       for (const feed of feeds) {
         await feed.run();

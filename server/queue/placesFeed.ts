@@ -3,6 +3,8 @@ import type { QueuePlace } from '../../protocol/queue';
 import { isOnline } from '../agents/readiness';
 import type { Services } from '../base/services';
 import type { DeskSocket } from '../base/sockets/hub';
+import { closureOf } from '../hours/closure';
+import { Estimates } from './estimates';
 import { isQueued } from './order';
 
 const CALLERS_PER_TICK = 2000;
@@ -10,34 +12,41 @@ const CALLERS_PER_TURN = 100;
 
 /** `queue.place`, to each waiting customer whose place differs from the one last sent. */
 export class PlacesFeed {
+  /** The organisations where someone waits. Time alone changes what they are told. */
+  readonly queueing = new Set<string>();
   private readonly services: Services;
+  private readonly estimates: Estimates;
   private readonly sent = new WeakMap<DeskSocket, string>();
 
   constructor(services: Services) {
     this.services = services;
+    this.estimates = new Estimates(services.db);
   }
 
   async publish(orgId: string): Promise<number> {
     const queue = await this.services.db
       .selectFrom('stays')
-      .select(['id', 'requestId', 'skillId'])
+      .select(['id', 'requestId', 'skillId', 'expiresAt'])
       .where('orgId', '=', orgId)
       .where(isQueued)
       .orderBy('precedence', 'desc')
       .orderBy('arrival')
       .execute();
     if (queue.length === 0) {
+      this.queueing.delete(orgId);
       return 0;
     }
-    const staffed = await this.staffedSkills(orgId);
+    this.queueing.add(orgId);
+    const now = this.services.clock.now();
+    const skills = await this.readSkills(orgId, now);
+    const waits = await this.estimates.of(orgId, queue, now);
     const lastPosition = new Map<string | null, number>();
     for (const [index, { id, requestId, skillId }] of queue.entries()) {
       const position = (lastPosition.get(skillId) ?? 0) + 1;
       lastPosition.set(skillId, position);
-      this.tell(requestId, id, {
-        position,
-        agentsOnline: staffed.has(skillId),
-      });
+      const { agentsOnline = false, closed } = skills.get(skillId) ?? {};
+      const wait = agentsOnline ? waits.get(id) : undefined;
+      this.tell(requestId, id, { position, agentsOnline, wait, closed });
       if ((index + 1) % CALLERS_PER_TURN === 0) {
         await nextTurn();
       }
@@ -45,22 +54,37 @@ export class PlacesFeed {
     return queue.length / CALLERS_PER_TICK;
   }
 
-  private async staffedSkills(orgId: string): Promise<Set<string | null>> {
+  private async readSkills(
+    orgId: string,
+    now: number,
+  ): Promise<Map<string | null, Pick<QueuePlace, 'agentsOnline' | 'closed'>>> {
     const skills = await this.services.db
       .selectFrom('skills')
-      .select('id')
-      .where('orgId', '=', orgId)
-      .where(({ exists, selectFrom }) =>
+      .innerJoin('organisations', 'organisations.id', 'skills.orgId')
+      .select(({ exists, selectFrom }) => [
+        'skills.id',
+        'skills.hours',
+        'organisations.hours as orgHours',
+        'timeZone',
         exists(
           selectFrom('agentSkills')
             .innerJoin('agents', 'agents.id', 'agentId')
             .select('agentId')
             .whereRef('skillId', '=', 'skills.id')
             .where(isOnline),
-        ),
-      )
+        ).as('staffed'),
+      ])
+      .where('skills.orgId', '=', orgId)
       .execute();
-    return new Set(skills.map(({ id }) => id));
+    return new Map(
+      skills.map(({ id, hours, orgHours, timeZone, staffed }) => [
+        id,
+        {
+          agentsOnline: Boolean(staffed),
+          closed: closureOf({ hours: orgHours, timeZone }, { hours }, now),
+        },
+      ]),
+    );
   }
 
   private tell(requestId: string, stayId: string, place: QueuePlace): void {

@@ -31,7 +31,7 @@ const findActiveSkill = maybeRow(
   (db, orgId: Param<string>, skillId: Param<string>) =>
     db
       .selectFrom('skills')
-      .select(['id', 'name'])
+      .select(['id', 'name', 'hours'])
       .where('id', '=', skillId)
       .where('orgId', '=', orgId)
       .where('active', '=', 1),
@@ -40,7 +40,7 @@ const findActiveSkill = maybeRow(
 export async function getActiveSkill(
   { tx, org }: Change,
   skillId: string,
-): Promise<{ id: string; name: string }> {
+): Promise<{ id: string; name: string; hours: string | null }> {
   const skill = await findActiveSkill(tx, org.id, skillId);
   if (!skill) {
     throw new Refusal('unknown_skill');

@@ -3,7 +3,7 @@ import type { CallStory } from '../../protocol/records';
 import type { Db } from '../base/db/open';
 import type { AgentPrincipal } from '../base/principal';
 
-/** Who took part in a call, and each transfer. It is for the call's agents, and for supervisors. */
+/** Who took part in a call, and what passed in it. It is for the call's agents, and for supervisors. */
 export async function readStory(
   db: Db,
   reader: AgentPrincipal,
@@ -29,7 +29,30 @@ export async function readStory(
     .where('sessionId', '=', sessionId)
     .orderBy('arrival')
     .execute();
+  const ownSeat = seats.findLast(({ userId }) => userId === reader.id);
+  const readsUntil = reader.role === 'supervisor' ? null : ownSeat?.leftAt;
+  const chat = await db
+    .selectFrom('chatMessages')
+    .select(['senderName', 'text', 'aside', 'sentAt'])
+    .where('sessionId', '=', sessionId)
+    .where('sentAt', '<=', readsUntil ?? Number.MAX_SAFE_INTEGER)
+    .orderBy('rev')
+    .execute();
+  const pages = await db
+    .selectFrom('browsedPages')
+    .select('url')
+    .where('sessionId', '=', sessionId)
+    .orderBy('arrival')
+    .execute();
+  const { rating } = await db
+    .selectFrom('sessions')
+    .select('rating')
+    .where('id', '=', sessionId)
+    .executeTakeFirstOrThrow();
   return {
+    rating,
+    chat: chat.map(message => ({ ...message, aside: message.aside === 1 })),
+    pages: pages.map(({ url }) => url),
     participants: seats,
     transfers: transfers.map(transfer => ({
       ...transfer,

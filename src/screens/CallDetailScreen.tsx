@@ -5,19 +5,11 @@ import { formatDuration } from '../../client/duration';
 import type { CallRecord } from '../../protocol/records';
 import { deleteNotes, useRecordQuery } from '../api/records';
 import { ActionDialog } from '../components/form/ActionDialog';
-import {
-  Button,
-  ErrorBanner,
-  FormScroll,
-  Header,
-  Screen,
-  Text,
-} from '../components/kit';
-import { CallStory } from '../components/records/CallStory';
+import { Button, ErrorBanner, Header, Screen, Text } from '../components/kit';
 import { DiscardNotes } from '../components/records/DiscardNotes';
 import { RecordForm } from '../components/records/RecordForm';
 import { RecordBadge } from '../components/records/RecordRow';
-import { SharedInCall } from '../components/share/SharedInCall';
+import { StoryBeside } from '../components/records/StoryBeside';
 import {
   useAction,
   useAppDispatch,
@@ -122,7 +114,7 @@ export function CallDetailScreen({
         <RecordBadge record={record} queued={queued} draft={draft} />
       </Header>
       <ErrorBanner error={error} onRetry={refetch} />
-      <FormScroll>
+      <StoryBeside sessionId={sessionId}>
         <Facts record={record} />
         {isOwn ? (
           <RecordForm
@@ -155,9 +147,7 @@ export function CallDetailScreen({
             </Text>
           </View>
         )}
-        <CallStory sessionId={sessionId} />
-        <SharedInCall sessionId={sessionId} />
-      </FormScroll>
+      </StoryBeside>
     </Screen>
   );
 }

@@ -5,13 +5,13 @@ import { putAfterWrapUp } from '../api/desk';
 import {
   Banner,
   ErrorBanner,
-  FormScroll,
   Header,
   Screen,
   StatusBadge,
   Toggle,
 } from '../components/kit';
 import { RecordForm } from '../components/records/RecordForm';
+import { StoryBeside } from '../components/records/StoryBeside';
 import { WrapUpCountdown } from '../components/records/WrapUpCountdown';
 import { useAction, useAppSelector, useMe } from '../hooks';
 import { BLANK_DRAFT } from '../hooks/useDraft';
@@ -67,7 +67,7 @@ export function WrapUpScreen({
         onRetry={chooseAfter.retry}
         onDismiss={chooseAfter.clear}
       />
-      <FormScroll>
+      <StoryBeside sessionId={sessionId}>
         <RecordForm
           key={sessionId}
           sessionId={sessionId}
@@ -83,7 +83,7 @@ export function WrapUpScreen({
             />
           )}
         </RecordForm>
-      </FormScroll>
+      </StoryBeside>
     </Screen>
   );
 }

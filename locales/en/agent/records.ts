@@ -64,6 +64,13 @@ export const records = {
     deleted: 'Notes deleted',
   },
   story: {
+    title: "The call's story",
+    rating: "Customer's rating",
+    stars: '{{rating}} out of 5',
+    chat: 'Chat',
+    said: '{{name}} · {{time}}',
+    saidAside: '{{name}} · {{time}} · aside, not seen by the customer',
+    pages: 'Pages co-browsed',
     people: 'Who took part',
     kind: { agent: 'Agent', customer: 'Customer', contact: 'Guest' },
     stayed: '{{kind}} · joined {{time}} · {{duration}}',

@@ -1,6 +1,7 @@
 /** The refusals that a customer or guest can meet, by code. */
 export const errors = {
   unknown_organisation: 'There is no organisation at this address.',
+  closed: 'We are closed now. Reload this page to see when we open.',
   unknown_skill: 'That topic is not available. Choose another.',
   too_many_waiting:
     'Too many calls from your network are already waiting. Try again in a few minutes.',

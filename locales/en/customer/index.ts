@@ -5,6 +5,7 @@ import { hold } from './hold';
 import { page } from './page';
 import { share } from './share';
 import { stage } from './stage';
+import { takeaway } from './takeaway';
 
 /** The namespaces of the customer's and guest's page. Every language has them all. */
 export default {
@@ -15,4 +16,5 @@ export default {
   page,
   share,
   stage,
+  takeaway,
 };

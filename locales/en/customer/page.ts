@@ -21,6 +21,13 @@ export const page = {
   topic: 'What is it about?',
   topicMissing: 'Choose a topic.',
   continue: 'Continue',
+  deskClosed: "We're closed right now",
+  topicClosed: '{{topic}} is closed right now',
+  opensAt: 'We open again on {{time}}.',
+  closedWhileWaiting:
+    'We have closed, but are still answering those in the queue.',
+  waitUpTo: 'Likely wait: up to {{to}} min',
+  waitBetween: 'Likely wait: {{from}} to {{to}} min',
   closedTitle: 'Video calls are not available right now',
   closedText: 'Please try again later, or contact us another way.',
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Weekday } from '../../../protocol/hours';
 import { CLINIC, listSites, snapshotOf } from '../../cobrowse/testing/calls';
 import { guide, logo, upload } from '../../content/testing/files';
 import { type Caller, SITE, type World } from './world';
@@ -37,6 +38,12 @@ const anyone: Caller[] = [
 
 const at = (id: string, body?: unknown): Sample => ({ params: { id }, body });
 const record = ({ sessionId }: World): Sample => ({ params: { sessionId } });
+const allDay = [{ opens: '00:00', closes: '00:00' }];
+/** Open at all times, so that callers in other rows are let in. */
+const hours = {
+  week: Object.fromEntries(Weekday.options.map(day => [day, allDay])),
+  holidays: ['2000-01-01'],
+};
 const contact = {
   kind: 'customer',
   name: 'Cy',
@@ -59,6 +66,15 @@ async function afterCall(world: World) {
 const linked = { reference: 'P-1', name: 'Cy' };
 const personalLink = ({ callers }: World) =>
   callers.key.must('POST', '/links', { customer: linked });
+
+async function asLastPage(world: World, body?: unknown) {
+  await world.server.act(
+    world.callers.customer,
+    'DELETE',
+    `/requests/${world.callers.customer.id}`,
+  );
+  return at(world.callers.customer.id, body);
+}
 
 async function freeColleague({ server, org }: World) {
   return (await server.availableAgent('Fay', { org, skills: {} })).id;
@@ -122,6 +138,16 @@ export const routes: Record<string, Row> = {
     () => ({
       body: { name: 'Acme', timeZone: 'Europe/Paris', privacyUrl: SITE },
     }),
+  ],
+  'GET /organisation/hours': [supervisors],
+  'PUT /organisation/hours': [supervisors, () => ({ body: hours })],
+  'DELETE /organisation/hours': [supervisors],
+  'PUT /skills/:id/hours': [['supervisor'], w => at(w.skillId, hours)],
+  'DELETE /skills/:id/hours': [['supervisor'], w => at(w.skillId)],
+  'GET /requests/:id/takeaway': [['customer'], w => asLastPage(w)],
+  'POST /requests/:id/rating': [
+    ['customer'],
+    w => asLastPage(w, { rating: 5 }),
   ],
   'POST /organisation/logo': [supervisors, () => ({ file: logo })],
   'DELETE /organisation/logo': [supervisors],

@@ -68,6 +68,8 @@ export type DeskTables = {
     /** The name folded for comparison, so that "billing" and "Billing" are one skill. */
     nameKey: string;
     active: Generated<Flag>;
+    /** The JSON of its `OpeningHours`; null if it keeps the organisation's. */
+    hours: string | null;
   };
   agentSkills: SkillHeld;
   /** The skills of those who can be rung, with their `lastStatusAt`, so that one index ranks a skill's agents. */

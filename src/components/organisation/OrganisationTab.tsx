@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useOrganisationQuery } from '../../api/organisation';
 import { FormScroll, LoadFailed, Loading, RowGroup, Screen } from '../kit';
+import { HoursRows } from './HoursRows';
 import { LogoRow } from './LogoRow';
 import { ProfileRow } from './ProfileRow';
 
@@ -18,6 +19,7 @@ export function OrganisationTab(): ReactElement {
           <ProfileRow profile={profile} field="timeZone" />
           <ProfileRow profile={profile} field="privacyUrl" />
         </RowGroup>
+        <HoursRows timeZone={profile.timeZone} />
       </FormScroll>
     </Screen>
   );

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { withNumbersInOrder } from '../../../client/bidi';
 import { formatDuration } from '../../../client/duration';
 import type { CallStory as Story } from '../../../protocol/records';
 import { useStoryQuery } from '../../api/records';
@@ -88,7 +89,23 @@ function HandOver({
   );
 }
 
-/** Who took part in a call, and each transfer with its note. */
+function Said({ message }: { message: Story['chat'][number] }): ReactElement {
+  const { t } = useTranslation('records');
+  const { senderName, text, aside, sentAt } = message;
+  return (
+    <View>
+      <Text variant="meta" color="secondary">
+        {t(aside ? 'story.saidAside' : 'story.said', {
+          name: senderName,
+          time: timeOf(sentAt),
+        })}
+      </Text>
+      <Text selectable>{withNumbersInOrder(text)}</Text>
+    </View>
+  );
+}
+
+/** Who took part in a call, each transfer with its note, the chat, the co-browsed pages and the rating. */
 export function CallStory({ sessionId }: Props): ReactElement {
   const { t } = useTranslation('records');
   const { currentData: story, error, refetch } = useStoryQuery(sessionId);
@@ -97,6 +114,13 @@ export function CallStory({ sessionId }: Props): ReactElement {
   }
   return (
     <>
+      {story.rating !== null && (
+        <Section title={t('story.rating')}>
+          <Text variant="rowTitle">
+            {t('story.stars', { rating: story.rating })}
+          </Text>
+        </Section>
+      )}
       <Section title={t('story.people')}>
         {story.participants.map(person => (
           <Person key={person.id} person={person} />
@@ -106,6 +130,22 @@ export function CallStory({ sessionId }: Props): ReactElement {
         <Section title={t('story.transfers')}>
           {story.transfers.map(transfer => (
             <HandOver key={transfer.id} transfer={transfer} />
+          ))}
+        </Section>
+      )}
+      {story.chat.length > 0 && (
+        <Section title={t('story.chat')}>
+          {story.chat.map((message, index) => (
+            <Said key={index} message={message} />
+          ))}
+        </Section>
+      )}
+      {story.pages.length > 0 && (
+        <Section title={t('story.pages')}>
+          {story.pages.map(url => (
+            <Text key={url} selectable>
+              {url}
+            </Text>
           ))}
         </Section>
       )}

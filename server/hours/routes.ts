@@ -1,0 +1,128 @@
+import { Refusal } from '../../protocol/errors';
+import { IdParams } from '../../protocol/fields';
+import { HoursOverview, OpeningHours } from '../../protocol/hours';
+import type { Db } from '../base/db/open';
+import { updateRow } from '../base/db/rows';
+import { agentOf } from '../base/http/access';
+import type { Api } from '../base/http/api';
+import type { Context } from '../context';
+import type { Change } from '../desk/change';
+import { closureOf, parseHours } from './closure';
+
+async function readOverview(
+  db: Db,
+  orgId: string,
+  now: number,
+): Promise<HoursOverview> {
+  const org = await db
+    .selectFrom('organisations')
+    .select(['hours', 'timeZone'])
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+  const skills = await db
+    .selectFrom('skills')
+    .select(['id', 'name', 'hours'])
+    .where('orgId', '=', orgId)
+    .orderBy('nameKey')
+    .execute();
+  return {
+    hours: parseHours(org),
+    closed: closureOf(org, { hours: null }, now),
+    skills: skills.map(skill => ({
+      ...skill,
+      hours: parseHours(skill),
+      closed: closureOf(org, skill, now),
+    })),
+  };
+}
+
+/** With no skill, they are the organisation's. */
+async function setHours(
+  { tx, org }: Change,
+  skillId: string | undefined,
+  given: OpeningHours | null,
+): Promise<void> {
+  const hours = given && JSON.stringify(given);
+  if (!skillId) {
+    return updateRow(tx, 'organisations', org.id, { hours });
+  }
+  await tx
+    .updateTable('skills')
+    .set({ hours })
+    .where('id', '=', skillId)
+    .where('orgId', '=', org.id)
+    .returning('id')
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'));
+}
+
+export function hoursRoutes(api: Api, { db, desk, clock }: Context): void {
+  const config = { access: 'supervisor' } as const;
+  const response = { 200: HoursOverview };
+
+  async function save(
+    orgId: string,
+    skillId: string | undefined,
+    hours: OpeningHours | null,
+  ): Promise<HoursOverview> {
+    await desk.run(orgId, change => setHours(change, skillId, hours));
+    return readOverview(db, orgId, clock.now());
+  }
+
+  api.get(
+    '/organisation/hours',
+    {
+      config,
+      schema: {
+        summary: "The organisation's and each skill's opening hours",
+        response,
+      },
+    },
+    request => readOverview(db, agentOf(request).orgId, clock.now()),
+  );
+
+  api.put(
+    '/organisation/hours',
+    {
+      config,
+      schema: {
+        summary: "Set the organisation's opening hours",
+        body: OpeningHours,
+        response,
+      },
+    },
+    request => save(agentOf(request).orgId, undefined, request.body),
+  );
+
+  api.delete(
+    '/organisation/hours',
+    { config, schema: { summary: 'Stay open at all times', response } },
+    request => save(agentOf(request).orgId, undefined, null),
+  );
+
+  api.put(
+    '/skills/:id/hours',
+    {
+      config,
+      schema: {
+        summary: 'Give a skill hours of its own',
+        params: IdParams,
+        body: OpeningHours,
+        response,
+      },
+    },
+    request => save(agentOf(request).orgId, request.params.id, request.body),
+  );
+
+  api.delete(
+    '/skills/:id/hours',
+    {
+      config,
+      schema: {
+        summary: "Let a skill keep the organisation's hours",
+        params: IdParams,
+        response,
+      },
+    },
+    request => save(agentOf(request).orgId, request.params.id, null),
+  );
+}

@@ -1,0 +1,97 @@
+import * as z from 'zod/mini';
+import {
+  Holidays,
+  type OpeningHours,
+  type Period,
+  Periods,
+  Weekday,
+} from '../../../protocol/hours';
+
+const TIME = /^(\d{1,2})(?:[:.h]?([0-5]\d))?(?:([ap])\.?m\.?|h)?$/;
+
+const twoDigits = (value: number | string): string =>
+  String(value).padStart(2, '0');
+
+/** Lower case, with Western digits and one kind of dash. */
+const plain = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit =>
+      String(digit.charCodeAt(0) % 16),
+    )
+    .replace(/[\u2010-\u2015\u2212]|\bto\b/g, '-');
+
+/** What cannot be read is passed on as it is, for the schema to refuse. */
+function readTime(text: string): string {
+  const [, hour, minute = '00', half] = TIME.exec(text) ?? [];
+  if (!hour || (half && Number(hour) > 12)) {
+    return text;
+  }
+  const hours = half ? (Number(hour) % 12) + (half === 'p' ? 12 : 0) : hour;
+  return `${twoDigits(hours)}:${minute}`.replace('24:00', '00:00');
+}
+
+function readPeriod(text: string): Period {
+  const [from = '', ...rest] = text.split('-');
+  const to = rest.join('-');
+  const period = { opens: readTime(from), closes: readTime(to) };
+  // "9-5" means the afternoon to most people, and "1-5pm" too. Neither is guessed at.
+  const isUnclear =
+    (period.closes <= period.opens &&
+      period.opens < '13:00' &&
+      !/^0|^24|m/.test(to)) ||
+    (/^[1-6](\D[\d]*)?$/.test(from) && to.includes('p'));
+  return isUnclear ? { opens: from, closes: '' } : period;
+}
+
+const readDay = (text: string): Period[] =>
+  plain(text)
+    .replace(/\s|^\s*closed\s*$/g, '')
+    .split(/[,;،&]/)
+    .filter(Boolean)
+    .map(readPeriod);
+
+function readDates(text: string): string[] {
+  const dates = plain(text)
+    .split(/[\s,;،]+/)
+    .filter(Boolean)
+    .map(date => date.split(/[-/.]/).map(twoDigits).join('-'));
+  return [...new Set(dates)].sort();
+}
+
+const Day = z.pipe(z.pipe(z.string(), z.transform(readDay)), Periods);
+
+/** The form's texts, read as the server takes them. */
+export const TypedHours = z.object({
+  ...(Object.fromEntries(Weekday.options.map(day => [day, Day])) as Record<
+    Weekday,
+    typeof Day
+  >),
+  holidays: z.pipe(z.pipe(z.string(), z.transform(readDates)), Holidays),
+  openOnHolidays: z.boolean(),
+});
+export type TypedHours = z.input<typeof TypedHours>;
+
+export function readHours(typed: TypedHours): OpeningHours {
+  const { holidays, openOnHolidays, ...week } = TypedHours.parse(typed);
+  return { week, holidays, openOnHolidays };
+}
+
+const writeDay = (periods: Period[] = []): string =>
+  periods
+    .map(({ opens, closes }) => `${opens}–${closes.replace('00:00', '24:00')}`)
+    .join(', ');
+
+export function writeHours({
+  week,
+  holidays,
+  openOnHolidays = false,
+}: OpeningHours): TypedHours {
+  const days = Weekday.options.map(day => [day, writeDay(week[day])]);
+  return {
+    ...(Object.fromEntries(days) as Record<Weekday, string>),
+    holidays: holidays.join(', '),
+    openOnHolidays,
+  };
+}
