@@ -256,7 +256,8 @@ describe('Transfer', () => {
   });
 
   test('End asks first while a transfer rings', async () => {
-    await inSession({ transfer: transferToBen({ warm: false }) });
+    await inSession();
+    await sessionBecomes({ transfer: transferToBen({ warm: false }) });
     await press('End');
     expect(screen.getByText('Ben Adler has not accepted yet')).toBeVisible();
     await press('Keep waiting');

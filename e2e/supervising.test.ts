@@ -79,12 +79,13 @@ it('a supervisor answers a call for help, a guest comes back, and the call is en
   await show('Live calls');
   await agent.must('POST', `${path}/help`);
   await app.text('Ada asks for help in the call with Carmen.').waitFor();
-  await app.text('Asks for help').waitFor();
+  await app.text(/^Asks for help$/).waitFor();
   await inspect(app.page, 'supervisor-live');
   await app.button('Join').click();
   await app.controls.waitFor();
   await guest.getByText(/Sam Rivera.? joined/).waitFor();
   await app.openPanel('Add participant');
+  await app.text('Ask a supervisor for help').waitFor();
   await screenshot(app.page, 'supervisor-in-call');
 
   await app.end();

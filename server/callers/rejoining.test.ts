@@ -18,7 +18,7 @@ async function groupCall() {
     server
       .client()
       .http('POST', '/invitations/redeem', { code: link.split('=')[1] });
-  async function useLink() {
+  async function followLink() {
     const { body } = await redeem();
     const guest = await server.client(body.id, body.token).connect();
     await server.settle();
@@ -28,9 +28,9 @@ async function groupCall() {
     server,
     ...call,
     path,
-    useLink,
+    followLink,
     refusal: async () => (await redeem()).body.code,
-    guest: await useLink(),
+    guest: await followLink(),
     stranger: await server.availableAgent('Ben'),
     async drop(visitor) {
       await server.disconnect(visitor);
@@ -108,11 +108,11 @@ test.each(['ended', 'full'])(
 );
 
 test('a guest who hung up uses their link again, and their first pass is void', async () => {
-  const { server, agent, guest, useLink, refusal } = await groupCall();
+  const { server, agent, guest, followLink, refusal } = await groupCall();
   expect(await refusal()).toBe('link_used');
   await server.act(guest, 'DELETE', `/requests/${guest.id}`);
 
-  const again = await useLink();
+  const again = await followLink();
   expect(namesIn(agent)).toEqual(['Carmen', 'Ada', 'Ines']);
   expect(again.state.seat!.id).toBe(guest.id);
   expect(guest.socket!.connected).toBe(false);
@@ -124,9 +124,9 @@ test('a guest who hung up uses their link again, and their first pass is void', 
 });
 
 test('a guest who dropped comes back by their link, even to a kept seat, or by Reconnect', async () => {
-  const { server, agent, guest, useLink, drop, reconnect } = await groupCall();
+  const { server, agent, guest, followLink, drop, reconnect } = await groupCall();
   await server.disconnect(guest);
-  const onAnotherDevice = await useLink();
+  const onAnotherDevice = await followLink();
   await server.advance(GRACE);
   expect(namesIn(onAnotherDevice)).toEqual(['Carmen', 'Ada', 'Ines']);
 
@@ -134,7 +134,7 @@ test('a guest who dropped comes back by their link, even to a kept seat, or by R
   expect(onAnotherDevice.state.visit!.canReconnect).toBe(true);
   await reconnect(onAnotherDevice);
   await drop(onAnotherDevice);
-  await useLink();
+  await followLink();
   expect(namesIn(agent)).toEqual(['Carmen', 'Ada', 'Ines']);
 });
 

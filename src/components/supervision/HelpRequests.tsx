@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLiveCallsInfiniteQuery } from '../../api/supervision';
-import { useAppSelector, useServerEvent, useToast } from '../../hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useServerEvent,
+  useToast,
+} from '../../hooks';
+import { queries } from '../../store/queries';
 import { selectMe, selectSeat } from '../../store/selectors';
 import { Banner, ErrorBanner } from '../kit';
 import { useJoin } from './useJoin';
@@ -11,6 +17,7 @@ const MOST_SHOWN = 3;
 
 function Requests(): ReactElement {
   const { t } = useTranslation('supervision');
+  const dispatch = useAppDispatch();
   const toast = useToast();
   const inCall = useAppSelector(state => selectSeat(state) !== null);
   const { data, refetch } = useLiveCallsInfiniteQuery('help');
@@ -18,7 +25,7 @@ function Requests(): ReactElement {
   const join = useJoin();
 
   useServerEvent('help.update', ({ helpFor: name }) => {
-    void refetch();
+    dispatch(queries.util.invalidateTags(['LiveCalls']));
     // Their own call covers the banners.
     if (name && inCall) {
       toast(t('help.news', { name }));
