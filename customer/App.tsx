@@ -3,6 +3,7 @@ import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import type { Address } from './address';
 import { CustomerEntry } from './entry/CustomerEntry';
+import { Fetched } from './entry/Fetched';
 import { GuestEntry } from './entry/GuestEntry';
 import { t } from './strings';
 import { Message } from './ui/Message';
@@ -13,8 +14,13 @@ import { VisitPage } from './visit/VisitPage';
 
 type Props = { address: Address };
 
+const loadLinkEntry = (): Promise<typeof import('./link/LinkEntry')> =>
+  import('./link/LinkEntry');
+
 export function App({ address }: Props): JSX.Element {
-  const [store] = useState(() => new PassStore(address.invite ?? address.slug));
+  const [store] = useState(
+    () => new PassStore(address.invite ?? address.link ?? address.slug),
+  );
   const [pass, setPass] = useState(() => store.ofThisTab());
   const [passElsewhere, setPassElsewhere] = useState(() => store.ofAnyTab());
   const [name, setName] = useState(address.name);
@@ -75,6 +81,16 @@ export function App({ address }: Props): JSX.Element {
           )}
         </Message>
       </Sheet>
+    );
+  }
+  const { link } = address;
+  if (link !== null) {
+    return (
+      <Fetched load={loadLinkEntry} refusedTitle={t('cannotOpen')}>
+        {({ LinkEntry }) => (
+          <LinkEntry address={address} link={link} onQueued={setPass} />
+        )}
+      </Fetched>
     );
   }
   return address.invite === null ? (

@@ -10,6 +10,7 @@ test('a bare address is a web call with nothing filled in', () => {
     topic: '',
     name: '',
     invite: null,
+    link: null,
   });
 });
 

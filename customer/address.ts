@@ -8,19 +8,24 @@ export type Address = {
   topic: string;
   name: string;
   invite: string | null;
+  /** A personal link's code, from `#link=`. */
+  link: string | null;
 };
 
 export function readAddress(href: string): Address {
   const { pathname, searchParams, hash } = new URL(href);
   const read = (key: string): string => tidyLine(searchParams.get(key) ?? '');
-  const invite = new URLSearchParams(hash.slice(1)).get('invite');
+  // A link copied out of a sentence often brings its punctuation along.
+  const code = (key: string): string | null =>
+    new URLSearchParams(hash.slice(1)).get(key)?.replace(/[^\w-]+$/, '') ??
+    null;
   return {
     slug: (pathname.split('/')[2] ?? '').toLowerCase(),
     channel: read('channel').toLowerCase() === 'mobile' ? 'mobile' : 'web',
     topic: read('topic'),
     name: read('name'),
-    // A link copied out of a sentence often brings its punctuation along.
-    invite: invite?.replace(/[^\w-]+$/, '') ?? null,
+    invite: code('invite'),
+    link: code('link'),
   };
 }
 

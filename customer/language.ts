@@ -46,3 +46,11 @@ export function chooseLanguage(language: string): Promise<void> {
   history.replaceState(history.state, '', address);
   return show(language);
 }
+
+/** Changes to the language that the organisation knows its customer by, unless they have chosen one. */
+export async function suggestLanguage(tag: string | null): Promise<void> {
+  const language = tag && matchLanguage([tag], languages);
+  if (language && !new URL(location.href).searchParams.has('lang')) {
+    await chooseLanguage(language);
+  }
+}

@@ -105,7 +105,7 @@ export function Room({ client, visit }: Props): JSX.Element {
         {!seat && (
           <div class="actions">
             <button class="button" onClick={leave}>
-              {t('leaveQueue')}
+              {t(visit.startsAt ? 'comeBackLater' : 'leaveQueue')}
             </button>
           </div>
         )}

@@ -5,6 +5,7 @@ import { closedLine } from '../hours/closedLine';
 import { t } from '../strings';
 import { Title } from '../ui/Title';
 import type { VisitState } from '../visit/state';
+import { Early } from './Early';
 import { PLACE_KEPT_MINUTES, placeLine, waitLine } from './wording';
 
 type Props = { visit: Visit; state: VisitState };
@@ -32,6 +33,9 @@ export function Waiting({ visit, state }: Props): JSX.Element {
   const { place, link } = state;
   const topic = visit.skillName ?? '';
   const offline = link.status !== 'online';
+  if (visit.startsAt) {
+    return <Early startsAt={visit.startsAt} offline={offline} />;
+  }
   return (
     <div class="intro" role="status">
       <p class="eyebrow">

@@ -5,6 +5,7 @@ import type { NewRequest, Topics } from '../../protocol/queue';
 import { errorText } from '../i18n';
 import { t } from '../strings';
 import { Title } from '../ui/Title';
+import { TopicField } from './TopicField';
 
 export type Details = Pick<NewRequest, 'customerName' | 'skillId'>;
 
@@ -56,23 +57,12 @@ export function DetailsForm({ topics, initial, onDone }: Props): JSX.Element {
           {tried && fault && errorText(fault)}
         </p>
       </div>
-      <fieldset class="field">
-        <legend>{t('topic')}</legend>
-        <p class="error" role="alert">
-          {tried && !skillId && t('topicMissing')}
-        </p>
-        {topics.map(topic => (
-          <label key={topic.id} class="choice">
-            <input
-              type="radio"
-              name="topic"
-              checked={topic.id === skillId}
-              onChange={() => setSkillId(topic.id)}
-            />
-            <bdi>{topic.name}</bdi>
-          </label>
-        ))}
-      </fieldset>
+      <TopicField
+        topics={topics}
+        value={skillId}
+        missing={tried && !skillId}
+        onChange={setSkillId}
+      />
       <div class="actions">
         <button class="button primary">{t('continue')}</button>
       </div>

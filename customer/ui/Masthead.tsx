@@ -4,6 +4,7 @@ import { useEffect } from 'preact/hooks';
 import { t } from '../strings';
 import { Icon } from './Icon';
 import { LanguageSwitch } from './LanguageSwitch';
+import { useProfile } from './useProfile';
 
 type Props = { organisation?: string; children?: ComponentChildren };
 
@@ -11,12 +12,13 @@ export function Masthead({ organisation, children }: Props): JSX.Element {
   const title = organisation
     ? t('pageTitleOf', { organisation })
     : t('pageTitle');
+  const logo = useProfile(organisation)?.logoUrl;
   useEffect(() => {
     document.title = title;
   }, [title]);
   return (
     <header class="masthead">
-      <Icon src={videocam} />
+      {logo ? <img class="logo" src={logo} alt="" /> : <Icon src={videocam} />}
       <strong dir="auto">{organisation ?? t('pageTitle')}</strong>
       {children}
       <LanguageSwitch />

@@ -18,6 +18,22 @@
   margin-inline-start: auto;
 }
 
+.logo {
+  max-width: 120px;
+  max-height: 28px;
+}
+
+.privacy {
+  text-align: center;
+}
+
+.privacy a {
+  display: inline-block;
+  padding: 13px 16px;
+  color: var(--label);
+  font-size: 0.8125rem;
+}
+
 .masthead strong {
   overflow: hidden;
   text-overflow: ellipsis;

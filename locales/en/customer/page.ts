@@ -40,6 +40,16 @@ export const page = {
   joinCall: 'Join the call',
   cannotJoin: "You can't join this call",
 
+  privacy: 'Privacy notice',
+  hello: 'Hello, {{name}}',
+  appointmentAt: 'Your appointment is on {{time}}.',
+  appointmentWith: 'Your appointment with {{agent}} is on {{time}}.',
+  addToCalendar: 'Add to calendar',
+  comeBack: 'Open this link again when it is time.',
+  waitHere: 'Wait for my appointment',
+  earlyTitle: 'You are checked in',
+  comeBackLater: 'Come back later',
+
   returnTitle: 'You already have a call open',
   returnText: 'You can carry on in this window without losing your place.',
   newCallHint: 'Starting a new call ends that one.',
