@@ -10,6 +10,7 @@ import { DeviceCheck } from '../entry/DeviceCheck';
 import { Fetched } from '../entry/Fetched';
 import { TopicField } from '../entry/TopicField';
 import { useBackStep } from '../entry/useBackStep';
+import { ClosedPage } from '../hours/ClosedPage';
 import { request } from '../http';
 import { currentLanguage, languages, suggestLanguage } from '../language';
 import { formatMoment } from '../moment';
@@ -38,7 +39,8 @@ function Steps({
   link,
   onQueued,
   welcome,
-}: Props & { welcome: Welcome }): JSX.Element {
+  reload,
+}: Props & { welcome: Welcome; reload: () => void }): JSX.Element {
   const { id, name, items, early, startsAt, organisationName } = welcome;
   const [skillId, setSkillId] = useState(topicIdFor(items, topic));
   const [step, setStep] = useState<'first' | 'topic' | 'check'>('first');
@@ -67,6 +69,9 @@ function Steps({
         text={t('closedText')}
       />
     );
+  }
+  if (items.every(({ closed }) => closed)) {
+    return <ClosedPage topics={items} onDue={reload} />;
   }
   if (step === 'first' && early && startsAt !== null) {
     return (
@@ -104,14 +109,23 @@ function Steps({
       </>
     );
   }
+  const back = step !== 'first' && (
+    <button class="button" onClick={goBack}>
+      {t('back')}
+    </button>
+  );
+  const chosen = items.find(each => each.id === skillId);
+  if (chosen?.closed) {
+    return (
+      <ClosedPage topics={[chosen]} name={chosen.name} onDue={reload}>
+        {back}
+      </ClosedPage>
+    );
+  }
   return (
     <DeviceCheck title={greeting} text={t('checkText')}>
       <ActionButton label={t(early ? 'waitHere' : 'joinQueue')} act={join} />
-      {step !== 'first' && (
-        <button class="button" onClick={goBack}>
-          {t('back')}
-        </button>
-      )}
+      {back}
     </DeviceCheck>
   );
 }
@@ -128,9 +142,9 @@ export function LinkEntry(props: Props): JSX.Element {
   }, [link]);
   return (
     <Fetched load={load} refusedTitle={t('cannotOpen')}>
-      {welcome => (
+      {(welcome, reload) => (
         <Sheet organisation={welcome.organisationName}>
-          <Steps {...props} welcome={welcome} />
+          <Steps {...props} welcome={welcome} reload={reload} />
         </Sheet>
       )}
     </Fetched>
