@@ -92,7 +92,7 @@ export function ChatPanel({
         aria-label={t('messages')}
         tabIndex={0}
       >
-        {bubbles.length === 0 && <p class="hint">{t('empty')}</p>}
+        {bubbles.length === 0 && !aside && <p class="hint">{t('empty')}</p>}
         <div>
           {bubbles.map(bubble => (
             <ChatBubble key={bubble.key} bubble={bubble} />
