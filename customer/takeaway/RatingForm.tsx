@@ -42,7 +42,9 @@ export function RatingForm({ pass: { id, token }, given }: Props): JSX.Element {
               </label>
             ))}
           </div>
-          {chosen > 0 && <ActionButton label={t('send')} act={send} />}
+          <div class="actions">
+            {chosen > 0 && <ActionButton label={t('send')} act={send} />}
+          </div>
         </>
       )}
       <p role="status">{sent !== null && t('thanks', { rating: sent })}</p>

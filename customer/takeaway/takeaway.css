@@ -45,6 +45,11 @@
   justify-content: center;
 }
 
+/* Its room is kept, or Send would appear under the finger that chose a star. */
+.rating > .actions {
+  min-height: 52px;
+}
+
 .rating label {
   position: relative;
   display: flex;

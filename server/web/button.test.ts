@@ -61,6 +61,13 @@ test('someone is available while an agent of this organisation is online for an 
   expect((await status()).available).toBe(false);
 });
 
+test('nobody is available while the desk is closed', async () => {
+  const { server, status } = await deskListing(SITE);
+  const sam = await server.availableAgent('Sam', { role: 'supervisor' });
+  await sam.must('PUT', '/organisation/hours', { week: {} });
+  expect((await status()).available).toBe(false);
+});
+
 test('the page that a customer called from keeps no secret, and is a web page', () => {
   const { pageUrl } = NewRequest.shape;
   expect(pageUrl.parse('https://me:pw@Clinic.example/bill?token=1#card')).toBe(

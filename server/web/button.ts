@@ -8,6 +8,7 @@ import { asPublicPage } from '../base/http/access';
 import type { Api } from '../base/http/api';
 import { isListed } from '../cobrowse/store';
 import type { Context } from '../context';
+import { closureOf } from '../hours/closure';
 import type { OrgRow } from '../schema/tables/desk';
 import { policyFor } from './policy';
 
@@ -45,24 +46,33 @@ async function getOrgListing(
   return org;
 }
 
-async function isAnyoneOnline(db: Db, orgId: string): Promise<boolean> {
-  const agent = await db
+/** Whether anyone is online for a topic that is open. */
+async function isAnyoneOnline(
+  db: Db,
+  orgId: string,
+  now: number,
+): Promise<boolean> {
+  const staffed = await db
     .selectFrom('agents')
     .innerJoin('agentSkills', 'agentSkills.agentId', 'agents.id')
     .innerJoin('skills', 'skills.id', 'agentSkills.skillId')
-    .select('agents.id')
+    .innerJoin('organisations', 'organisations.id', 'agents.orgId')
+    .select(['skills.hours', 'organisations.hours as orgHours', 'timeZone'])
+    .distinct()
     .where('agents.orgId', '=', orgId)
     .where('skills.active', '=', 1)
     .where(isOnline)
-    .limit(1)
-    .executeTakeFirst();
-  return agent !== undefined;
+    .execute();
+  return staffed.some(
+    ({ hours, orgHours, timeZone }) =>
+      !closureOf({ hours: orgHours, timeZone }, { hours }, now),
+  );
 }
 
 /** The call button's scripts, what it shows, and the customer's page for a listed site to frame. */
 export async function serveButton(
   api: Api,
-  { config, db }: Context,
+  { config, db, clock }: Context,
 ): Promise<void> {
   await api.register(async (pages: Api) => {
     pages.addHook('onRoute', asPublicPage);
@@ -88,7 +98,7 @@ export async function serveButton(
       },
       async ({ params, headers }): Promise<ButtonStatus> => {
         const org = await getOrgListing(db, params.slug, headers.origin ?? '');
-        return { available: await isAnyoneOnline(db, org.id) };
+        return { available: await isAnyoneOnline(db, org.id, clock.now()) };
       },
     );
 

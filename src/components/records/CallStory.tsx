@@ -8,6 +8,7 @@ import type { CallStory as Story } from '../../../protocol/records';
 import { useStoryQuery } from '../../api/records';
 import { space } from '../../theme';
 import { ErrorBanner, Text } from '../kit';
+import { SharedInCall } from '../share/SharedInCall';
 
 type Props = { sessionId: string };
 
@@ -105,7 +106,7 @@ function Said({ message }: { message: Story['chat'][number] }): ReactElement {
   );
 }
 
-/** Who took part in a call, each transfer with its note, the chat, the co-browsed pages and the rating. */
+/** A call's rating, who took part, each transfer with its note, and its chat, files and pages. */
 export function CallStory({ sessionId }: Props): ReactElement {
   const { t } = useTranslation('records');
   const { currentData: story, error, refetch } = useStoryQuery(sessionId);
@@ -140,6 +141,7 @@ export function CallStory({ sessionId }: Props): ReactElement {
           ))}
         </Section>
       )}
+      <SharedInCall sessionId={sessionId} />
       {story.pages.length > 0 && (
         <Section title={t('story.pages')}>
           {story.pages.map(url => (

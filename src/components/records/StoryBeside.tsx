@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLandscape } from '../../hooks';
 import { colors, space } from '../../theme';
 import { FormScroll } from '../kit';
-import { SharedInCall } from '../share/SharedInCall';
 import { CallStory } from './CallStory';
 
 type Props = { sessionId: string; children: ReactNode };
@@ -15,12 +14,7 @@ export function StoryBeside({ sessionId, children }: Props): ReactElement {
   const { t } = useTranslation('records');
   const isBeside = useLandscape();
   const { bottom } = useSafeAreaInsets();
-  const story = (
-    <>
-      <CallStory sessionId={sessionId} />
-      <SharedInCall sessionId={sessionId} />
-    </>
-  );
+  const story = <CallStory sessionId={sessionId} />;
   return (
     <View style={styles.panes}>
       <View style={styles.pane}>
