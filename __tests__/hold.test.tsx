@@ -63,6 +63,19 @@ test('sending stops on the tap, and "on hold" waits for every device', async () 
   expect(mediaRoom.room).toMatchObject({ place: 'aside' });
 });
 
+test('the tap does not take a colleague who is only being rung aside', async () => {
+  await inCall();
+  await server.emit('session.update', {
+    seat: { ...server.seat!, rung: ['ben'] },
+  });
+  await press('Hold');
+  expect(mediaRoom.room!.place).toBe('aside');
+  expect(mediaRoom.room!.peers.at(-1)).toMatchObject({
+    id: 'ben',
+    place: 'ringing',
+  });
+});
+
 test('a hold that the server refuses is undone, and says why', async () => {
   await inCall();
   server.replies[HOLD] = refusal('nobody_to_hold');

@@ -1,5 +1,6 @@
 import type { Snapshot, StateEvents } from '../protocol/events';
 import { placeOf } from '../protocol/hold';
+import { ringingPeer } from '../protocol/ringing';
 import type { Room } from '../protocol/rooms';
 
 type Part = keyof Snapshot;
@@ -76,7 +77,10 @@ export function roomOf({ seat, offer, visit }: Snapshot): Room | null {
   return {
     name: seat.session.roomName,
     selfId: seat.id,
-    peers: seat.session.participants.filter(({ id }) => id !== seat.id),
+    peers: [
+      ...seat.session.participants.filter(({ id }) => id !== seat.id),
+      ...seat.rung.map(id => ringingPeer({ id, kind: 'agent' })),
+    ],
     place: placeOf(seat),
     ice: seat.ice,
   };

@@ -64,11 +64,8 @@ export class Mesh {
     this.ice = room.ice;
   }
 
-  /** Nobody is shown, and so nothing is played, until the server has confirmed the call. */
   get view(): MeshView {
-    const seated = (
-      this.room.place === 'ringing' ? [] : this.room.peers
-    ).flatMap(peer => {
+    const seated = this.seated.flatMap(peer => {
       const link = this.links.get(peer.id);
       return link ? [{ peer, link }] : [];
     });
@@ -103,6 +100,7 @@ export class Mesh {
     if (JSON.stringify(room.ice) !== JSON.stringify(this.room.ice)) {
       this.ice = room.ice;
     }
+    const absent = this.room.peers.filter(({ connected }) => !connected);
     this.room = room;
     const ids = room.peers.map(({ id }) => id);
     for (const [id, link] of this.links) {
@@ -114,6 +112,8 @@ export class Mesh {
     for (const peer of room.peers) {
       if (!this.links.has(peer.id)) {
         this.links.set(peer.id, this.linkTo(peer));
+      } else if (peer.connected && absent.some(({ id }) => id === peer.id)) {
+        this.links.get(peer.id)?.greet();
       }
     }
     this.speaker.keepAmong([...this.levels().keys()]);
@@ -153,8 +153,16 @@ export class Mesh {
     this.links.clear();
   }
 
+  /** Nobody is shown, and so nothing is played, until the server has confirmed both seats. */
+  private get seated(): Peer[] {
+    const { place, peers } = this.room;
+    return place === 'ringing'
+      ? []
+      : peers.filter(peer => peer.place !== 'ringing');
+  }
+
   private unreachable(): string[] {
-    return this.room.peers
+    return this.seated
       .filter(
         ({ id, connected }) =>
           connected && this.links.get(id)?.path === 'failed',
@@ -174,11 +182,11 @@ export class Mesh {
 
   /** The loudness of those who are heard. With nobody to hear, anyone may be drawn large. */
   private levels(): Map<string, number> {
-    const heard = this.room.peers.filter(peer => this.plays(peer));
+    const heard = this.seated.filter(peer => this.plays(peer));
     return new Map(
       heard.length > 0
         ? heard.map(({ id }) => [id, this.links.get(id)?.level ?? 0])
-        : this.room.peers.map(({ id }) => [id, 0]),
+        : this.seated.map(({ id }) => [id, 0]),
     );
   }
 
@@ -199,7 +207,7 @@ export class Mesh {
           status: {
             ...(live ? status : UNTOLD),
             echoMs: this.echo.meanMs,
-            cutOffFrom: this.unreachable(),
+            cutOffFrom: live ? this.unreachable() : [],
           },
         };
       },

@@ -30,7 +30,13 @@ export type Handshake = z.infer<typeof Handshake>;
 export type Stamp = { rev: number; at: number };
 
 /** A session as one of the people in it sees it. */
-export type Seat = { id: string; session: Session; ice: IceConfig };
+export type Seat = {
+  id: string;
+  session: Session;
+  ice: IceConfig;
+  /** Colleagues who are being rung, and so can be connected to: the ids that their seats will have. */
+  rung: string[];
+};
 
 export type Snapshot = {
   me: Me | null;

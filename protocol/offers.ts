@@ -29,8 +29,8 @@ export type Offer = {
   fromName: string | null;
   note: string | null;
   warm: boolean;
-  /** Where to connect while it rings. Only a new call has one. */
-  room: Room | null;
+  /** Where to connect while it rings. */
+  room: Room;
 };
 
 export type WithdrawalReason =

@@ -2,7 +2,7 @@ import type { ParticipantKind } from './sessions';
 
 /**
  * Where someone is in a call. A seat is in the main room, or aside during a hold.
- * Until Accept, the two who are connecting are `ringing`.
+ * Until Accept, an agent who is rung is `ringing`, and so is a new caller.
  */
 export type Place = 'ringing' | 'main' | 'aside';
 

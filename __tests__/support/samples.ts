@@ -69,6 +69,7 @@ export function seatAt(now: number, sessionId = 'call-1'): Seat {
   return {
     id: self.id,
     ice,
+    rung: [],
     session: {
       id: sessionId,
       orgId: ada.orgId,

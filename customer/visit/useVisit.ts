@@ -79,7 +79,8 @@ export function useVisit(pass: VisitorPass, store: PassStore): VisitClient {
     return engine.subscribe(() => confirm(seat, engine.state));
   }, [client, seat]);
 
-  useEffect(() => {
+  // Not after the paint, which would hold up the socket, and so the first picture.
+  useLayoutEffect(() => {
     const { connection } = client;
     const listening = new AbortController();
     const { signal } = listening;

@@ -117,6 +117,13 @@ export class PeerLink {
     this.channel.sendChanges();
   }
 
+  /** The peer's socket has come. A guest is seated before it does, and so misses the first offer. */
+  greet(): void {
+    if (this.path === 'connecting') {
+      this.handshake.repeat();
+    }
+  }
+
   /** The socket is back, perhaps from another address. */
   resume(peerConnected: boolean): void {
     const remedy = this.watchdog.socketReturned(peerConnected);

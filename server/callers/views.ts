@@ -83,11 +83,9 @@ export async function readVisits(
           // The customer learns no name until the call is answered.
           ringing:
             offerKind === 'call' && offerId && sessionId
-              ? ringingRoom(change, sessionId, id, {
-                  id: offerId,
-                  kind: 'agent',
-                  displayName: '',
-                })
+              ? ringingRoom(change, sessionId, { id, isAgent: false }, [
+                  { id: offerId, kind: 'agent' },
+                ])
               : null,
           ending,
           canReconnect:

@@ -5,6 +5,7 @@ import type { Change, Effect } from '../desk/change';
 import type { Ringer } from '../offers/ringer';
 import { offerView } from '../offers/views';
 import { readCalls } from '../seats/call';
+import { listRung } from '../seats/rung';
 import { seatView } from '../sessions/views';
 
 /**
@@ -18,9 +19,11 @@ export async function announce(
   const { tx, stamp } = change;
   const effects: Effect[] = [];
 
-  for (const call of await readCalls(tx, [...change.sessions])) {
+  const calls = await readCalls(tx, [...change.sessions]);
+  for (const call of calls) {
+    const rung = await listRung(tx, call);
     for (const row of call.seated) {
-      const seat = seatView(change, call, row);
+      const seat = seatView(change, call, row, rung);
       effects.push(hub =>
         hub.emit(audience.user(row.userId), 'session.update', {
           ...stamp,
@@ -45,7 +48,9 @@ export async function announce(
   }
   const closed = new Set(change.closed.map(({ offer }) => offer.id));
   for (const offer of change.opened.filter(({ id }) => !closed.has(id))) {
-    const view = Object.assign(offerView(change, offer), stamp);
+    const { seated = [] } =
+      calls.find(({ session }) => session.id === offer.sessionId) ?? {};
+    const view = Object.assign(offerView(change, offer, seated), stamp);
     effects.push(() => ringer.ring(offer, 'offer', view));
   }
   for (const visit of await readVisits(change, [...change.visits])) {

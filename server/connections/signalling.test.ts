@@ -1,7 +1,8 @@
-import { createHmac } from 'node:crypto';
+import { createHmac, randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { roomOf } from '../../client/deskState';
 import { audience } from '../base/sockets/hub';
+import { listenIn } from '../sessions/testing/overheard';
 import { startServer } from '../testing/setup';
 
 const signalToPeer = (client, room = roomOf(client.state)!) =>
@@ -38,7 +39,88 @@ test('the room made while ringing carries on into the call, and the server names
   expect(roomOf(agent.state)).toMatchObject({
     selfId: ringing.selfId,
     place: 'main',
-    peers: ringing.peers.map(peer => ({ ...peer, place: 'main' })),
+    peers: [{ id: ringing.peers[0].id, place: 'main' }],
+  });
+});
+
+test.each([
+  ['an invitation', 'invite', ben => ({ agentId: ben.id })],
+  ['a transfer', 'transfer', ben => ({ toAgentId: ben.id, warm: true })],
+  [
+    'a transfer to a skill',
+    'transfer',
+    (_, toSkillId) => ({ toSkillId, warm: true }),
+  ],
+])(
+  'a colleague rung for %s can connect to those in the call, and gets nothing else',
+  async (_, path, body) => {
+    const server = await startServer();
+    const { agent, customer, session } = await server.liveCall();
+    const ben = await server.availableAgent('Ben', { skills: { Claims: 3 } });
+    const ring = async () =>
+      server.act(
+        agent,
+        'POST',
+        `/sessions/${session.id}/${path}`,
+        body(ben, await server.skillId('Claims')),
+      );
+    const peersOf = client =>
+      roomOf(client.state)!.peers.map(({ id, place, displayName }) => [
+        id,
+        place,
+        displayName,
+      ]);
+
+    await ring();
+    const { selfId, ...room } = roomOf(ben.state)!;
+    expect(room).toMatchObject({ name: session.id, place: 'ringing' });
+    expect(peersOf(ben)).toEqual(
+      session.participants.map(({ id }) => [id, 'ringing', '']),
+    );
+    expect(peersOf(customer).at(-1)).toEqual([selfId, 'ringing', '']);
+
+    await customer.ask('signal', { room: room.name, to: selfId, data: {} });
+    const overheard = await listenIn(server.db, [customer, ben], agent);
+    await agent.ask('chat', {
+      sessionId: session.id,
+      id: randomUUID(),
+      text: 'Hello',
+    });
+    await server.settle();
+    expect(overheard({})).toEqual([]);
+    expect(ben.received('signal')).toHaveLength(1);
+
+    await server.advance(10);
+    const guest = await server.guest(agent, 'Gus');
+    expect(guest.state.seat!.rung).toEqual([]);
+    await server.disconnect(agent);
+    await agent.connect();
+    expect(agent.state.seat!.rung).toEqual([selfId]);
+
+    await server.accept(ben);
+    expect(peersOf(customer).filter(([id]) => id === selfId)).toEqual([
+      [selfId, 'main', 'Ben'],
+    ]);
+  },
+);
+
+test('a colleague who declines is dropped by everyone, and can signal no more', async () => {
+  const server = await startServer();
+  const { agent, customer, session } = await server.liveCall();
+  const ben = await server.availableAgent('Ben');
+  await server.act(agent, 'POST', `/sessions/${session.id}/invite`, {
+    agentId: ben.id,
+  });
+  const room = roomOf(ben.state)!;
+  expect(await signalToPeer(ben)).toEqual({ ok: true });
+
+  await server.act(ben, 'POST', `/offers/${room.selfId}/decline`);
+  expect([agent, customer].map(({ state }) => state.seat!.rung)).toEqual([
+    [],
+    [],
+  ]);
+  expect(await signalToPeer(ben, room)).toMatchObject({
+    code: 'not_in_session',
   });
 });
 

@@ -1,4 +1,4 @@
-import type { Snapshot } from '../../protocol/events';
+import type { Seat, Snapshot } from '../../protocol/events';
 import { placeOf } from '../../protocol/hold';
 import { readMe } from '../agents/views';
 import type { Principal } from '../base/principal';
@@ -8,19 +8,27 @@ import type { Change } from '../desk/change';
 import { openOfferWhere } from '../offers/ring';
 import { offerView } from '../offers/views';
 import { readCall } from '../seats/call';
-import { findSeat } from '../seats/queries';
+import { findSeat, listSeated } from '../seats/queries';
+import { listRung } from '../seats/rung';
 import { roomsOf } from '../seats/views';
 import { seatView } from '../sessions/views';
+
+async function readSeat(change: Change, userId: string): Promise<Seat | null> {
+  const { tx } = change;
+  const seat = await findSeat(tx, userId);
+  if (!seat) {
+    return null;
+  }
+  const call = await readCall(tx, seat.sessionId);
+  return seatView(change, call, seat, await listRung(tx, call));
+}
 
 export async function readSnapshot(
   change: Change,
   { kind, id }: Principal,
 ): Promise<Snapshot> {
   const { tx } = change;
-  const participant = await findSeat(tx, id);
-  const seat = participant
-    ? seatView(change, await readCall(tx, participant.sessionId), participant)
-    : null;
+  const seat = await readSeat(change, id);
   if (kind === 'visitor') {
     const [visit = null] = await readVisits(change, [id]);
     return { me: null, offer: null, seat, visit };
@@ -28,7 +36,9 @@ export async function readSnapshot(
   const offer = await openOfferWhere(tx, 'agentId', id);
   return {
     me: await readMe(tx, id),
-    offer: offer ? offerView(change, offer) : null,
+    offer: offer
+      ? offerView(change, offer, await listSeated(tx, offer.sessionId))
+      : null,
     seat,
     visit: null,
   };

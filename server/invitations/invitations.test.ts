@@ -27,7 +27,7 @@ test('a colleague sees who asks and for whom, and each agent wraps up their own 
     kind: 'invitation',
     fromName: 'Ada',
     customerName: 'Carmen',
-    room: null,
+    room: { place: 'ringing' },
   });
 
   await server.accept(ben);

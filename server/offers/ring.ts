@@ -90,6 +90,13 @@ const insertOffers = write((db, offers: Param<OfferRow[]>) =>
     .expression(selectList(db, 'offers', COLUMNS, offers)),
 );
 
+/** Those in a call connect to whoever is rung for it, so they hear of each ring's start and end. */
+function tellOfRing(change: Change, { kind, sessionId }: OfferRow): void {
+  if (kind !== 'call') {
+    change.sessions.add(sessionId);
+  }
+}
+
 export async function openOffers(
   change: Change,
   offers: NewOffer[],
@@ -124,6 +131,7 @@ export async function openOffers(
   }
   for (const offer of rows) {
     change.opened.push(offer);
+    tellOfRing(change, offer);
     change.beforeEvents(hub => {
       for (const { userId, peerId } of ringingPeers(offer)) {
         hub.admit(userId, [audience.peer(offer.sessionId, peerId)]);
@@ -178,6 +186,7 @@ export async function closeOffer(
     }
   }
   change.closed.push({ offer, reason });
+  tellOfRing(change, offer);
   change.reroute(offer.agentId);
 }
 

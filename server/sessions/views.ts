@@ -3,8 +3,10 @@ import type { Session } from '../../protocol/sessions';
 import type { Change } from '../desk/change';
 import { holdView } from '../hold/views';
 import { invitationView } from '../invitations/views';
+import { connectsWhileRinging } from '../offers/views';
 import { iceConfigFor } from '../relay/credentials';
 import type { SeatRow } from '../schema/tables/calls';
+import type { OfferRow } from '../schema/tables/queue';
 import { type Call, hasPartyLeft, seatsTaken } from '../seats/call';
 import { participantView } from '../seats/views';
 import { transferView } from '../transfers/views';
@@ -38,13 +40,18 @@ export function sessionView(change: Change, call: Call): Session {
 export function seatView(
   change: Change,
   call: Call,
-  { id, kind }: SeatRow,
+  seat: SeatRow,
+  rung: OfferRow[],
 ): Seat {
+  const { id, kind } = seat;
   const isAgent = kind === 'agent';
   const session = sessionView(change, call);
   return {
     id,
     ice: iceConfigFor(change.config, { id, isAgent }, change.now),
+    rung: rung
+      .filter(offer => connectsWhileRinging(seat, offer))
+      .map(offer => offer.id),
     session: isAgent
       ? session
       : {

@@ -53,15 +53,19 @@ export async function leaksAmong(db: Db, clients: TestClient[]) {
   const leaks: string[] = [];
   for (const client of clients.filter(({ socket }) => socket!.connected)) {
     const seat = seats.find(({ userId }) => userId === client.id);
+    const room = roomOf(client.state)!;
     if (!seat) {
+      if (room && room.place !== 'ringing') {
+        leaks.push('a device without a seat takes itself to have one');
+      }
       continue;
     }
-    const room = roomOf(client.state)!;
     const misplaced = [
       { id: room.selfId, place: room.place },
       ...room.peers,
     ].some(
-      ({ id, place }) => seats.find(each => each.id === id)?.place !== place,
+      ({ id, place }) =>
+        (seats.find(each => each.id === id)?.place ?? 'ringing') !== place,
     );
     if (misplaced) {
       leaks.push('a device has someone in the wrong place');

@@ -14,7 +14,9 @@ const withAgentsAside = (room: Room): Room => ({
   ...room,
   place: 'aside',
   peers: room.peers.map(peer =>
-    peer.kind === 'agent' ? { ...peer, place: 'aside' } : peer,
+    peer.kind === 'agent' && peer.place === 'main'
+      ? { ...peer, place: 'aside' }
+      : peer,
   ),
 });
 
@@ -44,11 +46,8 @@ export function driveMedia(scope: Scope): void {
   scope.watch(selectRoom, room =>
     room ? mediaRoom.join(room) : mediaRoom.leave(),
   );
-  // A transfer or an invitation has no room while it rings, yet shows the agent their picture.
   scope.watch(
-    state =>
-      selectOffer(state)?.room === null ||
-      (state.callView.previewFrame !== null && !selectSeat(state)),
+    state => state.callView.previewFrame !== null && !selectSeat(state),
     wanted => mediaRoom.preview(wanted),
   );
   scope.watch(
