@@ -98,7 +98,7 @@ test('a customer gives a name and topic, checks the camera, waits through a relo
   await page.reload();
   await heading(page, "You're number 2 in the queue").waitFor();
   await server.act(earlier, 'DELETE', `/requests/${earlier.id}`);
-  await heading(page, "You're next").waitFor();
+  await heading(page, "You're number 1 in the queue").waitFor();
   await expect.poll(() => phoneOf(page)).toEqual({ notes: 0, wakeLocks: 1 });
 
   await ada.connect();
@@ -330,7 +330,7 @@ test('Back leads from the device check to the form, a new call ends the old one,
   }
   await button(page, 'Continue').click();
   await button(page, 'Join the queue').click();
-  await heading(page, "You're next").waitFor();
+  await heading(page, "You're number 1 in the queue").waitFor();
 
   // Under a test, a tab is never hidden.
   const hide = (hidden: boolean) =>

@@ -26,7 +26,7 @@ test('a supervisor sets the hours, and a customer reads in their own zone when t
   const boss = await server.addAgent('Sam Rivera', { role: 'supervisor' });
   const waiting = await callAsCustomer(browser, server.url, 'clinic');
   await waiting.getByText('Nobody is online for').waitFor();
-  await heading(waiting, "You're in the queue").waitFor();
+  await heading(waiting, "You're number 1 in the queue").waitFor();
 
   const app = await AgentApp.signedIn(browser, server, boss, screens.portrait);
   const dialog = app.page.getByRole('dialog');

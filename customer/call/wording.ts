@@ -7,12 +7,14 @@ import { t } from '../strings';
 export const PLACE_KEPT_MINUTES = periods.queuePlaceGrace / 60_000;
 
 export function placeLine(place: QueuePlace | null): string {
-  // A place is no promise while nobody is there to answer.
-  if (!place?.agentsOnline) {
+  if (!place) {
     return t('inQueue');
   }
-  const { position } = place;
-  return position === 1 ? t('next') : t('position', { position });
+  const { position, agentsOnline } = place;
+  // "Next" is a promise, which needs someone there to keep it.
+  return position === 1 && agentsOnline
+    ? t('next')
+    : t('position', { position });
 }
 
 export function waitLine({

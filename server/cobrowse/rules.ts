@@ -55,7 +55,7 @@ export function visit(
   replace: boolean,
 ): Cobrowse {
   const { history, position } = cobrowse;
-  // Where a customer has been is not kept, and nobody else steps back through it.
+  // Nobody else steps back through where a customer has been.
   if (cobrowse.home !== 'agent') {
     return { ...cobrowse, history: [visited], position: 0 };
   }

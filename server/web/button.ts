@@ -49,24 +49,20 @@ async function getOrgListing(
 /** Whether anyone is online for a topic that is open. */
 async function isAnyoneOnline(
   db: Db,
-  orgId: string,
+  org: OrgRow,
   now: number,
 ): Promise<boolean> {
   const staffed = await db
     .selectFrom('agents')
     .innerJoin('agentSkills', 'agentSkills.agentId', 'agents.id')
     .innerJoin('skills', 'skills.id', 'agentSkills.skillId')
-    .innerJoin('organisations', 'organisations.id', 'agents.orgId')
-    .select(['skills.hours', 'organisations.hours as orgHours', 'timeZone'])
+    .select('skills.hours')
     .distinct()
-    .where('agents.orgId', '=', orgId)
+    .where('agents.orgId', '=', org.id)
     .where('skills.active', '=', 1)
     .where(isOnline)
     .execute();
-  return staffed.some(
-    ({ hours, orgHours, timeZone }) =>
-      !closureOf({ hours: orgHours, timeZone }, { hours }, now),
-  );
+  return staffed.some(skill => !closureOf(org, skill, now));
 }
 
 /** The call button's scripts, what it shows, and the customer's page for a listed site to frame. */
@@ -98,7 +94,7 @@ export async function serveButton(
       },
       async ({ params, headers }): Promise<ButtonStatus> => {
         const org = await getOrgListing(db, params.slug, headers.origin ?? '');
-        return { available: await isAnyoneOnline(db, org.id, clock.now()) };
+        return { available: await isAnyoneOnline(db, org, clock.now()) };
       },
     );
 
