@@ -119,10 +119,23 @@ test('an agent helps a customer on a phone through a signed-in form, sees no sec
   await tab.page.evaluate(
     `document.body.appendChild(document.createElement('dialog')).showModal()`,
   );
-  await tab.page.context().setOffline(true);
+  const { io } = server.app.context.hub;
+  let isCut = true;
+  io.use((_socket, next) => next(isCut ? new Error('No network') : undefined));
+  for (const socket of io.sockets.sockets.values()) {
+    if (socket.data.principal.kind !== 'agent') {
+      socket.conn.close();
+    }
+  }
+  await agent.says('The page is paused while Carmen Ruiz reconnects');
   await tab.button('Stop sharing this page').tap();
   await tab.page.getByText('can see this page').waitFor({ state: 'detached' });
-  await tab.page.context().setOffline(false);
+
+  // Nor does a reload undo it, before the server has heard.
+  await tab.page.reload();
+  tab.fetched.length = 0;
+  isCut = false;
   await agent.says('Ask to see their page');
+  expect(hasRecorder()).toBe(false);
   expect([...tab.errors, ...app.errors]).toEqual([]);
 });

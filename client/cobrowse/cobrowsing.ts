@@ -27,6 +27,12 @@ const clamp = (
   { min, max }: { min: number; max: number },
 ): number => Math.min(max, Math.max(min, Math.floor(value)));
 
+/** Whether Stop was pressed here, and the server has yet to hear of it. */
+export type UnsentStop = { isPending: boolean };
+
+/** What only the customer's page has. Its `unsentStop` outlasts a reload, so sharing cannot resume. */
+type Surroundings = { ownTab?: OwnTab | null; unsentStop?: UnsentStop };
+
 /** Co-browse for one seat, as the agent app and the customer's page both use it. */
 export class Cobrowsing extends CallStore<CobrowseView> {
   readonly page: HostedPage;
@@ -37,22 +43,22 @@ export class Cobrowsing extends CallStore<CobrowseView> {
   private readonly connection: Connection;
   private readonly sharedPlace: SharedPlace;
   private readonly ownTab: OwnTab | null;
+  private readonly unsentStop: UnsentStop;
   private room: Viewport | null = null;
   private visible = true;
   private hasJoined = false;
-  /** Stop was pressed here, and the server has yet to hear of it. */
-  private stopping = false;
   private settleTimer: ReturnType<typeof setTimeout> | undefined;
   private noticeTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     connection: Connection,
     seat: Seat,
-    ownTab: OwnTab | null = null,
+    { ownTab = null, unsentStop = { isPending: false } }: Surroundings = {},
   ) {
     super(connection, seat, { ...notBrowsing, sites: [], tabSite: null });
     this.connection = connection;
     this.ownTab = ownTab;
+    this.unsentStop = unsentStop;
     const sharedPlace = new SharedPlace(connection, seat.id, {
       steer: steering =>
         (this.state.hosts ? this.page : this.mirror).command(steering),
@@ -89,7 +95,7 @@ export class Cobrowsing extends CallStore<CobrowseView> {
 
   /** Takes effect on this device at once, whether or not the server can be reached. */
   stop(): void {
-    this.stopping = true;
+    this.unsentStop.isPending = true;
     this.end();
     this.sendStop().catch(error => this.retryLater(error));
   }
@@ -132,7 +138,7 @@ export class Cobrowsing extends CallStore<CobrowseView> {
     return [
       connection.on('cobrowse.state', (state, acknowledge?: () => void) => {
         acknowledge?.();
-        if (state.sessionId === sessionId && !this.stopping) {
+        if (state.sessionId === sessionId && !this.unsentStop.isPending) {
           this.receive(state);
         }
       }),
@@ -157,7 +163,7 @@ export class Cobrowsing extends CallStore<CobrowseView> {
 
   protected async catchUp(): Promise<void> {
     const { connection, ownTab } = this;
-    if (this.stopping) {
+    if (this.unsentStop.isPending) {
       await this.sendStop();
     }
     const { sites } = await connection.ask('cobrowse.join', {});
@@ -180,7 +186,7 @@ export class Cobrowsing extends CallStore<CobrowseView> {
 
   private async sendStop(): Promise<void> {
     await this.connection.ask('cobrowse.stop', {});
-    this.stopping = false;
+    this.unsentStop.isPending = false;
   }
 
   private receive(state: CobrowseState): void {

@@ -1,6 +1,6 @@
 import { close } from 'ionicons/icons';
 import type { JSX } from 'preact';
-import { useEffect, useLayoutEffect, useRef } from 'preact/hooks';
+import { useContext, useEffect, useLayoutEffect, useRef } from 'preact/hooks';
 import { Cobrowsing } from '../../client/cobrowse/cobrowsing';
 import { wordingOf } from '../../client/cobrowse/wording';
 import { CallSpotlight } from '../../client/spotlight';
@@ -9,6 +9,7 @@ import { ownTab } from '../ownTab';
 import type { PanelProps } from '../panels/contract';
 import { useCallStore } from '../panels/useCallStore';
 import { Icon } from '../ui/Icon';
+import { UnsentStopIn } from '../visit/unsentStop';
 import { AddressBar } from './AddressBar';
 import { LeadBar } from './LeadBar';
 import { PageCover } from './PageCover';
@@ -26,8 +27,13 @@ export function CobrowsePanel({
   setOffered,
   notify,
 }: PanelProps): JSX.Element | null {
+  const unsentStopIn = useContext(UnsentStopIn);
   const cobrowsing = useCallStore(
-    () => new Cobrowsing(connection, seat, ownTab),
+    () =>
+      new Cobrowsing(connection, seat, {
+        ownTab,
+        unsentStop: unsentStopIn(seat.session.id),
+      }),
   );
   const { cue } = useCallStore(
     () => new CallSpotlight(connection, seat, 'page'),

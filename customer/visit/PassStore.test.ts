@@ -60,3 +60,21 @@ test('blocked storage keeps nothing and breaks nothing', () => {
   store.keep(first);
   expect(store.ofThisTab()).toBeNull();
 });
+
+test('a Stop that the server has not heard is known after a reload and in another tab, for that call alone', () => {
+  const { localStorage } = openTab();
+  store.keep(first);
+  store.unsentStop(first, 'call').isPending = true;
+  store.keep({ ...first, muted: true });
+  expect(store.unsentStop(first, 'call').isPending).toBe(true);
+  expect(store.unsentStop(first, 'next call').isPending).toBe(false);
+
+  openTab(localStorage);
+  const resumed = store.ofAnyTab()!;
+  const stop = store.unsentStop(resumed, 'call');
+  expect(stop.isPending).toBe(true);
+  stop.isPending = false;
+  store.keep(resumed);
+  expect(store.unsentStop(first, 'call').isPending).toBe(false);
+  expect(store.ofThisTab()).toMatchObject({ muted: true });
+});

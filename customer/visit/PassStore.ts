@@ -1,3 +1,4 @@
+import type { UnsentStop } from '../../client/cobrowse/cobrowsing';
 import { passKey, type StorageScope } from '../../protocol/button';
 import { periods } from '../../protocol/limits';
 import type { VisitorPass } from '../../protocol/queue';
@@ -6,7 +7,8 @@ import { type PassStorage, storageOf } from '../embedded/siteStorage';
 
 /** A pass, with the choices that must outlive a reload: nobody comes back unmuted. */
 export type KeptPass = VisitorPass & { muted?: boolean; cameraOn?: boolean };
-type Entry = KeptPass & { keptAt: number };
+/** `stoppedIn` is the call in which Stop was pressed on co-browse, until the server has heard. */
+type Entry = KeptPass & { keptAt: number; stoppedIn?: string };
 
 const SCOPES: StorageScope[] = ['sessionStorage', 'localStorage'];
 
@@ -40,12 +42,28 @@ export class PassStore {
   }
 
   keep(pass: KeptPass): void {
-    const entry: Entry = { ...pass, keptAt: Date.now() };
-    for (const scope of SCOPES) {
-      this.use(scope, storage =>
-        storage.setItem(this.key, JSON.stringify(entry)),
-      );
-    }
+    const stoppedIn = this.entryOf(pass)?.stoppedIn;
+    this.write({ ...pass, stoppedIn, keptAt: Date.now() });
+  }
+
+  /** Kept with the pass, so that whatever can return to the call knows of it. */
+  unsentStop(pass: VisitorPass, sessionId: string): UnsentStop {
+    let isPending = this.entryOf(pass)?.stoppedIn === sessionId;
+    const keep = (): void => {
+      const entry = this.entryOf(pass);
+      if (entry) {
+        this.write({ ...entry, stoppedIn: isPending ? sessionId : undefined });
+      }
+    };
+    return {
+      get isPending() {
+        return isPending;
+      },
+      set isPending(value) {
+        isPending = value;
+        keep();
+      },
+    };
   }
 
   /** Leaves another tab's pass alone. */
@@ -54,6 +72,21 @@ export class PassStore {
       if (this.read(scope)?.id === pass.id) {
         this.use(scope, storage => storage.removeItem(this.key));
       }
+    }
+  }
+
+  /** Another tab may have had the call since this one did. */
+  private entryOf({ id }: VisitorPass): Entry | null | undefined {
+    return [this.read('localStorage'), this.read('sessionStorage')].find(
+      entry => entry?.id === id,
+    );
+  }
+
+  private write(entry: Entry): void {
+    for (const scope of SCOPES) {
+      this.use(scope, storage =>
+        storage.setItem(this.key, JSON.stringify(entry)),
+      );
     }
   }
 

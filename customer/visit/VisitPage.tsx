@@ -7,6 +7,7 @@ import { Loading } from '../ui/Sheet';
 import { EndingPage } from './EndingPage';
 import type { PassStore } from './PassStore';
 import { endingOf } from './state';
+import { UnsentStopIn } from './unsentStop';
 import { useVisit } from './useVisit';
 
 type Props = {
@@ -25,7 +26,11 @@ export function VisitPage({ pass, store, ...onward }: Props): JSX.Element {
     return <EndingPage client={client} ending={ending} {...onward} />;
   }
   if (desk.visit && (desk.seat || desk.visit.waiting)) {
-    return <Room client={client} visit={desk.visit} />;
+    return (
+      <UnsentStopIn.Provider value={id => store.unsentStop(pass, id)}>
+        <Room client={client} visit={desk.visit} />
+      </UnsentStopIn.Provider>
+    );
   }
   if (link.status !== 'reconnecting') {
     return <Loading />;
