@@ -5,6 +5,7 @@ import type {
   SurfaceListener,
   ViewerSurface,
 } from '../protocol/cobrowseSurface';
+import { FRAME_CHANNEL } from '../protocol/mirrorPages';
 
 // No popups, and no navigating of the page around it.
 const SANDBOX =
@@ -30,6 +31,15 @@ function frameOf(
   return frame;
 }
 
+/** The channel that a frame's document hands over as it starts. An opaque origin is known by its window. */
+function channelFrom(
+  frame: HTMLIFrameElement | null,
+  { source, data, ports }: MessageEvent,
+): MessagePort | undefined {
+  const isOffer = frame && source === frame.contentWindow;
+  return isOffer && data === FRAME_CHANNEL ? ports[0] : undefined;
+}
+
 /** Shows the viewer in a frame that fills `container`, until the returned function is called. */
 export function showMirror(
   container: HTMLElement,
@@ -39,21 +49,25 @@ export function showMirror(
   labels: ViewerSurface['labels'],
 ): () => void {
   const frame = frameOf(title, 'allow-scripts', url);
-  const onMessage = ({ source, data }: MessageEvent): void => {
-    // Its origin is opaque, so it is known by its window.
-    if (source === frame.contentWindow) {
-      mirror.receive(data);
+  let channel: MessagePort | undefined;
+  const onMessage = (event: MessageEvent): void => {
+    const offered = channelFrom(frame, event);
+    if (offered) {
+      channel?.close();
+      channel = offered;
+      channel.onmessage = ({ data }) => mirror.receive(data);
     }
   };
   addEventListener('message', onMessage);
   container.append(frame);
   mirror.attach({
-    post: data => frame.contentWindow?.postMessage(data, '*'),
+    post: data => channel?.postMessage(data),
     labels,
   });
   return () => {
     mirror.attach(null);
     removeEventListener('message', onMessage);
+    channel?.close();
     frame.remove();
   };
 }
@@ -80,7 +94,8 @@ class FrameSurface implements Surface {
   private frameOrigin = '';
   private site = '';
   private graceTimer = 0;
-  private notices: MessagePort | undefined;
+  /** To the frame's latest document that has a recorder. */
+  private channel: { port: MessagePort; origin: string } | null = null;
 
   constructor(
     container: HTMLElement,
@@ -113,7 +128,9 @@ class FrameSurface implements Surface {
   }
 
   post(data: string): void {
-    this.frame?.contentWindow?.postMessage(data, this.frameOrigin);
+    if (this.channel?.origin === this.frameOrigin) {
+      this.channel.port.postMessage(data);
+    }
   }
 
   close(): void {
@@ -123,7 +140,8 @@ class FrameSurface implements Surface {
 
   private clear(): void {
     clearTimeout(this.graceTimer);
-    this.notices?.close();
+    this.channel?.port.close();
+    this.channel = null;
     this.frame?.remove();
     this.frame = null;
   }
@@ -138,34 +156,25 @@ class FrameSurface implements Surface {
         ),
       RECORDER_GRACE_MS,
     );
-    // The recorder sends its notices through this channel, which only the expected site is given.
-    const { port1, port2 } = new MessageChannel();
-    const { site } = this;
-    this.notices?.close();
-    this.notices = port1;
-    port1.onmessage = ({ data }) => this.listener.receive(data, site);
-    this.frame?.contentWindow?.postMessage(
-      JSON.stringify({ type: 'ping' }),
-      this.frameOrigin,
-      [port2],
-    );
+    this.post(JSON.stringify({ type: 'ping' }));
   }
 
-  private readonly onMessage = ({
-    source,
-    origin,
-    data,
-  }: MessageEvent): void => {
-    if (this.frame && source === this.frame.contentWindow) {
-      clearTimeout(this.graceTimer);
-      // A site that is framed directly may redirect to another.
-      if (this.frameOrigin === this.site && origin !== 'null') {
-        this.frameOrigin = this.site = origin;
-      }
-      this.listener.receive(
-        data,
-        origin === this.frameOrigin ? this.site : origin,
-      );
+  private readonly onMessage = (event: MessageEvent): void => {
+    const { origin } = event;
+    const port = channelFrom(this.frame, event);
+    if (!port) {
+      return;
     }
+    // A site that is framed directly may redirect to another.
+    if (this.frameOrigin === this.site && origin !== 'null') {
+      this.frameOrigin = this.site = origin;
+    }
+    const site = origin === this.frameOrigin ? this.site : origin;
+    this.channel?.port.close();
+    this.channel = { port, origin };
+    port.onmessage = ({ data }) => {
+      clearTimeout(this.graceTimer);
+      this.listener.receive(data, site);
+    };
   };
 }

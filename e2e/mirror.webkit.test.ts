@@ -25,11 +25,16 @@ const form = (
 /** A customer's page in one frame and its mirror, which leads, in another. */
 const sideBySide = (desk: string, site: string) => `<!doctype html><script>
   const place = { scrolls: [], pointer: null };
-  const post = (to, ...messages) => messages.forEach(message => frames[to].postMessage(JSON.stringify(message), '*'));
+  const channels = [];
+  const post = (to, ...messages) => messages.forEach(message => channels[to].postMessage(JSON.stringify(message)));
   const outcomes = [];
   let isStarted = false;
-  addEventListener('message', ({ source, data }) => {
-    const message = JSON.parse(data);
+  addEventListener('message', ({ source, ports: [port] }) => {
+    const from = source === frames[0] ? 0 : 1;
+    channels[from] = port;
+    port.onmessage = ({ data }) => hear(from, JSON.parse(data));
+  });
+  function hear(from, message) {
     if (message.type === 'ready') {
       post(0, { type: 'start', assetBase: '${desk}/assets/', labels: ${JSON.stringify(
   LABELS,
@@ -41,9 +46,9 @@ const sideBySide = (desk: string, site: string) => `<!doctype html><script>
     } else if (message.type === 'outcome') {
       outcomes.push(message.outcome);
     } else {
-      post(source === frames[0] ? 1 : 0, message);
+      post(1 - from, message);
     }
-  });
+  }
   </script><iframe id="mirror" src="/viewer" width="390" height="600"></iframe><iframe id="live" width="390" height="600"></iframe>`;
 
 webKitTest(

@@ -5,9 +5,12 @@ import type { Failure } from './cobrowse';
 export const RECORDER_PATH = '/cobrowse/recorder.js';
 export const VIEWER_PATH = '/cobrowse/viewer.js';
 
+/** A framed recorder or viewer posts this to its parent, with the port that carries all the rest. */
+export const FRAME_CHANNEL = 'video-desk.channel';
+
 /**
  * The recorder finds its own port in a WebView and in a frame of the desk's: JSON text, both ways,
- * through `ReactNativeWebView` or the parent's `postMessage`. A listed site includes the script
+ * through `ReactNativeWebView` or a channel to the parent. A listed site includes the script
  * without settings. Its frame needs `allow-modals` and `allow-downloads`. In the customer's own
  * tab it uses `videoDeskTab`, and leaves links and layout alone.
  */
@@ -33,8 +36,8 @@ export function recorderWith(
 
 /**
  * The viewer's document, for a frame or a WebView, to be served with `viewerPolicy`. It speaks
- * JSON text as the recorder does. Its origin is opaque, so post to it with `'*'`, know it by
- * `event.source`, expect no cookie on its requests, and allow any origin to read assets.
+ * JSON text as the recorder does. Its origin is opaque, so know it by `event.source`,
+ * expect no cookie on its requests, and allow any origin to read assets.
  */
 export const VIEWER_PAGE = `<!doctype html><meta charset="utf-8"><script src="${VIEWER_PATH}"></script>`;
 

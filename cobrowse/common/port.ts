@@ -1,4 +1,5 @@
 import type { Port } from '../../protocol/mirror';
+import { FRAME_CHANNEL } from '../../protocol/mirrorPages';
 
 declare global {
   interface Window {
@@ -6,54 +7,37 @@ declare global {
   }
 }
 
-function listenFor<Heard>(
-  isOurs: (event: MessageEvent) => boolean,
-  handle: (message: Heard) => void,
-): void {
-  // Capturing also catches what Android dispatches on `document`.
-  addEventListener(
-    'message',
-    event => {
-      if (isOurs(event) && /^\{.*"type":"/.test(event.data)) {
-        event.stopImmediatePropagation();
-        handle(JSON.parse(event.data));
-      }
-    },
-    true,
-  );
-}
-
 export function webViewPort<Sent, Heard>(): Port<Sent, Heard> {
   return {
     send: message =>
       window.ReactNativeWebView?.postMessage(JSON.stringify(message)),
-    // The app's messages have no source window, and a frame's always have one.
-    listen: handle => listenFor(({ source }) => source === null, handle),
+    listen: handle =>
+      addEventListener(
+        'message',
+        event => {
+          // The app's messages have no source window, and a frame's always have one.
+          if (event.source === null && /^\{.*"type":"/.test(event.data)) {
+            event.stopImmediatePropagation();
+            handle(JSON.parse(event.data));
+          }
+        },
+        // Capturing also catches what Android dispatches on `document`.
+        true,
+      ),
   };
 }
 
-/** To the parent window, if that is at `origin`, which may be `*`. */
-export function framePort<Sent extends { type: string }, Heard>(
-  origin: string,
-): Port<Sent, Heard> {
-  const { parent } = window;
-  // Chromium keeps a window's messages back while `confirm()` is open, and a channel's it does not.
-  let noticePort: MessagePort | undefined;
+/**
+ * Hands a channel to the parent window, if that is at `origin`, which may be `*`. Chromium keeps a
+ * window's own messages back until a key has been painted, and for as long as `confirm()` is open.
+ */
+export function framePort<Sent, Heard>(origin: string): Port<Sent, Heard> {
+  const { port1, port2 } = new MessageChannel();
+  window.parent.postMessage(FRAME_CHANNEL, origin, [port2]);
   return {
-    send(message) {
-      const data = JSON.stringify(message);
-      if (noticePort && message.type === 'notice') {
-        noticePort.postMessage(data);
-      } else {
-        parent.postMessage(data, origin);
-      }
+    send: message => port1.postMessage(JSON.stringify(message)),
+    listen(handle) {
+      port1.onmessage = ({ data }) => handle(JSON.parse(data));
     },
-    listen: handle =>
-      listenFor(event => {
-        const isOurs =
-          event.source === parent && ['*', event.origin].includes(origin);
-        noticePort = (isOurs && event.ports[0]) || noticePort;
-        return isOurs;
-      }, handle),
   };
 }

@@ -116,9 +116,9 @@ function run(port: Host, settings: RecorderSettings | undefined): void {
 
 const given =
   typeof videoDeskSettings === 'undefined' ? undefined : videoDeskSettings;
-const found = findHost(given);
 // Android injects twice, and a relayed site may include the script as well.
-if (found && !(RUNNING in window)) {
+const found = RUNNING in window ? null : findHost(given);
+if (found) {
   Object.defineProperty(window, RUNNING, {});
   run(found, given);
 }
