@@ -65,7 +65,6 @@ const page = {
   url: HELP,
   replace: true,
   loaded: true,
-  title: 'Help',
   viewport: { width: 390, height: 350 },
 };
 const move = (top: number) => ({

@@ -86,6 +86,36 @@ describe('masking', () => {
     ).toBe('rgb(255, 0, 0)');
   });
 
+  test('a text is masked that repeats a field further down, in the first view and in a later step', async () => {
+    const card = (number: string) =>
+      `<p>${number}</p><div><input autocomplete="cc-number" value="${number}"></div>`;
+    const pair = await mirror(card('SECRET-first'), { customersPage: true });
+    await pair.host.evaluate(
+      html => (document.body.innerHTML = html),
+      `${card('SECRET-second')}<h1>Next</h1>`,
+    );
+    await pair.viewer.getByText('Next').waitFor();
+    expect((await pair.everythingSent()).match(/SECRET[\w-]*/g)).toBeNull();
+  });
+
+  test('an agent’s page sends no form that would put a masked field in its address', async () => {
+    const fields = [
+      '<input name="a" type="password" value="SECRET">',
+      '<input name="b" autocomplete="cc-csc" value="SECRET">',
+      '<p data-video-desk="private"><input name="c" value="SECRET"></p>',
+    ];
+    const pair = await mirror(
+      fields
+        .map(field => `<form>${field}<button>Send</button></form>`)
+        .join(''),
+    );
+    for (const at of fields.keys()) {
+      await pair.host.getByText('Send').nth(at).click();
+      await expect.poll(() => pair.said('notice')).toHaveLength(at + 1);
+    }
+    expect(await pair.everythingSent()).not.toContain('SECRET');
+  });
+
   test('a page marked private is blank, and nothing leaves after Stop', async () => {
     const pair = await mirror('<p>Open</p>', { customersPage: true });
     await pair.host

@@ -89,7 +89,7 @@ export const Notice = z.enum([
   /** The gateway relays no POST. */
   'form_post',
   /** A GET form with a password was stopped, since everyone is shown the address. */
-  'form_password',
+  'form_secret',
   /** A private page, or a customer's, leads to another site. The address stays on the device. */
   'private_link',
   /** The page is past `mirrorLimits`, so mirrors are blank until the next page. */
@@ -125,8 +125,6 @@ export const RecorderMessage = z.discriminatedUnion('type', [
      * customer's page, which a page is taken for until `start` unless the gateway or a tablet loaded it.
      */
     url: z.nullable(z.string()),
-    /** Empty on a customer's page and a private one, since titles name people. */
-    title: text(mirrorLimits.titleLength),
     replace: z.boolean(),
     loaded: z.boolean(),
     /** The size that the page is laid out at. Give mirrors the same. */

@@ -9,7 +9,6 @@ export const mirrorLimits = {
   contentBytes: 32 * 1024 * 1024,
   assetsAtOnce: 25,
   urlLength: 2048,
-  titleLength: 200,
   valueLength: 20_000,
   choices: 1000,
 } as const;

@@ -1,5 +1,4 @@
 import type { Failure } from '../../protocol/cobrowse';
-import { mirrorLimits } from '../../protocol/mirrorLimits';
 import { randomName } from '../common/dom';
 import { type Host, realAddress } from './host';
 import { isPrivate } from './masks';
@@ -12,7 +11,7 @@ const STILL_HERE_MS = 10_000;
 
 /** Says which page this is, whenever that changes. */
 export class Announcer {
-  /** A customer's title, query and fragment stay on their device. */
+  /** A customer's query and fragment stay on their device. */
   isCustomers: boolean;
 
   private readonly host: Host;
@@ -86,10 +85,6 @@ export class Announcer {
       type: 'page',
       document: this.id,
       url: isSecret ? null : address,
-      title:
-        isSecret || this.isCustomers
-          ? ''
-          : document.title.slice(0, mirrorLimits.titleLength),
       loaded: document.readyState === 'complete',
       viewport: {
         width: document.documentElement.clientWidth,

@@ -58,6 +58,16 @@ function asksForSecret(field: Field): boolean {
 const masked = new WeakSet<Element>();
 const secretNames = new Set<string>();
 
+/** Whether sending this form by GET would put something masked in the address. */
+export const holdsSecret = (form: HTMLFormElement): boolean =>
+  Array.from(form.querySelectorAll<Field>('input, textarea, select')).some(
+    field =>
+      field.type === 'password' ||
+      (field.name &&
+        field.value &&
+        chainOf(field).some(link => masked.has(link))),
+  );
+
 /** Decides what never leaves the device. Once masked, an element stays so. */
 export class Masks {
   readonly selector: string;

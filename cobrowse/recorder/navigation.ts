@@ -1,5 +1,6 @@
 import type { Notice } from '../../protocol/mirror';
 import { type Host, localAddress, realAddress } from './host';
+import { holdsSecret } from './masks';
 
 /** The parts of the Navigation API in use here. Older Safari and Firefox have none of it. */
 type NavigateEvent = Event & {
@@ -128,9 +129,9 @@ export function watchDepartures(host: Host, on: Departures): void {
       if (isRelayed || !isLocal(url)) {
         block(event, 'form_post');
       }
-    } else if ((event.target as Element).querySelector('[type=password]')) {
-      // The password would become part of an address that everyone is shown.
-      block(event, 'form_password');
+    } else if (holdsSecret(event.target as HTMLFormElement)) {
+      // The secret would become part of an address that everyone is shown.
+      block(event, 'form_secret');
     } else if (!navigation) {
       depart(event, url, false);
     }

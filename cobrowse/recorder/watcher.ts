@@ -120,6 +120,7 @@ export class Watcher {
     const { signal, found } = this.options;
     this.roots.add(root);
     this.observer.observe(root, OBSERVED);
+    this.learnSecrets(root);
     this.sources.named.read(sheetsIn(root));
     for (const type of EVENTS) {
       root.addEventListener(type, this.onEvent, { capture: true, signal });
@@ -156,6 +157,7 @@ export class Watcher {
       // It may have been marked private.
       tree.touch(root);
     }
+    this.learnSecrets(root);
     for (const element of root.querySelectorAll(masks.selector)) {
       if (!tree.isMasked(element)) {
         tree.touch(element);
@@ -165,6 +167,16 @@ export class Watcher {
     for (const sheet of sheetsIn(root)) {
       if (sheets.hasChanged(sheet)) {
         tree.touch(sheet.ownerNode);
+      }
+    }
+  }
+
+  /** Before anything is described, since a text may repeat a field that comes after it. */
+  private learnSecrets(root: Root): void {
+    const { tree, sources } = this;
+    for (const field of root.querySelectorAll('input, textarea')) {
+      if (!tree.entries.has(field) || tree.isMasked(field)) {
+        sources.masks.covers(field);
       }
     }
   }

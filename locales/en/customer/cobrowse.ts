@@ -39,8 +39,8 @@ export const cobrowse = {
 
   'obstacle-form_post':
     'This form cannot be sent while co-browsing. Use it in your own browser.',
-  'obstacle-form_password':
-    'This form was not sent, because it would show your password to the others.',
+  'obstacle-form_secret':
+    'This form was not sent, because it would show a private field to the others.',
   'obstacle-private_link':
     'That leads to another site, which cannot be opened from this page.',
 
