@@ -51,6 +51,8 @@ export const WrapUp = z.object({
   durationSec: z.number(),
   /** A connection failed, so the form starts on Dropped. */
   dropped: z.boolean(),
+  /** For an outbound call, the status that the agent dialled it in. */
+  dialledWhile: z.optional(Status),
   /** The saved record's version; above 0 only for an agent who joined this session twice. */
   version: z.number(),
 });

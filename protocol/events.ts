@@ -66,6 +66,8 @@ export type Events = StateEvents & {
   /** To an agent, whose GET /appointments would now differ. */
   'appointments.changed': Stamp;
   'queue.place': QueuePlace;
+  /** The list of this agent or skill is to be read again. */
+  'followups.changed': { ownerId: string };
   'transfer.update': Transfer;
   'participant.joined': { sessionId: string; participant: Participant };
   'participant.left': {

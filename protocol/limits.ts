@@ -41,6 +41,10 @@ export const periods = {
   /** How long a call waits for the agent whom its link names, while they finish another. */
   namedAgent: 3 * MINUTE,
   dialling: 45 * SECOND,
+  /** For which a call that rang out can be returned. */
+  returnCall: 24 * 60 * MINUTE,
+  /** Until a follow-up that names no time is due. */
+  followUp: 24 * 60 * MINUTE,
   /** How long after its time an appointment still passes a closed desk. */
   lateAppointment: 60 * MINUTE,
   takeaway: 30 * MINUTE,

@@ -13,6 +13,7 @@ export const RequestState = z.enum([
   'connected',
   'abandoned',
   'expired',
+  'callback',
 ]);
 export type RequestState = z.infer<typeof RequestState>;
 

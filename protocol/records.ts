@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { freeText, Id, PageQuery, Time } from './fields';
+import { Booking } from './followUps';
 import { limits } from './limits';
 import { AnswerState, Departure, Direction, ParticipantKind } from './sessions';
 
@@ -12,12 +13,20 @@ export type Outcome = z.infer<typeof Outcome>;
 export const Notes = freeText(limits.notesLength, 'notes_too_long');
 
 /** PUT /callrecords/{sessionId} */
-export const RecordSave = z.object({
-  outcome: Outcome,
-  notes: Notes,
-  /** The version that the writer started from. A save over a newer one is refused. */
-  baseVersion: z.optional(z.int().check(z.gte(0))),
-});
+export const RecordSave = z
+  .object({
+    outcome: Outcome,
+    notes: Notes,
+    /** The version that the writer started from. A save over a newer one is refused. */
+    baseVersion: z.optional(z.int().check(z.gte(0))),
+    followUp: z.optional(Booking),
+  })
+  .check(
+    z.refine(
+      ({ outcome, followUp }) => !followUp || outcome === 'followup',
+      'followup_needs_outcome',
+    ),
+  );
 export type RecordSave = z.infer<typeof RecordSave>;
 
 /** One agent's part in one session. `outcome` and `savedAt` are null until wrap-up is saved. */
@@ -30,7 +39,7 @@ export const CallRecord = z.object({
   skillName: z.nullable(z.string()),
   startedAt: Time,
   durationSec: z.number(),
-  /** False for an outbound call that nobody picked up, which needs no wrap-up. */
+  /** False for a call that was dialled and not picked up, which needs no wrap-up. */
   answered: z.boolean(),
   dropped: z.boolean(),
   outcome: z.nullable(Outcome),

@@ -147,18 +147,27 @@ export const NewTransfer = z
   );
 export type NewTransfer = z.infer<typeof NewTransfer>;
 
+export const SendTo = z.enum(['callAddress', 'email']);
+export type SendTo = z.infer<typeof SendTo>;
+
 const callee = {
   agentId: z.optional(Id),
   contactId: z.optional(Id),
+  /** Which of the contact's addresses gets the link. */
+  sendTo: z.optional(SendTo),
   /** Of the message that carries the link. One that the server lacks gives English. */
   language: z.optional(LanguageTag),
 };
 
 /** POST /calls/outbound */
 export const NewOutboundCall = z
-  .object(callee)
+  .object({ ...callee, followUpId: z.optional(Id) })
   .check(
-    z.refine(({ agentId, contactId }) => !agentId !== !contactId, 'one_target'),
+    z.refine(
+      ({ agentId, contactId, followUpId }) =>
+        [agentId, contactId, followUpId].filter(Boolean).length === 1,
+      'one_target',
+    ),
   );
 export type NewOutboundCall = z.infer<typeof NewOutboundCall>;
 

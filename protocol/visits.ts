@@ -4,6 +4,8 @@ export type VisitEnding =
   /** The others hung up. */
   | 'completed'
   | 'left'
+  /** The customer asked to be called back. */
+  | 'callback'
   /** Nobody answered within the queue's 15 minutes. */
   | 'expired'
   /** The customer stayed disconnected for too long while waiting. */

@@ -39,6 +39,7 @@ const SERVER_LAYERS = [
   'visits',
   'hours',
   'queue',
+  'followups',
   'offers',
   'routing',
   'seats',

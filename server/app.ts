@@ -20,6 +20,7 @@ import { joinCluster } from './base/sockets/cluster';
 import { CommandTable } from './base/sockets/commands';
 import { Hub } from './base/sockets/hub';
 import { createSocketServer } from './base/sockets/transport';
+import { callBackRoutes } from './callers/callBackRoutes';
 import { callerRoutes } from './callers/routes';
 import { serveCobrowse } from './cobrowse';
 import type { Config } from './config';
@@ -30,6 +31,7 @@ import type { Context } from './context';
 import { Desk } from './desk/desk';
 import { keepTime } from './desk/timekeeper';
 import { serveDirectory } from './directory';
+import { followUpRoutes } from './followups/routes';
 import { serveHold } from './hold';
 import { hoursRoutes } from './hours/routes';
 import { invitationRoutes } from './invitations/routes';
@@ -88,6 +90,8 @@ export async function buildApp(
     authRoutes,
     agentRoutes,
     callerRoutes,
+    callBackRoutes,
+    followUpRoutes,
     linkRoutes,
     queueRoutes,
     offerRoutes,

@@ -1,3 +1,4 @@
+import { CallMeBack } from '../callback';
 import { HoldStatus } from './HoldStatus';
 import './room.css';
 import { call } from 'ionicons/icons';
@@ -104,6 +105,15 @@ export function Room({ client, visit }: Props): JSX.Element {
         </div>
         {!seat && (
           <div class="actions">
+            {visit.waiting && (
+              <CallMeBack
+                client={client}
+                prominent={
+                  state.place?.agentsOnline === false ||
+                  Boolean(state.place?.closed)
+                }
+              />
+            )}
             <button class="button" onClick={leave}>
               {t(visit.startsAt ? 'comeBackLater' : 'leaveQueue')}
             </button>

@@ -60,7 +60,7 @@ export function CustomerEntry({ address, onQueued }: Props): JSX.Element {
       );
     }
     if (topics.every(({ closed }) => closed)) {
-      return <ClosedPage topics={topics} onDue={reload} />;
+      return <ClosedPage topics={topics} address={address} onDue={reload} />;
     }
     if (!details || !checking) {
       return (
@@ -80,7 +80,12 @@ export function CustomerEntry({ address, onQueued }: Props): JSX.Element {
     const wanted = topics.find(({ id }) => id === details.skillId);
     if (wanted?.closed) {
       return (
-        <ClosedPage topics={[wanted]} name={wanted.name} onDue={reload}>
+        <ClosedPage
+          topics={[wanted]}
+          name={wanted.name}
+          address={{ ...address, name: details.customerName }}
+          onDue={reload}
+        >
           <button class="button" onClick={goBack}>
             {t('back')}
           </button>

@@ -2,9 +2,9 @@ import type { JSX } from 'preact';
 import { useRef, useState } from 'preact/hooks';
 import { nameFault, tidyLine } from '../../protocol/names';
 import type { NewRequest, Topics } from '../../protocol/queue';
-import { errorText } from '../i18n';
 import { t } from '../strings';
 import { Title } from '../ui/Title';
+import { NameField } from './NameField';
 import { TopicField } from './TopicField';
 
 export type Details = Pick<NewRequest, 'customerName' | 'skillId'>;
@@ -39,24 +39,12 @@ export function DetailsForm({ topics, initial, onDone }: Props): JSX.Element {
         <Title text={t('detailsTitle')} />
         <p class="lead">{t('detailsText')}</p>
       </div>
-      <div class="field">
-        <label for="name">{t('yourName')}</label>
-        <input
-          id="name"
-          ref={nameField}
-          class="input"
-          dir="auto"
-          autocomplete="name"
-          autocapitalize="words"
-          value={typedName}
-          aria-invalid={tried && fault !== null}
-          aria-describedby="name-fault"
-          onInput={event => setTypedName(event.currentTarget.value)}
-        />
-        <p id="name-fault" class="error" role="alert">
-          {tried && fault && errorText(fault)}
-        </p>
-      </div>
+      <NameField
+        inputRef={nameField}
+        value={typedName}
+        fault={tried ? fault : null}
+        onChange={setTypedName}
+      />
       <TopicField
         topics={topics}
         value={skillId}

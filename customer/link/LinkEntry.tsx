@@ -35,12 +35,13 @@ function appointmentLine({ startsAt, agentName }: Welcome): string {
 }
 
 function Steps({
-  address: { slug, channel, topic },
+  address,
   link,
   onQueued,
   welcome,
   reload,
 }: Props & { welcome: Welcome; reload: () => void }): JSX.Element {
+  const { slug, channel, topic } = address;
   const { id, name, items, early, startsAt, organisationName } = welcome;
   const [skillId, setSkillId] = useState(topicIdFor(items, topic));
   const [step, setStep] = useState<'first' | 'topic' | 'check'>('first');
@@ -71,7 +72,9 @@ function Steps({
     );
   }
   if (items.every(({ closed }) => closed)) {
-    return <ClosedPage topics={items} onDue={reload} />;
+    return (
+      <ClosedPage topics={items} address={address} link={link} onDue={reload} />
+    );
   }
   if (step === 'first' && early && startsAt !== null) {
     return (
@@ -117,7 +120,13 @@ function Steps({
   const chosen = items.find(each => each.id === skillId);
   if (chosen?.closed) {
     return (
-      <ClosedPage topics={[chosen]} name={chosen.name} onDue={reload}>
+      <ClosedPage
+        topics={[chosen]}
+        name={chosen.name}
+        address={address}
+        link={link}
+        onDue={reload}
+      >
         {back}
       </ClosedPage>
     );

@@ -7,6 +7,7 @@ import {
 } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { PLACE_KEPT_MINUTES } from '../call/wording';
+import { CallMeBack } from '../callback';
 import { t } from '../strings';
 import { TakeawayOnDemand } from '../takeaway';
 import { ActionButton } from '../ui/ActionButton';
@@ -27,6 +28,7 @@ const icons: Record<Ending, string> = {
   completed: checkmarkCircleOutline,
   left: checkmarkCircleOutline,
   left_queue: exitOutline,
+  callback: checkmarkCircleOutline,
   removed: exitOutline,
   turned_away: exitOutline,
   expired: timeOutline,
@@ -60,6 +62,7 @@ export function EndingPage({
         {(ending === 'completed' || ending === 'left' || dropped) && (
           <TakeawayOnDemand pass={client.pass} />
         )}
+        {ending === 'expired' && <CallMeBack client={client} prominent />}
         {resumable && (
           <ActionButton
             label={t(ending === 'elsewhere' ? 'continueHere' : 'reconnect')}

@@ -54,6 +54,17 @@ export class VisitClient {
     sayLeft(this.pass, () => this.connection.close());
   }
 
+  /** Gives the wait up, once the server has the address. */
+  async askForCallBack(callAddress: string): Promise<void> {
+    const { id, token } = this.pass;
+    await request('POST', `/requests/${id}/callback`, {
+      token,
+      body: { callAddress },
+    });
+    this.update({ ownEnding: 'callback' });
+    this.connection.close();
+  }
+
   /** Goes back to the call if it goes on, and otherwise to the queue. */
   async resume(): Promise<void> {
     if (endingOf(this.state) !== 'elsewhere') {

@@ -25,7 +25,6 @@ export const errors: Record<ErrorCode, string> = {
   priority_forbidden: 'Only a supervisor can set a priority.',
   replaced: 'You are connected on another device.',
   in_call_elsewhere: 'You are in a call on another device.',
-  already_answered: 'This call has been answered.',
   in_call: 'Finish your call first.',
   in_wrap_up: 'Save your wrap-up first.',
   offer_expired: 'The call stopped ringing before you answered.',
@@ -51,6 +50,13 @@ export const errors: Record<ErrorCode, string> = {
   nobody_to_hold: 'There is no customer or guest to put on hold.',
   cannot_bring_aside:
     'Only a guest can be brought aside, while someone else is on hold.',
+  followup_taken: 'Someone is already calling this person.',
+  followup_closed: 'That follow-up has been dealt with.',
+  followup_needs_outcome: 'Only the outcome Follow-up books a follow-up.',
+  skill_has_followups:
+    'That skill has open follow-ups. Call or close them first.',
+  due_invalid: 'Give the due time in milliseconds since 1970.',
+  contact_has_no_email: 'That contact has no email address.',
   outcome_missing: 'Choose an outcome.',
   notes_too_long: `Notes can have at most ${limits.notesLength.toLocaleString(
     'en',
@@ -64,13 +70,6 @@ export const errors: Record<ErrorCode, string> = {
   title_too_long: `A title can have at most ${contentLimits.titleLength} characters.`,
   range_invalid: 'That range lies outside the file.',
   upload_fixed: 'Only the title of an uploaded file can be changed.',
-  address_blank: 'Enter a phone number or an email address.',
-  address_invalid: 'That is neither a phone number nor an email address.',
-  number_needs_country: 'Add the country code, as in +44 20 7946 0958.',
-  number_invalid: 'That is not a valid number. Check its digits.',
-  number_has_extension:
-    'A link cannot be sent to an extension. Use a direct number.',
-  email_invalid: 'Enter an email address, as in name@example.com.',
   search_too_long: 'That search is too long.',
   skill_exists: 'There is already a skill with that name.',
   skill_has_waiting:

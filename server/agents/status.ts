@@ -60,10 +60,11 @@ export async function setStatus(
     status,
     lastStatusAt: change.now,
     statusReason: null,
-    statusBeforeDialling: null,
     wrapUpSessionId: null,
     wrapUpEndsAt: null,
-    ...(status === 'wrapup' ? {} : { afterWrapUp: 'available' }),
+    ...(status === 'wrapup'
+      ? {}
+      : { afterWrapUp: 'available', statusBeforeDialling: null }),
     ...(status === 'offline' ? { offlineAt: null } : {}),
     ...extra,
   });

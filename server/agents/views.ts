@@ -31,6 +31,7 @@ const listProfileRows = allRows((db, agentIds: Param<string[]>) =>
       'missedInRow',
       'lastStatusAt',
       'afterWrapUp',
+      'statusBeforeDialling',
       'wrapUpSessionId',
       'wrapUpEndsAt',
       'partyName',
@@ -63,6 +64,7 @@ function wrapUpOf(row: ProfileRow): WrapUp | null {
     durationSec: row.durationSec ?? 0,
     dropped: row.dropped === 1,
     version: row.version ?? 0,
+    dialledWhile: row.statusBeforeDialling ?? undefined,
   };
 }
 

@@ -15,7 +15,7 @@ import { admitOnce, beginVisit } from '../visits/passes';
 import { endVisit } from '../visits/visits';
 import { insertRequest } from './arrive';
 
-async function chooseSkill(
+export async function chooseSkill(
   { tx }: Change,
   link: LinkRow,
   wanted?: string | null,

@@ -12,6 +12,7 @@ import { getStanding, isWaiting } from './views';
 
 const STAY_ENDINGS = {
   left: 'abandoned',
+  callback: 'deferred',
   place_lost: 'abandoned',
   expired: 'expired',
   turned_away: 'removed',
@@ -24,7 +25,8 @@ export async function endWait(
   ending: keyof typeof STAY_ENDINGS,
 ): Promise<void> {
   const state = STAY_ENDINGS[ending];
-  const withdrawal = state === 'abandoned' ? 'caller_left' : 'cancelled';
+  const withdrawal =
+    state === 'abandoned' || state === 'deferred' ? 'caller_left' : 'cancelled';
   await closeOfferWhere(change, 'requestId', id, withdrawal);
   await endStay(change, id, state);
   const seat = await findSeat(change.tx, id);

@@ -8,6 +8,7 @@ import {
   Topics,
   VisitorPass,
 } from '../../protocol/queue';
+import type { Db } from '../base/db/open';
 import { maybeRow, type Param } from '../base/db/prepared';
 import { bearerToken, memberOf, staffOf } from '../base/http/access';
 import { limitedAddress } from '../base/http/address';
@@ -28,6 +29,17 @@ const findOrganisation = maybeRow((db, slug: Param<string>) =>
     .select(['id', 'name', 'hours', 'timeZone'])
     .where('slug', '=', slug),
 );
+
+export async function getOrganisation(
+  db: Db,
+  slug: string,
+): Promise<Pick<OrgRow, 'id' | 'name' | 'hours' | 'timeZone'>> {
+  const org = await findOrganisation(db, slug);
+  if (!org) {
+    throw new Refusal('unknown_organisation');
+  }
+  return org;
+}
 
 /** A visitor's token is good for their own request alone. */
 export function ownerOf(
@@ -58,16 +70,6 @@ function readRequest(body: unknown): LinkRequest | NewRequest {
 export function callerRoutes(api: Api, context: Context): void {
   const { db, desk, clock } = context;
 
-  async function getOrganisation(
-    slug: string,
-  ): Promise<Pick<OrgRow, 'id' | 'name' | 'hours' | 'timeZone'>> {
-    const org = await findOrganisation(db, slug);
-    if (!org) {
-      throw new Refusal('unknown_organisation');
-    }
-    return org;
-  }
-
   api.get(
     '/orgs/:slug/topics',
     {
@@ -79,7 +81,7 @@ export function callerRoutes(api: Api, context: Context): void {
       },
     },
     async request => {
-      const org = await getOrganisation(request.params.slug);
+      const org = await getOrganisation(db, request.params.slug);
       const skills = await db
         .selectFrom('skills')
         .select(['id', 'name', 'hours'])
@@ -109,7 +111,7 @@ export function callerRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      const org = await getOrganisation(request.params.slug);
+      const org = await getOrganisation(db, request.params.slug);
       const body = readRequest(request.body);
       if ('link' in body) {
         const pass = await desk.run(org.id, change =>

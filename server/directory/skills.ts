@@ -9,6 +9,7 @@ import type { Db } from '../base/db/open';
 import type { Tables } from '../base/db/tables';
 import type { AgentPrincipal } from '../base/principal';
 import type { Change } from '../desk/change';
+import { assertOwnsNone } from '../followups/views';
 import { isQueued } from '../queue/order';
 import { skillKeyOf } from '../schema/skillKey';
 
@@ -139,6 +140,7 @@ export async function deleteSkill(change: Change, id: string): Promise<void> {
   if (waiting) {
     throw new Refusal('skill_has_waiting');
   }
+  await assertOwnsNone(tx, id);
   await refreshHolders(change, id);
   await tx.deleteFrom('skills').where('id', '=', id).execute();
 }

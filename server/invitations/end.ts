@@ -10,6 +10,7 @@ import type { OfferRow } from '../schema/tables/queue';
 import { type Call, pendingInvitations, readCall } from '../seats/call';
 import { getSession } from '../seats/queries';
 import { seatAgent } from '../seats/take';
+import { traceDialling } from './dialling';
 
 // Every way in which a pending invitation ends.
 
@@ -19,9 +20,11 @@ export const getInvitation = oneRow((db, id: Param<string>) =>
 
 export async function endInvitation(
   change: Change,
-  { id, sessionId }: InvitationRow,
+  invitation: InvitationRow,
   state: Exclude<AnswerState, 'pending'>,
 ): Promise<void> {
+  const { id, sessionId } = invitation;
+  await traceDialling(change, invitation, state);
   await closeOfferWhere(change, 'invitationId', id, state);
   await updateRow(change.tx, 'invitations', id, { state, expiresAt: null });
   change.sessions.add(sessionId);

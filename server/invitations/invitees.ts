@@ -35,7 +35,7 @@ export async function findInvitee(
   }
   const contact = await change.tx
     .selectFrom('contacts')
-    .select(['name', 'kind', 'callAddress'])
+    .select(['name', 'kind', 'callAddress', 'email'])
     .where('id', '=', contactId)
     .where('ownerAgentId', '=', inviterId)
     .executeTakeFirst();
@@ -43,11 +43,15 @@ export async function findInvitee(
     throw new Refusal('not_found');
   }
   const kind = contact.kind === 'customer' ? 'customer' : 'contact';
+  const address = contact[input.sendTo ?? 'callAddress'];
+  if (!address) {
+    throw new Refusal('contact_has_no_email');
+  }
   return {
     ...nobody,
     kind,
     displayName: contact.name,
     contactId,
-    address: contact.callAddress,
+    address,
   };
 }

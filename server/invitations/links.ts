@@ -65,7 +65,16 @@ export function redeemLink(
     if (visitId) {
       return readmit(change, sessionId, { id: visitId, token });
     }
-    const pass = await beginVisit(change, { name: displayName }, token);
+    // Whoever was dialled is the call's own customer. A guest is someone new.
+    const { state, customerId } = await getSession(change.tx, sessionId);
+    const pass = await beginVisit(
+      change,
+      {
+        name: displayName,
+        customerId: state === 'connecting' ? customerId : null,
+      },
+      token,
+    );
     await takeInvitation(change, invitation);
     await updateRow(change.tx, 'invitations', id, { visitId: pass.id });
     const visit = await getVisit(change.tx, pass.id);

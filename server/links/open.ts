@@ -30,7 +30,7 @@ export async function getOpenLink(
 /** The link's own skill, or else its agent's best. Failing both, the customer has every topic to choose from. */
 export async function listTopicsFor(
   db: Db,
-  { orgId, skillId, agentId }: LinkRow,
+  { orgId, skillId, agentId }: Pick<LinkRow, 'orgId' | 'skillId' | 'agentId'>,
 ): Promise<{ id: string; name: string; hours: string | null }[]> {
   const skills = await db
     .selectFrom('skills')

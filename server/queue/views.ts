@@ -21,6 +21,7 @@ const REQUEST_STATES: Record<StayRow['state'], RequestState> = {
   withdrawn: 'connected',
   abandoned: 'abandoned',
   removed: 'abandoned',
+  deferred: 'callback',
   expired: 'expired',
 };
 

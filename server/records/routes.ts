@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { Caller } from '../../protocol/caller';
 import { Refusal } from '../../protocol/errors';
 import { Id, pageOf, PageQuery } from '../../protocol/fields';
+import { RecordFollowUp } from '../../protocol/followUps';
 import {
   CallRecord,
   CallsQuery,
@@ -12,6 +13,7 @@ import {
 import { agentOf } from '../base/http/access';
 import type { Api } from '../base/http/api';
 import type { Context } from '../context';
+import { readRecordFollowUp } from '../followups/booking';
 import { readCaller } from './caller';
 import { deleteNotes, saveRecord } from './save';
 import { readStory } from './story';
@@ -83,6 +85,24 @@ export function recordRoutes(api: Api, { db, desk }: Context): void {
       },
     },
     request => readStory(db, agentOf(request), request.params.sessionId),
+  );
+
+  api.get(
+    '/callrecords/:sessionId/followup',
+    {
+      config,
+      schema: {
+        summary:
+          'The follow-up that your record booked, and the address known for one',
+        params: oneRecord.params,
+        response: { 200: RecordFollowUp },
+      },
+    },
+    async request => {
+      const { id, orgId } = agentOf(request);
+      const record = await getRecord(db, orgId, request.params.sessionId, id);
+      return readRecordFollowUp(db, record);
+    },
   );
 
   api.put(

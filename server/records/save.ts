@@ -3,6 +3,7 @@ import type { CallRecord, RecordSave } from '../../protocol/records';
 import { endWrapUp } from '../agents/status';
 import { getAgent } from '../agents/views';
 import type { Change } from '../desk/change';
+import { bookFollowUp, cancelBooking } from '../followups/booking';
 import { getRecord } from './views';
 
 async function write(
@@ -29,7 +30,7 @@ export async function saveRecord(
   change: Change,
   agentId: string,
   sessionId: string,
-  { outcome, notes, baseVersion }: RecordSave,
+  { outcome, notes, baseVersion, followUp }: RecordSave,
 ): Promise<CallRecord> {
   const record = await getRecord(change.tx, change.org.id, sessionId, agentId);
   const isRepeat = record.outcome === outcome && record.notes === notes;
@@ -39,6 +40,11 @@ export async function saveRecord(
     baseVersion !== record.version
   ) {
     throw new Refusal('record_conflict');
+  }
+  if (outcome === 'followup') {
+    await bookFollowUp(change, record, followUp);
+  } else if (record.outcome === 'followup') {
+    await cancelBooking(change, record);
   }
   const saved = isRepeat
     ? record

@@ -1,6 +1,7 @@
 import type { Session } from '../../protocol/sessions';
 import { insertRow, updateRow } from '../base/db/rows';
 import type { Change } from '../desk/change';
+import { reachByReturn } from '../followups/attempts';
 import { acceptInvitation } from '../invitations/end';
 import { closeOffer } from '../offers/ring';
 import { assertStillRinging, getOwnOffer } from '../offers/stale';
@@ -41,6 +42,9 @@ async function startSession(
   await insertRow(tx, 'sessions', session);
   await endStay(change, requestId, 'answered', { agentId, sessionId });
   await updateRow(tx, 'requests', requestId, { agentId });
+  if (visit.returnsSessionId) {
+    await reachByReturn(change, visit.returnsSessionId, { sessionId, agentId });
+  }
   const seated = [
     await seatVisitor(change, sessionId, visit, {
       kind: 'customer',
@@ -73,5 +77,5 @@ export async function acceptOffer(
       return sessionView(change, call);
     }
   }
-  return sessionView(change, await readCall(tx, offer.sessionId));
+  return sessionView(change, await readCall(tx, offer.sessionId), agentId);
 }

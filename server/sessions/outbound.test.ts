@@ -27,7 +27,11 @@ test('a colleague is rung in the app, and the time spent ringing is not call tim
   expect(ben.state.offer).toMatchObject({ kind: 'colleague', fromName: 'Ada' });
 
   await server.advance(40 * SECOND);
-  await server.accept(ben);
+  expect((await server.accept(ben)).partyName).toBe('Ada');
+  expect([ada, ben].map(({ state }) => state.seat!.session.partyName)).toEqual([
+    'Ben',
+    'Ada',
+  ]);
   await server.advance(7 * SECOND);
   await server.act(ben, 'POST', `/sessions/${session.id}/leave`);
   expect([ada, ben].map(({ state }) => state.me?.wrapUp?.durationSec)).toEqual([
@@ -125,4 +129,45 @@ test("another agent's contact cannot be called", async () => {
     (await ben.http('POST', '/calls/outbound', { contactId: id })).status,
   ).toBe(404);
   expect((await ben.must('GET', '/me')).status).toBe('available');
+});
+
+test('wrap-up tells an agent that they dialled while Away, and the next one does not', async () => {
+  const server = await startServer();
+  const ada = await server.availableAgent('Ada');
+  const ben = await server.availableAgent('Ben', { skills: {} });
+  await server.act(ada, 'PUT', '/agents/me/status', { status: 'away' });
+  const { id } = await server.act(ada, 'POST', '/calls/outbound', {
+    agentId: ben.id,
+  });
+  await server.accept(ben);
+  await server.act(ada, 'POST', `/sessions/${id}/leave`);
+  expect(ada.state.me!.wrapUp!.dialledWhile).toBe('away');
+
+  await server.act(ada, 'PUT', `/callrecords/${id}`, {
+    outcome: 'resolved',
+    notes: '',
+  });
+  await server.caller('Carmen');
+  const next = await server.accept(ada);
+  await server.act(ada, 'POST', `/sessions/${next.id}/leave`);
+  expect(ada.state.me!.wrapUp).not.toHaveProperty('dialledWhile');
+});
+
+test("a colleague's call that was missed is in the history, and one that was declined is not", async () => {
+  const server = await startServer();
+  const ada = await server.availableAgent('Ada');
+  const ben = await server.availableAgent('Ben');
+  const dial = () =>
+    server.act(ada, 'POST', '/calls/outbound', { agentId: ben.id });
+  await dial();
+  await server.act(ben, 'POST', `/offers/${ben.state.offer!.id}/decline`);
+  await server.act(ada, 'POST', `/sessions/${(await dial()).id}/leave`);
+  await dial();
+  await server.advance(45 * SECOND);
+
+  const missed = { direction: 'inbound', partyName: 'Ada', answered: false };
+  expect((await ben.must('GET', '/calls')).items).toMatchObject([
+    missed,
+    missed,
+  ]);
 });

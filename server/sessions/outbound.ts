@@ -6,8 +6,9 @@ import { updateAgent } from '../agents/status';
 import { getAgent } from '../agents/views';
 import { insertRow } from '../base/db/rows';
 import type { Change } from '../desk/change';
+import { beginAttempt, getFollowUpToDial } from '../followups/attempts';
 import { type Issued, issueInvitation } from '../invitations/invite';
-import { findInvitee } from '../invitations/invitees';
+import { findInvitee, type Invitee } from '../invitations/invitees';
 import { withdrawOfferOf } from '../offers/refuse';
 import type { SessionRow } from '../schema/tables/calls';
 import { readCall } from '../seats/call';
@@ -20,7 +21,7 @@ export async function dial(
   change: Change,
   agentId: string,
   input: NewOutboundCall,
-): Promise<Issued & { session: Session }> {
+): Promise<Issued & { session: Session; language?: string }> {
   const { tx, org, now } = change;
   const agent = await getAgent(tx, agentId);
   if (await findSeat(tx, agentId)) {
@@ -29,7 +30,18 @@ export async function dial(
   if (agent.status === 'wrapup') {
     throw new Refusal('in_wrap_up');
   }
-  const invitee = await findInvitee(change, agentId, input);
+  const followUp = input.followUpId
+    ? await getFollowUpToDial(change, agentId, input.followUpId)
+    : null;
+  const invitee: Invitee = followUp
+    ? {
+        kind: 'customer',
+        displayName: followUp.name,
+        address: followUp.callAddress,
+        agentId: null,
+        contactId: null,
+      }
+    : await findInvitee(change, agentId, input);
   await withdrawOfferOf(change, agentId);
 
   const id = randomUUID();
@@ -39,7 +51,7 @@ export async function dial(
     roomName: id,
     direction: 'outbound',
     requestId: null,
-    customerId: null,
+    customerId: followUp?.customerId ?? null,
     state: 'connecting',
     partyName: invitee.displayName,
     skillName: null,
@@ -49,6 +61,9 @@ export async function dial(
     rating: null,
   };
   await insertRow(tx, 'sessions', session);
+  if (followUp) {
+    await beginAttempt(change, followUp, agentId, id);
+  }
   change.record({ kind: 'dialled', sessionId: id, agentId });
   const seat = await seatAgent(change, session, agentId, randomUUID());
   await updateAgent(change, agentId, {
@@ -57,5 +72,9 @@ export async function dial(
   });
   const call = { session, seated: [seat], invitations: [], transfer: null };
   const issued = await issueInvitation(change, call, seat, invitee);
-  return { ...issued, session: sessionView(change, await readCall(tx, id)) };
+  return {
+    ...issued,
+    language: input.language ?? followUp?.language ?? undefined,
+    session: sessionView(change, await readCall(tx, id)),
+  };
 }

@@ -37,7 +37,7 @@ export function sessionRoutes(api: Api, context: Context): void {
     {
       config,
       schema: {
-        summary: 'Call a colleague or a contact',
+        summary: 'Call a colleague, a contact or a follow-up',
         body: NewOutboundCall,
         response: { 201: Session },
       },
@@ -47,7 +47,7 @@ export function sessionRoutes(api: Api, context: Context): void {
       const dialled = await desk.run(orgId, change =>
         dial(change, id, request.body),
       );
-      sendLink(context, dialled, request.body.language);
+      sendLink(context, dialled, dialled.language);
       return reply.status(201).send(dialled.session);
     },
   );

@@ -12,8 +12,13 @@ import { participantView } from '../seats/views';
 import { transferView } from '../transfers/views';
 
 /** A session as its agents see it. */
-export function sessionView(change: Change, call: Call): Session {
+export function sessionView(
+  change: Change,
+  call: Call,
+  readerId?: string,
+): Session {
   const { session, seated, invitations, transfer } = call;
+  const dialling = session.direction === 'outbound' ? invitations[0] : null;
   return {
     id: session.id,
     orgId: session.orgId,
@@ -23,7 +28,11 @@ export function sessionView(change: Change, call: Call): Session {
     state: session.state,
     startedAt: session.startedAt,
     endedAt: session.endedAt,
-    partyName: session.partyName,
+    // To a colleague who was dialled, the other party is the one who dialled.
+    partyName:
+      dialling && dialling.agentId === readerId
+        ? dialling.inviterName
+        : session.partyName,
     skillName: session.skillName,
     participants: seated.map(participantView),
     knownCustomer: ![null, session.requestId].includes(session.customerId),
@@ -43,9 +52,9 @@ export function seatView(
   seat: SeatRow,
   rung: OfferRow[],
 ): Seat {
-  const { id, kind } = seat;
+  const { id, kind, userId } = seat;
   const isAgent = kind === 'agent';
-  const session = sessionView(change, call);
+  const session = sessionView(change, call, userId);
   return {
     id,
     ice: iceConfigFor(change.config, { id, isAgent }, change.now),

@@ -13,14 +13,14 @@ export function useDraft(
     useAppSelector(
       ({ notes }) => notes.drafts[sessionId] ?? notes.outbox[sessionId],
     ) ?? start;
-  const { outcome, notes, baseVersion } = draft;
+  const { outcome, notes, baseVersion, followUp } = draft;
   return [
     draft,
     change =>
       dispatch(
         draftChanged({
           sessionId,
-          draft: { outcome, notes, baseVersion, ...change },
+          draft: { outcome, notes, baseVersion, followUp, ...change },
         }),
       ),
   ];

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { FollowUps } from '../components/followups/FollowUps';
 import { Screen } from '../components/kit';
 import {
   CaptureBanner,
@@ -24,7 +25,10 @@ export function QueueScreen(): ReactElement {
             <Appointments />
           </ScrollView>
         </View>
-        <WaitingCalls />
+        <View style={styles.panes}>
+          <WaitingCalls />
+          <FollowUps />
+        </View>
       </View>
     </Screen>
   );

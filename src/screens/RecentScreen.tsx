@@ -15,11 +15,9 @@ function CallList({ scope }: { scope: CallScope }): ReactElement {
   const { id } = useMe();
   const query = useCallsInfiniteQuery(scope);
 
-  // No event tells a supervisor of a colleague's call, so the list is read again on each visit.
+  // No event tells of a colleague's call, or of one that was missed, so the list is read again on each visit.
   const focused = useIsFocused();
-  const refresh = useEffectEvent(
-    () => focused && scope === 'organisation' && query.refetch(),
-  );
+  const refresh = useEffectEvent(() => focused && query.refetch());
   useEffect(() => {
     refresh();
   }, [focused]);

@@ -23,13 +23,14 @@ export function WrapUpScreen({
   navigation,
   route,
 }: ScreenProps<'WrapUp'>): ReactElement {
-  const { t } = useTranslation('records');
+  const { t } = useTranslation(['records', 'common']);
   const { sessionId, partyName, durationSec, dropped } = route.params;
   const { afterWrapUp } = useMe();
   const status = useAppSelector(selectStatus);
   const online = useAppSelector(selectOnline);
   const wrapUp = useAppSelector(selectWrapUp);
   const running = online && wrapUp?.sessionId === sessionId ? wrapUp : null;
+  const dialledWhile = afterWrapUp === 'available' && running?.dialledWhile;
   const chooseAfter = useAction(putAfterWrapUp);
 
   function leave(): void {
@@ -62,6 +63,13 @@ export function WrapUpScreen({
         )}
       </Header>
       {dropped && <Banner text={t('wrapUp.dropped')} />}
+      {dialledWhile && dialledWhile !== 'available' && (
+        <Banner
+          text={t('wrapUp.dialledWhile', {
+            status: t(`common:status.${dialledWhile}`),
+          })}
+        />
+      )}
       <ErrorBanner
         error={chooseAfter.error}
         onRetry={chooseAfter.retry}

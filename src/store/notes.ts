@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import type { WrapUp } from '../../protocol/agents';
 import type { ErrorCode } from '../../protocol/errors';
+import type { Booking } from '../../protocol/followUps';
 import type { CallRecord, Outcome } from '../../protocol/records';
 import { linkChanged, stateReceived } from './desk';
 
@@ -9,6 +11,8 @@ export type Draft = {
   outcome: Outcome | null;
   notes: string;
   baseVersion: number;
+  /** What was chosen for the outcome Follow-up. */
+  followUp?: Booking;
 };
 
 /** A wrap-up that was saved here and that the server does not have yet. */
@@ -69,6 +73,7 @@ export const notesSlice = createSlice({
       if (!draft?.baseVersion && !state.outbox[record.sessionId]) {
         state.drafts[record.sessionId] = {
           outcome: draft?.outcome ?? null,
+          followUp: draft?.followUp,
           notes: joinNotes(record.notes, draft?.notes ?? ''),
           baseVersion: record.version,
         };
@@ -86,7 +91,11 @@ export const notesSlice = createSlice({
     ) {
       const { sessionId, outcome, notes } = sent;
       const queued = state.outbox[sessionId];
-      if (queued?.outcome === outcome && queued.notes === notes) {
+      if (
+        queued?.outcome === outcome &&
+        queued.notes === notes &&
+        shallowEqual(queued.followUp, sent.followUp)
+      ) {
         delete state.outbox[sessionId];
       }
       // Whatever was typed or saved meanwhile builds on the version that has just arrived.

@@ -33,11 +33,12 @@ const sendAll = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
       continue;
     }
     try {
-      const { outcome, baseVersion } = sent;
+      const { outcome, baseVersion, followUp } = sent;
       const { version } = await putRecord(sessionId, {
         outcome,
         notes: sent.notes,
         baseVersion,
+        followUp,
       });
       if (sameAgent()) {
         dispatch(saveArrived({ sent, version }));

@@ -23,6 +23,7 @@ export const queries = createApi({
   tagTypes: [
     'Queue',
     'Calls',
+    'FollowUps',
     'Contacts',
     'Agents',
     'Skills',

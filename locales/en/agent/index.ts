@@ -6,6 +6,7 @@ import { chat } from './chat';
 import { common } from './common';
 import { desk } from './desk';
 import { directory } from './directory';
+import { followUps } from './followUps';
 import { hold } from './hold';
 import { links } from './links';
 import { organisation } from './organisation';
@@ -29,6 +30,7 @@ export const agentStrings = {
   links,
   organisation,
   party,
+  followUps,
   records,
   share,
   stage,

@@ -22,6 +22,8 @@ export const records = {
     title: 'Wrap-up',
     dropped: 'The connection was lost, so this call ended.',
     countdown: { available: 'Available in {{time}}', away: 'Away in {{time}}' },
+    dialledWhile:
+      'You were {{status}} when you dialled. After this wrap-up you will be Available, unless you choose Away below.',
     goAway: 'Go Away afterwards',
   },
   discard: {
@@ -46,6 +48,7 @@ export const records = {
     organisation: 'All calls',
     needsWrapUp: 'Needs wrap-up',
     noAnswer: 'No answer',
+    missed: 'Missed',
     notSaved: 'Not saved',
     draft: 'Unsaved changes',
   },

@@ -69,6 +69,19 @@ export const page = {
   answeredTitle: 'Your call has been answered',
   leaveQueue: 'Leave the queue',
 
+  callMeBack: 'Call me back',
+  callBackAddress: 'Your mobile number or email',
+  callBackHint:
+    'When an agent calls, a link to the video call comes here. Start a number with its country code.',
+  askForCallBack: 'Ask for a call-back',
+  callbackTitle: "We'll call you back",
+  callbackText:
+    'You will get a link when an agent is ready. You can close this page.',
+  missedTitle: 'You missed a call from {{inviter}}',
+  missedText:
+    'You can call back now. If they are not free, a colleague will answer.',
+  returnCall: 'Call back',
+
   reconnecting: 'Reconnecting…',
   controls: 'Call controls',
   mute: 'Mute',

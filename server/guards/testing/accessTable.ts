@@ -76,6 +76,27 @@ async function asLastPage(world: World, body?: unknown) {
   return at(world.callers.customer.id, body);
 }
 
+/** A call-back that the agent's skill owns. */
+async function callBack({ server, org, callers }: World) {
+  await server.client().must('POST', `/orgs/${org.slug}/callbacks`, {
+    customerName: 'Cy',
+    skillId: await server.skillId('Loans', org),
+    callAddress: contact.email,
+  });
+  return at((await callers.otherAgent.must('GET', '/followups')).items[0].id);
+}
+
+/** The link of a call that rang out. */
+async function missedCall({ server, org }: World) {
+  const agent = await server.availableAgent('Fay', { org, skills: {} });
+  const { id } = await agent.must('POST', '/contacts', contact);
+  const { invitations } = await agent.must('POST', '/calls/outbound', {
+    contactId: id,
+  });
+  await server.advance(45_000);
+  return { body: { code: invitations[0].link.split('=')[1] } };
+}
+
 async function freeColleague({ server, org }: World) {
   return (await server.availableAgent('Fay', { org, skills: {} })).id;
 }
@@ -209,6 +230,21 @@ export const routes: Record<string, Row> = {
       return at(callers.customer.id);
     },
   ],
+  'POST /requests/:id/callback': [
+    ['otherCustomer'],
+    w => at(w.callers.otherCustomer.id, { callAddress: contact.email }),
+  ],
+  'POST /orgs/:slug/callbacks': [
+    anyone,
+    ({ org, skillId }) => ({
+      params: { slug: org.slug },
+      body: { skillId, customerName: 'Cy', callAddress: contact.email },
+    }),
+  ],
+  'POST /invitations/missed': [anyone, missedCall],
+  'POST /invitations/return': [anyone, missedCall],
+  'GET /followups': [agents],
+  'DELETE /followups/:id': [['otherAgent', 'supervisor'], callBack],
   'GET /queue': [agents],
   'POST /offers/:id/accept': [['otherAgent'], w => at(w.offerId)],
   'POST /offers/:id/decline': [['otherAgent'], w => at(w.offerId)],
@@ -283,6 +319,7 @@ export const routes: Record<string, Row> = {
       body: { outcome: 'resolved', notes: 'Hi', baseVersion: 0 },
     }),
   ],
+  'GET /callrecords/:sessionId/followup': [['agent'], record],
   'DELETE /callrecords/:sessionId/notes': [['agent'], afterCall],
 
   'GET /contacts': [agents],

@@ -15,6 +15,7 @@ import { knownCallers } from './014-known-callers';
 import { pageScroll } from './015-page-scroll';
 import { hoursAndStory } from './016-hours-and-story';
 import { helpAndRejoining } from './017-help-and-rejoining';
+import { followUps } from './018-follow-ups';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -35,4 +36,5 @@ export const migrations = {
   '015-page-scroll': pageScroll,
   '016-hours-and-story': hoursAndStory,
   '017-help-and-rejoining': helpAndRejoining,
+  '018-follow-ups': followUps,
 };

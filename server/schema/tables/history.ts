@@ -8,6 +8,8 @@ type CallEventKind =
   | 'offered'
   | 'missed'
   | StayEnding
+  | 'callback_asked'
+  | 'callback_reached'
   | 'dialled'
   | 'joined'
   | 'lost'

@@ -3,6 +3,7 @@ import type { CobrowseTables } from './cobrowse';
 import type { ContentTables } from './content';
 import type { DeskTables } from './desk';
 import type { DirectoryTables } from './directory';
+import type { FollowUpTables } from './followUps';
 import type { HistoryTables } from './history';
 import type { LinkTables } from './links';
 import type { QueueTables } from './queue';
@@ -14,6 +15,7 @@ declare module '../../base/db/tables' {
       QueueTables,
       CallTables,
       HistoryTables,
+      FollowUpTables,
       LinkTables,
       DirectoryTables,
       ContentTables,

@@ -8,10 +8,14 @@ import type { Due, Owned, Presence } from './desk';
 /** Why a request joined a queue. */
 export type StayCause = 'arrival' | 'transfer' | 'reconnect';
 
-/** `withdrawn` is a transfer that came to nothing, after which the call went on as it was. */
+/**
+ * `deferred` is a wait that the customer swapped for a call-back. `withdrawn` is a transfer that
+ * came to nothing, after which the call went on as it was.
+ */
 export type StayEnding =
   | 'answered'
   | 'abandoned'
+  | 'deferred'
   | 'expired'
   | 'removed'
   | 'withdrawn';
@@ -46,6 +50,8 @@ export type QueueTables = {
       /** Set while it is early for an appointment: when it joins a queue, and which. */
       queueAt: Due;
       queueSkillId: string | null;
+      /** The outbound call that rang out, and that this visit returns. */
+      returnsSessionId: string | null;
     };
   /** A customer's wish for an agent. Where it stands is in its latest stay. */
   requests: Owned & {

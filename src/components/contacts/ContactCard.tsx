@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAddress } from '../../../protocol/callAddress';
 import type { Contact } from '../../../protocol/contacts';
+import type { SendTo } from '../../../protocol/sessions';
 import {
   Button,
   Dialog,
@@ -11,6 +12,7 @@ import {
   Text,
 } from '../kit';
 import { LanguagePicker } from '../party/LanguagePicker';
+import { SendToPicker } from '../party/SendToPicker';
 import { useDial } from '../party/useDial';
 
 type Props = { contact: Contact; onEdit: () => void; onClose: () => void };
@@ -19,6 +21,7 @@ export function ContactCard({ contact, onEdit, onClose }: Props): ReactElement {
   const { t } = useTranslation(['directory', 'common']);
   const dial = useDial();
   const [language, setLanguage] = useState<string>();
+  const [sendTo, setSendTo] = useState<SendTo>();
   const facts = [
     [t('contact.callAddress'), formatAddress(contact.callAddress)],
     [t('contact.organisation'), contact.organisation],
@@ -37,6 +40,9 @@ export function ContactCard({ contact, onEdit, onClose }: Props): ReactElement {
           </Labelled>
         ) : null,
       )}
+      {contact.email && contact.email !== contact.callAddress ? (
+        <SendToPicker value={sendTo} onChange={setSendTo} />
+      ) : null}
       <LanguagePicker value={language} onChange={setLanguage} />
       <ErrorBanner error={dial.error} />
       <DialogActions>
@@ -47,7 +53,8 @@ export function ContactCard({ contact, onEdit, onClose }: Props): ReactElement {
           label={t('contacts.call')}
           busy={dial.busy}
           onPress={async () =>
-            (await dial.run({ contactId: contact.id, language })) && onClose()
+            (await dial.run({ contactId: contact.id, language, sendTo })) &&
+            onClose()
           }
         />
       </DialogActions>

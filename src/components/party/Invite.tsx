@@ -1,7 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { NewInvitation, Session } from '../../../protocol/sessions';
+import type {
+  NewInvitation,
+  SendTo,
+  Session,
+} from '../../../protocol/sessions';
 import { invite } from '../../api/sessions';
 import { useAction } from '../../hooks';
 import { Colleagues } from '../Colleagues';
@@ -14,6 +18,7 @@ import { inset } from './inset';
 import { LanguagePicker } from './LanguagePicker';
 import { isPending } from './rules';
 import { Searched } from './Searched';
+import { SendToPicker } from './SendToPicker';
 
 type Props = GuestDraft & { session: Session; onShowPeople: () => void };
 
@@ -31,6 +36,7 @@ export function Invite({
     guest.name || guest.callAddress ? 'guest' : 'colleagues',
   );
   const [language, setLanguage] = useState<string>();
+  const [sendTo, setSendTo] = useState<SendTo>();
   const send = useAction(async (invitee: NewInvitation) => {
     await invite(session.id, invitee);
     if ('name' in invitee) {
@@ -95,6 +101,7 @@ export function Invite({
       )}
       {source === 'contacts' && (
         <View style={inset}>
+          <SendToPicker value={sendTo} onChange={setSendTo} />
           <LanguagePicker value={language} onChange={setLanguage} />
         </View>
       )}
@@ -104,7 +111,11 @@ export function Invite({
             <ContactList
               search={search}
               renderAction={({ id, name }) =>
-                addButton(name, { contactId: id, language }, !involved.has(id))
+                addButton(
+                  name,
+                  { contactId: id, language, sendTo },
+                  !involved.has(id),
+                )
               }
             />
           )}

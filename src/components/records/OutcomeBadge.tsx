@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Outcome } from '../../../protocol/records';
 import type { Tone } from '../../theme';
-import { Badge } from '../kit';
+import { Badge, type IconName } from '../kit';
 
-const tones: Record<Outcome, Tone> = {
-  resolved: 'good',
-  followup: 'neutral',
-  escalated: 'neutral',
-  dropped: 'danger',
+const looks: Record<Outcome, { tone: Tone; icon?: IconName }> = {
+  resolved: { tone: 'good' },
+  followup: { tone: 'neutral', icon: 'calendar' },
+  escalated: { tone: 'warning', icon: 'arrow-up-circle' },
+  dropped: { tone: 'danger' },
 };
 
 export function OutcomeBadge({ outcome }: { outcome: Outcome }): ReactElement {
   const { t } = useTranslation('records');
-  return <Badge tone={tones[outcome]} label={t(`outcome.${outcome}`)} />;
+  return <Badge {...looks[outcome]} label={t(`outcome.${outcome}`)} />;
 }

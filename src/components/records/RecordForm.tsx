@@ -3,12 +3,19 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Outcome, RecordSave } from '../../../protocol/records';
-import { useAppDispatch, useAppSelector, useToast } from '../../hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useConnection,
+  useToast,
+} from '../../hooks';
 import { useDraft } from '../../hooks/useDraft';
 import type { Draft } from '../../store/notes';
 import { saveRecord } from '../../store/outbox';
 import { space } from '../../theme';
 import { validateWith } from '../../utils/validate';
+import { BookingFields } from '../followups/BookingFields';
+import { tomorrow } from '../followups/dueChoices';
 import { Button, Picker } from '../kit';
 import { NotesField } from './NotesField';
 import { RefusedSave } from './RefusedSave';
@@ -37,6 +44,7 @@ export function RecordForm({
   const { t } = useTranslation(['records', 'common']);
   const dispatch = useAppDispatch();
   const toast = useToast();
+  const connection = useConnection();
   const [stored, storeChange] = useDraft(sessionId, start);
   const caret = useTakenCaret(sessionId);
   const refusal = useAppSelector(
@@ -46,7 +54,15 @@ export function RecordForm({
     notes: stored.notes,
     baseVersion: stored.baseVersion,
     outcome: stored.outcome ?? start.outcome,
+    followUp: stored.followUp,
   };
+
+  // A new follow-up's time is fixed here, since its save may not arrive until later.
+  function chooseOutcome(outcome: Outcome): void {
+    const isNew = outcome === 'followup' && start.outcome !== outcome;
+    const followUp = isNew ? { dueAt: tomorrow(connection.now()) } : undefined;
+    storeChange({ outcome, followUp });
+  }
 
   async function save(values: Draft): Promise<void> {
     const result = await dispatch(
@@ -87,8 +103,16 @@ export function RecordForm({
           label: t(`outcome.${value}`),
         }))}
         error={form.errors.outcome}
-        onChange={outcome => storeChange({ outcome })}
+        onChange={chooseOutcome}
       />
+      {draft.outcome === 'followup' && (
+        <BookingFields
+          sessionId={sessionId}
+          value={draft.followUp}
+          error={form.errors.followUp}
+          onChange={followUp => storeChange({ followUp })}
+        />
+      )}
       <NotesField
         {...caret}
         value={draft.notes}

@@ -33,7 +33,9 @@ export function RecordBadge({
   }
   if (record.outcome) {
     return draft &&
-      (draft.notes !== record.notes || draft.outcome !== record.outcome) ? (
+      (draft.notes !== record.notes ||
+        draft.outcome !== record.outcome ||
+        draft.followUp) ? (
       <Badge tone="warning" icon="create" label={t('recent.draft')} />
     ) : (
       <OutcomeBadge outcome={record.outcome} />
@@ -42,7 +44,11 @@ export function RecordBadge({
   return record.answered ? (
     <Badge tone="warning" icon="create" label={t('recent.needsWrapUp')} />
   ) : (
-    <Badge label={t('recent.noAnswer')} />
+    <Badge
+      label={t(
+        record.direction === 'inbound' ? 'recent.missed' : 'recent.noAnswer',
+      )}
+    />
   );
 }
 

@@ -1,0 +1,22 @@
+import type { ComponentType, JSX } from 'preact';
+import { useEffect, useState } from 'preact/hooks';
+import { t } from '../strings';
+
+/** A component whose script is fetched when it is first shown. */
+export function onDemand<Props extends object>(
+  load: () => Promise<ComponentType<Props>>,
+): (props: Props) => JSX.Element {
+  return function OnDemand(props) {
+    const [Loaded, setLoaded] = useState<ComponentType<Props> | 'failed'>();
+    useEffect(() => {
+      load().then(
+        loaded => setLoaded(() => loaded),
+        () => setLoaded('failed'),
+      );
+    }, []);
+    if (Loaded === 'failed') {
+      return <p class="note danger">{t('panelFailed')}</p>;
+    }
+    return Loaded ? <Loaded {...props} /> : <span class="spinner" />;
+  };
+}

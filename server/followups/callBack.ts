@@ -1,0 +1,54 @@
+import { Refusal } from '../../protocol/errors';
+import type { Change } from '../desk/change';
+import type { FollowUpRow } from '../schema/tables/followUps';
+import { addFollowUp, updateFollowUp } from './rows';
+
+type Wish = Pick<FollowUpRow, 'name' | 'language' | 'requestId' | 'origin'> & {
+  customerId: string;
+  callAddress: string;
+  skillId: string;
+};
+
+async function assertRoomFor(
+  { tx, config }: Change,
+  origin: string,
+): Promise<void> {
+  const { open } = await tx
+    .selectFrom('followUps')
+    .select(({ fn }) => fn.countAll<number>().as('open'))
+    .where('origin', '=', origin)
+    .executeTakeFirstOrThrow();
+  if (open >= config.waitingPerAddress) {
+    throw new Refusal('too_many_callbacks');
+  }
+}
+
+/** Due at once, for the skill. A customer who asks again keeps their turn, with the newer address. */
+export async function askForCallBack(
+  change: Change,
+  { skillId, ...wish }: Wish,
+): Promise<void> {
+  const { customerId, callAddress, requestId, origin } = wish;
+  const earlier = await change.tx
+    .selectFrom('followUps')
+    .selectAll()
+    .where('customerId', '=', customerId)
+    .where('ownerId', '=', skillId)
+    .where('cause', '=', 'callback')
+    .where('closedAt', 'is', null)
+    .executeTakeFirst();
+  if (earlier) {
+    await updateFollowUp(change, earlier, { callAddress });
+    return;
+  }
+  if (origin) {
+    await assertRoomFor(change, origin);
+  }
+  await addFollowUp(change, {
+    ...wish,
+    cause: 'callback',
+    ownerId: skillId,
+    dueAt: change.now,
+  });
+  change.record({ kind: 'callback_asked', requestId, skillId });
+}

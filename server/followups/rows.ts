@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import type { Insertable, Updateable } from 'kysely';
+import { insertRow, updateRow } from '../base/db/rows';
+import type { Tables } from '../base/db/tables';
+import { audience } from '../base/sockets/hub';
+import type { Change } from '../desk/change';
+import type { FollowUpRow } from '../schema/tables/followUps';
+
+// Every write goes through here, so that the owners' lists follow.
+
+type Table = Tables['followUps'];
+
+function tellOwner(change: Change, ownerId: string): void {
+  change.emit(audience.agents(change.org.id), 'followups.changed', { ownerId });
+}
+
+export async function addFollowUp(
+  change: Change,
+  followUp: Omit<Insertable<Table>, 'id' | 'orgId' | 'createdAt'>,
+): Promise<void> {
+  await insertRow(change.tx, 'followUps', {
+    ...followUp,
+    id: randomUUID(),
+    orgId: change.org.id,
+    createdAt: change.now,
+  });
+  tellOwner(change, followUp.ownerId);
+}
+
+export async function updateFollowUp(
+  change: Change,
+  { id, ownerId }: FollowUpRow,
+  update: Updateable<Table>,
+): Promise<void> {
+  await updateRow(change.tx, 'followUps', id, update);
+  for (const owner of new Set([ownerId, update.ownerId ?? ownerId])) {
+    tellOwner(change, owner);
+  }
+}
+
+export async function closeFollowUp(
+  change: Change,
+  followUp: FollowUpRow,
+  closedAs: NonNullable<FollowUpRow['closedAs']>,
+): Promise<void> {
+  if (followUp.closedAt === null) {
+    await updateFollowUp(change, followUp, {
+      closedAs,
+      closedAt: change.now,
+      origin: null,
+    });
+  }
+}
