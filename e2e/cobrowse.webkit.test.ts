@@ -55,7 +55,10 @@ webKitTest(
 
     await phone.tap('Take control');
     await phone.shows('You are leading');
-    await inMirror(() => phone.type('Search', ' and socks'));
+    await inMirror(async () => {
+      await phone.tap('Search');
+      await phone.type('Search', ' and socks');
+    });
     await expect.poll(() => live.evaluate(SEARCHED)).toContain(' and socks');
     await inMirror(async () => {
       await phone.tap('Terms');
