@@ -11,14 +11,16 @@ jest.mock('../src/platform/fileDownload', () => ({
 }));
 
 // Loaded after the desk, which stands in for the socket and the video.
-const panels: CallPanel[] = require('../src/components/call/panels').panels;
+const { panels, buttonPanels, tabPanels } =
+  require('../src/components/call/panels') as Record<string, CallPanel[]>;
 const kept = panels.filter(panel => panel.keepMounted);
 const region = (label: string) =>
   screen
     .getAllByLabelText(label, { includeHiddenElements: true })
     .find(({ props }) => props.role === 'region')!;
 const styleOf = view => StyleSheet.flatten(view.props.style) ?? {};
-const open = (panel: CallPanel) => press(new RegExp(`^${panel.label()}`));
+const open = (panel: CallPanel, role = 'button') =>
+  press(new RegExp(`^${panel.label()}`), role);
 
 async function hold(width: number, height: number) {
   const size = { width, height, scale: 2, fontScale: 1 };
@@ -29,9 +31,10 @@ async function hold(width: number, height: number) {
 async function expectToSurviveTheCall(find: () => any) {
   const mounted = find();
   const changes = [
-    ...panels.map(panel => () => open(panel)),
+    ...buttonPanels.map(panel => () => open(panel)),
+    ...tabPanels.map(panel => () => open(panel, 'tab')),
     () => hold(820, 1180),
-    () => press('Close Notes'),
+    () => press('Close Chat'),
     () => press('Fullscreen'),
     () => hold(1180, 820),
     () => act(async () => mediaRoom.emit('tap')),
