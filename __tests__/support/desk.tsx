@@ -6,6 +6,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import App from '../../App';
 import type { Me } from '../../protocol/agents';
+import type { Caller } from '../../protocol/caller';
 import { type ErrorCode, Refusal } from '../../protocol/errors';
 import type { Offer } from '../../protocol/offers';
 import { http } from '../../src/api/client';
@@ -35,20 +36,25 @@ type Request = {
 /** The tablet's clock is five minutes slow in every test (R4). */
 const SKEW_MS = 5 * 60_000;
 const nothing = { items: [], next: null };
-const noStory = {
-  participants: [],
-  transfers: [],
-  chat: [],
-  pages: [],
-  rating: null,
+const emptyReplies = {
+  story: { participants: [], transfers: [], chat: [], pages: [], rating: null },
+  hours: { hours: null, skills: [] },
+  caller: {
+    name: 'Carmen Ruiz',
+    verified: false,
+    reference: null,
+    callAddress: null,
+    language: null,
+    details: {},
+    pageUrl: null,
+    appointmentAt: null,
+    earlierCalls: [],
+    next: null,
+  } satisfies Caller,
 };
-const noHours = { hours: null, skills: [] };
 const emptyReplyTo = ({ line }: Request) =>
-  line.endsWith('/story')
-    ? noStory
-    : line.endsWith('/hours')
-    ? noHours
-    : nothing;
+  Object.entries(emptyReplies).find(([end]) => line.endsWith(`/${end}`))?.[1] ??
+  nothing;
 
 export const refusal = (code: ErrorCode) => () => {
   throw new Refusal(code);
