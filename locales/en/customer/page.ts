@@ -138,7 +138,7 @@ export const page = {
   leftTitle: 'You left the call',
   leftText: 'Thank you for your time.',
   left_queueTitle: 'You left the queue',
-  left_queueText: 'You are welcome to call again at any time.',
+  left_queueText: 'You are welcome to call again.',
   expiredTitle: 'Nobody was able to answer',
   expiredText: "We're sorry to have kept you waiting. Please try again later.",
   place_lostTitle: 'Your place in the queue was released',
