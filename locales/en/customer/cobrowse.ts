@@ -54,7 +54,7 @@ export const cobrowse = {
   consentSite: 'Open {{site}} together?',
   consentTab: 'Share the page that you have open on {{site}}?',
   consentHint:
-    '{{names}}, and anyone who joins this call, will see the page as you do, also when you are signed in. They can follow links and fill in fields. They cannot see password or card fields, or press a button that sends or pays. You can stop at any time.',
+    '{{names}}, and anyone who joins this call, will see the page as you do, also when you are signed in. They can follow links and fill in fields. They cannot see password or card fields, or press a button that sends or pays. The addresses of the pages, but not what is on them, stay with the record of this call. You can stop at any time.',
   consentAgree: 'Share the page',
   consentDecline: 'Not now',
   consentAwaited: 'Waiting for {{name}} to agree',
