@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { Refusal } from '../protocol/errors';
+import { tomorrow } from '../src/components/followups/dueChoices';
 import { unseal } from '../src/utils/seal';
 import {
   atHome,
@@ -342,4 +343,37 @@ test('a dialog that a call interrupted waits under wrap-up, and its screen comes
   await chooseOutcome('resolved');
   await press('Save');
   expect(screen.getByText('Delete these notes?')).toBeOnTheScreen();
+});
+
+test('an agent who dialled while Away is told that wrap-up ends in Available', async () => {
+  await inCall();
+  await server.endCall();
+  expect(screen.queryByText(/when you dialled/)).toBeNull();
+  await server.update({
+    wrapUp: { ...server.me.wrapUp!, dialledWhile: 'away' },
+  });
+  expect(screen.getByText(/You were Away when you dialled/)).toBeOnTheScreen();
+  await server.update({ afterWrapUp: 'away' });
+  expect(screen.queryByText(/when you dialled/)).toBeNull();
+});
+
+test('a follow-up saved offline outlives a restart, with the time that was shown', async () => {
+  await inCall();
+  await server.endCall();
+  await server.setReachable(false);
+  const chosenAt = server.now();
+  await chooseOutcome('followup');
+  await type('Phone number or email', '020 7946 0958');
+  await press('Save');
+  expect(screen.getByText(/Add the country code/)).toBeOnTheScreen();
+  await type('Phone number or email', '+44 20 7946 0958');
+  await press('Save');
+  await launch();
+  await server.setReachable(true);
+  await pass(20_000);
+
+  expect(server.sent(SAVE).at(-1)!.body.followUp).toEqual({
+    dueAt: tomorrow(chosenAt),
+    callAddress: '+44 20 7946 0958',
+  });
 });

@@ -124,6 +124,53 @@ describe('a link for an email address', () => {
     expect(mails[0].body).toContain('Hola, ');
   });
 
+  it("goes to a contact's email in place of their number, if the agent asks", async () => {
+    const { mails, host } = await startMailServer();
+    const agent = await (
+      await startDesk(`smtp://${host}`)
+    ).availableAgent('Ada');
+    async function dialByEmail(email?: string) {
+      const { id } = await agent.must('POST', '/contacts', {
+        kind: 'customer',
+        name: 'Pat',
+        callAddress: '+442079460958',
+        email,
+      });
+      return agent.http('POST', '/calls/outbound', {
+        contactId: id,
+        sendTo: 'email',
+      });
+    }
+
+    expect((await dialByEmail()).body.code).toBe('contact_has_no_email');
+    await dialByEmail('pat@example.com');
+    await expect
+      .poll(() => mails, { timeout: 15_000 })
+      .toMatchObject([{ to: ['pat@example.com'] }]);
+  });
+
+  it('goes to whoever asked for a call-back, in their language', async () => {
+    const { mails, host } = await startMailServer();
+    const server = await startDesk(`smtp://${host}`);
+    const agent = await server.availableAgent('Ada');
+    await server
+      .client()
+      .must('POST', '/orgs/clinic/callbacks', {
+        customerName: 'Carmen',
+        skillId: await server.skillId('Billing'),
+        callAddress: 'carmen@example.com',
+        language: 'es',
+      });
+    const [{ id }] = (await agent.must('GET', '/followups')).items;
+    await agent.must('POST', '/calls/outbound', { followUpId: id });
+
+    await expect
+      .poll(() => mails, { timeout: 15_000 })
+      .toMatchObject([
+        { to: ['carmen@example.com'], body: expect.stringContaining('Hola, ') },
+      ]);
+  });
+
   it('keeps markup, placeholders and line breaks in names as text', async () => {
     const { mails, host } = await startMailServer();
     const server = await startDesk(`smtp://${host}`);

@@ -48,7 +48,7 @@ test('from a link at night to the next follow-up, with a restart between all ste
   const session = await callFollowUp(server, ada, callBack);
   await restart();
   expect(await listOf(ada)).toMatchObject([{ takenByName: 'Ada' }]);
-  await pickUp(server, ada.state.seat!.session);
+  await pickUp(server, session);
   await restart();
   expect(await listOf(ada)).toEqual([]);
   expect(await ada.must('GET', `/sessions/${session.id}/caller`)).toMatchObject(
