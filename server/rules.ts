@@ -15,7 +15,7 @@ import { agentGrace } from './presence/agentSocket';
 import { namedAgentDeadline, passDeadline, waitStopwatch } from './queue/stays';
 import { routeWaitingCalls } from './routing/pass';
 import { rankStopwatch } from './routing/ranking';
-import { seatStopwatches } from './seats/take';
+import { callStopwatches } from './seats/stopwatches';
 import { settleSessions } from './sessions/settle';
 import { transferDeadline } from './transfers/end';
 
@@ -45,7 +45,7 @@ export function deskRules(parts: Parts, desk: Desk): Rules {
       rankStopwatch,
       waitStopwatch,
       holdStopwatch,
-      ...seatStopwatches,
+      ...callStopwatches,
     ],
   };
 }

@@ -1,7 +1,6 @@
 import { Refusal } from '../../protocol/errors';
 import type { LinkRequest, VisitorPass } from '../../protocol/queue';
 import { updateRow } from '../base/db/rows';
-import { fingerprint } from '../base/secrets';
 import type { Change } from '../desk/change';
 import { calendarDeadline } from '../desk/timers';
 import { assertOpen } from '../hours/closure';
@@ -10,10 +9,10 @@ import { getOpenLink, ignoresHours, listTopicsFor } from '../links/open';
 import { enqueue, getActiveSkill } from '../queue/stays';
 import type { LinkRow } from '../schema/tables/links';
 import type { VisitRow } from '../schema/tables/queue';
-import { findSeat } from '../seats/queries';
 import { admitOnce, beginVisit } from '../visits/passes';
 import { endVisit } from '../visits/visits';
 import { insertRequest } from './arrive';
+import { resumeVisit } from './resumeVisit';
 
 export async function chooseSkill(
   { tx }: Change,
@@ -42,28 +41,6 @@ async function queueByLink(
   });
 }
 
-/** Opened on another device, a link takes its place there. It never takes a seat from someone who is talking. */
-async function resumeVisit(
-  { tx }: Change,
-  link: LinkRow,
-  token: string,
-): Promise<VisitorPass | null> {
-  const visit = await tx
-    .selectFrom('visits')
-    .select(['id', 'socketId'])
-    .where('linkId', '=', link.id)
-    .where('ending', 'is', null)
-    .executeTakeFirst();
-  if (!visit) {
-    return null;
-  }
-  if (visit.socketId && (await findSeat(tx, visit.id))) {
-    throw new Refusal('link_in_use');
-  }
-  await updateRow(tx, 'visits', visit.id, { tokenHash: fingerprint(token) });
-  return { id: visit.id, token };
-}
-
 async function beginLinkedVisit(
   change: Change,
   request: LinkRequest,
@@ -74,7 +51,7 @@ async function beginLinkedVisit(
   if (link.orgId !== org.id) {
     throw new Refusal('link_unknown');
   }
-  const resumed = await resumeVisit(change, link, token);
+  const resumed = await resumeVisit(change, link.id, token);
   if (resumed) {
     return resumed;
   }

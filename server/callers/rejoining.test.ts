@@ -83,8 +83,8 @@ test('a customer who dropped while on hold comes back on hold', async () => {
   const { hold, participants } = customer.state.seat!.session;
   expect(hold).not.toBeNull();
   expect(participants.map(({ place }) => place)).toEqual([
-    'main',
     'aside',
+    'main',
     'main',
   ]);
 });
@@ -124,7 +124,8 @@ test('a guest who hung up uses their link again, and their first pass is void', 
 });
 
 test('a guest who dropped comes back by their link, even to a kept seat, or by Reconnect', async () => {
-  const { server, agent, guest, followLink, drop, reconnect } = await groupCall();
+  const { server, agent, guest, followLink, drop, reconnect } =
+    await groupCall();
   await server.disconnect(guest);
   const onAnotherDevice = await followLink();
   await server.advance(GRACE);
@@ -162,4 +163,59 @@ test('a link takes no seventh seat, and ends with its call', async () => {
   expect(await refusal()).toBe('session_full');
   await server.act(agent, 'POST', `${path}/leave`);
   expect(await refusal()).toBe('link_call_ended');
+});
+
+test('a guest who comes back does not read what was written while they were out', async () => {
+  const { server, agent, customer, guest, session, followLink } =
+    await groupCall();
+  const sessionId = session.id;
+  async function say(text: string) {
+    await server.advance(1000);
+    await customer.ask('chat', { sessionId, id: randomUUID(), text });
+  }
+  await say('Thank you, Ines');
+  await server.act(guest, 'DELETE', `/requests/${guest.id}`);
+  await say('My card is 4242');
+  const again = await followLink();
+  await say('Welcome back');
+
+  const { data } = await again.ask('chat.sync', { sessionId });
+  expect(data.map(({ text }) => text)).toEqual([
+    'Thank you, Ines',
+    'Welcome back',
+  ]);
+  expect((await agent.ask('chat.sync', { sessionId })).data).toHaveLength(3);
+});
+
+test('someone who was dialled, and whose transfer came to nothing, has no queue to reconnect to', async () => {
+  const server = await startServer();
+  const ada = await server.availableAgent('Ada');
+  await server.availableAgent('Ben', { skills: { Loans: 3 } });
+  const contact = await ada.must('POST', '/contacts', {
+    kind: 'customer',
+    name: 'Pat',
+    callAddress: '+442079460958',
+  });
+  const { id, invitations } = await server.act(ada, 'POST', '/calls/outbound', {
+    contactId: contact.id,
+  });
+  const pass = await server.client().must('POST', '/invitations/redeem', {
+    code: invitations[0].link.split('=')[1],
+  });
+  const pat = await server.client(pass.id, pass.token).connect();
+  await server.act(ada, 'POST', `/sessions/${id}/transfer`, {
+    toSkillId: await server.skillId('Loans'),
+    warm: true,
+  });
+  await server.act(ada, 'DELETE', `/sessions/${id}/transfer`);
+  await server.disconnect(ada);
+  await server.advance(GRACE);
+
+  expect(pat.state.visit).toMatchObject({
+    ending: 'agent_lost',
+    canReconnect: false,
+  });
+  expect(
+    (await pat.http('POST', `/requests/${pat.id}/reconnect`)).body.code,
+  ).toBe('cannot_reconnect');
 });

@@ -4,6 +4,7 @@ import type { Change } from '../desk/change';
 import { tellNamedAgent } from '../links/appointments';
 import { findSeat } from '../seats/queries';
 import { endWait } from './leave';
+import { findVisitByLink } from './resumeVisit';
 
 /** Whoever waits by the link, or could reconnect by it, is turned away. A call under way goes on. */
 export async function revokeLink(change: Change, id: string): Promise<void> {
@@ -15,21 +16,9 @@ export async function revokeLink(change: Change, id: string): Promise<void> {
     .where('orgId', '=', org.id)
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
   await updateRow(tx, 'links', id, { revokedAt: revokedAt ?? now });
-  const visits = await tx
-    .selectFrom('visits')
-    .select('id')
-    .where('linkId', '=', id)
-    .where(({ eb, or }) =>
-      or([
-        eb('ending', 'is', null),
-        eb('ending', 'in', ['agent_lost', 'connection_lost']),
-      ]),
-    )
-    .execute();
-  for (const visit of visits) {
-    if (!(await findSeat(tx, visit.id))) {
-      await endWait(change, visit.id, 'turned_away');
-    }
+  const visit = await findVisitByLink(tx, id);
+  if (visit && !(await findSeat(tx, visit.id))) {
+    await endWait(change, visit.id, 'turned_away');
   }
   await tellNamedAgent(change, id);
 }

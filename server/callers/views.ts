@@ -43,15 +43,17 @@ export function isWaiting({ state, queueAt }: Standing): boolean {
 
 /** Only a call that was once connected, and that a lost connection ended. */
 export function canRequeue(visit: Standing): boolean {
-  const { ending, everConnected, skillName } = visit;
+  const { ending, everConnected, skillName, state } = visit;
   const endedByFault = ending === 'agent_lost' || ending === 'connection_lost';
-  return endedByFault && everConnected === 1 && skillName !== null;
+  // Someone who was dialled may have no stay but a transfer that came to nothing.
+  const hasQueue = skillName !== null && state !== 'withdrawn';
+  return endedByFault && everConnected === 1 && hasQueue;
 }
 
 /** The call that went on after this visitor's connection was lost. */
 export async function findCallDroppedFrom(
   db: Db,
-  { id, ending }: Standing,
+  { id, ending }: Pick<Standing, 'id' | 'ending'>,
 ): Promise<string | undefined> {
   return ending === 'connection_lost' ? findCallLeft(db, id) : undefined;
 }

@@ -62,7 +62,7 @@ async function postMessage(
   return message;
 }
 
-/** A colleague who joins reads it all. A guest does not read what was typed before they came, to the call or aside. */
+/** A colleague who joins reads it all. A guest reads only what was typed while they were there, in the call or aside. */
 async function listMessages(db: Db, seat: SeatRow): Promise<ChatMessage[]> {
   const rows = await db
     .selectFrom('chatMessages')
@@ -70,13 +70,26 @@ async function listMessages(db: Db, seat: SeatRow): Promise<ChatMessage[]> {
     .where('sessionId', '=', seat.sessionId)
     .orderBy('rev')
     .execute();
-  const cameAfter = ({ rev, aside }: ChatMessage): boolean =>
-    seat.kind !== 'agent' && rev < (aside ? seat.movedRev : seat.arrival);
+  const ownSeats = await db
+    .selectFrom('seats')
+    .select(['arrival', 'leftAt'])
+    .where('sessionId', '=', seat.sessionId)
+    .where('userId', '=', seat.userId)
+    .execute();
+  const wasThere = ({ rev, aside, sentAt }: ChatMessage): boolean =>
+    aside
+      ? rev >= seat.movedRev
+      : ownSeats.some(
+          ({ arrival, leftAt }) =>
+            rev >= arrival &&
+            (seat.kind === 'customer' || sentAt <= (leftAt ?? Infinity)),
+        );
   return rows
     .map(messageView)
     .filter(
       message =>
-        mayReceive(seat, 'message', originOf(message)) && !cameAfter(message),
+        mayReceive(seat, 'message', originOf(message)) &&
+        (seat.kind === 'agent' || wasThere(message)),
     );
 }
 

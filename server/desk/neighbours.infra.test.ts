@@ -2,7 +2,7 @@ import { Redis } from 'ioredis';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { updateAgent } from '../agents/status';
-import { holdAfterDecline } from '../queue/stays';
+import { endStay } from '../queue/stays';
 import { scratchDatabase } from '../testing/database';
 import { freePort } from '../testing/ports';
 import { TestServer } from '../testing/server';
@@ -54,11 +54,11 @@ test('a node that starts beside a running command does not deadlock with it', as
   let joining!: Promise<void>;
   const command = first.app.context.desk.run(first.org.id, async change => {
     await updateAgent(change, agent.id, { afterWrapUp: 'away' });
-    joining = joinNodes(second.app.context);
+    joining = joinNodes(second.app.context, second.app.context.desk);
     await expect
       .poll(async () => (await blocked.execute(first.db)).rows)
       .toHaveLength(1);
-    await holdAfterDecline(change, waiting.id, agent.id);
+    await endStay(change, waiting.id, 'removed');
   });
 
   await command;

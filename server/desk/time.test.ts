@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { manualClock } from '../testing/clocks';
@@ -69,6 +70,8 @@ test.each([HOUR, -HOUR])(
     const { clock, server } = await serverWithClock();
     const { agent, customer, session } = await server.liveCall();
     const waiting = await server.caller('Dev');
+    const message = { sessionId: session.id, id: randomUUID(), text: 'Hello' };
+    await customer.ask('chat', message);
     await server.advance(4 * SECOND);
     const before = clock.now();
 
@@ -80,12 +83,43 @@ test.each([HOUR, -HOUR])(
 
     expect(clock.now()).toBe(before + step + 2 * SECOND);
     expect(agent.state.me!.wrapUp!.durationSec).toBe(6);
+    expect(
+      (await agent.must('GET', `/sessions/${session.id}/story`)).chat,
+    ).toMatchObject([{ text: 'Hello', sentAt: clock.now() - 6 * SECOND }]);
+    expect((await agent.must('GET', '/calls')).items).toMatchObject([
+      { startedAt: clock.now() - 6 * SECOND },
+    ]);
     expect(await agent.must('GET', `/requests/${waiting.id}`)).toMatchObject({
       state: 'waiting',
       queuedAt: clock.now() - 6 * SECOND,
     });
   },
 );
+
+test('a set clock does not lengthen the hold of a customer who has already left', async () => {
+  const { clock, server } = await serverWithClock();
+  const { agent, customer, session } = await server.liveCall();
+  const path = `/sessions/${session.id}`;
+  const ben = await server.availableAgent('Ben');
+  await server.act(agent, 'POST', `${path}/invite`, { agentId: ben.id });
+  await server.accept(ben);
+  await server.act(agent, 'POST', `${path}/hold`);
+  await server.advance(4 * SECOND);
+  await server.act(customer, 'DELETE', `/requests/${customer.id}`);
+
+  clock.setSystemClock(-HOUR);
+  await server.advance(SECOND);
+  await reconnect(server, agent, ben);
+  await server.act(agent, 'DELETE', `${path}/hold`);
+
+  expect(
+    await server.db
+      .selectFrom('callEvents')
+      .select('lastedMs')
+      .where('kind', '=', 'resumed')
+      .execute(),
+  ).toEqual([{ lastedMs: 4 * SECOND }]);
+});
 
 test('a clock that was set back while the server was down makes no duration negative', async () => {
   const { clock, server } = await serverWithClock({ dataDir: scratchFolder() });

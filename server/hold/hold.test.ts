@@ -268,3 +268,16 @@ test('a hold outlasts a restart of the server', async () => {
   expect(heard(customer)).toEqual([]);
   expect(await agent.ask('cobrowse.join')).toMatchObject({ code: 'on_hold' });
 });
+
+test('an agent who let their colleague go has handed nothing over', async () => {
+  const { server, agent, path, sendFor } = await heldCall();
+  const ben = await sendFor('Ben', 'transfer', { warm: true });
+  await server.act(
+    agent,
+    'DELETE',
+    `${path}/participants/${ben.state.seat!.id}`,
+  );
+  await server.act(agent, 'POST', `${path}/leave`);
+
+  expect(agent.received('session.left')).toMatchObject([{ reason: 'left' }]);
+});

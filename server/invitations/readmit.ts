@@ -1,14 +1,9 @@
-import { periods } from '../../protocol/limits';
 import type { VisitorPass } from '../../protocol/queue';
 import type { Db } from '../base/db/open';
-import { updateRow } from '../base/db/rows';
-import { fingerprint } from '../base/secrets';
-import { audience } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
 import type { InvitationRow } from '../schema/tables/calls';
-import { keepSeat } from '../seats/keep';
 import { findSeat } from '../seats/queries';
-import { reseatVisitor } from '../seats/rejoin';
+import { reissuePass, reseatVisitor } from '../seats/rejoin';
 import { getVisit } from '../visits/visits';
 
 /** A link that was used works again once its guest has hung up or dropped, but not if they were removed. */
@@ -32,20 +27,9 @@ export async function readmit(
   sessionId: string,
   pass: VisitorPass,
 ): Promise<VisitorPass> {
-  const { tx, now } = change;
-  const { id, token } = pass;
-  change.beforeEvents(hub => hub.dismiss(audience.user(id), 'replaced'));
-  await updateRow(tx, 'visits', id, {
-    tokenHash: fingerprint(token),
-    socketId: null,
-    nodeId: null,
-    dropped: 0,
-    connectBy: now + periods.firstConnection,
-  });
-  if (await findSeat(tx, id)) {
-    await keepSeat(change, id, now);
-  } else {
-    await reseatVisitor(change, sessionId, id);
+  await reissuePass(change, pass);
+  if (!(await findSeat(change.tx, pass.id))) {
+    await reseatVisitor(change, sessionId, pass.id);
   }
   return pass;
 }

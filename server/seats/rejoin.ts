@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../protocol/errors';
+import { periods } from '../../protocol/limits';
+import type { VisitorPass } from '../../protocol/queue';
 import type { Db } from '../base/db/open';
 import { updateRow } from '../base/db/rows';
+import { fingerprint } from '../base/secrets';
+import { audience } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
 import { getVisit } from '../visits/visits';
 import { isFull, readCall } from './call';
+import { keepSeat } from './keep';
 import { seatVisitor } from './take';
 
 /** The id of a call that is going on without this customer or guest. */
@@ -45,19 +50,34 @@ export async function reseatVisitor(
   if (isFull(await readCall(tx, sessionId))) {
     throw new Refusal('session_full');
   }
-  const theirSeat = tx
+  const { kind, refId } = await tx
     .updateTable('seats')
-    .where('sessionId', '=', sessionId)
-    .where('id', '=', visitId);
-  const { kind, refId, arrival } = await theirSeat
     .set({ id: randomUUID() })
-    .returning(['kind', 'refId', 'arrival'])
+    .where('sessionId', '=', sessionId)
+    .where('id', '=', visitId)
+    .returning(['kind', 'refId'])
     .executeTakeFirstOrThrow();
   await updateRow(tx, 'visits', visitId, { ending: null });
   await seatVisitor(change, sessionId, await getVisit(tx, visitId), {
     kind,
     refId,
   });
-  // Their chat begins where it first did.
-  await theirSeat.set({ arrival }).execute();
+}
+
+/** Moves a visit to a new token. The former device is let go, and the new one has the usual time to connect. */
+export async function reissuePass(
+  change: Change,
+  { id, token }: VisitorPass,
+): Promise<void> {
+  const { tx, now } = change;
+  change.beforeEvents(hub => hub.dismiss(audience.user(id), 'replaced'));
+  await updateRow(tx, 'visits', id, {
+    tokenHash: fingerprint(token),
+    socketId: null,
+    nodeId: null,
+    dropped: 0,
+    placeLostAt: null,
+    connectBy: now + periods.firstConnection,
+  });
+  await keepSeat(change, id, now);
 }

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { periods } from '../../protocol/limits';
 import { setStatus } from '../agents/status';
 import { getAgent } from '../agents/views';
@@ -6,7 +5,6 @@ import { type Param, write } from '../base/db/prepared';
 import { insertRow } from '../base/db/rows';
 import { audience } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
-import { stopwatch } from '../desk/timers';
 import type { SeatRow, SessionRow } from '../schema/tables/calls';
 import type { VisitRow } from '../schema/tables/queue';
 import { participantView, particularsOf, roomsOf } from './views';
@@ -136,10 +134,3 @@ export function seatVisitor(
     socketId,
   );
 }
-
-export const seatStopwatches = [
-  stopwatch('seats', 'joinedAt', sql`"leftAt" is null`),
-  stopwatch('seats', 'lostAt', sql`"leftAt" is null`),
-  stopwatch('sessions', 'startedAt', sql`"endedAt" is null`),
-  stopwatch('transfers', 'createdAt', sql`state = 'pending'`),
-];

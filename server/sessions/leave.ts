@@ -9,7 +9,7 @@ import { leaveSeat } from '../seats/leave';
 import { findSeat } from '../seats/queries';
 import { endVisit } from '../visits/visits';
 
-/** A transfer that an agent made from their present seat, and that a colleague took. */
+/** A transfer that an agent made from their present seat, and whose colleague is still in the call. */
 const findHandOver = maybeRow(
   (
     db,
@@ -19,11 +19,12 @@ const findHandOver = maybeRow(
   ) =>
     db
       .selectFrom('transfers')
-      .select('id')
-      .where('sessionId', '=', sessionId)
+      .innerJoin('seats', 'seats.id', 'transfers.takenBySeatId')
+      .select('transfers.id')
+      .where('transfers.sessionId', '=', sessionId)
       .where('fromAgentId', '=', agentId)
-      .where('arrival', '>', arrival)
-      .where('takenBySeatId', 'is not', null),
+      .where('transfers.arrival', '>', arrival)
+      .where('leftAt', 'is', null),
 );
 
 /** End. Safe to repeat, and to send late, once the server has released the seat by itself. */

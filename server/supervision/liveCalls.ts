@@ -32,6 +32,8 @@ export async function listLiveCalls(
     .select('sessionId')
     .where('orgId', '=', orgId)
     .where('leftAt', 'is', null)
+    // The index is used only by a query that names its key.
+    .where('userId', '>', '')
     .$if(query.scope === 'help', seats => seats.where('asksForHelp', '=', 1));
   const { items, next } = await readPage(query, {
     key: z.tuple([z.int(), Id]),
