@@ -41,6 +41,7 @@ webKitTest(
     await expect
       .poll(() => Object.values(tablet.cobrowsing.state.viewers))
       .toEqual(['following', 'following']);
+    expect(tablet.cobrowsing.state.shared?.reopened).toBe(false);
     await live.type('Search', 'boots');
     await inMirror(async () => {
       await expect.poll(() => phone.evaluate(SEARCHED)).toBe('boots');

@@ -47,6 +47,8 @@ export class Cobrowsing extends CallStore<CobrowseView> {
   private room: Viewport | null = null;
   private visible = true;
   private hasJoined = false;
+  /** A page that was opened from here is no page that a reload has lost. */
+  private hasOpened = false;
   private settleTimer: ReturnType<typeof setTimeout> | undefined;
   private noticeTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -83,6 +85,7 @@ export class Cobrowsing extends CallStore<CobrowseView> {
     name: Name,
     input: Input<Name>,
   ): Promise<boolean> {
+    this.hasOpened ||= name === 'cobrowse.open';
     this.change({ incident: null });
     try {
       await this.connection.ask(name, input);
@@ -178,7 +181,7 @@ export class Cobrowsing extends CallStore<CobrowseView> {
       if (leading) {
         this.sharedPlace.reportAtRest();
       }
-    } else if (hosts && !this.sharedTab) {
+    } else if (hosts && !this.sharedTab && !this.hasOpened) {
       connection.send('cobrowse.reopen', {});
     }
     this.hasJoined = true;

@@ -107,7 +107,7 @@ export class Tablet {
   }
 
   open(url: string) {
-    return this.connection.ask('cobrowse.open', { url });
+    return this.cobrowsing.command('cobrowse.open', { url });
   }
 
   close() {
