@@ -63,7 +63,7 @@ export const page = {
   waitingText: "Keep this page open. You'll hear a chime when someone answers.",
   waitingAs: '{{name}} · {{topic}}',
   nobodyOnline:
-    'Nobody is online for {{topic}} right now. You can keep waiting, or try again later.',
+    'Nobody is online for {{topic}} right now. You can keep waiting, or ask us to call you back.',
   placeKept_one: 'Reconnecting… We keep your place for {{count}} minute.',
   placeKept_other: 'Reconnecting… We keep your place for {{count}} minutes.',
   answeredTitle: 'Your call has been answered',

@@ -33,7 +33,7 @@ function useFollowUps(): PagedQuery<FollowUp> {
 }
 
 /** The people to call. Without any, it takes no room. */
-export function FollowUps(): ReactElement | null {
+export function FollowUps(): ReactElement {
   const { t } = useTranslation('followUps');
   const query = useFollowUps();
   const dial = useDial();
@@ -41,7 +41,7 @@ export function FollowUps(): ReactElement | null {
   const dismiss = useAction(async () => closing && dismissFollowUp(closing.id));
 
   if (!query.data?.pages[0]?.items.length && !dial.error && !closing) {
-    return null;
+    return <ErrorBanner error={query.error} onRetry={query.refetch} />;
   }
   return (
     <View role="group" aria-label={t('title')} style={styles.pane}>
