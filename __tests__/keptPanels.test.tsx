@@ -22,7 +22,7 @@ const styleOf = view => StyleSheet.flatten(view.props.style) ?? {};
 const open = (panel: CallPanel, role = 'button') =>
   press(new RegExp(`^${panel.label()}`), role);
 
-async function hold(width: number, height: number) {
+async function turnTo(width: number, height: number) {
   const size = { width, height, scale: 2, fontScale: 1 };
   await act(async () => Dimensions.set({ window: size, screen: size }));
 }
@@ -33,10 +33,10 @@ async function expectToSurviveTheCall(find: () => any) {
   const changes = [
     ...buttonPanels.map(panel => () => open(panel)),
     ...tabPanels.map(panel => () => open(panel, 'tab')),
-    () => hold(820, 1180),
+    () => turnTo(820, 1180),
     () => press('Close Chat'),
     () => press('Fullscreen'),
-    () => hold(1180, 820),
+    () => turnTo(1180, 820),
     () => act(async () => mediaRoom.emit('tap')),
     () => press('Exit fullscreen'),
     ...kept.map(panel => () => open(panel)),
@@ -50,7 +50,7 @@ async function expectToSurviveTheCall(find: () => any) {
   }
 }
 
-beforeEach(() => hold(1180, 820));
+beforeEach(() => turnTo(1180, 820));
 
 test.each([
   ['pdf', Pdf],

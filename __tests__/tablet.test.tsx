@@ -55,7 +55,7 @@ const statusIs = (status: string) =>
 const notified = (...ids: string[]) =>
   waitFor(() => expect([...tablet.notifications.keys()]).toEqual(ids));
 
-function hold(width: number, height: number) {
+function turnTo(width: number, height: number) {
   const size = { width, height, scale: 2, fontScale: 1 };
   return system(() => Dimensions.set({ window: size, screen: size }));
 }
@@ -152,7 +152,7 @@ async function relaySignals(
 async function keepTheCallThroughInterruptions() {
   const mounted = stage.view();
   await press('Mute');
-  await hold(820, 1180);
+  await turnTo(820, 1180);
   await press('Fullscreen');
   if (ios) {
     await stage.say({ type: 'tap' });
@@ -194,7 +194,7 @@ async function wrapUp() {
 
 test('an agent signs in, takes a call and wraps it up, on the real server', async () => {
   expect(AppRegistry.getAppKeys()).toContain(appName);
-  await hold(1180, 820);
+  await turnTo(1180, 820);
   render(<App />);
   await signIn();
   await allowTheCameraInSettings();

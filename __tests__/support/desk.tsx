@@ -33,7 +33,7 @@ type Request = {
   server: string;
 };
 
-/** The tablet's clock is five minutes slow in every test (R4). */
+/** The tablet's clock is five minutes slow in every test. */
 const SKEW_MS = 5 * 60_000;
 const nothing = { items: [], next: null };
 const emptyReplies = {

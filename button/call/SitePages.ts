@@ -12,7 +12,7 @@ const IN_STEP_MS = 250;
 export class SitePages {
   /** Called whenever another document is showing. */
   onChange = (): void => {};
-  private holding = false;
+  private visiting = false;
   private framable: Promise<void> | undefined;
   private refusesFrames = false;
   private frame: PageFrame | null = null;
@@ -44,11 +44,11 @@ export class SitePages {
   }
 
   /** Says whether there is a visit to keep alive. */
-  hold(holding: boolean): void {
-    if (holding === this.holding) {
+  setVisiting(visiting: boolean): void {
+    if (visiting === this.visiting) {
       return;
     }
-    this.holding = holding;
+    this.visiting = visiting;
     this.framable ??= siteAllowsFrames().then(allowed => {
       this.refusesFrames = !allowed;
     });
@@ -76,7 +76,7 @@ export class SitePages {
   private targetFor({ url, needsWholeTab }: Departure): string {
     const isOurs = url.origin === location.origin;
     this.leaving =
-      !this.holding || needsWholeTab || (isOurs && this.refusesFrames);
+      !this.visiting || needsWholeTab || (isOurs && this.refusesFrames);
     if (this.leaving) {
       return '_top';
     }
@@ -100,7 +100,7 @@ export class SitePages {
   private watch(): void {
     this.watching.abort();
     this.watching = new AbortController();
-    if (!this.holding && !this.covered) {
+    if (!this.visiting && !this.covered) {
       return;
     }
     for (const page of new Set([window, this.showing])) {
@@ -124,7 +124,7 @@ export class SitePages {
     // A framed page that breaks out of its frame would otherwise be put back for ever.
     const breaksOut = !!this.covered || url.href === this.frame?.document?.URL;
     const framed =
-      this.holding &&
+      this.visiting &&
       !breaksOut &&
       !this.leaving &&
       !this.refusesFrames &&

@@ -22,7 +22,7 @@ export const openCall: OpenCall = async options => {
     switch (message.type) {
       case 'state':
         if (message.change.visiting !== undefined) {
-          pages.hold(message.change.visiting);
+          pages.setVisiting(message.change.visiting);
         }
         return callWindow.update(message.change);
       case 'keep':
@@ -68,10 +68,10 @@ export const openCall: OpenCall = async options => {
   }
 
   addEventListener('message', welcome);
-  pages.hold(resuming);
+  pages.setVisiting(resuming);
   await callWindow.closed;
   removeEventListener('message', welcome);
   port?.close();
   sharing.end();
-  pages.hold(false);
+  pages.setVisiting(false);
 };

@@ -8,10 +8,14 @@ export class Namespace {
 
   /** Namespaces with one `parent` may be wired to it and to each other. */
   static async create(parent?: Namespace) {
-    const hold = ['sh', '-c', 'ip link set lo up && echo ready && exec cat'];
+    const keepOpen = [
+      'sh',
+      '-c',
+      'ip link set lo up && echo ready && exec cat',
+    ];
     const [command, ...args] = parent
-      ? [...parent.enter, 'unshare', '--net', ...hold]
-      : ['unshare', '--map-root-user', '--net', ...hold];
+      ? [...parent.enter, 'unshare', '--net', ...keepOpen]
+      : ['unshare', '--map-root-user', '--net', ...keepOpen];
     const holder = spawn(command, args, { stdio: ['pipe', 'pipe', 'inherit'] });
     await started(holder);
     return new Namespace(holder);

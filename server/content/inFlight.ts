@@ -22,7 +22,7 @@ export class FilesInFlight {
   private bytes = 0;
 
   /** Counts from now until `work` has ended and the reply has gone. */
-  hold<Result>(
+  admit<Result>(
     reply: FastifyReply,
     work: (flight: Flight) => Promise<Result>,
   ): Promise<Result> {
@@ -31,17 +31,17 @@ export class FilesInFlight {
       throw new Refusal('rate_limited');
     }
     this.count(id, 1);
-    let held = 0;
+    let taken = 0;
     const collect = async (source: AsyncIterable<Buffer>): Promise<Buffer> => {
       const chunks: Buffer[] = [];
       for await (const chunk of source) {
-        if (held + chunk.length > MAX_FILE_BYTES) {
+        if (taken + chunk.length > MAX_FILE_BYTES) {
           throw new Refusal('file_too_large');
         }
         if (this.bytes + chunk.length > BYTES_AT_ONCE) {
           throw new Refusal('busy');
         }
-        held += chunk.length;
+        taken += chunk.length;
         this.bytes += chunk.length;
         chunks.push(chunk);
       }
@@ -54,7 +54,7 @@ export class FilesInFlight {
     const working = work({ collect, signal: caller.signal });
     void Promise.allSettled([working, replied]).then(() => {
       this.count(id, -1);
-      this.bytes -= held;
+      this.bytes -= taken;
     });
     return working;
   }

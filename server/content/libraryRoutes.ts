@@ -85,7 +85,7 @@ export function libraryRoutes(
       },
     },
     async (request, reply) => {
-      const item = await inFlight.hold(reply, async flight =>
+      const item = await inFlight.admit(reply, async flight =>
         add(request, await readUpload(request, config, flight), flight.signal),
       );
       return reply.status(201).send(item);

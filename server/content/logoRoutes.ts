@@ -48,7 +48,7 @@ export function logoRoutes(
     },
     async (request, reply) => {
       const { orgId } = agentOf(request);
-      await inFlight.hold(reply, async flight => {
+      await inFlight.admit(reply, async flight => {
         const { type, bytes, digest } = await readUpload(
           request,
           config,

@@ -48,7 +48,7 @@ export function sharedRoutes(
       );
       countDownload(rates, reply, 0);
       const row = await getFile(db, request.params.id);
-      const file = await inFlight.hold(reply, flight =>
+      const file = await inFlight.admit(reply, flight =>
         openFile(context, forLibrary, row, flight),
       );
       return sendFile(reply, rates, file);
@@ -90,7 +90,7 @@ export function sharedRoutes(
       const sessionId = request.params.id;
       // Also checked before the body is read, so that a stranger's file is never decoded.
       await assertMayShareMore(db, await getOwnSeat(db, sender.id, sessionId));
-      const upload = await inFlight.hold(reply, flight =>
+      const upload = await inFlight.admit(reply, flight =>
         readUpload(request, config, flight),
       );
       const item = await runSeated(desk, sender, sessionId, (change, seat) =>

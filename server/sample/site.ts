@@ -11,21 +11,26 @@ import * as pages from './pages';
 import type { Page, Patient } from './pages';
 import { style } from './style';
 
-/** Each step of the bill: its page, what it asks, and where it leads. */
+/** Each step of the bill: its page, the field that it asks for, and where it leads. */
 const STEPS = [
   {
     path: '/bill',
     page: pages.invoiceStep,
-    asks: 'invoice',
+    fieldName: 'invoice',
     next: '/bill/address',
   },
   {
     path: '/bill/address',
     page: pages.addressStep,
-    asks: 'address',
+    fieldName: 'address',
     next: '/bill/card',
   },
-  { path: '/bill/card', page: pages.cardStep, asks: null, next: '/bill/paid' },
+  {
+    path: '/bill/card',
+    page: pages.cardStep,
+    fieldName: null,
+    next: '/bill/paid',
+  },
 ] as const;
 
 function field({ body }: FastifyRequest, name: string): string {
@@ -90,15 +95,15 @@ export async function buildSampleSite(
     return reply.redirect('/', 303);
   });
 
-  for (const { path, page, asks, next } of STEPS) {
+  for (const { path, page, fieldName, next } of STEPS) {
     site.get(path, signedIn(page));
     site.post(
       path,
       signedIn((patient, request) => {
         // The card and the password are never read.
-        patient.paid = !asks;
-        if (asks) {
-          patient[asks] = field(request, asks);
+        patient.paid = !fieldName;
+        if (fieldName) {
+          patient[fieldName] = field(request, fieldName);
         }
         return next;
       }),

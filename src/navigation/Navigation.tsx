@@ -7,7 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, type ReactElement, useEffect, useState } from 'react';
 import { ContactEditScreen, LinksScreen } from '../platform/deferred';
-import { holdBrowserBack } from '../platform/keys';
+import { interceptBrowserBack } from '../platform/keys';
 import { CallDetailScreen } from '../screens/CallDetailScreen';
 import { ConnectionLogScreen } from '../screens/ConnectionLogScreen';
 import { WrapUpScreen } from '../screens/WrapUpScreen';
@@ -38,7 +38,7 @@ function RootStack(): ReactElement {
   const [ready, setReady] = useState(false);
   const root = useNavigationContainerRef<Routes>();
   useEffect(
-    () => holdBrowserBack(() => root.canGoBack() && root.goBack()),
+    () => interceptBrowserBack(() => root.canGoBack() && root.goBack()),
     [root],
   );
   return (

@@ -16,7 +16,7 @@ export function onBackKey(listener: () => void): (() => void) | undefined {
 }
 
 /** A tablet has no history of pages. */
-export function holdBrowserBack(_otherwise: () => void): () => void {
+export function interceptBrowserBack(_otherwise: () => void): () => void {
   return () => {};
 }
 

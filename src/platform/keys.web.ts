@@ -38,7 +38,7 @@ export function onBackKey(listener: () => void): () => void {
  * Keeps the browser's Back in the app, since the pages behind it are those of sign-in. It does
  * what Escape would, or else `otherwise`.
  */
-export function holdBrowserBack(otherwise: () => void): () => void {
+export function interceptBrowserBack(otherwise: () => void): () => void {
   const HELD = 'held';
   if (history.state !== HELD) {
     history.pushState(HELD, '');

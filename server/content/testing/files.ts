@@ -48,10 +48,14 @@ export async function upload(
   return { status: response.status, body: await response.json() };
 }
 
-export async function download(client: TestClient, fileId: string, asks = {}) {
+export async function download(
+  client: TestClient,
+  fileId: string,
+  extraHeaders = {},
+) {
   const response = await fetch(`${client.url}/files/${fileId}`, {
     headers: {
-      ...asks,
+      ...extraHeaders,
       ...(client.token && { authorization: `Bearer ${client.token}` }),
     },
   });
