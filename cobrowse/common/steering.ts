@@ -12,14 +12,14 @@ const REST_MS = 120;
 /** A move from the host this soon after the leader's own may have crossed it on the way. */
 const CROSSING_MS = 1000;
 
-const HELD_BACK = `click auxclick dblclick mousedown pointerdown pointerup wheel
+const BLOCKED = `click auxclick dblclick mousedown pointerdown pointerup wheel
   touchmove keydown beforeinput`.split(/\s+/);
 
 export type SteeringOptions = {
   nodes: Nodes;
   report(move: Move): void;
   /** Whether a follower's hands are kept off the page. */
-  holdsBack: boolean;
+  blocksInput: boolean;
   /** A mirror that follows returns to its place. The live page is where it is, and says so. */
   isLive: boolean;
   signal?: AbortSignal;
@@ -36,7 +36,7 @@ export class Steering {
   private readonly ring = new Ring();
   private pointer: Pointer | null = null;
   /** Where each box was put from outside, until it is scrolled here. */
-  private readonly held = new Map<string, Scroll>();
+  private readonly pinned = new Map<string, Scroll>();
   private readonly placed = new WeakMap<
     Element,
     { position: string; extent: number }
@@ -61,7 +61,7 @@ export class Steering {
 
   /** Scroll events leave neither a frame nor a shadow root, so each root is listened to. */
   listenIn(root: Root): void {
-    const { signal, holdsBack } = this.options;
+    const { signal, blocksInput } = this.options;
     const options = { capture: true, passive: true, signal };
     root.addEventListener('scroll', this.onScroll, options);
     root.addEventListener('load', this.onShift, options);
@@ -75,8 +75,8 @@ export class Steering {
     for (const type of ['move', 'down', 'up', 'out'] as const) {
       view?.addEventListener(`pointer${type}`, this.onPointer, options);
     }
-    for (const type of holdsBack ? HELD_BACK : []) {
-      view?.addEventListener(type, this.holdBack, {
+    for (const type of blocksInput ? BLOCKED : []) {
+      view?.addEventListener(type, this.block, {
         ...options,
         passive: false,
       });
@@ -100,7 +100,7 @@ export class Steering {
       if (!Array.isArray(move)) {
         this.showPointer(move);
       } else {
-        this.hold(move);
+        this.pin(move);
       }
     }
     const mayHaveCrossed = performance.now() - this.scrolledAt < CROSSING_MS;
@@ -109,8 +109,8 @@ export class Steering {
     }
   }
 
-  hold(scroll: Scroll): void {
-    this.held.set(scroll[0], scroll);
+  pin(scroll: Scroll): void {
+    this.pinned.set(scroll[0], scroll);
     const box = applyScroll(this.options.nodes, scroll);
     if (box) {
       this.placed.set(box, {
@@ -122,14 +122,14 @@ export class Steering {
 
   /** Late pictures, fonts and content all move the place without any scrolling. */
   restore(): void {
-    this.held.forEach(scroll => this.hold(scroll));
+    this.pinned.forEach(scroll => this.pin(scroll));
     this.showPointer();
   }
 
   /** For another page, whose nodes have other ids. */
   forget(): void {
     this.scrolledAt = -Infinity;
-    this.held.clear();
+    this.pinned.clear();
     this.showPointer(null);
   }
 
@@ -153,7 +153,7 @@ export class Steering {
   private readonly onShift = (): void =>
     this.options.isLive ? this.showPointer() : this.restore();
 
-  private readonly holdBack = (event: Event): void => {
+  private readonly block = (event: Event): void => {
     // Tab still moves the focus, so that a keyboard is never trapped in the page.
     const isTab = (event as KeyboardEvent).key === 'Tab';
     if (!this.leading && event.isTrusted && !isTab) {
@@ -174,12 +174,12 @@ export class Steering {
     this.placed.delete(box);
     // The browser also scrolls, to keep its place as the layout shifts.
     const hasShifted =
-      this.held.size > 0 && placed && placed.extent !== box.scrollHeight;
+      this.pinned.size > 0 && placed && placed.extent !== box.scrollHeight;
     if (!this.options.isLive && (!this.leading || hasShifted)) {
       this.restore();
       return;
     }
-    this.held.clear();
+    this.pinned.clear();
     this.scrolledAt = performance.now();
     this.reportSoon(box);
     // The page has moved under a mouse that has not.

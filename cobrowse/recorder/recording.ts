@@ -89,7 +89,7 @@ export class Recording {
     this.steering = new Steering({
       signal,
       nodes: this.watcher.tree,
-      holdsBack: !customersPage,
+      blocksInput: !customersPage,
       report: move => host.send({ type: 'move', move }),
       isLive: true,
     });

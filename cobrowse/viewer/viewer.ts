@@ -42,7 +42,7 @@ export class Viewer {
   );
   private readonly steering: Steering = new Steering({
     nodes: this.mirror,
-    holdsBack: true,
+    blocksInput: true,
     report: move => this.isDrawn && this.port.send({ type: 'move', move }),
     isLive: false,
   });
@@ -144,7 +144,7 @@ export class Viewer {
   /** What is not a change to the tree. */
   private show(op: Op): void {
     if (op[0] === 'scroll') {
-      this.steering.hold(op[1]);
+      this.steering.pin(op[1]);
       return;
     }
     const element = this.mirror.elementAt(op[1]) as HTMLElement;
