@@ -90,8 +90,11 @@ test('the best agent is rung, talks in fullscreen, and the wrap-up outlives a re
   await page.setViewportSize(screens.portrait.viewport);
   await expect.poll(gaps).toEqual({ beside: false, below: true });
   await inspect(page, 'notes-portrait');
+  const captionHeight = async (caption: string) =>
+    (await b.controls.getByText(caption).boundingBox())!.height;
+  expect(await captionHeight('Co-browse')).toBe(await captionHeight('Notes'));
 
-  // A narrow window shows the whole name, and all eleven controls in two rows.
+  // A narrow window shows the whole name, and all the controls in two rows.
   await page.setViewportSize(screens.phone.viewport);
   await b.button('Switch camera').waitFor();
   await expect
@@ -104,6 +107,7 @@ test('the best agent is rung, talks in fullscreen, and the wrap-up outlives a re
     )
     .toBe(2);
   await expectWhole(page.getByRole('heading', { name }));
+  await screenshot(page, 'in-call-phone');
   await page.setViewportSize(screens.landscape.viewport);
 
   // Check 4. The three seconds are counted exactly in the Jest suite.

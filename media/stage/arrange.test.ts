@@ -106,3 +106,21 @@ test('two pinned people are equally large, and a screen is larger still', () => 
   expect(shared).toBeGreaterThan(stage.height * 0.6);
   expect(pinned).toBeGreaterThan(150);
 });
+
+test.each([
+  [1164, 600],
+  [804, 472],
+])(
+  'a floating self-view lies wholly on the other picture, in a stage of %i by %i',
+  (width, height) => {
+    const [other, self] = arrange(
+      [
+        { key: 'other', aspect: WIDE, rank: 'large' },
+        { key: 'self', aspect: WIDE, rank: 'small' },
+      ],
+      { x: 0, y: 0, width, height },
+    ).values();
+    expect(other.x + other.width - self.x - self.width).toBeCloseTo(12);
+    expect(other.y + other.height - self.y - self.height).toBeCloseTo(12);
+  },
+);

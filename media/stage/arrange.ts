@@ -133,7 +133,7 @@ function placeStrip({ axis, large, small }: Strip, box: Box): Arrangement {
   return new Map([...place(large, first), ...place(small, second)]);
 }
 
-/** Between two, the self-view floats in a corner where a strip would cost the other much. */
+/** Between two, the self-view floats in the other's corner where a strip would cost them much. */
 function floatingSelf(
   other: Shape,
   self: Shape,
@@ -146,8 +146,9 @@ function floatingSelf(
   if (height < MIN_SIDE || (strip?.large.height ?? 0) > alone.height * 0.9) {
     return null;
   }
-  const x = box.x + box.width - width - 2 * GAP;
-  const y = box.y + box.height - height - 2 * GAP;
+  const picture = extentOf(alone);
+  const x = box.x + (box.width + picture.width) / 2 - width - 2 * GAP;
+  const y = box.y + (box.height + picture.height) / 2 - height - 2 * GAP;
   return new Map([...place(alone, box), [self.key, { x, y, width, height }]]);
 }
 

@@ -61,8 +61,8 @@ export function CallButton({
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    // Seven fit a row in a window as narrow as a phone.
-    flexBasis: 55,
+    // Seven fit a row in a window as narrow as a phone. A long caption takes more.
+    minWidth: 53,
     maxWidth: 76,
     alignItems: 'center',
     gap: space.xs,
