@@ -1,10 +1,9 @@
-import { videocamOffOutline, videocamOutline } from 'ionicons/icons';
+import { videocamOff, videocam } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import type { Address } from './address';
 import { CustomerEntry } from './entry/CustomerEntry';
 import { Fetched } from './entry/Fetched';
-import { GuestEntry } from './entry/GuestEntry';
 import { t } from './strings';
 import { Message } from './ui/Message';
 import { Sheet } from './ui/Sheet';
@@ -16,6 +15,9 @@ type Props = { address: Address };
 
 const loadLinkEntry = (): Promise<typeof import('./link/LinkEntry')> =>
   import('./link/LinkEntry');
+
+const loadGuestEntry = (): Promise<typeof import('./entry/GuestEntry')> =>
+  import('./entry/GuestEntry');
 
 export function App({ address }: Props): JSX.Element {
   const [store] = useState(
@@ -42,7 +44,7 @@ export function App({ address }: Props): JSX.Element {
     return (
       <Sheet>
         <Message
-          icon={videocamOffOutline}
+          icon={videocamOff}
           title={t('noCallsTitle')}
           text={t('noCallsText')}
         />
@@ -64,7 +66,7 @@ export function App({ address }: Props): JSX.Element {
     return (
       <Sheet>
         <Message
-          icon={videocamOutline}
+          icon={videocam}
           title={t('returnTitle')}
           text={t('returnText')}
         >
@@ -83,7 +85,7 @@ export function App({ address }: Props): JSX.Element {
       </Sheet>
     );
   }
-  const { link } = address;
+  const { link, invite } = address;
   if (link !== null) {
     return (
       <Fetched load={loadLinkEntry} refusedTitle={t('cannotOpen')}>
@@ -93,9 +95,11 @@ export function App({ address }: Props): JSX.Element {
       </Fetched>
     );
   }
-  return address.invite === null ? (
+  return invite === null ? (
     <CustomerEntry address={{ ...address, name }} onQueued={setPass} />
   ) : (
-    <GuestEntry code={address.invite} onJoined={setPass} />
+    <Fetched load={loadGuestEntry} refusedTitle={t('cannotOpen')}>
+      {({ GuestEntry }) => <GuestEntry code={invite} onJoined={setPass} />}
+    </Fetched>
   );
 }

@@ -1,31 +1,63 @@
-import i18next, { type ResourceLanguage } from 'i18next';
+import i18next from 'i18next';
 import { startI18n } from '../locales/i18n';
 import { byLanguage, matchLanguage } from '../locales/languages';
 
-type Load = () => Promise<{ default: ResourceLanguage }>;
+type Strings = { default: Record<string, object> };
+type Loaders = Record<string, () => Promise<Strings>>;
 
-const loaders: Record<string, Load> = {
-  en: () => import('../locales/en/customer'),
+// The build cuts each translation into the same two parts as the English.
+const first: Loaders = {
+  en: () => import('../locales/en/customer/first'),
   ...byLanguage(
-    import.meta.glob<{ default: ResourceLanguage }>('../locales/*.json'),
+    import.meta.glob<Strings>('../locales/*.json', { query: '?first' }),
+  ),
+};
+const later: Loaders = {
+  en: () => import('../locales/en/customer/later'),
+  ...byLanguage(
+    import.meta.glob<Strings>('../locales/*.json', { query: '?later' }),
   ),
 };
 
-export const languages = Object.keys(loaders);
+export const languages = Object.keys(first);
 
 export const currentLanguage = (): string => i18next.language;
 
 let wanted = '';
+let needsLater = false;
 
 async function show(language: string): Promise<void> {
   wanted = language;
-  const strings = await loaders[language]!();
+  const strings = await first[language]!();
+  const more = needsLater ? await later[language]!() : null;
   // A later choice may have loaded sooner.
   if (language === wanted) {
     document.documentElement.lang = language;
     document.documentElement.dir = i18next.dir(language);
-    startI18n(i18next, language, strings.default);
+    startI18n(i18next, language, {
+      ...strings.default,
+      ...more?.default,
+      errors: { ...strings.default.errors, ...more?.default.errors },
+      page: { ...strings.default.page, ...more?.default.page },
+    });
   }
+}
+
+async function addLaterStrings(): Promise<void> {
+  needsLater = true;
+  const language = currentLanguage();
+  const strings = await later[language]!();
+  for (const [namespace, bundle] of Object.entries(strings.default)) {
+    i18next.addResourceBundle(language, namespace, bundle);
+  }
+}
+
+/** Gives a script that loads on demand once the strings that the page began without are there too. */
+export async function withStrings<Script>(
+  script: Promise<Script>,
+): Promise<Script> {
+  const [loaded] = await Promise.all([script, addLaterStrings()]);
+  return loaded;
 }
 
 /** Loads the language that the address names, or else the browser's. */

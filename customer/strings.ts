@@ -1,4 +1,4 @@
-import type { page } from '../locales/en/customer/page';
+import type english from '../locales/en/customer';
 import { translator } from '../locales/i18n';
 
-export const t = translator<typeof page>('page');
+export const t = translator<typeof english.page>('page');

@@ -21,6 +21,8 @@ export type Scene = MeshView &
   ReturnType<MeshOptions['capture']> & {
     state: MediaState;
     microphoneHint: MicrophoneHint | null;
+    /** The camera shows a thing rather than a face, so the self-view is not mirrored. */
+    showsThings: boolean;
     mode: 'idle' | 'preview' | 'ringing' | 'live';
   };
 
@@ -171,7 +173,7 @@ export class MediaEngine {
   }
 
   private capture(): ReturnType<MeshOptions['capture']> {
-    const { tracks, muted, faults, camera, showsThings } = this.devices;
+    const { tracks, muted, faults, camera } = this.devices;
     return {
       tracks: {
         microphone: tracks.audio,
@@ -181,7 +183,6 @@ export class MediaEngine {
       status: {
         muted: muted || faults.audio !== null,
         camera,
-        uncropped: showsThings,
         sharingScreen: this.screen.track !== null,
       },
     };
@@ -204,6 +205,7 @@ export class MediaEngine {
       ...view,
       ...this.capture(),
       mode: this.mode(),
+      showsThings: this.devices.showsThings,
       microphoneHint: this.microphone.hint,
       state: {
         tiles: view.people.map(({ tile }) => tile),

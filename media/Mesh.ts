@@ -14,7 +14,6 @@ import { ServerEcho } from './ServerEcho';
 export type Person = {
   tile: Tile;
   tracks: Tracks;
-  uncropped: boolean;
   failure: FailureCause | null;
   /** The ids of the others whom this person says they cannot reach. */
   cutOffFrom: string[];
@@ -44,7 +43,6 @@ const RENEWAL_PATIENCE_MS = 1500;
 const UNTOLD = {
   muted: false,
   camera: 'on',
-  uncropped: false,
   sharingScreen: false,
 } as const;
 
@@ -254,9 +252,7 @@ function personOf(
   apart: boolean,
   quality: Quality = 'unknown',
 ): Person {
-  const { muted, camera, sharingScreen, uncropped } = apart
-    ? UNTOLD
-    : link.status;
+  const { muted, camera, sharingScreen } = apart ? UNTOLD : link.status;
   // Media does not need the socket, so a lost one matters only once the path is lost too.
   const path =
     connected || link.path === 'connected' ? link.path : 'reconnecting';
@@ -273,7 +269,6 @@ function personOf(
       apart,
     },
     tracks: apart ? NO_TRACKS : link.tracks,
-    uncropped,
     failure: path === 'failed' ? link.failure : null,
     cutOffFrom: path === 'connected' && !apart ? link.status.cutOffFrom : [],
   };

@@ -5,6 +5,7 @@ import { startI18n } from '../locales/i18n';
 import { bridgedEngine, post } from './bridge';
 import './page.css';
 import { Stage } from './stage/Stage';
+import { ToolsLayer } from './stage/Tools';
 
 startI18n(i18next, 'en', { stage });
 
@@ -15,10 +16,15 @@ const engine = bridgedEngine(
 
 const props: ComponentProps<typeof Stage> = {
   engine,
-  tools: {
-    point: spot => post({ type: 'point', spot }),
-    askForPhoto: ownerId => post({ type: 'photo', ownerId }),
-  },
+  tools: overlay => (
+    <ToolsLayer
+      {...overlay}
+      tools={{
+        point: spot => post({ type: 'point', spot }),
+        askForPhoto: ownerId => post({ type: 'photo', ownerId }),
+      }}
+    />
+  ),
 };
 
 function draw(change: Partial<typeof props>): void {

@@ -31,7 +31,7 @@ export function Control({
     >
       <span class="disc">
         <Icon src={icon} />
-        {badge > 0 && <span class="count">{badge}</span>}
+        {badge > 0 && <span class="count" data-count={badge} />}
       </span>
       {label}
     </button>

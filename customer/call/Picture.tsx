@@ -48,7 +48,11 @@ export function Picture({
   }
 
   return (
-    <div class="picture" style={{ '--x': place.x, '--y': place.y }}>
+    <div
+      class="picture"
+      data-low={place.y > 0.5}
+      style={{ '--x': place.x, '--y': place.y }}
+    >
       {children}
       <button
         class="picture-handle"

@@ -1,5 +1,4 @@
 import { CallMeBack } from '../callback';
-import { HoldStatus } from './HoldStatus';
 import './room.css';
 import { call } from 'ionicons/icons';
 import type { JSX } from 'preact';
@@ -7,7 +6,6 @@ import { Stage } from '../../media/stage/Stage';
 import type { Visit } from '../../protocol/visits';
 import { useCallWindow } from '../embedded/useCallWindow';
 import { engine } from '../engine';
-import { PanelButtons, Panels } from '../panels/Panels';
 import { usePanels } from '../panels/usePanels';
 import { t } from '../strings';
 import { Masthead } from '../ui/Masthead';
@@ -16,10 +14,9 @@ import { CallStatus } from './CallStatus';
 import { Control } from './Control';
 import { DeviceControls } from './DeviceControls';
 import { Elapsed } from './Elapsed';
-import { PhotoQuestion } from './PhotoQuestion';
 import { Picture } from './Picture';
-import { SharingStatus } from './SharingStatus';
 import { useAnswerAlert } from './useAnswerAlert';
+import { useExtras } from './useExtras';
 import { useNotice } from './useNotice';
 import { usePoint } from './usePoint';
 import { useVisibleArea } from './useVisibleArea';
@@ -33,6 +30,7 @@ export function Room({ client, visit }: Props): JSX.Element {
   const { connection, pass, state } = client;
   const { seat } = state.desk;
   const panels = usePanels();
+  const { extras, failed } = useExtras(seat !== null);
   const [notice, notify] = useNotice(connection);
   const point = usePoint(connection, seat?.id);
   const leave = (): void => client.leave();
@@ -59,28 +57,31 @@ export function Room({ client, visit }: Props): JSX.Element {
         <div class={seat ? 'call' : 'mirror'} data-panel={panels.size}>
           {seat && (
             <CallStatus session={seat.session} state={state} notice={notice}>
-              {seat.session.hold && (
-                <HoldStatus
+              {failed && <p>{t('panelFailed')}</p>}
+              {extras && seat.session.hold && (
+                <extras.HoldStatus
                   connection={connection}
                   seat={seat}
                   since={seat.session.hold.since}
                   online={state.link.status === 'online'}
                 />
               )}
-              <PhotoQuestion
-                connection={connection}
-                token={pass.token}
-                seat={seat}
-                notify={notify}
-              />
-              <SharingStatus panels={panels} />
+              {extras && (
+                <extras.PhotoQuestion
+                  connection={connection}
+                  token={pass.token}
+                  seat={seat}
+                  notify={notify}
+                />
+              )}
+              {extras && <extras.SharingStatus panels={panels} />}
             </CallStatus>
           )}
           <Picture>
             <Stage engine={engine} point={point} />
           </Picture>
-          {seat && (
-            <Panels
+          {seat && extras && (
+            <extras.Panels
               panels={panels}
               connection={connection}
               token={pass.token}
@@ -91,7 +92,7 @@ export function Room({ client, visit }: Props): JSX.Element {
           )}
           <div class="controls" role="group" aria-label={t('controls')}>
             <DeviceControls />
-            {seat && <PanelButtons panels={panels} />}
+            {seat && extras && <extras.PanelButtons panels={panels} />}
             {seat && (
               <Control
                 icon={call}

@@ -56,6 +56,11 @@
   line-height: 20px;
 }
 
+/* A mark, and no part of the button's text: its name says the number in a sentence. */
+.control .count::before {
+  content: attr(data-count);
+}
+
 .device-menu-place {
   flex: none;
   margin-block-start: 2px;
@@ -71,16 +76,23 @@
 /* A phone's row of controls is full, so each menu goes above its control. */
 @media (max-width: 559px) {
   .call > .controls:has(.device-menu-place) {
-    padding-block-start: 30px;
+    padding-block-start: 44px;
   }
 
   .call .device-menu-place {
     width: 0;
-    margin: -30px 0 0;
+    margin: -44px 0 0;
   }
 
   .call .device-menu-place > .icon-button {
-    height: 30px;
-    margin-inline-start: calc(-22px - min(7vw, 38px));
+    margin-inline-start: calc(-22px - min(50vw / var(--controls, 5), 38px));
+  }
+
+  .controls:has(> .control:nth-of-type(6)) {
+    --controls: 6;
+  }
+
+  .controls:has(> .control:nth-of-type(7)) {
+    --controls: 7;
   }
 }

@@ -26,7 +26,6 @@
     left: calc(8px + var(--x) * (100% - 16px));
     width: 160px;
     height: 90px;
-    overflow: hidden;
     border-radius: 10px;
     outline: 1px solid var(--surface);
     translate: calc(var(--x) * -100%) calc(var(--y) * -100%);
@@ -43,6 +42,28 @@
     > .picture:has([data-featured='true'] ~ [data-featured='true']) {
     width: 160px;
     height: 186px;
+  }
+
+  .call[data-panel='wide'] .stage {
+    overflow: visible;
+    border-radius: inherit;
+  }
+
+  .call[data-panel='wide'] .stage-tiles {
+    overflow: hidden;
+    border-radius: inherit;
+  }
+
+  /* Too long for the picture, notices span the screen just over or under it, and move with it. */
+  .call[data-panel='wide'] > .picture .stage-notices {
+    --across: calc(100vw - 16px);
+    inset: calc(100% + 8px) auto auto calc(var(--x) * (100% - var(--across)));
+    width: var(--across);
+    clip-path: none;
+  }
+
+  .call[data-panel='wide'] > .picture[data-low='true'] .stage-notices {
+    inset-block: auto calc(100% + 8px);
   }
 
   .call[data-panel='wide'] .picture-handle {

@@ -1,15 +1,16 @@
 import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
+import { withStrings } from '../language';
 import { t } from '../strings';
 import { onDemand } from '../ui/onDemand';
 import type { VisitClient } from '../visit/VisitClient';
 
 const CallBackForm = onDemand(
-  async () => (await import('./CallBackForm')).CallBackForm,
+  async () => (await withStrings(import('./CallBackForm'))).CallBackForm,
 );
 
 export const CallBackEntry = onDemand(
-  async () => (await import('./CallBackEntry')).CallBackEntry,
+  async () => (await withStrings(import('./CallBackEntry'))).CallBackEntry,
 );
 
 type Props = { client: VisitClient; prominent: boolean };

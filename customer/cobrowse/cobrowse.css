@@ -149,7 +149,7 @@
 
 .cobrowse-lead {
   gap: 6px;
-  padding-left: 12px;
+  padding-inline-start: 12px;
 }
 
 .cobrowse-lead > p {

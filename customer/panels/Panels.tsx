@@ -1,3 +1,4 @@
+import { chatbubble, globeOutline, share } from 'ionicons/icons';
 import type { ComponentType, JSX } from 'preact';
 import { useEffect, useErrorBoundary, useState } from 'preact/hooks';
 import { Control } from '../call/Control';
@@ -13,11 +14,28 @@ type CallProps = Pick<
   'connection' | 'token' | 'seat' | 'online' | 'notify'
 >;
 
+type Content = { icon: string; load: () => Promise<ComponentType<PanelProps>> };
+
+const contents: Record<Panel['id'], Content> = {
+  chat: {
+    icon: chatbubble,
+    load: async () => (await import('../chat/ChatPanel')).ChatPanel,
+  },
+  share: {
+    icon: share,
+    load: async () => (await import('../share/SharePanel')).SharePanel,
+  },
+  cobrowse: {
+    icon: globeOutline,
+    load: async () => (await import('../cobrowse/CobrowsePanel')).CobrowsePanel,
+  },
+};
+
 /** A panel that fails to load, or throws, leaves the call running. */
 function PanelBody({
   load,
   ...props
-}: PanelProps & Pick<Panel, 'load'>): JSX.Element {
+}: PanelProps & Pick<Content, 'load'>): JSX.Element {
   const [Body, setBody] = useState<ComponentType<PanelProps> | 'failed'>();
   const [crash] = useErrorBoundary(reportError);
   useEffect(() => {
@@ -35,11 +53,16 @@ function PanelBody({
 export function Panels({ panels, ...call }: Props & CallProps): JSX.Element {
   return (
     <>
-      {panels.all.map(({ id, load, handles }) => {
+      {panels.all.map(({ id, handles }) => {
         const open = panels.open?.id === id;
         return (
           <PanelFrame key={id} title={t(id)} open={open} onClose={handles.hide}>
-            <PanelBody load={load} open={open} {...call} {...handles} />
+            <PanelBody
+              load={contents[id].load}
+              open={open}
+              {...call}
+              {...handles}
+            />
           </PanelFrame>
         );
       })}
@@ -54,13 +77,13 @@ export function PanelButtons({ panels }: Props): JSX.Element {
       {all
         .filter(({ id }) => offered[id] !== false)
         .map(panel => {
-          const { id, icon, handles } = panel;
+          const { id, handles } = panel;
           const count = badges[id] ?? 0;
           const shown = open?.id === id;
           return (
             <Control
               key={id}
-              icon={icon}
+              icon={contents[id].icon}
               label={t(id)}
               name={count ? t('withBadge', { label: t(id), count }) : undefined}
               tone={shown ? 'lit' : 'plain'}

@@ -1,6 +1,6 @@
 import {
   checkmarkCircleOutline,
-  cloudOfflineOutline,
+  alertCircleOutline,
   copyOutline,
   exitOutline,
   timeOutline,
@@ -34,8 +34,8 @@ const icons: Record<Ending, string> = {
   expired: timeOutline,
   place_lost: timeOutline,
   unknown: timeOutline,
-  agent_lost: cloudOfflineOutline,
-  connection_lost: cloudOfflineOutline,
+  agent_lost: alertCircleOutline,
+  connection_lost: alertCircleOutline,
   elsewhere: copyOutline,
 };
 
@@ -47,7 +47,7 @@ export function EndingPage({
 }: Props): JSX.Element {
   const { visit } = client.state.desk;
   const resumable = canResume(client.state);
-  const dropped = icons[ending] === cloudOfflineOutline;
+  const dropped = icons[ending] === alertCircleOutline;
   const canStartAgain = isGuest
     ? ending === 'left' || ending === 'unknown'
     : ending !== 'elsewhere';

@@ -3,10 +3,12 @@ import type { ErrorCode } from '../../protocol/errors';
 import { limits } from '../../protocol/limits';
 import { passwordLength } from '../../protocol/passwordLength';
 import { errors as customerErrors } from './customer/errors';
+import { panelErrors } from './customer/panelErrors';
 
 /** Every refusal's text. Those written here reach only agents and programs, so they are not translated. */
 export const errors: Record<ErrorCode, string> = {
   ...customerErrors,
+  ...panelErrors,
   password_blank: 'Enter your current password.',
   password_too_short: `A password needs at least ${passwordLength.min} characters.`,
   password_too_long: `A password can have at most ${passwordLength.max} characters.`,

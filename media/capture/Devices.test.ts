@@ -187,7 +187,7 @@ test.each([
     'usb',
   ],
 ])(
-  'switching the camera: %s, shows it uncropped, and comes back',
+  'switching the camera: %s, knows that it shows things, and comes back',
   async (_name, cameras, second) => {
     const device = machine(MICROPHONE, ...cameras);
     device.devices.setActive(true);

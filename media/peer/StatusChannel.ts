@@ -15,7 +15,6 @@ export class StatusChannel {
     this.theirs = {
       muted: false,
       camera: 'on',
-      uncropped: false,
       sharingScreen: false,
       wants: { camera: firstSize, screen: 'large' },
       quality: 'unknown',

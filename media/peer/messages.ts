@@ -27,8 +27,6 @@ export type HandshakeSignal = {
 export type Status = {
   muted: boolean;
   camera: CameraState;
-  /** The camera shows a thing rather than a face, and must not be cropped. */
-  uncropped: boolean;
   sharingScreen: boolean;
   wants: Record<VideoSource, Size>;
   /** The path between the two, as the sender measures it. */
@@ -84,7 +82,6 @@ export function readStatus(json: unknown): Status | null {
         'paused',
         'unavailable',
       ),
-      uncropped: data.uncropped === true,
       sharingScreen: data.sharingScreen === true,
       wants: {
         camera: readSize(data.wants.camera),

@@ -1,32 +1,18 @@
-import {
-  camera,
-  desktop,
-  navigate,
-  mic,
-  micOff,
-  pin,
-  volumeHigh,
-} from 'ionicons/icons';
 import type { VNode } from 'preact';
 
-const ICONS = {
-  camera,
-  desktop,
-  point: navigate,
-  mic,
-  micOff,
-  pin,
-  volume: volumeHigh,
+type Props = {
+  /** From `ionicons/icons`, and never anyone's input: it is written as markup. */
+  src: string;
+  label?: string;
+  warning?: boolean;
 };
 
-type Props = { name: keyof typeof ICONS; label?: string };
-
-export function Icon({ name, label }: Props): VNode {
+export function Icon({ src, label, warning }: Props): VNode {
   // Each icon is a data URL, whose markup takes the text's colour only when it is inline.
-  const markup = ICONS[name].slice(ICONS[name].indexOf('<'));
+  const markup = src.slice(src.indexOf('<'));
   return (
     <span
-      class={`stage-icon stage-icon-${name}`}
+      class={warning ? 'stage-icon stage-icon-warning' : 'stage-icon'}
       role="img"
       aria-label={label}
       aria-hidden={!label}

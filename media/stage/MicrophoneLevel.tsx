@@ -1,3 +1,4 @@
+import { mic } from 'ionicons/icons';
 import type { VNode } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
 import { watchLoudness } from '../capture/loudness';
@@ -22,7 +23,7 @@ export function MicrophoneLevel({ track }: { track: MediaStreamTrack }): VNode {
 
   return (
     <>
-      <Icon name="mic" />
+      <Icon src={mic} />
       <span
         class="stage-level"
         role="meter"

@@ -1,3 +1,4 @@
+import { desktop, volumeHigh } from 'ionicons/icons';
 import type { VNode } from 'preact';
 import { useCallback, useRef, useState } from 'preact/hooks';
 import { Icon } from './Icon';
@@ -45,13 +46,13 @@ export function Stage(props: TilesProps): VNode {
       <Notices scene={scene} onRetry={() => engine.retryDevices()} />
       {layout === 'fullscreen' && state.screen && (
         <p class="stage-sharing">
-          <Icon name="desktop" />
+          <Icon src={desktop} />
           {t('sharing')}
         </p>
       )}
       {blocked && mode === 'live' && (
         <button type="button" class="stage-play" onClick={playAll}>
-          <Icon name="volume" />
+          <Icon src={volumeHigh} />
           {t('tapToPlay')}
         </button>
       )}

@@ -1,3 +1,4 @@
+import { micOff, pin } from 'ionicons/icons';
 import type { ComponentChildren, VNode } from 'preact';
 import { useRef } from 'preact/hooks';
 import type { Quality } from '../../protocol/media';
@@ -96,7 +97,7 @@ export function Tile(props: TileProps): VNode {
       )}
       {props.overlay}
       <div class="stage-label">
-        {props.muted && <Icon name="micOff" label={t('muted')} />}
+        {props.muted && <Icon src={micOff} warning label={t('muted')} />}
         <bdi class="stage-name">{name}</bdi>
         {role && <span class="stage-role">{role}</span>}
         {quality !== 'unknown' && (
@@ -124,7 +125,7 @@ export function Tile(props: TileProps): VNode {
           onClick={onPin}
         >
           <span>
-            <Icon name="pin" />
+            <Icon src={pin} />
             {pinned && <span aria-hidden>{t('pinned')}</span>}
           </span>
         </button>

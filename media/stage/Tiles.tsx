@@ -1,3 +1,4 @@
+import { desktop } from 'ionicons/icons';
 import type { VNode } from 'preact';
 import { useMemo, useRef, useState } from 'preact/hooks';
 import type { CameraState, StageLayout } from '../../protocol/media';
@@ -9,7 +10,7 @@ import { MicrophoneLevel } from './MicrophoneLevel';
 import { keyOf, type Picture, picturesOf, ranksOf, SELF } from './pictures';
 import { t } from './strings';
 import { Tile, type TileProps } from './Tile';
-import { type Tools, ToolsLayer } from './Tools';
+import type { OverlayProps } from './Tools';
 import { useRecent } from './useRecent';
 import { useSize } from './useSize';
 
@@ -18,8 +19,8 @@ export type TilesProps = {
   layout?: StageLayout;
   /** The newest point. Each new object is drawn for a while. */
   point?: Point | null;
-  /** Only agents have these. */
-  tools?: Tools;
+  /** Draws the tools over a large picture. Only agents have them. */
+  tools?: (props: OverlayProps) => VNode;
 };
 type Props = TilesProps & { scene: Scene; onBlocked: () => void };
 
@@ -147,11 +148,11 @@ export function Tiles({
           mark={
             cameraMark(status.camera) ?? (tracks.camera ? null : t('starting'))
           }
-          mirrored={!status.uncropped}
+          mirrored={!scene.showsThings}
           muted={status.muted}
           quality={scene.quality}
         >
-          {state.screen && <Icon name="desktop" label={t('sharing')} />}
+          {state.screen && <Icon src={desktop} label={t('sharing')} />}
           {mode === 'preview' && tracks.microphone && !status.muted && (
             <MicrophoneLevel track={tracks.microphone} />
           )}
@@ -179,14 +180,15 @@ export function Tiles({
               mayPin || (isPinned && !glimpse)
                 ? () => togglePin(key)
                 : undefined,
-            overlay: tools && common.featured && !mark && (
-              <ToolsLayer
-                tools={tools}
-                tile={person.tile}
-                open={toolsId === id}
-                onOpen={setToolsId}
-              />
-            ),
+            overlay:
+              tools &&
+              common.featured &&
+              !mark &&
+              tools({
+                tile: person.tile,
+                open: toolsId === id,
+                onOpen: setToolsId,
+              }),
           };
     return (
       <Tile

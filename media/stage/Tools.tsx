@@ -1,3 +1,4 @@
+import { camera, navigate } from 'ionicons/icons';
 import type { VNode } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
 import type { Tile } from '../../protocol/media';
@@ -6,18 +7,18 @@ import { Icon } from './Icon';
 import { t } from './strings';
 import './tools.css';
 
-export type Tools = {
+type Tools = {
   point(spot: Spot): void;
   askForPhoto(ownerId: string): void;
 };
 
-type Props = {
-  tools: Tools;
+export type OverlayProps = {
   tile: Tile;
   open: boolean;
   /** Whose picture has the tools open, if anyone's. */
   onOpen: (id: string | null) => void;
 };
+type Props = OverlayProps & { tools: Tools };
 
 const OFFERED_MS = 6000;
 const ARROWS: Record<string, [number, number]> = {
@@ -100,12 +101,12 @@ export function ToolsLayer(props: Props): VNode {
             aria-pressed={pointing}
             onClick={() => (pointing ? show(false) : setPointing(true))}
           >
-            <Icon name="point" />
+            <Icon src={navigate} />
             <span>{t('tools.point')}</span>
           </button>
           {tile.kind !== 'agent' && (
             <button type="button" onClick={() => tools.askForPhoto(tile.id)}>
-              <Icon name="camera" />
+              <Icon src={camera} />
               <span>{t('tools.photo')}</span>
             </button>
           )}

@@ -7,7 +7,7 @@
 .stage-icon svg {
   display: block;
 }
-.stage-icon-micOff {
+.stage-icon-warning {
   color: #fca5a5;
 }
 

@@ -1,4 +1,4 @@
-/** The refusals that a customer or guest can meet, by code. */
+/** The refusals that a customer or guest can meet outside the panels, by code. */
 export const errors = {
   unknown_organisation: 'There is no organisation at this address.',
   closed: 'We are closed now. Reload this page to see when we open.',
@@ -16,12 +16,6 @@ export const errors = {
   link_cancelled: 'This invitation was cancelled.',
   link_call_ended: 'The call that this link was for has ended.',
   link_used: 'This link has already been used. Ask for a new one.',
-  cobrowse_own_site: 'Video Desk cannot open its own pages here.',
-  cobrowse_agents_only: 'Only an agent can do that.',
-  cobrowse_not_started: 'Co-browsing has stopped.',
-  cobrowse_not_host: 'The page is open on another device.',
-  cobrowse_not_leader: 'Someone else is leading now.',
-  cobrowse_too_many_sites: 'Too many sites. Stop, then start again.',
   invalid_input: 'The request is not valid.',
   name_blank: 'Enter a name.',
   name_too_long: 'A name can have at most {{limits.nameLength}} characters.',
@@ -43,37 +37,6 @@ export const errors = {
   internal: 'Something went wrong on the server. Try again.',
   unreachable: "Can't reach the server. Check the connection and try again.",
   timeout: 'The server took too long to answer. Try again.',
-  url_invalid: 'Enter a web address, such as example.com/guide.',
-  url_credentials: 'Remove the name and password from the address.',
-  url_not_https: 'Only https addresses can be used.',
-  url_too_long:
-    'An address can have at most {{contentLimits.addressLength}} characters.',
-  file_missing: 'Choose a file.',
-  file_empty: 'That file is empty.',
-  file_too_large:
-    'That file is larger than {{contentLimits.fileMegabytes}} MB.',
-  file_unsupported:
-    'That kind of file is not supported. Use a PDF, or a JPEG, HEIC, AVIF, PNG, GIF or WebP image.',
-  file_xfa:
-    'That PDF is an XFA form, which needs Adobe Reader. Print it to a new PDF there, and use that.',
-  file_timeout:
-    'The server took too long to read that file. Try again in a moment.',
-  storage_full:
-    'There is no room for more files. A supervisor can delete some.',
   busy: 'The server is busy. Try again in a moment.',
   disk_full: 'The server has run out of disk space, so that was not saved.',
-  file_corrupt: "That file is damaged and can't be opened.",
-  file_password:
-    'That PDF is password-protected. Use a copy without a password.',
-  file_too_complex: 'That file is too big to draw. Use a smaller copy.',
-  file_elsewhere:
-    "This file is on another site, and couldn't be fetched from there.",
-  too_many_shares:
-    'You can share at most {{contentLimits.sharesPerVisitor}} items in one call.',
-  chat_blank: 'Type a message.',
-  chat_too_long:
-    'A message can have at most {{chatLimits.textLength}} characters.',
-  on_hold: 'This has to wait until the hold is over.',
-  chat_full:
-    'You can send at most {{chatLimits.messagesPerPerson}} messages in one call.',
 };

@@ -70,10 +70,6 @@ export const page = {
   leaveQueue: 'Leave the queue',
 
   callMeBack: 'Call me back',
-  callBackAddress: 'Your mobile number or email',
-  callBackHint:
-    'When an agent calls, a link to the video call comes here. Start a number with its country code.',
-  askForCallBack: 'Ask for a call-back',
   callbackTitle: "We'll call you back",
   callbackText:
     'You will get a link when an agent is ready. You can close this page.',
@@ -104,26 +100,7 @@ export const page = {
   end: 'End',
   endCall: 'End call',
   elapsed: 'Call time',
-  chat: 'Chat',
-  share: 'Share',
-  cobrowse: 'Co-browse',
-  withBadge_one: '{{label}}, {{count}} new',
-  withBadge_other: '{{label}}, {{count}} new',
-  photo: {
-    question: '{{name}} would like to take a photo with your camera.',
-    kept: 'Everyone in the call can open it, and it is kept with the call’s record.',
-    allow: 'Take the photo',
-    decline: 'No',
-    taking: 'Hold still. Taking the photo…',
-    sent: 'The photo was sent.',
-    failed:
-      "The photo couldn't be taken or sent. Check that your camera is on.",
-  },
   movePicture: 'Move the video to the next corner',
-  sharingScreen: 'Everyone in the call can see your screen.',
-  stopSharing: 'Stop',
-  somethingShown: 'There is something for you to look at.',
-  look: 'Show',
   panelFailed: "This didn't load. Reload the page: your call will carry on.",
 
   transferToAgent: 'Transferring the call to {{name}}…',
