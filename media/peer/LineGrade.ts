@@ -1,10 +1,10 @@
-import type { Line } from './messages';
+import type { LossGrade } from './messages';
 import { TICK_MS } from './Watchdog';
 
 const LOSSY_FROM = 0.02;
 const BAD_FROM = 0.05;
 /** Loss comes and goes, and each change of the buffer stretches or hurries the speech. */
-const HOLD_TICKS = 20_000 / TICK_MS;
+const RECOVERY_TICKS = 20_000 / TICK_MS;
 /** The longest gap that a packet asked for again should still fill. */
 const GAP_MS = 200;
 /** Past this, people talk over each other. */
@@ -15,11 +15,11 @@ export class LineGrade {
   private sinceLossy = Infinity;
   private sinceBad = Infinity;
 
-  get line(): Line {
-    if (this.sinceBad < HOLD_TICKS) {
+  get line(): LossGrade {
+    if (this.sinceBad < RECOVERY_TICKS) {
       return 'bad';
     }
-    return this.sinceLossy < HOLD_TICKS ? 'lossy' : 'clean';
+    return this.sinceLossy < RECOVERY_TICKS ? 'lossy' : 'clean';
   }
 
   tick(loss: number): void {

@@ -5,7 +5,7 @@ import {
   type StartPhase,
   videoParameters,
 } from './encoding';
-import type { Line, Size, VideoSource } from './messages';
+import type { LossGrade, Size, VideoSource } from './messages';
 
 export type Tracks = Record<
   'microphone' | VideoSource,
@@ -19,10 +19,10 @@ export type Sending = {
   connected: boolean;
   status: { muted: boolean };
   wants: Record<VideoSource, Size>;
-  line: Line;
+  line: LossGrade;
 };
 
-const PHASE_ENDS_MS = { opening: 400, held: 4000 };
+const PHASE_ENDS_MS = { opening: 400, fixed: 4000 };
 /** Some refusals pass, and some parameters a browser will never take. */
 const TRIES = 3;
 
@@ -121,8 +121,8 @@ export class Senders {
     };
     if (this.phaseTimers.length === 0) {
       this.phaseTimers = [
-        setTimeout(enter('held'), PHASE_ENDS_MS.opening),
-        setTimeout(enter('released'), PHASE_ENDS_MS.held),
+        setTimeout(enter('fixed'), PHASE_ENDS_MS.opening),
+        setTimeout(enter('released'), PHASE_ENDS_MS.fixed),
       ];
     }
   }

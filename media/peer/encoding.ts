@@ -1,10 +1,10 @@
-import type { Line, Size, VideoSource } from './messages';
+import type { LossGrade, Size, VideoSource } from './messages';
 
 /**
  * Left alone, a browser starts at 180p and takes 20 s to reach 720p. So the camera opens at
- * 180p for a quick first frame, is then held at full size, and is released to adapt after that.
+ * 180p for a quick first frame, is then fixed at full size, and is released to adapt after that.
  */
-export type StartPhase = 'opening' | 'held' | 'released';
+export type StartPhase = 'opening' | 'fixed' | 'released';
 
 export type SendParameters = {
   encoding: RTCRtpEncodingParameters;
@@ -33,7 +33,7 @@ export function videoParameters(
   size: Size,
   capturedLines: number,
   phase: StartPhase,
-  line: Line,
+  line: LossGrade,
 ): SendParameters {
   const { lines, maxFramerate, maxBitrate } =
     LIMITS[source][size === 'large' ? size : 'thumbnail'];

@@ -5,7 +5,7 @@ export type Size = 'large' | 'thumbnail' | 'hidden';
 export type VideoSource = 'camera' | 'screen';
 
 /** How much is lost of what one side receives, which decides how speech is sent to it. */
-export type Line = 'clean' | 'lossy' | 'bad';
+export type LossGrade = 'clean' | 'lossy' | 'bad';
 
 /** One side's whole part in the handshake so far, so any signal may be lost or repeated. */
 export type HandshakeSignal = {
@@ -31,7 +31,7 @@ export type Status = {
   wants: Record<VideoSource, Size>;
   /** The path between the two, as the sender measures it. */
   quality: Quality;
-  line: Line;
+  line: LossGrade;
   /** The sender's round trip to the server, measured while a path is bad. */
   echoMs: number | null;
   /** The others whom the sender cannot reach. */
@@ -88,7 +88,7 @@ export function readStatus(json: unknown): Status | null {
         screen: readSize(data.wants.screen),
       },
       quality: oneOf<Quality>(data.quality, 'unknown', 'good', 'fair', 'poor'),
-      line: oneOf<Line>(data.line, 'clean', 'lossy', 'bad'),
+      line: oneOf<LossGrade>(data.line, 'clean', 'lossy', 'bad'),
       echoMs: Number.isFinite(data.echoMs) ? data.echoMs : null,
       cutOffFrom: Array.isArray(data.cutOffFrom) ? data.cutOffFrom : [],
     };

@@ -5,7 +5,7 @@ import { tuneRemoteSdp } from './sdp';
 
 test.each([
   ['camera', 'large', 720, 'opening', 4, 'maintain-resolution'],
-  ['camera', 'large', 720, 'held', 1, 'maintain-resolution'],
+  ['camera', 'large', 720, 'fixed', 1, 'maintain-resolution'],
   ['camera', 'large', 720, 'released', 1, 'balanced'],
   ['camera', 'large', 180, 'opening', 1, 'maintain-resolution'],
   ['camera', 'thumbnail', 720, 'opening', 4, 'maintain-resolution'],
