@@ -6,6 +6,7 @@ import { inspect } from './support/access';
 import { AgentApp } from './support/agent';
 import { screens } from './support/browser';
 import {
+  button,
   callAsCustomer,
   hangUp,
   heading,
@@ -200,7 +201,9 @@ test('an agent who is Away dials, and is Away again after no answer, a decline o
   await expectMediaToEnd(ada.page);
   const priya = await browser.newPage(screens.phone);
   await priya.goto(missed);
-  await says(priya, 'This link has expired.');
+  await heading(priya, 'You missed a call from Ada Okafor').waitFor();
+  await button(priya, 'Call back').waitFor();
+  expect(await button(priya, 'Join the call').count()).toBe(0);
 
   await ada.page.getByRole('radio', { name: 'Colleagues' }).click();
   await ada.button('Call Ben Adler').click();
