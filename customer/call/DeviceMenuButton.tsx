@@ -29,7 +29,10 @@ export function DeviceMenuButton({
         aria-label={label}
         aria-haspopup="dialog"
         onClick={() =>
-          import('./DeviceMenu').then(setMenu, () => setMenu('failed'))
+          import('./DeviceMenu').then(
+            ({ DeviceMenu }) => setMenu({ DeviceMenu }),
+            () => setMenu('failed'),
+          )
         }
       >
         <Icon src={chevronUp} />

@@ -134,7 +134,7 @@ test('the hash of a refresh token ends its sign-in and no other, and opens nothi
     .digest('hex');
   expect(await refresh(server.url, tokenHash)).toHaveProperty('error');
 
-  for (const _repeat of [1, 2]) {
+  for (let sent = 0; sent < 2; sent += 1) {
     await server.act(server.client(), 'POST', '/auth/revoke', { tokenHash });
   }
   expect((await tablet.http('GET', '/me')).status).toBe(401);
