@@ -18,7 +18,7 @@ import {
   server,
   serverForEachTest,
 } from './support/fixture';
-import { expectMediaToEnd, expectMediaToFlow } from './support/media';
+import { expectMediaToEnd, expectMediaToFlow, tileOf } from './support/media';
 
 // Six people are thirty encoders on one machine.
 browserForFile({ capture: { width: 160, height: 90, frameRate: 5 } });
@@ -194,6 +194,12 @@ test('an agent who is Away dials, and is Away again after no answer, a decline o
 
   const missed = await dialPriya();
   expect(await statusOf(agent)).toBe('busy');
+  const selfView = (await tileOf(ada.page, 'You')).locator('video');
+  await expect
+    .poll(() =>
+      selfView.evaluate((video: HTMLVideoElement) => video.videoHeight),
+    )
+    .toBeGreaterThan(0);
   await inspect(ada.page, 'dialling');
   await server.advance(periods.dialling);
   await ada.text("Dr Priya Nair didn't answer").waitFor();
