@@ -164,6 +164,15 @@ test('nothing is sent or played before Accept, and the call outlives its devices
   await expect.poll(mirrored).toBe(1);
   await expect.poll(() => microphonesSent(carmen)).toEqual([false]);
 
+  // Pause the camera that is being sent, and not the one that the switch is replacing.
+  await expect
+    .poll(() =>
+      carmen.evaluate(() => {
+        const newest = probe.tracks.findLast(({ kind }) => kind === 'video')!;
+        return newest.readyState === 'live' && newest.onmute !== null;
+      }),
+    )
+    .toBe(true);
   await (
     await captured(carmen, 'video')
   ).evaluate(track => {
