@@ -100,6 +100,8 @@ export class Recording {
       customersPage,
       refocused: element => this.mention(element, id => ['focus', id]),
       highlight: control => {
+        // At the edge, the notice that comes with it would push it out of view.
+        control.scrollIntoView({ block: 'center', inline: 'nearest' });
         outlineToPress(control);
         this.mention(control, id => ['press', id]);
       },

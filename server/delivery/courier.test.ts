@@ -153,14 +153,12 @@ describe('a link for an email address', () => {
     const { mails, host } = await startMailServer();
     const server = await startDesk(`smtp://${host}`);
     const agent = await server.availableAgent('Ada');
-    await server
-      .client()
-      .must('POST', '/orgs/clinic/callbacks', {
-        customerName: 'Carmen',
-        skillId: await server.skillId('Billing'),
-        callAddress: 'carmen@example.com',
-        language: 'es',
-      });
+    await server.client().must('POST', '/orgs/clinic/callbacks', {
+      customerName: 'Carmen',
+      skillId: await server.skillId('Billing'),
+      callAddress: 'carmen@example.com',
+      language: 'es',
+    });
     const [{ id }] = (await agent.must('GET', '/followups')).items;
     await agent.must('POST', '/calls/outbound', { followUpId: id });
 

@@ -2,7 +2,8 @@ import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { readFileSync } from 'node:fs';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { TestServer } from '../testing/server';
-import { commands, publicPages, routes } from './testing/accessTable';
+import { commands } from './testing/commandTable';
+import { publicPages, routes } from './testing/routeTable';
 import { sendCommand, sendRequest } from './testing/send';
 import { buildWorld, type Caller, type World } from './testing/world';
 

@@ -4,7 +4,9 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { isErrorCode } from '../../protocol/errors';
 import { TestServer } from '../testing/server';
 import { SignInAttempt } from '../testing/signIn';
-import { commands, routes, type Sample } from './testing/accessTable';
+import { commands } from './testing/commandTable';
+import { routes } from './testing/routeTable';
+import type { Sample } from './testing/rows';
 import { sendCommand, sendRequest } from './testing/send';
 import { buildWorld, type World } from './testing/world';
 

@@ -1,6 +1,6 @@
 import { upload } from '../../content/testing/files';
 import type { TestClient } from '../../testing/client';
-import type { Sample } from './accessTable';
+import type { Sample } from './rows';
 
 /** `code` is null when the server agreed. */
 export type Answer = { code: string | null; text: string };

@@ -1,42 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { Weekday } from '../../../protocol/hours';
-import { CLINIC, listSites, snapshotOf } from '../../cobrowse/testing/calls';
 import { guide, logo, upload } from '../../content/testing/files';
-import { type Caller, SITE, type World } from './world';
+import {
+  agents,
+  anyone,
+  at,
+  colleagues,
+  type Row,
+  type Sample,
+  seated,
+  supervisors,
+} from './rows';
+import { SITE, type World } from './world';
 
-/** A request that is valid in the world. Whoever is not allowed must be refused, and change nothing. */
-export type Sample = {
-  params?: Record<string, string>;
-  query?: Record<string, string>;
-  body?: any;
-  file?: Buffer;
-};
-export type Row = [
-  allowed: Caller[],
-  sample?: (world: World) => Sample | Promise<Sample>,
-];
-
-const colleagues: Caller[] = ['agent', 'otherAgent', 'supervisor'];
-/** Where the outsider is allowed, it is on their own organisation's data. */
-const agents: Caller[] = [...colleagues, 'outsider'];
-const supervisors: Caller[] = ['supervisor', 'outsider'];
-const seated: Caller[] = ['agent', 'customer', 'guest'];
-const connected: Caller[] = [
-  ...agents,
-  'customer',
-  'guest',
-  'removedGuest',
-  'otherCustomer',
-];
-const anyone: Caller[] = [
-  ...connected,
-  'key',
-  'none',
-  'signedOut',
-  'deactivated',
-];
-
-const at = (id: string, body?: unknown): Sample => ({ params: { id }, body });
 const record = ({ sessionId }: World): Sample => ({ params: { sessionId } });
 const allDay = [{ opens: '00:00', closes: '00:00' }];
 /** Open at all times, so that callers in other rows are let in. */
@@ -397,94 +373,4 @@ export const routes: Record<string, Row> = {
     w => at(w.sharedPdfId),
   ],
   'DELETE /shared/:id': [['supervisor'], w => at(w.sharedLinkId)],
-};
-
-const inCall =
-  (more = (_world: World) => ({})) =>
-  (world: World) => ({ body: { sessionId: world.sessionId, ...more(world) } });
-const just = (body: unknown) => () => ({ body });
-
-/** In the world, the agent hosts and leads the co-browse. */
-export const commands: Record<string, Row> = {
-  heartbeat: [connected],
-  signal: [
-    seated,
-    w => ({
-      body: {
-        room: w.sessionId,
-        to: w.customerSeatId,
-        data: { candidate: '' },
-      },
-    }),
-  ],
-  'ice.renew': [[...seated, 'otherAgent', 'otherCustomer']],
-  chat: [seated, inCall(() => ({ id: randomUUID(), text: 'Hi' }))],
-  'chat.sync': [seated, inCall()],
-  'hold.confirm': [seated, just({ rev: 1 })],
-  'share.sync': [seated, inCall()],
-  'share.item': [['agent'], inCall(w => ({ contentId: w.contentId }))],
-  'share.open': [['agent'], inCall(w => ({ id: w.sharedLinkId }))],
-  'share.close': [['agent'], inCall(w => ({ id: w.sharedPdfId }))],
-  'share.link': [['customer', 'guest'], inCall(() => ({ url: `${SITE}more` }))],
-  'share.page': [seated, inCall(w => ({ id: w.sharedPdfId, page: 2 }))],
-  point: [['agent'], inCall(w => ({ ownerId: w.customerSeatId, x: 0, y: 0 }))],
-  'photo.ask': [['agent'], inCall(w => ({ ownerId: w.customerSeatId }))],
-  'photo.answer': [seated, inCall(() => ({ state: 'declined' }))],
-  'spotlight.sync': [seated],
-  'spotlight.screen': [seated, just({ sharing: true })],
-  'spotlight.seen': [seated, just({ since: 1, seen: true })],
-  'cobrowse.join': [seated],
-  'cobrowse.open': [['agent'], just({ url: `${SITE}more` })],
-  'cobrowse.answer': [['agent'], just({ url: SITE, allow: true })],
-  'cobrowse.step': [['agent'], just({ by: 0 })],
-  'cobrowse.lead': [
-    ['agent', 'customer'],
-    w => ({ body: { leaderId: w.customerSeatId } }),
-  ],
-  'cobrowse.pause': [['agent'], ({ turn }) => ({ body: { turn } })],
-  'cobrowse.viewport': [['customer'], just({ width: 400, height: 700 })],
-  'cobrowse.status': [seated, just({ viewing: 'following' })],
-  'cobrowse.move': [['agent'], ({ turn }) => ({ body: [turn, null] })],
-  'cobrowse.state': [
-    ['agent'],
-    ({ turn }) => ({
-      body: {
-        turn,
-        url: SITE,
-        document: 'one',
-        replace: false,
-        scrolls: [],
-        pointer: null,
-      },
-    }),
-  ],
-  'cobrowse.consent': [['agent'], just({ load: 1, agree: true })],
-  'cobrowse.tab': [
-    ['customer'],
-    async ({ server }) => {
-      await listSites(server, CLINIC);
-      return { body: { site: CLINIC } };
-    },
-  ],
-  'cobrowse.reopen': [['agent']],
-  'cobrowse.vet': [
-    ['agent'],
-    async ({ callers }) => {
-      // An address that needs no look-up.
-      await callers.agent.ask('cobrowse.open', { url: 'https://127.0.0.1/' });
-      return { body: {} };
-    },
-  ],
-  'cobrowse.chunk': [['agent'], just(snapshotOf('one'))],
-  'cobrowse.assets': [
-    ['agent'],
-    just({ type: 'assets', assets: [], traits: [] }),
-  ],
-  'cobrowse.happened': [['agent'], just({ happening: 'dialog' })],
-  'cobrowse.behind': [seated],
-  'cobrowse.input': [
-    ['agent'],
-    ({ turn }) => ({ body: [turn, { stream: 'one', node: 1, kind: 'focus' }] }),
-  ],
-  'cobrowse.stop': [seated],
 };
