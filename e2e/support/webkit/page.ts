@@ -36,6 +36,24 @@ async function isAtRest(control: Element) {
   );
 }
 
+/** Runs in the page: notes whether the next click reaches the control, and swallows one that does not. */
+function watchTap(control: Element) {
+  const page = Object.assign(window, { tapResult: 'awaited' });
+  const target = control.closest('label') ?? control;
+  addEventListener(
+    'click',
+    event => {
+      const hit = event.composedPath().includes(target);
+      page.tapResult = hit ? 'hit' : 'missed';
+      if (!hit) {
+        event.preventDefault();
+        event.stopImmediatePropagation();
+      }
+    },
+    { capture: true, once: true },
+  );
+}
+
 const retried = <Result>(attempt: () => Promise<Result>) =>
   vi.waitFor(attempt, { timeout: 60_000, interval: 100 });
 
@@ -72,8 +90,15 @@ export class WebKitPage {
     }
   }
 
+  /** A control can move as its neighbours arrive, so a tap that missed it is made again. */
   tap(name: string) {
-    return this.use(CONTROLS, name, control => control.click());
+    const result = () => this.evaluate('return window.tapResult');
+    return this.use(CONTROLS, name, async control => {
+      await this.evaluate(watchTap, control);
+      await control.click();
+      await expect.poll(result, { timeout: 10_000 }).not.toBe('awaited');
+      expect(await result(), name).not.toBe('missed');
+    });
   }
 
   /** The driver returns before its keys have all arrived, so this waits to see them. */
