@@ -1,4 +1,9 @@
-import { type ComponentType, lazy, type ReactElement, Suspense } from 'react';
+import {
+  type ComponentType,
+  type ReactElement,
+  useEffect,
+  useState,
+} from 'react';
 import { Refusal } from '../../protocol/errors';
 import { LoadFailed, Loading } from '../components/kit';
 
@@ -17,18 +22,18 @@ function NotLoaded(): ReactElement {
   return <LoadFailed error={new Refusal('unreachable')} onRetry={reload} />;
 }
 
-/** A component whose script is fetched when it is first drawn. */
+/** A component whose script is fetched when it is first drawn. Suspense would show its spinner for 300 ms at least. */
 export function onDemand<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
 ): ComponentType<Props> {
-  const Loaded = lazy<ComponentType<Props>>(async () => ({
-    default: await load().catch(() => NotLoaded),
-  }));
+  let loaded: ComponentType<Props> | undefined;
   return function OnDemand(props) {
-    return (
-      <Suspense fallback={<Loading />}>
-        <Loaded {...props} />
-      </Suspense>
-    );
+    const [Loaded, setLoaded] = useState(() => loaded);
+    useEffect(() => {
+      void load()
+        .catch(() => NotLoaded)
+        .then(component => setLoaded(() => (loaded = component)));
+    }, []);
+    return Loaded ? <Loaded {...props} /> : <Loading />;
   };
 }
