@@ -12,6 +12,9 @@ import {
 import type { Mirror } from './mirror';
 import type { Typing } from './typing';
 
+/** After typing, the browser would otherwise draw a focus ring that the live page does not have. */
+const AS_BY_TAP = { preventScroll: true, focusVisible: false };
+
 const FORWARDED_KEY = /^(Enter|Escape| |Home|End|Arrow\w+)$/;
 
 type Without<Union, Key extends string> = Union extends unknown
@@ -79,7 +82,7 @@ export function forwardInput(
         // Keys go on to the control, and no longer into the last field.
         element
           .closest<HTMLElement>('a, button, input, summary, [tabindex]')
-          ?.focus({ preventScroll: true });
+          ?.focus(AS_BY_TAP);
       }
     }
     send({

@@ -2,6 +2,7 @@ import type { SiteRequest, Visited } from '../../protocol/cobrowse';
 import { cobrowseLimits } from '../../protocol/cobrowsePlace';
 import { Refusal } from '../../protocol/errors';
 import type { Db } from '../base/db/open';
+import { allRows, type Param } from '../base/db/prepared';
 import type { CobrowseRow } from '../schema/tables/cobrowse';
 import type { OrgRow } from '../schema/tables/desk';
 import { labelFor } from './hosts';
@@ -130,11 +131,9 @@ export function findLiveSite(
     .executeTakeFirst();
 }
 
-/** Those whose leader or host has no seat any more, in one session or in all. */
-export function listDeserted(
-  db: Db,
-  sessionId?: string,
-): Promise<{ sessionId: string; orgId: string }[]> {
+/** Those whose leader or host has no seat any more. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers it
+function selectDeserted(db: Db) {
   return (
     db
       .selectFrom('cobrowses')
@@ -154,9 +153,19 @@ export function listDeserted(
           ),
         ),
       )
-      .$if(sessionId !== undefined, query =>
-        query.where('cobrowses.sessionId', '=', sessionId!),
-      )
-      .execute()
   );
+}
+
+const listDesertedIn = allRows((db, sessionId: Param<string>) =>
+  selectDeserted(db).where('cobrowses.sessionId', '=', sessionId),
+);
+
+/** In one session, as after every departure, or in all. */
+export function listDeserted(
+  db: Db,
+  sessionId?: string,
+): Promise<{ sessionId: string; orgId: string }[]> {
+  return sessionId
+    ? listDesertedIn(db, sessionId)
+    : selectDeserted(db).execute();
 }

@@ -2,11 +2,29 @@ import { Refusal } from '../../protocol/errors';
 import type { CallRecord, RecordSave } from '../../protocol/records';
 import { endWrapUp } from '../agents/status';
 import { getAgent } from '../agents/views';
+import { type Param, write } from '../base/db/prepared';
 import type { Change } from '../desk/change';
 import { bookFollowUp, cancelBooking } from '../followups/booking';
 import { getRecord } from './views';
 
-async function write(
+const storeRecord = write(
+  (
+    db,
+    sessionId: Param<string>,
+    agentId: Param<string>,
+    outcome: Param<CallRecord['outcome']>,
+    notes: Param<string>,
+    savedAt: Param<number>,
+    version: Param<number>,
+  ) =>
+    db
+      .updateTable('callRecords')
+      .set({ outcome, notes, savedAt, version })
+      .where('sessionId', '=', sessionId)
+      .where('agentId', '=', agentId),
+);
+
+async function revise(
   change: Change,
   record: CallRecord,
   content: Pick<CallRecord, 'outcome' | 'notes'>,
@@ -16,12 +34,17 @@ async function write(
     savedAt: change.now,
     version: record.version + 1,
   };
-  await change.tx
-    .updateTable('callRecords')
-    .set(update)
-    .where('sessionId', '=', record.sessionId)
-    .where('agentId', '=', record.agentId)
-    .execute();
+  const { sessionId, agentId } = record;
+  const { outcome, notes, savedAt, version } = update;
+  await storeRecord(
+    change.tx,
+    sessionId,
+    agentId,
+    outcome,
+    notes,
+    savedAt,
+    version,
+  );
   return { ...record, ...update };
 }
 
@@ -48,7 +71,7 @@ export async function saveRecord(
   }
   const saved = isRepeat
     ? record
-    : await write(change, record, { outcome, notes });
+    : await revise(change, record, { outcome, notes });
   const agent = await getAgent(change.tx, agentId);
   if (agent.wrapUpSessionId === sessionId) {
     await endWrapUp(change, agent);
@@ -64,6 +87,6 @@ export async function deleteNotes(
 ): Promise<CallRecord> {
   const record = await getRecord(change.tx, change.org.id, sessionId, agentId);
   return record.notes
-    ? write(change, record, { outcome: record.outcome, notes: '' })
+    ? revise(change, record, { outcome: record.outcome, notes: '' })
     : record;
 }

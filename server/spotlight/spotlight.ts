@@ -1,17 +1,18 @@
 import type { Spotlight, Subject } from '../../protocol/spotlight';
 import type { Db } from '../base/db/open';
+import { maybeRow, type Param } from '../base/db/prepared';
 import type { Change } from '../desk/change';
 import { mainRoomOf, tellCall } from '../seats/tell';
+
+const findSpotlight = maybeRow((db, sessionId: Param<string>) =>
+  db.selectFrom('spotlights').selectAll().where('sessionId', '=', sessionId),
+);
 
 export async function getSpotlight(
   db: Db,
   sessionId: string,
 ): Promise<Spotlight> {
-  const row = await db
-    .selectFrom('spotlights')
-    .selectAll()
-    .where('sessionId', '=', sessionId)
-    .executeTakeFirst();
+  const row = await findSpotlight(db, sessionId);
   return row
     ? { ...row, seenBy: JSON.parse(row.seenBy) }
     : {
