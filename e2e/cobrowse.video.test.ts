@@ -118,7 +118,7 @@ describe('a page that the agent hosts', () => {
     });
     await inspect(app.page, 'cobrowse-agent-held');
     await inspect(customer.page, 'cobrowse-customer-held');
-    await app.button('Resume').click();
+    await app.resume();
     await bothShow('Changed meanwhile');
     await agent.says('Carmen Ruiz is following');
   });

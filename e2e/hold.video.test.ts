@@ -147,6 +147,6 @@ test('an altered page gets no packet from the tap on Hold, through an ICE restar
     .toBeGreaterThan(connection);
   expect(await expectNoPackets(carmen)).toEqual([0]);
 
-  await ada.button('Resume').click();
+  await ada.resume();
   await Promise.all([ada.page, carmen].map(page => expectMediaToFlow(page)));
 });

@@ -136,4 +136,10 @@ export class AgentApp {
   close() {
     return this.page.context().close();
   }
+
+  /** Straight after Hold, a press is taken for the second half of a double tap. */
+  async resume() {
+    await this.page.waitForTimeout(500);
+    await this.button('Resume').click();
+  }
 }
