@@ -128,10 +128,15 @@ test('an agent helps a customer on a phone through a signed-in form, sees no sec
     }
   }
   await agent.says('The page is paused while Carmen Ruiz reconnects');
+  const stored = () =>
+    tab.page.evaluate('JSON.stringify([sessionStorage, localStorage])');
+  const beforeStop = await stored();
   await tab.button('Stop sharing this page').tap();
   await tab.page.getByText('can see this page').waitFor({ state: 'detached' });
 
   // Nor does a reload undo it, before the server has heard.
+  // The call's frame stores the Stop a moment after the sign has gone.
+  await expect.poll(stored).not.toBe(beforeStop);
   await tab.page.reload();
   tab.fetched.length = 0;
   isCut = false;
