@@ -21,6 +21,7 @@ export function notesKeyRoutes(api: Api, { db }: Context): void {
     {
       config,
       schema: {
+        operationId: 'getNotesKey',
         summary: 'One of the keys that seal your notes on a device',
         params: IdParams,
         response: { 200: NotesKey },
@@ -34,6 +35,7 @@ export function notesKeyRoutes(api: Api, { db }: Context): void {
     {
       config,
       schema: {
+        operationId: 'createNotesKey',
         summary: "A new key for a colleague's notes, which only they get again",
         body: NotesKeyRequest,
         response: { 200: NotesKey },

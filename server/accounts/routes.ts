@@ -21,7 +21,11 @@ export function authRoutes(api: Api, context: Context): void {
     '/auth/config',
     {
       config: { access: 'public' },
-      schema: { summary: 'How to sign in', response: { 200: AuthConfig } },
+      schema: {
+        operationId: 'getAuthConfig',
+        summary: 'How to sign in',
+        response: { 200: AuthConfig },
+      },
     },
     () => ({
       issuer: config.publicUrl + ISSUER_PATH,
@@ -34,7 +38,10 @@ export function authRoutes(api: Api, context: Context): void {
 
   api.post(
     '/auth/sign-out',
-    { config: { access: 'agent' }, schema: { summary: 'End this sign-in' } },
+    {
+      config: { access: 'agent' },
+      schema: { operationId: 'signOut', summary: 'End this sign-in' },
+    },
     async (request, reply) => {
       const agent = agentOf(request);
       await desk.run(agent.orgId, change => signOut(change, agent));
@@ -46,7 +53,10 @@ export function authRoutes(api: Api, context: Context): void {
     '/auth/sign-out-everywhere',
     {
       config: { access: 'agent' },
-      schema: { summary: 'End all your sign-ins, on every device' },
+      schema: {
+        operationId: 'signOutEverywhere',
+        summary: 'End all your sign-ins, on every device',
+      },
     },
     async (request, reply) => {
       const { id, orgId } = agentOf(request);
@@ -60,6 +70,7 @@ export function authRoutes(api: Api, context: Context): void {
     {
       config: { access: 'public' },
       schema: {
+        operationId: 'revokeSignIn',
         summary: 'End a sign-in whose tokens the device has already erased',
         body: Revocation,
       },
@@ -85,6 +96,7 @@ export function authRoutes(api: Api, context: Context): void {
     {
       config: { access: 'agent' },
       schema: {
+        operationId: 'changePassword',
         summary: 'Change your password, and end your other sign-ins',
         body: PasswordChange,
       },

@@ -25,6 +25,7 @@ export function callBackRoutes(api: Api, context: Context): void {
     {
       config: { access: 'member' },
       schema: {
+        operationId: 'swapWaitForCallBack',
         summary: 'Leave the queue, and ask to be called back',
         params: IdParams,
         body: CallBack,
@@ -45,6 +46,7 @@ export function callBackRoutes(api: Api, context: Context): void {
     {
       config,
       schema: {
+        operationId: 'askForCallBack',
         summary: 'Ask to be called back, without joining the queue',
         params: SlugParams,
         body: NewCallBack,
@@ -64,6 +66,7 @@ export function callBackRoutes(api: Api, context: Context): void {
     {
       config,
       schema: {
+        operationId: 'previewMissedCall',
         summary: 'Whose call a link missed, if it can be returned',
         body: LinkCode,
         response: { 200: LinkPreview },
@@ -77,6 +80,7 @@ export function callBackRoutes(api: Api, context: Context): void {
     {
       config,
       schema: {
+        operationId: 'returnMissedCall',
         summary: 'Return a missed call: join the queue for its agent',
         body: ReturnedCall,
         response: { 201: VisitorPass },

@@ -75,6 +75,7 @@ export function callerRoutes(api: Api, context: Context): void {
     {
       config: { access: 'public' },
       schema: {
+        operationId: 'listTopics',
         summary: 'The topics that a customer can call about',
         params: SlugParams,
         response: { 200: Topics },
@@ -103,6 +104,7 @@ export function callerRoutes(api: Api, context: Context): void {
       config: { access: 'public' },
       validatorCompiler: exceptBody,
       schema: {
+        operationId: 'joinQueue',
         summary:
           "Join the queue, by name or by personal link; a priority needs a supervisor's token",
         params: SlugParams,
@@ -139,6 +141,7 @@ export function callerRoutes(api: Api, context: Context): void {
     {
       config: { access: 'member' },
       schema: {
+        operationId: 'cancelRequest',
         summary: 'Leave, at any stage; for a supervisor, remove a waiting call',
         params: IdParams,
       },
@@ -158,6 +161,7 @@ export function callerRoutes(api: Api, context: Context): void {
     {
       config: { access: 'supervisorOrKey' },
       schema: {
+        operationId: 'revokeLink',
         summary: 'Revoke a personal link, and end any wait by it',
         params: IdParams,
       },
@@ -175,6 +179,7 @@ export function callerRoutes(api: Api, context: Context): void {
     {
       config: { access: 'member' },
       schema: {
+        operationId: 'reconnectRequest',
         summary: 'Return to a call that dropped, or queue again',
         params: IdParams,
       },

@@ -45,6 +45,7 @@ export function libraryRoutes(
     {
       config: { access: 'agent' },
       schema: {
+        operationId: 'listContent',
         summary: 'The content library, by title',
         querystring: PageQuery,
         response: { 200: pageOf(ContentItem) },
@@ -64,6 +65,7 @@ export function libraryRoutes(
     {
       config: supervisors,
       schema: {
+        operationId: 'addContent',
         summary: 'Add a PDF, image or link by its address',
         body: NewContent,
         response: { 201: ContentItem },
@@ -79,6 +81,7 @@ export function libraryRoutes(
       config: supervisors,
       validatorCompiler: exceptBody,
       schema: {
+        operationId: 'uploadContent',
         summary: 'Upload a PDF or image',
         ...uploadSchema,
         response: { 201: ContentItem },
@@ -97,6 +100,7 @@ export function libraryRoutes(
     {
       config: supervisors,
       schema: {
+        operationId: 'getContentFraming',
         summary: 'Whether a library link lets itself be shown inside our pages',
         params: IdParams,
         response: { 200: Framing },
@@ -117,6 +121,7 @@ export function libraryRoutes(
     {
       config: supervisors,
       schema: {
+        operationId: 'updateContent',
         summary: 'Edit a library item',
         params: IdParams,
         body: ContentEdit,
@@ -137,6 +142,7 @@ export function libraryRoutes(
     {
       config: supervisors,
       schema: {
+        operationId: 'deleteContent',
         summary: 'Delete a library item; calls that it was shared in keep it',
         params: IdParams,
         response: { 204: z.void() },

@@ -19,7 +19,11 @@ export function logoRoutes(
     '/orgs/:slug/logo',
     {
       config: { access: 'public' },
-      schema: { summary: "An organisation's logo", params: SlugParams },
+      schema: {
+        operationId: 'downloadLogo',
+        summary: "An organisation's logo",
+        params: SlugParams,
+      },
     },
     async (request, reply) => {
       const { png } = await db
@@ -41,6 +45,7 @@ export function logoRoutes(
       config: { access: 'supervisor' },
       validatorCompiler: exceptBody,
       schema: {
+        operationId: 'uploadLogo',
         summary: 'Upload or replace the logo',
         ...uploadSchema,
         response: { 200: OrganisationProfile },
@@ -74,7 +79,7 @@ export function logoRoutes(
     '/organisation/logo',
     {
       config: { access: 'supervisor' },
-      schema: { summary: 'Remove the logo' },
+      schema: { operationId: 'removeLogo', summary: 'Remove the logo' },
     },
     async (request, reply) => {
       await desk.run(agentOf(request).orgId, ({ tx, org }) =>

@@ -32,6 +32,7 @@ export function sharedRoutes(
     {
       config: members,
       schema: {
+        operationId: 'downloadFile',
         summary: 'A PDF or image from your library or your call',
         description: 'Answers `Range`, `If-Range` and `If-None-Match`.',
         produces: ['application/octet-stream'],
@@ -60,6 +61,7 @@ export function sharedRoutes(
     {
       config: { access: 'agent' },
       schema: {
+        operationId: 'listShared',
         summary: 'What was shared in a call that you may see',
         params: IdParams,
         response: { 200: z.object({ items: z.array(SharedItem) }) },
@@ -77,6 +79,7 @@ export function sharedRoutes(
       config: members,
       validatorCompiler: exceptBody,
       schema: {
+        operationId: 'uploadToCall',
         summary: 'Send a PDF or image to your call',
         description:
           "An agent's opens for everyone. A caller's joins the list.",
@@ -105,6 +108,7 @@ export function sharedRoutes(
     {
       config: members,
       schema: {
+        operationId: 'getSharedFraming',
         summary: 'Whether a shared link lets itself be shown inside our pages',
         params: IdParams,
         response: { 200: Framing },
@@ -131,6 +135,7 @@ export function sharedRoutes(
     {
       config: { access: 'supervisor' },
       schema: {
+        operationId: 'eraseShared',
         summary: 'Erase what was sent for one call',
         params: IdParams,
         response: { 204: z.void() },

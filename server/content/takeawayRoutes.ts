@@ -18,6 +18,7 @@ export function takeawayRoutes(
     {
       config: members,
       schema: {
+        operationId: 'getTakeaway',
         summary:
           'The files and links of the call that a customer has just left',
         params: IdParams,
@@ -41,6 +42,7 @@ export function takeawayRoutes(
     {
       config: members,
       schema: {
+        operationId: 'rateCall',
         summary: 'Rate that call from 1 to 5; the first rating stands',
         params: IdParams,
         body: Rated,

@@ -20,6 +20,7 @@ export function contactRoutes(api: Api, { db, desk }: Context): void {
     {
       config,
       schema: {
+        operationId: 'listContacts',
         summary: 'Your contacts, by name',
         querystring: SearchQuery,
         response: { 200: pageOf(Contact) },
@@ -33,6 +34,7 @@ export function contactRoutes(api: Api, { db, desk }: Context): void {
     {
       config,
       schema: {
+        operationId: 'addContact',
         summary: 'Add a contact',
         body: ContactFields,
         response: { 201: Contact },
@@ -53,6 +55,7 @@ export function contactRoutes(api: Api, { db, desk }: Context): void {
     {
       config,
       schema: {
+        operationId: 'getContact',
         summary: 'One of your contacts',
         params: IdParams,
         response: { 200: Contact },
@@ -66,6 +69,7 @@ export function contactRoutes(api: Api, { db, desk }: Context): void {
     {
       config,
       schema: {
+        operationId: 'updateContact',
         summary: 'Edit one of your contacts',
         params: IdParams,
         body: ContactFields,
@@ -80,7 +84,11 @@ export function contactRoutes(api: Api, { db, desk }: Context): void {
     '/contacts/:id',
     {
       config,
-      schema: { summary: 'Delete one of your contacts', params: IdParams },
+      schema: {
+        operationId: 'deleteContact',
+        summary: 'Delete one of your contacts',
+        params: IdParams,
+      },
     },
     async (request, reply) => {
       await deleteContact(db, agentOf(request).id, request.params.id);

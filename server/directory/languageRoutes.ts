@@ -15,6 +15,7 @@ export function languageRoutes(api: Api, { config }: Context): void {
     {
       config: { access: 'agent' },
       schema: {
+        operationId: 'listLanguages',
         summary: "The languages of the customer's page and messages",
         response: { 200: Languages },
       },

@@ -35,6 +35,7 @@ export function rosterRoutes(api: Api, context: Context): void {
     {
       config: { access: 'agent' },
       schema: {
+        operationId: 'listAgents',
         summary: 'Your colleagues and their status, by name',
         querystring: AgentsQuery,
         response: { 200: pageOf(Agent) },
@@ -48,6 +49,7 @@ export function rosterRoutes(api: Api, context: Context): void {
     {
       config,
       schema: {
+        operationId: 'addAgent',
         summary: 'Add an agent',
         body: NewAgent,
         response: { 201: AgentAccess },
@@ -71,6 +73,7 @@ export function rosterRoutes(api: Api, context: Context): void {
     {
       config,
       schema: {
+        operationId: 'updateAgent',
         summary:
           "Change an agent's name, email, role or skills, or deactivate them",
         params: IdParams,
@@ -86,6 +89,7 @@ export function rosterRoutes(api: Api, context: Context): void {
     {
       config: { access: 'agent' },
       schema: {
+        operationId: 'getAgentSkills',
         summary: "An agent's skills",
         params: IdParams,
         response: { 200: AgentSkills },
@@ -99,6 +103,7 @@ export function rosterRoutes(api: Api, context: Context): void {
     {
       config,
       schema: {
+        operationId: 'setAgentSkills',
         summary: "Replace an agent's skills",
         params: IdParams,
         body: SkillAssignment,
@@ -113,6 +118,7 @@ export function rosterRoutes(api: Api, context: Context): void {
     {
       config,
       schema: {
+        operationId: 'resetAgentPassword',
         summary: 'Give an agent a new password, and sign them out',
         params: IdParams,
         response: { 200: AgentAccess },
@@ -138,6 +144,7 @@ export function rosterRoutes(api: Api, context: Context): void {
     {
       config,
       schema: {
+        operationId: 'unlinkAgentIdentity',
         summary:
           'Sign an agent out, and link their next sign-in at your provider by email',
         params: IdParams,

@@ -19,6 +19,7 @@ export function skillRoutes(api: Api, { db, desk, clock }: Context): void {
     {
       config: { access: 'agent' },
       schema: {
+        operationId: 'listSkills',
         summary: "The organisation's skills, by name",
         querystring: PageQuery,
         response: { 200: pageOf(Skill) },
@@ -32,6 +33,7 @@ export function skillRoutes(api: Api, { db, desk, clock }: Context): void {
     {
       config,
       schema: {
+        operationId: 'addSkill',
         summary: 'Add a skill',
         body: SkillFields,
         response: { 201: Skill },
@@ -50,6 +52,7 @@ export function skillRoutes(api: Api, { db, desk, clock }: Context): void {
     {
       config,
       schema: {
+        operationId: 'updateSkill',
         summary: 'Rename a skill, or make it active or inactive',
         params: IdParams,
         body: SkillFields,
@@ -67,6 +70,7 @@ export function skillRoutes(api: Api, { db, desk, clock }: Context): void {
     {
       config,
       schema: {
+        operationId: 'deleteSkill',
         summary: 'Delete a skill that no call is waiting for',
         params: IdParams,
       },
@@ -84,6 +88,7 @@ export function skillRoutes(api: Api, { db, desk, clock }: Context): void {
     {
       config,
       schema: {
+        operationId: 'listQueueCounts',
         summary: "Each skill's live counts, and today's lost calls",
         querystring: QueuesQuery,
         response: { 200: pageOf(QueueStatistics) },

@@ -14,6 +14,7 @@ export function followUpRoutes(api: Api, { db, desk }: Context): void {
     {
       config,
       schema: {
+        operationId: 'listFollowUps',
         summary: 'The open follow-ups of you and your skills, soonest first',
         querystring: FollowUpsQuery,
         response: { 200: pageOf(FollowUp) },
@@ -26,7 +27,11 @@ export function followUpRoutes(api: Api, { db, desk }: Context): void {
     '/followups/:id',
     {
       config,
-      schema: { summary: 'Close a follow-up without a call', params: IdParams },
+      schema: {
+        operationId: 'closeFollowUp',
+        summary: 'Close a follow-up without a call',
+        params: IdParams,
+      },
     },
     async (request, reply) => {
       const { id, orgId } = agentOf(request);

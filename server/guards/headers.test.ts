@@ -81,4 +81,12 @@ test('OpenAPI describes the routes, who may call them and their errors', async (
   expect(paths['/orgs/{slug}/topics'].get.security).toEqual([]);
   const operations: any[] = Object.values(paths).flatMap(Object.values);
   expect(operations.filter(({ summary }) => !summary)).toEqual([]);
+  // A generated client names its functions after these.
+  expect(
+    operations
+      .filter(({ operationId = '' }) => !/^[a-z][A-Za-z]+$/.test(operationId))
+      .map(({ summary }) => summary),
+  ).toEqual([]);
+  const ids = operations.map(({ operationId }) => operationId);
+  expect(ids.filter((id, index) => ids.indexOf(id) !== index)).toEqual([]);
 });

@@ -20,6 +20,7 @@ export function serveHold(
     {
       config,
       schema: {
+        operationId: 'holdCall',
         summary: 'Put the customer and guests on hold',
         params: IdParams,
       },
@@ -34,7 +35,11 @@ export function serveHold(
     '/sessions/:id/hold',
     {
       config,
-      schema: { summary: 'Resume: bring everyone together', params: IdParams },
+      schema: {
+        operationId: 'resumeCall',
+        summary: 'Resume: bring everyone together',
+        params: IdParams,
+      },
     },
     async (request, reply) => {
       await runFromSeat(desk, request, async (change, seat) =>
@@ -49,6 +54,7 @@ export function serveHold(
     {
       config,
       schema: {
+        operationId: 'bringAside',
         summary: 'Bring a guest aside during a hold',
         params: z.extend(IdParams, { participantId: Id }),
       },

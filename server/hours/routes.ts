@@ -73,6 +73,7 @@ export function hoursRoutes(api: Api, { db, desk, clock }: Context): void {
     {
       config,
       schema: {
+        operationId: 'getHours',
         summary: "The organisation's and each skill's opening hours",
         response,
       },
@@ -85,6 +86,7 @@ export function hoursRoutes(api: Api, { db, desk, clock }: Context): void {
     {
       config,
       schema: {
+        operationId: 'setHours',
         summary: "Set the organisation's opening hours",
         body: OpeningHours,
         response,
@@ -95,7 +97,14 @@ export function hoursRoutes(api: Api, { db, desk, clock }: Context): void {
 
   api.delete(
     '/organisation/hours',
-    { config, schema: { summary: 'Stay open at all times', response } },
+    {
+      config,
+      schema: {
+        operationId: 'clearHours',
+        summary: 'Stay open at all times',
+        response,
+      },
+    },
     request => save(agentOf(request).orgId, undefined, null),
   );
 
@@ -104,6 +113,7 @@ export function hoursRoutes(api: Api, { db, desk, clock }: Context): void {
     {
       config,
       schema: {
+        operationId: 'setSkillHours',
         summary: 'Give a skill hours of its own',
         params: IdParams,
         body: OpeningHours,
@@ -118,6 +128,7 @@ export function hoursRoutes(api: Api, { db, desk, clock }: Context): void {
     {
       config,
       schema: {
+        operationId: 'clearSkillHours',
         summary: "Let a skill keep the organisation's hours",
         params: IdParams,
         response,

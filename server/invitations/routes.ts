@@ -24,6 +24,7 @@ export function invitationRoutes(api: Api, context: Context): void {
     {
       config,
       schema: {
+        operationId: 'invite',
         summary: 'Invite a colleague, a contact or someone by name',
         params: IdParams,
         body: NewInvitation,
@@ -44,6 +45,7 @@ export function invitationRoutes(api: Api, context: Context): void {
     {
       config,
       schema: {
+        operationId: 'cancelInvitation',
         summary: 'Cancel an invitation',
         params: z.extend(IdParams, { invitationId: Id }),
       },
@@ -61,6 +63,7 @@ export function invitationRoutes(api: Api, context: Context): void {
     {
       config: { access: 'public' },
       schema: {
+        operationId: 'previewInvitation',
         summary: 'What a link is for, without using it up',
         body: LinkCode,
         response: { 200: LinkPreview },
@@ -74,6 +77,7 @@ export function invitationRoutes(api: Api, context: Context): void {
     {
       config: { access: 'public' },
       schema: {
+        operationId: 'redeemInvitation',
         summary: 'Join with a link, which holds one person at a time',
         body: Redemption,
         response: { 201: VisitorPass },

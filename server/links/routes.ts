@@ -25,6 +25,7 @@ export function linkRoutes(api: Api, { db, desk, clock }: Context): void {
     {
       config,
       schema: {
+        operationId: 'createLink',
         summary: 'Make a personal link, or with `startsAt` an appointment',
         body: NewLink,
         response: { 201: IssuedLink },
@@ -42,7 +43,11 @@ export function linkRoutes(api: Api, { db, desk, clock }: Context): void {
     '/links',
     {
       config,
-      schema: { summary: 'The personal links that still work', ...list },
+      schema: {
+        operationId: 'listLinks',
+        summary: 'The personal links that still work',
+        ...list,
+      },
     },
     request =>
       listLinks(db, staffOf(request).orgId, clock.now(), request.query),
@@ -52,7 +57,11 @@ export function linkRoutes(api: Api, { db, desk, clock }: Context): void {
     '/appointments',
     {
       config: { access: 'agent' },
-      schema: { summary: 'Your appointments to come', ...list },
+      schema: {
+        operationId: 'listAppointments',
+        summary: 'Your appointments to come',
+        ...list,
+      },
     },
     request =>
       listAppointments(db, agentOf(request).id, clock.now(), request.query),
@@ -63,6 +72,7 @@ export function linkRoutes(api: Api, { db, desk, clock }: Context): void {
     {
       config: { access: 'public' },
       schema: {
+        operationId: 'previewLink',
         summary: "What a personal link's page shows before it joins",
         body: PreviewQuery,
         response: { 200: Welcome },

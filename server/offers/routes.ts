@@ -11,6 +11,7 @@ export function offerRoutes(api: Api, { desk }: Context): void {
     {
       config: { access: 'agent' },
       schema: {
+        operationId: 'declineOffer',
         summary: 'Decline a call, transfer or invitation',
         params: IdParams,
       },

@@ -16,6 +16,7 @@ export function organisationRoutes(api: Api, { db, desk }: Context): void {
     {
       config: { access: 'public' },
       schema: {
+        operationId: 'getPublicOrganisation',
         summary: "What an organisation's page shows of it",
         params: SlugParams,
         response,
@@ -29,6 +30,7 @@ export function organisationRoutes(api: Api, { db, desk }: Context): void {
     {
       config: { access: 'agent' },
       schema: {
+        operationId: 'getOrganisation',
         summary: "Your organisation's name, logo, time zone and privacy link",
         response,
       },
@@ -41,6 +43,7 @@ export function organisationRoutes(api: Api, { db, desk }: Context): void {
     {
       config: { access: 'supervisor' },
       schema: {
+        operationId: 'updateOrganisation',
         summary: 'Change its name, time zone or privacy link',
         body: OrganisationChange,
         response,

@@ -11,7 +11,14 @@ export function agentRoutes(api: Api, { db, desk }: Context): void {
 
   api.get(
     '/me',
-    { config, schema: { summary: 'The signed-in agent', response } },
+    {
+      config,
+      schema: {
+        operationId: 'getMe',
+        summary: 'The signed-in agent',
+        response,
+      },
+    },
     request => readMe(db, agentOf(request).id),
   );
 
@@ -19,7 +26,12 @@ export function agentRoutes(api: Api, { db, desk }: Context): void {
     '/agents/me/status',
     {
       config,
-      schema: { summary: 'Set your status', body: StatusChange, response },
+      schema: {
+        operationId: 'setStatus',
+        summary: 'Set your status',
+        body: StatusChange,
+        response,
+      },
     },
     async request => {
       const { id, orgId } = agentOf(request);
@@ -33,6 +45,7 @@ export function agentRoutes(api: Api, { db, desk }: Context): void {
     {
       config,
       schema: {
+        operationId: 'setStatusAfterWrapUp',
         summary: 'Choose the status that follows this wrap-up',
         body: AfterWrapUpChange,
         response,

@@ -13,6 +13,7 @@ export function queueRoutes(api: Api, { db }: Context): void {
     {
       config,
       schema: {
+        operationId: 'listQueue',
         summary: 'The calls waiting for your skills',
         querystring: QueueQuery,
         response: { 200: pageOf(CallRequest) },
@@ -26,6 +27,7 @@ export function queueRoutes(api: Api, { db }: Context): void {
     {
       config,
       schema: {
+        operationId: 'getRequest',
         summary: 'One request, in any state',
         params: IdParams,
         response: { 200: CallRequest },

@@ -31,6 +31,7 @@ export function recordRoutes(api: Api, { db, desk }: Context): void {
     {
       config,
       schema: {
+        operationId: 'listCalls',
         summary: 'Call history, newest first',
         querystring: CallsQuery,
         response: { 200: pageOf(CallRecord) },
@@ -44,6 +45,7 @@ export function recordRoutes(api: Api, { db, desk }: Context): void {
     {
       config: { access: 'agent' },
       schema: {
+        operationId: 'getCaller',
         summary: 'Who is calling, and their earlier calls',
         params: oneRecord.params,
         querystring: PageQuery,
@@ -59,6 +61,7 @@ export function recordRoutes(api: Api, { db, desk }: Context): void {
     {
       config,
       schema: {
+        operationId: 'getCallRecord',
         summary: 'One call record',
         ...oneRecord,
         querystring: RecordQuery,
@@ -79,6 +82,7 @@ export function recordRoutes(api: Api, { db, desk }: Context): void {
     {
       config,
       schema: {
+        operationId: 'getCallStory',
         summary: 'Who took part in a call, and each transfer',
         params: oneRecord.params,
         response: { 200: CallStory },
@@ -92,6 +96,7 @@ export function recordRoutes(api: Api, { db, desk }: Context): void {
     {
       config,
       schema: {
+        operationId: 'getRecordFollowUp',
         summary:
           'The follow-up that your record booked, and the address known for one',
         params: oneRecord.params,
@@ -110,6 +115,7 @@ export function recordRoutes(api: Api, { db, desk }: Context): void {
     {
       config,
       schema: {
+        operationId: 'saveCallRecord',
         summary: 'Save your outcome and notes',
         ...oneRecord,
         body: RecordSave,
@@ -125,7 +131,14 @@ export function recordRoutes(api: Api, { db, desk }: Context): void {
 
   api.delete(
     '/callrecords/:sessionId/notes',
-    { config, schema: { summary: 'Delete your notes', ...oneRecord } },
+    {
+      config,
+      schema: {
+        operationId: 'deleteNotes',
+        summary: 'Delete your notes',
+        ...oneRecord,
+      },
+    },
     request => {
       const { id, orgId } = agentOf(request);
       return desk.run(orgId, change =>

@@ -19,6 +19,7 @@ export function sessionRoutes(api: Api, context: Context): void {
     {
       config,
       schema: {
+        operationId: 'acceptOffer',
         summary: 'Answer a call, transfer or invitation',
         params: IdParams,
         response: { 200: Session },
@@ -37,6 +38,7 @@ export function sessionRoutes(api: Api, context: Context): void {
     {
       config,
       schema: {
+        operationId: 'placeCall',
         summary: 'Call a colleague, a contact or a follow-up',
         body: NewOutboundCall,
         response: { 201: Session },
@@ -57,6 +59,7 @@ export function sessionRoutes(api: Api, context: Context): void {
     {
       config,
       schema: {
+        operationId: 'leaveCall',
         summary: 'End your part in a call',
         params: IdParams,
         body: Leave,
@@ -76,6 +79,7 @@ export function sessionRoutes(api: Api, context: Context): void {
     {
       config,
       schema: {
+        operationId: 'removeParticipant',
         summary: 'Remove a guest, or let a consulted colleague go',
         params: z.extend(IdParams, { participantId: Id }),
       },

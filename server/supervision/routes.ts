@@ -25,6 +25,7 @@ export function supervisionRoutes(api: Api, { db, desk }: Context): void {
     {
       config,
       schema: {
+        operationId: 'listLiveCalls',
         summary: 'The live calls',
         querystring: LiveCallsQuery,
         response: { 200: pageOf(LiveCall) },
@@ -38,6 +39,7 @@ export function supervisionRoutes(api: Api, { db, desk }: Context): void {
     {
       config,
       schema: {
+        operationId: 'joinCall',
         summary: 'Join a live call, seen by everyone in it',
         params: IdParams,
         response: { 200: Session },
@@ -53,7 +55,11 @@ export function supervisionRoutes(api: Api, { db, desk }: Context): void {
     '/sessions/:id/end',
     {
       config,
-      schema: { summary: 'End a call for everyone', params: IdParams },
+      schema: {
+        operationId: 'endCall',
+        summary: 'End a call for everyone',
+        params: IdParams,
+      },
     },
     async (request, reply) => {
       const { id, orgId } = agentOf(request);
@@ -68,7 +74,11 @@ export function supervisionRoutes(api: Api, { db, desk }: Context): void {
     '/sessions/:id/help',
     {
       config: { access: 'agent' },
-      schema: { summary: 'Ask the supervisors for help', params: IdParams },
+      schema: {
+        operationId: 'askForHelp',
+        summary: 'Ask the supervisors for help',
+        params: IdParams,
+      },
     },
     async (request, reply) => {
       await runFromSeat(desk, request, askForHelp);
@@ -80,7 +90,11 @@ export function supervisionRoutes(api: Api, { db, desk }: Context): void {
     '/sessions/:id/help',
     {
       config: { access: 'agent' },
-      schema: { summary: 'Stop asking for help', params: IdParams },
+      schema: {
+        operationId: 'cancelHelp',
+        summary: 'Stop asking for help',
+        params: IdParams,
+      },
     },
     async (request, reply) => {
       await runFromSeat(desk, request, endHelp);
@@ -92,7 +106,11 @@ export function supervisionRoutes(api: Api, { db, desk }: Context): void {
     '/requests/:id/front',
     {
       config,
-      schema: { summary: 'Move a waiting call to the front', params: IdParams },
+      schema: {
+        operationId: 'moveRequestToFront',
+        summary: 'Move a waiting call to the front',
+        params: IdParams,
+      },
     },
     async (request, reply) => {
       const { id, orgId } = agentOf(request);
@@ -108,6 +126,7 @@ export function supervisionRoutes(api: Api, { db, desk }: Context): void {
     {
       config,
       schema: {
+        operationId: 'assignRequest',
         summary: 'Ring one agent for a waiting call',
         params: IdParams,
         body: Assignment,
@@ -127,6 +146,7 @@ export function supervisionRoutes(api: Api, { db, desk }: Context): void {
     {
       config,
       schema: {
+        operationId: 'setAgentAway',
         summary: 'Set an agent Away, after their call if they are in one',
         params: IdParams,
         response: { 200: Agent },

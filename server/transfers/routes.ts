@@ -14,6 +14,7 @@ export function transferRoutes(api: Api, { desk }: Context): void {
     {
       config,
       schema: {
+        operationId: 'transferCall',
         summary: 'Transfer to an agent or a skill',
         params: IdParams,
         body: NewTransfer,
@@ -32,7 +33,11 @@ export function transferRoutes(api: Api, { desk }: Context): void {
     '/sessions/:id/transfer',
     {
       config,
-      schema: { summary: 'Cancel the pending transfer', params: IdParams },
+      schema: {
+        operationId: 'cancelTransfer',
+        summary: 'Cancel the pending transfer',
+        params: IdParams,
+      },
     },
     async (request, reply) => {
       await runFromSeat(desk, request, cancelTransfer);

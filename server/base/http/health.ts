@@ -43,6 +43,7 @@ export function healthRoute(
     {
       config: { access: 'public' },
       schema: {
+        operationId: 'getHealth',
         summary: 'Whether this node can take calls',
         response: { 200: Health, 503: Health },
       },
