@@ -1,16 +1,16 @@
+import { nanoid } from '@reduxjs/toolkit';
 import {
   type ContentEdit,
   type ContentItem,
   type NewContent,
   titleFromFileName,
 } from '../../protocol/content';
-import { Refusal } from '../../protocol/errors';
 import type { Page, PageQuery } from '../../protocol/fields';
 import type { Framing, SharedItem } from '../../protocol/share';
-import { downloadFile } from '../platform/fileDownload';
 import type { LocalFile, PickedFile } from '../platform/sharing.types';
 import { byCursor, type Cursor, queries } from '../store/queries';
-import { accessToken, http, serverUrl } from './client';
+import { http } from './client';
+import { download } from './download';
 
 export const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 
@@ -83,19 +83,10 @@ export async function deleteShared(id: string): Promise<void> {
 }
 
 /** GET /files/{id} */
-export async function getFile(
-  id: string,
-  type: 'pdf' | 'image',
-): Promise<LocalFile> {
-  const url = `${serverUrl()}/files/${id}`;
-  try {
-    return await downloadFile(url, await accessToken(), type);
-  } catch (error) {
-    if (error instanceof Refusal && error.code === 'unauthenticated') {
-      return downloadFile(url, await accessToken(true), type);
-    }
-    throw error;
-  }
+export function getFile(id: string, type: 'pdf' | 'image'): Promise<LocalFile> {
+  // iOS wants an extension on an image's path, and then goes by its content.
+  const name = `${nanoid()}.${type === 'pdf' ? 'pdf' : 'jpg'}`;
+  return download(`/files/${id}`, name);
 }
 
 export const { useContentInfiniteQuery, useSharedQuery, useFramingQuery } =

@@ -3,10 +3,10 @@ import { refusalIn } from '../../client/replies';
 import { Refusal } from '../../protocol/errors';
 import type { DownloadFile } from './sharing.types';
 
-export const downloadFile: DownloadFile = async (url, token, type) => {
-  // iOS wants an extension on an image's path, and then goes by its content.
-  const appendExt = type === 'pdf' ? 'pdf' : 'jpg';
-  const response = await BlobUtil.config({ fileCache: true, appendExt })
+export const downloadFile: DownloadFile = async (url, token, name) => {
+  // iOS saves a file under the name that it has here.
+  const path = `${BlobUtil.fs.dirs.CacheDir}/${name}`;
+  const response = await BlobUtil.config({ path })
     .fetch('GET', url, { Authorization: `Bearer ${token}` })
     .catch(() => {
       throw new Refusal('unreachable');

@@ -5,7 +5,7 @@ import {
   saveDocuments,
   types,
 } from '@react-native-documents/picker';
-import type { PickFile, SavePicture } from './sharing.types';
+import type { PickFile, SaveFile } from './sharing.types';
 
 function unlessCancelled(error: unknown): null {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
@@ -21,11 +21,11 @@ export const pickFile: PickFile = () =>
     return { name: name ?? '', size: size ?? 0, part };
   }, unlessCancelled);
 
-export const savePicture: SavePicture = async (uri, title) => {
+export const saveFile: SaveFile = async (uri, fileName, mimeType) => {
   const saved = await saveDocuments({
     sourceUris: [uri],
-    fileName: title,
-    mimeType: 'image/jpeg',
+    fileName,
+    mimeType,
     copy: true,
   }).catch(unlessCancelled);
   if (saved?.[0].error) {

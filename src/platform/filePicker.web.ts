@@ -1,5 +1,5 @@
 import { PICKABLE_FILES } from '../../protocol/content';
-import type { PickFile, SavePicture } from './sharing.types';
+import type { PickFile, SaveFile } from './sharing.types';
 
 export const pickFile: PickFile = () =>
   new Promise(resolve => {
@@ -17,5 +17,5 @@ export const pickFile: PickFile = () =>
     input.click();
   });
 
-export const savePicture: SavePicture = async (href, download) =>
+export const saveFile: SaveFile = async (href, download) =>
   Object.assign(document.createElement('a'), { href, download }).click();

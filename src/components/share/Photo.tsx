@@ -7,7 +7,7 @@ import {
   WHOLE_PHOTO,
 } from '../../../client/photoView';
 import { useToast } from '../../hooks';
-import { savePicture } from '../../platform/filePicker';
+import { saveFile } from '../../platform/filePicker';
 import { colors, space } from '../../theme';
 import { IconButton } from '../kit';
 
@@ -99,7 +99,7 @@ export function Photo({ uri, title, onError }: Props): ReactElement {
           icon="download-outline"
           label={t('save')}
           onPress={() =>
-            savePicture(uri, title).catch(() => toast(t('notSaved')))
+            saveFile(uri, title, 'image/jpeg').catch(() => toast(t('notSaved')))
           }
         />
       </View>
