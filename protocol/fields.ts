@@ -20,6 +20,9 @@ export const SlugParams = z.object({
 /** Milliseconds since the Unix epoch, on the server's clock. */
 export const Time = z.number();
 
+/** A date such as `2027-12-25`. */
+export const Day = z.iso.date('day_invalid');
+
 export { tidyLine };
 
 export const Name = z.string().check(

@@ -65,6 +65,8 @@ export const errors: Record<ErrorCode, string> = {
   )} characters.`,
   record_conflict: 'Newer notes for this call were saved on another device.',
   invalid_cursor: 'The cursor is not one that this list gave out.',
+  day_invalid: 'Write the date with its year first, such as 2027-12-25.',
+  days_reversed: 'The last day is before the first.',
   unauthenticated: 'Sign in to continue.',
   not_an_agent: "Your account isn't set up as an agent",
   too_deep: 'The input is nested too deeply.',

@@ -1,6 +1,8 @@
 export const commonErrors = {
   invalid_input: 400,
   invalid_cursor: 400,
+  day_invalid: 400,
+  days_reversed: 400,
   name_blank: 400,
   name_too_long: 400,
   text_unstorable: 400,

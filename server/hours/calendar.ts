@@ -18,6 +18,12 @@ function instantOf(reading: Reading, zone: string): number {
   return at;
 }
 
+/** The first moment of a `Day` in a zone, or of a day that many later. */
+export function startOfDay(day: string, zone: string, daysLater = 0): number {
+  const date = DateTime.fromISO(day, { zone: 'utc' });
+  return instantOf(date.plus({ days: daysLater }), zone);
+}
+
 /** The open stretches of one date: its own periods, and what runs on from the night before. */
 function stretchesOf(
   { week }: OpeningHours,

@@ -8,6 +8,8 @@ import { westernDigits } from '../../../protocol/search';
 /** Accents and optional vowel points, but not the vowel signs that Indic scripts spell with. */
 const ACCENTS = /(?=\p{M})[\p{Diacritic}\p{Script=Inherited}]|[\p{Cf}\u0640]/gu;
 const PUNCTUATION = /[\p{P}\p{Cc}+ʼʻ`]/gu;
+/** Beside a digit, and in scripts that write a name with or without one. */
+const OPTIONAL_SPACE = / (?=[\d\p{sc=Han}\p{sc=Hira}\p{sc=Hang}])|(?<=\d) /gu;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_OFFSET = 0x60;
 
@@ -45,6 +47,14 @@ function fold(text: string): string {
 /** What is stored to be searched: folded, with "O'Brien" as "obrien". */
 export function searchText(text: string, length = TEXT_LENGTH): string {
   return [...fold(text).replace(PUNCTUATION, '')].slice(0, length).join('');
+}
+
+/** As `searchText`, but whole, and "ACC 1042" or "020 7946 0958" is also found without its spaces. */
+export function proseText(text: string): string {
+  return fold(text)
+    .replace(PUNCTUATION, '')
+    .replace(/\s+/g, ' ')
+    .replace(OPTIONAL_SPACE, '');
 }
 
 /** What a name is sorted by. */
