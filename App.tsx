@@ -8,8 +8,8 @@ import {
 import { Provider } from 'react-redux';
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { Loading } from './src/components/kit';
-import { SafeFrame } from './src/components/SafeFrame';
-import { Toast } from './src/components/Toast';
+import { SafeFrame } from './src/components/shell/SafeFrame';
+import { Toast } from './src/components/shell/Toast';
 import { useAppDispatch, useAppSelector } from './src/hooks';
 import { Workstation } from './src/platform/deferred';
 import { KeyboardProvider } from './src/platform/keyboard';

@@ -8,9 +8,9 @@ import {
 import type { Page, PageQuery } from '../../protocol/fields';
 import type { Framing, SharedItem } from '../../protocol/share';
 import type { LocalFile, PickedFile } from '../platform/sharing.types';
-import { byCursor, type Cursor, queries } from '../store/queries';
 import { http } from './client';
 import { download } from './download';
+import { byCursor, type Cursor, queries } from './queries';
 
 export const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 

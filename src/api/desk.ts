@@ -4,8 +4,8 @@ import { Refusal } from '../../protocol/errors';
 import type { Page } from '../../protocol/fields';
 import type { CallRequest } from '../../protocol/queue';
 import type { Leave } from '../../protocol/sessions';
-import { byCursor, type Cursor, queries } from '../store/queries';
 import { http } from './client';
+import { byCursor, type Cursor, queries } from './queries';
 
 /** GET /auth/config. Whatever else answers at a mistyped address counts as unreachable. */
 export async function getAuthConfig(): Promise<AuthConfig> {

@@ -15,9 +15,10 @@ import type {
   SkillFields,
 } from '../../protocol/skills';
 import { http } from './client';
+import { byCursor, type Cursor, queries } from './queries';
 
 /** GET /contacts */
-export async function getContacts(params: SearchQuery): Promise<Page<Contact>> {
+async function getContacts(params: SearchQuery): Promise<Page<Contact>> {
   return (await http.get('/contacts', { params })).data;
 }
 
@@ -40,7 +41,7 @@ export async function deleteContact(id: string): Promise<void> {
 }
 
 /** GET /skills */
-export async function getSkills(params: PageQuery): Promise<Page<Skill>> {
+async function getSkills(params: PageQuery): Promise<Page<Skill>> {
   return (await http.get('/skills', { params })).data;
 }
 
@@ -60,12 +61,12 @@ export async function deleteSkill(id: string): Promise<void> {
 }
 
 /** GET /queues */
-export async function getQueues(since: number): Promise<Page<QueueStatistics>> {
+async function getQueues(since: number): Promise<Page<QueueStatistics>> {
   return (await http.get('/queues', { params: { since } })).data;
 }
 
 /** GET /agents */
-export async function getAgents(params: AgentsQuery): Promise<Page<Agent>> {
+async function getAgents(params: AgentsQuery): Promise<Page<Agent>> {
   return (await http.get('/agents', { params })).data;
 }
 
@@ -93,3 +94,47 @@ export async function deleteIdentity(id: string): Promise<void> {
 export async function putPassword(change: PasswordChange): Promise<void> {
   await http.put('/agents/me/password', change);
 }
+
+export const {
+  useContactsInfiniteQuery,
+  useAgentsInfiniteQuery,
+  useSkillsInfiniteQuery,
+  useQueueStatisticsInfiniteQuery,
+} = queries.injectEndpoints({
+  endpoints: build => ({
+    contacts: build.infiniteQuery<Page<Contact>, string, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query:
+        ({ queryArg: q, pageParam: cursor }) =>
+        () =>
+          getContacts({ q, cursor }),
+      providesTags: ['Contacts'],
+    }),
+    agents: build.infiniteQuery<Page<Agent>, AgentsQuery, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query:
+        ({ queryArg, pageParam: cursor }) =>
+        () =>
+          getAgents({ ...queryArg, cursor }),
+      providesTags: ['Agents'],
+    }),
+    skills: build.infiniteQuery<Page<Skill>, void, Cursor>({
+      infiniteQueryOptions: byCursor,
+      query:
+        ({ pageParam: cursor }) =>
+        () =>
+          getSkills({ cursor }),
+      providesTags: ['Skills'],
+    }),
+    queueStatistics: build.infiniteQuery<Page<QueueStatistics>, number, Cursor>(
+      {
+        infiniteQueryOptions: byCursor,
+        query:
+          ({ queryArg: since }) =>
+          () =>
+            getQueues(since),
+        providesTags: ['QueueStats'],
+      },
+    ),
+  }),
+});

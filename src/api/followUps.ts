@@ -4,8 +4,8 @@ import type {
   FollowUpsQuery,
   RecordFollowUp,
 } from '../../protocol/followUps';
-import { byCursor, type Cursor, queries } from '../store/queries';
 import { http } from './client';
+import { byCursor, type Cursor, queries } from './queries';
 
 /** GET /followups */
 async function getFollowUps(params: FollowUpsQuery): Promise<Page<FollowUp>> {

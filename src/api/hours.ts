@@ -1,6 +1,6 @@
 import type { HoursOverview, OpeningHours } from '../../protocol/hours';
-import { queries } from '../store/queries';
 import { http } from './client';
+import { queries } from './queries';
 
 /** GET /organisation/hours */
 async function getHours(): Promise<HoursOverview> {

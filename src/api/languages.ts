@@ -1,6 +1,6 @@
 import type { Languages } from '../../protocol/languages';
-import { queries } from '../store/queries';
 import { http } from './client';
+import { queries } from './queries';
 
 /** GET /languages */
 async function getLanguages(): Promise<Languages['items']> {

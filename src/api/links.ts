@@ -1,8 +1,8 @@
 import type { Caller } from '../../protocol/caller';
 import type { Page } from '../../protocol/fields';
 import type { IssuedLink, NewLink, PersonalLink } from '../../protocol/links';
-import { byCursor, type Cursor, queries } from '../store/queries';
 import { http } from './client';
+import { byCursor, type Cursor, queries } from './queries';
 
 type LinkList = 'links' | 'appointments';
 

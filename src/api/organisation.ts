@@ -3,9 +3,9 @@ import type {
   OrganisationProfile,
 } from '../../protocol/organisation';
 import type { PickedFile } from '../platform/sharing.types';
-import { queries } from '../store/queries';
 import { http } from './client';
 import { UPLOAD_TIMEOUT_MS } from './content';
+import { queries } from './queries';
 
 /** GET /organisation */
 async function getOrganisation(): Promise<OrganisationProfile> {

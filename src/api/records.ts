@@ -5,8 +5,8 @@ import type {
   CallStory,
   RecordSave,
 } from '../../protocol/records';
-import { byCursor, type Cursor, queries } from '../store/queries';
 import { http } from './client';
+import { byCursor, type Cursor, queries } from './queries';
 
 export type CallScope = NonNullable<CallsQuery['scope']>;
 type RecordKey = Pick<CallRecord, 'sessionId' | 'agentId'>;

@@ -2,8 +2,8 @@ import type { Page } from '../../protocol/fields';
 import type { CallRequest } from '../../protocol/queue';
 import type { Agent } from '../../protocol/roster';
 import type { LiveCall, LiveCallsQuery } from '../../protocol/supervision';
-import { byCursor, type Cursor, queries } from '../store/queries';
 import { http } from './client';
+import { byCursor, type Cursor, queries } from './queries';
 
 /** GET /queue?scope=organisation */
 async function getWholeQueue(cursor: Cursor): Promise<Page<CallRequest>> {

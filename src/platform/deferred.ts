@@ -3,7 +3,7 @@
 export { AdminScreen } from '../screens/AdminScreen';
 export { ContactsScreen } from '../screens/ContactsScreen';
 export { ContactEditScreen } from '../screens/ContactEditScreen';
-export { Workstation } from '../components/Workstation';
+export { Workstation } from '../components/shell/Workstation';
 export { ItemViewer } from '../components/share/ItemViewer';
 export { Invite } from '../components/party/Invite';
 export { LinksScreen } from '../screens/LinksScreen';

@@ -10,7 +10,7 @@ export const ContactEditScreen = onDemand(
   async () => (await import('../screens/ContactEditScreen')).ContactEditScreen,
 );
 export const Workstation = onDemand(
-  async () => (await import('../components/Workstation')).Workstation,
+  async () => (await import('../components/shell/Workstation')).Workstation,
 );
 export const ItemViewer = onDemand(
   async () => (await import('../components/share/ItemViewer')).ItemViewer,

@@ -11,16 +11,15 @@ import { RecordForm } from '../components/records/RecordForm';
 import { RecordBadge } from '../components/records/RecordRow';
 import { StoryBeside } from '../components/records/StoryBeside';
 import {
-  useAction,
   useAppDispatch,
   useAppSelector,
   useConnection,
+  useListChange,
   useMe,
   useToast,
 } from '../hooks';
 import type { ScreenProps } from '../navigation/routes';
 import { draftDiscarded } from '../store/notes';
-import { queries } from '../store/queries';
 import { colors, radius, space } from '../theme';
 import { formatTime } from '../utils/formatTime';
 
@@ -55,12 +54,10 @@ function Facts({ record }: Props): ReactElement {
 
 function DeleteNotes({ record: { sessionId } }: Props): ReactElement {
   const { t } = useTranslation(['records', 'common']);
-  const dispatch = useAppDispatch();
   const toast = useToast();
   const [asking, setAsking] = useState(false);
-  const remove = useAction(async () => {
+  const remove = useListChange('Calls', async () => {
     await deleteNotes(sessionId);
-    dispatch(queries.util.invalidateTags(['Calls']));
     toast(t('detail.deleted'));
   });
   return (

@@ -19,8 +19,8 @@ import {
   Header,
   Screen,
 } from '../components/kit';
+import { useListChange } from '../hooks';
 import type { ScreenProps } from '../navigation/routes';
-import { useListChange } from '../store/directory';
 import { validateWith } from '../utils/validate';
 
 function valuesOf(contact?: Contact): ContactFields {

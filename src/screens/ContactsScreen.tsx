@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ColleagueList } from '../components/contacts/ColleagueList';
+import { ColleaguesToCall } from '../components/contacts/ColleaguesToCall';
 import { ContactList } from '../components/contacts/ContactList';
+import { CaptureBanner } from '../components/devices/PermissionBanners';
 import { Button, Screen, SearchField, Segmented } from '../components/kit';
-import { CaptureBanner } from '../components/PermissionBanners';
 import { Toolbar } from '../components/Toolbar';
 
 export function ContactsScreen(): ReactElement {
@@ -52,7 +52,7 @@ export function ContactsScreen(): ReactElement {
       {list === 'contacts' ? (
         <ContactList search={search} />
       ) : (
-        <ColleagueList search={search} />
+        <ColleaguesToCall search={search} />
       )}
     </Screen>
   );

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PersonalLink } from '../../protocol/links';
 import { deleteLink, useLinksInfiniteQuery } from '../api/links';
-import { CopyRow } from '../components/admin/CopyRow';
+import { CopyRow } from '../components/CopyRow';
 import { ActionDialog } from '../components/form/ActionDialog';
 import {
   Badge,
@@ -18,9 +18,8 @@ import {
 } from '../components/kit';
 import { LinkForm } from '../components/links/LinkForm';
 import { Toolbar } from '../components/Toolbar';
-import { useConnection } from '../hooks';
+import { useConnection, useListChange } from '../hooks';
 import type { ScreenProps } from '../navigation/routes';
-import { useListChange } from '../store/directory';
 import { formatTime } from '../utils/formatTime';
 
 function LinkRow({ link }: { link: PersonalLink }): ReactElement {

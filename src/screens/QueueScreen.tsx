@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { FollowUps } from '../components/followups/FollowUps';
-import { Screen } from '../components/kit';
 import {
   CaptureBanner,
   NotificationsBanner,
-} from '../components/PermissionBanners';
+} from '../components/devices/PermissionBanners';
+import { FollowUps } from '../components/followups/FollowUps';
+import { Screen } from '../components/kit';
 import { Appointments } from '../components/queue/Appointments';
 import { StatusCard } from '../components/queue/StatusCard';
 import { WaitingCalls } from '../components/queue/WaitingCalls';

@@ -17,11 +17,11 @@ import { DeviceTest } from '../components/settings/DeviceTest';
 import { PasswordForm } from '../components/settings/PasswordForm';
 import { SignOutButton } from '../components/settings/SignOutButton';
 import { useAppDispatch, useAppSelector, useMe } from '../hooks';
+import { useKeepsPasswords } from '../hooks/useDirectory';
 import { device } from '../platform/device';
 import { ringer } from '../platform/ringer';
 import { type Ringtone, RINGTONES } from '../platform/types';
 import { chooseRingtone, requestCapture } from '../store/device';
-import { useKeepsPasswords } from '../store/directory';
 import { selectRingtone } from '../store/selectors';
 
 const chevron = <Icon name="chevron-forward" color="secondary" />;

@@ -6,6 +6,7 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { queries } from '../api/queries';
 import { signedOut } from './actions';
 import { authSlice } from './auth';
 import { callViewSlice } from './callView';
@@ -13,7 +14,6 @@ import { deskSlice } from './desk';
 import { deviceSlice } from './device';
 import { holdSlice } from './hold';
 import { notesSlice } from './notes';
-import { queries } from './queries';
 import { toastSlice } from './toast';
 
 const slices = combineSlices(

@@ -1,9 +1,9 @@
 import { codeOf, isTransient } from '../../client/refusals';
 import { postLeave } from '../api/desk';
+import { wentStale } from '../api/queries';
 import { putRecord } from '../api/records';
 import type { AppThunk } from '.';
 import { type Save, saveArrived, saveQueued, saveRefused } from './notes';
-import { queries } from './queries';
 import { selectOnline } from './selectors';
 
 /** Stops at the first request that may work later. */
@@ -42,7 +42,7 @@ const sendAll = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
       });
       if (sameAgent()) {
         dispatch(saveArrived({ sent, version }));
-        dispatch(queries.util.invalidateTags(['Calls']));
+        dispatch(wentStale('Calls'));
       }
     } catch (error) {
       if (mayWorkLater(error) || !sameAgent()) {

@@ -9,7 +9,7 @@ import {
   type SkillLevels,
 } from '../../../protocol/roster';
 import { postAgent, putAgent } from '../../api/directory';
-import { useListChange } from '../../store/directory';
+import { useListChange } from '../../hooks';
 import { FormDialog } from '../form/FormDialog';
 import { FormField } from '../form/FormField';
 import { Labelled, Segmented } from '../kit';

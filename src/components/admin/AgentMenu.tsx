@@ -7,8 +7,7 @@ import {
   postPasswordReset,
   putAgent,
 } from '../../api/directory';
-import { useAction, useMe } from '../../hooks';
-import { useListChange } from '../../store/directory';
+import { useAction, useListChange, useMe } from '../../hooks';
 import { ActionDialog } from '../form/ActionDialog';
 import { Button, Dialog, ErrorBanner } from '../kit';
 

@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Agent, AgentAccess } from '../../../protocol/roster';
-import { useRoster } from '../../store/directory';
+import { useRoster } from '../../hooks/useDirectory';
 import { noMatch } from '../contacts/noMatch';
+import { CopyRow } from '../CopyRow';
 import {
   Badge,
   Button,
@@ -19,7 +20,6 @@ import {
 import { Toolbar } from '../Toolbar';
 import { AgentForm } from './AgentForm';
 import { AgentMenu } from './AgentMenu';
-import { CopyRow } from './CopyRow';
 
 export function AgentsTab(): ReactElement {
   const { t } = useTranslation(['directory', 'common']);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../../client/duration';
 import type { QueueStatistics } from '../../../protocol/skills';
 import { useNow } from '../../hooks';
-import { useQueueStatistics } from '../../store/directory';
+import { useQueueStatistics } from '../../hooks/useDirectory';
 import { colors, space } from '../../theme';
 import { Badge, PagedList, Text } from '../kit';
 

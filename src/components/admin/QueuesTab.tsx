@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { inset } from '../inset';
 import { Screen, Segmented } from '../kit';
-import { inset } from '../party/inset';
 import { LiveCalls } from '../supervision/LiveCalls';
 import { WholeQueue } from '../supervision/WholeQueue';
 import { WorkingAgents } from '../supervision/WorkingAgents';

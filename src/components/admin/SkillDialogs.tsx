@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Skill, SkillFields } from '../../../protocol/skills';
 import { deleteSkill, postSkill, putSkill } from '../../api/directory';
-import { useListChange } from '../../store/directory';
+import { useListChange } from '../../hooks';
 import { ActionDialog } from '../form/ActionDialog';
 import { FormDialog } from '../form/FormDialog';
 import { FormField } from '../form/FormField';

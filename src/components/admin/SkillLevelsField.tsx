@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SKILL_LEVELS, type SkillLevels } from '../../../protocol/roster';
-import { useSkills } from '../../store/directory';
+import { useSkills } from '../../hooks/useDirectory';
 import { space } from '../../theme';
 import { Button, ErrorBanner, Labelled, Segmented, Text } from '../kit';
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Skill } from '../../../protocol/skills';
-import { useSkills } from '../../store/directory';
+import { useSkills } from '../../hooks/useDirectory';
 import {
   Badge,
   Button,

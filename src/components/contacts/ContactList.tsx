@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAddress } from '../../../protocol/callAddress';
 import type { Contact } from '../../../protocol/contacts';
-import { useContacts } from '../../store/directory';
+import { useContacts } from '../../hooks/useDirectory';
 import { Badge, ListRow, PagedList } from '../kit';
 import { ContactCard } from './ContactCard';
 import { noMatch } from './noMatch';

@@ -6,8 +6,8 @@ import {
   dismissFollowUp,
   useFollowUpsInfiniteQuery,
 } from '../../api/followUps';
+import { wentStale } from '../../api/queries';
 import { useAction, useAppDispatch, useMe, useServerEvent } from '../../hooks';
-import { queries } from '../../store/queries';
 import { colors, space } from '../../theme';
 import { ActionDialog } from '../form/ActionDialog';
 import { ErrorBanner, PagedList, Text } from '../kit';
@@ -23,11 +23,11 @@ function useFollowUps(): PagedQuery<FollowUp> {
   const owners = [id, ...skills.map(({ skillId }) => skillId)].join();
   useServerEvent('followups.changed', ({ ownerId }) => {
     if (isForAll || owners.includes(ownerId)) {
-      dispatch(queries.util.invalidateTags(['FollowUps']));
+      dispatch(wentStale('FollowUps'));
     }
   });
   useEffect(() => {
-    dispatch(queries.util.invalidateTags(['FollowUps']));
+    dispatch(wentStale('FollowUps'));
   }, [dispatch, owners]);
   return useFollowUpsInfiniteQuery(isForAll ? 'organisation' : 'mine');
 }

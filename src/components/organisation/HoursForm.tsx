@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { type OpeningHours, Weekday } from '../../../protocol/hours';
 import { saveHours } from '../../api/hours';
-import { useListChange } from '../../store/directory';
+import { useListChange } from '../../hooks';
 import { FormDialog } from '../form/FormDialog';
 import { FormField } from '../form/FormField';
 import { Text, Toggle } from '../kit';

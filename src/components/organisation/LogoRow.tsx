@@ -5,8 +5,8 @@ import { assertUploadable } from '../../../client/files';
 import type { OrganisationProfile } from '../../../protocol/organisation';
 import { serverUrl } from '../../api/client';
 import { deleteLogo, postLogo } from '../../api/organisation';
+import { useListChange } from '../../hooks';
 import { pickFile } from '../../platform/filePicker';
-import { useListChange } from '../../store/directory';
 import { ActionDialog } from '../form/ActionDialog';
 import { Button, ErrorBanner, IconButton, ListRow } from '../kit';
 

@@ -5,7 +5,7 @@ import {
   type OrganisationProfile,
 } from '../../../protocol/organisation';
 import { putOrganisation } from '../../api/organisation';
-import { useListChange } from '../../store/directory';
+import { useListChange } from '../../hooks';
 import { FormDialog } from '../form/FormDialog';
 import { FormField } from '../form/FormField';
 import { Icon, ListRow } from '../kit';

@@ -8,16 +8,16 @@ import type {
 } from '../../../protocol/sessions';
 import { invite } from '../../api/sessions';
 import { useAction } from '../../hooks';
-import { Colleagues } from '../Colleagues';
+import { Colleagues } from '../contacts/Colleagues';
+import { inset } from '../inset';
 import { Button, ErrorBanner, Icon, ListRow, Segmented } from '../kit';
+import { Searched } from '../Searched';
 import { AskForHelp } from '../supervision/AskForHelp';
-import { ContactList } from './ContactList';
+import { ContactsToInvite } from './ContactsToInvite';
 import { type GuestDraft, NO_GUEST } from './guestDraft';
 import { GuestForm } from './GuestForm';
-import { inset } from './inset';
 import { LanguagePicker } from './LanguagePicker';
 import { isPending } from './rules';
-import { Searched } from './Searched';
 import { SendToPicker } from './SendToPicker';
 
 type Props = GuestDraft & { session: Session; onShowPeople: () => void };
@@ -108,7 +108,7 @@ export function Invite({
       {source === 'contacts' && (
         <Searched label={t('add.searchContacts')}>
           {search => (
-            <ContactList
+            <ContactsToInvite
               search={search}
               renderAction={({ id, name }) =>
                 addButton(

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSkills } from '../../store/directory';
-import { Colleagues } from '../Colleagues';
+import { useSkills } from '../../hooks/useDirectory';
+import { Colleagues } from '../contacts/Colleagues';
+import { inset } from '../inset';
 import { Button, ListRow, PagedList, Segmented } from '../kit';
-import { inset } from './inset';
-import { Searched } from './Searched';
+import { Searched } from '../Searched';
 
 export type Target = { kind: 'colleague' | 'skill'; id: string; name: string };
 

@@ -5,9 +5,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useBackButton, useLandscape } from '../../hooks';
 import { space } from '../../theme';
 import { DeviceChoices } from '../devices/DeviceChoices';
+import { CaptureBanner } from '../devices/PermissionBanners';
+import { StageSlot } from '../devices/StageSlot';
 import { Header, Screen, Text } from '../kit';
-import { CaptureBanner } from '../PermissionBanners';
-import { StageSlot } from '../StageSlot';
 
 /** The picture does not scroll, since the stage is drawn over the screen and would not be clipped. */
 export function DeviceTest({ onClose }: { onClose: () => void }): ReactElement {

@@ -9,8 +9,8 @@ import {
   titleFromFileName,
 } from '../../../protocol/content';
 import { postContent, putContent, uploadContent } from '../../api/content';
+import { useListChange } from '../../hooks';
 import type { PickedFile } from '../../platform/sharing.types';
-import { useListChange } from '../../store/directory';
 import { FormDialog } from '../form/FormDialog';
 import { FormField } from '../form/FormField';
 import { Labelled, Segmented } from '../kit';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useListChange } from '../../store/directory';
+import { useListChange } from '../../hooks';
 import { ActionDialog } from '../form/ActionDialog';
 import { IconButton } from '../kit';
 

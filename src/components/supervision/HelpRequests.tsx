@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { wentStale } from '../../api/queries';
 import { useLiveCallsInfiniteQuery } from '../../api/supervision';
 import {
   useAppDispatch,
@@ -7,7 +8,6 @@ import {
   useServerEvent,
   useToast,
 } from '../../hooks';
-import { queries } from '../../store/queries';
 import { selectMe, selectSeat } from '../../store/selectors';
 import { Banner, ErrorBanner } from '../kit';
 import { useJoin } from './useJoin';
@@ -25,7 +25,7 @@ function Requests(): ReactElement {
   const join = useJoin();
 
   useServerEvent('help.update', ({ helpFor: name }) => {
-    dispatch(queries.util.invalidateTags(['LiveCalls']));
+    dispatch(wentStale('LiveCalls'));
     // Their own call covers the banners.
     if (name && inCall) {
       toast(t('help.news', { name }));

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LiveCall } from '../../../protocol/supervision';
 import { endCall, useLiveCallsInfiniteQuery } from '../../api/supervision';
-import { useListChange, useLive } from '../../store/directory';
+import { useListChange, useLive } from '../../hooks';
 import { space } from '../../theme';
 import { Clock } from '../Clock';
 import { ActionDialog } from '../form/ActionDialog';

@@ -8,13 +8,12 @@ import {
   moveToFront,
   removeWaitingCall,
 } from '../../api/supervision';
-import { useToast } from '../../hooks';
-import { useListChange } from '../../store/directory';
+import { useListChange, useToast } from '../../hooks';
 import { space } from '../../theme';
-import { Colleagues } from '../Colleagues';
+import { Colleagues } from '../contacts/Colleagues';
 import { ActionDialog } from '../form/ActionDialog';
 import { Button, Dialog, DialogFrame, ErrorBanner, Text } from '../kit';
-import { Searched } from '../party/Searched';
+import { Searched } from '../Searched';
 
 type Props = { request: CallRequest; onClose: () => void };
 

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Agent } from '../../../protocol/roster';
 import { setAway } from '../../api/supervision';
-import { useToast } from '../../hooks';
-import { useListChange } from '../../store/directory';
-import { Colleagues } from '../Colleagues';
+import { useListChange, useToast } from '../../hooks';
+import { Colleagues } from '../contacts/Colleagues';
 import { Button, ErrorBanner } from '../kit';
-import { Searched } from '../party/Searched';
+import { Searched } from '../Searched';
 
 export function WorkingAgents(): ReactElement {
   const { t } = useTranslation(['supervision', 'party']);

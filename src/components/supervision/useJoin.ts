@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { joinCall } from '../../api/supervision';
-import { type Action, useAppDispatch, useToast } from '../../hooks';
+import {
+  type Action,
+  useAppDispatch,
+  useListChange,
+  useToast,
+} from '../../hooks';
 import { requestCapture } from '../../store/device';
-import { useListChange } from '../../store/directory';
 
 /** Joins a live call. The call screen opens by itself, with the seat. */
 export function useJoin(): Action<[sessionId: string]> {

@@ -1,12 +1,12 @@
 import { Connection } from '../../../client/connection';
 import { accessToken, serverUrl } from '../../api/client';
+import { queries, wentStale } from '../../api/queries';
 import { otherTabs } from '../../platform/otherTabs';
 import { connectionLog } from '../../utils/connectionLog';
 import type { AppStore } from '..';
 import { seatChanged } from '../actions';
 import { expireSignIn } from '../auth';
 import { linkChanged, stateReceived } from '../desk';
-import { queries } from '../queries';
 import { selectSeat } from '../selectors';
 import { toastShown } from '../toast';
 import { keepHold } from './hold';
@@ -61,7 +61,6 @@ export function connectionFor({ dispatch, getState }: AppStore): Connection {
 /** Starts all that runs for a signed-in agent. Returns the function that stops it. */
 export function openDesk(store: AppStore, connection: Connection): () => void {
   const scope = new Scope(store, connection);
-  const { invalidateTags, resetApiState } = queries.util;
 
   // First, since it is on the path from Accept to the first frame.
   driveMedia(scope);
@@ -84,18 +83,16 @@ export function openDesk(store: AppStore, connection: Connection): () => void {
     connection.on('queue.counts', () => {
       // A call hides the queue, and its end changes a status, which sends this again.
       if (!selectSeat(scope.state)) {
-        store.dispatch(invalidateTags(['Queue']));
+        store.dispatch(wentStale('Queue'));
       }
     }),
   );
   scope.onClose(
-    connection.on('session.left', () =>
-      store.dispatch(invalidateTags(['Calls'])),
-    ),
+    connection.on('session.left', () => store.dispatch(wentStale('Calls'))),
   );
   scope.onClose(() => {
     connection.close();
-    store.dispatch(resetApiState());
+    store.dispatch(queries.util.resetApiState());
   });
 
   connection.open();

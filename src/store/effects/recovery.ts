@@ -1,8 +1,8 @@
 import { resend } from '../../../client/resend';
 import { periods } from '../../../protocol/limits';
+import { queries } from '../../api/queries';
 import { leaveCall } from '../calls';
 import { flushOutbox } from '../outbox';
-import { queries } from '../queries';
 import { selectOnline, selectSeat } from '../selectors';
 import { after, type Scope } from './Scope';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../theme';
-import { CopyButton } from '../CopyButton';
-import { Text } from '../kit';
+import { colors, space } from '../theme';
+import { CopyButton } from './CopyButton';
+import { Text } from './kit';
 
 type Props = { label: string; value: string; copyLabel: string };
 

@@ -1,6 +1,23 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import { codeOf } from '../../client/refusals';
 import type { ErrorCode } from '../../protocol/errors';
+
+/** What can go stale. Each query names the subjects that it shows. */
+const SUBJECTS = [
+  'Queue',
+  'Calls',
+  'FollowUps',
+  'Contacts',
+  'Agents',
+  'Skills',
+  'Content',
+  'QueueStats',
+  'LiveCalls',
+  'Organisation',
+  'Links',
+] as const;
+export type Subject = (typeof SUBJECTS)[number];
 
 const callEndpoint: BaseQueryFn<
   () => Promise<unknown>,
@@ -16,23 +33,11 @@ const callEndpoint: BaseQueryFn<
 
 /**
  * The cache of what the API returns. Each subject injects its endpoints, whose `query` returns
- * a call to one of the functions in `api/`. All that is on screen is read again after a reconnect.
+ * a call to one of its functions. All that is on screen is read again after a reconnect.
  */
 export const queries = createApi({
   baseQuery: callEndpoint,
-  tagTypes: [
-    'Queue',
-    'Calls',
-    'FollowUps',
-    'Contacts',
-    'Agents',
-    'Skills',
-    'Content',
-    'QueueStats',
-    'LiveCalls',
-    'Organisation',
-    'Links',
-  ],
+  tagTypes: SUBJECTS,
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
   endpoints: () => ({}),
@@ -46,3 +51,7 @@ export const byCursor = {
   getNextPageParam: ({ next }: { next: string | null }): Cursor =>
     next ?? undefined,
 };
+
+/** Dispatch it to have whatever shows the subject read again. */
+export const wentStale = (subject: Subject): UnknownAction =>
+  queries.util.invalidateTags([subject]);

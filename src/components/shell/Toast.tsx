@@ -1,12 +1,12 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppDispatch, useAppSelector } from '../hooks';
-import { KeyboardStickyView } from '../platform/keyboard';
-import { selectOffer, selectSeat } from '../store/selectors';
-import { toastHidden } from '../store/toast';
-import { colors, radius, space } from '../theme';
-import { Text } from './kit';
+import { useAppDispatch, useAppSelector } from '../../hooks';
+import { KeyboardStickyView } from '../../platform/keyboard';
+import { selectOffer, selectSeat } from '../../store/selectors';
+import { toastHidden } from '../../store/toast';
+import { colors, radius, space } from '../../theme';
+import { Text } from '../kit';
 
 const SHOWN_MS = 4000;
 const ABOVE_TABS = 72;

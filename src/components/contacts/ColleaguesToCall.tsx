@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Colleagues } from '../Colleagues';
 import { Button, ErrorBanner } from '../kit';
 import { useDial } from '../party/useDial';
+import { Colleagues } from './Colleagues';
 
-export function ColleagueList({ search }: { search: string }): ReactElement {
+export function ColleaguesToCall({ search }: { search: string }): ReactElement {
   const { t } = useTranslation('directory');
   const dial = useDial();
 

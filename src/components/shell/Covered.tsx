@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useAppSelector } from '../hooks';
-import { selectSeat } from '../store/selectors';
+import { useAppSelector } from '../../hooks';
+import { selectSeat } from '../../store/selectors';
 
 /** Keeps the screens as they were under a call, out of reach of the keyboard and screen readers. */
 export function Covered({ children }: { children: ReactNode }): ReactElement {

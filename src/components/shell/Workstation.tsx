@@ -1,19 +1,19 @@
 import { type ReactElement, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'react-redux';
-import { useAppSelector } from '../hooks';
-import { ConnectionContext } from '../hooks/useConnection';
-import { Navigation } from '../navigation/Navigation';
-import { ElsewhereScreen } from '../screens/ElsewhereScreen';
-import type { AppStore } from '../store';
-import { connectionFor, openDesk } from '../store/effects';
-import { CallLayer } from './call/CallLayer';
+import { useAppSelector } from '../../hooks';
+import { ConnectionContext } from '../../hooks/useConnection';
+import { Navigation } from '../../navigation/Navigation';
+import { ElsewhereScreen } from '../../screens/ElsewhereScreen';
+import type { AppStore } from '../../store';
+import { connectionFor, openDesk } from '../../store/effects';
+import { CallLayer } from '../call/CallLayer';
+import { CrashBoundary } from '../CrashBoundary';
+import { DialogLayer } from '../kit';
+import { HelpRequests } from '../supervision/HelpRequests';
 import { Covered } from './Covered';
-import { CrashBoundary } from './CrashBoundary';
-import { DialogLayer } from './kit';
 import { SafeFrame } from './SafeFrame';
 import { StatusBanners } from './StatusBanners';
-import { HelpRequests } from './supervision/HelpRequests';
 
 /** All that a signed-in agent sees: the screens, and over them the stage with its call. */
 export function Workstation(): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Agent } from '../../protocol/roster';
-import { useColleagues } from '../store/directory';
-import { noMatch } from './contacts/noMatch';
-import { ListRow, PagedList, StatusBadge } from './kit';
+import type { Agent } from '../../../protocol/roster';
+import { useColleagues } from '../../hooks/useDirectory';
+import { ListRow, PagedList, StatusBadge } from '../kit';
+import { noMatch } from './noMatch';
 
 type Props = { search: string; renderAction: (colleague: Agent) => ReactNode };
 

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { useAppDispatch } from '../hooks';
-import { previewPlaced } from '../store/callView';
+import { useAppDispatch } from '../../hooks';
+import { previewPlaced } from '../../store/callView';
 
 const MEASURE_EVERY_MS = 100;
 

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector } from '../hooks';
-import { permissions } from '../platform/permissions';
-import { selectCaptureDenied } from '../store/selectors';
-import type { Tone } from '../theme';
+import { useAppSelector } from '../../hooks';
+import { permissions } from '../../platform/permissions';
+import { selectCaptureDenied } from '../../store/selectors';
+import type { Tone } from '../../theme';
 import {
   Banner,
   Button,
@@ -11,7 +11,7 @@ import {
   DialogActions,
   type IconName,
   Text,
-} from './kit';
+} from '../kit';
 
 type Props = { text: string; tone: Tone; icon: IconName };
 

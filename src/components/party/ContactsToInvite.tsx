@@ -2,12 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatAddress } from '../../../protocol/callAddress';
 import type { Contact } from '../../../protocol/contacts';
-import { useContacts } from '../../store/directory';
+import { useContacts } from '../../hooks/useDirectory';
 import { ListRow, PagedList } from '../kit';
 
 type Props = { search: string; renderAction: (contact: Contact) => ReactNode };
 
-export function ContactList({ search, renderAction }: Props): ReactElement {
+export function ContactsToInvite({
+  search,
+  renderAction,
+}: Props): ReactElement {
   const { t } = useTranslation('party');
   return (
     <PagedList

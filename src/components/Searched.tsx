@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { SearchField } from '../kit';
 import { inset } from './inset';
+import { SearchField } from './kit';
 
 type Props = { label: string; children: (search: string) => ReactElement };
 

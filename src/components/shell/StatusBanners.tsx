@@ -6,10 +6,10 @@ import {
   useAppSelector,
   useConnection,
   useMe,
-} from '../hooks';
-import { chooseStatus } from '../store/calls';
-import { selectOnline } from '../store/selectors';
-import { Banner, ErrorBanner } from './kit';
+} from '../../hooks';
+import { chooseStatus } from '../../store/calls';
+import { selectOnline } from '../../store/selectors';
+import { Banner, ErrorBanner } from '../kit';
 
 const BRIEF_GAP_MS = 700;
 

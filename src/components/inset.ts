@@ -1,5 +1,5 @@
 import type { ViewStyle } from 'react-native';
-import { space } from '../../theme';
+import { space } from '../theme';
 
 /** Lines a control up with the rows of the list below it. */
 export const inset: ViewStyle = {
