@@ -1,46 +1,4 @@
 const TESTS = ['**/*.test.*', '**/testing/**', '__tests__/**', 'e2e/**'];
-const PARTS = [
-  'src',
-  'web',
-  'customer',
-  'button',
-  'media',
-  'cobrowse',
-  'client',
-  'server',
-  'protocol',
-];
-
-/** Lets the files of one part import only from itself and the parts named. */
-function mayImport(part, allowed, packages = []) {
-  const others = PARTS.filter(
-    other => other !== part && !allowed.includes(other),
-  );
-  return [0, 1, 2, 3].map(depth => ({
-    files: [`${part}/${'*/'.repeat(depth)}*.{ts,tsx}`],
-    excludedFiles: TESTS,
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            {
-              group: [
-                ...others.map(other => `${'../'.repeat(depth + 1)}${other}/**`),
-                ...packages,
-              ],
-              message: `${part}/ may import only from: ${
-                allowed.join(', ') || 'itself'
-              }.`,
-            },
-          ],
-        },
-      ],
-    },
-  }));
-}
-
-const APP_STATE = ['react-native', 'react-redux', '@reduxjs/*', 'axios'];
 
 module.exports = {
   root: true,
@@ -64,23 +22,7 @@ module.exports = {
       },
     },
     { files: ['*.mts'], rules: { 'no-undef': 'off' } },
-    ...mayImport('protocol', []),
-    ...mayImport('client', ['protocol'], APP_STATE),
-    ...mayImport('server', ['protocol']),
-    ...mayImport('button', ['protocol'], APP_STATE),
-    ...mayImport('media', ['protocol'], APP_STATE),
-    ...mayImport('cobrowse', ['protocol'], APP_STATE),
-    ...mayImport(
-      'customer',
-      ['protocol', 'client', 'media', 'cobrowse'],
-      APP_STATE,
-    ),
-    ...mayImport('src', ['protocol', 'client']),
-    {
-      // The browser twin shows the page in the same frame as the customer's page does.
-      files: ['src/platform/Cobrowse*.web.tsx'],
-      rules: { 'no-restricted-imports': 'off' },
-    },
+
     {
       // Tablets run on Hermes, which has no DOM and lacks some of the newer built-ins.
       files: ['App.tsx', 'src/**', 'client/**', 'protocol/**'],

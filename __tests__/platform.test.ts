@@ -1,15 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+import { lifecycle } from '../src/platform/lifecycle';
+import { notifications } from '../src/platform/notifications';
+import { permissions } from '../src/platform/permissions';
+import { ringer } from '../src/platform/ringer';
 import {
   forgetSignIn,
   renewAccessToken,
   restoreSignIn,
   signIn,
-} from '../src/platform/credentials';
-import { lifecycle } from '../src/platform/lifecycle';
-import { notifications } from '../src/platform/notifications';
-import { permissions } from '../src/platform/permissions';
-import { ringer } from '../src/platform/ringer';
+} from '../src/platform/signIn/credentials';
 import { tablet } from '../src/platform/testing/tablet';
 
 const android = Platform.OS === 'android';

@@ -3,8 +3,8 @@ import qs from 'qs';
 import { refusalIn } from '../../client/replies';
 import { Refusal } from '../../protocol/errors';
 import { periods } from '../../protocol/limits';
-import { renewAccessToken } from '../platform/credentials';
-import { SignInError } from '../platform/SignInError';
+import { renewAccessToken } from '../platform/signIn/credentials';
+import { SignInError } from '../platform/signIn/SignInError';
 import { connectionLog } from '../utils/connectionLog';
 
 type Bearer = { token: string; onExpired: () => void };

@@ -2,7 +2,7 @@ import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../components/kit/Text';
-import { StageFrame } from '../platform/StageFrame';
+import { StageFrame } from '../platform/views/StageFrame';
 import { colors, space } from '../theme';
 import { type StageGreeting, stageRoom } from './StageRoom';
 

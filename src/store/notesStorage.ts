@@ -1,6 +1,6 @@
 import type { NotesKey } from '../../protocol/auth';
 import { getNotesKey, postNotesKey } from '../api/signIn';
-import * as credentials from '../platform/credentials';
+import * as credentials from '../platform/signIn/credentials';
 import { connectionLog } from '../utils/connectionLog';
 import { isSealed, seal, unseal } from '../utils/seal';
 import { storage } from '../utils/storage';

@@ -14,7 +14,7 @@ import { useAppDispatch, useAppSelector, useLandscape } from '../../hooks';
 import { Stage } from '../../media';
 import { KeyboardAvoidingView } from '../../platform/keyboard';
 import { inertIf } from '../../platform/keys';
-import { SystemBars } from '../../platform/SystemBars';
+import { SystemBars } from '../../platform/views/SystemBars';
 import type { AppState } from '../../store';
 import { fullscreenToggled } from '../../store/callView';
 import { deviceChanged } from '../../store/device';

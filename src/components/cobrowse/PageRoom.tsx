@@ -12,8 +12,8 @@ import { contentOf, scaleToFit } from '../../../client/cobrowse/view';
 import { mirrorLabels, type Words } from '../../../client/cobrowse/wording';
 import type { Viewport } from '../../../protocol/cobrowse';
 import { fetchRecorder } from '../../api/cobrowse';
-import { CobrowseMirror } from '../../platform/CobrowseMirror';
-import { CobrowsePage } from '../../platform/CobrowsePage';
+import { CobrowseMirror } from '../../platform/views/CobrowseMirror';
+import { CobrowsePage } from '../../platform/views/CobrowsePage';
 import { colors } from '../../theme';
 
 type Props = {

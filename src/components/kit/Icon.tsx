@@ -1,6 +1,6 @@
 import type { IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import type { ReactElement } from 'react';
-import { Glyph } from '../../platform/Glyph';
+import { Glyph } from '../../platform/views/Glyph';
 import { type ColorName, colors } from '../../theme';
 
 export type IconName = IoniconsIconName;

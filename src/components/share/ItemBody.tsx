@@ -6,9 +6,9 @@ import type { Viewable } from '../../../protocol/content';
 import { Refusal } from '../../../protocol/errors';
 import { getFile, useFramingQuery } from '../../api/content';
 import { errorText } from '../../i18n';
-import { LINKS_ARE_FRAMED, LinkView } from '../../platform/LinkView';
-import { PdfView } from '../../platform/PdfView';
 import type { PdfViewProps } from '../../platform/sharing.types';
+import { LINKS_ARE_FRAMED, LinkView } from '../../platform/views/LinkView';
+import { PdfView } from '../../platform/views/PdfView';
 import { Button, EmptyState, LoadFailed, Loading } from '../kit';
 import { Photo } from './Photo';
 

@@ -1,7 +1,7 @@
 import { Connection } from '../../../client/connection';
 import { accessToken, serverUrl } from '../../api/client';
 import { queries, wentStale } from '../../api/queries';
-import { otherTabs } from '../../platform/otherTabs';
+import { otherTabs } from '../../platform/signIn/otherTabs';
 import { connectionLog } from '../../utils/connectionLog';
 import type { AppStore } from '..';
 import { seatChanged } from '../actions';

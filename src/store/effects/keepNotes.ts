@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { notesKey } from '../../platform/credentials';
+import { notesKey } from '../../platform/signIn/credentials';
 import { connectionLog } from '../../utils/connectionLog';
 import type { Notes } from '../notes';
 import { ownNotesKey, sealColleaguesNotes, storeNotes } from '../notesStorage';

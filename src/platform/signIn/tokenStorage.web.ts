@@ -1,5 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import type { TokenStorage } from './types';
+import type { TokenStorage } from '../types';
 
 const KEY = 'video-desk.tokens';
 // IndexedDB, because localStorage may show the next lock holder an older value.

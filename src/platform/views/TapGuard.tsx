@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { strayTaps } from '../../client/doubleTap';
+import { strayTaps } from '../../../client/doubleTap';
 
 /** Takes the second half of a double tap for itself, if the first put something else under it. */
 export function TapGuard({ children }: { children: ReactNode }): ReactElement {

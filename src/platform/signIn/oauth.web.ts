@@ -1,6 +1,6 @@
 import * as openid from 'oauth4webapi';
+import type { Issuer, OAuth, Tokens } from '../types';
 import { signInFailure } from './SignInError';
-import type { Issuer, OAuth, Tokens } from './types';
 
 type Attempt = { issuer: Issuer; state: string; verifier: string };
 

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { showMirror } from '../../cobrowse/frame';
+import { showMirror } from '../../../cobrowse/frame';
 import type { CobrowseMirrorProps } from './CobrowsePage.types';
 
 export function CobrowseMirror({

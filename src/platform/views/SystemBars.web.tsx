@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { SystemBarsProps } from './types';
+import type { SystemBarsProps } from '../types';
 
 export function SystemBars({ hidden, onShown }: SystemBarsProps): null {
   const onChange = useEffectEvent(

@@ -1,4 +1,4 @@
-import { ignoreStrayClicks } from '../../client/strayClicks.web';
+import { ignoreStrayClicks } from '../../../client/strayClicks.web';
 
 ignoreStrayClicks();
 

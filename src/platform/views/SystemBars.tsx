@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { SystemBars as EdgeToEdgeBars } from 'react-native-edge-to-edge';
-import type { SystemBarsProps } from './types';
+import type { SystemBarsProps } from '../types';
 
 export function SystemBars({
   hidden,

@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Pdf, { type PdfRef } from 'react-native-pdf';
-import { Refusal } from '../../protocol/errors';
-import { colors } from '../theme';
-import type { PdfViewProps } from './sharing.types';
+import { Refusal } from '../../../protocol/errors';
+import { colors } from '../../theme';
+import type { PdfViewProps } from '../sharing.types';
 
 export function PdfView({
   uri,

@@ -1,9 +1,9 @@
 import { nanoid } from '@reduxjs/toolkit';
-import type { NotesKey } from '../../protocol/auth';
+import type { NotesKey } from '../../../protocol/auth';
+import type { Grant, Issuer } from '../types';
 import { oauth } from './oauth';
 import { SignInError } from './SignInError';
 import { tokenStorage } from './tokenStorage';
-import type { Grant, Issuer } from './types';
 
 type SignIn = Grant & { id: string; notesKey?: NotesKey };
 

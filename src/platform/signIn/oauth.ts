@@ -6,9 +6,9 @@ import {
   type AuthConfiguration,
 } from 'react-native-app-auth';
 import { getBundleId } from 'react-native-device-info';
-import { appRedirects } from '../../protocol/auth';
+import { appRedirects } from '../../../protocol/auth';
+import type { Issuer, OAuth } from '../types';
 import { signInFailure } from './SignInError';
-import type { Issuer, OAuth } from './types';
 
 /** How AppAuth words a closed page; it gives that no code of its own. */
 const CANCELLED = Platform.select({

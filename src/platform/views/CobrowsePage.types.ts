@@ -1,8 +1,8 @@
-import type { HostedPage } from '../../client/cobrowse/hostedPage';
+import type { HostedPage } from '../../../client/cobrowse/hostedPage';
 import type {
   MirrorClient,
   ViewerSurface,
-} from '../../protocol/cobrowseSurface';
+} from '../../../protocol/cobrowseSurface';
 
 export type CobrowsePageProps = {
   page: HostedPage;

@@ -1,13 +1,13 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { WebView } from 'react-native-webview';
 
-import type { Failure } from '../../protocol/cobrowse';
-import { siteOf } from '../../protocol/cobrowsePlace';
+import type { Failure } from '../../../protocol/cobrowse';
+import { siteOf } from '../../../protocol/cobrowsePlace';
 import {
   COBROWSE_USER_AGENT,
   type Surface,
-} from '../../protocol/cobrowseSurface';
-import { recorderWith } from '../../protocol/mirrorPages';
+} from '../../../protocol/cobrowseSurface';
+import { recorderWith } from '../../../protocol/mirrorPages';
 import type { CobrowsePageProps } from './CobrowsePage.types';
 
 /** Android's `WebViewClient` codes, then iOS's `NSURLError` ones. */

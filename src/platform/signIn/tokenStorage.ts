@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import EncryptedStorage from 'react-native-encrypted-storage';
-import type { TokenStorage } from './types';
+import type { TokenStorage } from '../types';
 
 const KEY = 'video-desk.tokens';
 /** The Keychain outlives an uninstall, and this mark does not. */

@@ -5,8 +5,8 @@ import {
   useEffectEvent,
   useRef,
 } from 'react';
-import { type PdfViewer, showPdf } from '../../pdf/viewer';
-import type { PdfViewProps } from './sharing.types';
+import { type PdfViewer, showPdf } from '../../../pdf/viewer';
+import type { PdfViewProps } from '../sharing.types';
 
 export function PdfView({
   uri,

@@ -1,4 +1,4 @@
-import type { OtherTabs } from './types';
+import type { OtherTabs } from '../types';
 
 /** A tablet runs the app once. */
 export const otherTabs: OtherTabs = {

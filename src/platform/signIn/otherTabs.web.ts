@@ -1,4 +1,4 @@
-import type { OtherTabs } from './types';
+import type { OtherTabs } from '../types';
 
 const channel = new BroadcastChannel('video-desk.sign-out');
 

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { showPage } from '../../cobrowse/frame';
+import { showPage } from '../../../cobrowse/frame';
 import type { CobrowsePageProps } from './CobrowsePage.types';
 
 export function CobrowsePage({ page, title }: CobrowsePageProps): ReactElement {
