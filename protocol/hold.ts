@@ -34,11 +34,14 @@ export function mayBringAside(
 }
 
 /** The colleagues aside who came after this agent, who may let them go. `people` is in the order they joined. */
-export function consultedBy<Each extends Person>(
-  people: Each[],
+export function consultedBy(
+  people: Participant[],
   agentId: string,
-): Each[] {
+): Participant[] {
   return people
     .slice(people.findIndex(({ id }) => id === agentId) + 1)
-    .filter(({ kind, place }) => kind === 'agent' && place === 'aside');
+    .filter(
+      ({ kind, place, supervising }) =>
+        kind === 'agent' && place === 'aside' && !supervising,
+    );
 }

@@ -20,6 +20,8 @@ export const Participant = z.object({
   connected: z.boolean(),
   /** `aside` only during a hold. */
   place: z.enum(['main', 'aside']),
+  /** A supervisor who joined by their own choice, and whom nobody can remove. */
+  supervising: z.boolean(),
 });
 export type Participant = z.infer<typeof Participant>;
 

@@ -40,6 +40,7 @@ async function takeSeat(
     movedRev: org.revision,
     unconfirmed: 0,
     asksForHelp: 0,
+    supervising: 0,
   };
   await insertRow(tx, 'seats', seat);
   change.record({ kind: 'joined', ...particularsOf(seat) });

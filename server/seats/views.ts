@@ -6,8 +6,17 @@ import type { Call } from './call';
 
 export function participantView(seat: SeatRow): Participant {
   const { id, kind, refId, displayName, language, joinedAt, place } = seat;
-  const connected = seat.releaseAt === null;
-  return { id, kind, refId, displayName, language, joinedAt, connected, place };
+  return {
+    id,
+    kind,
+    refId,
+    displayName,
+    language,
+    joinedAt,
+    place,
+    connected: seat.releaseAt === null,
+    supervising: seat.supervising === 1,
+  };
 }
 
 /** The socket rooms that go with a seat. */

@@ -7,6 +7,7 @@ import type { SeatRow } from '../schema/tables/calls';
 import { readCall } from '../seats/call';
 import { leaveSeat } from '../seats/leave';
 import { findSeat } from '../seats/queries';
+import { participantView } from '../seats/views';
 import { endVisit } from '../visits/visits';
 
 /** A transfer that an agent made from their present seat, and whose colleague is still in the call. */
@@ -71,7 +72,8 @@ export async function removeParticipant(
     }
     return;
   }
-  if (consultedBy(seated, by.id).includes(seat)) {
+  const consulted = consultedBy(seated.map(participantView), by.id);
+  if (consulted.some(({ id }) => id === seat.id)) {
     // A warm transfer had made the request theirs.
     await change.tx
       .updateTable('requests')

@@ -71,6 +71,12 @@ export async function joinCall(
     ...graceWithoutSocket(change, supervisor),
   });
   const seat = await getOwnSeat(tx, supervisorId);
+  await tx
+    .updateTable('seats')
+    .set({ supervising: 1 })
+    .where('sessionId', '=', sessionId)
+    .where('id', '=', seat.id)
+    .execute();
   change.record({
     kind: 'supervised',
     reason: 'join',

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { consultedBy } from '../../protocol/hold';
 import { startServer } from '../testing/setup';
 
 const namesIn = ({ state }) =>
@@ -118,6 +119,19 @@ test('during a hold a supervisor arrives aside, and ending the call closes the h
       .where('kind', '=', 'resumed')
       .execute(),
   ).toEqual([{ lastedMs: 5000 }]);
+});
+
+test('an agent cannot let go of a supervisor who joined a hold', async () => {
+  const { server, sam, agent, path, act } = await supervisedCall();
+  await server.act(agent, 'POST', `${path}/hold`);
+  await act(`${path}/join`);
+  const { id, session } = agent.state.seat!;
+
+  expect(consultedBy(session.participants, id)).toEqual([]);
+  expect(
+    (await agent.http('DELETE', `${path}/participants/${sam.state.seat!.id}`))
+      .body.code,
+  ).toBe('cannot_remove');
 });
 
 test('ending a call ends it for all, stops its ringing, and tells its agents who did', async () => {

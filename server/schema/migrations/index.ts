@@ -16,6 +16,7 @@ import { pageScroll } from './015-page-scroll';
 import { hoursAndStory } from './016-hours-and-story';
 import { helpAndRejoining } from './017-help-and-rejoining';
 import { followUps } from './018-follow-ups';
+import { supervisingSeats } from './019-supervising-seats';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -37,4 +38,5 @@ export const migrations = {
   '016-hours-and-story': hoursAndStory,
   '017-help-and-rejoining': helpAndRejoining,
   '018-follow-ups': followUps,
+  '019-supervising-seats': supervisingSeats,
 };

@@ -51,6 +51,8 @@ export type CallTables = {
     /** Moved aside, and their device has yet to say that it stopped sending. */
     unconfirmed: Flag;
     asksForHelp: Flag;
+    /** Taken by a supervisor's Join. */
+    supervising: Flag;
   };
   invitations: Owned & {
     sessionId: string;
