@@ -10,7 +10,7 @@ import type { Change } from '../desk/change';
 import type { SeatRow } from '../schema/tables/calls';
 import { getOwnSeat } from '../seats/queries';
 import { runSeated } from '../seats/seated';
-import { tellCall } from '../seats/tell';
+import { assertReachesMainRoom, tellCall } from '../seats/tell';
 
 const originOf = ({ aside }: ChatMessage): Place => (aside ? 'aside' : 'main');
 
@@ -44,6 +44,9 @@ async function postMessage(
   const { aside = seat.place === 'aside' } = draft;
   if (aside && seat.kind === 'customer') {
     throw new Refusal('forbidden');
+  }
+  if (!aside && seat.kind !== 'agent') {
+    assertReachesMainRoom(seat);
   }
   const message = {
     ...draft,

@@ -137,6 +137,9 @@ test('a guest waits with the customer until brought aside, and reads nothing fro
   await server.act(agent, 'PUT', `${path}/aside/${guest.id}`);
   expect(holdOf(customer).waitingFor).toContain(guest.id);
   await say(guest, 'after');
+  expect(await say(guest, 'to everyone', false)).toMatchObject({
+    code: 'on_hold',
+  });
 
   expect(await history(guest)).toEqual(['after']);
   expect(heard(customer)).toEqual([]);
