@@ -154,6 +154,24 @@ export async function endStay(
   change.reroute();
 }
 
+/** A transfer that this skill answered no longer says where the request stands. Its events stay. */
+export async function withdrawAnswer(
+  change: Change,
+  requestId: string,
+  skillId: string,
+): Promise<void> {
+  const stay = (await listStays(change.tx, requestId)).find(
+    each =>
+      each.skillId === skillId &&
+      each.cause === 'transfer' &&
+      each.state === 'answered',
+  );
+  if (stay) {
+    await updateRow(change.tx, 'stays', stay.id, { state: 'withdrawn' });
+    change.visits.add(requestId);
+  }
+}
+
 /** Someone else is rung first, and for `pauseMs` this agent is not rung at all. */
 export async function passOver(
   change: Change,

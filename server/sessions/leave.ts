@@ -73,15 +73,8 @@ export async function removeParticipant(
     return;
   }
   const consulted = consultedBy(seated.map(participantView), by.id);
-  if (consulted.some(({ id }) => id === seat.id)) {
-    // A warm transfer had made the request theirs.
-    await change.tx
-      .updateTable('requests')
-      .set({ agentId: by.userId })
-      .where('id', '=', session.requestId ?? '')
-      .where('agentId', '=', seat.userId)
-      .execute();
-  } else if (seat.kind !== 'contact' || seat.userId === session.requestId) {
+  const isGuest = seat.kind === 'contact' && seat.userId !== session.requestId;
+  if (!isGuest && !consulted.some(({ id }) => id === seat.id)) {
     throw new Refusal('cannot_remove');
   }
   await leaveSeat(change, seat, 'removed');

@@ -10,6 +10,7 @@ import {
   readCall,
 } from '../seats/call';
 import { leaveSeat } from '../seats/leave';
+import { settleConsultations } from '../transfers/consultation';
 import { dropTransfer, settleTransfer } from '../transfers/end';
 
 function hasReasonToGoOn(call: Call): boolean {
@@ -59,6 +60,7 @@ export async function endSession(
 export async function settleSessions(change: Change): Promise<void> {
   for (const sessionId of change.unsettled) {
     let call = await readCall(change.tx, sessionId);
+    await settleConsultations(change, call);
     const changes = [
       await settleTransfer(change, call),
       await settleInvitations(change, call),

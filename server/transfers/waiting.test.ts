@@ -202,3 +202,34 @@ test('the list of skills says how many colleagues are online', async () => {
     { name: 'Loans', colleaguesOnline: 1 },
   ]);
 });
+
+test.each([
+  ['colleague', 'Billing', 1],
+  ['sender', 'Loans', 2],
+])(
+  'once the %s of a warm transfer to a skill has left, Reconnect queues for %s',
+  async (who, skillName, priority) => {
+    const { server, agent, customer, path, lender, lenderIsFree, request } =
+      await callBesideBusyQueue();
+    await lenderIsFree();
+    await server.act(agent, 'POST', `${path}/transfer`, {
+      toSkillId: await server.skillId('Loans'),
+      warm: true,
+    });
+    await server.accept(lender);
+    const [leaver, stayer] =
+      who === 'sender' ? [agent, lender] : [lender, agent];
+    await server.act(leaver, 'POST', `${path}/leave`);
+    expect(stayer.state.seat!.session.skillName).toBe(skillName);
+    expect(await request()).toMatchObject({ offeredAgentId: stayer.id });
+
+    await server.disconnect(stayer);
+    await server.advance(MINUTE);
+    await server.act(customer, 'POST', `/requests/${customer.id}/reconnect`);
+    expect(await request()).toMatchObject({
+      state: 'waiting',
+      skillName,
+      priority,
+    });
+  },
+);

@@ -10,7 +10,7 @@ export type StayCause = 'arrival' | 'transfer' | 'reconnect';
 
 /**
  * `deferred` is a wait that the customer swapped for a call-back. `withdrawn` is a transfer that
- * came to nothing, after which the call went on as it was.
+ * came to nothing or to a consultation, after which the call went on as it was.
  */
 export type StayEnding =
   | 'answered'
