@@ -135,3 +135,22 @@ test("an outage does not move an appointment's time", async () => {
   await until(startsAt);
   expect(rung()).toEqual(['Ada']);
 });
+
+test('a named agent counts as online for the call, whatever their skills', async () => {
+  const server = await startServer();
+  const { agent } = await server.liveCall();
+  await server.addAgent('Ben', { skills: { Loans: 3 } });
+  const link = await issueLink(server, {
+    skillId: await server.skillId('Loans'),
+    agentId: agent.id,
+  });
+  const customer = await openLink(server, link);
+  async function isTold(): Promise<boolean> {
+    await server.advance(2000);
+    return customer.received('queue.place').at(-1).agentsOnline;
+  }
+
+  expect(await isTold()).toBe(true);
+  await server.disconnect(agent);
+  expect(await isTold()).toBe(false);
+});

@@ -1,4 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql, type SqlBool } from 'kysely';
+import type { Closure } from '../../protocol/hours';
 import type { QueuePlace } from '../../protocol/queue';
 import { isOnline } from '../agents/readiness';
 import type { Services } from '../base/services';
@@ -9,6 +11,11 @@ import { isQueued } from './order';
 
 const CALLERS_PER_TICK = 2000;
 const CALLERS_PER_TURN = 100;
+
+/** A link or a supervisor can send a call to an agent who lacks its skill. */
+const hasOwnAgent = sql<SqlBool>`(stays.state = 'offered' or ("namedAgentId" is not null and exists (
+  select 1 from agents where agents.id = "namedAgentId" and ${isOnline}
+)))`;
 
 /** `queue.place`, to each waiting customer whose place differs from the one last sent. */
 export class PlacesFeed {
@@ -27,6 +34,7 @@ export class PlacesFeed {
     const queue = await this.services.db
       .selectFrom('stays')
       .select(['id', 'requestId', 'skillId', 'expiresAt'])
+      .select(hasOwnAgent.as('hasOwnAgent'))
       .where('orgId', '=', orgId)
       .where(isQueued)
       .orderBy('precedence', 'desc')
@@ -41,11 +49,13 @@ export class PlacesFeed {
     const skills = await this.readSkills(orgId, now);
     const waits = await this.estimates.of(orgId, queue, now);
     const lastPosition = new Map<string | null, number>();
-    for (const [index, { id, requestId, skillId }] of queue.entries()) {
+    for (const [index, stay] of queue.entries()) {
+      const { id, requestId, skillId } = stay;
       const position = (lastPosition.get(skillId) ?? 0) + 1;
       lastPosition.set(skillId, position);
-      const { agentsOnline = false, closed } = skills.get(skillId) ?? {};
-      const wait = agentsOnline ? waits.get(id) : undefined;
+      const { staffed, closed } = skills.get(skillId) ?? {};
+      const agentsOnline = Boolean(staffed || stay.hasOwnAgent);
+      const wait = staffed ? waits.get(id) : undefined;
       this.tell(requestId, id, { position, agentsOnline, wait, closed });
       if ((index + 1) % CALLERS_PER_TURN === 0) {
         await nextTurn();
@@ -57,7 +67,7 @@ export class PlacesFeed {
   private async readSkills(
     orgId: string,
     now: number,
-  ): Promise<Map<string | null, Pick<QueuePlace, 'agentsOnline' | 'closed'>>> {
+  ): Promise<Map<string | null, { staffed: SqlBool; closed?: Closure }>> {
     const skills = await this.services.db
       .selectFrom('skills')
       .innerJoin('organisations', 'organisations.id', 'skills.orgId')
@@ -80,7 +90,7 @@ export class PlacesFeed {
       skills.map(({ id, hours, orgHours, timeZone, staffed }) => [
         id,
         {
-          agentsOnline: Boolean(staffed),
+          staffed,
           closed: closureOf({ hours: orgHours, timeZone }, { hours }, now),
         },
       ]),
