@@ -16,6 +16,13 @@ export type Principal = AgentPrincipal | VisitorPrincipal;
 /** Another system, with an API key. It has no socket, and only the routes that say so admit it. */
 export type KeyPrincipal = { kind: 'key'; id: string; orgId: string };
 
+/** Who acts for the organisation. */
+export type Staff = AgentPrincipal | KeyPrincipal;
+
+export function readsEveryCall(staff: Staff): boolean {
+  return staff.kind === 'key' || staff.role === 'supervisor';
+}
+
 export type Bearer = Principal | KeyPrincipal;
 
 /** Who holds this bearer token. It throws a `Refusal` if nobody does. */

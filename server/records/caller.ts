@@ -4,7 +4,7 @@ import { Refusal } from '../../protocol/errors';
 import { Id, type Page, type PageQuery } from '../../protocol/fields';
 import type { Db } from '../base/db/open';
 import { readPage } from '../base/db/paging';
-import type { AgentPrincipal } from '../base/principal';
+import { readsEveryCall, type Staff } from '../base/principal';
 import { findSeat } from '../seats/queries';
 
 const CALLS_PER_PAGE = 10;
@@ -73,15 +73,15 @@ async function listEarlierCalls(
   };
 }
 
-/** Who a call is with. It is for the agents who are in it now, and for supervisors. */
+/** Who a call is with. It is for the agents who are in it now, supervisors and API keys. */
 export async function readCaller(
   db: Db,
-  reader: AgentPrincipal,
+  reader: Staff,
   sessionId: string,
   query: PageQuery,
 ): Promise<Caller> {
   const mayRead =
-    reader.role === 'supervisor' ||
+    readsEveryCall(reader) ||
     (await findSeat(db, reader.id))?.sessionId === sessionId;
   const call = await db
     .selectFrom('sessions')

@@ -10,8 +10,9 @@ import {
   RecordQuery,
   RecordSave,
 } from '../../protocol/records';
-import { agentOf } from '../base/http/access';
+import { agentOf, staffOf } from '../base/http/access';
 import type { Api } from '../base/http/api';
+import { readsEveryCall } from '../base/principal';
 import type { Context } from '../context';
 import { readRecordFollowUp } from '../followups/booking';
 import { readCaller } from './caller';
@@ -21,6 +22,7 @@ import { getRecord, listRecords } from './views';
 
 export function recordRoutes(api: Api, { db, desk }: Context): void {
   const config = { access: 'agent' } as const;
+  const orKey = { access: 'agentOrKey' } as const;
   const oneRecord = {
     params: z.object({ sessionId: Id }),
     response: { 200: CallRecord },
@@ -29,7 +31,7 @@ export function recordRoutes(api: Api, { db, desk }: Context): void {
   api.get(
     '/calls',
     {
-      config,
+      config: orKey,
       schema: {
         operationId: 'listCalls',
         summary: 'Call history, newest first',
@@ -37,13 +39,13 @@ export function recordRoutes(api: Api, { db, desk }: Context): void {
         response: { 200: pageOf(CallRecord) },
       },
     },
-    request => listRecords(db, agentOf(request), request.query),
+    request => listRecords(db, staffOf(request), request.query),
   );
 
   api.get(
     '/sessions/:sessionId/caller',
     {
-      config: { access: 'agent' },
+      config: orKey,
       schema: {
         operationId: 'getCaller',
         summary: 'Who is calling, and their earlier calls',
@@ -53,13 +55,13 @@ export function recordRoutes(api: Api, { db, desk }: Context): void {
       },
     },
     request =>
-      readCaller(db, agentOf(request), request.params.sessionId, request.query),
+      readCaller(db, staffOf(request), request.params.sessionId, request.query),
   );
 
   api.get(
     '/callrecords/:sessionId',
     {
-      config,
+      config: orKey,
       schema: {
         operationId: 'getCallRecord',
         summary: 'One call record',
@@ -68,19 +70,22 @@ export function recordRoutes(api: Api, { db, desk }: Context): void {
       },
     },
     request => {
-      const { id, orgId, role } = agentOf(request);
-      const { agentId = id } = request.query;
-      if (agentId !== id && role !== 'supervisor') {
+      const reader = staffOf(request);
+      if (reader.kind === 'key' && !request.query.agentId) {
+        throw new Refusal('invalid_input', 'An API key must give agentId.');
+      }
+      const { agentId = reader.id } = request.query;
+      if (agentId !== reader.id && !readsEveryCall(reader)) {
         throw new Refusal('forbidden');
       }
-      return getRecord(db, orgId, request.params.sessionId, agentId);
+      return getRecord(db, reader.orgId, request.params.sessionId, agentId);
     },
   );
 
   api.get(
     '/sessions/:sessionId/story',
     {
-      config,
+      config: orKey,
       schema: {
         operationId: 'getCallStory',
         summary: 'Who took part in a call, and each transfer',
@@ -88,7 +93,7 @@ export function recordRoutes(api: Api, { db, desk }: Context): void {
         response: { 200: CallStory },
       },
     },
-    request => readStory(db, agentOf(request), request.params.sessionId),
+    request => readStory(db, staffOf(request), request.params.sessionId),
   );
 
   api.get(

@@ -1,12 +1,12 @@
 import { Refusal } from '../../protocol/errors';
 import type { CallStory } from '../../protocol/records';
 import type { Db } from '../base/db/open';
-import type { AgentPrincipal } from '../base/principal';
+import { readsEveryCall, type Staff } from '../base/principal';
 
-/** Who took part in a call, and what passed in it. It is for the call's agents, and for supervisors. */
+/** Who took part in a call, and what passed in it. It is for the call's agents, supervisors and API keys. */
 export async function readStory(
   db: Db,
-  reader: AgentPrincipal,
+  reader: Staff,
   sessionId: string,
 ): Promise<CallStory> {
   const seats = await db
@@ -18,7 +18,7 @@ export async function readStory(
     .orderBy('kind', 'desc')
     .execute();
   const mayRead = seats.some(
-    ({ userId }) => reader.role === 'supervisor' || userId === reader.id,
+    ({ userId }) => readsEveryCall(reader) || userId === reader.id,
   );
   if (!mayRead) {
     throw new Refusal('not_found');
@@ -30,7 +30,7 @@ export async function readStory(
     .orderBy('arrival')
     .execute();
   const ownSeat = seats.findLast(({ userId }) => userId === reader.id);
-  const readsUntil = reader.role === 'supervisor' ? null : ownSeat?.leftAt;
+  const readsUntil = readsEveryCall(reader) ? null : ownSeat?.leftAt;
   const chat = await db
     .selectFrom('chatMessages')
     .select(['senderName', 'text', 'aside', 'sentAt'])

@@ -6,7 +6,7 @@ import type { Db } from '../base/db/open';
 import { readPage } from '../base/db/paging';
 import { maybeRow, type Param } from '../base/db/prepared';
 import type { Flag } from '../base/db/tables';
-import type { AgentPrincipal } from '../base/principal';
+import { readsEveryCall, type Staff } from '../base/principal';
 
 type RecordRow = Omit<CallRecord, 'answered' | 'dropped'> & {
   answered: Flag;
@@ -71,12 +71,12 @@ export async function getRecord(
 /** Finished calls, newest first. */
 export async function listRecords(
   db: Db,
-  agent: AgentPrincipal,
+  reader: Staff,
   query: CallsQuery,
 ): Promise<Page<CallRecord>> {
-  const isSupervisor = agent.role === 'supervisor';
-  const { scope = isSupervisor ? 'organisation' : 'mine' } = query;
-  if (scope === 'organisation' && !isSupervisor) {
+  const readsAll = readsEveryCall(reader);
+  const { scope = readsAll ? 'organisation' : 'mine' } = query;
+  if (scope === 'organisation' && !readsAll) {
     throw new Refusal('forbidden');
   }
   const page = await readPage(query, {
@@ -85,8 +85,8 @@ export async function listRecords(
       selectRecords(db)
         .where(eb =>
           scope === 'mine'
-            ? eb('agentId', '=', agent.id)
-            : eb('callRecords.orgId', '=', agent.orgId),
+            ? eb('agentId', '=', reader.id)
+            : eb('callRecords.orgId', '=', reader.orgId),
         )
         .where('endedAt', 'is not', null)
         .where(eb =>

@@ -4,8 +4,8 @@ import type {
   AgentPrincipal,
   Bearer,
   Identify,
-  KeyPrincipal,
   Principal,
+  Staff,
 } from '../principal';
 import type { Services } from '../services';
 import type { Api } from './api';
@@ -64,10 +64,8 @@ export function memberOf(request: FastifyRequest): Principal {
   return principal;
 }
 
-/** Who acts for the organisation, on a route that admits API keys. */
-export function staffOf(
-  request: FastifyRequest,
-): AgentPrincipal | KeyPrincipal {
+/** For a route that admits API keys. */
+export function staffOf(request: FastifyRequest): Staff {
   const principal = bearerOf(request);
   return principal.kind === 'key' ? principal : agentOf(request);
 }

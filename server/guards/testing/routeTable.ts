@@ -191,7 +191,7 @@ export const routes: Record<string, Row> = {
     async w => ({ body: { link: (await personalLink(w)).url.split('=')[1] } }),
   ],
   'GET /appointments': [agents],
-  'GET /sessions/:sessionId/caller': [['agent', 'supervisor'], record],
+  'GET /sessions/:sessionId/caller': [['agent', 'supervisor', 'key'], record],
   'GET /requests/:id': [colleagues, w => at(w.callers.customer.id)],
   'DELETE /requests/:id': [
     ['otherCustomer', 'supervisor'],
@@ -279,15 +279,15 @@ export const routes: Record<string, Row> = {
   'POST /invitations/preview': [anyone, w => ({ body: { code: w.linkCode } })],
   'POST /invitations/redeem': [anyone, w => ({ body: { code: w.linkCode } })],
 
-  'GET /calls': [agents],
+  'GET /calls': [[...agents, 'key']],
   'GET /callrecords/:sessionId': [
-    ['agent', 'supervisor'],
+    ['agent', 'supervisor', 'key'],
     async w => ({
       ...(await afterCall(w)),
       query: { agentId: w.callers.agent.id },
     }),
   ],
-  'GET /sessions/:sessionId/story': [['agent', 'supervisor'], record],
+  'GET /sessions/:sessionId/story': [['agent', 'supervisor', 'key'], record],
   'PUT /callrecords/:sessionId': [
     ['agent'],
     async w => ({
