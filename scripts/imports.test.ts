@@ -32,6 +32,7 @@ const SERVER_LAYERS = [
   'schema',
   'desk',
   'context',
+  'audit',
   // A call's subjects.
   'relay',
   'delivery',
@@ -59,6 +60,7 @@ const SERVER_LAYERS = [
   'spotlight',
   'cobrowse',
   'content',
+  'privacy',
   // What puts it all together.
   'connections',
   'web',

@@ -2,6 +2,7 @@ import { agentAccounts } from './accounts/agentAccounts';
 import { identify } from './accounts/identify';
 import { authRoutes } from './accounts/routes';
 import { sweepSignIns } from './accounts/sweep';
+import { auditRoutes } from './audit/routes';
 import { serveAuth } from './base/auth';
 import { type Clock, systemClock } from './base/clock';
 import { openDatabase } from './base/db/open';
@@ -102,6 +103,7 @@ export async function buildApp(
     supervisionRoutes,
     organisationRoutes,
     hoursRoutes,
+    auditRoutes,
   ]) {
     routes(api, context);
   }

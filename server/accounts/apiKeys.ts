@@ -29,17 +29,14 @@ export const findApiKey = maybeRow((db, tokenHash: Param<string>) =>
     .where('revokedAt', 'is', null),
 );
 
-/** Resolves to the key's name, or to nothing if there is no such key. */
 export async function revokeApiKey(
   db: Db,
   id: string,
   now: number,
-): Promise<string | undefined> {
-  const key = await db
+): Promise<void> {
+  await db
     .updateTable('apiKeys')
     .set(({ fn, val }) => ({ revokedAt: fn.coalesce('revokedAt', val(now)) }))
     .where('id', '=', id)
-    .returning('name')
-    .executeTakeFirst();
-  return key?.name;
+    .execute();
 }

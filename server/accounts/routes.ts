@@ -1,6 +1,7 @@
 import { AuthConfig, PasswordChange, Revocation } from '../../protocol/auth';
 import { Refusal } from '../../protocol/errors';
 import { getAgent } from '../agents/views';
+import { runAudited } from '../audit/audited';
 import { attemptPassword } from '../base/auth/attempts';
 import { hashPassword, storePassword } from '../base/auth/passwords';
 import { CLIENT_ID, ISSUER_PATH, SCOPES } from '../base/auth/provider';
@@ -94,7 +95,7 @@ export function authRoutes(api: Api, context: Context): void {
   api.put(
     '/agents/me/password',
     {
-      config: { access: 'agent' },
+      config: { access: 'agent', audit: 'agent.password' },
       schema: {
         operationId: 'changePassword',
         summary: 'Change your password, and end your other sign-ins',
@@ -105,7 +106,7 @@ export function authRoutes(api: Api, context: Context): void {
       if (config.issuer) {
         throw new Refusal('passwords_elsewhere');
       }
-      const { id, orgId, signInId } = agentOf(request);
+      const { id, signInId } = agentOf(request);
       const { currentPassword, newPassword } = request.body;
       const isRight = await attemptPassword(context, agentAccounts(db), {
         email: (await getAgent(db, id)).email,
@@ -116,7 +117,7 @@ export function authRoutes(api: Api, context: Context): void {
         throw new Refusal('password_wrong');
       }
       const hash = await hashPassword(newPassword);
-      await desk.run(orgId, async change => {
+      await runAudited(desk, request, async change => {
         await storePassword(change.tx, id, hash);
         await signOutEverywhere(change, id, signInId);
       });

@@ -159,7 +159,7 @@ export function callerRoutes(api: Api, context: Context): void {
   api.delete(
     '/links/:id',
     {
-      config: { access: 'supervisorOrKey' },
+      config: { access: 'supervisorOrKey', audit: false },
       schema: {
         operationId: 'revokeLink',
         summary: 'Revoke a personal link, and end any wait by it',

@@ -1,4 +1,5 @@
 import { Argument, type Command, InvalidArgumentError } from 'commander';
+import type { AuditAction } from '../../protocol/audit';
 import { Email } from '../../protocol/email';
 import { Refusal } from '../../protocol/errors';
 import { Name } from '../../protocol/fields';
@@ -9,6 +10,7 @@ import { issueScriptToken } from '../base/auth/scriptTokens';
 import type { Db } from '../base/db/open';
 import { createAgent } from '../orgs/create';
 import { skillKeyOf } from '../schema/skillKey';
+import { changeAudited } from './audited';
 import {
   type DataOption,
   dataOption,
@@ -44,10 +46,16 @@ function addSkill(text: string, earlier: Skills = {}): Skills {
   return { ...earlier, [name]: wholeNumber(1, 5)(level) };
 }
 
-async function activeAgentId(db: Db, email: string): Promise<string> {
-  const { id, active } = await db
+/** Does something to an active agent's account, on the record. */
+async function changeAgent<Result>(
+  db: Db,
+  email: string,
+  action: AuditAction,
+  work: (tx: Db, id: string) => Promise<Result>,
+): Promise<Result> {
+  const { id, orgId, active } = await db
     .selectFrom('agents')
-    .select(['id', 'active'])
+    .select(['id', 'orgId', 'active'])
     .where('email', '=', email)
     .executeTakeFirstOrThrow(
       () => new Error(`No agent has the address ${email}.`),
@@ -57,7 +65,9 @@ async function activeAgentId(db: Db, email: string): Promise<string> {
       `${email} is deactivated. A supervisor can reactivate them in Admin.`,
     );
   }
-  return id;
+  return changeAudited(db, { orgId, action, subjectId: id }, tx =>
+    work(tx, id),
+  );
 }
 
 function addAgent(
@@ -68,22 +78,27 @@ function addAgent(
     const org = await getOrg(db, options.org);
     const role = options.supervisor ? 'supervisor' : 'agent';
     const secret = issuer ? null : await randomPassword();
-    await db.transaction().execute(async tx => {
-      const id = await createAgent(
-        tx,
-        {
-          orgId: org.id,
-          email,
-          displayName: options.name,
-          role,
-          skills: options.skill ?? {},
-        },
-        Date.now(),
-      );
-      if (secret) {
-        await storePassword(tx, id, secret.hash);
-      }
-    });
+    await changeAudited(
+      db,
+      { orgId: org.id, action: 'agent.added' },
+      async tx => {
+        const id = await createAgent(
+          tx,
+          {
+            orgId: org.id,
+            email,
+            displayName: options.name,
+            role,
+            skills: options.skill ?? {},
+          },
+          Date.now(),
+        );
+        if (secret) {
+          await storePassword(tx, id, secret.hash);
+        }
+        return id;
+      },
+    );
     console.log(`Added ${options.name} (${email}) to ${org.name} as ${role}.`);
     if (secret) {
       console.log(`Password (shown once): ${secret.password}`);
@@ -96,9 +111,8 @@ function resetPassword(email: string, options: DataOption): Promise<void> {
     if (issuer) {
       throw new Refusal('passwords_elsewhere');
     }
-    const id = await activeAgentId(db, email);
     const { password, hash } = await randomPassword();
-    await db.transaction().execute(async tx => {
+    await changeAgent(db, email, 'agent.password', async (tx, id) => {
       await storePassword(tx, id, hash);
       await revokeTokens(tx, id);
     });
@@ -109,8 +123,7 @@ function resetPassword(email: string, options: DataOption): Promise<void> {
 
 function relink(email: string, options: DataOption): Promise<void> {
   return withDatabase(options, async db => {
-    const id = await activeAgentId(db, email);
-    await db.transaction().execute(async tx => {
+    await changeAgent(db, email, 'agent.relinked', async (tx, id) => {
       await unlinkIdentity(tx, id);
       await revokeTokens(tx, id);
     });
@@ -120,8 +133,10 @@ function relink(email: string, options: DataOption): Promise<void> {
 
 function printToken(email: string, options: DataOption): Promise<void> {
   return withDatabase(options, async db => {
-    const id = await activeAgentId(db, email);
-    console.log(await issueScriptToken(db, id, Date.now() + TOKEN_MS));
+    const token = await changeAgent(db, email, 'agent.token', (tx, id) =>
+      issueScriptToken(tx, id, Date.now() + TOKEN_MS),
+    );
+    console.log(token);
   });
 }
 

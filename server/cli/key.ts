@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import { Name } from '../../protocol/fields';
 import { addApiKey, revokeApiKey } from '../accounts/apiKeys';
+import { changeAudited } from './audited';
 import {
   type DataOption,
   dataOption,
@@ -16,7 +17,11 @@ function addKey(
   return withDatabase(options, async db => {
     const org = await getOrg(db, options.org);
     const { name } = options;
-    const key = await addApiKey(db, { orgId: org.id, name }, Date.now());
+    const key = await changeAudited(
+      db,
+      { orgId: org.id, action: 'key.added' },
+      tx => addApiKey(tx, { orgId: org.id, name }, Date.now()),
+    );
     console.log(`Added "${name}" to ${org.name}, with the id ${key.id}.`);
     console.log(`Key (shown once): ${key.token}`);
   });
@@ -44,12 +49,21 @@ function listKeys(options: DataOption & { org?: string }): Promise<void> {
 
 function revokeKey(id: string, options: DataOption): Promise<void> {
   return withDatabase(options, async db => {
-    const name = await revokeApiKey(db, id.trim().toLowerCase(), Date.now());
-    if (name === undefined) {
+    const subjectId = id.trim().toLowerCase();
+    const key = await db
+      .selectFrom('apiKeys')
+      .select(['orgId', 'name'])
+      .where('id', '=', subjectId)
+      .executeTakeFirst();
+    if (!key) {
       throw new Error(
         `No key has that id. "${ownCommand()} key list" shows them.`,
       );
     }
+    const { orgId, name } = key;
+    await changeAudited(db, { orgId, action: 'key.revoked', subjectId }, tx =>
+      revokeApiKey(tx, subjectId, Date.now()),
+    );
     console.log(`Revoked "${name}". The links that it made still work.`);
   });
 }

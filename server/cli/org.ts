@@ -9,6 +9,7 @@ import {
 } from '../content/storageCap';
 import { createOrganisation } from '../orgs/create';
 import type { OrgRow } from '../schema/tables/desk';
+import { changeAudited } from './audited';
 import {
   type DataOption,
   dataOption,
@@ -136,23 +137,27 @@ function setOrg(
   const webhookSecret = webhook ? randomToken() : null;
   return withDatabase({ data }, async db => {
     const { id } = await getOrg(db, slug);
-    await db
-      .updateTable('organisations')
-      .set(eb => ({
-        ...fields,
-        ...(sites && { cobrowseSites: JSON.stringify(sites) }),
-        ...(masks && { cobrowseMasks: JSON.stringify(masks) }),
-        ...(webhook !== undefined && {
-          webhookUrl: webhook || null,
-          webhookSecret,
-        }),
-        revision: eb('revision', '+', 1),
-      }))
-      .where('id', '=', id)
-      .execute();
-    if (storageMegabytes) {
-      await setStorageCap(db, id, storageMegabytes);
-    }
+    const action =
+      webhook === undefined ? 'organisation.changed' : 'organisation.webhook';
+    await changeAudited(db, { orgId: id, action, subjectId: id }, async tx => {
+      await tx
+        .updateTable('organisations')
+        .set(eb => ({
+          ...fields,
+          ...(sites && { cobrowseSites: JSON.stringify(sites) }),
+          ...(masks && { cobrowseMasks: JSON.stringify(masks) }),
+          ...(webhook !== undefined && {
+            webhookUrl: webhook || null,
+            webhookSecret,
+          }),
+          revision: eb('revision', '+', 1),
+        }))
+        .where('id', '=', id)
+        .execute();
+      if (storageMegabytes) {
+        await setStorageCap(tx, id, storageMegabytes);
+      }
+    });
     await describe(db, slug);
     if (webhookSecret) {
       console.log(`Webhook secret (shown once): ${webhookSecret}`);

@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { ContentEdit, ContentItem, NewContent } from '../../protocol/content';
 import { IdParams, pageOf, PageQuery } from '../../protocol/fields';
 import { Framing } from '../../protocol/share';
+import { runAudited } from '../audit/audited';
 import { agentOf } from '../base/http/access';
 import { type Api, exceptBody } from '../base/http/api';
 import { guardedAgent } from '../cobrowse/gateway/upstream';
@@ -33,7 +34,7 @@ export function libraryRoutes(
     cancelled?: AbortSignal,
   ): Promise<ContentItem> {
     const { id: createdBy, orgId } = agentOf(request);
-    const row = await desk.run(orgId, ({ tx, now }) => {
+    const row = await runAudited(desk, request, ({ tx, now }) => {
       cancelled?.throwIfAborted();
       return addContent(tx, { orgId, createdBy }, source, now);
     });
@@ -63,7 +64,7 @@ export function libraryRoutes(
   api.post(
     '/content',
     {
-      config: supervisors,
+      config: { ...supervisors, audit: 'content.added' },
       schema: {
         operationId: 'addContent',
         summary: 'Add a PDF, image or link by its address',
@@ -78,7 +79,7 @@ export function libraryRoutes(
   api.post(
     '/content/uploads',
     {
-      config: supervisors,
+      config: { ...supervisors, audit: 'content.added' },
       validatorCompiler: exceptBody,
       schema: {
         operationId: 'uploadContent',
@@ -119,7 +120,7 @@ export function libraryRoutes(
   api.put(
     '/content/:id',
     {
-      config: supervisors,
+      config: { ...supervisors, audit: 'content.changed' },
       schema: {
         operationId: 'updateContent',
         summary: 'Edit a library item',
@@ -129,7 +130,7 @@ export function libraryRoutes(
       },
     },
     request =>
-      desk.run(agentOf(request).orgId, async change =>
+      runAudited(desk, request, async change =>
         contentView(
           config,
           await editContent(change, request.params.id, request.body),
@@ -140,7 +141,7 @@ export function libraryRoutes(
   api.delete(
     '/content/:id',
     {
-      config: supervisors,
+      config: { ...supervisors, audit: 'content.deleted' },
       schema: {
         operationId: 'deleteContent',
         summary: 'Delete a library item; calls that it was shared in keep it',
@@ -149,7 +150,7 @@ export function libraryRoutes(
       },
     },
     async (request, reply) => {
-      await desk.run(agentOf(request).orgId, change =>
+      await runAudited(desk, request, change =>
         deleteContent(change, request.params.id),
       );
       return reply.status(204).send();

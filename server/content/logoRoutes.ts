@@ -1,6 +1,7 @@
 import { Refusal } from '../../protocol/errors';
 import { SlugParams } from '../../protocol/fields';
 import { OrganisationProfile } from '../../protocol/organisation';
+import { runAudited } from '../audit/audited';
 import { agentOf } from '../base/http/access';
 import { type Api, exceptBody } from '../base/http/api';
 import type { Context } from '../context';
@@ -42,7 +43,7 @@ export function logoRoutes(
   api.post(
     '/organisation/logo',
     {
-      config: { access: 'supervisor' },
+      config: { access: 'supervisor', audit: 'organisation.logo' },
       validatorCompiler: exceptBody,
       schema: {
         operationId: 'uploadLogo',
@@ -63,7 +64,7 @@ export function logoRoutes(
           throw new Refusal('logo_not_image');
         }
         const png = await decode('logo', bytes, flight.signal);
-        await desk.run(orgId, ({ tx }) =>
+        await runAudited(desk, request, ({ tx }) =>
           tx
             .insertInto('logos')
             .values({ orgId, digest, png })
@@ -78,11 +79,11 @@ export function logoRoutes(
   api.delete(
     '/organisation/logo',
     {
-      config: { access: 'supervisor' },
+      config: { access: 'supervisor', audit: 'organisation.logo' },
       schema: { operationId: 'removeLogo', summary: 'Remove the logo' },
     },
     async (request, reply) => {
-      await desk.run(agentOf(request).orgId, ({ tx, org }) =>
+      await runAudited(desk, request, ({ tx, org }) =>
         tx.deleteFrom('logos').where('orgId', '=', org.id).execute(),
       );
       return reply.status(204).send();

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { IdParams } from '../../protocol/fields';
 import { Framing, SharedItem } from '../../protocol/share';
+import { runAudited } from '../audit/audited';
 import { agentOf, memberOf } from '../base/http/access';
 import { type Api, exceptBody } from '../base/http/api';
 import { guardedAgent } from '../cobrowse/gateway/upstream';
@@ -133,7 +134,7 @@ export function sharedRoutes(
   api.delete(
     '/shared/:id',
     {
-      config: { access: 'supervisor' },
+      config: { access: 'supervisor', audit: 'upload.erased' },
       schema: {
         operationId: 'eraseShared',
         summary: 'Erase what was sent for one call',
@@ -144,7 +145,7 @@ export function sharedRoutes(
     async (request, reply) => {
       const supervisor = agentOf(request);
       const { id } = request.params;
-      await desk.run(supervisor.orgId, async change =>
+      await runAudited(desk, request, async change =>
         deleteShared(change, await getShared(change.tx, supervisor, 'id', id)),
       );
       return reply.status(204).send();

@@ -1,3 +1,4 @@
+import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../../protocol/errors';
 import { IdParams, pageOf } from '../../protocol/fields';
 import {
@@ -9,6 +10,7 @@ import {
   NewAgent,
   SkillAssignment,
 } from '../../protocol/roster';
+import { runAudited } from '../audit/audited';
 import { randomPassword } from '../base/auth/passwords';
 import { agentOf } from '../base/http/access';
 import type { Api } from '../base/http/api';
@@ -22,12 +24,12 @@ export function rosterRoutes(api: Api, context: Context): void {
   const keepsPasswords = !context.config.issuer;
 
   async function edit(
-    orgId: string,
+    request: FastifyRequest,
     id: string,
     fields: AgentChange,
   ): Promise<Agent> {
-    await desk.run(orgId, change => editAgent(change, id, fields));
-    return readAgent(db, orgId, id);
+    await runAudited(desk, request, change => editAgent(change, id, fields));
+    return readAgent(db, agentOf(request).orgId, id);
   }
 
   api.get(
@@ -47,7 +49,7 @@ export function rosterRoutes(api: Api, context: Context): void {
   api.post(
     '/agents',
     {
-      config,
+      config: { ...config, audit: 'agent.added' },
       schema: {
         operationId: 'addAgent',
         summary: 'Add an agent',
@@ -58,7 +60,7 @@ export function rosterRoutes(api: Api, context: Context): void {
     async (request, reply) => {
       const { orgId } = agentOf(request);
       const secret = keepsPasswords ? await randomPassword() : null;
-      const id = await desk.run(orgId, change =>
+      const id = await runAudited(desk, request, change =>
         addAgent(change, request.body, secret?.hash),
       );
       return reply.status(201).send({
@@ -71,7 +73,7 @@ export function rosterRoutes(api: Api, context: Context): void {
   api.put(
     '/agents/:id',
     {
-      config,
+      config: { ...config, audit: 'agent.changed' },
       schema: {
         operationId: 'updateAgent',
         summary:
@@ -81,7 +83,7 @@ export function rosterRoutes(api: Api, context: Context): void {
         response: { 200: Agent },
       },
     },
-    request => edit(agentOf(request).orgId, request.params.id, request.body),
+    request => edit(request, request.params.id, request.body),
   );
 
   api.get(
@@ -101,7 +103,7 @@ export function rosterRoutes(api: Api, context: Context): void {
   api.put(
     '/agents/:id/skills',
     {
-      config,
+      config: { ...config, audit: 'agent.changed' },
       schema: {
         operationId: 'setAgentSkills',
         summary: "Replace an agent's skills",
@@ -110,13 +112,13 @@ export function rosterRoutes(api: Api, context: Context): void {
         response: { 200: AgentSkills },
       },
     },
-    request => edit(agentOf(request).orgId, request.params.id, request.body),
+    request => edit(request, request.params.id, request.body),
   );
 
   api.post(
     '/agents/:id/password',
     {
-      config,
+      config: { ...config, audit: 'agent.password' },
       schema: {
         operationId: 'resetAgentPassword',
         summary: 'Give an agent a new password, and sign them out',
@@ -134,7 +136,9 @@ export function rosterRoutes(api: Api, context: Context): void {
         throw new Refusal('own_password');
       }
       const { password, hash } = await randomPassword();
-      await desk.run(orgId, change => resetPassword(change, id, hash));
+      await runAudited(desk, request, change =>
+        resetPassword(change, id, hash),
+      );
       return { agent: await readAgent(db, orgId, id), password };
     },
   );
@@ -142,7 +146,7 @@ export function rosterRoutes(api: Api, context: Context): void {
   api.delete(
     '/agents/:id/identity',
     {
-      config,
+      config: { ...config, audit: 'agent.relinked' },
       schema: {
         operationId: 'unlinkAgentIdentity',
         summary:
@@ -151,7 +155,7 @@ export function rosterRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      await desk.run(agentOf(request).orgId, change =>
+      await runAudited(desk, request, change =>
         relinkAgent(change, request.params.id),
       );
       return reply.status(204).send();

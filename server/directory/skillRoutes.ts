@@ -5,6 +5,7 @@ import {
   Skill,
   SkillFields,
 } from '../../protocol/skills';
+import { runAudited } from '../audit/audited';
 import { agentOf } from '../base/http/access';
 import type { Api } from '../base/http/api';
 import type { Context } from '../context';
@@ -31,7 +32,7 @@ export function skillRoutes(api: Api, { db, desk, clock }: Context): void {
   api.post(
     '/skills',
     {
-      config,
+      config: { ...config, audit: 'skill.added' },
       schema: {
         operationId: 'addSkill',
         summary: 'Add a skill',
@@ -40,7 +41,7 @@ export function skillRoutes(api: Api, { db, desk, clock }: Context): void {
       },
     },
     async (request, reply) => {
-      const skill = await desk.run(agentOf(request).orgId, change =>
+      const skill = await runAudited(desk, request, change =>
         addSkill(change, request.body),
       );
       return reply.status(201).send(skill);
@@ -50,7 +51,7 @@ export function skillRoutes(api: Api, { db, desk, clock }: Context): void {
   api.put(
     '/skills/:id',
     {
-      config,
+      config: { ...config, audit: 'skill.changed' },
       schema: {
         operationId: 'updateSkill',
         summary: 'Rename a skill, or make it active or inactive',
@@ -60,7 +61,7 @@ export function skillRoutes(api: Api, { db, desk, clock }: Context): void {
       },
     },
     request =>
-      desk.run(agentOf(request).orgId, change =>
+      runAudited(desk, request, change =>
         editSkill(change, request.params.id, request.body),
       ),
   );
@@ -68,7 +69,7 @@ export function skillRoutes(api: Api, { db, desk, clock }: Context): void {
   api.delete(
     '/skills/:id',
     {
-      config,
+      config: { ...config, audit: 'skill.deleted' },
       schema: {
         operationId: 'deleteSkill',
         summary: 'Delete a skill that no call is waiting for',
@@ -76,7 +77,7 @@ export function skillRoutes(api: Api, { db, desk, clock }: Context): void {
       },
     },
     async (request, reply) => {
-      await desk.run(agentOf(request).orgId, change =>
+      await runAudited(desk, request, change =>
         deleteSkill(change, request.params.id),
       );
       return reply.status(204).send();

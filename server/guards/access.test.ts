@@ -67,6 +67,16 @@ test('the table has every route and every command, and so has the manual', () =>
   ).toEqual([]);
 });
 
+test('every route by which a supervisor writes says whether it is audited', () => {
+  const silent = [...served].filter(
+    ([name, { config: { access = 'supervisor', audit } = {} as any }]) =>
+      !name.startsWith('GET ') &&
+      access.startsWith('supervisor') &&
+      audit === undefined,
+  );
+  expect(silent.map(([name]) => name)).toEqual([]);
+});
+
 describe.each([
   ['routes', routes, sendRequest],
   ['commands', commands, sendCommand],
@@ -107,6 +117,12 @@ describe.each([
       }
     }
     expect(codes).toContain(null);
+    const action = served.get(name)?.config.audit;
+    if (action) {
+      const { items } = await callers.key.must('GET', '/audit');
+      expect(items[0]).toMatchObject({ action });
+      expect(allowed.map(each => callers[each].id)).toContain(items[0].actorId);
+    }
 
     const after = await traces(world);
     expect(JSON.stringify(callers.outsider.events)).not.toMatch(ownedBy(world));

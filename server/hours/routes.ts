@@ -1,6 +1,8 @@
+import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../../protocol/errors';
 import { IdParams } from '../../protocol/fields';
 import { HoursOverview, OpeningHours } from '../../protocol/hours';
+import { runAudited } from '../audit/audited';
 import type { Db } from '../base/db/open';
 import { updateRow } from '../base/db/rows';
 import { agentOf } from '../base/http/access';
@@ -60,12 +62,12 @@ export function hoursRoutes(api: Api, { db, desk, clock }: Context): void {
   const response = { 200: HoursOverview };
 
   async function save(
-    orgId: string,
+    request: FastifyRequest,
     skillId: string | undefined,
     hours: OpeningHours | null,
   ): Promise<HoursOverview> {
-    await desk.run(orgId, change => setHours(change, skillId, hours));
-    return readOverview(db, orgId, clock.now());
+    await runAudited(desk, request, change => setHours(change, skillId, hours));
+    return readOverview(db, agentOf(request).orgId, clock.now());
   }
 
   api.get(
@@ -84,7 +86,7 @@ export function hoursRoutes(api: Api, { db, desk, clock }: Context): void {
   api.put(
     '/organisation/hours',
     {
-      config,
+      config: { ...config, audit: 'organisation.hours' },
       schema: {
         operationId: 'setHours',
         summary: "Set the organisation's opening hours",
@@ -92,26 +94,26 @@ export function hoursRoutes(api: Api, { db, desk, clock }: Context): void {
         response,
       },
     },
-    request => save(agentOf(request).orgId, undefined, request.body),
+    request => save(request, undefined, request.body),
   );
 
   api.delete(
     '/organisation/hours',
     {
-      config,
+      config: { ...config, audit: 'organisation.hours' },
       schema: {
         operationId: 'clearHours',
         summary: 'Stay open at all times',
         response,
       },
     },
-    request => save(agentOf(request).orgId, undefined, null),
+    request => save(request, undefined, null),
   );
 
   api.put(
     '/skills/:id/hours',
     {
-      config,
+      config: { ...config, audit: 'skill.hours' },
       schema: {
         operationId: 'setSkillHours',
         summary: 'Give a skill hours of its own',
@@ -120,13 +122,13 @@ export function hoursRoutes(api: Api, { db, desk, clock }: Context): void {
         response,
       },
     },
-    request => save(agentOf(request).orgId, request.params.id, request.body),
+    request => save(request, request.params.id, request.body),
   );
 
   api.delete(
     '/skills/:id/hours',
     {
-      config,
+      config: { ...config, audit: 'skill.hours' },
       schema: {
         operationId: 'clearSkillHours',
         summary: "Let a skill keep the organisation's hours",
@@ -134,6 +136,6 @@ export function hoursRoutes(api: Api, { db, desk, clock }: Context): void {
         response,
       },
     },
-    request => save(agentOf(request).orgId, request.params.id, null),
+    request => save(request, request.params.id, null),
   );
 }

@@ -23,7 +23,7 @@ export function linkRoutes(api: Api, { db, desk, clock }: Context): void {
   api.post(
     '/links',
     {
-      config,
+      config: { ...config, audit: false },
       schema: {
         operationId: 'createLink',
         summary: 'Make a personal link, or with `startsAt` an appointment',

@@ -3,6 +3,7 @@ import {
   OrganisationChange,
   OrganisationProfile,
 } from '../../protocol/organisation';
+import { runAudited } from '../audit/audited';
 import { agentOf } from '../base/http/access';
 import type { Api } from '../base/http/api';
 import type { Context } from '../context';
@@ -41,7 +42,7 @@ export function organisationRoutes(api: Api, { db, desk }: Context): void {
   api.put(
     '/organisation',
     {
-      config: { access: 'supervisor' },
+      config: { access: 'supervisor', audit: 'organisation.changed' },
       schema: {
         operationId: 'updateOrganisation',
         summary: 'Change its name, time zone or privacy link',
@@ -50,8 +51,6 @@ export function organisationRoutes(api: Api, { db, desk }: Context): void {
       },
     },
     request =>
-      desk.run(agentOf(request).orgId, change =>
-        changeProfile(change, request.body),
-      ),
+      runAudited(desk, request, change => changeProfile(change, request.body)),
   );
 }

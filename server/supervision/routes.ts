@@ -6,6 +6,7 @@ import {
   LiveCall,
   LiveCallsQuery,
 } from '../../protocol/supervision';
+import { runAudited } from '../audit/audited';
 import { agentOf } from '../base/http/access';
 import type { Api } from '../base/http/api';
 import type { Context } from '../context';
@@ -37,7 +38,7 @@ export function supervisionRoutes(api: Api, { db, desk }: Context): void {
   api.post(
     '/sessions/:id/join',
     {
-      config,
+      config: { ...config, audit: 'call.joined' },
       schema: {
         operationId: 'joinCall',
         summary: 'Join a live call, seen by everyone in it',
@@ -46,15 +47,17 @@ export function supervisionRoutes(api: Api, { db, desk }: Context): void {
       },
     },
     request => {
-      const { id, orgId } = agentOf(request);
-      return desk.run(orgId, change => joinCall(change, id, request.params.id));
+      const { id } = agentOf(request);
+      return runAudited(desk, request, change =>
+        joinCall(change, id, request.params.id),
+      );
     },
   );
 
   api.post(
     '/sessions/:id/end',
     {
-      config,
+      config: { ...config, audit: 'call.ended' },
       schema: {
         operationId: 'endCall',
         summary: 'End a call for everyone',
@@ -62,8 +65,8 @@ export function supervisionRoutes(api: Api, { db, desk }: Context): void {
       },
     },
     async (request, reply) => {
-      const { id, orgId } = agentOf(request);
-      await desk.run(orgId, change =>
+      const { id } = agentOf(request);
+      await runAudited(desk, request, change =>
         endCallForAll(change, id, request.params.id),
       );
       return reply.status(204).send();
@@ -105,7 +108,7 @@ export function supervisionRoutes(api: Api, { db, desk }: Context): void {
   api.post(
     '/requests/:id/front',
     {
-      config,
+      config: { ...config, audit: false },
       schema: {
         operationId: 'moveRequestToFront',
         summary: 'Move a waiting call to the front',
@@ -124,7 +127,7 @@ export function supervisionRoutes(api: Api, { db, desk }: Context): void {
   api.post(
     '/requests/:id/assign',
     {
-      config,
+      config: { ...config, audit: false },
       schema: {
         operationId: 'assignRequest',
         summary: 'Ring one agent for a waiting call',
@@ -144,7 +147,7 @@ export function supervisionRoutes(api: Api, { db, desk }: Context): void {
   api.post(
     '/agents/:id/away',
     {
-      config,
+      config: { ...config, audit: false },
       schema: {
         operationId: 'setAgentAway',
         summary: 'Set an agent Away, after their call if they are in one',

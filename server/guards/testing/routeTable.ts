@@ -129,6 +129,7 @@ export const routes: Record<string, Row> = {
     () => ({ body: { status: 'away' } }),
   ],
 
+  'GET /audit': [[...supervisors, 'key']],
   'GET /organisation': [agents],
   'PUT /organisation': [
     supervisors,

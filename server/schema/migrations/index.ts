@@ -17,6 +17,7 @@ import { hoursAndStory } from './016-hours-and-story';
 import { helpAndRejoining } from './017-help-and-rejoining';
 import { followUps } from './018-follow-ups';
 import { supervisingSeats } from './019-supervising-seats';
+import { audit } from './020-audit';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -39,4 +40,5 @@ export const migrations = {
   '017-help-and-rejoining': helpAndRejoining,
   '018-follow-ups': followUps,
   '019-supervising-seats': supervisingSeats,
+  '020-audit': audit,
 };

@@ -33,6 +33,8 @@ export type DeskTables = {
     /** An IANA name. */
     timeZone: Generated<string>;
     privacyUrl: string | null;
+    /** How long what is personal is kept; null for good. */
+    retentionDays: number | null;
     /** The JSON of its `OpeningHours`; null if it is always open. */
     hours: string | null;
     /** 1 once a link has named an agent. Until then, routing does not look for such calls. */

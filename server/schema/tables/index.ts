@@ -1,3 +1,4 @@
+import type { AuditTables } from './audit';
 import type { CallTables } from './calls';
 import type { CobrowseTables } from './cobrowse';
 import type { ContentTables } from './content';
@@ -15,6 +16,7 @@ declare module '../../base/db/tables' {
       QueueTables,
       CallTables,
       HistoryTables,
+      AuditTables,
       FollowUpTables,
       LinkTables,
       DirectoryTables,
