@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
-import { freeText, Id, PageQuery, Time } from './fields';
+import { Day, freeText, Id, Time } from './fields';
 import { Booking } from './followUps';
 import { limits } from './limits';
+import { SearchQuery } from './search';
 import { AnswerState, Departure, Direction, ParticipantKind } from './sessions';
 
 export const Outcome = z.enum(
@@ -49,10 +50,29 @@ export const CallRecord = z.object({
 });
 export type CallRecord = z.infer<typeof CallRecord>;
 
-/** GET /calls. A supervisor gets the organisation's unless they ask for `mine`. */
-export const CallsQuery = z.extend(PageQuery, {
-  scope: z.optional(z.enum(['mine', 'organisation'])),
-});
+/** GET /calls. `q` looks in the party's name, the customer's reference and the notes. */
+export const CallsQuery = z
+  .extend(SearchQuery, {
+    /** A supervisor gets the organisation's unless they ask for `mine`. */
+    scope: z.optional(z.enum(['mine', 'organisation'])),
+    /** `none` is an answered call whose wrap-up is not saved. */
+    outcome: z.optional(z.enum([...Outcome.options, 'none'])),
+    direction: z.optional(z.enum([...Direction.options, 'missed'])),
+    /** The first day and the last, in `timeZone` or else the organisation's. */
+    from: z.optional(Day),
+    to: z.optional(Day),
+    timeZone: z.optional(
+      z.string().check(z.maxLength(limits.nameLength, 'time_zone_unknown')),
+    ),
+    agentId: z.optional(Id),
+    skillId: z.optional(Id),
+  })
+  .check(
+    z.refine(({ from, to }) => !from || !to || from <= to, {
+      error: 'days_reversed',
+      path: ['to'],
+    }),
+  );
 export type CallsQuery = z.infer<typeof CallsQuery>;
 
 /** GET /callrecords/{sessionId}. Only a supervisor may name another agent. */

@@ -3,6 +3,7 @@ import { Refusal } from '../../protocol/errors';
 import { periods } from '../../protocol/limits';
 import type { IssuedLink, NewLink } from '../../protocol/links';
 import { insertRow, updateRow } from '../base/db/rows';
+import { proseText } from '../base/db/search';
 import { fingerprint, randomToken } from '../base/secrets';
 import type { Change } from '../desk/change';
 import { getActiveSkill } from '../queue/stays';
@@ -30,6 +31,7 @@ async function vouchFor(
     id,
     orgId: org.id,
     reference,
+    referenceText: proseText(reference),
     createdAt: now,
   });
   return id;

@@ -16,9 +16,10 @@ import { readsEveryCall } from '../base/principal';
 import type { Context } from '../context';
 import { readRecordFollowUp } from '../followups/booking';
 import { readCaller } from './caller';
+import { listRecords } from './list';
 import { deleteNotes, saveRecord } from './save';
 import { readStory } from './story';
-import { getRecord, listRecords } from './views';
+import { getRecord } from './views';
 
 export function recordRoutes(api: Api, { db, desk }: Context): void {
   const config = { access: 'agent' } as const;
@@ -34,7 +35,7 @@ export function recordRoutes(api: Api, { db, desk }: Context): void {
       config: orKey,
       schema: {
         operationId: 'listCalls',
-        summary: 'Call history, newest first',
+        summary: 'Call history, newest first, with a search and filters',
         querystring: CallsQuery,
         response: { 200: pageOf(CallRecord) },
       },

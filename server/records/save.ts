@@ -3,6 +3,7 @@ import type { CallRecord, RecordSave } from '../../protocol/records';
 import { endWrapUp } from '../agents/status';
 import { getAgent } from '../agents/views';
 import { type Param, write } from '../base/db/prepared';
+import { proseText } from '../base/db/search';
 import type { Change } from '../desk/change';
 import { bookFollowUp, cancelBooking } from '../followups/booking';
 import { getRecord } from './views';
@@ -14,12 +15,13 @@ const storeRecord = write(
     agentId: Param<string>,
     outcome: Param<CallRecord['outcome']>,
     notes: Param<string>,
+    notesText: Param<string>,
     savedAt: Param<number>,
     version: Param<number>,
   ) =>
     db
       .updateTable('callRecords')
-      .set({ outcome, notes, savedAt, version })
+      .set({ outcome, notes, notesText, savedAt, version })
       .where('sessionId', '=', sessionId)
       .where('agentId', '=', agentId),
 );
@@ -42,6 +44,7 @@ async function revise(
     agentId,
     outcome,
     notes,
+    proseText(notes),
     savedAt,
     version,
   );

@@ -1,8 +1,10 @@
+import { sql } from 'kysely';
 import { periods } from '../../protocol/limits';
 import { setStatus } from '../agents/status';
 import { getAgent } from '../agents/views';
 import { type Param, write } from '../base/db/prepared';
 import { insertRow } from '../base/db/rows';
+import { proseText } from '../base/db/search';
 import { audience } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
 import type { SeatRow, SessionRow } from '../schema/tables/calls';
@@ -61,6 +63,8 @@ const openRecord = write(
     orgId: Param<string>,
     direction: Param<SessionRow['direction']>,
     partyName: Param<string>,
+    nameText: Param<string>,
+    customerId: Param<string | null>,
     skillName: Param<string | null>,
     startedAt: Param<number>,
   ) =>
@@ -72,7 +76,10 @@ const openRecord = write(
         orgId,
         direction,
         partyName,
+        partyText: sql`${nameText} || ' ' || coalesce(
+          (select "referenceText" from customers where id = ${customerId}), '')`,
         skillName,
+        namedSkillId: sql`(select id from skills where "orgId" = ${orgId} and name = ${skillName})`,
         startedAt,
       })
       // An agent who comes back to a session carries on with the same record.
@@ -86,7 +93,7 @@ export async function seatAgent(
   change: Change,
   session: Pick<
     SessionRow,
-    'id' | 'direction' | 'partyName' | 'skillName' | 'heldAt'
+    'id' | 'direction' | 'customerId' | 'partyName' | 'skillName' | 'heldAt'
   >,
   agentId: string,
   seatId: string,
@@ -115,6 +122,8 @@ export async function seatAgent(
     org.id,
     direction,
     partyName,
+    proseText(partyName),
+    session.customerId,
     skillName,
     now,
   );

@@ -8,7 +8,6 @@ import type {
 import { http } from './client';
 import { byCursor, type Cursor, queries } from './queries';
 
-export type CallScope = NonNullable<CallsQuery['scope']>;
 type RecordKey = Pick<CallRecord, 'sessionId' | 'agentId'>;
 
 /** GET /calls */
@@ -46,12 +45,12 @@ export async function deleteNotes(sessionId: string): Promise<CallRecord> {
 export const { useCallsInfiniteQuery, useRecordQuery, useStoryQuery } =
   queries.injectEndpoints({
     endpoints: build => ({
-      calls: build.infiniteQuery<Page<CallRecord>, CallScope, Cursor>({
+      calls: build.infiniteQuery<Page<CallRecord>, CallsQuery, Cursor>({
         infiniteQueryOptions: byCursor,
         query:
           ({ queryArg, pageParam }) =>
           () =>
-            getCalls({ scope: queryArg, cursor: pageParam }),
+            getCalls({ ...queryArg, cursor: pageParam }),
         providesTags: ['Calls'],
       }),
       record: build.query<CallRecord, RecordKey>({

@@ -11,6 +11,7 @@ export const common = {
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
+  findAgent: 'Search agents',
   loadFailed: "This didn't load",
   loading: 'Loading',
   openSettings: 'Open Settings',

@@ -35,7 +35,6 @@ export const links = {
     agentsSkill: "The agent's best",
     agent: 'Agent',
     anyAgent: 'Anyone',
-    findAgent: 'Search agents',
     priority: 'Priority',
     day: 'Appointment',
     noDay: 'None',

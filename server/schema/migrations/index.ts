@@ -18,6 +18,7 @@ import { helpAndRejoining } from './017-help-and-rejoining';
 import { followUps } from './018-follow-ups';
 import { supervisingSeats } from './019-supervising-seats';
 import { audit } from './020-audit';
+import { recordSearch } from './021-record-search';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -41,4 +42,5 @@ export const migrations = {
   '018-follow-ups': followUps,
   '019-supervising-seats': supervisingSeats,
   '020-audit': audit,
+  '021-record-search': recordSearch,
 };

@@ -177,3 +177,35 @@ test('an open link keeps working, and its code is no longer stored', async () =>
   expect(link.displayName).toBe('Ines');
   expect(JSON.stringify(link)).not.toContain(code);
 });
+
+test('records from before the search are found by name, reference, notes and skill', async () => {
+  const db = await databaseAt('018-follow-ups');
+  for (const statement of [
+    `insert into organisations (id, slug, name) values ('org', 'clinic', 'Clinic')`,
+    `insert into skills (id, "orgId", name, "nameKey") values ('tax', 'org', 'Tax', 'tax')`,
+    `insert into agents (id, "orgId", "authIssuer", email, "displayName", role, "lastStatusAt")
+      values ('ada', 'org', 'here', 'ada@example.com', 'Ada', 'agent', 0)`,
+    `insert into customers (id, "orgId", reference, name, "createdAt") values ('zoe', 'org', 'ACC 1042', 'Zoë', 0)`,
+    `with recursive calls(n) as (select 1 union all select n + 1 from calls where n < 2500)
+      insert into sessions (id, "orgId", "roomName", direction, state, "partyName", "startedAt")
+      select 'call ' || n, 'org', 'room ' || n, 'inbound', 'ended', 'Zoë', n / 7 from calls`,
+    `update sessions set "customerId" = 'zoe', "skillName" = 'Tax' where id = 'call 2500'`,
+    `insert into "callRecords" ("sessionId", "agentId", "orgId", direction, "partyName", "skillName", "startedAt", notes)
+      select id, 'ada', 'org', direction, "partyName", "skillName", "startedAt", 'Café "Süd"' from sessions`,
+  ]) {
+    await sql.raw(statement).execute(db);
+  }
+
+  await migrate(db, migrations);
+
+  const kinds = await db
+    .selectFrom('callRecords')
+    .select(['partyText', 'notesText', 'namedSkillId'])
+    .distinct()
+    .orderBy('partyText')
+    .execute();
+  expect(kinds).toEqual([
+    { partyText: 'zoe ', notesText: 'cafe sud', namedSkillId: null },
+    { partyText: 'zoe acc1042', notesText: 'cafe sud', namedSkillId: 'tax' },
+  ]);
+});

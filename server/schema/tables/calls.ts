@@ -97,8 +97,12 @@ export type CallTables = {
     /** As this agent saw it: a colleague's call is outbound for one and inbound for the other. */
     direction: Direction;
     partyName: string;
+    /** `partyName` and the customer's reference, folded for search. */
+    partyText: Generated<string>;
     /** The session's skill when this agent joined; a transfer may change it later. */
     skillName: string | null;
+    /** That skill, whatever it is called now. No foreign key: the record outlives it. */
+    namedSkillId: string | null;
     startedAt: number;
     endedAt: number | null;
     durationSec: Generated<number>;
@@ -106,6 +110,8 @@ export type CallTables = {
     dropped: Generated<Flag>;
     outcome: Outcome | null;
     notes: Generated<string>;
+    /** `notes`, folded for search. */
+    notesText: Generated<string>;
     savedAt: number | null;
     version: Generated<number>;
   };

@@ -24,6 +24,8 @@ export type QueueTables = {
   /** A person. Only one whom the organisation vouched for has a `reference`, and so more than one visit. */
   customers: Owned & {
     reference: string | null;
+    /** `reference`, folded for search. */
+    referenceText: Generated<string>;
     name: string;
     callAddress: string | null;
     language: string | null;

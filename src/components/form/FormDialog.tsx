@@ -18,6 +18,8 @@ type Props<Values> = {
   schema: z.ZodMiniType;
   initialValues: Values;
   save: Action<[Values]>;
+  /** In place of "Save". */
+  saveLabel?: string;
   onClose: () => void;
   children: (form: FormikProps<Values>) => ReactNode;
 };
@@ -28,6 +30,7 @@ export function FormDialog<Values extends FormikValues>({
   schema,
   initialValues,
   save,
+  saveLabel,
   onClose,
   children,
 }: Props<Values>): ReactElement {
@@ -54,7 +57,7 @@ export function FormDialog<Values extends FormikValues>({
                     onPress={onClose}
                   />
                   <Button
-                    label={t('save')}
+                    label={saveLabel ?? t('save')}
                     busy={save.busy}
                     onPress={form.handleSubmit}
                   />

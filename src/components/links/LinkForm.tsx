@@ -1,18 +1,16 @@
 import dayjs from 'dayjs';
-import { useField, useFormikContext } from 'formik';
-import { type ReactElement, useEffect, useState } from 'react';
+import { useFormikContext } from 'formik';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { limits } from '../../../protocol/limits';
-import type { Agent } from '../../../protocol/roster';
 import { useLanguagesQuery } from '../../api/languages';
 import { postLink } from '../../api/links';
 import { useConnection, useListChange } from '../../hooks';
-import { useRoster, useSkills } from '../../hooks/useDirectory';
+import { ANY } from '../form/any';
+import { AgentChoice, Choice, SkillChoice } from '../form/Choices';
 import { FormDialog } from '../form/FormDialog';
 import { FormField } from '../form/FormField';
-import { Picker, SearchField } from '../kit';
 import {
-  ANY,
   BLANK_LINK,
   type LinkDraft,
   linkDraftSchema,
@@ -21,83 +19,6 @@ import {
 
 const DAYS_AHEAD = 180;
 const LASTS_DAYS = [1, 7, 30, 90];
-
-type ChoiceProps = {
-  name: keyof LinkDraft;
-  label: string;
-  /** What `ANY` is called, if it may be chosen. */
-  any?: string;
-  options: { value: string; label: string }[];
-};
-
-function Choice({ name, label, any, options }: ChoiceProps): ReactElement {
-  const [{ value }, , { setValue }] = useField<string>(name);
-  return (
-    <Picker
-      label={label}
-      value={value}
-      options={[...(any ? [{ value: ANY, label: any }] : []), ...options]}
-      onChange={setValue}
-    />
-  );
-}
-
-/** A roster of more than a page is searched, and whoever was chosen stays in the list meanwhile. */
-function AgentChoice(): ReactElement {
-  const { t } = useTranslation('links', { keyPrefix: 'form' });
-  const { agentId } = useFormikContext<LinkDraft>().values;
-  const [search, setSearch] = useState('');
-  const [kept, setKept] = useState<Agent>();
-  const roster = useRoster(search);
-  const found = roster.data?.pages[0]?.items ?? [];
-  const isKeptApart =
-    kept?.id === agentId && !found.some(({ id }) => id === agentId);
-  const agents = isKeptApart ? [kept, ...found] : found;
-  return (
-    <>
-      {(roster.hasNextPage || kept || search !== '') && (
-        <SearchField
-          label={t('findAgent')}
-          value={search}
-          onChangeText={text => {
-            setKept(agents.find(({ id }) => id === agentId));
-            setSearch(text);
-          }}
-        />
-      )}
-      <Choice
-        name="agentId"
-        label={t('agent')}
-        any={t('anyAgent')}
-        options={agents
-          .filter(({ active }) => active)
-          .map(({ id, displayName }) => ({ value: id, label: displayName }))}
-      />
-    </>
-  );
-}
-
-function SkillChoice(): ReactElement {
-  const { t } = useTranslation('links', { keyPrefix: 'form' });
-  const { agentId } = useFormikContext<LinkDraft>().values;
-  const { data, hasNextPage, fetchNextPage } = useSkills();
-  useEffect(() => {
-    if (hasNextPage) {
-      fetchNextPage();
-    }
-  }, [data, hasNextPage, fetchNextPage]);
-  return (
-    <Choice
-      name="skillId"
-      label={t('skill')}
-      any={t(agentId === ANY ? 'anySkill' : 'agentsSkill')}
-      options={(data?.pages ?? [])
-        .flatMap(page => page.items)
-        .filter(({ active }) => active)
-        .map(({ id, name }) => ({ value: id, label: name }))}
-    />
-  );
-}
 
 function WhenFields({ now }: { now: number }): ReactElement {
   const { t } = useTranslation('links', { keyPrefix: 'form' });
@@ -153,7 +74,7 @@ export function LinkForm({ onIssued, onClose }: Props): ReactElement {
       save={save}
       onClose={onClose}
     >
-      {() => (
+      {({ values }) => (
         <>
           <FormField
             name="name"
@@ -169,8 +90,13 @@ export function LinkForm({ onIssued, onClose }: Props): ReactElement {
             hint={t('form.referenceHint')}
           />
           <WhenFields now={connection.now()} />
-          <AgentChoice />
-          <SkillChoice />
+          <AgentChoice label={t('form.agent')} any={t('form.anyAgent')} />
+          <SkillChoice
+            label={t('form.skill')}
+            any={t(
+              values.agentId === ANY ? 'form.anySkill' : 'form.agentsSkill',
+            )}
+          />
           <Choice
             name="priority"
             label={t('form.priority')}

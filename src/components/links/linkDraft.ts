@@ -4,9 +4,7 @@ import * as z from 'zod/mini';
 import { tidyLine } from '../../../protocol/fields';
 import { LinkedCustomer, type NewLink } from '../../../protocol/links';
 import { westernDigits } from '../../../protocol/search';
-
-/** A picker's value for nothing in particular. */
-export const ANY = 'any';
+import { ANY, chosen } from '../form/any';
 
 export const BLANK_LINK = {
   name: '',
@@ -23,9 +21,6 @@ export const BLANK_LINK = {
   lastsDays: '7',
 };
 export type LinkDraft = typeof BLANK_LINK;
-
-const chosen = (value: string): string | undefined =>
-  value === ANY ? undefined : value;
 
 /** `HH:mm`, from such as 14:30, 14.30, 1430, 14h30 and 2:30 pm. */
 function readClock(typed: string): string | null {

@@ -6,21 +6,9 @@ import {
   Periods,
   Weekday,
 } from '../../../protocol/hours';
+import { plain, readDate, twoDigits } from '../../utils/typedDates';
 
 const TIME = /^(\d{1,2})(?:[:.h]?([0-5]\d))?(?:([ap])\.?m\.?|h)?$/;
-
-const twoDigits = (value: number | string): string =>
-  String(value).padStart(2, '0');
-
-/** Lower case, with Western digits and one kind of dash. */
-const plain = (text: string): string =>
-  text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit =>
-      String(digit.charCodeAt(0) % 16),
-    )
-    .replace(/[\u2010-\u2015\u2212]|\bto\b/g, '-');
 
 /** What cannot be read is passed on as it is, for the schema to refuse. */
 function readTime(text: string): string {
@@ -56,7 +44,7 @@ function readDates(text: string): string[] {
   const dates = plain(text)
     .split(/[\s,;،]+/)
     .filter(Boolean)
-    .map(date => date.split(/[-/.]/).map(twoDigits).join('-'));
+    .map(readDate);
   return [...new Set(dates)].sort();
 }
 
