@@ -25,7 +25,7 @@ module.exports = {
 
     {
       // Tablets run on Hermes, which has no DOM and lacks some of the newer built-ins.
-      files: ['App.tsx', 'src/**', 'client/**', 'protocol/**'],
+      files: ['./App.tsx', 'src/**', 'client/**', 'protocol/**'],
       excludedFiles: [...TESTS, '**/*.web.*'],
       rules: {
         'no-restricted-globals': [

@@ -3,21 +3,35 @@ import type { JSX } from 'preact';
 import { useState } from 'preact/hooks';
 import type { Address } from './address';
 import { CustomerEntry } from './entry/CustomerEntry';
-import { Fetched } from './entry/Fetched';
+import { NotOpened } from './entry/NotOpened';
+import { errorText } from './i18n';
 import { t } from './strings';
 import { Message } from './ui/Message';
-import { Sheet } from './ui/Sheet';
+import { onDemand } from './ui/onDemand';
+import { Loading, Sheet } from './ui/Sheet';
 import { PassStore } from './visit/PassStore';
 import { sayLeft } from './visit/sayLeft';
 import { VisitPage } from './visit/VisitPage';
 
 type Props = { address: Address };
 
-const loadLinkEntry = (): Promise<typeof import('./link/LinkEntry')> =>
-  import('./link/LinkEntry');
-
-const loadGuestEntry = (): Promise<typeof import('./entry/GuestEntry')> =>
-  import('./entry/GuestEntry');
+const asWholePage = {
+  Pending: () => <Loading />,
+  Failed: () => (
+    <NotOpened
+      text={errorText('unreachable')}
+      onRetry={() => location.reload()}
+    />
+  ),
+};
+const LinkEntry = onDemand(
+  async () => (await import('./link/LinkEntry')).LinkEntry,
+  asWholePage,
+);
+const GuestEntry = onDemand(
+  async () => (await import('./entry/GuestEntry')).GuestEntry,
+  asWholePage,
+);
 
 export function App({ address }: Props): JSX.Element {
   const [store] = useState(
@@ -87,19 +101,11 @@ export function App({ address }: Props): JSX.Element {
   }
   const { link, invite } = address;
   if (link !== null) {
-    return (
-      <Fetched load={loadLinkEntry} refusedTitle={t('cannotOpen')}>
-        {({ LinkEntry }) => (
-          <LinkEntry address={address} link={link} onQueued={setPass} />
-        )}
-      </Fetched>
-    );
+    return <LinkEntry address={address} link={link} onQueued={setPass} />;
   }
   return invite === null ? (
     <CustomerEntry address={{ ...address, name }} onQueued={setPass} />
   ) : (
-    <Fetched load={loadGuestEntry} refusedTitle={t('cannotOpen')}>
-      {({ GuestEntry }) => <GuestEntry code={invite} onJoined={setPass} />}
-    </Fetched>
+    <GuestEntry code={invite} onJoined={setPass} />
   );
 }

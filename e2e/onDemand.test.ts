@@ -1,6 +1,9 @@
 import { test } from 'vitest';
+import { issueLink } from '../server/links/testing/links';
 import { inspect } from './support/access';
 import { AgentApp } from './support/agent';
+import { screens } from './support/browser';
+import { button, heading } from './support/customer';
 import {
   browser,
   browserForFile,
@@ -26,4 +29,15 @@ test('Admin is fetched when it is opened, and a failed load offers a retry', asy
   ]);
   await app.openTab('Admin');
   await app.text('Live calls').waitFor();
+});
+
+test("Try again opens a customer's link whose script did not arrive", async () => {
+  const { url } = await issueLink(server);
+  const phone = await browser.newPage(screens.phone);
+  await phone.route('**/LinkEntry-*.js', route => route.abort(), { times: 1 });
+  await phone.goto(url);
+  await heading(phone, "We can't open this page").waitFor();
+  await inspect(phone, 'customer-link-not-loaded');
+  await button(phone, 'Try again').click();
+  await heading(phone, /Hello, .?Carmen Ruiz/).waitFor();
 });

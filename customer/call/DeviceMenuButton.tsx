@@ -10,8 +10,19 @@ import { useMediaState } from '../../media/stage/useMediaState';
 import { engine } from '../engine';
 import { t } from '../strings';
 import { Icon } from '../ui/Icon';
+import { Nothing, onDemand } from '../ui/onDemand';
 
-type Loaded = typeof import('./DeviceMenu');
+const DeviceMenu = onDemand(
+  async () => (await import('./DeviceMenu')).DeviceMenu,
+  {
+    Pending: Nothing,
+    Failed: ({ onClose }) => (
+      <button class="note danger" aria-live="assertive" onClick={onClose}>
+        {t('panelFailed')}
+      </button>
+    ),
+  },
+);
 
 export function DeviceMenuButton({
   name,
@@ -19,30 +30,25 @@ export function DeviceMenuButton({
   name: DeviceMenuName;
 }): JSX.Element | null {
   const kinds = choosable(useMediaState(engine), DEVICE_MENUS[name]);
-  const [menu, setMenu] = useState<Loaded | 'failed' | null>(null);
+  const [open, setOpen] = useState(false);
   const label = t(`devices.choose.${name}`);
-  const close = (): void => setMenu(null);
+
   return kinds.length === 0 ? null : (
     <span class="device-menu-place">
       <button
         class="icon-button"
         aria-label={label}
         aria-haspopup="dialog"
-        onClick={() =>
-          import('./DeviceMenu').then(
-            ({ DeviceMenu }) => setMenu({ DeviceMenu }),
-            () => setMenu('failed'),
-          )
-        }
+        onClick={() => setOpen(true)}
       >
         <Icon src={chevronUp} />
       </button>
-      {menu === 'failed' ? (
-        <button class="note danger" aria-live="assertive" onClick={close}>
-          {t('panelFailed')}
-        </button>
-      ) : (
-        menu && <menu.DeviceMenu label={label} kinds={kinds} onClose={close} />
+      {open && (
+        <DeviceMenu
+          label={label}
+          kinds={kinds}
+          onClose={() => setOpen(false)}
+        />
       )}
     </span>
   );

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'preact/hooks';
 import type { Connection } from '../../client/connection';
+import { useRecent } from '../../media/stage/useRecent';
 import { t } from '../strings';
 
 const SHOWN_MS = 6000;
@@ -11,11 +12,6 @@ export function useNotice(
   const [notice, setNotice] = useState<{ text: string } | null>(null);
   const notify = useCallback((text: string) => setNotice({ text }), []);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setNotice(null), SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [notice]);
-
   useEffect(
     () =>
       connection.on('transfer.update', ({ state }) => {
@@ -25,5 +21,5 @@ export function useNotice(
     [connection],
   );
 
-  return [notice?.text ?? null, notify];
+  return [useRecent(notice, SHOWN_MS)?.text ?? null, notify];
 }

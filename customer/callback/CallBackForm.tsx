@@ -1,11 +1,10 @@
 import './callback.css';
 import type { ComponentChildren, JSX } from 'preact';
 import { useEffect, useRef, useState } from 'preact/hooks';
-import { codeOf } from '../../client/refusals';
-import type { ErrorCode } from '../../protocol/errors';
 import { errorText } from '../i18n';
 import { t } from '../strings';
 import { TextField } from '../ui/TextField';
+import { useAction } from '../ui/useAction';
 
 type Props = {
   ask: (callAddress: string) => Promise<void>;
@@ -19,8 +18,7 @@ const OF_THE_ADDRESS = /^(address|number|email)_/;
 
 export function CallBackForm({ ask, onCancel, children }: Props): JSX.Element {
   const [address, setAddress] = useState('');
-  const [busy, setBusy] = useState(false);
-  const [fault, setFault] = useState<ErrorCode | null>(null);
+  const { run, busy, fault } = useAction();
   const field = useRef<HTMLInputElement>(null);
   const isMistyped = fault !== null && OF_THE_ADDRESS.test(fault);
   const takesFocus = isMistyped || !children;
@@ -32,13 +30,7 @@ export function CallBackForm({ ask, onCancel, children }: Props): JSX.Element {
 
   function submit(event: Event): void {
     event.preventDefault();
-    if (!busy) {
-      setBusy(true);
-      setFault(null);
-      ask(address)
-        .catch((error: unknown) => setFault(codeOf(error)))
-        .finally(() => setBusy(false));
-    }
+    run(() => ask(address));
   }
 
   return (

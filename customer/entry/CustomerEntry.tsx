@@ -108,7 +108,7 @@ export function CustomerEntry({ address, onQueued }: Props): JSX.Element {
 
   // The topics are fetched again on each return to the form, as one may have been withdrawn.
   return (
-    <Fetched key={returns} load={loadTopics} refusedTitle={t('cannotOpen')}>
+    <Fetched key={returns} load={loadTopics}>
       {({ organisationName, items }, reload) => (
         <Sheet organisation={organisationName}>{step(items, reload)}</Sheet>
       )}

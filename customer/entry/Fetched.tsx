@@ -1,16 +1,14 @@
-import { alertCircleOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
 import { isTransient } from '../../client/refusals';
 import { explain } from '../i18n';
-import { t } from '../strings';
-import { Message } from '../ui/Message';
-import { Loading, Sheet } from '../ui/Sheet';
+import { Loading } from '../ui/Sheet';
+import { NotOpened } from './NotOpened';
 
 type Props<Data> = {
   load: () => Promise<Data>;
   /** The heading when the server says no. */
-  refusedTitle: string;
+  refusedTitle?: string;
   children: (data: Data, reload: () => void) => JSX.Element;
 };
 
@@ -37,20 +35,10 @@ export function Fetched<Data>({
   if ('data' in result) {
     return children(result.data, reload);
   }
-  const transient = isTransient(result.error);
-  return (
-    <Sheet>
-      <Message
-        icon={alertCircleOutline}
-        title={transient ? t('cannotOpen') : refusedTitle}
-        text={explain(result.error)}
-      >
-        {transient && (
-          <button class="button primary" onClick={reload}>
-            {t('tryAgain')}
-          </button>
-        )}
-      </Message>
-    </Sheet>
+  const text = explain(result.error);
+  return isTransient(result.error) ? (
+    <NotOpened text={text} onRetry={reload} />
+  ) : (
+    <NotOpened title={refusedTitle} text={text} />
   );
 }

@@ -150,7 +150,7 @@ export function LinkEntry(props: Props): JSX.Element {
     return welcome;
   }, [link]);
   return (
-    <Fetched load={load} refusedTitle={t('cannotOpen')}>
+    <Fetched load={load}>
       {(welcome, reload) => (
         <Sheet organisation={welcome.organisationName}>
           <Steps {...props} welcome={welcome} reload={reload} />

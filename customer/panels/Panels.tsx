@@ -1,8 +1,9 @@
 import { chatbubble, globeOutline, share } from 'ionicons/icons';
 import type { ComponentType, JSX } from 'preact';
-import { useEffect, useErrorBoundary, useState } from 'preact/hooks';
+import { useErrorBoundary } from 'preact/hooks';
 import { Control } from '../call/Control';
 import { t } from '../strings';
+import { AskToReload, onDemand } from '../ui/onDemand';
 import type { PanelProps } from './contract';
 import { PanelFrame } from './PanelFrame';
 import type { Panel } from './registry';
@@ -14,40 +15,34 @@ type CallProps = Pick<
   'connection' | 'token' | 'seat' | 'online' | 'notify'
 >;
 
-type Content = { icon: string; load: () => Promise<ComponentType<PanelProps>> };
+type Content = { icon: string; Body: ComponentType<PanelProps> };
 
 const contents: Record<Panel['id'], Content> = {
   chat: {
     icon: chatbubble,
-    load: async () => (await import('../chat/ChatPanel')).ChatPanel,
+    Body: onDemand(async () => (await import('../chat/ChatPanel')).ChatPanel),
   },
   share: {
     icon: share,
-    load: async () => (await import('../share/SharePanel')).SharePanel,
+    Body: onDemand(
+      async () => (await import('../share/SharePanel')).SharePanel,
+    ),
   },
   cobrowse: {
     icon: globeOutline,
-    load: async () => (await import('../cobrowse/CobrowsePanel')).CobrowsePanel,
+    Body: onDemand(
+      async () => (await import('../cobrowse/CobrowsePanel')).CobrowsePanel,
+    ),
   },
 };
 
-/** A panel that fails to load, or throws, leaves the call running. */
+/** A panel that throws leaves the call running. */
 function PanelBody({
-  load,
+  Body,
   ...props
-}: PanelProps & Pick<Content, 'load'>): JSX.Element {
-  const [Body, setBody] = useState<ComponentType<PanelProps> | 'failed'>();
+}: PanelProps & Pick<Content, 'Body'>): JSX.Element {
   const [crash] = useErrorBoundary(reportError);
-  useEffect(() => {
-    load().then(
-      loaded => setBody(() => loaded),
-      () => setBody('failed'),
-    );
-  }, [load]);
-  if (crash || Body === 'failed') {
-    return <p class="note danger">{t('panelFailed')}</p>;
-  }
-  return Body ? <Body {...props} /> : <span class="spinner" />;
+  return crash ? <AskToReload /> : <Body {...props} />;
 }
 
 export function Panels({ panels, ...call }: Props & CallProps): JSX.Element {
@@ -58,7 +53,7 @@ export function Panels({ panels, ...call }: Props & CallProps): JSX.Element {
         return (
           <PanelFrame key={id} title={t(id)} open={open} onClose={handles.hide}>
             <PanelBody
-              load={contents[id].load}
+              Body={contents[id].Body}
               open={open}
               {...call}
               {...handles}

@@ -1,19 +1,13 @@
-import { documentTextOutline, imageOutline, linkOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import type { SharedItem } from '../../protocol/share';
 import { Icon } from '../ui/Icon';
+import { itemIcons } from '../ui/itemIcons';
 import { t } from './strings';
 
 type Props = {
   items: SharedItem[];
   selfId: string;
   onOpen: (id: string) => void;
-};
-
-const icons = {
-  pdf: documentTextOutline,
-  image: imageOutline,
-  link: linkOutline,
 };
 
 export function ItemList({ items, selfId, onOpen }: Props): JSX.Element | null {
@@ -28,7 +22,7 @@ export function ItemList({ items, selfId, onOpen }: Props): JSX.Element | null {
           .reverse()
           .map(({ id, type, title, sharedBy, sharedByName }) => (
             <li key={id}>
-              <Icon src={icons[type]} />
+              <Icon src={itemIcons[type]} />
               <div>
                 <strong>
                   <bdi>{title}</bdi>

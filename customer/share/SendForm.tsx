@@ -1,13 +1,14 @@
 import { desktopOutline, imageOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
-import { useRef, useState } from 'preact/hooks';
+import { useEffect, useRef, useState } from 'preact/hooks';
 import type { CallShare } from '../../client/share';
 import { useMediaState } from '../../media/stage/useMediaState';
 import { PICKABLE_FILES } from '../../protocol/content';
 import { contentLimits } from '../../protocol/contentLimits';
 import { engine } from '../engine';
-import { explain } from '../i18n';
+import { errorText } from '../i18n';
 import { Icon } from '../ui/Icon';
+import { useAction } from '../ui/useAction';
 import { t } from './strings';
 import { upload } from './upload';
 
@@ -19,30 +20,21 @@ type Props = {
   onUnseenFailure?: (text: string) => void;
 };
 
-function useSending({ onUnseenFailure }: Props): {
-  busy: boolean;
-  error: string | null;
-  run: (send: () => Promise<unknown>) => void;
-} {
-  const [busy, setBusy] = useState(false);
-  const [error, setError] = useState<string | null>(null);
+function useSending({ onUnseenFailure }: Props): ReturnType<typeof useAction> {
+  const action = useAction();
+  const { fault } = action;
   const tell = useRef(onUnseenFailure);
   tell.current = onUnseenFailure;
-  function run(send: () => Promise<unknown>): void {
-    setBusy(true);
-    setError(null);
-    send()
-      .catch((cause: unknown) => {
-        setError(explain(cause));
-        tell.current?.(t('notSent', { reason: explain(cause) }));
-      })
-      .finally(() => setBusy(false));
-  }
-  return { busy, error, run };
+  useEffect(() => {
+    if (fault) {
+      tell.current?.(t('notSent', { reason: errorText(fault) }));
+    }
+  }, [fault]);
+  return action;
 }
 
 function SendFile(props: Props): JSX.Element {
-  const { busy, error, run } = useSending(props);
+  const { busy, fault, run } = useSending(props);
   const input = useRef<HTMLInputElement>(null);
 
   return (
@@ -69,9 +61,9 @@ function SendFile(props: Props): JSX.Element {
         {busy ? <span class="spinner" /> : <Icon src={imageOutline} />}
         {t(busy ? 'sendingFile' : 'sendFile')}
       </button>
-      {error ? (
+      {fault ? (
         <p class="error" role="alert">
-          {error}
+          {errorText(fault)}
         </p>
       ) : (
         <p class="hint">
@@ -83,7 +75,7 @@ function SendFile(props: Props): JSX.Element {
 }
 
 function SendLink(props: Props): JSX.Element {
-  const { busy, error, run } = useSending(props);
+  const { busy, fault, run } = useSending(props);
   const [url, setUrl] = useState('');
 
   function submit(event: Event): void {
@@ -104,7 +96,7 @@ function SendLink(props: Props): JSX.Element {
           autocomplete="off"
           spellcheck={false}
           placeholder={t('linkExample')}
-          aria-invalid={!!error}
+          aria-invalid={!!fault}
           value={url}
           onInput={({ currentTarget }) => setUrl(currentTarget.value)}
         />
@@ -112,9 +104,9 @@ function SendLink(props: Props): JSX.Element {
           {t('sendLink')}
         </button>
       </div>
-      {error && (
+      {fault && (
         <p class="error" role="alert">
-          {error}
+          {errorText(fault)}
         </p>
       )}
     </form>

@@ -1,4 +1,3 @@
-import { documentTextOutline, imageOutline, linkOutline } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
 import { fetchFile } from '../../client/files';
@@ -7,20 +6,17 @@ import type { Viewable } from '../../protocol/content';
 import type { VisitorPass } from '../../protocol/queue';
 import type { Takeaway as Offer } from '../../protocol/takeaway';
 import { request } from '../http';
-import { explain } from '../i18n';
+import { errorText } from '../i18n';
 import { currentLanguage } from '../language';
 import { Icon } from '../ui/Icon';
+import { itemIcons } from '../ui/itemIcons';
+import { useAction } from '../ui/useAction';
 import { RatingForm } from './RatingForm';
 import { t } from './strings';
 import './takeaway.css';
 
 type Props = { pass: VisitorPass };
 
-const icons = {
-  pdf: documentTextOutline,
-  image: imageOutline,
-  link: linkOutline,
-};
 const RETRY_MS = 3000;
 /** Safari reads a download's address some time after the click. */
 const KEEP_ADDRESS_MS = 60_000;
@@ -38,27 +34,16 @@ async function save({ fileId, title }: Viewable, token: string): Promise<void> {
 
 function Item({ item, pass }: Props & { item: Viewable }): JSX.Element {
   const { type, title, url } = item;
-  const [busy, setBusy] = useState(false);
-  const [error, setError] = useState<string | null>(null);
-
-  function run(): void {
-    if (!busy) {
-      setBusy(true);
-      setError(null);
-      save(item, pass.token)
-        .catch((cause: unknown) => setError(explain(cause)))
-        .finally(() => setBusy(false));
-    }
-  }
+  const { run, busy, fault } = useAction();
 
   return (
     <li>
-      <Icon src={icons[type]} />
+      <Icon src={itemIcons[type]} />
       <div>
         <bdi>{title}</bdi>
-        {error && (
+        {fault && (
           <p class="error" role="alert">
-            {error}
+            {errorText(fault)}
           </p>
         )}
       </div>
@@ -77,7 +62,7 @@ function Item({ item, pass }: Props & { item: Viewable }): JSX.Element {
           class="button"
           aria-busy={busy}
           aria-label={t('saveTitle', { title })}
-          onClick={run}
+          onClick={() => run(() => save(item, pass.token))}
         >
           {busy && <span class="spinner" />}
           {t('save')}

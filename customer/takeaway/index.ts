@@ -1,8 +1,8 @@
 import { withStrings } from '../language';
-import { onDemand } from '../ui/onDemand';
+import { Nothing, onDemand } from '../ui/onDemand';
 
 /** The last page is whole without it, so a script that does not load goes unmentioned. */
 export const TakeawayOnDemand = onDemand(
   async () => (await withStrings(import('./Takeaway'))).Takeaway,
-  { quiet: true },
+  { Pending: Nothing, Failed: Nothing },
 );

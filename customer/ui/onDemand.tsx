@@ -2,25 +2,31 @@ import type { ComponentType, JSX } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
 import { t } from '../strings';
 
-/** A component whose script is fetched when it is first shown. A quiet one draws nothing until then, even if that fails. */
+type StandIns<Props> = {
+  Pending?: ComponentType<Props>;
+  Failed?: ComponentType<Props>;
+};
+
+export const Nothing = (): null => null;
+const Spinner = (): JSX.Element => <span class="spinner" />;
+
+/** A browser remembers a failed import, so only a reload helps. */
+export const AskToReload = (): JSX.Element => (
+  <p class="note danger">{t('panelFailed')}</p>
+);
+
+/** A component whose script is fetched when it is first shown. */
 export function onDemand<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
-  { quiet = false } = {},
-): (props: Props) => JSX.Element | null {
-  return function OnDemand(props) {
-    const [Loaded, setLoaded] = useState<ComponentType<Props> | 'failed'>();
+  { Pending = Spinner, Failed = AskToReload }: StandIns<Props> = {},
+): ComponentType<Props> {
+  return function OnDemand(props: Props) {
+    const [Shown, setShown] = useState(() => Pending);
     useEffect(() => {
-      load().then(
-        loaded => setLoaded(() => loaded),
-        () => setLoaded('failed'),
-      );
+      void load()
+        .catch(() => Failed)
+        .then(component => setShown(() => component));
     }, []);
-    if (quiet && typeof Loaded !== 'function') {
-      return null;
-    }
-    if (Loaded === 'failed') {
-      return <p class="note danger">{t('panelFailed')}</p>;
-    }
-    return Loaded ? <Loaded {...props} /> : <span class="spinner" />;
+    return <Shown {...props} />;
   };
 }
