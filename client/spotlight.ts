@@ -62,10 +62,15 @@ export class CallSpotlight extends CallStore<SpotlightState> {
   }
 
   protected async catchUp(): Promise<void> {
-    this.receive(await this.server.ask('spotlight.sync', {}));
-    // A reload ends a screen share without a word.
-    if (this.state.presenterId === this.selfId && !this.sharingScreen) {
-      await this.server.ask('spotlight.screen', { sharing: false });
+    const spotlight = await this.server.ask('spotlight.sync', {});
+    this.receive(spotlight);
+    const { sharingScreen: sharing } = this;
+    // A reload ends a screen share without a word, and a lost socket ends only its spotlight.
+    const isMistaken = sharing
+      ? spotlight.subject === 'faces'
+      : this.state.presenterId === this.selfId;
+    if (isMistaken) {
+      await this.server.ask('spotlight.screen', { sharing });
     }
   }
 

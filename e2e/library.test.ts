@@ -55,7 +55,9 @@ test('a supervisor cancels an upload, and previews a HEIC photo, a PDF and a lin
   await inspect(page, 'content-preview-pdf');
   await app.button('Close').click();
 
+  await page.route('**/framing', route => route.abort(), { times: 1 });
   await app.button('Preview Intranet').click();
+  await app.button('Retry').click();
   await dialog.getByText("can't be shown inside").waitFor();
   await app.button('Close').click();
   await inspect(page, 'content-list');

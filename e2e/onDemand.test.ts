@@ -32,6 +32,7 @@ test('Admin is fetched when it is opened, and a failed load offers a retry', asy
 });
 
 test("Try again opens a customer's link whose script did not arrive", async () => {
+  await server.addAgent('Ada');
   const { url } = await issueLink(server);
   const phone = await browser.newPage(screens.phone);
   await phone.route('**/LinkEntry-*.js', route => route.abort(), { times: 1 });

@@ -1,4 +1,4 @@
-import type { Locator, Page } from 'playwright-core';
+import type { Locator, Page, Route } from 'playwright-core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import {
@@ -268,8 +268,15 @@ test('a customer chats, sends a photo and shares a screen, and a supervisor eras
   await app.text('Carmen Ruiz shared “Meter”').waitFor();
   await inspect(page, 'share-arrived');
   await inspect(customer, 'customer-share');
+  const download = new Promise<Route>(resolve =>
+    customer.route('**/files/*', resolve, { times: 1 }),
+  );
   await app.button('Open').click();
+  const heldBack = await download;
   await expectUpright(page.getByRole('img', { name: 'Meter' }).locator('..'));
+  await app.text('Not on screen for Carmen Ruiz').waitFor();
+  await heldBack.continue();
+  await app.text('Open for everyone in the call').waitFor();
   await expectUpright(customer.getByRole('img', { name: 'Meter' }));
   await inspect(page, 'share-photo');
   await app.button('Stop showing').click();

@@ -14,7 +14,12 @@ import {
 import { Icon } from '../ui/Icon';
 import { t } from './strings';
 
-type Props = { url: string; title: string; onError: () => void };
+type Props = {
+  url: string;
+  title: string;
+  onLoad: () => void;
+  onError: () => void;
+};
 
 const icons = {
   zoomOut: removeOutline,
@@ -22,7 +27,7 @@ const icons = {
   rotate: refreshOutline,
 };
 
-export function Photo({ url, title, onError }: Props): JSX.Element {
+export function Photo({ url, title, onLoad, onError }: Props): JSX.Element {
   const [view, setView] = useState(WHOLE_PHOTO);
   const frame = useRef<HTMLDivElement>(null);
   const before = useRef({ zoom: 1, left: 0, top: 0 });
@@ -51,6 +56,7 @@ export function Photo({ url, title, onError }: Props): JSX.Element {
             alt={title}
             data-sideways={view.turns % 2 === 1}
             style={{ rotate: `${view.turns * 90}deg` }}
+            onLoad={onLoad}
             onError={onError}
           />
         </div>

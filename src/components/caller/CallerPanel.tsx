@@ -7,7 +7,7 @@ import { useAppDispatch, useConnection } from '../../hooks';
 import { panelOpened } from '../../store/callView';
 import { space } from '../../theme';
 import type { CallPanel, PanelProps } from '../call/CallPanel';
-import { Button, ErrorBanner, LoadFailed, Loading, Text } from '../kit';
+import { Button, ErrorBanner, NotYetLoaded, Text } from '../kit';
 import { CallerFacts } from './CallerFacts';
 import { EarlierCallRow } from './EarlierCallRow';
 
@@ -20,7 +20,7 @@ function CallerBody({ seat }: PanelProps): ReactElement {
   const { currentData, error, refetch } = query;
   const [caller] = currentData?.pages ?? [];
   if (!currentData || !caller) {
-    return error ? <LoadFailed error={error} onRetry={refetch} /> : <Loading />;
+    return <NotYetLoaded error={error} onRetry={refetch} />;
   }
   const calls = currentData.pages.flatMap(page => page.earlierCalls);
   return (

@@ -5,8 +5,8 @@ import { ErrorBanner } from './Banner';
 import {
   EmptyState,
   type EmptyStateProps,
-  LoadFailed,
   Loading,
+  NotYetLoaded,
 } from './States';
 
 /** What an infinite query's hook returns. */
@@ -43,11 +43,7 @@ export function PagedList<Item>({
   const failure = isFetching ? undefined : error;
 
   if (!items) {
-    return failure ? (
-      <LoadFailed error={failure} onRetry={query.refetch} />
-    ) : (
-      <Loading />
-    );
+    return <NotYetLoaded error={failure} onRetry={query.refetch} />;
   }
   return (
     <View style={styles.list}>

@@ -45,13 +45,9 @@ export function Loading(): ReactElement {
   );
 }
 
-export function LoadFailed({
-  error,
-  onRetry,
-}: {
-  error: unknown;
-  onRetry: () => void;
-}): ReactElement {
+type FailureProps = { error: unknown; onRetry: () => void };
+
+export function LoadFailed({ error, onRetry }: FailureProps): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -63,6 +59,11 @@ export function LoadFailed({
       }
     />
   );
+}
+
+/** Stands in for what a query has yet to return. */
+export function NotYetLoaded(props: FailureProps): ReactElement {
+  return props.error ? <LoadFailed {...props} /> : <Loading />;
 }
 
 const styles = StyleSheet.create({

@@ -21,7 +21,7 @@ export { RowGroup } from './RowGroup';
 export { FormScroll, Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { Segmented } from './Segmented';
-export { EmptyState, LoadFailed, Loading } from './States';
+export { EmptyState, LoadFailed, Loading, NotYetLoaded } from './States';
 export { Text } from './Text';
 export { Toggle } from './Toggle';
 export { Touchable } from './Touchable';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useOrganisationQuery } from '../../api/organisation';
-import { FormScroll, LoadFailed, Loading, RowGroup, Screen } from '../kit';
+import { FormScroll, NotYetLoaded, RowGroup, Screen } from '../kit';
 import { HoursRows } from './HoursRows';
 import { LogoRow } from './LogoRow';
 import { ProfileRow } from './ProfileRow';
@@ -8,7 +8,7 @@ import { ProfileRow } from './ProfileRow';
 export function OrganisationTab(): ReactElement {
   const { data: profile, error, refetch } = useOrganisationQuery();
   if (!profile) {
-    return error ? <LoadFailed error={error} onRetry={refetch} /> : <Loading />;
+    return <NotYetLoaded error={error} onRetry={refetch} />;
   }
   return (
     <Screen>

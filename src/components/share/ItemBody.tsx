@@ -9,7 +9,7 @@ import { errorText } from '../../i18n';
 import type { PdfViewProps } from '../../platform/sharing.types';
 import { LINKS_ARE_FRAMED, LinkView } from '../../platform/views/LinkView';
 import { PdfView } from '../../platform/views/PdfView';
-import { Button, EmptyState, LoadFailed, Loading } from '../kit';
+import { Button, EmptyState, LoadFailed, Loading, NotYetLoaded } from '../kit';
 import { Photo } from './Photo';
 
 /** An item of a call or, without a `sessionId`, of the library. */
@@ -46,19 +46,24 @@ function NotShown({
   );
 }
 
-function LinkBody({ item }: Props): ReactElement {
+function LinkBody({ item, onLoad }: Props): ReactElement {
   const { t } = useTranslation('share');
-  const { data, isLoading } = useFramingQuery(
+  const { data, error, refetch } = useFramingQuery(
     { list: item.sessionId ? 'shared' : 'content', id: item.id },
-    {
-      skip: !LINKS_ARE_FRAMED,
-    },
+    { skip: !LINKS_ARE_FRAMED },
   );
+  const allowed = !LINKS_ARE_FRAMED || data?.allowed;
   const [failed, setFailed] = useState(false);
-  if (isLoading) {
-    return <Loading />;
+  useEffect(() => {
+    if (allowed !== undefined) {
+      onLoad(1);
+    }
+  }, [allowed, onLoad]);
+
+  if (allowed === undefined) {
+    return <NotYetLoaded error={error} onRetry={refetch} />;
   }
-  return failed || (LINKS_ARE_FRAMED && !data?.allowed) ? (
+  return failed || !allowed ? (
     <NotShown
       item={item}
       why={t('viewer.notFramed', { host: new URL(item.url).host })}
@@ -74,8 +79,9 @@ function LinkBody({ item }: Props): ReactElement {
 
 function FileBody({
   item,
+  onLoad,
+  onTurn,
   onError,
-  ...pdf
 }: Props & { onError: (error: unknown) => void }): ReactElement {
   const { fileId, title, page, scroll } = item;
   const type = item.type === 'pdf' ? 'pdf' : 'image';
@@ -101,12 +107,14 @@ function FileBody({
       page={page}
       scroll={scroll}
       onError={onError}
-      {...pdf}
+      onLoad={onLoad}
+      onTurn={onTurn}
     />
   ) : (
     <Photo
       uri={uri}
       title={title}
+      onLoad={() => onLoad(1)}
       onError={() => onError(new Refusal('file_corrupt'))}
     />
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../theme';
@@ -9,6 +9,8 @@ type Props = {
   item: OpenItem;
   subtitle?: string;
   onTurn: (page: number, scroll?: number) => void;
+  /** Told whether the item can be seen yet. */
+  onDrawn?: (drawn: boolean) => void;
   /** The button that closes it. */
   children: ReactNode;
 };
@@ -17,11 +19,16 @@ export function ItemViewer({
   item,
   subtitle,
   onTurn,
+  onDrawn,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation('share');
   const [pages, setPages] = useState(0);
   const page = Math.min(item.page, pages);
+  useEffect(() => {
+    onDrawn?.(pages > 0);
+    return () => onDrawn?.(false);
+  }, [onDrawn, pages]);
   return (
     <View style={styles.viewer}>
       <View style={styles.bar}>

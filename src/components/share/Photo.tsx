@@ -11,12 +11,17 @@ import { saveFile } from '../../platform/filePicker';
 import { colors, space } from '../../theme';
 import { IconButton } from '../kit';
 
-type Props = { uri: string; title: string; onError: () => void };
+type Props = {
+  uri: string;
+  title: string;
+  onLoad: () => void;
+  onError: () => void;
+};
 
 const icons = { zoomOut: 'remove', zoomIn: 'add', rotate: 'refresh' } as const;
 
 /** An image that can be zoomed, rotated and saved. */
-export function Photo({ uri, title, onError }: Props): ReactElement {
+export function Photo({ uri, title, onLoad, onError }: Props): ReactElement {
   const { t } = useTranslation('share', { keyPrefix: 'photo' });
   const toast = useToast();
   const [view, setView] = useState(WHOLE_PHOTO);
@@ -66,6 +71,7 @@ export function Photo({ uri, title, onError }: Props): ReactElement {
                 accessibilityLabel={title}
                 resizeMode="contain"
                 resizeMethod="resize"
+                onLoad={onLoad}
                 onError={onError}
                 style={[
                   view.turns % 2 === 1

@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { namesOf } from '../../../client/names';
@@ -48,10 +48,7 @@ function SharePresence({ seat, isOpen }: PanelProps): ReactElement {
   useEffect(() => share.start(), [share]);
   useEffect(() => share.setAlone(aside), [share, aside]);
   useEffect(() => spotlight.start(), [spotlight]);
-  useEffect(
-    () => spotlight.setSeen(isOpen && !!open),
-    [spotlight, isOpen, open],
-  );
+
   useEffect(() => {
     if (cue !== null) {
       dispatch(panelOpened('share'));
@@ -94,12 +91,18 @@ function ShareBody({ seat, isOpen }: PanelProps): ReactElement {
   const share = useShare(seat);
   const aside = useAppSelector(selectAside);
   const { items, open } = share.state;
-  const away = useSpotlight(seat).lookingAway(seat.session.participants);
+  const spotlight = useSpotlight(seat);
+  const away = spotlight.lookingAway(seat.session.participants);
+  const [drawn, setDrawn] = useState(false);
   const panel = useRef<View>(null);
   const screen = useScreenShare(panel, isOpen);
   const command = useAction((send: () => Promise<void>) => send());
   const sending = useSendFile(seat.session.id, isOpen);
   useFocusKept(panel, open?.id);
+  useEffect(
+    () => spotlight.setSeen(isOpen && drawn),
+    [spotlight, isOpen, drawn],
+  );
 
   return (
     <View style={styles.fill}>
@@ -122,6 +125,7 @@ function ShareBody({ seat, isOpen }: PanelProps): ReactElement {
                 : t('viewer.forAll')
             }
             onTurn={(page, scroll) => share.turnPage(open.id, page, scroll)}
+            onDrawn={setDrawn}
           >
             {away.length > 0 && !aside && (
               <IconButton
