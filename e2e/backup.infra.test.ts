@@ -50,7 +50,9 @@ test.each(['SQLite', 'PostgreSQL'] as const)(
     );
 
     const restored = await newDesk(kind);
-    expect(await restored.run('restore', file)).toContain('Repeat any later');
+    expect(await restored.run('restore', file, '--no-old-database')).toContain(
+      'Repeat any later',
+    );
     await restored.serve();
     for (const token of [agent.token, tokens.access_token, pass.token]) {
       await expect(restored.client('', token).connect()).rejects.toMatchObject({
@@ -92,6 +94,38 @@ test('a restore after a crash replays no stale log, and reopens no door that was
   ]);
   expect((await boss.must('GET', '/agents?scope=roster')).items).toContainEqual(
     expect.objectContaining({ id: leaver.id, active: false, role: 'agent' }),
+  );
+});
+
+test('a restore on PostgreSQL needs the old database, and reopens no door that was closed there', async () => {
+  const desk = await newDesk('PostgreSQL');
+  const { agent, record } = await clinicWithRecord(desk);
+  const boss = await desk.addAgent('Bo', 'clinic', '--supervisor');
+  const leaver = await desk.addAgent('Lee', 'clinic');
+  const customer = { reference: 'P-1', name: 'Pat' };
+  const link = await boss.must('POST', '/links', { customer });
+  const file = await backUp(desk);
+  await boss.must('PUT', `/agents/${leaver.id}`, { active: false });
+  await boss.must('DELETE', `/links/${link.id}`);
+  const { password } = await boss.must('POST', `/agents/${agent.id}/password`);
+
+  const restored = await newDesk('PostgreSQL');
+  const restoreAfter = (url: string) =>
+    restored.run('restore', file, '--old-database', url);
+  await expect(restored.run('restore', file)).rejects.toThrow(
+    'OLD_DATABASE_URL',
+  );
+  await expect(restoreAfter(restored.env.DATABASE_URL)).rejects.toThrow(
+    'cannot be read',
+  );
+  expect(await restoreAfter(desk.env.DATABASE_URL)).toContain('were kept');
+
+  await restored.serve();
+  expect(await callsOf(restored, agent.email, password)).toEqual([record]);
+  const bo = restored.client('', await restored.run('token', boss.email));
+  expect((await bo.must('GET', '/links')).items).toEqual([]);
+  expect((await bo.must('GET', '/agents?scope=roster')).items).toContainEqual(
+    expect.objectContaining({ id: leaver.id, active: false }),
   );
 });
 

@@ -1,7 +1,7 @@
 import { existsSync, statSync } from 'node:fs';
 import { copyFile, mkdir, open, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Command } from 'commander';
+import { type Command, Option } from 'commander';
 import { sql } from 'kysely';
 import { appliedMigrations, assertKnown, migrate } from '../base/db/migrate';
 import { type Db, SQLITE_FILE } from '../base/db/open';
@@ -16,6 +16,9 @@ import {
 import { runTool, runToolOn } from './postgresTools';
 import { type Access, closeOldWaysIn, readAccess } from './restoredAccess';
 import { readRevokedLinks, revokeKeysAndLinks } from './restoredLinks';
+
+/** `oldDatabase` is false where the PostgreSQL database that is being replaced is lost. */
+type Options = DataOption & { oldDatabase?: string | false };
 
 const SIGNATURES = { SQLite: 'SQLite format 3', PostgreSQL: 'PGDMP' };
 
@@ -113,43 +116,65 @@ async function restoreSqlite(file: string, dataDir: string): Promise<Access> {
   }
 }
 
+/** PostgreSQL restores into an empty database, so only its user knows which one that replaces. */
+async function readOldDatabase(
+  url: Options['oldDatabase'],
+): Promise<{ access: Access; revokedLinks: string[] }> {
+  if (url === false) {
+    return { access: [], revokedLinks: [] };
+  }
+  if (!url) {
+    throw new Error(
+      'Set OLD_DATABASE_URL to the database that this one replaces, so that later password changes, deactivations and revoked links are kept. If it is lost, add --no-old-database.',
+    );
+  }
+  return withConnection({ databaseUrl: url, dataDir: null }, async db => ({
+    access: await readAccess(db),
+    revokedLinks: await readRevokedLinks(db),
+  })).catch((error: Error) => {
+    throw new Error(`The old database cannot be read: ${error.message}`);
+  });
+}
+
 async function restorePostgres(
   file: string,
   databaseUrl: string,
+  { oldDatabase }: Options,
 ): Promise<Access> {
   await assertBackupOf('PostgreSQL', file);
   const listed = await runTool('pg_restore', [
     ...['--data-only', '--table=kysely_migration', '--file=-', file],
   ]);
   assertOurs(file, listed.match(/^\S+(?=\t)/gm) ?? []);
-  await withConnection({ databaseUrl, dataDir: null }, async db => {
+  return withConnection({ databaseUrl, dataDir: null }, async db => {
     if ((await appliedMigrations(db).catch(() => [])).length > 0) {
       throw new Error(
         'The database in DATABASE_URL is in use. Create an empty one, and restore into that before a server starts on it.',
       );
     }
+    const { access, revokedLinks } = await readOldDatabase(oldDatabase);
     await runToolOn(databaseUrl, 'pg_restore', [
       ...['--no-owner', '--no-privileges', '--single-transaction', file],
     ]);
     await migrate(db, migrations);
-    await closeOldWaysIn(db, []);
-    await revokeKeysAndLinks(db, []);
+    await closeOldWaysIn(db, access);
+    await revokeKeysAndLinks(db, revokedLinks);
+    return access;
   });
-  return [];
 }
 
-async function restore(file: string, options: DataOption): Promise<void> {
+async function restore(file: string, options: Options): Promise<void> {
   const { databaseUrl } = configFor(options);
   const later = await (databaseUrl
-    ? restorePostgres(file, databaseUrl)
+    ? restorePostgres(file, databaseUrl, options)
     : restoreSqlite(file, options.data));
   console.log(
     `Restored ${file}. Everyone must sign in again, and API keys must be made anew.`,
   );
   console.log(
     later.length > 0
-      ? 'Later password changes, deactivations and demotions were kept.'
-      : 'Passwords, roles and deactivations are as in the backup. Repeat any later changes.',
+      ? 'Later password changes, deactivations, demotions and revoked links were kept.'
+      : 'Passwords, roles, deactivations and personal links are as in the backup. Repeat any later changes.',
   );
 }
 
@@ -159,5 +184,12 @@ export function restoreCommand(program: Command): void {
     .description('put a backup in place, while the server is stopped')
     .argument('<file>')
     .addOption(dataOption())
+    .addOption(
+      new Option(
+        '--old-database <url>',
+        'the PostgreSQL database that is replaced',
+      ).env('OLD_DATABASE_URL'),
+    )
+    .option('--no-old-database', 'go on although that database is lost')
     .action(restore);
 }
