@@ -28,7 +28,7 @@ export function CallMeBack({ client, prominent }: Props): JSX.Element {
       class={prominent ? 'button primary' : 'button'}
       onClick={() => setAsking(true)}
     >
-      {t('callMeBack')}
+      {t(client.state.desk.visit?.startsAt ? 'callMeThen' : 'callMeBack')}
     </button>
   );
 }

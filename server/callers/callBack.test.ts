@@ -8,7 +8,7 @@ import {
   listOf,
   NUMBER,
 } from '../followups/testing/followUps';
-import { issueLink } from '../links/testing/links';
+import { issueLink, openLink } from '../links/testing/links';
 import { startServer } from '../testing/setup';
 
 const ask = (customer, callAddress = NUMBER) =>
@@ -76,6 +76,22 @@ test('someone who waits for a transfer is called back by the new skill', async (
     visit: { ending: 'callback' },
   });
   expect(await listOf(ben)).toMatchObject([{ ownerName: 'Loans' }]);
+});
+
+test('someone who is early for an appointment is called back at its time', async () => {
+  const server = await startServer();
+  const ada = await server.availableAgent('Ada');
+  const startsAt = server.clock.now() + 60_000;
+  const link = await issueLink(server, { startsAt, agentId: ada.id });
+  const carmen = await openLink(server, link);
+
+  expect((await ask(carmen)).status).toBe(204);
+  await server.advance(60_000);
+  expect(carmen.state.visit!.ending).toBe('callback');
+  expect(ada.state.offer).toBeNull();
+  expect(await listOf(ada)).toMatchObject([
+    { name: 'Carmen Ruiz', dueAt: startsAt, verified: true },
+  ]);
 });
 
 test('asking twice outside the queue makes one, and a link works for its own organisation', async () => {

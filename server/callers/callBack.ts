@@ -6,6 +6,7 @@ import type { Change } from '../desk/change';
 import { askForCallBack } from '../followups/callBack';
 import { getOpenLink } from '../links/open';
 import { getActiveSkill } from '../queue/stays';
+import type { VisitRow } from '../schema/tables/queue';
 import { hasAgent, readCall } from '../seats/call';
 import { findSeat } from '../seats/queries';
 import { endVisit, getVisit } from '../visits/visits';
@@ -13,6 +14,25 @@ import { chooseSkill } from './byLink';
 import { endWait } from './leave';
 
 // "Call me back". `origin` is null for a caller whose network address is not limited.
+
+/** The skill of their last stay, or of the appointment that they are early for. */
+async function findSkillAwaited(
+  { tx }: Change,
+  { id, queueSkillId }: VisitRow,
+): Promise<string | undefined> {
+  const stay = await tx
+    .selectFrom('stays')
+    .select('skillId')
+    .where('requestId', '=', id)
+    .orderBy('turn', 'desc')
+    .executeTakeFirst();
+  const skill = await tx
+    .selectFrom('skills')
+    .select('id')
+    .where('id', '=', stay?.skillId ?? queueSkillId)
+    .executeTakeFirst();
+  return skill?.id;
+}
 
 /** In place of a wait, or after one that ran out. */
 export async function callBackVisitor(
@@ -22,7 +42,8 @@ export async function callBackVisitor(
   origin: string | null,
 ): Promise<void> {
   const { tx } = change;
-  const { customerId, displayName, language, ending } = await getVisit(tx, id);
+  const visit = await getVisit(tx, id);
+  const { customerId, displayName, language, ending } = visit;
   if (ending === 'callback') {
     return;
   }
@@ -30,19 +51,14 @@ export async function callBackVisitor(
   if (seat && hasAgent(await readCall(tx, seat.sessionId))) {
     throw new Refusal('already_answered');
   }
-  const stay = await tx
-    .selectFrom('stays')
-    .innerJoin('skills', 'skills.id', 'stays.skillId')
-    .select('skills.id as skillId')
-    .where('requestId', '=', id)
-    .orderBy('turn', 'desc')
-    .executeTakeFirst();
-  if (!stay || (ending && ending !== 'expired')) {
+  const skillId = await findSkillAwaited(change, visit);
+  if (!skillId || (ending && ending !== 'expired')) {
     throw new Refusal('not_waiting');
   }
   await (ending ? endVisit : endWait)(change, id, 'callback');
   await askForCallBack(change, {
-    ...stay,
+    skillId,
+    notBefore: visit.queueAt,
     customerId,
     name: displayName,
     callAddress,
@@ -71,6 +87,7 @@ async function callBackByLink(
     callAddress,
     language: language ?? link.language,
     skillId,
+    notBefore: link.startsAt,
     requestId: null,
     origin: null,
   });

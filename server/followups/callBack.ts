@@ -7,6 +7,8 @@ type Wish = Pick<FollowUpRow, 'name' | 'language' | 'requestId' | 'origin'> & {
   customerId: string;
   callAddress: string;
   skillId: string;
+  /** The time of an appointment that they were early for. */
+  notBefore?: number | null;
 };
 
 async function assertRoomFor(
@@ -23,10 +25,10 @@ async function assertRoomFor(
   }
 }
 
-/** Due at once, for the skill. A customer who asks again keeps their turn, with the newer address. */
+/** Due as soon as may be, for the skill. A customer who asks again keeps their turn, with the newer address. */
 export async function askForCallBack(
   change: Change,
-  { skillId, ...wish }: Wish,
+  { skillId, notBefore, ...wish }: Wish,
 ): Promise<void> {
   const { customerId, callAddress, requestId, origin } = wish;
   const earlier = await change.tx
@@ -48,7 +50,7 @@ export async function askForCallBack(
     ...wish,
     cause: 'callback',
     ownerId: skillId,
-    dueAt: change.now,
+    dueAt: Math.max(change.now, notBefore ?? 0),
   });
   change.record({ kind: 'callback_asked', requestId, skillId });
 }

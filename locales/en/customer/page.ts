@@ -70,6 +70,7 @@ export const page = {
   leaveQueue: 'Leave the queue',
 
   callMeBack: 'Call me back',
+  callMeThen: 'Call me at that time',
   callbackTitle: "We'll call you back",
   callbackText:
     'You will get a link when an agent is ready. You can close this page.',
