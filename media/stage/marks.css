@@ -38,10 +38,13 @@
   display: none;
 }
 
+/* In the picture's corner, which is not the tile's where a lone tile fills the stage. */
 .stage-label {
   position: absolute;
   bottom: 12px;
   inset-inline-start: 12px;
+  margin-block-end: max(0px, (100cqh - 100cqw / var(--aspect)) / 2);
+  margin-inline-start: max(0px, (100cqw - 100cqh * var(--aspect)) / 2);
   display: flex;
   align-items: center;
   gap: 6px;
@@ -51,6 +54,9 @@
   background: var(--veil);
   white-space: nowrap;
   pointer-events: none;
+}
+.stage-mark ~ .stage-label {
+  margin: 0;
 }
 .stage-name {
   overflow: hidden;
