@@ -1,5 +1,6 @@
 import { deflateRawSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
+import { MASK } from '../cobrowse/common/content';
 import { toParts } from '../cobrowse/common/parts';
 import { screenshot } from './support/browser';
 import { mirrorsForFile } from './support/mirror/pages';
@@ -84,6 +85,25 @@ describe('masking', () => {
         .locator('form')
         .evaluate(form => getComputedStyle(form).color),
     ).toBe('rgb(255, 0, 0)');
+  });
+
+  test('a card number is hidden as it is typed in any field, and another number shows once it is left', async () => {
+    const pair = await mirror('<input id="a"><input id="b">');
+    const { host, viewer } = pair;
+    const [card, phone] = [0, 1].map(n => viewer.locator('input').nth(n));
+    const shown = field => expect.poll(() => field.inputValue());
+
+    await host.locator('#a').pressSequentially('4000 0566 5566 555');
+    await shown(card).toBe(MASK);
+    await host.keyboard.type('6');
+    await host.locator('#b').pressSequentially('415 555 0132');
+    await shown(phone).toBe(MASK);
+    await host.locator('#b').blur();
+    await shown(phone).toBe('415 555 0132');
+
+    expect(await card.inputValue()).toBe(MASK);
+    expect(await phone.isEditable()).toBe(true);
+    expect(await pair.everythingSent()).not.toContain('4000 056');
   });
 
   test('a text is masked that repeats a field further down, in the first view and in a later step', async () => {

@@ -1,10 +1,18 @@
-import { chainOf, type Field, isField, isTextField } from '../common/dom';
+import {
+  chainOf,
+  type Field,
+  focusedElement,
+  isField,
+  isTextField,
+} from '../common/dom';
 
 const MARKED = '[data-video-desk="private" i]';
 const SECRET_AUTOCOMPLETE = /\bcc-(number|csc|exp)|one-time-code|password/i;
 /** For the many forms that set no `autocomplete`. Tested on words, as `wordsOf` gives them. */
 const SECRET_WORDS =
   / (pass ?(word|wd|code|phrase)\w*|pwd|pin|cv[cvn]|csc|t?otp|(card|cc) ?(number|num|no|exp\w*)|credit ?card|(security|verification|one time|sms|auth\w*|mfa) ?code|contraseña) /;
+/** A card's first six digits name only its issuer. */
+const CARD_IN_PART = /^[2-6]\d{6,18}$/;
 /** Anything shorter is too likely to be on the page by chance. */
 const SHORTEST_SECRET = 4;
 
@@ -68,11 +76,13 @@ export const holdsSecret = (form: HTMLFormElement): boolean =>
         chainOf(field).some(link => masked.has(link))),
   );
 
-/** Decides what never leaves the device. Once masked, an element stays so. */
+/** Decides what never leaves the device. Once known to be secret, an element stays masked. */
 export class Masks {
   readonly selector: string;
   /** What each secret field last held, to know it again elsewhere. */
   private readonly secrets = new Map<Element, string>();
+  /** The field that the host has typed in, until they leave it. */
+  private typedIn: Element | undefined;
 
   constructor(listed: string[]) {
     // A selector that this browser cannot read might have meant anything.
@@ -94,7 +104,8 @@ export class Masks {
       !element.matches(this.selector) &&
       !(field && this.isSecret(field))
     ) {
-      return false;
+      // Until the last digit, nothing tells a card from any other number.
+      return field === this.typedIn && CARD_IN_PART.test(compact(field.value));
     }
     masked.add(element);
     if (field && isTextField(field)) {
@@ -115,6 +126,15 @@ export class Masks {
       compacted.length >= SHORTEST_SECRET &&
       [...this.secrets.values()].includes(compacted)
     );
+  }
+
+  /** A window that loses the focus says `focusout` too, but its field has not been left. */
+  follow({ type, isTrusted }: Event, target: Element | undefined): void {
+    if (type === 'input') {
+      this.typedIn = isTrusted ? target : undefined;
+    } else if (type === 'focusout' && focusedElement() !== this.typedIn) {
+      this.typedIn = undefined;
+    }
   }
 
   /** "Show password" may change a field's type, or put a plain field in its place. */

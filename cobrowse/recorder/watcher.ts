@@ -137,6 +137,7 @@ export class Watcher {
     if (event.type === 'pointerover') {
       this.hovered = target;
     }
+    this.sources.masks.follow(event, target);
     this.tree.touch(target);
     this.options.changed(event.type === 'input' && event.isTrusted);
   };
