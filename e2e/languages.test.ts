@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { translations } from '../locales/testing/translations';
+import { translations } from '../scripts/lib/translations';
 import { inspect } from './support/access';
 import { AgentApp } from './support/agent';
 import { screens } from './support/browser';

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { createInstance } from 'i18next';
 import { describe, expect, test } from 'vitest';
 import { root } from '../scripts/lib/bundles';
+import { translations } from '../scripts/lib/translations';
 import { agentStrings } from './en/agent';
 import { button, callWindow } from './en/button';
 import customerStrings from './en/customer';
@@ -11,7 +12,6 @@ import { problem } from './en/problem';
 import { signIn } from './en/signIn';
 import { startI18n, translator } from './i18n';
 import { matchLanguage } from './languages';
-import { translations } from './testing/translations';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 

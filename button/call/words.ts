@@ -1,13 +1,7 @@
-import { callWindow } from '../../locales/en/button';
-import { byLanguage } from '../../locales/languages';
+import type { callWindow } from '../../locales/en/button';
 
-const translations = byLanguage(
-  import.meta.glob<typeof callWindow>('../../locales/*.json', {
-    eager: true,
-    import: 'callWindow',
-  }),
-);
+/** Each language's strings, which the build fills in. */
+declare const WORDS: Record<string, typeof callWindow>;
 
-export function wordsIn(language: string): typeof callWindow {
-  return translations[language] ?? callWindow;
-}
+export const wordsIn = (language: string): typeof callWindow =>
+  WORDS[language]!;

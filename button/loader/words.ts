@@ -1,15 +1,10 @@
-import { button } from '../../locales/en/button';
-import { byLanguage, matchLanguage } from '../../locales/languages';
+import type { button } from '../../locales/en/button';
+import { matchLanguage } from '../../locales/languages';
 
-const translations: Record<string, typeof button> = {
-  en: button,
-  ...byLanguage(
-    import.meta.glob<typeof button>('../../locales/*.json', {
-      eager: true,
-      import: 'button',
-    }),
-  ),
-};
+/** Each language's strings, which the build fills in. */
+declare const WORDS: Record<string, typeof button>;
+
+const translations = WORDS;
 
 /** In the language that the tag names, or else the browser's. */
 export function wordsFor(named = ''): typeof button & { language: string } {

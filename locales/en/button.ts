@@ -1,4 +1,4 @@
-// Shown on the organisation's own pages, by scripts too small to carry i18next: no placeholders.
+// Shown on the organisation's own pages, by scripts too small to carry i18next. The build runs it for them.
 
 export const button = {
   call: 'Video call',

@@ -11,8 +11,10 @@ import {
 } from 'node:fs';
 import { join, resolve, sep } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { button, callWindow } from '../../locales/en/button';
 import { forOldestBrowsers } from './browsers';
 import { addOldBrowserNotice } from './oldBrowserNotice';
+import { translated } from './translated';
 
 export const root = resolve(__dirname, '../..');
 export const distDir = resolve(root, process.env.VIDEO_DESK_DIST ?? 'dist');
@@ -43,6 +45,13 @@ const bundles = {
 };
 
 export type BundleName = keyof typeof bundles;
+
+/** The English of the bundles that get their strings ready-made, as `WORDS`. */
+const wordsOf: { [Name in BundleName]?: Record<string, string> } = {
+  button,
+  callWindow,
+};
+
 const bundleNames = Object.keys(bundles) as BundleName[];
 /** Each is built for the oldest browsers, and checked against them. */
 export const browserBundles = bundleNames.filter(name => name !== 'server');
@@ -109,11 +118,13 @@ export async function buildStale(
     // Vite reads this rather than its mode, and a test runner sets it.
     const { NODE_ENV } = process.env;
     process.env.NODE_ENV = 'production';
+    const words = wordsOf[name];
     const builder = await createBuilder(
       {
         configFile: join(root, bundles[name].part, 'vite.config.mts'),
         logLevel: 'warn',
         plugins: name === 'server' ? [] : [forOldestBrowsers()],
+        define: words && { WORDS: JSON.stringify(translated(name, words)) },
         build: { outDir, emptyOutDir: false },
       },
       null,

@@ -1,15 +1,16 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import { page as english } from '../../locales/en/customer/page';
+import { translated } from './translated';
 
-const LOCALES = join(__dirname, '../../locales');
+const sentences = translated('page', { oldBrowser: english.oldBrowser });
 
 /**
  * In ES5 and outside the bundle, so that a browser which cannot read the bundle still runs it.
  * Each feature arrived in one of OLDEST_BROWSERS: Chrome's, Firefox's and Safari's, in that order.
  */
-const script = (sentences: Record<string, string>): string => `(function () {
+const code = `(function () {
   try {
     if (CSS.supports('float', 'inline-start') && Intl.Segmenter && RegExp('(?<=a)')) return;
   } catch (error) {}
@@ -18,26 +19,16 @@ const script = (sentences: Record<string, string>): string => `(function () {
   var notice = document.createElement('p');
   notice.lang = sentences[language] ? language : 'en';
   notice.dir = 'auto';
-  notice.textContent = sentences[notice.lang];
+  notice.textContent = sentences[notice.lang].oldBrowser;
   notice.style.cssText = 'margin:0;padding:2em;font:1.25em/1.5 sans-serif;color:#000;background:#fff';
   document.body.style.display = 'none';
   document.documentElement.appendChild(notice);
 })();
 `;
 
-function sentenceInEachLanguage(): Record<string, string> {
-  const sentences: Record<string, string> = { en: english.oldBrowser };
-  for (const file of readdirSync(LOCALES).filter(f => f.endsWith('.json'))) {
-    const { page } = JSON.parse(readFileSync(join(LOCALES, file), 'utf8'));
-    sentences[basename(file, '.json')] = page.oldBrowser;
-  }
-  return sentences;
-}
-
 /** Makes each page of a built bundle tell an older browser so, instead of staying blank. */
 export function addOldBrowserNotice(folder: string, base: string): void {
   for (const name of readdirSync(folder).filter(n => n.endsWith('.html'))) {
-    const code = script(sentenceInEachLanguage());
     const hash = createHash('sha256').update(code).digest('hex').slice(0, 8);
     const file = `assets/old-browser-${hash}.js`;
     mkdirSync(join(folder, 'assets'), { recursive: true });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { translations } from '../../locales/testing/translations';
 import { distDir } from '../../scripts/lib/bundles';
+import { translations } from '../../scripts/lib/translations';
 import { type App, buildApp } from '../app';
 import { hashPassword, storePassword } from '../base/auth/passwords';
 import { issueScriptToken } from '../base/auth/scriptTokens';

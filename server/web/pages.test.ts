@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { translations } from '../../locales/testing/translations';
+import { translations } from '../../scripts/lib/translations';
 import { startServer } from '../testing/setup';
 
 const asBrowser = {

@@ -1,11 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { root } from '../../scripts/lib/bundles';
-import { byLanguage } from '../languages';
+import { byLanguage } from '../../locales/languages';
 
-const folder = join(root, 'locales');
+const folder = join(__dirname, '../../locales');
 
-/** What a build finds with its glob. Benchmarks run the server unbuilt. */
+/** Each language's file, for code that runs unbuilt and so has no glob. */
 export const translations = byLanguage(
   Object.fromEntries(
     readdirSync(folder)
