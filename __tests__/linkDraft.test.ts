@@ -15,6 +15,7 @@ test.each([
   '14.30',
   '1430',
   '14h30',
+  '14:30 h',
   '2:30 PM',
   '١٤:٣٠',
   '１４：３０',
@@ -25,7 +26,7 @@ test.each([
   );
 });
 
-test.each(['', '25:00', '14:60', '14:30 pm', '8:59'])(
+test.each(['', '24:00', '25:00', '14:60', '14:30 pm', '8:59'])(
   '"%s" is refused at nine in the morning',
   time => {
     expect(Object.keys(faultsOf({ ...draft, time }))).toEqual(['time']);

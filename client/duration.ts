@@ -1,4 +1,5 @@
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
+export const twoDigits = (value: number | string): string =>
+  String(value).padStart(2, '0');
 
 /** `mm:ss`, with minutes that go on past 59. */
 export function formatDuration(totalSeconds: number): string {

@@ -31,7 +31,7 @@ test('Admin is fetched when it is opened, and a failed load offers a retry', asy
   await app.text('Live calls').waitFor();
 });
 
-test("Try again opens a customer's link whose script did not arrive", async () => {
+test("Try again reloads a customer's link whose script did not arrive", async () => {
   await server.addAgent('Ada');
   const { url } = await issueLink(server);
   const phone = await browser.newPage(screens.phone);
@@ -39,6 +39,9 @@ test("Try again opens a customer's link whose script did not arrive", async () =
   await phone.goto(url);
   await heading(phone, "We can't open this page").waitFor();
   await inspect(phone, 'customer-link-not-loaded');
-  await button(phone, 'Try again').click();
+  await Promise.all([
+    phone.waitForEvent('load'),
+    button(phone, 'Try again').click(),
+  ]);
   await heading(phone, /Hello, .?Carmen Ruiz/).waitFor();
 });

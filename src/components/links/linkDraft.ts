@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import * as z from 'zod/mini';
 import { tidyLine } from '../../../protocol/fields';
 import { LinkedCustomer, type NewLink } from '../../../protocol/links';
-import { westernDigits } from '../../../protocol/search';
+import { readClock } from '../../utils/typedDates';
 import { ANY, chosen } from '../form/any';
 
 export const BLANK_LINK = {
@@ -22,18 +22,6 @@ export const BLANK_LINK = {
 };
 export type LinkDraft = typeof BLANK_LINK;
 
-/** `HH:mm`, from such as 14:30, 14.30, 1430, 14h30 and 2:30 pm. */
-function readClock(typed: string): string | null {
-  const text = westernDigits(typed.normalize('NFKC')).replace(/\s/g, '');
-  const [, hours, minutes = '00', half] =
-    /^(\d{1,2})[:.h]?([0-5]\d)?(?:([ap])\.?m\.?)?$/i.exec(text) ?? [];
-  let hour = Number(hours);
-  if (half) {
-    hour = hour > 12 ? NaN : (hour % 12) + (/p/i.test(half) ? 12 : 0);
-  }
-  return hour < 24 ? `${String(hour).padStart(2, '0')}:${minutes}` : null;
-}
-
 /** Null unless every line is a label and a value, and no label comes twice. */
 function readDetails(typed: string): Record<string, string> | null {
   const lines = typed.split('\n').map(tidyLine).filter(Boolean);
@@ -49,7 +37,7 @@ function readDetails(typed: string): Record<string, string> | null {
 function timeFault({ day, time }: LinkDraft, now: number): string | null {
   const clock = readClock(time);
   const start = dayjs(`${day}T${clock}`);
-  if (!clock) {
+  if (!clock || clock === '24:00') {
     return t('form.timeInvalid', { ns: 'links' });
   }
   if (start.format('HH:mm') !== clock) {

@@ -6,19 +6,11 @@ import {
   Periods,
   Weekday,
 } from '../../../protocol/hours';
-import { plain, readDate, twoDigits } from '../../utils/typedDates';
-
-const TIME = /^(\d{1,2})(?:[:.h]?([0-5]\d))?(?:([ap])\.?m\.?|h)?$/;
+import { plain, readClock, readDate } from '../../utils/typedDates';
 
 /** What cannot be read is passed on as it is, for the schema to refuse. */
-function readTime(text: string): string {
-  const [, hour, minute = '00', half] = TIME.exec(text) ?? [];
-  if (!hour || (half && Number(hour) > 12)) {
-    return text;
-  }
-  const hours = half ? (Number(hour) % 12) + (half === 'p' ? 12 : 0) : hour;
-  return `${twoDigits(hours)}:${minute}`.replace('24:00', '00:00');
-}
+const readTime = (text: string): string =>
+  readClock(text)?.replace('24:00', '00:00') ?? text;
 
 function readPeriod(text: string): Period {
   const [from = '', ...rest] = text.split('-');
