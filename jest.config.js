@@ -8,8 +8,10 @@ const SHIPPED_UNCOMPILED = [
   '@reduxjs',
   '@sayem314',
   'immer',
+  'p-limit',
   'react-redux',
   'standard-navigation',
+  'yocto-queue',
 ];
 
 function under(platform, tests) {

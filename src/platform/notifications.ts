@@ -6,6 +6,7 @@ import notifee, {
   type Event,
   type NotificationAndroid,
 } from '@notifee/react-native';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import { permissions } from './permissions';
 import type { Notice, Notifications, OfferAnswer } from './types';
@@ -37,14 +38,8 @@ notifee.onBackgroundEvent(onEvent);
 // The service has no work of its own, and lives until `hideCall`.
 notifee.registerForegroundService(() => new Promise(() => {}));
 
-let lastChange: Promise<unknown> = Promise.resolve();
-
 /** Showing takes two native calls, and a hide must not slip in between them. */
-function inTurn(change: () => Promise<void>): Promise<void> {
-  const result = lastChange.then(change);
-  lastChange = result.catch(() => {});
-  return result;
-}
+const inTurn = pLimit(1);
 
 /** Android reads a notification's text as HTML, and customers choose their own names. */
 function plain(text: string): string {

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { codeOf, isTransient } from '../../client/refusals';
 import { postLeave } from '../api/desk';
 import { wentStale } from '../api/queries';
@@ -53,11 +54,11 @@ const sendAll = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   }
 };
 
-let lastRound = Promise.resolve();
+const inTurn = pLimit(1);
 
 /** Sends what the server is owed, one round at a time. The server ignores a repeat. */
 export const flushOutbox = (): AppThunk<Promise<void>> => dispatch =>
-  (lastRound = lastRound.then(() => dispatch(sendAll())));
+  inTurn(() => dispatch(sendAll()));
 
 export type SaveResult = 'saved' | 'queued' | 'refused';
 

@@ -1,12 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import pLimit from 'p-limit';
 import EncryptedStorage from 'react-native-encrypted-storage';
 import type { TokenStorage } from '../types';
 
 const KEY = 'video-desk.tokens';
 /** The Keychain outlives an uninstall, and this mark does not. */
 const WRITTEN_BY_THIS_INSTALL = 'video-desk.has-tokens';
-
-let lastTask: Promise<unknown> = Promise.resolve();
 
 export const tokenStorage: TokenStorage = {
   async read() {
@@ -24,9 +23,5 @@ export const tokenStorage: TokenStorage = {
       await EncryptedStorage.removeItem(KEY);
     }
   },
-  exclusively(task) {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => {});
-    return result;
-  },
+  exclusively: pLimit(1),
 };

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import pLimit from 'p-limit';
 import { notesKey } from '../../platform/signIn/credentials';
 import { connectionLog } from '../../utils/connectionLog';
 import type { Notes } from '../notes';
@@ -15,14 +16,14 @@ export function keepNotes(scope: Scope): void {
   }
   let key = notesKey();
   let stored = scope.state.notes;
-  let writing = Promise.resolve();
+  const inTurn = pLimit(1);
 
   const store = (notes: Notes, before?: Notes): void => {
     // A sign-out empties the store, which is no reason to empty the disk.
     if (scope.state.auth.profile !== profile) {
       return;
     }
-    writing = writing.then(async () => {
+    void inTurn(async () => {
       try {
         await storeNotes(profile.id, before ?? stored, notes, key);
         stored = notes;
