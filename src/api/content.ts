@@ -11,8 +11,7 @@ import type { LocalFile, PickedFile } from '../platform/sharing.types';
 import { http } from './client';
 import { download } from './download';
 import { byCursor, type Cursor, queries } from './queries';
-
-export const UPLOAD_TIMEOUT_MS = 5 * 60_000;
+import { upload } from './upload';
 
 /** GET /content */
 async function getContent(params: PageQuery): Promise<Page<ContentItem>> {
@@ -30,13 +29,7 @@ export async function uploadContent(
   file: PickedFile,
   signal: AbortSignal,
 ): Promise<void> {
-  const form = new FormData();
-  form.append('title', title);
-  form.append('file', file.part as Blob);
-  await http.postForm('/content/uploads', form, {
-    timeout: UPLOAD_TIMEOUT_MS,
-    signal,
-  });
+  await upload('/content/uploads', file, { title, signal });
 }
 
 /** POST /sessions/{id}/uploads */
@@ -44,15 +37,8 @@ export async function uploadToCall(
   sessionId: string,
   file: PickedFile,
 ): Promise<void> {
-  const form = new FormData();
   const title = titleFromFileName(file.name);
-  if (title) {
-    form.append('title', title);
-  }
-  form.append('file', file.part as Blob);
-  await http.postForm(`/sessions/${sessionId}/uploads`, form, {
-    timeout: UPLOAD_TIMEOUT_MS,
-  });
+  await upload(`/sessions/${sessionId}/uploads`, file, { title });
 }
 
 /** PUT /content/{id} */

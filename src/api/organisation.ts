@@ -4,8 +4,8 @@ import type {
 } from '../../protocol/organisation';
 import type { PickedFile } from '../platform/sharing.types';
 import { http } from './client';
-import { UPLOAD_TIMEOUT_MS } from './content';
 import { queries } from './queries';
+import { upload } from './upload';
 
 /** GET /organisation */
 async function getOrganisation(): Promise<OrganisationProfile> {
@@ -21,11 +21,7 @@ export async function putOrganisation(
 
 /** POST /organisation/logo */
 export async function postLogo(file: PickedFile): Promise<void> {
-  const form = new FormData();
-  form.append('file', file.part as Blob);
-  await http.postForm('/organisation/logo', form, {
-    timeout: UPLOAD_TIMEOUT_MS,
-  });
+  await upload('/organisation/logo', file);
 }
 
 /** DELETE /organisation/logo */

@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import { assertUploadable } from '../../../client/files';
 import type { OrganisationProfile } from '../../../protocol/organisation';
 import { serverUrl } from '../../api/client';
 import { deleteLogo, postLogo } from '../../api/organisation';
+import { pickUpload } from '../../api/upload';
 import { useListChange } from '../../hooks';
-import { pickFile } from '../../platform/filePicker';
 import { ActionDialog } from '../form/ActionDialog';
 import { Button, ErrorBanner, IconButton, ListRow } from '../kit';
 
@@ -19,9 +18,8 @@ export function LogoRow({
   const [removing, setRemoving] = useState(false);
   const remove = useListChange('Organisation', deleteLogo);
   const upload = useListChange('Organisation', async () => {
-    const file = await pickFile();
+    const file = await pickUpload();
     if (file) {
-      assertUploadable(file.size);
       await postLogo(file);
     }
   });

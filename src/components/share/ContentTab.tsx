@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { assertUploadable } from '../../../client/files';
 import type { ContentItem } from '../../../protocol/content';
 import { contentLimits } from '../../../protocol/contentLimits';
 import { deleteContent, useContentInfiniteQuery } from '../../api/content';
+import { pickUpload } from '../../api/upload';
 import { useAction } from '../../hooks';
 import { useInView } from '../../hooks/useInView';
-import { pickFile } from '../../platform/filePicker';
 import type { PickedFile } from '../../platform/sharing.types';
 import {
   Button,
@@ -37,9 +36,8 @@ export function ContentTab(): ReactElement {
   const [previewed, setPreviewed] = useState<ContentItem | null>(null);
   const close = (): void => setForm(null);
   const choose = useAction(async () => {
-    const file = await pickFile();
+    const file = await pickUpload();
     if (file) {
-      assertUploadable(file.size);
       setForm({ file });
     }
   });

@@ -1,10 +1,9 @@
-import { assertUploadable } from '../../../client/files';
 import { uploadToCall } from '../../api/content';
+import { pickUpload } from '../../api/upload';
 import { useAction, useToast } from '../../hooks';
 import type { Action } from '../../hooks/useAction';
 import { useLatest } from '../../hooks/useLatest';
 import { errorText } from '../../i18n';
-import { pickFile } from '../../platform/filePicker';
 
 /** A file for this call alone. A failure comes as a toast once the panel is out of view. */
 export function useSendFile(sessionId: string, inView: boolean): Action<[]> {
@@ -12,9 +11,8 @@ export function useSendFile(sessionId: string, inView: boolean): Action<[]> {
   const isInView = useLatest(inView);
   return useAction(async () => {
     try {
-      const file = await pickFile();
+      const file = await pickUpload();
       if (file) {
-        assertUploadable(file.size);
         await uploadToCall(sessionId, file);
       }
     } catch (error) {
