@@ -53,6 +53,18 @@ test('the queue goes from an error to empty to live rows, with waits on the serv
   }
 });
 
+test('appointments that did not load are not passed off as none', async () => {
+  server.replies['GET /appointments'] = refusal('timeout');
+  await atHome();
+  const [startsAt, expiresAt] = [server.now(), server.now() + 60_000];
+  server.replies['GET /appointments'] = () => ({
+    items: [{ id: 'link', name: 'Carmen Ruiz', startsAt, expiresAt }],
+    next: null,
+  });
+  await press('Retry');
+  expect(screen.getByText('Carmen Ruiz')).toBeOnTheScreen();
+});
+
 test('offline forces Offline with a banner, and waking replaces a dead socket and shows the true state', async () => {
   await atHome();
   await server.ring();

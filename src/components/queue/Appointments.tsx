@@ -2,22 +2,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLinksInfiniteQuery } from '../../api/links';
-import { useNow, useServerEvent } from '../../hooks';
+import { useAppSelector, useNow, useServerEvent } from '../../hooks';
+import { selectOnline } from '../../store/selectors';
 import { space } from '../../theme';
 import { formatTime } from '../../utils/formatTime';
-import { Badge, Button, ListRow, Text } from '../kit';
+import { Badge, Button, ErrorBanner, ListRow, Text } from '../kit';
 
 /** The agent's own appointments to come. Without any, it takes no room. */
-export function Appointments(): ReactElement | null {
+export function Appointments(): ReactElement {
   const { t } = useTranslation('caller', { keyPrefix: 'appointments' });
   const now = useNow();
+  const online = useAppSelector(selectOnline);
   const query = useLinksInfiniteQuery('appointments');
   useServerEvent('appointments.changed', () => query.refetch());
   const coming = (query.data?.pages ?? [])
     .flatMap(page => page.items)
     .filter(({ expiresAt }) => expiresAt > now);
   if (coming.length === 0) {
-    return null;
+    return (
+      <ErrorBanner error={online && query.error} onRetry={query.refetch} />
+    );
   }
   return (
     <View role="group" aria-label={t('title')}>
