@@ -1,6 +1,6 @@
 import { MAX_FILE_BYTES } from '../protocol/contentLimits';
 import { Refusal } from '../protocol/errors';
-import { refusalIn } from './replies';
+import { refusalIn } from './refusals';
 
 export async function fetchFile(url: string, token: string): Promise<Blob> {
   const headers = { authorization: `Bearer ${token}` };

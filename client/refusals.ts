@@ -1,4 +1,9 @@
-import { type ErrorCode, isErrorCode } from '../protocol/errors';
+import {
+  type ErrorBody,
+  type ErrorCode,
+  isErrorCode,
+  Refusal,
+} from '../protocol/errors';
 
 const TRANSIENT: readonly ErrorCode[] = [
   'unreachable',
@@ -20,4 +25,13 @@ export function codeOf(error: unknown): ErrorCode {
 /** Whether the same request may succeed later. */
 export function isTransient(error: unknown): boolean {
   return TRANSIENT.includes(codeOf(error));
+}
+
+/** The refusal in a failed reply. One without our code is a proxy's or a captive portal's own page. */
+export function refusalIn(status: number | undefined, body: unknown): Refusal {
+  const { code, message } = Object(body) as Partial<ErrorBody>;
+  if (isErrorCode(code)) {
+    return new Refusal(code, message);
+  }
+  return new Refusal(status === 413 ? 'too_large' : 'unreachable');
 }

@@ -1,4 +1,4 @@
-import { refusalIn } from '../client/replies';
+import { refusalIn } from '../client/refusals';
 import { Refusal } from '../protocol/errors';
 import { periods } from '../protocol/limits';
 

@@ -3,16 +3,17 @@ import {
   isPermitted,
   type Viewport,
 } from '../../protocol/cobrowse';
-import { cobrowseLimits, siteOf } from '../../protocol/cobrowsePlace';
+import { siteOf } from '../../protocol/cobrowsePlace';
 import type { Happening } from '../../protocol/cobrowseRelay';
 import type { OwnTab, SharedTab } from '../../protocol/cobrowseTab';
-import type { Refusal } from '../../protocol/errors';
 import type { CommandName, Input, Seat } from '../../protocol/events';
 import { CallStore } from '../callStore';
 import type { Connection } from '../connection';
+import { codeOf } from '../refusals';
 import { HostedPage } from './hostedPage';
 import { MirroredPage } from './mirroredPage';
 import { hostInTab } from './ownTab';
+import { reportScreen } from './reportScreen';
 import { SharedPlace } from './sharedPlace';
 import { type CobrowseView, notBrowsing } from './view';
 
@@ -21,11 +22,6 @@ const SETTLE_MS = 200;
 const NOTICE_MS = 8000;
 /** These hold until the page says otherwise. */
 const LASTING: Happening[] = ['dialog', 'too_large'];
-
-const clamp = (
-  value: number,
-  { min, max }: { min: number; max: number },
-): number => Math.min(max, Math.max(min, Math.floor(value)));
 
 /** Whether Stop was pressed here, and the server has yet to hear of it. */
 export type UnsentStop = { isPending: boolean };
@@ -91,7 +87,7 @@ export class Cobrowsing extends CallStore<CobrowseView> {
       await this.connection.ask(name, input);
       return true;
     } catch (error) {
-      this.change({ incident: { refusal: (error as Refusal).code } });
+      this.change({ incident: { refusal: codeOf(error) } });
       return false;
     }
   }
@@ -284,30 +280,8 @@ export class Cobrowsing extends CallStore<CobrowseView> {
   private settleSoon(): void {
     this.settleTimer ??= setTimeout(() => {
       this.settleTimer = undefined;
-      this.settle();
+      const room = this.sharedTab ? this.page.viewport : this.room;
+      reportScreen(this.connection, this.selfId, this.state, room);
     }, SETTLE_MS);
-  }
-
-  /** Tells the server whatever it has wrong about this screen. */
-  private settle(): void {
-    const { connection } = this;
-    const { shared, viewers, viewing } = this.state;
-    if (!shared) {
-      return;
-    }
-    if (viewers[this.selfId] !== viewing) {
-      connection.send('cobrowse.status', { viewing });
-    }
-    const room = this.sharedTab ? this.page.viewport : this.room;
-    if (room) {
-      const width = clamp(room.width, cobrowseLimits.width);
-      const height = clamp(room.height, cobrowseLimits.height);
-      if (
-        width !== shared.viewport.width ||
-        height !== shared.viewport.height
-      ) {
-        connection.send('cobrowse.viewport', { width, height });
-      }
-    }
   }
 }

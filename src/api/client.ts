@@ -1,6 +1,6 @@
 import axios, { type AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import qs from 'qs';
-import { refusalIn } from '../../client/replies';
+import { refusalIn } from '../../client/refusals';
 import { Refusal } from '../../protocol/errors';
 import { periods } from '../../protocol/limits';
 import { renewAccessToken } from '../platform/signIn/credentials';

@@ -1,5 +1,5 @@
 import BlobUtil from 'react-native-blob-util';
-import { refusalIn } from '../../client/replies';
+import { refusalIn } from '../../client/refusals';
 import { Refusal } from '../../protocol/errors';
 import type { DownloadFile } from './sharing.types';
 
