@@ -57,6 +57,7 @@ const SERVER_LAYERS = [
   'orgs',
   'directory',
   'supervision',
+  'reports',
   'spotlight',
   'cobrowse',
   'content',

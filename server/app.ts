@@ -44,6 +44,7 @@ import { agentRoutes } from './presence/routes';
 import { runQueueBoard } from './queue/board';
 import { queueRoutes } from './queue/routes';
 import { recordRoutes } from './records/routes';
+import { reportRoutes } from './reports/routes';
 import { deskRules } from './rules';
 import { migrations } from './schema/migrations';
 import { sessionRoutes } from './sessions/routes';
@@ -104,6 +105,7 @@ export async function buildApp(
     organisationRoutes,
     hoursRoutes,
     auditRoutes,
+    reportRoutes,
   ]) {
     routes(api, context);
   }

@@ -29,6 +29,7 @@ const closeStatusSpan = write(
         'agentId',
         'status',
         'sessionId',
+        'skillId',
         'startedAt',
         'endedAt',
       ])
@@ -40,6 +41,12 @@ const closeStatusSpan = write(
             'id',
             'status',
             'wrapUpSessionId',
+            eb
+              .selectFrom('callRecords')
+              .select('skillId')
+              .whereRef('sessionId', '=', 'wrapUpSessionId')
+              .whereRef('agentId', '=', 'agents.id')
+              .as('skillId'),
             'lastStatusAt',
             eb.cast(now, 'bigint').as('endedAt'),
           ])

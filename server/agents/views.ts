@@ -42,7 +42,7 @@ const listProfileRows = allRows((db, agentIds: Param<string[]>) =>
       'organisations.name as orgName',
       'offerSeconds',
       'wrapUpSeconds',
-      'skillId',
+      'agentSkills.skillId',
       'skills.name',
       'level',
     ])

@@ -7,6 +7,7 @@ import type { Change } from '../desk/change';
 import { stopwatch } from '../desk/timers';
 import type { SeatRow } from '../schema/tables/calls';
 import { type Call, readCall } from '../seats/call';
+import { skillOfPart } from '../seats/skill';
 import { particularsOf } from '../seats/views';
 
 async function moveSeat(
@@ -40,7 +41,10 @@ export async function hold(change: Change, by: SeatRow): Promise<void> {
   if (onHoldAmong(seated).length === 0) {
     throw new Refusal('nobody_to_hold');
   }
-  await updateRow(change.tx, 'sessions', session.id, { heldAt: change.now });
+  await updateRow(change.tx, 'sessions', session.id, {
+    heldAt: change.now,
+    heldBy: by.userId,
+  });
   for (const seat of seated.filter(({ kind }) => kind === 'agent')) {
     await moveSeat(change, seat, 'aside');
   }
@@ -69,7 +73,7 @@ export async function resume(
   { session, seated }: Call,
   by?: SeatRow,
 ): Promise<void> {
-  const { id: sessionId, requestId, heldAt } = session;
+  const { id: sessionId, requestId, heldAt, heldBy } = session;
   if (heldAt === null) {
     return;
   }
@@ -79,7 +83,8 @@ export async function resume(
     requestId,
     reason: by ? 'resumed' : 'ended',
     lastedMs: Math.max(0, (await waitedUntil(change, sessionId)) - heldAt),
-    ...(by && particularsOf(by)),
+    agentId: heldBy,
+    skillId: await skillOfPart(change.tx, sessionId, heldBy),
   });
   await updateRow(change.tx, 'sessions', sessionId, { heldAt: null });
   change.sessions.add(sessionId);

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Db } from '../base/db/open';
 import type { Recent } from './forecast';
 
@@ -54,7 +55,7 @@ export async function readRecent(
     .select(['startedAt', 'endedAt'])
     .where('orgId', '=', orgId)
     .where('endedAt', '>', since)
-    .where('status', '=', 'wrapup')
+    .where('status', '=', sql.lit('wrapup'))
     .orderBy('endedAt', 'desc')
     .limit(SAMPLE_SIZE)
     .execute();

@@ -78,7 +78,7 @@ function testsOf({ q, outcome, direction, skillId }: CallsQuery): Test[] {
     );
   }
   if (skillId) {
-    tests.push(sql`"namedSkillId" = ${skillId}`);
+    tests.push(sql`"skillId" = ${skillId}`);
   }
   return [...tests, matches(sql`"partyText" || ' ' || "notesText"`, q)];
 }

@@ -79,7 +79,14 @@ const openRecord = write(
         partyText: sql`${nameText} || ' ' || coalesce(
           (select "referenceText" from customers where id = ${customerId}), '')`,
         skillName,
-        namedSkillId: sql`(select id from skills where "orgId" = ${orgId} and name = ${skillName})`,
+        skillId: db
+          .selectFrom('sessions')
+          .innerJoin('stays', 'stays.requestId', 'sessions.requestId')
+          .select('stays.skillId')
+          .where('sessions.id', '=', sessionId)
+          .where('stays.state', '=', sql.lit('answered'))
+          .orderBy('turn', 'desc')
+          .limit(sql.lit(1)),
         startedAt,
       })
       // An agent who comes back to a session carries on with the same record.

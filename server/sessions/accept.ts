@@ -37,6 +37,7 @@ async function startSession(
     startedAt: now,
     endedAt: null,
     heldAt: null,
+    heldBy: null,
     rating: null,
   };
   await insertRow(tx, 'sessions', session);

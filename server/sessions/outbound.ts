@@ -58,6 +58,7 @@ export async function dial(
     startedAt: now,
     endedAt: null,
     heldAt: null,
+    heldBy: null,
     rating: null,
   };
   await insertRow(tx, 'sessions', session);

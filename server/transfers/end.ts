@@ -15,6 +15,7 @@ import {
 } from '../seats/call';
 import { leaveSeat } from '../seats/leave';
 import { getOwnSeat, getSession } from '../seats/queries';
+import { skillOfPart } from '../seats/skill';
 import { seatAgent } from '../seats/take';
 import { announceTransfer } from './views';
 
@@ -91,7 +92,7 @@ export async function acceptTransfer(
     sessionId,
     seatId,
     agentId: transfer.fromAgentId,
-    skillId: transfer.toSkillId,
+    skillId: await skillOfPart(tx, sessionId, transfer.fromAgentId),
   });
   await seatAgent(change, { ...call.session, skillName }, agentId, seatId);
   if (swapsSeats(transfer)) {

@@ -9,6 +9,7 @@ import { SkillsTab } from '../components/admin/SkillsTab';
 import { CopyRow } from '../components/CopyRow';
 import { Button, Header, Screen } from '../components/kit';
 import { OrganisationTab } from '../components/organisation/OrganisationTab';
+import { ReportsTab } from '../components/reports/ReportsTab';
 import { ContentTab } from '../components/share/ContentTab';
 import { useMe } from '../hooks';
 import { tabLayout } from '../navigation/tabLayout';
@@ -19,6 +20,7 @@ const tabs = [
   ['Agents', AgentsTab],
   ['Content', ContentTab],
   ['Queues', QueuesTab],
+  ['Reports', ReportsTab],
   ['Organisation', OrganisationTab],
 ] as const;
 

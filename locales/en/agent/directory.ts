@@ -48,6 +48,7 @@ export const directory = {
       Agents: 'Agents',
       Content: 'Content',
       Queues: 'Queues',
+      Reports: 'Reports',
       Organisation: 'Organisation',
     },
   },

@@ -12,6 +12,7 @@ import { links } from './links';
 import { organisation } from './organisation';
 import { party } from './party';
 import { records } from './records';
+import { reports } from './reports';
 import { share } from './share';
 import { stage } from './stage';
 import { supervision } from './supervision';
@@ -32,6 +33,7 @@ export const agentStrings = {
   party,
   followUps,
   records,
+  reports,
   share,
   stage,
   supervision,

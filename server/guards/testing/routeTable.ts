@@ -20,6 +20,7 @@ const hours = {
   week: Object.fromEntries(Weekday.options.map(day => [day, allDay])),
   holidays: ['2000-01-01'],
 };
+const days = { from: '2030-01-01', to: '2030-01-31' };
 const contact = {
   kind: 'customer',
   name: 'Cy',
@@ -316,6 +317,8 @@ export const routes: Record<string, Row> = {
     w => at(w.skillId, { name: 'Claims', active: true }),
   ],
   'DELETE /skills/:id': [['supervisor'], w => at(w.skillId)],
+  'GET /reports/summary': [[...supervisors, 'key'], () => ({ query: days })],
+  'GET /reports/calls.csv': [[...supervisors, 'key'], () => ({ query: days })],
   'GET /queues': [supervisors],
   'GET /agents': [agents],
   'POST /agents': [

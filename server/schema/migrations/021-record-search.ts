@@ -10,7 +10,7 @@ const columns = migrationOf(`
   ALTER TABLE customers ADD COLUMN "referenceText" TEXT NOT NULL DEFAULT '';
   ALTER TABLE "callRecords" ADD COLUMN "partyText" TEXT NOT NULL DEFAULT '';
   ALTER TABLE "callRecords" ADD COLUMN "notesText" TEXT NOT NULL DEFAULT '';
-  ALTER TABLE "callRecords" ADD COLUMN "namedSkillId" TEXT;
+  ALTER TABLE "callRecords" ADD COLUMN "skillId" TEXT;
 `);
 
 /** Sets the other columns of the rows that `keys` names, in one statement. */
@@ -89,7 +89,7 @@ async function foldRecords(db: Db): Promise<void> {
       agentId: row.agentId,
       partyText: `${proseText(row.partyName)} ${row.referenceText ?? ''}`,
       notesText: proseText(row.notes),
-      namedSkillId: row.skillId,
+      skillId: row.skillId,
     }));
     await store(db, 'callRecords', ['sessionId', 'agentId'], folded);
     after = [last.orgId, last.startedAt, last.sessionId, last.agentId];

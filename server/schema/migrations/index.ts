@@ -19,6 +19,7 @@ import { followUps } from './018-follow-ups';
 import { supervisingSeats } from './019-supervising-seats';
 import { audit } from './020-audit';
 import { recordSearch } from './021-record-search';
+import { reports } from './022-reports';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -43,4 +44,5 @@ export const migrations = {
   '019-supervising-seats': supervisingSeats,
   '020-audit': audit,
   '021-record-search': recordSearch,
+  '022-reports': reports,
 };

@@ -200,12 +200,12 @@ test('records from before the search are found by name, reference, notes and ski
 
   const kinds = await db
     .selectFrom('callRecords')
-    .select(['partyText', 'notesText', 'namedSkillId'])
+    .select(['partyText', 'notesText', 'skillId'])
     .distinct()
     .orderBy('partyText')
     .execute();
   expect(kinds).toEqual([
-    { partyText: 'zoe ', notesText: 'cafe sud', namedSkillId: null },
-    { partyText: 'zoe acc1042', notesText: 'cafe sud', namedSkillId: 'tax' },
+    { partyText: 'zoe ', notesText: 'cafe sud', skillId: null },
+    { partyText: 'zoe acc1042', notesText: 'cafe sud', skillId: 'tax' },
   ]);
 });

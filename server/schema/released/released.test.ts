@@ -166,3 +166,25 @@ test('calls of 0.1.0 have their story, their stays and their events', async () =
   expect(stays[0].skillId).not.toBe(stays[1].skillId);
   expect(await brokenInvariants(server.db)).toEqual([]);
 });
+
+test('calls of 0.1.0 are reported under their skills and their agents', async () => {
+  const { as } = await upgrade();
+  const { total, skills, agents } = await as('ada').must(
+    'GET',
+    '/reports/summary?from=2020-01-01&to=2040-01-01',
+  );
+  const brief = rows =>
+    rows.map(row => [row.name, row.answered, row.handled, row.transfers]);
+  expect(total).toMatchObject({ offered: 7, answered: 6, abandoned: 1 });
+  expect(brief(skills)).toEqual([
+    ['Appointments', 0, 0, 0],
+    ['Billing', 4, 6, 3],
+    ['Pharmacy', 2, 1, 0],
+    [null, 0, 1, 0],
+  ]);
+  expect(brief(agents)).toEqual([
+    ['Ada Okafor', 4, 5, 3],
+    ['Ben Larsen', 2, 2, 0],
+    ['Cleo Park', 0, 1, 0],
+  ]);
+});

@@ -26,6 +26,8 @@ export type CallTables = {
     endedAt: number | null;
     /** When the present hold began. */
     heldAt: number | null;
+    /** The agent who began the latest hold. */
+    heldBy: string | null;
     /** The customer's, from 1 to 5. */
     rating: number | null;
   };
@@ -102,7 +104,7 @@ export type CallTables = {
     /** The session's skill when this agent joined; a transfer may change it later. */
     skillName: string | null;
     /** That skill, whatever it is called now. No foreign key: the record outlives it. */
-    namedSkillId: string | null;
+    skillId: string | null;
     startedAt: number;
     endedAt: number | null;
     durationSec: Generated<number>;

@@ -54,8 +54,9 @@ export type HistoryTables = {
     orgId: string;
     agentId: string;
     status: Status;
-    /** The call that a wrap-up was for. */
+    /** The call that a wrap-up was for, and its skill. */
     sessionId: string | null;
+    skillId: string | null;
     startedAt: number;
     endedAt: number;
   };

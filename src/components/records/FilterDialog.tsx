@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Outcome } from '../../../protocol/records';
 import { Direction } from '../../../protocol/sessions';
 import { useAction, useMe } from '../../hooks';
-import { space } from '../../theme';
 import { AgentChoice, Choice, SkillChoice } from '../form/Choices';
+import { DayFields } from '../form/DayFields';
 import { FormDialog } from '../form/FormDialog';
-import { FormField } from '../form/FormField';
 import { Button } from '../kit';
 import {
   type CallFilters,
@@ -78,20 +76,7 @@ export function FilterDialog({
               label: t(`filter.spans.${value}`),
             }))}
           />
-          {values.days === 'typed' && (
-            <View style={styles.days}>
-              {(['from', 'to'] as const).map(name => (
-                <FormField
-                  key={name}
-                  name={name}
-                  label={t(`filter.${name}`)}
-                  placeholder={t('filter.dayFormat')}
-                  keyboardType="numbers-and-punctuation"
-                  containerStyle={styles.day}
-                />
-              ))}
-            </View>
-          )}
+          {values.days === 'typed' && <DayFields />}
           {ofEveryone && (
             <AgentChoice label={t('detail.agent')} any={any} withInactive />
           )}
@@ -113,8 +98,3 @@ export function FilterDialog({
     </FormDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  days: { flexDirection: 'row', gap: space.md },
-  day: { flex: 1 },
-});

@@ -1,0 +1,65 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql, type SqlBool } from 'kysely';
+import pLimit from 'p-limit';
+import type { ReportQuery } from '../../protocol/reports';
+import type { Db } from '../base/db/open';
+import { maybeRow, type Param, rowCount } from '../base/db/prepared';
+import { startOfDay } from '../hours/calendar';
+
+/** From `start`, up to but not including `end`. */
+export type Span = { orgId: string; start: number; end: number };
+export type Range = Span & { timeZone: string };
+
+export async function rangeOf(
+  db: Db,
+  orgId: string,
+  { from, to }: ReportQuery,
+): Promise<Range> {
+  const { timeZone } = await db
+    .selectFrom('organisations')
+    .select('timeZone')
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+  const start = startOfDay(from, timeZone);
+  return { orgId, timeZone, start, end: startOfDay(to, timeZone, 1) };
+}
+
+/** The condition of the index `counted_events`, which a query must repeat to use it. Every call has such an event, and a plain call only one. */
+export const isCounted = sql<SqlBool>`kind in (
+  'answered', 'abandoned', 'deferred', 'expired', 'removed', 'missed',
+  'callback_reached', 'dialled', 'resumed', 'transferred', 'rated'
+)`;
+
+const countedEventAfter = maybeRow(
+  (db, orgId: Param<string>, start: Param<number>, skipped: Param<number>) =>
+    db
+      .selectFrom('callEvents')
+      .select('at')
+      .where('orgId', '=', orgId)
+      .where('at', '>', start)
+      .where(isCounted)
+      .orderBy('at')
+      .limit(1)
+      .offset(rowCount(skipped)),
+);
+
+/** Cuts a span into pieces of about this many calls each. */
+export async function* slicesOf(
+  db: Db,
+  { orgId, start, end }: Span,
+  calls: number,
+): AsyncGenerator<Span> {
+  while (start < end) {
+    const edge = await countedEventAfter(db, orgId, start, calls);
+    const next = Math.min(edge?.at ?? end, end);
+    yield { orgId, start, end: next };
+    start = next;
+  }
+}
+
+const oneAtATime = pLimit(1);
+
+/** SQLite's queries never yield, so however many reports are being read, calls get a turn before each piece. */
+export function inTurn<Result>(read: () => Promise<Result>): Promise<Result> {
+  return oneAtATime(() => nextTurn().then(read));
+}
