@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { recorderWith } from '../protocol/mirrorPages';
+import { recorderWith } from '../protocol/cobrowse/mirrorPages';
 import { inCall, pass, script, server } from './support/desk';
 
 // The view's props and commands, in place of the native view.

@@ -1,4 +1,4 @@
-import { RECORDER_PATH } from '../protocol/mirrorPages';
+import { RECORDER_PATH } from '../protocol/cobrowse/mirrorPages';
 
 export function addRecorder(page: Document, desk: string): void {
   const script = page.createElement('script');

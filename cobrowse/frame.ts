@@ -1,11 +1,11 @@
+import { FRAME_CHANNEL } from '../protocol/cobrowse/mirrorPages';
 import type {
   MirrorClient,
   PageClient,
   Surface,
   SurfaceListener,
   ViewerSurface,
-} from '../protocol/cobrowseSurface';
-import { FRAME_CHANNEL } from '../protocol/mirrorPages';
+} from '../protocol/cobrowse/surface';
 
 // No popups, and no navigating of the page around it.
 const SANDBOX =

@@ -1,4 +1,4 @@
-import type { OwnTab } from '../protocol/cobrowseTab';
+import type { OwnTab } from '../protocol/cobrowse/tab';
 import { site } from './embedded/site';
 import { tabOf } from './embedded/tab';
 

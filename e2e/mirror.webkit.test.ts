@@ -7,7 +7,7 @@ import {
   VIEWER_PAGE,
   VIEWER_PATH,
   viewerPolicy,
-} from '../protocol/mirrorPages';
+} from '../protocol/cobrowse/mirrorPages';
 import { built, LABELS } from './support/mirror/pair';
 import { launchWebKit, webKitTest } from './support/webkit';
 

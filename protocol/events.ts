@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import type { Me } from './agents';
 import type { ChatCommands, ChatEvents } from './chat';
 import type { CobrowseCommands, CobrowseEvents } from './cobrowse';
-import type { RelayCommands, RelayEvents } from './cobrowseRelay';
+import type { RelayCommands, RelayEvents } from './cobrowse/relay';
 import type { ErrorBody } from './errors';
 import type { HoldCommands } from './hold';
 import type { Offer, WithdrawalReason } from './offers';

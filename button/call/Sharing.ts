@@ -1,6 +1,6 @@
 import type { CallState, ToCall } from '../../protocol/button';
-import type { TabPort } from '../../protocol/cobrowseTab';
-import type { RecorderCommand } from '../../protocol/mirror';
+import type { RecorderCommand } from '../../protocol/cobrowse/mirror';
+import type { TabPort } from '../../protocol/cobrowse/tab';
 import { addRecorder } from '../recorder';
 import { SharingSign } from './SharingSign';
 import type { SitePages } from './SitePages';

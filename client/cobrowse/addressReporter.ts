@@ -1,5 +1,5 @@
 import type { Visited } from '../../protocol/cobrowse';
-import type { Place } from '../../protocol/cobrowsePlace';
+import type { Place } from '../../protocol/cobrowse/place';
 import { Refusal } from '../../protocol/errors';
 import type { Connection } from '../connection';
 

@@ -3,9 +3,9 @@ import {
   isPermitted,
   type Viewport,
 } from '../../protocol/cobrowse';
-import { siteOf } from '../../protocol/cobrowsePlace';
-import type { Happening } from '../../protocol/cobrowseRelay';
-import type { OwnTab, SharedTab } from '../../protocol/cobrowseTab';
+import { siteOf } from '../../protocol/cobrowse/place';
+import type { Happening } from '../../protocol/cobrowse/relay';
+import type { OwnTab, SharedTab } from '../../protocol/cobrowse/tab';
 import type { CommandName, Input, Seat } from '../../protocol/events';
 import { CallStore } from '../callStore';
 import type { Connection } from '../connection';

@@ -5,15 +5,15 @@ import type {
   Viewport,
   Visited,
 } from '../../protocol/cobrowse';
-import { nowhere, siteOf } from '../../protocol/cobrowsePlace';
-import type { Demand, Happening } from '../../protocol/cobrowseRelay';
-import type { PageClient, Surface } from '../../protocol/cobrowseSurface';
-import type { Refusal } from '../../protocol/errors';
 import {
   type RecorderCommand,
   RecorderMessage,
   type Unmirrored,
-} from '../../protocol/mirror';
+} from '../../protocol/cobrowse/mirror';
+import { nowhere, siteOf } from '../../protocol/cobrowse/place';
+import type { Demand, Happening } from '../../protocol/cobrowse/relay';
+import type { PageClient, Surface } from '../../protocol/cobrowse/surface';
+import type { Refusal } from '../../protocol/errors';
 import type { Connection } from '../connection';
 import { AddressReporter, type Whereabouts } from './addressReporter';
 import { allowance } from './allowance';

@@ -1,6 +1,6 @@
 import type { Failure, Viewing, Visited } from '../../protocol/cobrowse';
-import type { Surface } from '../../protocol/cobrowseSurface';
-import type { RecorderMessage } from '../../protocol/mirror';
+import type { RecorderMessage } from '../../protocol/cobrowse/mirror';
+import type { Surface } from '../../protocol/cobrowse/surface';
 
 export type PageMessage = Extract<RecorderMessage, { type: 'page' }>;
 

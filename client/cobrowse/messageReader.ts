@@ -1,5 +1,5 @@
 import type * as z from 'zod/mini';
-import { mirrorLimits } from '../../protocol/mirrorLimits';
+import { mirrorLimits } from '../../protocol/cobrowse/mirrorLimits';
 import { allowance } from './allowance';
 
 const LONGEST_MESSAGE = 2 * mirrorLimits.partLength;

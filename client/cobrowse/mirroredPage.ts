@@ -1,13 +1,13 @@
 import type { CobrowseState, Viewing } from '../../protocol/cobrowse';
-import type {
-  MirrorClient,
-  ViewerSurface,
-} from '../../protocol/cobrowseSurface';
 import {
   type Chunk,
   type ViewerCommand,
   ViewerMessage,
-} from '../../protocol/mirror';
+} from '../../protocol/cobrowse/mirror';
+import type {
+  MirrorClient,
+  ViewerSurface,
+} from '../../protocol/cobrowse/surface';
 import type { Connection } from '../connection';
 import { messageReader } from './messageReader';
 import type { SharedPlace } from './sharedPlace';

@@ -1,4 +1,4 @@
-import type { OwnTab, SharedTab } from '../../protocol/cobrowseTab';
+import type { OwnTab, SharedTab } from '../../protocol/cobrowse/tab';
 import type { HostedPage } from './hostedPage';
 
 /** Makes the customer's own tab the live page, as they left it. Call `close` to end that. */

@@ -1,5 +1,5 @@
 import type { Viewport } from '../../protocol/cobrowse';
-import { cobrowseLimits } from '../../protocol/cobrowsePlace';
+import { cobrowseLimits } from '../../protocol/cobrowse/place';
 import type { Connection } from '../connection';
 import type { CobrowseView } from './view';
 

@@ -1,6 +1,6 @@
 import type { CobrowseState, Visited } from '../../protocol/cobrowse';
-import { applyMove, type Move, nowhere } from '../../protocol/cobrowsePlace';
-import type { Steering } from '../../protocol/mirror';
+import type { Steering } from '../../protocol/cobrowse/mirror';
+import { applyMove, type Move, nowhere } from '../../protocol/cobrowse/place';
 import type { Connection } from '../connection';
 import { allowance } from './allowance';
 

@@ -1,6 +1,6 @@
-import type { AssetNews } from '../../protocol/cobrowseRelay';
+import type { Chunk } from '../../protocol/cobrowse/mirror';
+import type { AssetNews } from '../../protocol/cobrowse/relay';
 import type { Refusal } from '../../protocol/errors';
-import type { Chunk } from '../../protocol/mirror';
 import type { ServerConnection } from '../callStore';
 
 /** A small message counts for this much, since the server limits their number too. */

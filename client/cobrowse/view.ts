@@ -6,9 +6,12 @@ import {
   type Viewing,
   type Viewport,
 } from '../../protocol/cobrowse';
-import { type Happening, VIEWER_PAGE_PATH } from '../../protocol/cobrowseRelay';
+import type { Unmirrored } from '../../protocol/cobrowse/mirror';
+import {
+  type Happening,
+  VIEWER_PAGE_PATH,
+} from '../../protocol/cobrowse/relay';
 import type { ErrorCode } from '../../protocol/errors';
-import type { Unmirrored } from '../../protocol/mirror';
 
 /** The latest thing that needs explaining: it happened on the host's device, or was refused. */
 type Incident =

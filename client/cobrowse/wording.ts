@@ -1,9 +1,9 @@
 import type { cobrowse } from '../../locales/en/customer/cobrowse';
 import { Failure, type Viewing } from '../../protocol/cobrowse';
+import type { ViewerOptions } from '../../protocol/cobrowse/mirror';
 import type { ErrorCode } from '../../protocol/errors';
 import type { Seat } from '../../protocol/events';
 import { placeOf } from '../../protocol/hold';
-import type { ViewerOptions } from '../../protocol/mirror';
 import { mayReceive } from '../../protocol/places';
 import type { Participant } from '../../protocol/sessions';
 import { namesOf } from '../names';

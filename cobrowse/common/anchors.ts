@@ -1,4 +1,4 @@
-import type { Anchor } from '../../protocol/cobrowsePlace';
+import type { Anchor } from '../../protocol/cobrowse/place';
 import {
   clamp,
   hitTest,

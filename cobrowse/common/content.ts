@@ -1,5 +1,5 @@
 // What a chunk holds once it is inflated: a list of `Op`. Only the recorder and the viewer read it.
-import type { Scroll } from '../../protocol/cobrowsePlace';
+import type { Scroll } from '../../protocol/cobrowse/place';
 
 /** The id of the page's document. */
 export const DOCUMENT = 0;

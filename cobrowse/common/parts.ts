@@ -1,4 +1,4 @@
-import { mirrorLimits } from '../../protocol/mirrorLimits';
+import { mirrorLimits } from '../../protocol/cobrowse/mirrorLimits';
 
 const PART_BYTES = (mirrorLimits.partLength / 4) * 3;
 

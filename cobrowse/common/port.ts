@@ -1,5 +1,5 @@
-import type { Port } from '../../protocol/mirror';
-import { FRAME_CHANNEL } from '../../protocol/mirrorPages';
+import type { Port } from '../../protocol/cobrowse/mirror';
+import { FRAME_CHANNEL } from '../../protocol/cobrowse/mirrorPages';
 
 declare global {
   interface Window {

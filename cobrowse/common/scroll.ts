@@ -1,4 +1,4 @@
-import { type Scroll, WHOLE_PAGE } from '../../protocol/cobrowsePlace';
+import { type Scroll, WHOLE_PAGE } from '../../protocol/cobrowse/place';
 import {
   chainOf,
   hitTest,

@@ -1,5 +1,5 @@
-import type { Move, Pointer, Scroll } from '../../protocol/cobrowsePlace';
-import type { Steering as Command } from '../../protocol/mirror';
+import type { Steering as Command } from '../../protocol/cobrowse/mirror';
+import type { Move, Pointer, Scroll } from '../../protocol/cobrowse/place';
 import { anchorAt, locate } from './anchors';
 import { isElement, type Nodes, originOf, type Point, type Root } from './dom';
 import { Ring } from './marks';

@@ -1,12 +1,12 @@
 import { gzipSync, strToU8 } from 'fflate';
-import type { Asset, RecorderOptions } from '../../protocol/mirror';
+import type { Asset, RecorderOptions } from '../../protocol/cobrowse/mirror';
 import {
   assetId,
   resolveAsset,
   rewriteCss,
   TRAITS,
-} from '../../protocol/mirrorCss';
-import { mirrorLimits } from '../../protocol/mirrorLimits';
+} from '../../protocol/cobrowse/mirrorCss';
+import { mirrorLimits } from '../../protocol/cobrowse/mirrorLimits';
 import { toParts } from '../common/parts';
 import { type Host, localAddress, realAddress } from './host';
 

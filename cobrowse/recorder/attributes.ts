@@ -1,4 +1,4 @@
-import { rewriteCss, STATES } from '../../protocol/mirrorCss';
+import { rewriteCss, STATES } from '../../protocol/cobrowse/mirrorCss';
 import type { Props } from '../common/content';
 import { PLAIN, WORDED, words } from '../common/vocabulary';
 import type { Assets } from './assets';

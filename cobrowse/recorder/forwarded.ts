@@ -1,4 +1,4 @@
-import type { Input, Outcome } from '../../protocol/mirror';
+import type { Input, Outcome } from '../../protocol/cobrowse/mirror';
 import {
   chainOf,
   type Field,

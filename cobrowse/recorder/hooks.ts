@@ -1,5 +1,5 @@
 // What a page does that no event or observer reports.
-import type { Notice } from '../../protocol/mirror';
+import type { Notice } from '../../protocol/cobrowse/mirror';
 import { shadowRoots, targetOf } from '../common/dom';
 
 type View = Window & typeof globalThis;

@@ -1,6 +1,6 @@
-import type { TabPort } from '../../protocol/cobrowseTab';
-import type { RecorderPort } from '../../protocol/mirror';
-import type { RecorderSettings } from '../../protocol/mirrorPages';
+import type { RecorderPort } from '../../protocol/cobrowse/mirror';
+import type { RecorderSettings } from '../../protocol/cobrowse/mirrorPages';
+import type { TabPort } from '../../protocol/cobrowse/tab';
 import { framePort, webViewPort } from '../common/port';
 
 /** The app or page that shows this document, and how the document's addresses relate to real ones. */

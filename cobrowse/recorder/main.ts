@@ -1,6 +1,6 @@
-import { nowhere } from '../../protocol/cobrowsePlace';
-import type { RecorderCommand, Steering } from '../../protocol/mirror';
-import type { RecorderSettings } from '../../protocol/mirrorPages';
+import type { RecorderCommand, Steering } from '../../protocol/cobrowse/mirror';
+import type { RecorderSettings } from '../../protocol/cobrowse/mirrorPages';
+import { nowhere } from '../../protocol/cobrowse/place';
 import { pinLayout } from '../common/layout';
 import { Announcer } from './announce';
 import { hookInto, keepDrawings } from './hooks';

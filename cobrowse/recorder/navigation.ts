@@ -1,4 +1,4 @@
-import type { Notice } from '../../protocol/mirror';
+import type { Notice } from '../../protocol/cobrowse/mirror';
 import { type Host, localAddress, realAddress } from './host';
 import { holdsSecret } from './masks';
 

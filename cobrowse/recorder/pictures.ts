@@ -1,4 +1,4 @@
-import { resolveAsset } from '../../protocol/mirrorCss';
+import { resolveAsset } from '../../protocol/cobrowse/mirrorCss';
 import { rectOf } from '../common/dom';
 import { refetch } from './assets';
 

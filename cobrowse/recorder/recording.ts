@@ -4,7 +4,7 @@ import type {
   RecorderOptions,
   Steering as SteeringCommand,
   Unmirrored,
-} from '../../protocol/mirror';
+} from '../../protocol/cobrowse/mirror';
 import type { Op } from '../common/content';
 import {
   type Field,

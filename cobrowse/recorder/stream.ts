@@ -1,6 +1,6 @@
 import { deflateSync, strToU8 } from 'fflate';
-import type { Chunk, RecorderPort } from '../../protocol/mirror';
-import { mirrorLimits } from '../../protocol/mirrorLimits';
+import type { Chunk, RecorderPort } from '../../protocol/cobrowse/mirror';
+import { mirrorLimits } from '../../protocol/cobrowse/mirrorLimits';
 import type { Op } from '../common/content';
 import { randomName } from '../common/dom';
 import { toParts } from '../common/parts';

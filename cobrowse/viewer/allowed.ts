@@ -1,7 +1,7 @@
 // A mirror is a stranger's content. The viewer's policy stops scripts and most requests, and
 // these lists stop the rest, such as a `preconnect` or a frame.
-import { rewriteCss } from '../../protocol/mirrorCss';
-import { ASSET_ID } from '../../protocol/mirrorLimits';
+import { rewriteCss } from '../../protocol/cobrowse/mirrorCss';
+import { ASSET_ID } from '../../protocol/cobrowse/mirrorLimits';
 import { NAMESPACES } from '../common/content';
 import { PLAIN, WORDED, words } from '../common/vocabulary';
 

@@ -1,5 +1,5 @@
-import type { Input } from '../../protocol/mirror';
-import { mirrorLimits } from '../../protocol/mirrorLimits';
+import type { Input } from '../../protocol/cobrowse/mirror';
+import { mirrorLimits } from '../../protocol/cobrowse/mirrorLimits';
 import {
   chainOf,
   clamp,

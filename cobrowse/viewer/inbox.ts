@@ -1,6 +1,6 @@
 import { Inflate } from 'fflate';
-import type { Chunk } from '../../protocol/mirror';
-import { mirrorLimits } from '../../protocol/mirrorLimits';
+import type { Chunk } from '../../protocol/cobrowse/mirror';
+import { mirrorLimits } from '../../protocol/cobrowse/mirrorLimits';
 import type { Op } from '../common/content';
 import { fromPart } from '../common/parts';
 

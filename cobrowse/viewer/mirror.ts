@@ -1,4 +1,4 @@
-import type { ViewerOptions } from '../../protocol/mirror';
+import type { ViewerOptions } from '../../protocol/cobrowse/mirror';
 import {
   type Branch,
   DOCUMENT,

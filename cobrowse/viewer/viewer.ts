@@ -1,4 +1,4 @@
-import type { ViewerOptions, ViewerPort } from '../../protocol/mirror';
+import type { ViewerOptions, ViewerPort } from '../../protocol/cobrowse/mirror';
 import type { Op } from '../common/content';
 import { focusedElement } from '../common/dom';
 import { SAME_EVERYWHERE, viewportMeta } from '../common/layout';

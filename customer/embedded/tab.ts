@@ -1,4 +1,4 @@
-import type { OwnTab } from '../../protocol/cobrowseTab';
+import type { OwnTab } from '../../protocol/cobrowse/tab';
 import type { Site } from './site';
 
 /** The site's page as co-browse reaches it, by way of `button.js`. */

@@ -1,4 +1,4 @@
-import type { Chunk } from '../../protocol/mirror';
+import type { Chunk } from '../../protocol/cobrowse/mirror';
 
 /** Each chunk counts for this much more than its size, so that many small ones are a backlog too. */
 const OVERHEAD = 4000;

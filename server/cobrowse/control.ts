@@ -1,4 +1,4 @@
-import type { Place } from '../../protocol/cobrowsePlace';
+import type { Place } from '../../protocol/cobrowse/place';
 import { Refusal } from '../../protocol/errors';
 import type { DeskSocket } from '../base/sockets/hub';
 import type { Context } from '../context';

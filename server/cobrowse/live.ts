@@ -9,7 +9,7 @@ import {
   type Place,
   scrollYOf,
   withoutAnchors,
-} from '../../protocol/cobrowsePlace';
+} from '../../protocol/cobrowse/place';
 import type { Context } from '../context';
 import { onEveryNode, type Recipient, recipientsOf } from './delivery';
 import { PlaceOutlet } from './placeOutlet';

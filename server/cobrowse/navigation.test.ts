@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { cobrowseLimits } from '../../protocol/cobrowsePlace';
+import { cobrowseLimits } from '../../protocol/cobrowse/place';
 import { startServer } from '../testing/setup';
 import {
   browsingCall,

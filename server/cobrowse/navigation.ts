@@ -1,5 +1,5 @@
 import { isPermitted } from '../../protocol/cobrowse';
-import { nowhere } from '../../protocol/cobrowsePlace';
+import { nowhere } from '../../protocol/cobrowse/place';
 import { Refusal } from '../../protocol/errors';
 import type { Input } from '../../protocol/events';
 import { WebAddress } from '../../protocol/webAddress';

@@ -1,5 +1,5 @@
-import type { Demand, Happening } from '../../protocol/cobrowseRelay';
-import type { Chunk } from '../../protocol/mirror';
+import type { Chunk } from '../../protocol/cobrowse/mirror';
+import type { Demand, Happening } from '../../protocol/cobrowse/relay';
 import type { DeskSocket, Hub } from '../base/sockets/hub';
 import { ChunkOutlet } from './chunkOutlet';
 import { onEveryNode, type Recipient, recipientsOf } from './delivery';

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { cobrowseInputs as inputs } from '../../protocol/cobrowse';
-import { type AssetNews, Happening } from '../../protocol/cobrowseRelay';
-import { Chunk, Input, RecorderMessage } from '../../protocol/mirror';
+import { Chunk, Input, RecorderMessage } from '../../protocol/cobrowse/mirror';
+import { type AssetNews, Happening } from '../../protocol/cobrowse/relay';
 import type { CommandTable } from '../base/sockets/commands';
 import type { AssetStore } from './assets/store';
 import type { LivePages } from './live';

@@ -1,13 +1,13 @@
 import { timingSafeEqual } from 'node:crypto';
 import * as z from 'zod/mini';
-import { ASSETS_PATH, VIEWER_PAGE_PATH } from '../../protocol/cobrowseRelay';
-import { Refusal } from '../../protocol/errors';
-import { ASSET_ID } from '../../protocol/mirrorLimits';
+import { ASSET_ID } from '../../protocol/cobrowse/mirrorLimits';
 import {
   RECORDER_PATH,
   VIEWER_PAGE,
   viewerPolicy,
-} from '../../protocol/mirrorPages';
+} from '../../protocol/cobrowse/mirrorPages';
+import { ASSETS_PATH, VIEWER_PAGE_PATH } from '../../protocol/cobrowse/relay';
+import { Refusal } from '../../protocol/errors';
 import { asPublicPage } from '../base/http/access';
 import type { Api } from '../base/http/api';
 import type { Context } from '../context';

@@ -1,5 +1,5 @@
 import type { Visited } from '../../protocol/cobrowse';
-import { cobrowseLimits } from '../../protocol/cobrowsePlace';
+import { cobrowseLimits } from '../../protocol/cobrowse/place';
 import { randomToken } from '../base/secrets';
 import type { Change } from '../desk/change';
 import type { SeatRow } from '../schema/tables/calls';

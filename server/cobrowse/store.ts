@@ -1,5 +1,5 @@
 import type { SiteRequest, Visited } from '../../protocol/cobrowse';
-import { cobrowseLimits } from '../../protocol/cobrowsePlace';
+import { cobrowseLimits } from '../../protocol/cobrowse/place';
 import { Refusal } from '../../protocol/errors';
 import type { Db } from '../base/db/open';
 import { allRows, type Param } from '../base/db/prepared';

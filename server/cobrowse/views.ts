@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 import type { Hosting, Personal, Shared } from '../../protocol/cobrowse';
-import { ASSETS_PATH } from '../../protocol/cobrowseRelay';
+import { ASSETS_PATH } from '../../protocol/cobrowse/relay';
 import type { Config } from '../config';
 import type { OrgRow } from '../schema/tables/desk';
 import { gatewayOrigin, labelFor } from './hosts';

@@ -1,4 +1,4 @@
-import { RECORDER_PATH } from '../../protocol/mirrorPages';
+import { RECORDER_PATH } from '../../protocol/cobrowse/mirrorPages';
 import { http } from './client';
 
 /** GET /cobrowse/recorder.js. From the server, so that tablets and browsers run one version. */

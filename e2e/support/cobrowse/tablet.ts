@@ -3,8 +3,11 @@ import { Cobrowsing } from '../../../client/cobrowse/cobrowsing';
 import { contentOf } from '../../../client/cobrowse/view';
 import { Connection } from '../../../client/connection';
 import type { Viewport } from '../../../protocol/cobrowse';
-import { siteOf } from '../../../protocol/cobrowsePlace';
-import { RECORDER_PATH, recorderWith } from '../../../protocol/mirrorPages';
+import {
+  RECORDER_PATH,
+  recorderWith,
+} from '../../../protocol/cobrowse/mirrorPages';
+import { siteOf } from '../../../protocol/cobrowse/place';
 import type { TestClient } from '../../../server/testing/client';
 import { PageCopy } from './screens';
 

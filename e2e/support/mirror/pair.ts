@@ -5,19 +5,19 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { gunzipSync, inflateRawSync } from 'node:zlib';
 import type { Browser, Page } from 'playwright-core';
-import { nowhere } from '../../../protocol/cobrowsePlace';
 import {
   type RecorderCommand,
   RecorderMessage,
   type ViewerCommand,
   ViewerMessage,
-} from '../../../protocol/mirror';
+} from '../../../protocol/cobrowse/mirror';
 import {
   recorderWith,
   VIEWER_PAGE,
   VIEWER_PATH,
   viewerPolicy,
-} from '../../../protocol/mirrorPages';
+} from '../../../protocol/cobrowse/mirrorPages';
+import { nowhere } from '../../../protocol/cobrowse/place';
 import { distDir } from '../../../scripts/lib/bundles';
 
 export const built = (name: string) =>

@@ -1,7 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import type { Agent } from 'node:https';
 import { MIMEType } from 'node:util';
-import { COBROWSE_USER_AGENT } from '../../../protocol/cobrowseSurface';
+import { COBROWSE_USER_AGENT } from '../../../protocol/cobrowse/surface';
 import { getUpstream } from '../gateway/upstream';
 
 const MOST_ASSET_BYTES = 6 * 1024 * 1024;

@@ -4,9 +4,9 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
-import type { AssetNews } from '../../../protocol/cobrowseRelay';
-import type { Asset } from '../../../protocol/mirror';
-import { relayCss } from '../../../protocol/mirrorCss';
+import type { Asset } from '../../../protocol/cobrowse/mirror';
+import { relayCss } from '../../../protocol/cobrowse/mirrorCss';
+import type { AssetNews } from '../../../protocol/cobrowse/relay';
 import { download, isMirrored } from './download';
 
 export type Served = {

@@ -1,7 +1,7 @@
 import type { Agent } from 'node:https';
 import { LRUCache } from 'lru-cache';
-import { siteOf } from '../../../protocol/cobrowsePlace';
-import type { AssetNews } from '../../../protocol/cobrowseRelay';
+import { siteOf } from '../../../protocol/cobrowse/place';
+import type { AssetNews } from '../../../protocol/cobrowse/relay';
 import type { Context } from '../../context';
 import { onEveryNode } from '../delivery';
 import { guardedAgent } from '../gateway/upstream';

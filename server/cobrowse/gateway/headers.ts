@@ -1,5 +1,5 @@
 import type { IncomingHttpHeaders, OutgoingHttpHeaders } from 'node:http';
-import { COBROWSE_USER_AGENT } from '../../../protocol/cobrowseSurface';
+import { COBROWSE_USER_AGENT } from '../../../protocol/cobrowse/surface';
 
 // Both directions pass only what is listed, so cookies and credentials cross in neither.
 const TO_SITE = ['accept', 'range', 'if-range'];

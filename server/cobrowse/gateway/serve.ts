@@ -4,7 +4,10 @@ import { join } from 'node:path';
 import type { Duplex } from 'node:stream';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Failure } from '../../../protocol/cobrowse';
-import { RECORDER_PATH, recorderWith } from '../../../protocol/mirrorPages';
+import {
+  RECORDER_PATH,
+  recorderWith,
+} from '../../../protocol/cobrowse/mirrorPages';
 import type { Api } from '../../base/http/api';
 import type { Context } from '../../context';
 import { labelIn } from '../hosts';

@@ -2,12 +2,12 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { WebView } from 'react-native-webview';
 
 import type { Failure } from '../../../protocol/cobrowse';
-import { siteOf } from '../../../protocol/cobrowsePlace';
+import { recorderWith } from '../../../protocol/cobrowse/mirrorPages';
+import { siteOf } from '../../../protocol/cobrowse/place';
 import {
   COBROWSE_USER_AGENT,
   type Surface,
-} from '../../../protocol/cobrowseSurface';
-import { recorderWith } from '../../../protocol/mirrorPages';
+} from '../../../protocol/cobrowse/surface';
 import type { CobrowsePageProps } from './CobrowsePage.types';
 
 /** Android's `WebViewClient` codes, then iOS's `NSURLError` ones. */

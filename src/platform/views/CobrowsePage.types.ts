@@ -2,7 +2,7 @@ import type { HostedPage } from '../../../client/cobrowse/hostedPage';
 import type {
   MirrorClient,
   ViewerSurface,
-} from '../../../protocol/cobrowseSurface';
+} from '../../../protocol/cobrowse/surface';
 
 export type CobrowsePageProps = {
   page: HostedPage;

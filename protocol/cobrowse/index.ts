@@ -1,13 +1,13 @@
 import * as z from 'zod/mini';
+import { Id } from '../fields';
+import type { Participant } from '../sessions';
 import {
   cobrowseLimits,
   type Move,
   type Place,
   type Pointer,
   type Scroll,
-} from './cobrowsePlace';
-import { Id } from './fields';
-import type { Participant } from './sessions';
+} from './place';
 
 const within = (range: { min: number; max: number }): z.ZodMiniNumber<number> =>
   z.number().check(z.gte(range.min), z.lte(range.max));

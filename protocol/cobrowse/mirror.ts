@@ -2,9 +2,9 @@
 // draws its mirror on each other device. This is what the two say to whatever shows them.
 // A page can forge all that its recorder says, so parse whatever comes out of a port.
 import * as z from 'zod/mini';
-import { Failure, MoveSchema } from './cobrowse';
-import type { Move, Place } from './cobrowsePlace';
+import { Failure, MoveSchema } from '.';
 import { ASSET_ID, mirrorLimits } from './mirrorLimits';
+import type { Move, Place } from './place';
 
 /** Carries JSON values, in order. A frame's or a WebView's port carries them as JSON text. */
 export type Port<Sent, Heard> = {

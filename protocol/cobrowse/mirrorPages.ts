@@ -1,5 +1,5 @@
 // How the recorder and the viewer get into their pages. Free of zod.
-import type { Failure } from './cobrowse';
+import type { Failure } from '.';
 
 /** Built as `dist/cobrowse/recorder.js` and `dist/cobrowse/viewer.js`. */
 export const RECORDER_PATH = '/cobrowse/recorder.js';

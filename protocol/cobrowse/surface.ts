@@ -1,4 +1,4 @@
-import type { Failure } from './cobrowse';
+import type { Failure } from '.';
 import type { ViewerOptions } from './mirror';
 
 /** Sent by the gateway and by tablets, so that a site gives everyone the same page. */
