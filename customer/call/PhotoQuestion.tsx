@@ -1,6 +1,6 @@
 import type { JSX } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
-import { PHOTO_PATIENCE_MS } from '../../client/pointing';
+import { PHOTO_PATIENCE_MS } from '../../client/share/pointing';
 import { useRecent } from '../../media/stage/useRecent';
 import type { Input } from '../../protocol/events';
 import type { PhotoEvent } from '../../protocol/pointing';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'preact/hooks';
 import type { Connection } from '../../client/connection';
-import { onPoint } from '../../client/pointing';
+import { onPoint } from '../../client/share/pointing';
 import type { Point } from '../../protocol/pointing';
 
 export function usePoint(

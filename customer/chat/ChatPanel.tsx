@@ -1,9 +1,9 @@
 import { arrowUp } from 'ionicons/icons';
 import type { JSX } from 'preact';
 import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
-import { withNumbersInOrder } from '../../client/bidi';
 import { type Bubble, CallChat, type OutboxKeeper } from '../../client/chat';
-import { runsOf } from '../../client/links';
+import { withNumbersInOrder } from '../../client/chat/bidi';
+import { runsOf } from '../../client/chat/runs';
 import type { chat } from '../../locales/en/customer/chat';
 import { translator } from '../../locales/i18n';
 import { placeOf } from '../../protocol/hold';

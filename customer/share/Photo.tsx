@@ -10,7 +10,7 @@ import {
   photoActions,
   scrollAfterZoom,
   WHOLE_PHOTO,
-} from '../../client/photoView';
+} from '../../client/share/photoView';
 import { Icon } from '../ui/Icon';
 import { t } from './strings';
 

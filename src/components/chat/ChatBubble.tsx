@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
-import { withNumbersInOrder } from '../../../client/bidi';
 import type { Bubble } from '../../../client/chat';
-import { runsOf } from '../../../client/links';
+import { withNumbersInOrder } from '../../../client/chat/bidi';
+import { runsOf } from '../../../client/chat/runs';
 import { errorText } from '../../i18n';
 import { colors, radius, space, tones } from '../../theme';
 import { Text } from '../kit';

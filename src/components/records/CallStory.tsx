@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { withNumbersInOrder } from '../../../client/bidi';
+import { withNumbersInOrder } from '../../../client/chat/bidi';
 import { formatDuration } from '../../../client/duration';
 import type { CallStory as Story } from '../../../protocol/records';
 import { useStoryQuery } from '../../api/records';

@@ -5,7 +5,7 @@ import {
   photoActions,
   scrollAfterZoom,
   WHOLE_PHOTO,
-} from '../../../client/photoView';
+} from '../../../client/share/photoView';
 import { useToast } from '../../hooks';
 import { saveFile } from '../../platform/filePicker';
 import { colors, space } from '../../theme';

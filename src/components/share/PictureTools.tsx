@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { onPoint, PHOTO_PATIENCE_MS } from '../../../client/pointing';
+import { onPoint, PHOTO_PATIENCE_MS } from '../../../client/share/pointing';
 import type { Seat } from '../../../protocol/events';
 import type { PhotoEvent } from '../../../protocol/pointing';
 import { useConnection, useToast } from '../../hooks';

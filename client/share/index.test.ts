@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
-import { callWithLibrary } from '../server/content/testing/call';
-import { CallShare } from './share';
-import { replay, shareEventNames } from './shareEvents';
-import { connectionInCall } from './testing/connectionInCall';
+import { callWithLibrary } from '../../server/content/testing/call';
+import { connectionInCall } from '../testing/connectionInCall';
+import { CallShare } from '.';
+import { replay, shareEventNames } from './events';
 
 test('the viewer follows the agent, catches up after a reconnect, and leaves a closed one closed', async () => {
   const { pdf, agent, customer, sessionId } = await callWithLibrary();

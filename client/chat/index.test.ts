@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { startServer } from '../server/testing/setup';
-import { CallChat } from './chat';
-import { connectionInCall } from './testing/connectionInCall';
+import { startServer } from '../../server/testing/setup';
+import { connectionInCall } from '../testing/connectionInCall';
+import { CallChat } from '.';
 
 async function customerChat() {
   const server = await startServer();

@@ -1,4 +1,4 @@
-import type { Shared, SharedItem, ShareEvents } from '../protocol/share';
+import type { Shared, SharedItem, ShareEvents } from '../../protocol/share';
 
 export type ShareEvent = {
   [Name in keyof ShareEvents]: { name: Name; data: ShareEvents[Name] };

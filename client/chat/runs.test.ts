@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { runsOf } from './links';
+import { runsOf } from './runs';
 
 test.each([
   ['See https://example.com/a?b=1#c.', ['https://example.com/a?b=1#c']],

@@ -1,6 +1,6 @@
-import type { Seat } from '../protocol/events';
-import type { Shared, SharedItem } from '../protocol/share';
-import { CallStore, type ServerConnection } from './callStore';
+import type { Seat } from '../../protocol/events';
+import type { Shared, SharedItem } from '../../protocol/share';
+import { CallStore, type ServerConnection } from '../callStore';
 import {
   replay,
   type ShareEvent,
@@ -8,7 +8,7 @@ import {
   type Turn,
   withEvent,
   withPage,
-} from './shareEvents';
+} from './events';
 
 export type ShareState = Shared & {
   /** What this person's viewer holds. */

@@ -1,7 +1,7 @@
-import { type ChatMessage, ChatText } from '../protocol/chat';
-import { type ErrorCode, Refusal } from '../protocol/errors';
-import type { Seat } from '../protocol/events';
-import { CallStore, type ServerConnection } from './callStore';
+import { type ChatMessage, ChatText } from '../../protocol/chat';
+import { type ErrorCode, Refusal } from '../../protocol/errors';
+import type { Seat } from '../../protocol/events';
+import { CallStore, type ServerConnection } from '../callStore';
 
 export type Bubble = {
   key: string;

@@ -1,5 +1,5 @@
-import type { Point } from '../protocol/pointing';
-import type { ServerConnection } from './callStore';
+import type { Point } from '../../protocol/pointing';
+import type { ServerConnection } from '../callStore';
 
 /** How long the question about a photo stands. */
 export const PHOTO_PATIENCE_MS = 60_000;
