@@ -33,7 +33,7 @@ function browserTests({ video }: { video: boolean }): string {
     encoding: 'utf8',
   })
     .filter(file => /(?<!\.infra)\.test\.ts$/.test(file))
-    .filter(file => file.endsWith('video.test.ts') === video)
+    .filter(file => file.endsWith('.video.test.ts') === video)
     .map(file => `e2e/${file}`);
   return offline(`vitest run --project e2e ${files.join(' ')}`);
 }
