@@ -3,7 +3,7 @@ import type { JSX } from 'preact';
 import { addressBarOf } from '../../client/cobrowse/addressBar';
 import type { Cobrowsing } from '../../client/cobrowse/cobrowsing';
 import { Icon } from '../ui/Icon';
-import { t } from './words';
+import { t } from './strings';
 
 const stepIcons = { back: arrowBack, forward: arrowForward, reload: refresh };
 

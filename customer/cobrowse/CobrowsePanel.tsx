@@ -5,7 +5,7 @@ import { Cobrowsing } from '../../client/cobrowse/cobrowsing';
 import { wordingOf } from '../../client/cobrowse/wording';
 import { CallSpotlight } from '../../client/spotlight';
 import { isPermitted, viewportOwner } from '../../protocol/cobrowse';
-import { ownTab } from '../ownTab';
+import { ownTab } from '../embedded/tab';
 import type { PanelProps } from '../panels/contract';
 import { useCallStore } from '../panels/useCallStore';
 import { Icon } from '../ui/Icon';
@@ -15,7 +15,7 @@ import { LeadBar } from './LeadBar';
 import { PageCover } from './PageCover';
 import { PageFrame } from './PageFrame';
 import { SharingSign } from './SharingSign';
-import { t, words } from './words';
+import { t, words } from './strings';
 import './cobrowse.css';
 
 export function CobrowsePanel({

@@ -2,7 +2,7 @@ import type { JSX } from 'preact';
 import type { Cobrowsing } from '../../client/cobrowse/cobrowsing';
 import type { Wording } from '../../client/cobrowse/wording';
 import type { Seat } from '../../protocol/events';
-import { t } from './words';
+import { t } from './strings';
 
 type Props = { cobrowsing: Cobrowsing; seat: Seat; wording: Wording };
 

@@ -7,7 +7,7 @@ import {
 import type { JSX } from 'preact';
 import type { Cover } from '../../client/cobrowse/wording';
 import { Icon } from '../ui/Icon';
-import { t } from './words';
+import { t } from './strings';
 
 type Props = { cover: Cover; onAnswer: (agree: boolean) => void };
 

@@ -5,7 +5,7 @@ import { contentOf, scaleToFit } from '../../client/cobrowse/view';
 import { mirrorLabels } from '../../client/cobrowse/wording';
 import { showMirror, showPage } from '../../cobrowse/frame';
 import type { Viewport } from '../../protocol/cobrowse';
-import { t } from './words';
+import { t } from './strings';
 
 type Props = {
   cobrowsing: Cobrowsing;

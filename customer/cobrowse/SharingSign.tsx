@@ -1,5 +1,5 @@
 import { createPortal, type JSX } from 'preact';
-import { t } from './words';
+import { t } from './strings';
 
 type Props = { text: string; onStop: () => void };
 

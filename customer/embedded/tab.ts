@@ -1,8 +1,8 @@
 import type { OwnTab } from '../../protocol/cobrowse/tab';
-import type { Site } from './site';
+import { type Site, site } from './site';
 
 /** The site's page as co-browse reaches it, by way of `button.js`. */
-export function tabOf({ origin, tell, listen }: Site): OwnTab {
+function tabOf({ origin, tell, listen }: Site): OwnTab {
   return {
     site: origin,
     share(receive) {
@@ -30,3 +30,6 @@ export function tabOf({ origin, tell, listen }: Site): OwnTab {
     },
   };
 }
+
+/** The page that the customer called from by `button.js`, if they did. For the panels, which load once that is known. */
+export const ownTab: OwnTab | null = site && tabOf(site);
