@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { Refusal } from '../../protocol/errors';
 import { limits, periods } from '../../protocol/limits';
 import { allRows, maybeRow, type Param } from '../base/db/prepared';
@@ -217,4 +218,9 @@ export const passDeadline = deadline(
   },
 );
 
-export const waitStopwatch = stopwatch('stays', 'startedAt', isQueued);
+// Naming the key of the queue's index spares a walk through past stays.
+export const waitStopwatch = stopwatch(
+  'stays',
+  'startedAt',
+  sql`${isQueued} and "orgId" > ''`,
+);

@@ -1,7 +1,11 @@
+import { sql, type SqlBool } from 'kysely';
 import { Refusal } from '../../protocol/errors';
 import type { Db } from '../base/db/open';
 import { allRows, maybeRow, oneRow, type Param } from '../base/db/prepared';
 import type { SeatRow } from '../schema/tables/calls';
+
+/** Seats that are held now. It names the key of their index, which spares a walk through past calls. */
+export const isPresent = sql<SqlBool>`"leftAt" is null and "userId" > ''`;
 
 export const getSession = oneRow((db, id: Param<string>) =>
   db.selectFrom('sessions').selectAll().where('id', '=', id),

@@ -1,8 +1,11 @@
 import { sql, type SqlBool } from 'kysely';
 import { stopwatch } from '../desk/timers';
+import { isPresent } from './queries';
 
-const isOpen = sql<SqlBool>`"endedAt" is null`;
-const isOfOpenCall = sql<SqlBool>`"sessionId" in (select id from sessions where ${isOpen})`;
+// A call is open for as long as someone is seated in it.
+const openCalls = sql`(select "sessionId" from seats where ${isPresent})`;
+const isOpen = sql<SqlBool>`id in ${openCalls}`;
+const isOfOpenCall = sql<SqlBool>`"sessionId" in ${openCalls}`;
 
 /** A call's times are compared with one another, so until it ends they all move together. */
 export const callStopwatches = [

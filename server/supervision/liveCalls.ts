@@ -4,6 +4,7 @@ import type { LiveCall, LiveCallsQuery } from '../../protocol/supervision';
 import type { Db } from '../base/db/open';
 import { readPage } from '../base/db/paging';
 import { type Call, readCalls, seatsTaken } from '../seats/call';
+import { isPresent } from '../seats/queries';
 import { participantView } from '../seats/views';
 
 function liveCallView(call: Call): LiveCall {
@@ -26,14 +27,11 @@ export async function listLiveCalls(
   orgId: string,
   query: LiveCallsQuery,
 ): Promise<Page<LiveCall>> {
-  // Present seats have an index of their own, which spares a walk through past sessions.
   const withSeats = db
     .selectFrom('seats')
     .select('sessionId')
     .where('orgId', '=', orgId)
-    .where('leftAt', 'is', null)
-    // The index is used only by a query that names its key.
-    .where('userId', '>', '')
+    .where(isPresent)
     .$if(query.scope === 'help', seats => seats.where('asksForHelp', '=', 1));
   const { items, next } = await readPage(query, {
     key: z.tuple([z.int(), Id]),
