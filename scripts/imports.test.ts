@@ -62,6 +62,8 @@ const SERVER_LAYERS = [
   'cobrowse',
   'content',
   'privacy',
+  'webhooks',
+  'metrics',
   // What puts it all together.
   'connections',
   'web',

@@ -37,6 +37,7 @@ import { serveHold } from './hold';
 import { hoursRoutes } from './hours/routes';
 import { invitationRoutes } from './invitations/routes';
 import { linkRoutes } from './links/routes';
+import { serveMetrics } from './metrics';
 import { offerRoutes } from './offers/routes';
 import { sweepOffers } from './offers/sweep';
 import { organisationRoutes } from './orgs/routes';
@@ -53,6 +54,8 @@ import { supervisionRoutes } from './supervision/routes';
 import { transferRoutes } from './transfers/routes';
 import { serveButton } from './web/button';
 import { servePages } from './web/pages';
+import { deliverWebhooks } from './webhooks/deliver';
+import { describedWebhooks } from './webhooks/openApi';
 
 export type App = { api: Api; context: Context; commands: CommandTable };
 
@@ -85,7 +88,8 @@ export async function buildApp(
   logRequests(api);
   answerErrors(api);
   guardRoutes(api, context, token => identify(context, token));
-  await describeRoutes(api, context);
+  await describeRoutes(api, context, describedWebhooks);
+  serveMetrics(api, commands, context);
   healthRoute(api, context, cluster.isConnected);
   await serveAuth(api, context, agentAccounts(context.db));
   for (const routes of [
@@ -127,6 +131,7 @@ export async function buildApp(
   const stopTime = await keepTime(context, desk);
   api.addHook('preClose', sweepOffers(context));
   api.addHook('preClose', runQueueBoard(context));
+  api.addHook('preClose', deliverWebhooks(context));
   api.addHook('preClose', async () => {
     await stopTime();
     context.hub.io.engine.close();

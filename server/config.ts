@@ -17,5 +17,8 @@ export type Config = BaseConfig & {
     /** Further certificate authorities, as PEM. */
     ca: string | null;
   };
+  /** Private addresses and ranges that event webhooks may reach. */
+  webhookIntranet: string[];
+  metricsToken: string | null;
   waitingPerAddress: number;
 };

@@ -8,6 +8,7 @@ import { allocate } from '../relay/allocate';
 import { credentialsFor } from '../relay/credentials';
 import { migrations } from '../schema/migrations';
 import { checkAddress, firstAnswer } from './checkAddress';
+import { checkEventWebhook, listEventWebhooks } from './eventWebhook';
 import {
   assertDatabaseExists,
   configFor,
@@ -83,8 +84,19 @@ function checksOf(settings: Settings): Check[] {
   return checks;
 }
 
+async function webhookChecks(settings: Settings): Promise<Check[]> {
+  // What keeps the database from being read is its own check's to report.
+  const webhooks = await listEventWebhooks(settings).catch(() => []);
+  return webhooks.map(webhook => [
+    `Event webhook of ${webhook.slug}`,
+    () => checkEventWebhook(settings, webhook),
+  ]);
+}
+
 async function check(options: DataOption): Promise<void> {
-  const lines = checksOf(configFor(options)).map(([name, run]) =>
+  const settings = configFor(options);
+  const checks = [...checksOf(settings), ...(await webhookChecks(settings))];
+  const lines = checks.map(([name, run]) =>
     run().then(
       shown => `ok      ${name}: ${shown}`,
       (error: Error) => {

@@ -9,7 +9,10 @@ import {
 } from '../content/storageCap';
 import { createOrganisation } from '../orgs/create';
 import type { OrgRow } from '../schema/tables/desk';
+import { deleteEvents } from '../webhooks/rows';
+import { newSecret } from '../webhooks/signature';
 import { changeAudited } from './audited';
+import { describeFailures, parseEventWebhook } from './eventWebhook';
 import {
   type DataOption,
   dataOption,
@@ -28,6 +31,7 @@ type Changes = Timers & {
   cobrowseMask?: string[];
   cobrowseMasks: boolean;
   webhook?: string | false;
+  eventWebhook?: string | false;
 };
 
 export function parseSlug(text: string): string {
@@ -101,7 +105,12 @@ async function describe(db: Db, slug: string): Promise<void> {
   Storage          ${Math.ceil(used)} of ${cap} MB
   Co-browse sites  ${sites.join(', ') || 'none'}
   Co-browse masks  ${masks.join(', ') || 'none'}
-  Webhook          ${org.webhookUrl ?? 'none'}`);
+  Webhook          ${org.webhookUrl ?? 'none'}
+  Event webhook    ${org.eventWebhookUrl ?? 'none'}`);
+  const failures = await describeFailures(db, org.id);
+  if (failures) {
+    console.log(`  Failed events    ${failures}`);
+  }
 }
 
 function addOrg(
@@ -128,6 +137,7 @@ function setOrg(
     cobrowseMask,
     cobrowseMasks,
     webhook,
+    eventWebhook,
     storageMegabytes,
     ...fields
   }: DataOption & Changes,
@@ -135,10 +145,13 @@ function setOrg(
   const sites = cobrowseSites ? cobrowseSite : [];
   const masks = cobrowseMasks ? cobrowseMask : [];
   const webhookSecret = webhook ? randomToken() : null;
+  const eventWebhookSecret = eventWebhook ? newSecret() : null;
   return withDatabase({ data }, async db => {
     const { id } = await getOrg(db, slug);
     const action =
-      webhook === undefined ? 'organisation.changed' : 'organisation.webhook';
+      (webhook ?? eventWebhook) === undefined
+        ? 'organisation.changed'
+        : 'organisation.webhook';
     await changeAudited(db, { orgId: id, action, subjectId: id }, async tx => {
       await tx
         .updateTable('organisations')
@@ -150,6 +163,10 @@ function setOrg(
             webhookUrl: webhook || null,
             webhookSecret,
           }),
+          ...(eventWebhook !== undefined && {
+            eventWebhookUrl: eventWebhook || null,
+            eventWebhookSecret,
+          }),
           revision: eb('revision', '+', 1),
         }))
         .where('id', '=', id)
@@ -158,9 +175,15 @@ function setOrg(
         await setStorageCap(tx, id, storageMegabytes);
       }
     });
+    if (eventWebhook === false) {
+      await deleteEvents(db, id, Number.MAX_SAFE_INTEGER);
+    }
     await describe(db, slug);
     if (webhookSecret) {
       console.log(`Webhook secret (shown once): ${webhookSecret}`);
+    }
+    if (eventWebhookSecret) {
+      console.log(`Event webhook secret (shown once): ${eventWebhookSecret}`);
     }
   });
 }
@@ -216,6 +239,12 @@ export function orgCommands(program: Command): void {
       'where links for phone numbers are sent; prints a new secret',
       parseWebhook,
     )
-    .option('--no-webhook', 'remove the webhook')
+    .option('--no-webhook', 'remove that webhook')
+    .option(
+      '--event-webhook <url>',
+      'where finished calls, wrap-ups and call-backs are sent; prints a new secret',
+      parseEventWebhook,
+    )
+    .option('--no-event-webhook', 'remove it, and drop the events that wait')
     .action(setOrg);
 }

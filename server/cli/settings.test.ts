@@ -11,6 +11,8 @@ test('with nothing set, the server is for this machine and trusts no other', () 
     cobrowse: { gatewayUrl: 'http://localhost:3000', intranet: [] },
     relay: null,
     mail: null,
+    webhookIntranet: [],
+    metricsToken: null,
   });
 });
 
@@ -46,6 +48,7 @@ test.each([
     { OIDC_ISSUER: 'http://id.example', OIDC_CLIENT_ID: 'desk' },
     'OIDC_ISSUER must be an https://',
   ],
+  [{ METRICS_TOKEN: 'short' }, 'METRICS_TOKEN must be at least 16'],
   [{ WAITING_PER_ADDRESS: '0' }, 'above 0'],
   [
     {

@@ -23,7 +23,7 @@ function urlOf(...schemes: string[]): z.ZodMiniString<string> {
 }
 
 /** Browsers give the camera only to https pages, and to this machine's own. */
-function isSecure(text: string): boolean {
+export function isSecure(text: string): boolean {
   const url = URL.parse(text);
   return (
     url?.protocol === 'https:' ||
@@ -96,6 +96,13 @@ const Environment = z.object({
   COBROWSE_GATEWAY_URL: z.optional(Origin),
   COBROWSE_INTRANET: z.optional(listOf(isRange, 'IP addresses or ranges')),
   COBROWSE_CA_FILE: z.optional(rule(existsSync, 'a file of PEM certificates')),
+  WEBHOOK_INTRANET: z.optional(listOf(isRange, 'IP addresses or ranges')),
+  METRICS_TOKEN: z.optional(
+    rule(
+      text => /^[!-~]{16,}$/.test(text),
+      'at least 16 ASCII characters, with no space',
+    ),
+  ),
   WAITING_PER_ADDRESS: z.optional(
     rule(text => /^[1-9]\d*$/.test(text), 'a whole number above 0'),
   ),
@@ -192,6 +199,8 @@ export function readConfig(
         ? readFileSync(env.COBROWSE_CA_FILE, 'utf8')
         : null,
     },
+    webhookIntranet: env.WEBHOOK_INTRANET ?? [],
+    metricsToken: env.METRICS_TOKEN ?? null,
     waitingPerAddress: Number(env.WAITING_PER_ADDRESS ?? 100),
     commandsPerSecond: 200,
   };

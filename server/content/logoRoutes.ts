@@ -1,3 +1,4 @@
+import * as z from 'zod/mini';
 import { Refusal } from '../../protocol/errors';
 import { SlugParams } from '../../protocol/fields';
 import { OrganisationProfile } from '../../protocol/organisation';
@@ -24,6 +25,8 @@ export function logoRoutes(
         operationId: 'downloadLogo',
         summary: "An organisation's logo",
         params: SlugParams,
+        produces: ['image/png'],
+        response: { 200: z.file() },
       },
     },
     async (request, reply) => {
@@ -36,7 +39,7 @@ export function logoRoutes(
       return reply
         .type('image/png')
         .header('cache-control', 'public, max-age=86400')
-        .send(png);
+        .send(png as never);
     },
   );
 

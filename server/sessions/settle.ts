@@ -1,4 +1,5 @@
 import { updateRow } from '../base/db/rows';
+import { queueWebhook } from '../delivery/outbox';
 import type { Change } from '../desk/change';
 import { resume } from '../hold/hold';
 import { endInvitation, settleInvitations } from '../invitations/end';
@@ -54,6 +55,7 @@ export async function endSession(
     endedAt: change.now,
   });
   change.record({ kind: 'ended', sessionId, requestId, reason: state });
+  await queueWebhook(change, 'call.ended', sessionId);
 }
 
 /** After each command: ends the transfers, invitations, holds and sessions that it left without a purpose. */

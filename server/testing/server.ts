@@ -77,6 +77,8 @@ export class TestServer {
         ca: null,
         ...cobrowse,
       },
+      webhookIntranet: [],
+      metricsToken: null,
       waitingPerAddress: 200,
       commandsPerSecond: 100_000,
       ...overrides,

@@ -5,7 +5,16 @@ import type { Services } from '../services';
 import { version } from '../version';
 import type { Api } from './api';
 
-const ErrorReply = z.object({ code: z.string(), message: z.string() });
+/** JSON, whatever else its route produces. */
+const errorReply = {
+  content: {
+    'application/json': {
+      schema: z.object({ code: z.string(), message: z.string() }),
+    },
+  },
+};
+
+type Operation = { operationId: string; requestBody?: { required: boolean } };
 
 const CALLERS = {
   public: 'Needs no token.',
@@ -20,12 +29,15 @@ const CALLERS = {
 export async function describeRoutes(
   api: Api,
   { config }: Services,
+  webhooks: Record<string, object>,
 ): Promise<void> {
+  const withOptionalBody = new Set<string | undefined>();
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Video Desk', version },
       servers: [{ url: config.publicUrl }],
+      webhooks,
       components: {
         securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
       },
@@ -37,15 +49,36 @@ export async function describeRoutes(
         description,
         ...schema
       } = input.schema ?? {};
+      if (
+        schema.body &&
+        z.safeParse(schema.body as z.ZodMiniType, null).success
+      ) {
+        withOptionalBody.add(schema.operationId);
+      }
       return jsonSchemaTransform({
         ...input,
         schema: {
           ...schema,
           description: [CALLERS[access], description].join(' ').trim(),
           security: access === 'public' ? [] : [{ bearer: [] }],
-          response: { ...(response as object), default: ErrorReply },
+          response: { ...(response as object), default: errorReply },
         },
       });
+    },
+    // The plugin calls every body required.
+    transformObject(document) {
+      const { openapiObject } = document as {
+        openapiObject: { paths: Record<string, Record<string, Operation>> };
+      };
+      const operations = Object.values(openapiObject.paths).flatMap(
+        Object.values<Operation>,
+      );
+      for (const { operationId, requestBody } of operations) {
+        if (requestBody && withOptionalBody.has(operationId)) {
+          requestBody.required = false;
+        }
+      }
+      return openapiObject as object;
     },
   });
   api.get(

@@ -28,6 +28,9 @@ const HEAVY_COST = 5;
 
 /** The socket's counterpart of the route table: each command has a schema and a handler. */
 export class CommandTable {
+  /** Told how long each known command took. */
+  onTimed?: (name: CommandName, ms: number) => void;
+
   private readonly handlers = new Map<string, Run>();
   private readonly services: Services;
 
@@ -47,9 +50,14 @@ export class CommandTable {
       socket: DeskSocket,
     ) => Output<Name> | Promise<Output<Name>>,
   ): void {
-    this.handlers.set(name, (input, socket) =>
-      handle(parseInput(schema, input), socket),
-    );
+    this.handlers.set(name, async (input, socket) => {
+      const startedAt = performance.now();
+      try {
+        return await handle(parseInput(schema, input), socket);
+      } finally {
+        this.onTimed?.(name, performance.now() - startedAt);
+      }
+    });
   }
 
   serve(socket: DeskSocket): void {

@@ -20,6 +20,7 @@ import { supervisingSeats } from './019-supervising-seats';
 import { audit } from './020-audit';
 import { recordSearch } from './021-record-search';
 import { reports } from './022-reports';
+import { webhooks } from './023-webhooks';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -45,4 +46,5 @@ export const migrations = {
   '020-audit': audit,
   '021-record-search': recordSearch,
   '022-reports': reports,
+  '023-webhooks': webhooks,
 };

@@ -28,8 +28,11 @@ export type DeskTables = {
     cobrowseSites: Generated<string>;
     /** A JSON array of CSS selectors, for what a co-browsed page never shows to others. */
     cobrowseMasks: Generated<string>;
+    /** Where links for phone numbers go. */
     webhookUrl: string | null;
     webhookSecret: string | null;
+    eventWebhookUrl: string | null;
+    eventWebhookSecret: string | null;
     /** An IANA name. */
     timeZone: Generated<string>;
     privacyUrl: string | null;

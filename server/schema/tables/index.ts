@@ -9,6 +9,7 @@ import type { HistoryTables } from './history';
 import type { LinkTables } from './links';
 import type { QueueTables } from './queue';
 import type { SpotlightTables } from './spotlight';
+import type { WebhookTables } from './webhooks';
 
 declare module '../../base/db/tables' {
   interface Tables
@@ -19,6 +20,7 @@ declare module '../../base/db/tables' {
       AuditTables,
       FollowUpTables,
       LinkTables,
+      WebhookTables,
       DirectoryTables,
       ContentTables,
       SpotlightTables,
