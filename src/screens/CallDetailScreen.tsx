@@ -1,10 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../client/duration';
 import type { CallRecord } from '../../protocol/records';
 import { deleteNotes, useRecordQuery } from '../api/records';
-import { ActionDialog } from '../components/form/ActionDialog';
+import { AskFirst } from '../components/form/AskFirst';
 import { Button, ErrorBanner, Header, Screen, Text } from '../components/kit';
 import { DiscardNotes } from '../components/records/DiscardNotes';
 import { RecordForm } from '../components/records/RecordForm';
@@ -55,28 +55,26 @@ function Facts({ record }: Props): ReactElement {
 function DeleteNotes({ record: { sessionId } }: Props): ReactElement {
   const { t } = useTranslation(['records', 'common']);
   const toast = useToast();
-  const [asking, setAsking] = useState(false);
+
   const remove = useListChange('Calls', async () => {
     await deleteNotes(sessionId);
     toast(t('detail.deleted'));
   });
   return (
-    <>
-      <Button
-        variant="dangerText"
-        label={t('detail.deleteNotes')}
-        onPress={() => setAsking(true)}
-      />
-      {asking && (
-        <ActionDialog
-          title={t('detail.deleteTitle')}
-          message={t('detail.deleteMessage')}
-          confirmLabel={t('common:delete')}
-          action={remove}
-          onClose={() => setAsking(false)}
+    <AskFirst
+      title={t('detail.deleteTitle')}
+      message={t('detail.deleteMessage')}
+      confirmLabel={t('common:delete')}
+      action={remove}
+    >
+      {ask => (
+        <Button
+          variant="dangerText"
+          label={t('detail.deleteNotes')}
+          onPress={ask}
         />
       )}
-    </>
+    </AskFirst>
   );
 }
 

@@ -10,7 +10,7 @@ import { formatAddress } from '../../protocol/callAddress';
 import { type Contact, ContactFields } from '../../protocol/contacts';
 import { deleteContact, postContact, putContact } from '../api/directory';
 import { ContactFormFields } from '../components/contacts/ContactFormFields';
-import { ActionDialog } from '../components/form/ActionDialog';
+import { AskFirst } from '../components/form/AskFirst';
 import {
   Button,
   ConfirmDialog,
@@ -41,7 +41,7 @@ export function ContactEditScreen({
   const { t } = useTranslation(['directory', 'common']);
   const { contact } = route.params;
   const [finished, setFinished] = useState(false);
-  const [deleting, setDeleting] = useState(false);
+
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
   const save = useListChange('Contacts', async (fields: ContactFields) => {
@@ -90,22 +90,23 @@ export function ContactEditScreen({
           <ContactFormFields />
         </FormikProvider>
         {contact && (
-          <Button
-            variant="dangerText"
-            label={t('contact.delete')}
-            onPress={() => setDeleting(true)}
-          />
+          <AskFirst
+            title={t('contact.deleteTitle', { name: contact.name })}
+            message={t('contact.deleteMessage')}
+            confirmLabel={t('common:delete')}
+            action={remove}
+          >
+            {ask => (
+              <Button
+                variant="dangerText"
+                label={t('contact.delete')}
+                onPress={ask}
+              />
+            )}
+          </AskFirst>
         )}
       </FormScroll>
-      {contact && deleting && (
-        <ActionDialog
-          title={t('contact.deleteTitle', { name: contact.name })}
-          message={t('contact.deleteMessage')}
-          confirmLabel={t('common:delete')}
-          action={remove}
-          onClose={() => setDeleting(false)}
-        />
-      )}
+
       {leaving && (
         <ConfirmDialog
           destructive

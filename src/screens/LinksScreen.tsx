@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { PersonalLink } from '../../protocol/links';
 import { deleteLink, useLinksInfiniteQuery } from '../api/links';
 import { CopyRow } from '../components/CopyRow';
-import { ActionDialog } from '../components/form/ActionDialog';
+import { AskFirst } from '../components/form/AskFirst';
 import {
   Badge,
   Button,
-  Dialog,
-  DialogActions,
+  DoneDialog,
   Header,
   IconButton,
   ListRow,
@@ -26,50 +25,47 @@ function LinkRow({ link }: { link: PersonalLink }): ReactElement {
   const { t } = useTranslation('links');
   const now = useConnection().now();
   const { id, name, startsAt, expiresAt } = link;
-  const [revoking, setRevoking] = useState(false);
+
   const revoke = useListChange('Links', () => deleteLink(id));
   return (
-    <>
-      <ListRow
-        icon={startsAt ? 'calendar-outline' : 'link-outline'}
-        title={name}
-        subtitle={[link.reference, link.skillName, link.agentName]
-          .filter(Boolean)
-          .join(' · ')}
-        snippet={
-          startsAt
-            ? t('appointment', { time: formatTime(startsAt, now) })
-            : t('expires', { time: formatTime(expiresAt, now) })
-        }
-        trailing={link.usedAt !== null && <Badge label={t('used')} />}
-        actions={
-          <IconButton
-            icon="trash-outline"
-            label={t('revokeFor', { name })}
-            onPress={() => setRevoking(true)}
-          />
-        }
-      />
-      {revoking && (
-        <ActionDialog
+    <ListRow
+      icon={startsAt ? 'calendar-outline' : 'link-outline'}
+      title={name}
+      subtitle={[link.reference, link.skillName, link.agentName]
+        .filter(Boolean)
+        .join(' · ')}
+      snippet={
+        startsAt
+          ? t('appointment', { time: formatTime(startsAt, now) })
+          : t('expires', { time: formatTime(expiresAt, now) })
+      }
+      trailing={link.usedAt !== null && <Badge label={t('used')} />}
+      actions={
+        <AskFirst
           title={t('revokeTitle', { name })}
           message={t('revokeMessage')}
           confirmLabel={t('revoke')}
           action={revoke}
-          onClose={() => setRevoking(false)}
-        />
-      )}
-    </>
+        >
+          {ask => (
+            <IconButton
+              icon="trash-outline"
+              label={t('revokeFor', { name })}
+              onPress={ask}
+            />
+          )}
+        </AskFirst>
+      }
+    />
   );
 }
 
 export function LinksScreen({
   navigation,
 }: ScreenProps<'Links'>): ReactElement {
-  const { t } = useTranslation(['links', 'common']);
+  const { t } = useTranslation('links');
   const [adding, setAdding] = useState(false);
   const [issued, setIssued] = useState<{ name: string; url: string }>();
-  const closeIssued = (): void => setIssued(undefined);
 
   return (
     <Screen>
@@ -97,16 +93,13 @@ export function LinksScreen({
         <LinkForm onIssued={setIssued} onClose={() => setAdding(false)} />
       )}
       {issued && !adding && (
-        <Dialog
+        <DoneDialog
           title={t('issuedTitle', { name: issued.name })}
-          onClose={closeIssued}
+          onClose={() => setIssued(undefined)}
         >
           <Text color="label">{t('issuedMessage')}</Text>
           <CopyRow label={t('link')} value={issued.url} copyLabel={t('copy')} />
-          <DialogActions>
-            <Button label={t('common:done')} onPress={closeIssued} />
-          </DialogActions>
-        </Dialog>
+        </DoneDialog>
       )}
     </Screen>
   );

@@ -7,8 +7,7 @@ import { CopyRow } from '../CopyRow';
 import {
   Badge,
   Button,
-  Dialog,
-  DialogActions,
+  DoneDialog,
   IconButton,
   ListRow,
   PagedList,
@@ -22,7 +21,7 @@ import { AgentForm } from './AgentForm';
 import { AgentMenu } from './AgentMenu';
 
 export function AgentsTab(): ReactElement {
-  const { t } = useTranslation(['directory', 'common']);
+  const { t } = useTranslation('directory');
   const [search, setSearch] = useState('');
   const roster = useRoster(search);
   const [form, setForm] = useState<{ agent?: Agent } | null>(null);
@@ -98,7 +97,7 @@ export function AgentsTab(): ReactElement {
         />
       )}
       {access?.password && (
-        <Dialog
+        <DoneDialog
           title={t('agents.accessTitle', { name: access.agent.displayName })}
           onClose={() => setAccess(null)}
         >
@@ -108,10 +107,7 @@ export function AgentsTab(): ReactElement {
             value={access.password}
             copyLabel={t('agents.copyPassword')}
           />
-          <DialogActions>
-            <Button label={t('common:done')} onPress={() => setAccess(null)} />
-          </DialogActions>
-        </Dialog>
+        </DoneDialog>
       )}
     </Screen>
   );

@@ -7,9 +7,7 @@ import { useAction, useAppSelector, useMe } from '../../hooks';
 import { selectOnline, selectStatus } from '../../store/selectors';
 import { sizes, space } from '../../theme';
 import {
-  Button,
-  Dialog,
-  DialogActions,
+  DoneDialog,
   ErrorBanner,
   Icon,
   Segmented,
@@ -26,7 +24,6 @@ export function NextStatus(): ReactElement {
   const { afterWrapUp } = useMe();
   const choose = useAction(putAfterWrapUp);
   const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
   const title = t('status.next.title');
 
   if (!online) {
@@ -52,7 +49,7 @@ export function NextStatus(): ReactElement {
         <Icon name="chevron-down" size={16} color="onInkSecondary" />
       </Touchable>
       {open && (
-        <Dialog title={title} onClose={close}>
+        <DoneDialog title={title} onClose={() => setOpen(false)}>
           <Segmented
             label={title}
             value={afterWrapUp}
@@ -63,10 +60,7 @@ export function NextStatus(): ReactElement {
             onChange={choose.run}
           />
           <ErrorBanner error={choose.error} onRetry={choose.retry} />
-          <DialogActions>
-            <Button label={t('common:done')} onPress={close} />
-          </DialogActions>
-        </Dialog>
+        </DoneDialog>
       )}
     </>
   );

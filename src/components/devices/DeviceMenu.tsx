@@ -8,7 +8,7 @@ import {
 } from '../../../client/deviceMenu';
 import { mediaRoom, useMediaState } from '../../media';
 import { sizes } from '../../theme';
-import { Button, Dialog, DialogActions, Icon, Touchable } from '../kit';
+import { DoneDialog, Icon, Touchable } from '../kit';
 import { DeviceChoices } from './DeviceChoices';
 
 /** The arrow beside the microphone's or the camera's control, and what it opens. */
@@ -17,11 +17,10 @@ export function DeviceMenu({
 }: {
   name: DeviceMenuName;
 }): ReactElement | null {
-  const { t } = useTranslation(['desk', 'common']);
+  const { t } = useTranslation('desk');
   const kinds = choosable(useMediaState(mediaRoom), DEVICE_MENUS[name]);
   const [open, setOpen] = useState(false);
   const label = t(`devices.choose.${name}`);
-  const close = (): void => setOpen(false);
   return kinds.length === 0 ? null : (
     <>
       <Touchable
@@ -33,12 +32,9 @@ export function DeviceMenu({
         <Icon name="chevron-up" size={18} color="onInkSecondary" />
       </Touchable>
       {open && (
-        <Dialog title={label} onClose={close}>
+        <DoneDialog title={label} onClose={() => setOpen(false)}>
           <DeviceChoices kinds={kinds} />
-          <DialogActions>
-            <Button label={t('common:done')} onPress={close} />
-          </DialogActions>
-        </Dialog>
+        </DoneDialog>
       )}
     </>
   );

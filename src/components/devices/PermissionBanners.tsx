@@ -4,14 +4,7 @@ import { useAppSelector } from '../../hooks';
 import { permissions } from '../../platform/permissions';
 import { selectCaptureDenied } from '../../store/selectors';
 import type { Tone } from '../../theme';
-import {
-  Banner,
-  Button,
-  Dialog,
-  DialogActions,
-  type IconName,
-  Text,
-} from '../kit';
+import { Banner, DoneDialog, type IconName, Text } from '../kit';
 
 type Props = { text: string; tone: Tone; icon: IconName };
 
@@ -19,7 +12,6 @@ type Props = { text: string; tone: Tone; icon: IconName };
 function SettingsBanner(props: Props): ReactElement {
   const { t } = useTranslation(['desk', 'common']);
   const [explaining, setExplaining] = useState(false);
-  const close = (): void => setExplaining(false);
   const onPress = permissions.openSettings ?? (() => setExplaining(true));
   return (
     <>
@@ -28,12 +20,12 @@ function SettingsBanner(props: Props): ReactElement {
         actions={[{ label: t('common:openSettings'), onPress }]}
       />
       {explaining && (
-        <Dialog title={t('permissions.browserTitle')} onClose={close}>
+        <DoneDialog
+          title={t('permissions.browserTitle')}
+          onClose={() => setExplaining(false)}
+        >
           <Text color="label">{t('permissions.browserSteps')}</Text>
-          <DialogActions>
-            <Button label={t('common:done')} onPress={close} />
-          </DialogActions>
-        </Dialog>
+        </DoneDialog>
       )}
     </>
   );

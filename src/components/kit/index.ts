@@ -9,6 +9,7 @@ export {
   DialogFrame,
   DialogLayer,
 } from './Dialog';
+export { DoneDialog } from './DoneDialog';
 export { Field } from './Field';
 export { Header } from './Header';
 export { Icon, type IconName } from './Icon';

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import type { OrganisationProfile } from '../../../protocol/organisation';
@@ -6,7 +6,7 @@ import { serverUrl } from '../../api/client';
 import { deleteLogo, postLogo } from '../../api/organisation';
 import { pickUpload } from '../../api/upload';
 import { useListChange } from '../../hooks';
-import { ActionDialog } from '../form/ActionDialog';
+import { AskFirst } from '../form/AskFirst';
 import { Button, ErrorBanner, IconButton, ListRow } from '../kit';
 
 export function LogoRow({
@@ -15,7 +15,7 @@ export function LogoRow({
   profile: OrganisationProfile;
 }): ReactElement {
   const { t } = useTranslation('organisation');
-  const [removing, setRemoving] = useState(false);
+
   const remove = useListChange('Organisation', deleteLogo);
   const upload = useListChange('Organisation', async () => {
     const file = await pickUpload();
@@ -50,25 +50,25 @@ export function LogoRow({
               onPress={() => upload.run()}
             />
             {logoUrl && (
-              <IconButton
-                icon="trash-outline"
-                label={t('logo.removeLogo')}
-                onPress={() => setRemoving(true)}
-              />
+              <AskFirst
+                title={t('logo.removeTitle')}
+                message={t('logo.removeMessage')}
+                confirmLabel={t('logo.remove')}
+                action={remove}
+              >
+                {ask => (
+                  <IconButton
+                    icon="trash-outline"
+                    label={t('logo.removeLogo')}
+                    onPress={ask}
+                  />
+                )}
+              </AskFirst>
             )}
           </>
         }
       />
       <ErrorBanner error={upload.error} />
-      {removing && (
-        <ActionDialog
-          title={t('logo.removeTitle')}
-          message={t('logo.removeMessage')}
-          confirmLabel={t('logo.remove')}
-          action={remove}
-          onClose={() => setRemoving(false)}
-        />
-      )}
     </>
   );
 }

@@ -7,7 +7,8 @@ import type { Participant } from '../../../protocol/sessions';
 import { bringAside, removeParticipant } from '../../api/sessions';
 import { useAction } from '../../hooks';
 import { space } from '../../theme';
-import { Button, ConfirmDialog, ErrorBanner, ListRow, Text } from '../kit';
+import { ActionDialog } from '../form/ActionDialog';
+import { Button, ErrorBanner, ListRow, Text } from '../kit';
 import { InvitationRow } from './InvitationRow';
 import { invitationsToShow, isFull, isRemovable } from './rules';
 
@@ -19,10 +20,9 @@ export function People({ seat, onAdd }: Props): ReactElement {
   const [toRemove, setToRemove] = useState<Participant | null>(null);
   const { session } = seat;
   const full = isFull(session);
-  const remove = useAction(async ({ id }: Participant) => {
-    await removeParticipant(session.id, id);
-    setToRemove(null);
-  });
+  const remove = useAction(
+    async () => toRemove && removeParticipant(session.id, toRemove.id),
+  );
   const invite = useAction((id: string) => bringAside(session.id, id));
 
   function renderPerson(person: Participant): ReactElement {
@@ -88,18 +88,12 @@ export function People({ seat, onAdd }: Props): ReactElement {
       ))}
       {session.participants.map(renderPerson)}
       {toRemove && (
-        <ConfirmDialog
+        <ActionDialog
           title={t('people.removeTitle', { name: toRemove.displayName })}
           message={t('people.removeHint')}
           confirmLabel={t('people.removeConfirm')}
-          destructive
-          busy={remove.busy}
-          error={remove.error}
-          onConfirm={() => remove.run(toRemove)}
-          onClose={() => {
-            remove.clear();
-            setToRemove(null);
-          }}
+          action={remove}
+          onClose={() => setToRemove(null)}
         />
       )}
     </ScrollView>

@@ -1,7 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListChange } from '../../hooks';
-import { ActionDialog } from '../form/ActionDialog';
+import { AskFirst } from '../form/AskFirst';
 import { IconButton } from '../kit';
 
 type Props = { title: string; message: string; remove: () => Promise<void> };
@@ -9,24 +9,20 @@ type Props = { title: string; message: string; remove: () => Promise<void> };
 /** A row's Delete button, which asks first. */
 export function Deletion({ title, message, remove }: Props): ReactElement {
   const { t } = useTranslation(['share', 'common']);
-  const [asking, setAsking] = useState(false);
-  const action = useListChange('Content', remove);
   return (
-    <>
-      <IconButton
-        icon="trash-outline"
-        label={t('deleteTitle', { title })}
-        onPress={() => setAsking(true)}
-      />
-      {asking && (
-        <ActionDialog
-          title={t('deleteQuestion', { title })}
-          message={message}
-          confirmLabel={t('common:delete')}
-          action={action}
-          onClose={() => setAsking(false)}
+    <AskFirst
+      title={t('deleteQuestion', { title })}
+      message={message}
+      confirmLabel={t('common:delete')}
+      action={useListChange('Content', remove)}
+    >
+      {ask => (
+        <IconButton
+          icon="trash-outline"
+          label={t('deleteTitle', { title })}
+          onPress={ask}
         />
       )}
-    </>
+    </AskFirst>
   );
 }
