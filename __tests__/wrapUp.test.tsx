@@ -83,6 +83,8 @@ test('notes typed in the call carry into wrap-up, which checks them, counts down
     screen.getByText('Notes can have at most 4,000 characters.'),
   ).toBeOnTheScreen();
   expect(notesShown()).toHaveLength(4001);
+  await type('Notes', '🙂'.repeat(4000));
+  expect(screen.getByText('4,000 / 4,000')).toBeOnTheScreen();
   expect(server.sent(SAVE)).toEqual([]);
 
   await type('Notes', 'Refund sent.');

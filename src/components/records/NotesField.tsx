@@ -22,7 +22,7 @@ export function NotesField({ value, ...props }: Props): ReactElement {
       value={value}
       error={Notes.safeParse(value).error?.issues[0]?.message}
       hint={t('notes.counter', {
-        length: value.length.toLocaleString('en'),
+        length: [...value].length.toLocaleString('en'),
         limit: limits.notesLength.toLocaleString('en'),
       })}
       {...props}
