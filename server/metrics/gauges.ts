@@ -5,6 +5,7 @@ import type { Db } from '../base/db/open';
 import type { Tables } from '../base/db/tables';
 import type { Context } from '../context';
 import { isQueued } from '../queue/order';
+import { isPresent } from '../seats/queries';
 
 // Each is read at the scrape, through an index of what is current. None walks through history.
 
@@ -25,12 +26,7 @@ const everyOrg = (
   db.selectFrom('organisations').select('id');
 
 function countLiveCalls(db: Db): Promise<number> {
-  const withSeats = db
-    .selectFrom('seats')
-    .select('sessionId')
-    .where('leftAt', 'is', null)
-    // The index is used only by a query that names its key.
-    .where('userId', '>', '');
+  const withSeats = db.selectFrom('seats').select('sessionId').where(isPresent);
   return count(
     db
       .selectFrom('sessions')
