@@ -5,7 +5,9 @@ import type { Address } from './address';
 import { CustomerEntry } from './entry/CustomerEntry';
 import { NotOpened } from './entry/NotOpened';
 import { errorText } from './i18n';
+import { withStrings } from './language';
 import { t } from './strings';
+import { keepTakeaway, keptTakeaway } from './takeaway/kept';
 import { Message } from './ui/Message';
 import { onDemand } from './ui/onDemand';
 import { Loading, Sheet } from './ui/Sheet';
@@ -32,6 +34,11 @@ const GuestEntry = onDemand(
   async () => (await import('./entry/GuestEntry')).GuestEntry,
   asWholePage,
 );
+const ReloadedEnding = onDemand(
+  async () =>
+    (await withStrings(import('./takeaway/ReloadedEnding'))).ReloadedEnding,
+  asWholePage,
+);
 
 export function App({ address }: Props): JSX.Element {
   const [store] = useState(
@@ -39,6 +46,7 @@ export function App({ address }: Props): JSX.Element {
   );
   const [pass, setPass] = useState(() => store.ofThisTab());
   const [passElsewhere, setPassElsewhere] = useState(() => store.ofAnyTab());
+  const [endedPass, setEndedPass] = useState(keptTakeaway);
   const [name, setName] = useState(address.name);
 
   function startAgain(lastName = name): void {
@@ -48,6 +56,10 @@ export function App({ address }: Props): JSX.Element {
       // It may still hold a place or a seat, for which an agent would be rung or kept waiting.
       sayLeft(old);
     }
+    if (keptTakeaway()) {
+      keepTakeaway(null);
+    }
+    setEndedPass(null);
     setName(lastName);
     setPass(null);
     setPassElsewhere(null);
@@ -72,6 +84,15 @@ export function App({ address }: Props): JSX.Element {
         pass={pass}
         store={store}
         isGuest={address.invite !== null}
+        onStartAgain={startAgain}
+      />
+    );
+  }
+  if (endedPass) {
+    return (
+      <ReloadedEnding
+        pass={endedPass}
+        slug={address.slug}
         onStartAgain={startAgain}
       />
     );

@@ -91,6 +91,8 @@ test('the customer takes a file home and rates the call, and its story stands be
   expect(await app.notes.inputValue()).toBe('Sent the guide');
   await inspect(app.page, 'story-wrap-up-portrait');
 
+  await page.getByRole('button', { name: /^Save/ }).waitFor();
+  await page.reload();
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: /^Save/ }).click();
   expect(readFileSync(await (await download).path())).toEqual(
@@ -100,4 +102,7 @@ test('the customer takes a file home and rates the call, and its story stands be
   await inspect(page, 'takeaway');
   await button(page, 'Send rating').click();
   await page.getByText('You gave this call 4 out of 5').waitFor();
+  await button(page, 'Start a new call').click();
+  await page.reload();
+  await page.getByLabel('Your name').waitFor();
 });

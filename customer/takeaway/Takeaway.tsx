@@ -11,6 +11,7 @@ import { currentLanguage } from '../language';
 import { Icon } from '../ui/Icon';
 import { itemIcons } from '../ui/itemIcons';
 import { useAction } from '../ui/useAction';
+import { keepTakeaway } from './kept';
 import { RatingForm } from './RatingForm';
 import { t } from './strings';
 import './takeaway.css';
@@ -102,6 +103,11 @@ function useOffer({ id, token }: VisitorPass): Offer | undefined {
 /** The call's files and links, and its rating, on the last page. Nothing for a guest, or for someone who was never answered. */
 export function Takeaway({ pass }: Props): JSX.Element | null {
   const offer = useOffer(pass);
+  useEffect(() => {
+    if (offer?.items.length) {
+      keepTakeaway({ pass, until: offer.until });
+    }
+  }, [pass, offer]);
   if (!offer) {
     return null;
   }
