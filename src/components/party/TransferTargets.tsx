@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSkills } from '../../hooks/useDirectory';
-import { Colleagues } from '../contacts/Colleagues';
+import { SearchedColleagues } from '../contacts/SearchedColleagues';
 import { inset } from '../inset';
 import { Button, ListRow, PagedList, Segmented } from '../kit';
-import { Searched } from '../Searched';
 
 export type Target = { kind: 'colleague' | 'skill'; id: string; name: string };
 
@@ -76,20 +75,15 @@ export function TransferTargets({ onChoose }: Props): ReactElement {
       {kind === 'skill' ? (
         <SkillList onChoose={onChoose} />
       ) : (
-        <Searched label={t('searchColleagues')}>
-          {search => (
-            <Colleagues
-              search={search}
-              renderAction={({ id, displayName: name, status }) => (
-                <ChooseButton
-                  target={{ kind, id, name }}
-                  disabled={status !== 'available'}
-                  onChoose={onChoose}
-                />
-              )}
+        <SearchedColleagues
+          renderAction={({ id, displayName: name, status }) => (
+            <ChooseButton
+              target={{ kind, id, name }}
+              disabled={status !== 'available'}
+              onChoose={onChoose}
             />
           )}
-        </Searched>
+        />
       )}
     </>
   );

@@ -10,15 +10,14 @@ import {
 } from '../../api/supervision';
 import { useListChange, useToast } from '../../hooks';
 import { space } from '../../theme';
-import { Colleagues } from '../contacts/Colleagues';
+import { SearchedColleagues } from '../contacts/SearchedColleagues';
 import { ActionDialog } from '../form/ActionDialog';
 import { Button, Dialog, DialogFrame, ErrorBanner, Text } from '../kit';
-import { Searched } from '../Searched';
 
 type Props = { request: CallRequest; onClose: () => void };
 
 function AssignDialog({ request, onClose }: Props): ReactElement {
-  const { t } = useTranslation(['supervision', 'party', 'common']);
+  const { t } = useTranslation(['supervision', 'common']);
   const toast = useToast();
   const title = t('waiting.assignTitle', { name: request.customerName });
   const assign = useListChange('Queue', async ({ id, displayName }: Agent) => {
@@ -33,24 +32,19 @@ function AssignDialog({ request, onClose }: Props): ReactElement {
       </Text>
       <ErrorBanner error={assign.error} />
       <View style={styles.list}>
-        <Searched label={t('party:searchColleagues')}>
-          {search => (
-            <Colleagues
-              search={search}
-              renderAction={agent => (
-                <Button
-                  variant="secondary"
-                  label={t('waiting.send')}
-                  accessibilityLabel={t('waiting.sendNamed', {
-                    name: agent.displayName,
-                  })}
-                  disabled={agent.status !== 'available' || assign.busy}
-                  onPress={() => assign.run(agent)}
-                />
-              )}
+        <SearchedColleagues
+          renderAction={agent => (
+            <Button
+              variant="secondary"
+              label={t('waiting.send')}
+              accessibilityLabel={t('waiting.sendNamed', {
+                name: agent.displayName,
+              })}
+              disabled={agent.status !== 'available' || assign.busy}
+              onPress={() => assign.run(agent)}
             />
           )}
-        </Searched>
+        />
       </View>
       <Button
         variant="text"

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { Agent } from '../../../protocol/roster';
 import { setAway } from '../../api/supervision';
 import { useListChange, useToast } from '../../hooks';
-import { Colleagues } from '../contacts/Colleagues';
+import { SearchedColleagues } from '../contacts/SearchedColleagues';
 import { Button, ErrorBanner } from '../kit';
-import { Searched } from '../Searched';
 
 export function WorkingAgents(): ReactElement {
-  const { t } = useTranslation(['supervision', 'party']);
+  const { t } = useTranslation('supervision');
   const toast = useToast();
   const sendAway = useListChange('Agents', async ({ id }: Agent) => {
     const { status, displayName: name } = await setAway(id);
@@ -21,28 +20,23 @@ export function WorkingAgents(): ReactElement {
   return (
     <>
       <ErrorBanner error={sendAway.error} onDismiss={sendAway.clear} />
-      <Searched label={t('party:searchColleagues')}>
-        {search => (
-          <Colleagues
-            search={search}
-            renderAction={agent => (
-              <Button
-                variant="secondary"
-                label={t('agents.setAway')}
-                accessibilityLabel={t('agents.setAwayNamed', {
-                  name: agent.displayName,
-                })}
-                disabled={
-                  sendAway.busy ||
-                  agent.status === 'away' ||
-                  agent.status === 'offline'
-                }
-                onPress={() => sendAway.run(agent)}
-              />
-            )}
+      <SearchedColleagues
+        renderAction={agent => (
+          <Button
+            variant="secondary"
+            label={t('agents.setAway')}
+            accessibilityLabel={t('agents.setAwayNamed', {
+              name: agent.displayName,
+            })}
+            disabled={
+              sendAway.busy ||
+              agent.status === 'away' ||
+              agent.status === 'offline'
+            }
+            onPress={() => sendAway.run(agent)}
           />
         )}
-      </Searched>
+      />
     </>
   );
 }
