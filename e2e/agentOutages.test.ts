@@ -200,3 +200,16 @@ test('a request with no answer gets a retry banner; a hidden tab then rings alou
   await app.accept();
   expect((await seen()).sounding).toBe(false);
 });
+
+test('a browser without WebRTC says so, and cannot go Available', async () => {
+  const app = await AgentApp.signedIn(browser, server, ada);
+  await app.page.addInitScript('delete window.RTCPeerConnection');
+  await app.page.reload();
+  const notices = app.page.getByText('This browser can’t make video calls');
+  await notices.waitFor();
+  await inspect(app.page, 'no-webrtc');
+
+  await app.page.getByRole('radio', { name: 'Available' }).click();
+  await notices.nth(1).waitFor();
+  expect(await status()).not.toBe('available');
+});

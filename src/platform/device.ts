@@ -21,6 +21,7 @@ let installId: Promise<string> | undefined;
 export const device: Device = {
   version: getVersion(),
   defaultServerUrl: __DEV__ ? 'http://localhost:3000' : '',
+  hasWebRtc: true,
   id: () => (installId ??= loadId()),
   copyText: async text => Clipboard.setString(text),
   keepAwake: awake => (awake ? activateKeepAwake() : deactivateKeepAwake()),

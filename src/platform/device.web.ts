@@ -24,6 +24,7 @@ document.addEventListener('visibilitychange', applyWakeLock);
 export const device: Device = {
   version,
   defaultServerUrl: location.origin,
+  hasWebRtc: typeof RTCPeerConnection !== 'undefined',
   id: async () => tabId,
   copyText: text => navigator.clipboard.writeText(text),
   keepAwake(awake) {

@@ -33,6 +33,8 @@ export type Device = {
   version: string;
   /** Empty in a released tablet app, where the agent types it once. */
   defaultServerUrl: string;
+  /** Lockdown Mode and some apps' own browsers remove it. */
+  hasWebRtc: boolean;
   /** One for each install, or for each browser tab. */
   id(): Promise<string>;
   copyText(text: string): Promise<void>;

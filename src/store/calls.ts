@@ -9,7 +9,7 @@ import { ringer } from '../platform/ringer';
 import { connectionLog } from '../utils/connectionLog';
 import type { AppThunk } from '.';
 import { offerDismissed } from './desk';
-import { requestCapture, requestNotifications } from './device';
+import { prepareForCall, requestNotifications } from './device';
 import { callLeft } from './notes';
 import { flushOutbox } from './outbox';
 import { selectMe, selectOnline, selectSeat } from './selectors';
@@ -21,13 +21,8 @@ export const chooseStatus =
   async (dispatch, getState) => {
     if (status === 'available') {
       ringer.unlock();
-      const { outdated } = getState().device;
-      if (outdated) {
-        dispatch(toastShown(t(outdated, { ns: 'stage' })));
-        return;
-      }
-      if (!(await dispatch(requestCapture()))) {
-        dispatch(toastShown(t('permissions.blocked', { ns: 'desk' })));
+      const blocked = t('permissions.blocked', { ns: 'desk' });
+      if (!(await dispatch(prepareForCall(blocked)))) {
         return;
       }
       if (await mediaRoom.testMicrophone()) {

@@ -1,10 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { t } from 'i18next';
 import { device } from '../platform/device';
 import { lifecycle } from '../platform/lifecycle';
 import { permissions } from '../platform/permissions';
 import type { PermissionStatuses, Ringtone } from '../platform/types';
 import { storage } from '../utils/storage';
-import type { AppThunk } from '.';
+import type { AppState, AppThunk } from '.';
+import { toastShown } from './toast';
 
 type Device = {
   id: string;
@@ -75,6 +77,24 @@ export const requestCapture =
     const statuses = await permissions.requestCapture();
     dispatch(deviceChanged({ permissions: statuses }));
     return statuses.camera !== 'denied' && statuses.microphone !== 'denied';
+  };
+
+/** Why no call can work here, whatever the camera and microphone. */
+export const selectVideoFault = (
+  state: AppState,
+): Device['outdated'] | 'noWebRtc' =>
+  device.hasWebRtc ? state.device.outdated : 'noWebRtc';
+
+/** Resolves to whether a call can work here. If not, a toast says why: `blocked`, where access is refused. */
+export const prepareForCall =
+  (blocked: string): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState) => {
+    const fault = selectVideoFault(getState());
+    if (!fault && (await dispatch(requestCapture()))) {
+      return true;
+    }
+    dispatch(toastShown(fault ? t(fault, { ns: 'stage' }) : blocked));
+    return false;
   };
 
 export const requestNotifications =

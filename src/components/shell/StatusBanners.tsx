@@ -8,6 +8,7 @@ import {
   useMe,
 } from '../../hooks';
 import { chooseStatus } from '../../store/calls';
+import { selectVideoFault } from '../../store/device';
 import { selectOnline } from '../../store/selectors';
 import { Banner, ErrorBanner } from '../kit';
 
@@ -38,15 +39,15 @@ export function StatusBanners(): ReactElement | null {
   const { t } = useTranslation(['desk', 'stage']);
   const dispatch = useAppDispatch();
   const online = useAppSelector(selectOnline);
-  const outdated = useAppSelector(state => state.device.outdated);
+  const videoFault = useAppSelector(selectVideoFault);
   const { statusReason } = useMe();
   const goAvailable = useAction(() => dispatch(chooseStatus('available')));
 
   if (!online) {
     return <OfflineBanner />;
   }
-  if (outdated) {
-    return <Banner tone="danger" text={t(`stage:${outdated}`)} />;
+  if (videoFault) {
+    return <Banner tone="danger" text={t(`stage:${videoFault}`)} />;
   }
   return (
     statusReason && (

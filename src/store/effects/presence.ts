@@ -6,7 +6,7 @@ import { lifecycle } from '../../platform/lifecycle';
 import { notifications } from '../../platform/notifications';
 import { permissions } from '../../platform/permissions';
 import { connectionLog } from '../../utils/connectionLog';
-import { checkPermissions, deviceChanged } from '../device';
+import { checkPermissions, deviceChanged, selectVideoFault } from '../device';
 import { flushOutbox } from '../outbox';
 import { selectCaptureDenied, selectSeat, selectStatus } from '../selectors';
 import type { Scope } from './Scope';
@@ -96,7 +96,7 @@ export function followDevice(scope: Scope): void {
   );
   scope.when(
     state =>
-      selectStatus(state) === 'available' && state.device.outdated !== null,
+      selectStatus(state) === 'available' && selectVideoFault(state) !== null,
     goAway,
   );
 
