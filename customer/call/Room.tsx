@@ -29,6 +29,8 @@ type Props = { client: VisitClient; visit: Visit };
 export function Room({ client, visit }: Props): JSX.Element {
   const { connection, pass, state } = client;
   const { seat } = state.desk;
+  const transfer = seat?.session.transfer;
+  const online = state.link.status === 'online';
   const panels = usePanels();
   const { extras, failed } = useExtras(seat !== null);
   const [notice, notify] = useNotice(connection);
@@ -56,14 +58,20 @@ export function Room({ client, visit }: Props): JSX.Element {
         )}
         <div class={seat ? 'call' : 'mirror'} data-panel={panels.size}>
           {seat && (
-            <CallStatus session={seat.session} state={state} notice={notice}>
+            <CallStatus online={online} notice={notice}>
+              {extras && online && transfer?.state === 'pending' && (
+                <extras.TransferStatus
+                  transfer={transfer}
+                  place={state.place}
+                />
+              )}
               {failed && <p>{t('panelFailed')}</p>}
               {extras && seat.session.hold && (
                 <extras.HoldStatus
                   connection={connection}
                   seat={seat}
                   since={seat.session.hold.since}
-                  online={state.link.status === 'online'}
+                  online={online}
                 />
               )}
               {extras && (
@@ -86,7 +94,7 @@ export function Room({ client, visit }: Props): JSX.Element {
               connection={connection}
               token={pass.token}
               seat={seat}
-              online={state.link.status === 'online'}
+              online={online}
               notify={notify}
             />
           )}

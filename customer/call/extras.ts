@@ -3,3 +3,4 @@ export { PanelButtons, Panels } from '../panels/Panels';
 export { HoldStatus } from './HoldStatus';
 export { PhotoQuestion } from './PhotoQuestion';
 export { SharingStatus } from './SharingStatus';
+export { TransferStatus } from './TransferStatus';

@@ -1,6 +1,5 @@
 import { periods } from '../../protocol/limits';
 import type { QueuePlace, WaitRange } from '../../protocol/queue';
-import type { Transfer } from '../../protocol/sessions';
 import { t } from '../strings';
 
 /** How long a closed or offline page keeps its place in the queue. */
@@ -22,9 +21,4 @@ export function waitLine({
   toMinutes: to,
 }: WaitRange): string {
   return from === 0 ? t('waitUpTo', { to }) : t('waitBetween', { from, to });
-}
-
-export function transferLine({ toAgentId, toName, warm }: Transfer): string {
-  const target = toAgentId ? 'Agent' : 'Skill';
-  return t(`transfer${warm ? 'With' : 'To'}${target}`, { name: toName });
 }

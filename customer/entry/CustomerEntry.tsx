@@ -5,21 +5,17 @@ import type { NewRequest, Topics, VisitorPass } from '../../protocol/queue';
 import { type Address, topicIdFor } from '../address';
 import { site } from '../embedded/site';
 import { engine } from '../engine';
+import { ClosedPage } from '../hours';
 import { request } from '../http';
 import { currentLanguage } from '../language';
 import { t } from '../strings';
 import { ActionButton } from '../ui/ActionButton';
 import { Message } from '../ui/Message';
-import { onDemand } from '../ui/onDemand';
 import { Sheet } from '../ui/Sheet';
 import { type Details, DetailsForm } from './DetailsForm';
 import { DeviceCheck } from './DeviceCheck';
 import { Fetched } from './Fetched';
 import { useBackStep } from './useBackStep';
-
-const ClosedPage = onDemand(
-  async () => (await import('../hours/ClosedPage')).ClosedPage,
-);
 
 type Props = { address: Address; onQueued: (pass: VisitorPass) => void };
 

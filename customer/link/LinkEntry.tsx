@@ -10,16 +10,21 @@ import { DeviceCheck } from '../entry/DeviceCheck';
 import { Fetched } from '../entry/Fetched';
 import { TopicField } from '../entry/TopicField';
 import { useBackStep } from '../entry/useBackStep';
-import { ClosedPage } from '../hours/ClosedPage';
+import { ClosedPage } from '../hours';
 import { request } from '../http';
 import { currentLanguage, languages, suggestLanguage } from '../language';
 import { formatMoment } from '../moment';
 import { t } from '../strings';
 import { ActionButton } from '../ui/ActionButton';
 import { Message } from '../ui/Message';
+import { Nothing, onDemand } from '../ui/onDemand';
 import { Sheet } from '../ui/Sheet';
 import { Title } from '../ui/Title';
-import { CalendarLink } from './CalendarLink';
+
+const CalendarLink = onDemand(
+  async () => (await import('./CalendarLink')).CalendarLink,
+  { Pending: Nothing, Failed: Nothing },
+);
 
 type Props = {
   address: Address;

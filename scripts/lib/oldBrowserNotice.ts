@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { page as english } from '../../locales/en/customer/page';
+import { pageExtras as english } from '../../locales/en/customer/pageExtras';
 import { translated } from './translated';
 
 const sentences = translated('page', { oldBrowser: english.oldBrowser });

@@ -1,4 +1,4 @@
-/** The refusals that a customer or guest can meet outside the panels, by code. */
+/** The refusals that a customer or guest can meet on the way to a call, by code. */
 export const errors = {
   unknown_organisation: 'There is no organisation at this address.',
   closed: 'We are closed now. Reload this page to see when we open.',
@@ -19,16 +19,6 @@ export const errors = {
   invalid_input: 'The request is not valid.',
   name_blank: 'Enter a name.',
   name_too_long: 'A name can have at most {{limits.nameLength}} characters.',
-  address_blank: 'Enter a phone number or an email address.',
-  address_invalid: 'That is neither a phone number nor an email address.',
-  number_needs_country: 'Add the country code, as in +44 20 7946 0958.',
-  number_invalid: 'That is not a valid number. Check its digits.',
-  number_has_extension:
-    'A link cannot be sent to an extension. Use a direct number.',
-  email_invalid: 'Enter an email address, as in name@example.com.',
-  already_answered: 'This call has been answered.',
-  not_waiting: 'This call is no longer waiting.',
-  too_many_callbacks: 'Too many call-backs were asked for from your network.',
   text_unstorable: 'The text contains a NUL character. Remove it.',
   forbidden: 'You are not allowed to do that.',
   not_found: 'That was not found. It may have been deleted.',

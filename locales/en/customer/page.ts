@@ -9,8 +9,6 @@ export const page = {
   cancel: 'Cancel',
   close: 'Close',
   cannotOpen: "We can't open this page",
-  oldBrowser:
-    'This browser is too old for video calls. Update it, or open this page in a recent Safari, Chrome, Edge or Firefox.',
   noCallsTitle: "This browser can't make video calls",
   noCallsText:
     'If you came here from another app, open this page in Safari or Chrome. If you use Lockdown Mode, turn it off for this website and reload.',
@@ -104,11 +102,6 @@ export const page = {
   movePicture: 'Move the video to the next corner',
   panelFailed: "This didn't load. Reload the page: your call will carry on.",
 
-  transferToAgent: 'Transferring the call to {{name}}…',
-  transferWithAgent: 'Bringing {{name}} into the call…',
-  transferWithSkill: 'Finding someone from {{name}} to join the call…',
-  transferToSkill:
-    'Transferring the call to {{name}}. Please stay on this page.',
   transferOff: "The transfer didn't go ahead. Your call carries on.",
 
   completedTitle: 'The call has ended',

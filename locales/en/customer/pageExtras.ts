@@ -4,6 +4,11 @@ export const pageExtras = {
   callBackHint:
     'When an agent calls, a link to the video call comes here. Start a number with its country code.',
   askForCallBack: 'Ask for a call-back',
+  transferToAgent: 'Transferring the call to {{name}}…',
+  transferWithAgent: 'Bringing {{name}} into the call…',
+  transferWithSkill: 'Finding someone from {{name}} to join the call…',
+  transferToSkill:
+    'Transferring the call to {{name}}. Please stay on this page.',
   chat: 'Chat',
   share: 'Share',
   cobrowse: 'Co-browse',
@@ -23,4 +28,7 @@ export const pageExtras = {
   stopSharing: 'Stop',
   somethingShown: 'There is something for you to look at.',
   look: 'Show',
+  // The build puts this in a script of its own.
+  oldBrowser:
+    'This browser is too old for video calls. Update it, or open this page in a recent Safari, Chrome, Edge or Firefox.',
 };

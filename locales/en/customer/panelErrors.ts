@@ -1,5 +1,15 @@
-/** The refusals that a customer or guest meets only in Chat, Share and Co-browse. */
+/** The refusals that a customer or guest meets only in the call-back form, Chat, Share and Co-browse. */
 export const panelErrors = {
+  address_blank: 'Enter a phone number or an email address.',
+  address_invalid: 'That is neither a phone number nor an email address.',
+  number_needs_country: 'Add the country code, as in +44 20 7946 0958.',
+  number_invalid: 'That is not a valid number. Check its digits.',
+  number_has_extension:
+    'A link cannot be sent to an extension. Use a direct number.',
+  email_invalid: 'Enter an email address, as in name@example.com.',
+  already_answered: 'This call has been answered.',
+  not_waiting: 'This call is no longer waiting.',
+  too_many_callbacks: 'Too many call-backs were asked for from your network.',
   cobrowse_own_site: 'Video Desk cannot open its own pages here.',
   cobrowse_agents_only: 'Only an agent can do that.',
   cobrowse_not_started: 'Co-browsing has stopped.',

@@ -1,0 +1,5 @@
+import { onDemand } from '../ui/onDemand';
+
+export const ClosedPage = onDemand(
+  async () => (await import('./ClosedPage')).ClosedPage,
+);
