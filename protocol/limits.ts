@@ -37,16 +37,17 @@ export const periods = {
   linkInvitation: 10 * MINUTE,
   personalLink: 7 * DAY,
   longestLink: 366 * DAY,
+  /** How long after its time an appointment's link still works. */
   lateForAppointment: 2 * HOUR,
   /** How long a call waits for the agent whom its link names, while they finish another. */
   namedAgent: 3 * MINUTE,
   dialling: 45 * SECOND,
   /** For which a call that rang out can be returned. */
-  returnCall: 24 * 60 * MINUTE,
+  returnCall: DAY,
   /** Until a follow-up that names no time is due. */
-  followUp: 24 * 60 * MINUTE,
+  followUp: DAY,
   /** How long after its time an appointment still passes a closed desk. */
-  lateAppointment: 60 * MINUTE,
+  appointmentPassesHours: HOUR,
   takeaway: 30 * MINUTE,
   requestTimeout: 10 * SECOND,
 } as const;

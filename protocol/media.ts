@@ -82,8 +82,8 @@ export const idleMediaState: MediaState = {
   quality: 'unknown',
 };
 
-/** `fullscreen` draws the speaker alone, edge to edge; `hidden` asks the others for no video. */
-export type StageLayout = 'tiles' | 'fullscreen' | 'hidden';
+/** `fullscreen` draws the speaker alone, edge to edge. */
+export type StageLayout = 'tiles' | 'fullscreen';
 
 /** The engine's way to the server. Whatever is sent while offline is lost. */
 export type Signalling = {

@@ -105,9 +105,9 @@ export const Session = z.object({
   skillName: z.nullable(z.string()),
   /** Those seated now, in the order they joined. */
   participants: z.array(Participant),
-  /** Seats taken, or kept for a pending invitation or transfer. */
   /** The customer was known before this visit: by a personal link, or as someone to call back. */
   knownCustomer: z.boolean(),
+  /** Seats taken, or kept for a pending invitation or transfer. */
   seatsTaken: z.number(),
   /** Empty for customers and guests. */
   invitations: z.array(Invitation),

@@ -49,9 +49,6 @@
 .stage[data-layout='fullscreen'] .stage-tiles > .stage-tile[data-source] {
   border-radius: 0;
 }
-.stage[data-layout='hidden'] .stage-tiles {
-  display: none;
-}
 
 /* The whole picture and no more, so that a place in this box is a place in the picture. */
 .stage-picture {

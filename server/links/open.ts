@@ -53,7 +53,7 @@ export async function listTopicsFor(
 
 /** An appointment was agreed for its time, whatever the opening hours. */
 export function ignoresHours({ startsAt }: LinkRow, now: number): boolean {
-  return startsAt !== null && now < startsAt + periods.lateAppointment;
+  return startsAt !== null && now < startsAt + periods.appointmentPassesHours;
 }
 
 export async function readWelcome(
