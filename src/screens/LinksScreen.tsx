@@ -19,6 +19,7 @@ import { LinkForm } from '../components/links/LinkForm';
 import { Toolbar } from '../components/Toolbar';
 import { useConnection, useListChange } from '../hooks';
 import type { ScreenProps } from '../navigation/routes';
+import { factLine } from '../utils/factLine';
 import { formatTime } from '../utils/formatTime';
 
 function LinkRow({ link }: { link: PersonalLink }): ReactElement {
@@ -31,9 +32,7 @@ function LinkRow({ link }: { link: PersonalLink }): ReactElement {
     <ListRow
       icon={startsAt ? 'calendar-outline' : 'link-outline'}
       title={name}
-      subtitle={[link.reference, link.skillName, link.agentName]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={factLine([link.reference, link.skillName, link.agentName])}
       snippet={
         startsAt
           ? t('appointment', { time: formatTime(startsAt, now) })

@@ -23,6 +23,7 @@ import { ringer } from '../platform/ringer';
 import { type Ringtone, RINGTONES } from '../platform/types';
 import { chooseRingtone, requestCapture } from '../store/device';
 import { selectRingtone } from '../store/selectors';
+import { factLine } from '../utils/factLine';
 
 const chevron = <Icon name="chevron-forward" color="secondary" />;
 
@@ -57,11 +58,11 @@ export function SettingsScreen(): ReactElement {
         <View>
           <Text variant="headline">{me.displayName}</Text>
           <Text variant="detail" color="secondary">
-            {[
+            {factLine([
               t(`agents.roles.${me.role}`),
               me.organisation.name,
               me.email,
-            ].join(' · ')}
+            ])}
           </Text>
         </View>
         <Labelled label={t('settings.ringtone')}>

@@ -8,6 +8,7 @@ import { useLanguageName } from '../../hooks/useLanguageName';
 import { mediaRoom, useMediaState } from '../../media';
 import { selectOnline } from '../../store/selectors';
 import { type ColorName, space } from '../../theme';
+import { factLine } from '../../utils/factLine';
 import { Clock } from '../Clock';
 import { Icon, Text } from '../kit';
 import { NextStatus } from './NextStatus';
@@ -47,13 +48,11 @@ export function CallHeader({
   const language = useLanguageName(
     session.participants.find(person => person.language)?.language,
   );
-  const facts = [
+  const facts = factLine([
     session.skillName,
     language,
     count > 2 && t('people', { count }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
   return (
     <View style={styles.header}>

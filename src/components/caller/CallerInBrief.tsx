@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CallerBrief } from '../../../protocol/offers';
+import { factLine } from '../../utils/factLine';
 import { formatTime } from '../../utils/formatTime';
 import { Text } from '../kit';
 
@@ -20,7 +21,7 @@ export function CallerInBrief({ brief, now }: Props): ReactElement {
   ];
   return (
     <Text variant="detail" color="label" numberOfLines={3}>
-      {facts.filter(Boolean).join(' · ')}
+      {factLine(facts)}
     </Text>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { EarlierCall } from '../../../protocol/caller';
 import { colors, space } from '../../theme';
+import { factLine } from '../../utils/factLine';
 import { formatTime } from '../../utils/formatTime';
 import { Badge, Text } from '../kit';
 import { OutcomeBadge } from '../records/OutcomeBadge';
@@ -14,9 +15,7 @@ export function EarlierCallRow({ call, now }: Props): ReactElement {
   return (
     <View style={styles.call}>
       <Text variant="rowTitle">
-        {[formatTime(call.startedAt, now), call.skillName]
-          .filter(Boolean)
-          .join(' · ')}
+        {factLine([formatTime(call.startedAt, now), call.skillName])}
       </Text>
       {call.records.map(({ agentId, agentName, outcome, notes }) => (
         <View key={agentId} style={styles.record}>

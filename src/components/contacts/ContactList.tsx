@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatAddress } from '../../../protocol/callAddress';
 import type { Contact } from '../../../protocol/contacts';
 import { useContacts } from '../../hooks/useDirectory';
+import { factLine } from '../../utils/factLine';
 import { Badge, ListRow, PagedList } from '../kit';
 import { ContactCard } from './ContactCard';
 import { noMatch } from './noMatch';
@@ -25,9 +26,10 @@ export function ContactList({ search }: { search: string }): ReactElement {
               contact.kind === 'partner' ? 'business-outline' : 'person-outline'
             }
             title={contact.name}
-            subtitle={[contact.organisation, formatAddress(contact.callAddress)]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={factLine([
+              contact.organisation,
+              formatAddress(contact.callAddress),
+            ])}
             trailing={<Badge label={t(`contacts.kinds.${contact.kind}`)} />}
             onPress={() => setOpened(contact)}
           />

@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { formatAddress } from '../../../protocol/callAddress';
 import type { FollowUp } from '../../../protocol/followUps';
 import { useConnection, useMe, useNow } from '../../hooks';
+import { factLine } from '../../utils/factLine';
 import { formatTime } from '../../utils/formatTime';
 import { Badge, Button, IconButton, ListRow } from '../kit';
 
@@ -47,7 +48,7 @@ export function FollowUpRow({
   return (
     <ListRow
       title={name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={factLine(facts)}
       snippet={
         lastAttemptAt === null
           ? undefined

@@ -5,6 +5,7 @@ import { useLinksInfiniteQuery } from '../../api/links';
 import { useAppSelector, useNow, useServerEvent } from '../../hooks';
 import { selectOnline } from '../../store/selectors';
 import { space } from '../../theme';
+import { factLine } from '../../utils/factLine';
 import { formatTime } from '../../utils/formatTime';
 import { Badge, Button, ErrorBanner, ListRow, Text } from '../kit';
 
@@ -33,9 +34,7 @@ export function Appointments(): ReactElement {
           key={id}
           icon="calendar-outline"
           title={name}
-          subtitle={[formatTime(startsAt ?? now, now), skillName]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={factLine([formatTime(startsAt ?? now, now), skillName])}
           trailing={
             checkedIn && (
               <Badge tone="good" icon="checkmark" label={t('checkedIn')} />

@@ -5,6 +5,7 @@ import type { CallRequest } from '../../../protocol/queue';
 import { useQueueInfiniteQuery } from '../../api/desk';
 import { useAppSelector } from '../../hooks';
 import { space } from '../../theme';
+import { factLine } from '../../utils/factLine';
 import { Clock } from '../Clock';
 import { Badge, EmptyState, ListRow, PagedList, Text } from '../kit';
 
@@ -22,7 +23,7 @@ export function WaitingRow({ request, actions }: RowProps): ReactElement {
     <ListRow
       icon={channel === 'web' ? 'globe-outline' : 'phone-portrait-outline'}
       title={request.customerName}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={factLine(facts)}
       actions={actions}
       trailing={
         <>

@@ -6,6 +6,7 @@ import type { LiveCall } from '../../../protocol/supervision';
 import { endCall, useLiveCallsInfiniteQuery } from '../../api/supervision';
 import { useListChange, useLive } from '../../hooks';
 import { space } from '../../theme';
+import { factLine } from '../../utils/factLine';
 import { Clock } from '../Clock';
 import { ActionDialog } from '../form/ActionDialog';
 import { Badge, Button, ErrorBanner, ListRow, PagedList } from '../kit';
@@ -39,9 +40,7 @@ export function LiveCalls(): ReactElement {
       <ListRow
         icon={narrow ? undefined : 'videocam-outline'}
         title={name}
-        subtitle={[call.skillName, others.join(', ')]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={factLine([call.skillName, others.join(', ')])}
         stacked={narrow}
         trailing={
           <View style={styles.facts}>

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { notifications } from '../../platform/notifications';
 import { ringer } from '../../platform/ringer';
 import { describeOffer } from '../../utils/describeOffer';
+import { factLine } from '../../utils/factLine';
 import { acceptOffer, declineOffer } from '../calls';
 import { offerDismissed } from '../desk';
 import { selectOffer, selectRingtone } from '../selectors';
@@ -38,9 +39,7 @@ export function ringForOffers(scope: Scope): void {
       void notifications.showOffer({
         offerId: offer.id,
         title: offer.customerName,
-        body: [describeOffer(offer), offer.skillName]
-          .filter(Boolean)
-          .join(' · '),
+        body: factLine([describeOffer(offer), offer.skillName]),
         category: t('offer.category', { ns: 'call' }),
         acceptLabel: t('offer.accept', { ns: 'call' }),
         declineLabel: t('offer.decline', { ns: 'call' }),
