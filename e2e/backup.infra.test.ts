@@ -8,9 +8,11 @@ import {
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
+import { issueScriptToken } from '../server/base/auth/scriptTokens';
 import { connectDatabase } from '../server/base/db/open';
 import { emptyDatabase } from '../server/testing/database';
 import { DeskProcess } from '../server/testing/process';
+import { startServer } from '../server/testing/setup';
 import { refresh, signIn } from '../server/testing/signIn';
 import { clinicWithRecord } from './support/installation';
 
@@ -128,6 +130,54 @@ test('a restore on PostgreSQL needs the old database, and reopens no door that w
     expect.objectContaining({ id: leaver.id, active: false }),
   );
 });
+
+test.each(['SQLite', 'PostgreSQL'] as const)(
+  'a restore on %s keeps the later audit entries, by which erasures are repeated',
+  async kind => {
+    const desk = await newDesk(kind);
+    await clinicWithRecord(desk);
+    const boss = await desk.addAgent('Bo', 'clinic', '--supervisor');
+    const file = await backUp(desk);
+    const [{ id }] = (await boss.must('GET', '/customers')).items;
+    await boss.must('DELETE', `/customers/${id}`);
+    const { items: entries } = await boss.must('GET', '/audit');
+    expect(entries).toContainEqual(
+      expect.objectContaining({
+        action: 'agent.added',
+        by: 'cli',
+        subjectName: 'Bo',
+      }),
+    );
+    await desk.kill('SIGKILL');
+
+    const restored = kind === 'SQLite' ? desk : await newDesk(kind);
+    await restored.run(
+      'restore',
+      file,
+      '--old-database',
+      desk.env.DATABASE_URL,
+    );
+
+    // On a clock of the test's own, so that it need not wait for the minute.
+    const server = await startServer();
+    await server.restart(async () => {
+      server.config.dataDir = restored.data;
+      server.config.databaseUrl = restored.env.DATABASE_URL || null;
+    });
+    const bo = server.client(
+      '',
+      await issueScriptToken(
+        server.db,
+        boss.id,
+        server.clock.now() + 3_600_000,
+      ),
+    );
+    expect((await bo.must('GET', '/audit')).items).toEqual(entries);
+    expect((await bo.must('GET', '/customers')).items).toMatchObject([{ id }]);
+    await server.advance(60_000);
+    expect((await bo.must('GET', '/customers')).items).toEqual([]);
+  },
+);
 
 test('a file that is cut short, or is no backup, is named and changes nothing', async () => {
   const desk = await newDesk('SQLite');

@@ -42,6 +42,9 @@ import { offerRoutes } from './offers/routes';
 import { sweepOffers } from './offers/sweep';
 import { organisationRoutes } from './orgs/routes';
 import { agentRoutes } from './presence/routes';
+import { retentionRoutes } from './privacy/retentionRoutes';
+import { personRoutes } from './privacy/routes';
+import { sweepPersonalData } from './privacy/sweep';
 import { runQueueBoard } from './queue/board';
 import { queueRoutes } from './queue/routes';
 import { recordRoutes } from './records/routes';
@@ -109,6 +112,8 @@ export async function buildApp(
     organisationRoutes,
     hoursRoutes,
     auditRoutes,
+    personRoutes,
+    retentionRoutes,
     reportRoutes,
   ]) {
     routes(api, context);
@@ -130,6 +135,7 @@ export async function buildApp(
   api.addHook('preClose', sweepSignIns(context));
   const stopTime = await keepTime(context, desk);
   api.addHook('preClose', sweepOffers(context));
+  api.addHook('preClose', sweepPersonalData(context));
   api.addHook('preClose', runQueueBoard(context));
   api.addHook('preClose', deliverWebhooks(context));
   api.addHook('preClose', async () => {

@@ -64,6 +64,9 @@ export const errors: Record<ErrorCode, string> = {
     'en',
   )} characters.`,
   record_conflict: 'Newer notes for this call were saved on another device.',
+  person_in_call:
+    'A call that this person is part of is still going on. Erase them once it has ended.',
+  retention_invalid: 'Give a whole number of days, from 1 to 36500.',
   invalid_cursor: 'The cursor is not one that this list gave out.',
   day_invalid: 'Write the date with its year first, such as 2027-12-25.',
   days_reversed: 'The last day is before the first.',

@@ -20,4 +20,6 @@ export const directoryErrors = {
   too_many_periods: 400,
   holiday_invalid: 400,
   too_many_holidays: 400,
+  person_in_call: 409,
+  retention_invalid: 400,
 } as const;

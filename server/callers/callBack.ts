@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../protocol/errors';
 import type { NewCallBack } from '../../protocol/followUps';
-import { insertRow } from '../base/db/rows';
 import type { Change } from '../desk/change';
 import { askForCallBack } from '../followups/callBack';
 import { getOpenLink } from '../links/open';
@@ -9,6 +7,7 @@ import { getActiveSkill } from '../queue/stays';
 import type { VisitRow } from '../schema/tables/queue';
 import { hasAgent, readCall } from '../seats/call';
 import { findSeat } from '../seats/queries';
+import { addCustomer } from '../visits/customers';
 import { endVisit, getVisit } from '../visits/visits';
 import { chooseSkill } from './byLink';
 import { endWait } from './leave';
@@ -98,7 +97,7 @@ async function callBackByName(
   request: NewCallBack,
   origin: string | null,
 ): Promise<void> {
-  const { tx, org, now } = change;
+  const { tx } = change;
   const { customerName: name = '', callAddress, language = null } = request;
   const { id: skillId } = await getActiveSkill(change, request.skillId ?? '');
   const repeated = await tx
@@ -111,15 +110,8 @@ async function callBackByName(
     .where('name', '=', name)
     .executeTakeFirst();
   if (!repeated) {
-    const id = randomUUID();
-    await insertRow(tx, 'customers', {
-      id,
-      orgId: org.id,
-      name,
-      createdAt: now,
-    });
     await askForCallBack(change, {
-      customerId: id,
+      customerId: await addCustomer(change, name),
       name,
       callAddress,
       language,

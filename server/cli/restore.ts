@@ -15,6 +15,11 @@ import {
 } from './options';
 import { runTool, runToolOn } from './postgresTools';
 import { type Access, closeOldWaysIn, readAccess } from './restoredAccess';
+import {
+  type Entry,
+  keepLaterEntries,
+  readAuditEntries,
+} from './restoredAudit';
 import { readRevokedLinks, revokeKeysAndLinks } from './restoredLinks';
 
 /** `oldDatabase` is false where the PostgreSQL database that is being replaced is lost. */
@@ -102,6 +107,7 @@ async function restoreSqlite(file: string, dataDir: string): Promise<Access> {
       const access = await readLater(readAccess);
       await revokeKeysAndLinks(db, await readLater(readRevokedLinks));
       await closeOldWaysIn(db, access);
+      await keepLaterEntries(db, await readLater(readAuditEntries));
       return access;
     });
     await setAside(dataDir);
@@ -119,9 +125,9 @@ async function restoreSqlite(file: string, dataDir: string): Promise<Access> {
 /** PostgreSQL restores into an empty database, so only its user knows which one that replaces. */
 async function readOldDatabase(
   url: Options['oldDatabase'],
-): Promise<{ access: Access; revokedLinks: string[] }> {
+): Promise<{ access: Access; revokedLinks: string[]; entries: Entry[] }> {
   if (url === false) {
-    return { access: [], revokedLinks: [] };
+    return { access: [], revokedLinks: [], entries: [] };
   }
   if (!url) {
     throw new Error(
@@ -131,6 +137,7 @@ async function readOldDatabase(
   return withConnection({ databaseUrl: url, dataDir: null }, async db => ({
     access: await readAccess(db),
     revokedLinks: await readRevokedLinks(db),
+    entries: await readAuditEntries(db),
   })).catch((error: Error) => {
     throw new Error(`The old database cannot be read: ${error.message}`);
   });
@@ -152,13 +159,16 @@ async function restorePostgres(
         'The database in DATABASE_URL is in use. Create an empty one, and restore into that before a server starts on it.',
       );
     }
-    const { access, revokedLinks } = await readOldDatabase(oldDatabase);
+    const { access, revokedLinks, entries } = await readOldDatabase(
+      oldDatabase,
+    );
     await runToolOn(databaseUrl, 'pg_restore', [
       ...['--no-owner', '--no-privileges', '--single-transaction', file],
     ]);
     await migrate(db, migrations);
     await closeOldWaysIn(db, access);
     await revokeKeysAndLinks(db, revokedLinks);
+    await keepLaterEntries(db, entries);
     return access;
   });
 }
@@ -173,8 +183,8 @@ async function restore(file: string, options: Options): Promise<void> {
   );
   console.log(
     later.length > 0
-      ? 'Later password changes, deactivations, demotions and revoked links were kept.'
-      : 'Passwords, roles, deactivations and personal links are as in the backup. Repeat any later changes.',
+      ? 'Later password changes, deactivations, demotions and revoked links were kept. Whoever was erased since is erased again a minute after the server starts.'
+      : 'Passwords, roles, deactivations and personal links are as in the backup. Repeat any later changes and erasures.',
   );
 }
 

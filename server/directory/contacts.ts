@@ -1,23 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import type { Contact, ContactFields } from '../../protocol/contacts';
 import { Refusal } from '../../protocol/errors';
 import type { Page } from '../../protocol/fields';
 import type { SearchQuery } from '../../protocol/search';
 import { readPageByName } from '../base/db/byName';
 import type { Db } from '../base/db/open';
-import { matches, nameKeyOf, searchText } from '../base/db/search';
+import {
+  matches,
+  nameKeyOf,
+  nationalDigits,
+  searchText,
+} from '../base/db/search';
 import type { Tables } from '../base/db/tables';
 
 type Columns = Omit<Tables['contacts'], 'id' | 'ownerAgentId' | 'createdAt'>;
-
-/** A number as it is dialled at home, such as 020 7946 0958 for +44 20 7946 0958. */
-function nationalDigits(address: string): string | undefined {
-  return parsePhoneNumberFromString(address, { extract: false })
-    ?.formatNational()
-    .replace(/\D/g, '');
-}
 
 function columnsOf(fields: ContactFields): Columns {
   const { kind, name, organisation, callAddress, email, notes } = fields;

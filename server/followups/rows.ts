@@ -5,8 +5,9 @@ import type { Tables } from '../base/db/tables';
 import { audience } from '../base/sockets/hub';
 import type { Change } from '../desk/change';
 import type { FollowUpRow } from '../schema/tables/followUps';
+import { refreshSearchText } from '../visits/customers';
 
-// Every write goes through here, so that the owners' lists follow.
+// Every write goes through here, so that the owners' lists follow, and the search for a person.
 
 type Table = Tables['followUps'];
 
@@ -24,15 +25,19 @@ export async function addFollowUp(
     orgId: change.org.id,
     createdAt: change.now,
   });
+  await refreshSearchText(change.tx, followUp.customerId);
   tellOwner(change, followUp.ownerId);
 }
 
 export async function updateFollowUp(
   change: Change,
-  { id, ownerId }: FollowUpRow,
+  { id, ownerId, customerId }: FollowUpRow,
   update: Updateable<Table>,
 ): Promise<void> {
   await updateRow(change.tx, 'followUps', id, update);
+  if (update.callAddress) {
+    await refreshSearchText(change.tx, customerId);
+  }
   for (const owner of new Set([ownerId, update.ownerId ?? ownerId])) {
     tellOwner(change, owner);
   }
@@ -50,4 +55,13 @@ export async function closeFollowUp(
       origin: null,
     });
   }
+}
+
+export async function deleteFollowUp(
+  change: Change,
+  { id, ownerId, customerId }: FollowUpRow,
+): Promise<void> {
+  await change.tx.deleteFrom('followUps').where('id', '=', id).execute();
+  await refreshSearchText(change.tx, customerId);
+  tellOwner(change, ownerId);
 }

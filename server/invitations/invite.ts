@@ -10,7 +10,12 @@ import { ringColleague } from '../offers/ring';
 import type { InvitationRow, SeatRow } from '../schema/tables/calls';
 import { type Call, pendingInvitations, readCall, isFull } from '../seats/call';
 import { cardOf } from '../seats/views';
-import { findInvitee, type Invitee, typedAddress } from './invitees';
+import {
+  customerFor,
+  findInvitee,
+  type Invitee,
+  typedAddress,
+} from './invitees';
 import { invitationView } from './views';
 
 /** An invitation, with the address that its link still has to be sent to. */
@@ -46,6 +51,9 @@ export async function issueInvitation(
           delivery: sendTo ? 'sending' : 'manual',
         }),
     addressHash: address && salt.hash(address),
+    customerId: dialling
+      ? session.customerId
+      : await customerFor(change, invitee),
     visitId: null,
     state: 'pending',
     arrival: org.revision,

@@ -5,6 +5,7 @@ import { parseInput } from '../base/http/refusals';
 import type { Change } from '../desk/change';
 import { getReadyColleague } from '../offers/ring';
 import type { InvitationRow } from '../schema/tables/calls';
+import { addCustomer } from '../visits/customers';
 
 export type Invitee = Pick<
   InvitationRow,
@@ -54,4 +55,12 @@ export async function findInvitee(
     contactId,
     address,
   };
+}
+
+/** Anyone but a colleague is a new customer, whether or not they answer. */
+export async function customerFor(
+  change: Change,
+  { agentId, displayName }: Invitee,
+): Promise<string | null> {
+  return agentId ? null : addCustomer(change, displayName);
 }

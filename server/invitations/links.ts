@@ -65,14 +65,10 @@ export function redeemLink(
     if (visitId) {
       return readmit(change, sessionId, { id: visitId, token });
     }
-    // Whoever was dialled is the call's own customer. A guest is someone new.
-    const { state, customerId } = await getSession(change.tx, sessionId);
+    const { customerId } = invitation;
     const pass = await beginVisit(
       change,
-      {
-        name: displayName,
-        customerId: state === 'connecting' ? customerId : null,
-      },
+      { name: displayName, customerId },
       token,
     );
     await takeInvitation(change, invitation);

@@ -7,33 +7,29 @@ import { proseText } from '../base/db/search';
 import { fingerprint, randomToken } from '../base/secrets';
 import type { Change } from '../desk/change';
 import { getActiveSkill } from '../queue/stays';
+import { addCustomer, refreshSearchText } from '../visits/customers';
 import { tellNamedAgent } from './appointments';
 
 /** The one customer with this reference, made or brought up to date. */
 async function vouchFor(
-  { tx, org, now }: Change,
+  change: Change,
   { reference, details, ...fields }: NewLink['customer'],
 ): Promise<string> {
-  const facts = { ...fields, details: details && JSON.stringify(details) };
+  const { tx, org } = change;
   const known = await tx
     .selectFrom('customers')
     .select('id')
     .where('orgId', '=', org.id)
     .where('reference', '=', reference)
     .executeTakeFirst();
-  if (known) {
-    await updateRow(tx, 'customers', known.id, facts);
-    return known.id;
-  }
-  const id = randomUUID();
-  await insertRow(tx, 'customers', {
-    ...facts,
-    id,
-    orgId: org.id,
+  const id = known?.id ?? (await addCustomer(change, fields.name));
+  await updateRow(tx, 'customers', id, {
+    ...fields,
+    details: details && JSON.stringify(details),
     reference,
     referenceText: proseText(reference),
-    createdAt: now,
   });
+  await refreshSearchText(tx, id);
   return id;
 }
 

@@ -51,14 +51,20 @@ async function revise(
   return { ...record, ...update };
 }
 
+/** A wrap-up can come after its call was erased, as from a device that was offline. Only its outcome is kept. */
+function withoutErased(save: RecordSave, record: CallRecord): RecordSave {
+  return record.partyName ? save : { outcome: save.outcome, notes: '' };
+}
+
 /** Stores a wrap-up. A repeat changes nothing, and a late one leaves the agent's status alone. */
 export async function saveRecord(
   change: Change,
   agentId: string,
   sessionId: string,
-  { outcome, notes, baseVersion, followUp }: RecordSave,
+  save: RecordSave,
 ): Promise<CallRecord> {
   const record = await getRecord(change.tx, change.org.id, sessionId, agentId);
+  const { outcome, notes, baseVersion, followUp } = withoutErased(save, record);
   const isRepeat = record.outcome === outcome && record.notes === notes;
   if (
     !isRepeat &&
@@ -67,7 +73,7 @@ export async function saveRecord(
   ) {
     throw new Refusal('record_conflict');
   }
-  if (outcome === 'followup') {
+  if (outcome === 'followup' && record.partyName) {
     await bookFollowUp(change, record, followUp);
   } else if (record.outcome === 'followup') {
     await cancelBooking(change, record);

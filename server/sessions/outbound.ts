@@ -8,7 +8,11 @@ import { insertRow } from '../base/db/rows';
 import type { Change } from '../desk/change';
 import { beginAttempt, getFollowUpToDial } from '../followups/attempts';
 import { type Issued, issueInvitation } from '../invitations/invite';
-import { findInvitee, type Invitee } from '../invitations/invitees';
+import {
+  customerFor,
+  findInvitee,
+  type Invitee,
+} from '../invitations/invitees';
 import { withdrawOfferOf } from '../offers/refuse';
 import type { SessionRow } from '../schema/tables/calls';
 import { readCall } from '../seats/call';
@@ -51,7 +55,7 @@ export async function dial(
     roomName: id,
     direction: 'outbound',
     requestId: null,
-    customerId: followUp?.customerId ?? null,
+    customerId: followUp?.customerId ?? (await customerFor(change, invitee)),
     state: 'connecting',
     partyName: invitee.displayName,
     skillName: null,

@@ -5,6 +5,7 @@ import { maybeRow, type Param } from '../base/db/prepared';
 import { insertRow } from '../base/db/rows';
 import { fingerprint, randomToken } from '../base/secrets';
 import type { Change } from '../desk/change';
+import { addCustomer } from './customers';
 
 export const findVisitByHash = maybeRow((db, tokenHash: Param<string>) =>
   db
@@ -39,19 +40,16 @@ type Visitor = {
 
 /** A typed name never joins two visits, so without a `customerId` each is a new customer's. */
 export async function beginVisit(
-  { tx, org, now }: Change,
+  change: Change,
   { name, language, customerId, linkId }: Visitor,
   token: string,
 ): Promise<VisitorPass> {
+  const { tx, org, now } = change;
   const id = randomUUID();
-  const orgId = org.id;
-  if (!customerId) {
-    await insertRow(tx, 'customers', { id, orgId, name, createdAt: now });
-  }
   await insertRow(tx, 'visits', {
     id,
-    orgId,
-    customerId: customerId ?? id,
+    orgId: org.id,
+    customerId: customerId ?? (await addCustomer(change, name, id)),
     linkId,
     tokenHash: fingerprint(token),
     displayName: name,

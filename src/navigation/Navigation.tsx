@@ -6,7 +6,12 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, type ReactElement, useEffect, useState } from 'react';
-import { ContactEditScreen, LinksScreen } from '../platform/deferred';
+import {
+  AuditScreen,
+  ContactEditScreen,
+  LinksScreen,
+  PeopleScreen,
+} from '../platform/deferred';
 import { interceptBrowserBack } from '../platform/keys';
 import { CallDetailScreen } from '../screens/CallDetailScreen';
 import { ConnectionLogScreen } from '../screens/ConnectionLogScreen';
@@ -60,6 +65,8 @@ function RootStack(): ReactElement {
           <Stack.Screen name="CallDetail" component={CallDetailScreen} />
           <Stack.Screen name="ContactEdit" component={ContactEditScreen} />
           <Stack.Screen name="Links" component={LinksScreen} />
+          <Stack.Screen name="People" component={PeopleScreen} />
+          <Stack.Screen name="Audit" component={AuditScreen} />
           <Stack.Screen name="ConnectionLog">
             {({ navigation }) => (
               <ConnectionLogScreen onBack={navigation.goBack} />

@@ -26,6 +26,8 @@ export type Routes = {
   CallDetail: { record: CallRecord };
   ContactEdit: { contact?: Contact };
   Links: undefined;
+  People: undefined;
+  Audit: undefined;
   ConnectionLog: undefined;
 };
 

@@ -7,3 +7,5 @@ export { Workstation } from '../components/shell/Workstation';
 export { ItemViewer } from '../components/share/ItemViewer';
 export { Invite } from '../components/party/Invite';
 export { LinksScreen } from '../screens/LinksScreen';
+export { PeopleScreen } from '../screens/PeopleScreen';
+export { AuditScreen } from '../screens/AuditScreen';

@@ -21,3 +21,9 @@ export const Invite = onDemand(
 export const LinksScreen = onDemand(
   async () => (await import('../screens/LinksScreen')).LinksScreen,
 );
+export const PeopleScreen = onDemand(
+  async () => (await import('../screens/PeopleScreen')).PeopleScreen,
+);
+export const AuditScreen = onDemand(
+  async () => (await import('../screens/AuditScreen')).AuditScreen,
+);

@@ -17,6 +17,7 @@ import { useAction, useAppSelector, useMe } from '../hooks';
 import { BLANK_DRAFT } from '../hooks/useDraft';
 import type { ScreenProps } from '../navigation/routes';
 import { selectOnline, selectStatus, selectWrapUp } from '../store/selectors';
+import { shownName } from '../utils/shownName';
 
 /** It stays open when the time runs out, so that nobody is cut off in mid-sentence. */
 export function WrapUpScreen({
@@ -31,6 +32,8 @@ export function WrapUpScreen({
   const wrapUp = useAppSelector(selectWrapUp);
   const running = online && wrapUp?.sessionId === sessionId ? wrapUp : null;
   const dialledWhile = afterWrapUp === 'available' && running?.dialledWhile;
+  const isErased = running?.partyName === '';
+  const name = shownName(isErased ? '' : partyName);
   const chooseAfter = useAction(putAfterWrapUp);
 
   function leave(): void {
@@ -51,8 +54,8 @@ export function WrapUpScreen({
         title={t('wrapUp.title')}
         subtitle={
           durationSec === undefined
-            ? partyName
-            : `${partyName} · ${formatDuration(durationSec)}`
+            ? name
+            : `${name} · ${formatDuration(durationSec)}`
         }
         onBack={navigation.goBack}
       >
@@ -80,6 +83,7 @@ export function WrapUpScreen({
           key={sessionId}
           sessionId={sessionId}
           partyName={partyName}
+          isErased={isErased}
           start={{ ...BLANK_DRAFT, outcome: dropped ? 'dropped' : null }}
           onDone={leave}
         >

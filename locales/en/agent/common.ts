@@ -12,6 +12,7 @@ export const common = {
   done: 'Done',
   edit: 'Edit',
   findAgent: 'Search agents',
+  erased: 'Erased',
   loadFailed: "This didn't load",
   loading: 'Loading',
   openSettings: 'Open Settings',

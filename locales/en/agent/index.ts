@@ -11,6 +11,7 @@ import { hold } from './hold';
 import { links } from './links';
 import { organisation } from './organisation';
 import { party } from './party';
+import { privacy } from './privacy';
 import { records } from './records';
 import { reports } from './reports';
 import { share } from './share';
@@ -32,6 +33,7 @@ export const agentStrings = {
   organisation,
   party,
   followUps,
+  privacy,
   records,
   reports,
   share,

@@ -8,6 +8,8 @@ export const records = {
     dropped: 'Dropped',
   },
   notes: {
+    erased:
+      "This call's name, notes, chat and files were erased. Only its outcome is kept.",
     label: 'Notes',
     placeholder: 'What was asked, what was done, and what happens next',
     counter: '{{length}} / {{limit}}',

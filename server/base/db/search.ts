@@ -1,4 +1,5 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { dialledDigits } from '../../../protocol/callAddress';
 import { westernDigits } from '../../../protocol/search';
 
@@ -60,6 +61,13 @@ export function proseText(text: string): string {
 /** What a name is sorted by. */
 export function nameKeyOf(name: string): string {
   return searchText(name, KEY_LENGTH);
+}
+
+/** A number as it is dialled at home, such as 020 7946 0958 for +44 20 7946 0958. */
+export function nationalDigits(address: string): string | undefined {
+  return parsePhoneNumberFromString(address, { extract: false })
+    ?.formatNational()
+    .replace(/\D/g, '');
 }
 
 /** A number is one term, however it is spaced. Anything else is one term for each word. */

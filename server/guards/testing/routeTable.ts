@@ -130,6 +130,21 @@ export const routes: Record<string, Row> = {
     () => ({ body: { status: 'away' } }),
   ],
 
+  'GET /customers': [[...supervisors, 'key'], () => ({ query: { q: 'a' } })],
+  'GET /customers/:id/export': [
+    ['supervisor', 'key'],
+    w => at(w.callers.customer.id),
+  ],
+  'DELETE /customers/:id': [
+    ['supervisor', 'key'],
+    w => at(w.callers.otherCustomer.id),
+  ],
+  'GET /organisation/retention': [supervisors],
+  'GET /organisation/retention/preview': [
+    supervisors,
+    () => ({ query: { days: '30' } }),
+  ],
+  'PUT /organisation/retention': [supervisors, () => ({ body: { days: 30 } })],
   'GET /audit': [[...supervisors, 'key']],
   'GET /organisation': [agents],
   'PUT /organisation': [

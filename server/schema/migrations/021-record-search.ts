@@ -1,8 +1,7 @@
 import { type Kysely, type Migration, sql } from 'kysely';
-import { selectList } from '../../base/db/lists';
 import type { Db } from '../../base/db/open';
 import { proseText } from '../../base/db/search';
-import { migrationOf } from './sql';
+import { migrationOf, storeColumns } from './sql';
 
 const BATCH = 2000;
 
@@ -12,27 +11,6 @@ const columns = migrationOf(`
   ALTER TABLE "callRecords" ADD COLUMN "notesText" TEXT NOT NULL DEFAULT '';
   ALTER TABLE "callRecords" ADD COLUMN "skillId" TEXT;
 `);
-
-/** Sets the other columns of the rows that `keys` names, in one statement. */
-async function store<Row extends object>(
-  db: Db,
-  table: string,
-  keys: string[],
-  rows: Row[],
-): Promise<void> {
-  const names = Object.keys(rows[0] ?? {}) as (keyof Row & string)[];
-  const list = sql.val(JSON.stringify(rows)).$castTo<Row[]>();
-  const settings = names
-    .filter(name => !keys.includes(name))
-    .map(name => sql`${sql.id(name)} = ${sql.id('folded', name)}`);
-  const links = keys.map(
-    key => sql`${sql.id(table, key)} = ${sql.id('folded', key)}`,
-  );
-  await sql`with folded (${sql.join(names.map(name => sql.id(name)))})
-    as (${selectList(db, table, names, list)})
-    update ${sql.table(table)} set ${sql.join(settings)}
-    from folded where ${sql.join(links, sql` and `)}`.execute(db);
-}
 
 async function foldReferences(db: Db): Promise<void> {
   for (let after = ['', '']; ; ) {
@@ -54,7 +32,7 @@ async function foldReferences(db: Db): Promise<void> {
       id,
       referenceText: proseText(reference),
     }));
-    await store(db, 'customers', ['id'], folded);
+    await storeColumns(db, 'customers', ['id'], folded);
     after = [last.orgId, last.reference];
   }
 }
@@ -91,7 +69,7 @@ async function foldRecords(db: Db): Promise<void> {
       notesText: proseText(row.notes),
       skillId: row.skillId,
     }));
-    await store(db, 'callRecords', ['sessionId', 'agentId'], folded);
+    await storeColumns(db, 'callRecords', ['sessionId', 'agentId'], folded);
     after = [last.orgId, last.startedAt, last.sessionId, last.agentId];
   }
 }

@@ -21,6 +21,7 @@ import { audit } from './020-audit';
 import { recordSearch } from './021-record-search';
 import { reports } from './022-reports';
 import { webhooks } from './023-webhooks';
+import { people } from './024-people';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -47,4 +48,5 @@ export const migrations = {
   '021-record-search': recordSearch,
   '022-reports': reports,
   '023-webhooks': webhooks,
+  '024-people': people,
 };

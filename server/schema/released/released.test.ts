@@ -188,3 +188,32 @@ test('calls of 0.1.0 are reported under their skills and their agents', async ()
     ['Cleo Park', 0, 1, 0],
   ]);
 });
+
+test('everyone whose name 0.1.0 stored can be found and erased', async () => {
+  const { server, as } = await upgrade();
+  const names = async (table: any, column: string) =>
+    (await server.db.selectFrom(table).selectAll().execute())
+      .filter(row => row.kind !== 'agent')
+      .map(row => row[column])
+      .filter(Boolean);
+  const boss = await server.addAgent('Bo', {
+    role: 'supervisor',
+    org: (await as('ada').must('GET', '/me')).organisation,
+  });
+  // Ends the calls that were live.
+  await server.advance(3_600_000);
+  const { items } = await boss.must('GET', '/customers');
+  const found = items.map(({ name }) => name);
+  const invited = await names('invitations', 'displayName');
+  expect(invited).not.toEqual([]);
+  expect(found).toEqual(expect.arrayContaining(invited));
+
+  for (const { id } of items) {
+    await boss.must('DELETE', `/customers/${id}`);
+  }
+
+  expect(await names('invitations', 'displayName')).toEqual([]);
+  expect(await names('seats', 'displayName')).toEqual([]);
+  const parties = await names('callRecords', 'partyName');
+  expect(parties.filter(name => found.includes(name))).toEqual([]);
+});

@@ -62,6 +62,8 @@ export type CallTables = {
     displayName: string;
     agentId: string | null;
     contactId: string | null;
+    /** Whom it is for, unless that is a colleague. */
+    customerId: string | null;
     /** What the guest is seated as. */
     kind: ParticipantKind;
     /** The fingerprint of a link's code. */

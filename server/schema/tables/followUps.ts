@@ -5,7 +5,7 @@ import type { Owned } from './desk';
 export type FollowUpTables = {
   /** Someone to call. */
   followUps: Owned & {
-    /** Null after a call to a contact or a colleague. */
+    /** Null after a call to a colleague. */
     customerId: string | null;
     name: string;
     callAddress: string | null;

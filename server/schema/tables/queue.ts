@@ -31,6 +31,8 @@ export type QueueTables = {
     language: string | null;
     /** A JSON object of what the organisation tells its agents about them. */
     details: Generated<string>;
+    /** See `customerText`. Like the name, it is empty once they are erased. */
+    searchText: Generated<string>;
     createdAt: number;
   };
   /** One browser's token, from its arrival to its ending. Its request, if any, has the same id. */

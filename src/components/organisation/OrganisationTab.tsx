@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useOrganisationQuery } from '../../api/organisation';
 import { FormScroll, NotYetLoaded, RowGroup, Screen } from '../kit';
+import { PrivacyRows } from '../privacy/PrivacyRows';
 import { HoursRows } from './HoursRows';
 import { LogoRow } from './LogoRow';
 import { ProfileRow } from './ProfileRow';
@@ -20,6 +21,7 @@ export function OrganisationTab(): ReactElement {
           <ProfileRow profile={profile} field="privacyUrl" />
         </RowGroup>
         <HoursRows timeZone={profile.timeZone} />
+        <PrivacyRows />
       </FormScroll>
     </Screen>
   );

@@ -7,6 +7,7 @@ import { formatDuration } from '../../../client/duration';
 import type { CallStory as Story } from '../../../protocol/records';
 import { useStoryQuery } from '../../api/records';
 import { space } from '../../theme';
+import { shownName } from '../../utils/shownName';
 import { ErrorBanner, Text } from '../kit';
 import { SharedInCall } from '../share/SharedInCall';
 
@@ -55,7 +56,7 @@ function Person({
   ];
   return (
     <View>
-      <Text variant="rowTitle">{displayName}</Text>
+      <Text variant="rowTitle">{shownName(displayName)}</Text>
       <Text variant="meta" color="secondary">
         {facts.filter(Boolean).join(' · ')}
       </Text>

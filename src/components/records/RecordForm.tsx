@@ -16,7 +16,7 @@ import { space } from '../../theme';
 import { validateWith } from '../../utils/validate';
 import { BookingFields } from '../followups/BookingFields';
 import { tomorrow } from '../followups/dueChoices';
-import { Button, Picker } from '../kit';
+import { Button, Picker, Text } from '../kit';
 import { NotesField } from './NotesField';
 import { RefusedSave } from './RefusedSave';
 import { useTakenCaret } from './useKeptCaret';
@@ -24,6 +24,8 @@ import { useTakenCaret } from './useKeptCaret';
 type Props = {
   sessionId: string;
   partyName: string;
+  /** The server would keep neither notes nor a follow-up. */
+  isErased?: boolean;
   /** What the form holds until something is typed on this device. */
   start: Draft;
   /** The notes were saved, queued, or thrown away. */
@@ -37,6 +39,7 @@ const validate = validateWith<Draft>(RecordSave);
 export function RecordForm({
   sessionId,
   partyName,
+  isErased,
   start,
   onDone,
   children,
@@ -105,7 +108,7 @@ export function RecordForm({
         error={form.errors.outcome}
         onChange={chooseOutcome}
       />
-      {draft.outcome === 'followup' && (
+      {draft.outcome === 'followup' && !isErased && (
         <BookingFields
           sessionId={sessionId}
           value={draft.followUp}
@@ -113,12 +116,16 @@ export function RecordForm({
           onChange={followUp => storeChange({ followUp })}
         />
       )}
-      <NotesField
-        {...caret}
-        value={draft.notes}
-        onChangeText={notes => storeChange({ notes })}
-        style={styles.notes}
-      />
+      {isErased ? (
+        <Text color="secondary">{t('notes.erased')}</Text>
+      ) : (
+        <NotesField
+          {...caret}
+          value={draft.notes}
+          onChangeText={notes => storeChange({ notes })}
+          style={styles.notes}
+        />
+      )}
       <View style={styles.actions}>
         {children}
         <Button

@@ -9,6 +9,7 @@ import { useAppSelector, useConnection } from '../../hooks';
 import type { Draft, Save } from '../../store/notes';
 import { space } from '../../theme';
 import { formatTime } from '../../utils/formatTime';
+import { shownName } from '../../utils/shownName';
 import { Badge, ListRow, Text } from '../kit';
 import { OutcomeBadge } from './OutcomeBadge';
 
@@ -74,7 +75,7 @@ function Row({ record, isOwn }: Props): ReactElement {
   return (
     <ListRow
       icon={record.direction === 'inbound' ? 'arrow-down' : 'arrow-up'}
-      title={record.partyName}
+      title={shownName(record.partyName)}
       subtitle={facts.filter(Boolean).join(' · ')}
       snippet={tidyLine(
         (draft ?? queued ?? record).notes.slice(0, SNIPPET_LENGTH),

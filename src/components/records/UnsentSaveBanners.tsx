@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks';
 import { selectOnline } from '../../store/selectors';
+import { shownName } from '../../utils/shownName';
 import { Banner } from '../kit';
 
 /** A save that the server lacks stays in sight: a refused one until it is dealt with, any other while offline. */
@@ -21,7 +22,7 @@ export function UnsentSaveBanners(): ReactElement {
             tone={refusal ? 'danger' : 'neutral'}
             icon={refusal ? undefined : 'cloud-upload-outline'}
             text={t(refusal ? 'refused.banner' : 'desk:status.unsent', {
-              name: partyName,
+              name: shownName(partyName),
             })}
             actions={[
               {
