@@ -7,7 +7,7 @@ import { type CallLine, readCallLines } from './calls';
 import { inTurn, type Range, slicesOf } from './range';
 
 /** Reading and writing this many takes about 10 ms. */
-const SLICE_CALLS = 250;
+const SLICE_CALLS = 150;
 
 type Column = keyof typeof spreadsheet;
 const columns = Object.keys(spreadsheet) as Column[];

@@ -43,15 +43,19 @@ const countedEventAfter = maybeRow(
       .offset(rowCount(skipped)),
 );
 
-/** Cuts a span into pieces of about this many calls each. */
+/** Cuts a span into pieces of about this many calls each, at multiples of `grainMs`. */
 export async function* slicesOf(
   db: Db,
   { orgId, start, end }: Span,
   calls: number,
+  grainMs = 1,
 ): AsyncGenerator<Span> {
   while (start < end) {
     const edge = await countedEventAfter(db, orgId, start, calls);
-    const next = Math.min(edge?.at ?? end, end);
+    const next = Math.min(
+      Math.ceil((edge?.at ?? end) / grainMs) * grainMs,
+      end,
+    );
     yield { orgId, start, end: next };
     start = next;
   }

@@ -2,10 +2,17 @@ import { DateTime } from 'luxon';
 import type { Report } from '../../protocol/reports';
 import type { Db } from '../base/db/open';
 import { inTurn, type Range, slicesOf } from './range';
-import { HOUR_MS, sumEvents, sumRecords, sumWrapUps } from './sums';
+import {
+  HALF_DAY_MS,
+  HOUR_MS,
+  sumEvents,
+  sumHours,
+  sumRecords,
+  sumWrapUps,
+} from './sums';
 import { Tally } from './tally';
 
-/** A query over this many takes about 10 ms. */
+/** Or half a day's, if that is more. */
 const SLICE_CALLS = 5000;
 
 /** A map that makes what it lacks. */
@@ -42,17 +49,21 @@ async function tallyRange(db: Db, range: Range): Promise<Tallies> {
     sum: Record<'skillId' | 'agentId', string | null>,
   ): Tally[] => [total, skills.of(sum.skillId), agents.of(sum.agentId)];
 
-  for await (const { orgId, start, end } of slicesOf(db, range, SLICE_CALLS)) {
-    const events = inTurn(() => sumEvents(db, orgId, start, end, offset));
-    for (const sum of await events) {
+  const slices = slicesOf(db, range, SLICE_CALLS, HALF_DAY_MS);
+  for await (const { orgId, start, end } of slices) {
+    for (const sum of await inTurn(() => sumEvents(db, orgId, start, end))) {
       talliesOf(sum).forEach(tally => tally.addEvents(sum));
-      hourAt.of(sum.hour).addEvents(sum);
     }
     for (const sum of await inTurn(() => sumRecords(db, orgId, start, end))) {
       talliesOf(sum).forEach(tally => tally.addRecords(sum));
     }
     for (const sum of await inTurn(() => sumWrapUps(db, orgId, start, end))) {
       talliesOf(sum).forEach(tally => tally.addWrapUps(sum));
+    }
+    for (const sum of await inTurn(() =>
+      sumHours(db, orgId, start, end, offset),
+    )) {
+      hourAt.of(sum.hour).addEvents(sum);
     }
   }
   return { total, skills, agents, hours };

@@ -34,7 +34,7 @@ export class Tally {
   private readonly rating = new Mean();
   private prompt = 0;
 
-  addEvents({ kind, count, timed, amount, prompt }: EventSum): void {
+  addEvents({ kind, count, timed, amount, prompt = 0 }: EventSum): void {
     this.events.set(kind, this.countOf(kind) + count);
     if (kind === 'answered') {
       this.wait.add(timed, amount);

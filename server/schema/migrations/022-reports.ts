@@ -28,15 +28,26 @@ const answerers = `
   ) END WHERE kind = 'answered' AND "agentId" IS NULL;
 `;
 
+const COUNTED = `kind IN (
+  'answered', 'abandoned', 'deferred', 'expired', 'removed', 'missed',
+  'callback_reached', 'dialled', 'resumed', 'transferred', 'rated'
+)`;
+
 const indexes = `
-  CREATE INDEX counted_events ON "callEvents" ("orgId", at) WHERE kind IN (
-    'answered', 'abandoned', 'deferred', 'expired', 'removed', 'missed',
-    'callback_reached', 'dialled', 'resumed', 'transferred', 'rated'
-  );
-  CREATE INDEX events_of_records ON "callEvents" ("sessionId")
-    WHERE kind = 'answered' OR kind = 'resumed' OR kind = 'transferred' OR kind = 'rated';
+  CREATE INDEX counted_events ON "callEvents" ("orgId", at, kind, "lastedMs") WHERE ${COUNTED};
   DROP INDEX status_spans_by_time;
   CREATE INDEX wrap_ups_by_time ON "statusSpans" ("orgId", "endedAt") WHERE status = 'wrapup';
+
+  CREATE INDEX event_sums ON "callEvents"
+    ("orgId", (at / 43200000), "agentId", "skillId", kind, at, reason, "lastedMs") WHERE ${COUNTED};
+  CREATE INDEX record_sums ON "callRecords"
+    ("orgId", ("startedAt" / 43200000), "agentId", "skillId", outcome, "startedAt", "durationSec")
+    WHERE "endedAt" IS NOT NULL AND answered = 1;
+  CREATE INDEX wrap_up_sums ON "statusSpans"
+    ("orgId", ("endedAt" / 43200000), "agentId", "skillId", "endedAt", "startedAt") WHERE status = 'wrapup';
+
+  CREATE INDEX events_of_records ON "callEvents" ("sessionId")
+    WHERE kind = 'answered' OR kind = 'resumed' OR kind = 'transferred' OR kind = 'rated';
   CREATE INDEX wrap_ups_of_records ON "statusSpans" ("sessionId") WHERE status = 'wrapup';
 `;
 

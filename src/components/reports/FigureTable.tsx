@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Figures } from '../../../protocol/reports';
 import { colors, sizes, space } from '../../theme';
-import { Text } from '../kit';
+import { Button, Text } from '../kit';
 import type { Figure } from './figures';
+
+const ROWS_AT_A_TIME = 100;
 
 type Props = {
   title: string;
@@ -19,54 +22,67 @@ export function FigureTable({
   columns,
   rows,
 }: Props): ReactElement {
+  const { t } = useTranslation('reports');
+  const [shown, setShown] = useState(ROWS_AT_A_TIME);
   return (
-    <ScrollView
-      horizontal
-      role="region"
-      aria-label={title}
-      tabIndex={0}
-      contentContainerStyle={styles.table}
-    >
-      <View role="table" aria-label={title} style={styles.table}>
-        <View role="row" style={[styles.row, styles.head]}>
-          {[subject, ...columns.map(({ label }) => label)].map(
-            (label, index) => (
-              <Text
-                key={label}
-                role="columnheader"
-                variant="meta"
-                color="secondary"
-                style={index ? styles.cell : styles.name}
-              >
-                {label}
-              </Text>
-            ),
-          )}
-        </View>
-        {rows.map(row => (
-          <View key={row.id} role="row" style={styles.row}>
-            <Text role="rowheader" variant="rowTitle" style={styles.name}>
-              {row.name}
-            </Text>
-            {columns.map(({ label, of }) => (
-              <Text
-                key={label}
-                role="cell"
-                variant="detail"
-                tabular
-                style={styles.cell}
-              >
-                {of(row)}
-              </Text>
-            ))}
+    <>
+      <ScrollView
+        horizontal
+        role="region"
+        aria-label={title}
+        tabIndex={0}
+        style={styles.frame}
+        contentContainerStyle={styles.table}
+      >
+        <View role="table" aria-label={title} style={styles.table}>
+          <View role="row" style={[styles.row, styles.head]}>
+            {[subject, ...columns.map(({ label }) => label)].map(
+              (label, index) => (
+                <Text
+                  key={label}
+                  role="columnheader"
+                  variant="meta"
+                  color="secondary"
+                  style={index ? styles.cell : styles.name}
+                >
+                  {label}
+                </Text>
+              ),
+            )}
           </View>
-        ))}
-      </View>
-    </ScrollView>
+          {rows.slice(0, shown).map(row => (
+            <View key={row.id} role="row" style={styles.row}>
+              <Text role="rowheader" variant="rowTitle" style={styles.name}>
+                {row.name}
+              </Text>
+              {columns.map(({ label, of }) => (
+                <Text
+                  key={label}
+                  role="cell"
+                  variant="detail"
+                  tabular
+                  style={styles.cell}
+                >
+                  {of(row)}
+                </Text>
+              ))}
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+      {rows.length > shown && (
+        <Button
+          variant="secondary"
+          label={t('more')}
+          onPress={() => setShown(shown + ROWS_AT_A_TIME)}
+        />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flexGrow: 0 },
   table: { flexGrow: 1 },
   row: {
     flexDirection: 'row',
@@ -78,6 +94,6 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
   },
   head: { alignItems: 'flex-end', borderBottomColor: colors.hairline },
-  name: { flexGrow: 1, width: 150 },
-  cell: { width: 68, textAlign: 'right' },
+  name: { flexGrow: 2, width: 130 },
+  cell: { flexGrow: 1, width: 76, textAlign: 'right' },
 });

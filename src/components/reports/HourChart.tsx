@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Report } from '../../../protocol/reports';
 import { type ColorName, colors, space } from '../../theme';
 import { Text } from '../kit';
-import { durationText } from './figures';
+import { countText, durationText } from './figures';
 
 const CALLS_HEIGHT = 110;
 const WAITS_HEIGHT = 50;
@@ -48,7 +48,7 @@ export function HourChart({ hours }: Pick<Report, 'hours'>): ReactElement {
     <View role="group" aria-label={t('chart.title')} style={styles.chart}>
       <View style={styles.legend}>
         <Text variant="meta" color="secondary">
-          {t('chart.calls', { most: mostCalls.toLocaleString('en') })}
+          {t('chart.calls', { most: countText(mostCalls) })}
         </Text>
         <Key color="ink" label={t('chart.answered')} />
         <Key color="danger" label={t('chart.unanswered')} />

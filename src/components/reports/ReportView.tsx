@@ -1,32 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Report } from '../../../protocol/reports';
 import { space } from '../../theme';
-import { EmptyState, Text } from '../kit';
-import { figuresFor } from './figures';
+import { EmptyState, Segmented, Text } from '../kit';
+import { figuresFor, type Group, GROUPS } from './figures';
 import { FigureTable } from './FigureTable';
 import { HourChart } from './HourChart';
 
-function Section({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <View style={styles.section}>
-      <Text role="heading" aria-level={2} variant="title">
-        {title}
-      </Text>
-      {children}
-    </View>
-  );
-}
-
 export function ReportView({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation(['reports', 'records']);
+  const [shown, setShown] = useState<Group>('calls');
   const { total, skills, agents, hours } = report;
   if (skills.length === 0) {
     return (
@@ -41,45 +25,60 @@ export function ReportView({ report }: { report: Report }): ReactElement {
   return (
     <>
       <View role="group" aria-label={t('total')} style={styles.totals}>
-        {ofQueue.map(({ label, of }) => (
-          <View key={label} accessible style={styles.total}>
-            <Text variant="meta" color="secondary">
-              {label}
-            </Text>
-            <Text variant="title" tabular>
-              {of(total)}
-            </Text>
+        {GROUPS.map(group => (
+          <View key={group} style={styles.group}>
+            {ofQueue[group].map(({ label, of }) => (
+              <View key={label} accessible style={styles.total}>
+                <Text variant="meta" color="secondary">
+                  {label}
+                </Text>
+                <Text variant="title" tabular>
+                  {of(total)}
+                </Text>
+              </View>
+            ))}
           </View>
         ))}
       </View>
-      <Section title={t('chart.title')}>
+      <View style={styles.section}>
+        <Text role="heading" aria-level={2} variant="title">
+          {t('chart.title')}
+        </Text>
         <HourChart hours={hours} />
-      </Section>
-      <Section title={t('bySkill')}>
+      </View>
+      <View style={styles.section}>
+        <Text role="heading" aria-level={2} variant="title">
+          {t('tables')}
+        </Text>
+        <Segmented
+          label={t('group')}
+          value={shown}
+          options={GROUPS.map(value => ({ value, label: t(`groups.${value}`) }))}
+          onChange={setShown}
+        />
         <FigureTable
           title={t('bySkill')}
           subject={t('skill')}
-          columns={ofQueue}
+          columns={ofQueue[shown]}
           rows={skills.map(row => ({
             ...row,
             name: row.name ?? t(row.id ? 'deletedSkill' : 'noSkill'),
           }))}
         />
-      </Section>
-      <Section title={t('byAgent')}>
         <FigureTable
           title={t('byAgent')}
           subject={t('agent')}
-          columns={figuresFor('agent', t)}
+          columns={figuresFor('agent', t)[shown]}
           rows={agents}
         />
-      </Section>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: space.sm },
-  totals: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
-  total: { width: 108, gap: 2 },
+  totals: { gap: space.lg },
+  group: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
+  total: { minWidth: 110, flexBasis: '14%', gap: 2 },
 });

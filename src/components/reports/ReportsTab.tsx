@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   period: { width: 170 },
-  days: { flexGrow: 1, flexShrink: 1 },
+  days: { flexGrow: 1, flexBasis: 160 },
 });
