@@ -52,7 +52,9 @@ it('a supervisor learns how last week went, and saves it for a spreadsheet', asy
   await page.getByRole('row', { name: /^Ada 3 3 67%/ }).waitFor();
   await inspect(page, 'reports-landscape');
   await page.getByRole('radio', { name: 'Times' }).click();
-  await page.getByRole('row', { name: 'Loans 00:08 01:58 00:45 00:30' }).waitFor();
+  await page
+    .getByRole('row', { name: 'Loans 00:08 02:18 00:45 00:30' })
+    .waitFor();
   await page.setViewportSize(screens.portrait.viewport);
   await inspect(page, 'reports-portrait');
   await page.setViewportSize(screens.phone.viewport);

@@ -53,7 +53,10 @@ export function ReportView({ report }: { report: Report }): ReactElement {
         <Segmented
           label={t('group')}
           value={shown}
-          options={GROUPS.map(value => ({ value, label: t(`groups.${value}`) }))}
+          options={GROUPS.map(value => ({
+            value,
+            label: t(`groups.${value}`),
+          }))}
           onChange={setShown}
         />
         <FigureTable
