@@ -73,11 +73,18 @@ test('in every situation the open parts tile the screen without overlapping', ()
   const [width, height, margins] = [1180, 680, 8];
   const length = (value, whole: number) =>
     typeof value === 'string' ? (parseFloat(value) * whole) / 100 : value;
-  for (let flags = 0; flags < 32; flags += 1) {
-    const [landscape, wide, side, screenLeads, cramped] = [
-      ...flags.toString(2).padStart(5, '0'),
+  for (let flags = 0; flags < 64; flags += 1) {
+    const [landscape, wide, side, screenLeads, cramped, low] = [
+      ...flags.toString(2).padStart(6, '0'),
     ].map(bit => bit === '1');
-    const places = placesFor({ landscape, wide, side, screenLeads, cramped });
+    const places = placesFor({
+      landscape,
+      wide,
+      side,
+      screenLeads,
+      cramped,
+      low,
+    });
     const areas = [places.faces, wide && places.wide, side && places.side]
       .filter(Boolean)
       .map((place: any) => {

@@ -107,7 +107,7 @@ test('the best agent is rung, talks in fullscreen, and the wrap-up outlives a re
     )
     .toBe(2);
   await expectWhole(page.getByRole('heading', { name }));
-  await screenshot(page, 'in-call-phone');
+  await inspect(page, 'in-call-phone');
   await page.setViewportSize(screens.landscape.viewport);
 
   // Check 4. The three seconds are counted exactly in the Jest suite.
@@ -158,7 +158,7 @@ test('the best agent is rung, talks in fullscreen, and the wrap-up outlives a re
   await inspect(page, 'wrap-up');
   await page.setViewportSize(screens.phone.viewport);
   await expectWhole(b.text(/Montenegro · \d\d:\d\d/));
-  await screenshot(page, 'wrap-up-phone');
+  await inspect(page, 'wrap-up-phone');
   await b.wrapUp('Follow-up', 'Charged twice. Refund on its way.');
 
   await b.text(/^Available$/).waitFor();
@@ -171,7 +171,7 @@ test('the best agent is rung, talks in fullscreen, and the wrap-up outlives a re
     /Incoming · Billing[^]*Refund on its way[^]*Follow-up[^]*\d\d:\d\d/,
   );
   await expectWhole(row.getByText(name));
-  await screenshot(page, 'recent-phone');
+  await inspect(page, 'recent-phone');
   await page.setViewportSize(screens.landscape.viewport);
   await inspect(page, 'recent');
   await row.click();

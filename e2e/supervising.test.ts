@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { inspect } from './support/access';
 import { AgentApp } from './support/agent';
-import { screens, screenshot } from './support/browser';
+import { screens } from './support/browser';
 import {
   button,
   callAsCustomer,
@@ -52,7 +52,7 @@ it('a supervisor reorders, sends on and removes waiting calls, and sets an agent
   await app.button('Remove from the queue').click();
   await app.button('Remove').click();
   await heading(phone, "We couldn't take your call").waitFor();
-  await screenshot(phone, 'customer-turned-away');
+  await inspect(phone, 'customer-turned-away');
 
   await show('Who is working');
   await app.button('Set Away: Ben Adler').click();
@@ -71,7 +71,7 @@ it('a supervisor answers a call for help, a guest comes back, and the call is en
   const guest = await joinByLink(browser, link);
   await hangUp(guest);
   await button(guest, 'Join again').waitFor();
-  await screenshot(guest, 'guest-left');
+  await inspect(guest, 'guest-left');
   await button(guest, 'Join again').click();
   await button(guest, 'Join the call').click();
   await untilInCall(guest);
@@ -86,7 +86,7 @@ it('a supervisor answers a call for help, a guest comes back, and the call is en
   await guest.getByText(/Sam Rivera.? joined/).waitFor();
   await app.openPanel('Add participant');
   await app.text('Ask a supervisor for help').waitFor();
-  await screenshot(app.page, 'supervisor-in-call');
+  await inspect(app.page, 'supervisor-in-call');
 
   await app.end();
   await app.wrapUp();

@@ -38,6 +38,7 @@
 }
 
 .elapsed {
+  flex: none;
   color: var(--border);
   font-size: 0.9375rem;
   font-variant-numeric: tabular-nums;
@@ -103,7 +104,6 @@
 }
 
 .call-status .hold > .elapsed {
-  flex: none;
   color: inherit;
 }
 

@@ -107,9 +107,10 @@
   font-size: 0.875rem;
 }
 
-/* High up, clear of the picture that floats over a phone's panel. */
+/* High up, and with room to scroll clear of the picture that floats over a phone's panel. */
 .cobrowse-cover:has(.cobrowse-answers) {
   align-content: start;
+  padding-bottom: 176px;
 }
 
 .cobrowse-answers {

@@ -12,6 +12,8 @@ export type Situation = {
   screenLeads: boolean;
   /** Above the side pane there is too little room for the faces. */
   cramped: boolean;
+  /** As low as a phone, where a pane under large faces would be too small to use. */
+  low: boolean;
 };
 
 const SIDE_WIDTH = 368;
@@ -65,9 +67,10 @@ function sideBySide({ wide, side, screenLeads, cramped }: Situation): Places {
   };
 }
 
-function stacked({ wide, side, screenLeads }: Situation): Places {
-  const faces = !wide || screenLeads ? 48 : side ? 18 : 22;
-  const sideFrom = !side ? 100 : wide ? 72 : faces;
+function stacked({ wide, side, screenLeads, low }: Situation): Places {
+  const largeFaces = wide ? screenLeads : !low || screenLeads;
+  const faces = largeFaces ? 48 : wide && side ? 18 : 22;
+  const sideFrom = !side ? 100 : wide ? (low ? 64 : 72) : faces;
   return {
     faces: row(0, faces),
     wide: row(faces, sideFrom),

@@ -6,6 +6,7 @@ import { type Places, placesFor } from './places';
 
 /** Less is left above a keyboard. */
 const ROOMY_HEIGHT = 480;
+const TALL_HEIGHT = 700;
 const MOST_PEOPLE_ABOVE_PANE = 4;
 
 /** `onLayout` is for the view that holds the places. */
@@ -18,6 +19,7 @@ export function usePlaces(seat: Seat | null): {
     state => state.callView,
   );
   const [short, setShort] = useState(false);
+  const [low, setLow] = useState(false);
   const people = seat?.session.participants.length ?? 0;
   return {
     places: placesFor({
@@ -26,8 +28,11 @@ export function usePlaces(seat: Seat | null): {
       side: !fullscreen && side !== null,
       screenLeads,
       cramped: short || people > MOST_PEOPLE_ABOVE_PANE,
+      low,
     }),
-    onLayout: ({ nativeEvent }) =>
-      setShort(nativeEvent.layout.height < ROOMY_HEIGHT),
+    onLayout: ({ nativeEvent: { layout } }) => {
+      setShort(layout.height < ROOMY_HEIGHT);
+      setLow(layout.height < TALL_HEIGHT);
+    },
   };
 }

@@ -55,11 +55,20 @@ export function LeadBar({
   return (
     <View style={styles.bar}>
       <View style={styles.people}>
-        <Text variant="rowTitle" role="status" numberOfLines={1}>
+        <Text
+          variant="rowTitle"
+          role="status"
+          numberOfLines={1}
+          style={leading && styles.whole}
+        >
           {leader}
         </Text>
         {leading && (
-          <ScrollView horizontal contentContainerStyle={styles.followers}>
+          <ScrollView
+            horizontal
+            tabIndex={0}
+            contentContainerStyle={styles.followers}
+          >
             {followers.map(({ person, text, tone }) => (
               <Badge
                 key={person.id}
@@ -110,17 +119,24 @@ export function LeadBar({
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: 52,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+    paddingVertical: space.xs,
     paddingHorizontal: space.lg,
   },
+  // In a narrow window they keep a line to themselves, above the buttons.
   people: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 260,
+    minHeight: 32,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
   },
+  whole: { flexShrink: 0 },
   followers: { gap: space.xs },
 });

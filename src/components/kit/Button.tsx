@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touch,
     minWidth: sizes.touch,
     paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
     borderRadius: radius.control,
     flexDirection: 'row',
     alignItems: 'center',

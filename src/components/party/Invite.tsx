@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type {
   NewInvitation,
   SendTo,
@@ -8,6 +8,7 @@ import type {
 } from '../../../protocol/sessions';
 import { invite } from '../../api/sessions';
 import { useAction } from '../../hooks';
+import { space } from '../../theme';
 import { Colleagues } from '../contacts/Colleagues';
 import { inset } from '../inset';
 import { Button, ErrorBanner, Icon, ListRow, Segmented } from '../kit';
@@ -67,67 +68,78 @@ export function Invite({
 
   return (
     <>
-      <ListRow
-        icon="people-outline"
-        title={t('people.title')}
-        subtitle={t('people.seats', { taken: session.seatsTaken })}
-        trailing={<Icon name="chevron-forward" color="secondary" />}
-        onPress={onShowPeople}
-      />
-      <AskForHelp session={session} />
-      <Segmented
-        label={t('add.who')}
-        value={source}
-        options={SOURCES.map(value => ({ value, label: t(`add.${value}`) }))}
-        onChange={setSource}
-        style={inset}
-      />
-      <ErrorBanner error={send.error} onDismiss={send.clear} style={inset} />
-      {source === 'colleagues' && (
-        <Searched label={t('searchColleagues')}>
-          {search => (
-            <Colleagues
-              search={search}
-              renderAction={({ id, displayName, status }) =>
-                addButton(
-                  displayName,
-                  { agentId: id },
-                  status === 'available' && !involved.has(id),
-                )
-              }
-            />
-          )}
-        </Searched>
-      )}
-      {source === 'contacts' && (
-        <View style={inset}>
-          <SendToPicker value={sendTo} onChange={setSendTo} />
-          <LanguagePicker value={language} onChange={setLanguage} />
-        </View>
-      )}
-      {source === 'contacts' && (
-        <Searched label={t('add.searchContacts')}>
-          {search => (
-            <ContactsToInvite
-              search={search}
-              renderAction={({ id, name }) =>
-                addButton(
-                  name,
-                  { contactId: id, language, sendTo },
-                  !involved.has(id),
-                )
-              }
-            />
-          )}
-        </Searched>
-      )}
-      {source === 'guest' && (
-        <GuestForm
-          guest={guest}
-          onGuestChange={onGuestChange}
-          onInvite={send.run}
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.choices}>
+        <ListRow
+          icon="people-outline"
+          title={t('people.title')}
+          subtitle={t('people.seats', { taken: session.seatsTaken })}
+          trailing={<Icon name="chevron-forward" color="secondary" />}
+          onPress={onShowPeople}
         />
-      )}
+        <AskForHelp session={session} />
+        <Segmented
+          label={t('add.who')}
+          value={source}
+          options={SOURCES.map(value => ({ value, label: t(`add.${value}`) }))}
+          onChange={setSource}
+          style={inset}
+        />
+        {source === 'contacts' && (
+          <View style={[inset, styles.pickers]}>
+            <SendToPicker value={sendTo} onChange={setSendTo} />
+            <LanguagePicker value={language} onChange={setLanguage} />
+          </View>
+        )}
+      </ScrollView>
+      <ErrorBanner error={send.error} onDismiss={send.clear} style={inset} />
+      <View style={styles.list}>
+        {source === 'colleagues' && (
+          <Searched label={t('searchColleagues')}>
+            {search => (
+              <Colleagues
+                search={search}
+                renderAction={({ id, displayName, status }) =>
+                  addButton(
+                    displayName,
+                    { agentId: id },
+                    status === 'available' && !involved.has(id),
+                  )
+                }
+              />
+            )}
+          </Searched>
+        )}
+        {source === 'contacts' && (
+          <Searched label={t('add.searchContacts')}>
+            {search => (
+              <ContactsToInvite
+                search={search}
+                renderAction={({ id, name }) =>
+                  addButton(
+                    name,
+                    { contactId: id, language, sendTo },
+                    !involved.has(id),
+                  )
+                }
+              />
+            )}
+          </Searched>
+        )}
+        {source === 'guest' && (
+          <GuestForm
+            guest={guest}
+            onGuestChange={onGuestChange}
+            onInvite={send.run}
+          />
+        )}
+      </View>
     </>
   );
 }
+
+// In a low pane the choices scroll, and leave the list its search field and a row.
+const styles = StyleSheet.create({
+  choices: { flexGrow: 0 },
+  pickers: { gap: space.md },
+  list: { flex: 1, minHeight: 136 },
+});
