@@ -33,6 +33,8 @@ export class CallWindow {
     const query = new URLSearchParams({ ...parameters, site: location.origin });
     const tool = (name: Tool): HTMLButtonElement =>
       element('button', { class: name }, icon(OUTLINES[name]));
+    const edge = (): HTMLElement =>
+      element('span', { class: 'edge', tabindex: '0' });
     this.onMinimised = onMinimised;
     this.state = {
       visiting: false,
@@ -53,17 +55,23 @@ export class CallWindow {
       allow: FEATURES,
     });
     const handle = element('div', { class: 'handle' });
+    const [before, after] = [edge(), edge()];
     this.box = element(
       'section',
       { class: 'floating movable window' },
+      before,
       handle,
       element('div', { class: 'tools' }, ...Object.values(this.tools)),
       this.frame,
+      after,
     );
     const host = layer(Movable.css + css, this.box);
 
     const place = new Movable(this.box, direction === 'rtl' ? 0 : 1, 1);
     place.dragBy(handle, () => this.resize(false));
+    before.onfocus = () => this.frame.focus();
+    after.onfocus = () =>
+      this.tools[this.state.visiting ? 'minimise' : 'close'].focus();
     this.tools.move.onclick = () => place.toNextCorner();
     this.tools.minimise.onclick = () => {
       this.resize(true);

@@ -25,6 +25,12 @@ iframe {
   border: 0;
 }
 
+.edge {
+  position: absolute;
+  top: 0;
+  display: none;
+}
+
 /* Both lie over the masthead of the page in the frame. */
 .handle,
 .tools {
@@ -90,6 +96,11 @@ iframe {
     height: 100%;
     border-radius: 0;
     translate: none;
+  }
+
+  /* They turn Tab back from the page, which is covered. A shared page's Stop must stay in reach. */
+  .window:not(.small, .shared) .edge {
+    display: block;
   }
 
   /* Under the sign of a shared page, which would cover its buttons. */
