@@ -3,6 +3,7 @@ import './ui/fonts.css';
 import './ui/base.css';
 import i18next from 'i18next';
 import { render } from 'preact';
+import { keepFocus } from '../client/focusKeeper.web';
 import { ignoreStrayClicks } from '../client/strayClicks.web';
 import { unloaded } from '../locales/en/unloaded';
 import { readAddress } from './address';
@@ -13,6 +14,7 @@ import { loadFirstLanguage } from './language';
 const address = readAddress(location.href);
 
 ignoreStrayClicks();
+keepFocus();
 
 // Drawing again in a new language keeps every component's state, and the call.
 i18next.on('languageChanged', () =>

@@ -1,6 +1,5 @@
-import type { Locator } from 'playwright-core';
 import { expect, it } from 'vitest';
-import { inspect } from './support/access';
+import { expectFocus, inspect } from './support/access';
 import { AgentApp } from './support/agent';
 import { joinByLink } from './support/customer';
 import {
@@ -19,8 +18,6 @@ it('from an empty tab, an associate is added, called, edited and deleted', async
   const { page } = app;
   const field = (name: string) =>
     page.getByRole('textbox', { name, exact: true });
-  const hasFocus = (target: Locator) =>
-    target.and(page.locator(':focus')).waitFor();
 
   await app.openTab('Contacts');
   await app.text('No contacts yet').waitFor();
@@ -29,7 +26,7 @@ it('from an empty tab, an associate is added, called, edited and deleted', async
   expect(await page.locator('[href][role=tab]').count()).toBe(0);
   // Tab passes over the Queue tab, which is still mounted.
   await page.getByRole('tab', { name: 'Contacts' }).press('Tab');
-  await hasFocus(page.getByRole('radio', { name: 'My contacts' }));
+  await expectFocus(page.getByRole('radio', { name: 'My contacts' }));
 
   await app.button('Add contact').click();
   await field('Name').fill('Zoë Müller');
@@ -70,13 +67,13 @@ it('from an empty tab, an associate is added, called, edited and deleted', async
 
   // By keyboard: a dialog takes the focus, keeps Tab inside, and hands back on Escape.
   await app.button('Back').press('Enter');
-  await hasFocus(page.getByRole('dialog'));
+  await expectFocus(page.getByRole('dialog'));
   for (const name of ['Keep editing', 'Discard', 'Keep editing']) {
     await page.keyboard.press('Tab');
-    await hasFocus(app.button(name));
+    await expectFocus(app.button(name));
   }
   await page.keyboard.press('Escape');
-  await hasFocus(app.button('Back'));
+  await expectFocus(app.button('Back'));
 
   await app.button('Save').click();
   await app.button(/Zoë Brandt/).click();

@@ -159,7 +159,7 @@ test('a library PDF opens for the customer and a late joiner, and page 3 syncs',
       .waitFor();
   }
   // The row that had the focus is gone, so the panel holds it and Tab starts there.
-  await panel.and(page.locator(':focus')).waitFor();
+  await panel.and(page.locator(':focus-within')).waitFor();
   await page.keyboard.press('Tab');
   expect(await panel.locator(':focus').count()).toBe(1);
   await screenshot(page, 'share-keyboard');
@@ -181,7 +181,7 @@ test('a library PDF opens for the customer and a late joiner, and page 3 syncs',
   expect(scripts.filter(url => url.includes('pdf.worker'))).toEqual([]);
 
   await app.button('Stop showing').press('Enter');
-  await panel.and(page.locator(':focus')).waitFor();
+  await panel.and(page.locator(':focus-within')).waitFor();
   await share('Patient guide');
   await expectDrawn(customer, 'Chapter One');
   await app.button('Next page').click();

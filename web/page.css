@@ -16,11 +16,6 @@ body,
 }
 
 /* A dialog, a panel or a screen holds the focus only so that Tab starts inside it. */
-[tabindex='-1']:is(
-    [role='dialog'],
-    [role='alertdialog'],
-    [role='region'],
-    [role='main']
-  ) {
+[tabindex='-1'] {
   outline: none;
 }

@@ -1,6 +1,7 @@
 import { close } from 'ionicons/icons';
 import type { ComponentChildren, JSX } from 'preact';
 import { useLayoutEffect, useRef } from 'preact/hooks';
+import { focusIsAdrift } from '../../client/focusKeeper.web';
 import { t } from '../strings';
 import { Icon } from '../ui/Icon';
 
@@ -29,8 +30,7 @@ export function PanelFrame({
     }
     panel.focus({ preventScroll: true });
     return () => {
-      const { activeElement, body } = document;
-      if (activeElement === body || panel.contains(activeElement)) {
+      if (focusIsAdrift() || panel.contains(document.activeElement)) {
         opener.focus({ preventScroll: true });
       }
     };

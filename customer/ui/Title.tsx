@@ -1,5 +1,6 @@
 import type { JSX } from 'preact';
 import { useEffect, useRef } from 'preact/hooks';
+import { focusIsAdrift } from '../../client/focusKeeper.web';
 
 type Props = { text: string };
 
@@ -7,7 +8,7 @@ type Props = { text: string };
 export function Title({ text }: Props): JSX.Element {
   const heading = useRef<HTMLHeadingElement>(null);
   useEffect(() => {
-    if (document.activeElement === document.body) {
+    if (focusIsAdrift()) {
       heading.current?.focus();
     }
   }, []);

@@ -81,9 +81,14 @@ button:disabled {
   cursor: default;
 }
 
-:focus-visible:where(:not(h1, section)) {
+:focus-visible {
   outline: 2px solid var(--link);
   outline-offset: 2px;
+}
+
+/* A title or a panel holds the focus only so that Tab starts from it. */
+[tabindex='-1'] {
+  outline: none;
 }
 
 [hidden] {

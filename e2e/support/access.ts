@@ -43,3 +43,27 @@ export function expectWhole(text: Locator) {
     )
     .toEqual([0, 0]);
 }
+
+const focused = (target: Locator) =>
+  target.and(target.page().locator(':focus'));
+
+export function expectFocus(target: Locator) {
+  return focused(target).waitFor();
+}
+
+/** Presses Tab until the focus is on this control, and checks that nothing hides it. */
+export async function tabTo(target: Locator, key = 'Tab') {
+  await target.waitFor();
+  for (let presses = 0; !(await focused(target).count()); presses += 1) {
+    expect(presses, `presses to reach ${target}`).toBeLessThan(40);
+    await target.page().keyboard.press(key);
+  }
+  const inSight = (control: Element) => {
+    const root = control.getRootNode() as Document;
+    const { left, right, top, height } = control.getBoundingClientRect();
+    return [left + 4, right - 4].every(x =>
+      control.contains(root.elementFromPoint(x, top + height / 2)),
+    );
+  };
+  await expect.poll(() => target.evaluate(inSight)).toBe(true);
+}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFocusWhile } from '../platform/keys';
+import { useFocusWhile } from '../platform/focus';
 
 type Props = { children: ReactElement };
 

@@ -1,5 +1,4 @@
-import { type RefObject, useRef } from 'react';
-import { BackHandler, Platform, type View } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** Android's back button. The newest listener alone hears it. */
 export function onBackKey(listener: () => void): (() => void) | undefined {
@@ -27,22 +26,4 @@ export function onTabKey(_listener: () => void): () => void {
 
 export function keyboardIsOnButton(): boolean {
   return false;
-}
-
-/** A tablet's system moves the focus itself. */
-export function useFocusWhile(
-  _open: boolean,
-  _options?: { loop: boolean },
-): RefObject<View | null> {
-  return useRef<View>(null);
-}
-
-export function useFocusKept(
-  _view: RefObject<View | null>,
-  _content: unknown,
-): void {}
-
-/** A tablet's system keeps the focus off what is not on the screen. */
-export function inertIf(_unseen: boolean): object {
-  return {};
 }

@@ -1,8 +1,5 @@
-import { type RefObject, useEffect, useMemo, useRef } from 'react';
 import { flushSync } from 'react-dom';
-import type { View } from 'react-native';
-
-const TAB_STOPS = 'a[href], button, input, select, textarea, [tabindex]';
+import { holdTabInDialog, moveByArrow, showWholeTab } from './keyMoves.web';
 
 const backListeners: (() => void)[] = [];
 const tabListeners = new Set<() => void>();
@@ -13,10 +10,13 @@ function onKeyDown(event: KeyboardEvent): void {
     backListeners.at(-1)?.();
   } else if (event.key === 'Tab') {
     tabListeners.forEach(listener => flushSync(listener));
+    holdTabInDialog(event);
   } else if (event.key === ' ' && /^(radio|tab)$/.test(target.role ?? '')) {
     // react-native-web lets Space press only buttons.
     event.preventDefault();
     target.click();
+  } else {
+    moveByArrow(event);
   }
 }
 
@@ -27,6 +27,7 @@ export function hearKeysIn(page: Document | null): void {
 }
 
 hearKeysIn(document);
+document.addEventListener('focusin', showWholeTab);
 
 /** Escape. The newest listener alone hears it. */
 export function onBackKey(listener: () => void): () => void {
@@ -63,76 +64,4 @@ export function onTabKey(listener: () => void): () => void {
 /** A button that was only clicked or tapped does not count. */
 export function keyboardIsOnButton(): boolean {
   return document.querySelector('button:focus-visible') !== null;
-}
-
-function loopTab(scope: HTMLElement, event: KeyboardEvent): void {
-  const stops = [...scope.querySelectorAll<HTMLElement>(TAB_STOPS)].filter(
-    stop => stop.tabIndex >= 0 && !stop.matches(':disabled'),
-  );
-  const [first, last] = [stops[0], stops.at(-1)];
-  const edges = event.shiftKey ? [first, scope] : [last];
-  if (event.key === 'Tab' && edges.includes(event.target as HTMLElement)) {
-    event.preventDefault();
-    (event.shiftKey ? last : first)?.focus();
-  }
-}
-
-/**
- * Gives the focus to a view as it opens, and hands it back afterwards. The view takes it, and
- * not its first button, which someone in mid-sentence would press with their next space.
- */
-export function useFocusWhile(
-  open: boolean,
-  { loop } = { loop: false },
-): RefObject<View | null> {
-  const view = useRef<View>(null);
-  // Read while rendering, before a field in the view can have focused itself.
-  const opener = useMemo(
-    () => (open ? (document.activeElement as HTMLElement | null) : null),
-    [open],
-  );
-
-  useEffect(() => {
-    const scope = view.current as HTMLElement | null;
-    if (!open || !scope) {
-      return;
-    }
-    scope.tabIndex = -1;
-    // A panel that someone else opens must not take the keys from a field beside it.
-    const typing = !loop && document.activeElement?.matches('input, textarea');
-    if (!typing && !scope.contains(document.activeElement)) {
-      scope.focus({ preventScroll: true });
-    }
-    const onKey = (event: KeyboardEvent): unknown =>
-      loop && loopTab(scope, event);
-    scope.addEventListener('keydown', onKey);
-    return () => {
-      scope.removeEventListener('keydown', onKey);
-      const { activeElement, body } = document;
-      if (activeElement === body || scope.contains(activeElement)) {
-        opener?.focus({ preventScroll: true });
-      }
-    };
-  }, [open, opener, loop]);
-
-  return view;
-}
-
-/** When new `content` in a view removes the focused control, the panel around it takes the focus. */
-export function useFocusKept(
-  view: RefObject<View | null>,
-  content: unknown,
-): void {
-  useEffect(() => {
-    if (document.activeElement === document.body) {
-      (view.current as HTMLElement | null)
-        ?.closest<HTMLElement>('[tabindex="-1"]')
-        ?.focus({ preventScroll: true });
-    }
-  }, [view, content]);
-}
-
-/** The props that keep Tab out of a view that is mounted but cannot be seen. */
-export function inertIf(unseen: boolean): object {
-  return { inert: unseen };
 }

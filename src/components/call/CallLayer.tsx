@@ -5,6 +5,7 @@ import {
   useDeferredValue,
   useState,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Seat } from '../../../protocol/events';
@@ -12,8 +13,8 @@ import type { Offer } from '../../../protocol/offers';
 import { serverUrl } from '../../api/client';
 import { useAppDispatch, useAppSelector, useLandscape } from '../../hooks';
 import { Stage } from '../../media';
+import { inertIf, useFocusWhile } from '../../platform/focus';
 import { KeyboardAvoidingView } from '../../platform/keyboard';
-import { inertIf } from '../../platform/keys';
 import { SystemBars } from '../../platform/views/SystemBars';
 import type { AppState } from '../../store';
 import { fullscreenToggled } from '../../store/callView';
@@ -46,6 +47,7 @@ const KeptStage = memo(ReportingStage);
 
 /** The stage keeps its place in this tree in every state, since unmounting it would end the call. */
 function Layout({ seat, offer }: Props): ReactElement {
+  const { t } = useTranslation('call');
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const landscape = useLandscape();
@@ -59,6 +61,8 @@ function Layout({ seat, offer }: Props): ReactElement {
 
   const dialling = seat?.session.state === 'connecting';
   const live = dialling ? null : seat;
+  // A call can end in mid-sentence, and the next space must not press a button on Home.
+  const body = useFocusWhile(live !== null, { handBack: false });
   const idle = !seat && !offer;
   const parked = idle && !previewFrame;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
@@ -89,6 +93,9 @@ function Layout({ seat, offer }: Props): ReactElement {
         </View>
       )}
       <View
+        ref={body}
+        role={live ? 'group' : undefined}
+        aria-label={live ? t('callNotice.title') : undefined}
         onLayout={onLayout}
         style={[
           styles.body,

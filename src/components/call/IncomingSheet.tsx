@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Offer } from '../../../protocol/offers';
 import { useAction, useAppDispatch } from '../../hooks';
 import { useLanguageName } from '../../hooks/useLanguageName';
-import { useFocusWhile } from '../../platform/keys';
+import { useFocusWhile } from '../../platform/focus';
 import { FloatingSheet } from '../../platform/views/FloatingSheet';
 import { acceptOffer, declineOffer } from '../../store/calls';
 import { colors, radius, space } from '../../theme';
@@ -35,7 +35,7 @@ export function IncomingSheet({ offer, onHeight }: Props): ReactElement {
   const { width } = useWindowDimensions();
   const bottomInset = useSafeAreaInsets().bottom + space.xl;
   const accept = useAction(() => dispatch(acceptOffer(offer.id)));
-  const sheet = useFocusWhile(true, { loop: true });
+  const sheet = useFocusWhile(true);
   const language = useLanguageName(offer.language);
   const reason = describeOffer(offer);
   const announcement = `${reason} ${offer.customerName}`;

@@ -5,11 +5,14 @@ import {
   useEffect,
   useRef,
 } from 'react';
-import type { TextInput } from 'react-native';
+import { Platform, type TextInput } from 'react-native';
 import { useLatest } from '../../hooks/useLatest';
 import { Field } from '../kit';
 
 type Props = ComponentProps<typeof Field> & { name: string };
+
+// In a browser, Enter would otherwise drop the focus and with it the keyboard's place in the form.
+const keptOnEnter = Platform.select({ web: { blurOnSubmit: false } });
 
 /** A `Field` of the surrounding Formik form. Its error shows from the first try at saving. */
 export function FormField({ name, ...props }: Props): ReactElement {
@@ -31,6 +34,7 @@ export function FormField({ name, ...props }: Props): ReactElement {
       value={value}
       onChangeText={text => setValue(text)}
       error={touched && error}
+      {...keptOnEnter}
       {...props}
     />
   );

@@ -10,8 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useInView } from '../../hooks/useInView';
+import { useFocusWhile } from '../../platform/focus';
 import { KeyboardAvoidingView } from '../../platform/keyboard';
-import { useFocusWhile } from '../../platform/keys';
 import { colors, radius, space } from '../../theme';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
@@ -37,7 +37,7 @@ export function DialogLayer({
 type CardProps = { title: string; inView: boolean; children: ReactNode };
 
 function Card({ title, inView, children }: CardProps): ReactElement {
-  const card = useFocusWhile(inView, { loop: true });
+  const card = useFocusWhile(inView);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -67,9 +67,11 @@ export function DialogFrame({ title, onClose, children }: Props): ReactElement {
   // Wrap-up can open over a screen with a dialog, which then waits with what was typed in it.
   const inView = useInView();
   useBackButton(inView, onClose);
+  // The layer would otherwise draw one dialog in the card of the one before.
+  const key = useId();
   return (
     <Portal hostName={useContext(HostName)}>
-      <Card title={title} inView={inView}>
+      <Card key={key} title={title} inView={inView}>
         {children}
       </Card>
     </Portal>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Seat } from '../../../protocol/events';
 import { useAppDispatch, useConnection } from '../../hooks';
+import { useFocusWhile } from '../../platform/focus';
 import { leaveCall } from '../../store/calls';
 import { space } from '../../theme';
 import { Button, Text } from '../kit';
@@ -19,9 +20,10 @@ export function DiallingView({ seat: { session } }: Props): ReactElement {
   const connection = useConnection();
   const invitation = session.invitations.find(isPending);
   const status = useInvitationStatus(invitation);
+  const view = useFocusWhile(true);
   return (
     <ScrollView contentContainerStyle={styles.ground}>
-      <View style={styles.column}>
+      <View ref={view} role="main" style={styles.column}>
         <View style={styles.who}>
           <Text variant="label" color="onInkSecondary">
             {t('dial.calling')}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ContentItem } from '../../../protocol/content';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useInView } from '../../hooks/useInView';
-import { useFocusWhile } from '../../platform/keys';
+import { useFocusWhile } from '../../platform/focus';
 import { colors } from '../../theme';
 import { Button } from '../kit';
 import { ItemViewer } from './ItemViewer';
@@ -19,7 +19,7 @@ export function ContentPreview({ item, onClose }: Props): ReactElement {
   useBackButton(inView, onClose);
   return (
     <View
-      ref={useFocusWhile(inView, { loop: true })}
+      ref={useFocusWhile(inView)}
       role="dialog"
       aria-modal
       aria-label={item.title}

@@ -14,7 +14,6 @@ import {
 import { callStoreHook } from '../../hooks/callStoreHook';
 import { errorText } from '../../i18n';
 import { ItemViewer } from '../../platform/deferred';
-import { useFocusKept } from '../../platform/keys';
 import { panelOpened } from '../../store/callView';
 import { selectAside } from '../../store/hold';
 import { colors } from '../../theme';
@@ -98,7 +97,6 @@ function ShareBody({ seat, isOpen }: PanelProps): ReactElement {
   const screen = useScreenShare(panel, isOpen);
   const command = useAction((send: () => Promise<void>) => send());
   const sending = useSendFile(seat.session.id, isOpen);
-  useFocusKept(panel, open?.id);
   useEffect(
     () => spotlight.setSeen(isOpen && drawn),
     [spotlight, isOpen, drawn],
