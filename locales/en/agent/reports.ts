@@ -35,7 +35,7 @@ export const reports = {
     abandoned: 'Abandoned',
     unanswered: 'Not taken',
     missed: 'Missed',
-    deferred: 'Left for a call-back',
+    deferred: 'Chose call-back',
     calledBack: 'Called back',
     handled: 'Handled',
     wait: 'Average wait',
