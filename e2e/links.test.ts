@@ -120,6 +120,14 @@ it('an appointment shows in each zone, goes in a calendar, and rings on time', a
   await coming.getByText('Checked in').waitFor();
   await phone.reload();
   await heading(phone, 'You are checked in').waitFor();
+  await button(phone, 'Call me at that time').waitFor();
+  // The stage is taller than the picture here, and the label belongs to the picture.
+  await phone.getByText('Starting the camera').waitFor({ state: 'hidden' });
+  const footOf = (selector: string) =>
+    phone.locator(selector).evaluate(box => box.getBoundingClientRect().bottom);
+  expect(await footOf('.stage-label')).toBeLessThan(
+    await footOf('.stage-picture'),
+  );
   await inspect(phone, 'customer-early');
   await inspect(app.page, 'queue-appointments');
 
