@@ -35,6 +35,7 @@ const CallBackRequested = z.object({
   name: z.string(),
   callAddress: z.nullable(z.string()),
   skillName: z.nullable(z.string()),
+  dueAt: Time,
 });
 
 /** The `data` of each event that an organisation's event webhook is sent. */

@@ -1,4 +1,5 @@
 import { Refusal } from '../../protocol/errors';
+import { queueWebhook } from '../delivery/outbox';
 import type { Change } from '../desk/change';
 import type { FollowUpRow } from '../schema/tables/followUps';
 import { addFollowUp, updateFollowUp } from './rows';
@@ -41,16 +42,20 @@ export async function askForCallBack(
     .executeTakeFirst();
   if (earlier) {
     await updateFollowUp(change, earlier, { callAddress });
+    if (callAddress !== earlier.callAddress) {
+      await queueWebhook(change, 'callback.requested', earlier.id);
+    }
     return;
   }
   if (origin) {
     await assertRoomFor(change, origin);
   }
-  await addFollowUp(change, {
+  const id = await addFollowUp(change, {
     ...wish,
     cause: 'callback',
     ownerId: skillId,
     dueAt: Math.max(change.now, notBefore ?? 0),
   });
   change.record({ kind: 'callback_asked', requestId, skillId });
+  await queueWebhook(change, 'callback.requested', id);
 }

@@ -18,15 +18,17 @@ function tellOwner(change: Change, ownerId: string): void {
 export async function addFollowUp(
   change: Change,
   followUp: Omit<Insertable<Table>, 'id' | 'orgId' | 'createdAt'>,
-): Promise<void> {
+): Promise<string> {
+  const id = randomUUID();
   await insertRow(change.tx, 'followUps', {
     ...followUp,
-    id: randomUUID(),
+    id,
     orgId: change.org.id,
     createdAt: change.now,
   });
   await refreshSearchText(change.tx, followUp.customerId);
   tellOwner(change, followUp.ownerId);
+  return id;
 }
 
 export async function updateFollowUp(

@@ -4,6 +4,7 @@ import { endWrapUp } from '../agents/status';
 import { getAgent } from '../agents/views';
 import { type Param, write } from '../base/db/prepared';
 import { proseText } from '../base/db/search';
+import { queueWebhook } from '../delivery/outbox';
 import type { Change } from '../desk/change';
 import { bookFollowUp, cancelBooking } from '../followups/booking';
 import { getRecord } from './views';
@@ -48,6 +49,7 @@ async function revise(
     savedAt,
     version,
   );
+  await queueWebhook(change, 'wrapup.saved', sessionId, agentId);
   return { ...record, ...update };
 }
 

@@ -77,6 +77,7 @@ const readCallBack: Reader<'callback.requested'> = async (db, row) => {
       'followUps.name',
       'customerId',
       'callAddress',
+      'dueAt',
       'skills.name as skillName',
     ])
     .where('followUps.id', '=', row.subjectId)
