@@ -10,7 +10,9 @@ import { formatTime } from '../utils/formatTime';
 function EntryRow({ entry }: { entry: AuditEntry }): ReactElement {
   const { t } = useTranslation('privacy', { keyPrefix: 'audit' });
   const { action, subjectId, subjectName, by, actorName, at } = entry;
-  const actor = t(`by.${by}`, { name: actorName ?? '' });
+  const actor = t(`actor.${by}`, { name: actorName ?? '' });
+  const [kind, deed] = action.split('.');
+  const wording = `actions.${kind}.${deed}` as `actions.${typeof action}`;
   const changes = Object.entries(entry.changes).map(([field, value]) =>
     t('change', {
       field: t(`fields.${field}`, { defaultValue: field }),
@@ -25,7 +27,7 @@ function EntryRow({ entry }: { entry: AuditEntry }): ReactElement {
   return (
     <ListRow
       stacked
-      title={t(`actions.${action}`, { name: subjectName ?? '' })}
+      title={t(wording, { name: subjectName ?? '' })}
       subtitle={`${actor} · ${formatTime(at, useConnection().now())}`}
       trailing={
         details.length > 0 && (

@@ -22,6 +22,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { draftDiscarded } from '../store/notes';
 import { colors, radius, space } from '../theme';
 import { formatTime } from '../utils/formatTime';
+import { shownName } from '../utils/shownName';
 
 type Props = { record: CallRecord };
 
@@ -102,7 +103,7 @@ export function CallDetailScreen({
   return (
     <Screen>
       <Header
-        title={record.partyName}
+        title={shownName(record.partyName)}
         subtitle={t('detail.title')}
         onBack={navigation.goBack}
       >
@@ -115,6 +116,7 @@ export function CallDetailScreen({
           <RecordForm
             sessionId={sessionId}
             partyName={record.partyName}
+            isErased={!record.partyName}
             start={{
               outcome: outcome ?? (dropped ? 'dropped' : null),
               notes,
@@ -138,7 +140,7 @@ export function CallDetailScreen({
               {t('notes.label')}
             </Text>
             <Text selectable color={notes ? 'text' : 'secondary'}>
-              {notes || t('notes.none')}
+              {notes || t(record.partyName ? 'notes.none' : 'notes.erased')}
             </Text>
           </View>
         )}

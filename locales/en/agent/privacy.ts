@@ -52,7 +52,7 @@ export const privacy = {
     about: 'Who changed accounts or settings, exported, erased or joined',
     empty: 'Nothing yet',
     emptyHint: 'Changes to accounts and settings will be listed here.',
-    by: { agent: '{{name}}', key: 'API key {{name}}', cli: 'Command line' },
+    actor: { agent: '{{name}}', key: 'API key {{name}}', cli: 'Command line' },
     actions: {
       agent: {
         added: 'Added the agent {{name}}',
