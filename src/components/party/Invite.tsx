@@ -9,7 +9,7 @@ import type {
 import { invite } from '../../api/sessions';
 import { useAction } from '../../hooks';
 import { space } from '../../theme';
-import { Colleagues } from '../contacts/Colleagues';
+import { SearchedColleagues } from '../contacts/SearchedColleagues';
 import { inset } from '../inset';
 import { Button, ErrorBanner, Icon, ListRow, Segmented } from '../kit';
 import { Searched } from '../Searched';
@@ -94,20 +94,15 @@ export function Invite({
       <ErrorBanner error={send.error} onDismiss={send.clear} style={inset} />
       <View style={styles.list}>
         {source === 'colleagues' && (
-          <Searched label={t('searchColleagues')}>
-            {search => (
-              <Colleagues
-                search={search}
-                renderAction={({ id, displayName, status }) =>
-                  addButton(
-                    displayName,
-                    { agentId: id },
-                    status === 'available' && !involved.has(id),
-                  )
-                }
-              />
-            )}
-          </Searched>
+          <SearchedColleagues
+            renderAction={({ id, displayName, status }) =>
+              addButton(
+                displayName,
+                { agentId: id },
+                status === 'available' && !involved.has(id),
+              )
+            }
+          />
         )}
         {source === 'contacts' && (
           <Searched label={t('add.searchContacts')}>
