@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { NewContent } from '../../protocol/content';
 import { Refusal } from '../../protocol/errors';
 import type { Db } from '../base/db/open';
+import { updateRow } from '../base/db/rows';
 import type { DescribedRow, FileRow } from '../schema/tables/content';
 import type { CheckedFile } from './inspect';
 import { writeParts } from './parts';
-import { assertRoomFor } from './storageCap';
+import { addStoredBytes, assertRoomFor } from './storageCap';
 import type { Upload } from './uploads';
 
 function columnsOf({
@@ -35,6 +36,7 @@ export async function storeSource(
     await assertRoomFor(db, orgId, source.bytes.length);
     await file.values({ id: fileId, orgId, ...columnsOf(source) }).execute();
     await writeParts(db, fileId, source.bytes);
+    await addStoredBytes(db, orgId, source.bytes.length);
   }
   return { orgId, title, type, url, fileId };
 }
@@ -53,14 +55,16 @@ export async function replaceUnchecked(
   id: string,
   file: CheckedFile,
 ): Promise<void> {
-  const { numUpdatedRows } = await db
-    .updateTable('files')
-    .set(columnsOf(file))
+  const before = await db
+    .selectFrom('files')
+    .select(['orgId', 'size'])
     .where('id', '=', id)
     .where('unchecked', '=', 1)
     .executeTakeFirst();
-  if (numUpdatedRows) {
+  if (before) {
+    await updateRow(db, 'files', id, columnsOf(file));
     await writeParts(db, id, file.bytes);
+    await addStoredBytes(db, before.orgId, file.bytes.length - before.size);
   }
 }
 
@@ -69,7 +73,7 @@ export async function releaseFile(
   db: Db,
   fileId: string | null,
 ): Promise<void> {
-  await db
+  const erased = await db
     .deleteFrom('files')
     .where('id', '=', fileId)
     .where(({ and, not, exists, selectFrom }) =>
@@ -83,5 +87,9 @@ export async function releaseFile(
         ),
       ),
     )
-    .execute();
+    .returning(['orgId', 'size'])
+    .executeTakeFirst();
+  if (erased) {
+    await addStoredBytes(db, erased.orgId, -erased.size);
+  }
 }

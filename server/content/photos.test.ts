@@ -74,11 +74,19 @@ test('a photo that was stored with its location loses it when first read', async
     .updateTable('files')
     .set({ size: located.length, unchecked: 1 })
     .execute();
+  await server.db
+    .updateTable('organisations')
+    .set({ storedBytes: located.length })
+    .execute();
 
   const readers = [served(boss, body.fileId), served(boss, body.fileId)];
   expect(await Promise.all(readers)).toEqual([landscape, landscape]);
   expect(await served(boss, body.fileId)).toEqual(landscape);
+  const { storedBytes } = await server.db
+    .selectFrom('organisations')
+    .select('storedBytes')
+    .executeTakeFirstOrThrow();
   expect(
-    await server.db.selectFrom('files').select('unchecked').execute(),
-  ).toEqual([{ unchecked: 0 }]);
+    await server.db.selectFrom('files').select(['unchecked', 'size']).execute(),
+  ).toEqual([{ unchecked: 0, size: storedBytes }]);
 });

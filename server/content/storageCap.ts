@@ -8,19 +8,15 @@ export async function readStorage(
   db: Db,
   orgId: string,
 ): Promise<{ used: number; cap: number }> {
-  const { bytes } = await db
-    .selectFrom('files')
-    .select(({ fn }) => fn.sum<number | null>('size').as('bytes'))
-    .where('orgId', '=', orgId)
+  const { storedBytes, megabytes } = await db
+    .selectFrom('organisations')
+    .leftJoin('storageCaps', 'storageCaps.orgId', 'organisations.id')
+    .select(['storedBytes', 'megabytes'])
+    .where('id', '=', orgId)
     .executeTakeFirstOrThrow();
-  const own = await db
-    .selectFrom('storageCaps')
-    .select('megabytes')
-    .where('orgId', '=', orgId)
-    .executeTakeFirst();
   return {
-    used: (bytes ?? 0) / 2 ** 20,
-    cap: own?.megabytes ?? DEFAULT_CAP_MEGABYTES,
+    used: storedBytes / 2 ** 20,
+    cap: megabytes ?? DEFAULT_CAP_MEGABYTES,
   };
 }
 
@@ -45,4 +41,17 @@ export async function assertRoomFor(
   if (used + bytes / 2 ** 20 > cap) {
     throw new Refusal('storage_full');
   }
+}
+
+/** Call it with each file that is stored, resized or erased, in the same transaction. */
+export async function addStoredBytes(
+  db: Db,
+  orgId: string,
+  bytes: number,
+): Promise<void> {
+  await db
+    .updateTable('organisations')
+    .set(eb => ({ storedBytes: eb('storedBytes', '+', bytes) }))
+    .where('id', '=', orgId)
+    .execute();
 }

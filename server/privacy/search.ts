@@ -78,6 +78,8 @@ async function findCustomers(
     },
     rowsBetween: (from, edge = OLDEST, limit) =>
       past(from)
+        // Given only the pairs, PostgreSQL takes a slice for much of the table.
+        .where(({ between }) => between('createdAt', edge[0], from[0]))
         .where(sql<SqlBool>`${age} >= (${sql.join(edge)})`)
         .where(matches(sql.ref('searchText'), q))
         .limit(limit)

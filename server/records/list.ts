@@ -21,9 +21,10 @@ const keyOf = (
   row: Pick<CallRecord, 'startedAt' | 'sessionId' | 'agentId'>,
 ): Key => [row.startedAt, row.sessionId, row.agentId];
 
-/** One bound on each side, so that the index is read between just these two. */
+/** The times are also given alone, or PostgreSQL takes a slice for much of the table and reads all of it. */
 const between = (newer: Key, older: Key): Test =>
-  sql`("startedAt", "sessionId", "agentId") < (${sql.join(newer)})
+  sql`"startedAt" between ${older[0]} and ${newer[0]}
+    and ("startedAt", "sessionId", "agentId") < (${sql.join(newer)})
     and ("startedAt", "sessionId", "agentId") >= (${sql.join(older)})`;
 
 /** The one agent whose calls are listed, or undefined for everyone's. */
@@ -88,6 +89,7 @@ export async function listRecords(
   db: Db,
   reader: Staff,
   query: CallsQuery,
+  callerLeft: AbortSignal,
 ): Promise<Page<CallRecord>> {
   const { orgId } = reader;
   const agentId = listedAgent(reader, query);
@@ -105,26 +107,30 @@ export async function listRecords(
     key: z.tuple([z.int(), Id, Id]),
     keyOf,
     rows: (after: Key | null, count) =>
-      findInSlices(count, {
-        start: after && after[0] < newest[0] ? after : newest,
-        async edgeAfter(start, offset) {
-          const edge = await db
-            .selectFrom('callRecords')
-            .select(['startedAt', 'sessionId', 'agentId'])
-            .where(owner)
-            .where(between(start, oldest))
-            .orderBy(ORDER)
-            .limit(1)
-            .offset(offset)
-            .executeTakeFirst();
-          return edge && keyOf(edge);
+      findInSlices(
+        count,
+        {
+          start: after && after[0] < newest[0] ? after : newest,
+          async edgeAfter(start, offset) {
+            const edge = await db
+              .selectFrom('callRecords')
+              .select(['startedAt', 'sessionId', 'agentId'])
+              .where(owner)
+              .where(between(start, oldest))
+              .orderBy(ORDER)
+              .limit(1)
+              .offset(offset)
+              .executeTakeFirst();
+            return edge && keyOf(edge);
+          },
+          rowsBetween: (start, edge, limit) =>
+            wanted
+              .where(between(start, edge ?? oldest))
+              .limit(limit)
+              .execute(),
         },
-        rowsBetween: (start, edge, limit) =>
-          wanted
-            .where(between(start, edge ?? oldest))
-            .limit(limit)
-            .execute(),
-      }),
+        callerLeft,
+      ),
   });
   return { ...page, items: page.items.map(recordView) };
 }

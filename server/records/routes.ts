@@ -40,7 +40,7 @@ export function recordRoutes(api: Api, { db, desk }: Context): void {
         response: { 200: pageOf(CallRecord) },
       },
     },
-    request => listRecords(db, staffOf(request), request.query),
+    request => listRecords(db, staffOf(request), request.query, request.signal),
   );
 
   api.get(

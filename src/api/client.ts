@@ -112,6 +112,9 @@ http.interceptors.response.use(
     return response;
   },
   async (error: AxiosError) => {
+    if (error.code === 'ERR_CANCELED') {
+      throw error;
+    }
     const sent = error.config as Sent;
     const refusal = refusalOf(error);
     logReply(

@@ -20,11 +20,11 @@ const SUBJECTS = [
 export type Subject = (typeof SUBJECTS)[number];
 
 const callEndpoint: BaseQueryFn<
-  () => Promise<unknown>,
+  (signal: AbortSignal) => Promise<unknown>,
   unknown,
   { code: ErrorCode }
-> = request =>
-  request().then(
+> = (request, { signal }) =>
+  request(signal).then(
     data => ({ data: data ?? null }),
     (error: unknown) => ({
       error: { code: codeOf(error) },

@@ -11,8 +11,11 @@ import { byCursor, type Cursor, queries } from './queries';
 type RecordKey = Pick<CallRecord, 'sessionId' | 'agentId'>;
 
 /** GET /calls */
-async function getCalls(params: CallsQuery): Promise<Page<CallRecord>> {
-  return (await http.get('/calls', { params })).data;
+async function getCalls(
+  params: CallsQuery,
+  signal: AbortSignal,
+): Promise<Page<CallRecord>> {
+  return (await http.get('/calls', { params, signal })).data;
 }
 
 /** GET /callrecords/{sessionId} */
@@ -49,9 +52,11 @@ export const { useCallsInfiniteQuery, useRecordQuery, useStoryQuery } =
         infiniteQueryOptions: byCursor,
         query:
           ({ queryArg, pageParam }) =>
-          () =>
-            getCalls({ ...queryArg, cursor: pageParam }),
+          signal =>
+            getCalls({ ...queryArg, cursor: pageParam }, signal),
         providesTags: ['Calls'],
+        // Dropping a search that was typed over also stops the server's reading.
+        keepUnusedDataFor: 0,
       }),
       record: build.query<CallRecord, RecordKey>({
         query: key => () => getRecord(key),

@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Refusal } from '../../../protocol/errors';
 
 /** Few enough that reading them takes about a millisecond. */
 const SLICE_ROWS = 1000;
@@ -23,6 +24,7 @@ type Walk<Row, Key> = {
 export async function findInSlices<Row, Key>(
   limit: number,
   { start, edgeAfter, rowsBetween }: Walk<Row, Key>,
+  callerLeft?: AbortSignal,
 ): Promise<Row[]> {
   const found: Row[] = [];
   for (let from = start; ; await nextTurn()) {
@@ -30,6 +32,9 @@ export async function findInSlices<Row, Key>(
     found.push(...(await rowsBetween(from, edge, limit - found.length)));
     if (edge === undefined || found.length === limit) {
       return found;
+    }
+    if (callerLeft?.aborted) {
+      throw new Refusal('unreachable');
     }
     from = edge;
   }

@@ -22,6 +22,7 @@ import { recordSearch } from './021-record-search';
 import { reports } from './022-reports';
 import { webhooks } from './023-webhooks';
 import { people } from './024-people';
+import { storedBytes } from './025-stored-bytes';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -49,4 +50,5 @@ export const migrations = {
   '022-reports': reports,
   '023-webhooks': webhooks,
   '024-people': people,
+  '025-stored-bytes': storedBytes,
 };

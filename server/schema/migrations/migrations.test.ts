@@ -6,6 +6,7 @@ import { migrate } from '../../base/db/migrate';
 import { postgresDialect } from '../../base/db/postgres';
 import { sqliteDialect } from '../../base/db/sqlite';
 import { readParts } from '../../content/parts';
+import { readStorage } from '../../content/storageCap';
 import { getOpenLink } from '../../invitations/links';
 import { ensureSkill } from '../../orgs/create';
 import { emptyDatabase } from '../../testing/database';
@@ -46,6 +47,7 @@ test('uploads keep their bytes in parts, and images are marked to lose their loc
     { size: 600_000, digest, unchecked: 0 },
     { size: 600_000, digest, unchecked: 1 },
   ]);
+  expect((await readStorage(db, 'org')).used).toBe(1_200_000 / 2 ** 20);
   expect(bytes.equals(await buffer(readParts(db, 'pdf', 0, 600_000)))).toBe(
     true,
   );

@@ -42,6 +42,8 @@ export type DeskTables = {
     hours: string | null;
     /** 1 once a link has named an agent. Until then, routing does not look for such calls. */
     namesAgents: Generated<Flag>;
+    /** The sum of its files' sizes, which would take too long to add up at each upload. */
+    storedBytes: Generated<number>;
     revision: Generated<number>;
   };
   logos: { orgId: string; digest: string; png: Buffer };
