@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { refusalIn } from '../client/replies';
+import { refusalIn } from '../client/refusals';
 import { checkAddress } from '../server/cli/checkAddress';
 import { freePort } from '../server/testing/ports';
 import { startServer } from '../server/testing/setup';
