@@ -12,7 +12,7 @@ import {
 } from '../server/webhooks/testing/receiver';
 import { clinicWithRecord } from './support/installation';
 
-test('an operator sets up an event webhook and learns that it fails, and a killed server loses no event', async () => {
+test('an operator sets up an event webhook and learns that it fails, a kill loses no event, and a restore does not bring it back', async () => {
   const ca = join(scratchFolder(), 'ca.pem');
   writeFileSync(ca, testCertificate().cert);
   const desk = new DeskProcess({
@@ -68,7 +68,11 @@ test('an operator sets up an event webhook and learns that it fails, and a kille
   );
   expect(shown + desk.output).not.toContain(secret);
 
-  expect(await desk.run(...set, '--no-event-webhook')).toMatch(
-    /Event webhook +none$/,
-  );
+  const backup = join(desk.folder, 'backup');
+  await desk.run('backup', backup);
+  const none = /Event webhook +none$/m;
+  expect(await desk.run(...set, '--no-event-webhook')).toMatch(none);
+  await desk.kill();
+  await desk.run('restore', backup);
+  expect(await desk.run(...set)).toMatch(none);
 });

@@ -21,6 +21,11 @@ import {
   readAuditEntries,
 } from './restoredAudit';
 import { readRevokedLinks, revokeKeysAndLinks } from './restoredLinks';
+import {
+  keepLaterWebhooks,
+  readWebhooks,
+  type Webhooks,
+} from './restoredWebhooks';
 
 /** `oldDatabase` is false where the PostgreSQL database that is being replaced is lost. */
 type Options = DataOption & { oldDatabase?: string | false };
@@ -108,6 +113,7 @@ async function restoreSqlite(file: string, dataDir: string): Promise<Access> {
       await revokeKeysAndLinks(db, await readLater(readRevokedLinks));
       await closeOldWaysIn(db, access);
       await keepLaterEntries(db, await readLater(readAuditEntries));
+      await keepLaterWebhooks(db, await readLater(readWebhooks));
       return access;
     });
     await setAside(dataDir);
@@ -123,11 +129,14 @@ async function restoreSqlite(file: string, dataDir: string): Promise<Access> {
 }
 
 /** PostgreSQL restores into an empty database, so only its user knows which one that replaces. */
-async function readOldDatabase(
-  url: Options['oldDatabase'],
-): Promise<{ access: Access; revokedLinks: string[]; entries: Entry[] }> {
+async function readOldDatabase(url: Options['oldDatabase']): Promise<{
+  access: Access;
+  revokedLinks: string[];
+  entries: Entry[];
+  webhooks: Webhooks;
+}> {
   if (url === false) {
-    return { access: [], revokedLinks: [], entries: [] };
+    return { access: [], revokedLinks: [], entries: [], webhooks: [] };
   }
   if (!url) {
     throw new Error(
@@ -138,6 +147,7 @@ async function readOldDatabase(
     access: await readAccess(db),
     revokedLinks: await readRevokedLinks(db),
     entries: await readAuditEntries(db),
+    webhooks: await readWebhooks(db),
   })).catch((error: Error) => {
     throw new Error(`The old database cannot be read: ${error.message}`);
   });
@@ -159,7 +169,7 @@ async function restorePostgres(
         'The database in DATABASE_URL is in use. Create an empty one, and restore into that before a server starts on it.',
       );
     }
-    const { access, revokedLinks, entries } = await readOldDatabase(
+    const { access, revokedLinks, entries, webhooks } = await readOldDatabase(
       oldDatabase,
     );
     await runToolOn(databaseUrl, 'pg_restore', [
@@ -169,6 +179,7 @@ async function restorePostgres(
     await closeOldWaysIn(db, access);
     await revokeKeysAndLinks(db, revokedLinks);
     await keepLaterEntries(db, entries);
+    await keepLaterWebhooks(db, webhooks);
     return access;
   });
 }

@@ -42,6 +42,8 @@ export class Sender {
     const agent = url.startsWith('https:') ? this.https : this.http;
     const signal = AbortSignal.timeout(TIMEOUT_MS);
     const sent = request(url, { method, agent, headers, signal });
+    // Some firewalls turn away a request that has none.
+    sent.setHeader('user-agent', 'VideoDesk');
     sent.on('error', () => {}).end(body);
     const [response] = await once(sent, 'response', { signal }).catch(explain);
     response.destroy();
