@@ -103,7 +103,8 @@ export const eraseCall =
     await deleteFollowUps(change, has('sessionId', id));
     await blankRecords(change, id);
     await blankPeople(tx, session);
-    await updateRow(tx, 'sessions', id, { partyName: '' });
+    // A customer who stays is no longer known to have made this call.
+    await updateRow(tx, 'sessions', id, { partyName: '', customerId: null });
     return true;
   };
 

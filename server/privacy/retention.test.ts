@@ -94,6 +94,12 @@ test('a link that still works keeps its customer, while their old calls go', asy
   expect(
     await server.client().must('POST', '/links/preview', { link: code }),
   ).toMatchObject({ name: 'Carmen Ruiz', startsAt });
+  const csv = await fetch(
+    `${server.url}/reports/calls.csv?from=2030-01-07&to=2030-01-07`,
+    { headers: { authorization: `Bearer ${boss.token}` } },
+  ).then(response => response.text());
+  expect(csv.trim().split('\n')).toHaveLength(3);
+  expect(csv).not.toMatch(/Carmen|P-1042/);
   await server.advance(5 * DAY_MS);
   expect(await placesOf(server, 'carmen')).toEqual([]);
 });

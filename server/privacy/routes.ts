@@ -30,7 +30,8 @@ export function personRoutes(api: Api, context: Context): void {
         response: { 200: pageOf(Person) },
       },
     },
-    request => findPeople(db, staffOf(request).orgId, request.query),
+    request =>
+      findPeople(db, staffOf(request).orgId, request.query, request.signal),
   );
 
   api.get(

@@ -10,7 +10,7 @@ import { findInSlices } from '../base/db/slices';
 import { isKeptCustomer } from './kept';
 
 type Age = [createdAt: number, id: string];
-type Search = { db: Db; orgId: string; q: string };
+type Search = { db: Db; orgId: string; q: string; callerLeft: AbortSignal };
 
 const NEWEST: Age = [Number.MAX_SAFE_INTEGER, ''];
 const OLDEST: Age = [-1, ''];
@@ -57,7 +57,7 @@ async function describeCustomers(db: Db, ids: string[]): Promise<Person[]> {
 }
 
 async function findCustomers(
-  { db, orgId, q }: Search,
+  { db, orgId, q, callerLeft }: Search,
   start: Age,
   most: number,
 ): Promise<Person[]> {
@@ -70,27 +70,36 @@ async function findCustomers(
     .orderBy('id', 'desc');
   const past = (from: Age): typeof newestFirst =>
     newestFirst.where(sql<SqlBool>`${age} < (${sql.join(from)})`);
-  const found = await findInSlices(most, {
-    start,
-    async edgeAfter(from, offset): Promise<Age | undefined> {
-      const edge = await past(from).offset(offset).limit(1).executeTakeFirst();
-      return edge && [edge.createdAt, edge.id];
+  const found = await findInSlices(
+    most,
+    {
+      start,
+      async edgeAfter(from, offset): Promise<Age | undefined> {
+        const edge = await past(from)
+          .offset(offset)
+          .limit(1)
+          .executeTakeFirst();
+        return edge && [edge.createdAt, edge.id];
+      },
+      rowsBetween: (from, edge = OLDEST, limit) =>
+        past(from)
+          // Given only the pairs, PostgreSQL takes a slice for much of the table.
+          .where(({ between }) => between('createdAt', edge[0], from[0]))
+          .where(sql<SqlBool>`${age} >= (${sql.join(edge)})`)
+          // PostgreSQL cannot tell from the pairs how few rows these are.
+          .where(eb => eb.between('createdAt', edge[0], from[0]))
+          .where(matches(sql.ref('searchText'), q))
+          .limit(limit)
+          .execute(),
     },
-    rowsBetween: (from, edge = OLDEST, limit) =>
-      past(from)
-        // Given only the pairs, PostgreSQL takes a slice for much of the table.
-        .where(({ between }) => between('createdAt', edge[0], from[0]))
-        .where(sql<SqlBool>`${age} >= (${sql.join(edge)})`)
-        .where(matches(sql.ref('searchText'), q))
-        .limit(limit)
-        .execute(),
-  });
+    callerLeft,
+  );
   const ids = found.map(({ id }) => id);
   return ids.length > 0 ? describeCustomers(db, ids) : [];
 }
 
 async function findContacts(
-  { db, orgId, q }: Search,
+  { db, orgId, q, callerLeft }: Search,
   start: string,
   most: number,
 ): Promise<Person[]> {
@@ -98,28 +107,32 @@ async function findContacts(
   // Not a join, or the planner might begin with the agents and read all their contacts.
   const ownerName = sql<string | null>`(select "displayName" from agents
     where agents.id = "ownerAgentId" and "orgId" = ${orgId})`;
-  const found = await findInSlices(most, {
-    start,
-    async edgeAfter(from, offset) {
-      const edge = await inOrder
-        .select('id')
-        .where('id', '>', from)
-        .offset(offset)
-        .limit(1)
-        .executeTakeFirst();
-      return edge?.id;
+  const found = await findInSlices(
+    most,
+    {
+      start,
+      async edgeAfter(from, offset) {
+        const edge = await inOrder
+          .select('id')
+          .where('id', '>', from)
+          .offset(offset)
+          .limit(1)
+          .executeTakeFirst();
+        return edge?.id;
+      },
+      rowsBetween: (from, edge, limit) =>
+        inOrder
+          .select(['id', 'name', 'callAddress', 'createdAt'])
+          .select(ownerName.as('ownerName'))
+          .where('id', '>', from)
+          .where(eb => (edge ? eb('id', '<=', edge) : eb.lit(true)))
+          .where(matches(sql.ref('searchText'), q))
+          .where(ownerName, 'is not', null)
+          .limit(limit)
+          .execute(),
     },
-    rowsBetween: (from, edge, limit) =>
-      inOrder
-        .select(['id', 'name', 'callAddress', 'createdAt'])
-        .select(ownerName.as('ownerName'))
-        .where('id', '>', from)
-        .where(eb => (edge ? eb('id', '<=', edge) : eb.lit(true)))
-        .where(matches(sql.ref('searchText'), q))
-        .where(ownerName, 'is not', null)
-        .limit(limit)
-        .execute(),
-  });
+    callerLeft,
+  );
   return found.map(contact => ({
     ...contact,
     kind: 'contact',
@@ -135,8 +148,9 @@ export function findPeople(
   db: Db,
   orgId: string,
   query: SearchQuery,
+  callerLeft: AbortSignal,
 ): Promise<Page<Person>> {
-  const search = { db, orgId, q: query.q?.trim() ?? '' };
+  const search = { db, orgId, callerLeft, q: query.q?.trim() ?? '' };
   return readPage(query, {
     // A contact's key has no time.
     key: z.tuple([z.nullable(z.int()), Id]),

@@ -86,7 +86,12 @@ const unansweredWaits = allRows(
     db
       .selectFrom('callEvents as wait')
       .innerJoin('visits', 'visits.id', 'wait.requestId')
-      .innerJoin('customers', 'customers.id', 'visits.customerId')
+      // A wait can be erased by its age while its customer stays.
+      .leftJoin('customers', join =>
+        join
+          .onRef('customers.id', '=', 'visits.customerId')
+          .on('visits.displayName', '!=', ''),
+      )
       .leftJoin('skills', 'skills.id', 'wait.skillId')
       .select([
         'at',
