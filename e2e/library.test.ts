@@ -3,6 +3,7 @@ import { guide, sample } from '../server/content/testing/files';
 import { inspect } from './support/access';
 import { AgentApp } from './support/agent';
 import { screens } from './support/browser';
+import { chooseFile } from './support/customer';
 import {
   browser,
   browserForFile,
@@ -24,9 +25,7 @@ test('a supervisor cancels an upload, and previews a HEIC photo, a PDF and a lin
   const { page } = app;
   const dialog = page.getByRole('dialog');
   async function upload(name: string, buffer: Buffer) {
-    const chooser = page.waitForEvent('filechooser');
-    await app.button('Upload a file').click();
-    await (await chooser).setFiles({ name, buffer, mimeType: '' });
+    await chooseFile(page, 'Upload a file', name, buffer);
     await app.button('Save').click();
   }
   await app.openTab('Admin');

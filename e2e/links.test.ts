@@ -5,7 +5,7 @@ import { issueLink, openLink } from '../server/links/testing/links';
 import { inspect } from './support/access';
 import { AgentApp } from './support/agent';
 import { screens } from './support/browser';
-import { button, heading, untilInCall } from './support/customer';
+import { button, chooseFile, heading, untilInCall } from './support/customer';
 import {
   browser,
   browserForFile,
@@ -38,13 +38,12 @@ it("a supervisor's link brings a known customer, who types nothing", async () =>
   await field('Address of your privacy notice').fill('clinic.example/privacy');
   await app.button('Save').click();
   await app.text('https://clinic.example/privacy').waitFor();
-  const chooser = page.waitForEvent('filechooser');
-  await app.button('Choose a logo').click();
+
   const create = { width: 90, height: 60, background: 'teal' };
   const buffer = await sharp({ create: { ...create, channels: 3 } })
     .png()
     .toBuffer();
-  await (await chooser).setFiles({ name: 'a.png', mimeType: '', buffer });
+  await chooseFile(page, 'Choose a logo', 'a.png', buffer);
   await app.button('Remove the logo').waitFor();
   await inspect(page, 'admin-organisation');
 

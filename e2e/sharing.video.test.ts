@@ -15,6 +15,7 @@ import { screens, screenshot } from './support/browser';
 import {
   button,
   callAsCustomer,
+  chooseFile,
   joinByLink,
   openPanel,
   untilInCall,
@@ -45,17 +46,6 @@ async function openDesk() {
     return customer;
   }
   return { site, server, ada, app, answerCall };
-}
-
-async function chooseFile(
-  page: Page,
-  label: string,
-  name: string,
-  buffer: Buffer,
-) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, label).click();
-  await (await chooser).setFiles({ name, buffer, mimeType: 'application/pdf' });
 }
 
 /** Waits for this page of the PDF: its text, and ink on the canvas. */

@@ -1,4 +1,4 @@
-import type { Locator, Page } from 'playwright-core';
+import type { Locator } from 'playwright-core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { guide } from '../server/content/testing/files';
@@ -8,6 +8,7 @@ import { screens, screenshot } from './support/browser';
 import {
   button,
   callAsCustomer,
+  chooseFile,
   openPanel,
   untilInCall,
 } from './support/customer';
@@ -43,12 +44,6 @@ async function ringOn(tile: Locator) {
     (ring.x + ring.width / 2 - picture.x) / picture.width,
     (ring.y + ring.height / 2 - picture.y) / picture.height,
   ].map(fraction => Math.round(fraction * 100));
-}
-
-async function sendFile(page: Page, name: string, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Send a file').click();
-  await (await chooser).setFiles({ name, buffer, mimeType: 'application/pdf' });
 }
 
 test('a customer shows a device, and the agent points, takes a photo for the record and keeps notes', async () => {
@@ -139,9 +134,9 @@ test("an agent's own file waits for a customer who is typing, and its scrolling 
   const chat = await openPanel(customer, 'Chat');
   await chat.getByRole('textbox').fill('It is at https://example.com/order.');
   await app.openPanel('Share');
-  await sendFile(page, 'Letter.pdf', Buffer.from('Just text'));
+  await chooseFile(page, 'Send a file', 'Letter.pdf', Buffer.from('Just text'));
   await app.text('That kind of file is not supported').waitFor();
-  await sendFile(page, 'Letter.pdf', guide);
+  await chooseFile(page, 'Send a file', 'Letter.pdf', guide);
   await app.text('Not on screen for Carmen Ruiz').waitFor();
   await button(customer, 'Show').waitFor();
 

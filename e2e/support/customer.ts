@@ -75,3 +75,16 @@ export async function openPanel(
   }
   return page.getByRole('region', { name, exact: true });
 }
+
+/** Presses a button that opens the file picker, on either side's page, and picks this file. */
+export async function chooseFile(
+  page: Page,
+  label: string,
+  name: string,
+  buffer: Buffer,
+) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, label).click();
+  // The server goes by the content, whatever type is claimed.
+  await (await chooser).setFiles({ name, buffer, mimeType: 'application/pdf' });
+}
