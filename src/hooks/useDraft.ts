@@ -1,5 +1,6 @@
-import { type Draft, draftChanged } from '../store/notes';
-import { useAppDispatch, useAppSelector } from './useStore';
+import type { CallRecord } from '../../protocol/records';
+import { type Draft, draftChanged, type Save } from '../store/notes';
+import { useAppDispatch, useAppSelector, useMe } from './useStore';
 
 export const BLANK_DRAFT: Draft = { outcome: null, notes: '', baseVersion: 0 };
 
@@ -24,4 +25,15 @@ export function useDraft(
         }),
       ),
   ];
+}
+
+/** What this device holds of a record, and the server does not. Nothing, of a colleague's. */
+export function useUnsent({ sessionId, agentId }: CallRecord): {
+  queued?: Save;
+  draft?: Draft;
+} {
+  const isOwn = useMe().id === agentId;
+  const queued = useAppSelector(({ notes }) => notes.outbox[sessionId]);
+  const draft = useAppSelector(({ notes }) => notes.drafts[sessionId]);
+  return isOwn ? { queued, draft } : {};
 }

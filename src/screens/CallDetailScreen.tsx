@@ -12,12 +12,12 @@ import { RecordBadge } from '../components/records/RecordRow';
 import { StoryBeside } from '../components/records/StoryBeside';
 import {
   useAppDispatch,
-  useAppSelector,
   useConnection,
   useListChange,
   useMe,
   useToast,
 } from '../hooks';
+import { useUnsent } from '../hooks/useDraft';
 import type { ScreenProps } from '../navigation/routes';
 import { draftDiscarded } from '../store/notes';
 import { colors, radius, space } from '../theme';
@@ -92,12 +92,7 @@ export function CallDetailScreen({
     refetch,
   } = useRecordQuery({ sessionId, agentId });
   const isOwn = useMe().id === agentId;
-  const queued = useAppSelector(({ notes }) =>
-    isOwn ? notes.outbox[sessionId] : undefined,
-  );
-  const draft = useAppSelector(({ notes }) =>
-    isOwn ? notes.drafts[sessionId] : undefined,
-  );
+  const { queued, draft } = useUnsent(record);
   const { outcome, notes, version, dropped } = record;
 
   return (

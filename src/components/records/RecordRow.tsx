@@ -5,7 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDuration } from '../../../client/duration';
 import { tidyLine } from '../../../protocol/fields';
 import type { CallRecord } from '../../../protocol/records';
-import { useAppSelector, useConnection } from '../../hooks';
+import { useConnection } from '../../hooks';
+import { useUnsent } from '../../hooks/useDraft';
 import type { Draft, Save } from '../../store/notes';
 import { space } from '../../theme';
 import { formatTime } from '../../utils/formatTime';
@@ -60,12 +61,7 @@ function Row({ record, isOwn }: Props): ReactElement {
   const navigation = useNavigation();
   const connection = useConnection();
   const narrow = useWindowDimensions().width < SIDE_BY_SIDE_FROM;
-  const queued = useAppSelector(({ notes }) =>
-    isOwn ? notes.outbox[record.sessionId] : undefined,
-  );
-  const draft = useAppSelector(({ notes }) =>
-    isOwn ? notes.drafts[record.sessionId] : undefined,
-  );
+  const { queued, draft } = useUnsent(record);
   const facts = [
     t(`direction.${record.direction}`),
     record.skillName,
