@@ -2,8 +2,6 @@ import * as z from 'zod/mini';
 import { Id } from './fields';
 import { passwordLength } from './passwordLength';
 
-export { passwordLength };
-
 /** Where the tablet app takes over again after sign-in: its release and development identities. */
 export const appRedirects = [
   'videodesk://signed-in',

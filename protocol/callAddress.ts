@@ -3,7 +3,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import * as z from 'zod/mini';
 import { isEmail, tidyEmail } from './email';
 import type { ErrorCode } from './errors';
-import { tidyLine } from './fields';
+import { tidyLine } from './names';
 import { westernDigits } from './search';
 
 type Reading = { address: string } | { fault: ErrorCode };

@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 import { CallAddress } from './callAddress';
 import { isEmail, tidyEmail } from './email';
-import { Id, Name, tidyLine, Time } from './fields';
+import { Id, Name, Time } from './fields';
 import { limits } from './limits';
+import { tidyLine } from './names';
 import { Notes } from './records';
 
 export const ContactKind = z.enum(['customer', 'associate', 'partner']);

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { contentLimits } from './contentLimits';
-import { Id, Time, tidyLine } from './fields';
-import { isVisible } from './names';
+import { Id, Time } from './fields';
+import { isVisible, tidyLine } from './names';
 import { WebAddress } from './webAddress';
 
 /** What a browser's file picker offers. Windows knows no media type for HEIC, hence the endings. */

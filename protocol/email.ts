@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { tidyLine } from './fields';
+import { tidyLine } from './names';
 
 const EMAIL_LENGTH = 254;
 

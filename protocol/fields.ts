@@ -23,8 +23,6 @@ export const Time = z.number();
 /** A date such as `2027-12-25`. */
 export const Day = z.iso.date('day_invalid');
 
-export { tidyLine };
-
 export const Name = z.string().check(
   z.overwrite(tidyLine),
   z.refine(name => !nameFault(name), {

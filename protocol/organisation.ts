@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
-import { Name, tidyLine } from './fields';
+import { Name } from './fields';
 import { limits } from './limits';
+import { tidyLine } from './names';
 import { WebAddress } from './webAddress';
 
 /** GET /organisation, and GET /orgs/{slug} for the customer's page */

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { contentLimits } from './contentLimits';
-import { tidyLine } from './fields';
+import { tidyLine } from './names';
 
 const SCHEME = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))/i;
 const SCHEME_AND_HOST = /^(?:[^/／]*[:：][/／]{2})?[^/／?#]*／?/;

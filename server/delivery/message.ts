@@ -2,7 +2,7 @@ import { createInstance } from 'i18next';
 import { delivery } from '../../locales/en/delivery';
 import { startI18n, translator } from '../../locales/i18n';
 import { matchLanguage } from '../../locales/languages';
-import { tidyLine } from '../../protocol/fields';
+import { tidyLine } from '../../protocol/names';
 import type { Config } from '../config';
 
 export type LinkMessage = {

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { tidyLine } from '../../protocol/fields';
+import { tidyLine } from '../../protocol/names';
 import { nameKeyOf } from '../base/db/search';
 
 /**

@@ -1,4 +1,4 @@
-import { tidyLine } from '../../protocol/fields';
+import { tidyLine } from '../../protocol/names';
 
 const LOOPBACK = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$)/i;
 

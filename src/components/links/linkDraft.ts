@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import { t } from 'i18next';
 import * as z from 'zod/mini';
-import { tidyLine } from '../../../protocol/fields';
 import { LinkedCustomer, type NewLink } from '../../../protocol/links';
+import { tidyLine } from '../../../protocol/names';
 import { readClock } from '../../utils/typedDates';
 import { ANY, chosen } from '../form/any';
 

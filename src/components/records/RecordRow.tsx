@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatDuration } from '../../../client/duration';
-import { tidyLine } from '../../../protocol/fields';
+import { tidyLine } from '../../../protocol/names';
 import type { CallRecord } from '../../../protocol/records';
 import { useConnection } from '../../hooks';
 import { useUnsent } from '../../hooks/useDraft';
