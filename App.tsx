@@ -12,7 +12,7 @@ import { SafeFrame } from './src/components/shell/SafeFrame';
 import { Toast } from './src/components/shell/Toast';
 import { useAppDispatch, useAppSelector } from './src/hooks';
 import { Workstation } from './src/platform/deferred';
-import { KeyboardProvider } from './src/platform/keyboard';
+import { KeyboardProvider } from './src/platform/input/keyboard';
 import './src/i18n';
 import { GestureRoot } from './src/platform/views/GestureRoot';
 import { SystemBars } from './src/platform/views/SystemBars';

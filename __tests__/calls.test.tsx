@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import * as keys from '../src/platform/keys';
+import * as keys from '../src/platform/input/keys';
 import {
   atHome,
   button,

@@ -6,7 +6,7 @@ import { WebView } from 'react-native-webview';
 import type { CallPanel } from '../src/components/call/CallPanel';
 import { inCall, mediaRoom, press, script, server } from './support/desk';
 
-jest.mock('../src/platform/fileDownload', () => ({
+jest.mock('../src/platform/files/fileDownload', () => ({
   downloadFile: async () => ({ uri: 'file:///guide.pdf', erase() {} }),
 }));
 

@@ -4,7 +4,7 @@ import { useState } from 'preact/hooks';
 import type { Address } from './address';
 import { CustomerEntry } from './entry/CustomerEntry';
 import { NotOpened } from './entry/NotOpened';
-import { errorText } from './i18n';
+import { errorText } from './errorText';
 import { withStrings } from './language';
 import { t } from './strings';
 import { keepTakeaway, keptTakeaway } from './takeaway/kept';

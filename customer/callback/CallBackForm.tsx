@@ -1,7 +1,7 @@
 import './callback.css';
 import type { ComponentChildren, JSX } from 'preact';
 import { useEffect, useRef, useState } from 'preact/hooks';
-import { errorText } from '../i18n';
+import { errorText } from '../errorText';
 import { t } from '../strings';
 import { TextField } from '../ui/TextField';
 import { useAction } from '../ui/useAction';

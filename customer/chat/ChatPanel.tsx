@@ -7,7 +7,7 @@ import { runsOf } from '../../client/chat/runs';
 import type { chat } from '../../locales/en/customer/chat';
 import { translator } from '../../locales/i18n';
 import { placeOf } from '../../protocol/hold';
-import { errorText, explain } from '../i18n';
+import { errorText, explain } from '../errorText';
 import type { PanelProps } from '../panels/contract';
 import { useCallStore } from '../panels/useCallStore';
 import { Icon } from '../ui/Icon';

@@ -1,7 +1,7 @@
 import type { JSX } from 'preact';
 import { useEffect, useState } from 'preact/hooks';
 import { isTransient } from '../../client/refusals';
-import { explain } from '../i18n';
+import { explain } from '../errorText';
 import { Loading } from '../ui/Sheet';
 import { NotOpened } from './NotOpened';
 

@@ -1,6 +1,6 @@
 import type { JSX, Ref } from 'preact';
 import type { ErrorCode } from '../../protocol/errors';
-import { errorText } from '../i18n';
+import { errorText } from '../errorText';
 import { t } from '../strings';
 import { TextField } from '../ui/TextField';
 

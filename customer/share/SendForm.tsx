@@ -6,7 +6,7 @@ import { useMediaState } from '../../media/stage/useMediaState';
 import { PICKABLE_FILES } from '../../protocol/content';
 import { contentLimits } from '../../protocol/contentLimits';
 import { engine } from '../engine';
-import { errorText } from '../i18n';
+import { errorText } from '../errorText';
 import { Icon } from '../ui/Icon';
 import { useAction } from '../ui/useAction';
 import { t } from './strings';

@@ -9,7 +9,7 @@ import { useCallback, useEffect, useState } from 'preact/hooks';
 import { isTransient } from '../../client/refusals';
 import type { CallShare } from '../../client/share';
 import type { SharedItem } from '../../protocol/share';
-import { explain } from '../i18n';
+import { explain } from '../errorText';
 import { Icon } from '../ui/Icon';
 import { ItemBody, Notice } from './ItemBody';
 import { t } from './strings';

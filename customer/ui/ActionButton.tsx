@@ -1,5 +1,5 @@
 import type { JSX } from 'preact';
-import { errorText } from '../i18n';
+import { errorText } from '../errorText';
 import { useAction } from './useAction';
 
 type Props = { label: string; act: () => Promise<unknown> };

@@ -7,7 +7,7 @@ import {
 } from '../../protocol/content';
 import type { Page, PageQuery } from '../../protocol/fields';
 import type { Framing, SharedItem } from '../../protocol/share';
-import type { LocalFile, PickedFile } from '../platform/sharing.types';
+import type { LocalFile, PickedFile } from '../platform/files/types';
 import { http } from './client';
 import { download } from './download';
 import { byCursor, type Cursor, queries } from './queries';

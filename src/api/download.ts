@@ -1,7 +1,7 @@
 import { codeOf } from '../../client/refusals';
-import { downloadFile } from '../platform/fileDownload';
-import { saveFile } from '../platform/filePicker';
-import type { LocalFile } from '../platform/sharing.types';
+import { downloadFile } from '../platform/files/fileDownload';
+import { saveFile } from '../platform/files/filePicker';
+import type { LocalFile } from '../platform/files/types';
 import { accessToken, serverUrl } from './client';
 
 /** Copies the answer to a GET to this device. A token that has run out is renewed once. */

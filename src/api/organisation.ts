@@ -2,7 +2,7 @@ import type {
   OrganisationChange,
   OrganisationProfile,
 } from '../../protocol/organisation';
-import type { PickedFile } from '../platform/sharing.types';
+import type { PickedFile } from '../platform/files/types';
 import { http } from './client';
 import { queries } from './queries';
 import { upload } from './upload';

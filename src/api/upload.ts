@@ -1,6 +1,6 @@
 import { assertUploadable } from '../../client/files';
-import { pickFile } from '../platform/filePicker';
-import type { PickedFile } from '../platform/sharing.types';
+import { pickFile } from '../platform/files/filePicker';
+import type { PickedFile } from '../platform/files/types';
 import { http } from './client';
 
 const TIMEOUT_MS = 5 * 60_000;

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { onBackKey } from '../platform/keys';
+import { onBackKey } from '../platform/input/keys';
 import { useLatest } from './useLatest';
 
 /** While `active`, Android's back button and a browser's Escape do this and nothing else. */

@@ -12,7 +12,7 @@ import {
   LinksScreen,
   PeopleScreen,
 } from '../platform/deferred';
-import { interceptBrowserBack } from '../platform/keys';
+import { interceptBrowserBack } from '../platform/input/keys';
 import { CallDetailScreen } from '../screens/CallDetailScreen';
 import { ConnectionLogScreen } from '../screens/ConnectionLogScreen';
 import { WrapUpScreen } from '../screens/WrapUpScreen';

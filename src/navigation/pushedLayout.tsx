@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFocusWhile } from '../platform/focus';
+import { useFocusWhile } from '../platform/input/focus';
 
 type Props = { children: ReactElement };
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { inertIf } from '../platform/focus';
+import { inertIf } from '../platform/input/focus';
 
 type Props = { children: ReactNode };
 

@@ -10,7 +10,7 @@ import {
   useBackButton,
 } from '../hooks';
 import { device } from '../platform/device';
-import { KeyboardAvoidingView } from '../platform/keyboard';
+import { KeyboardAvoidingView } from '../platform/input/keyboard';
 import { signIn } from '../store/auth';
 import { colors, radius, space } from '../theme';
 import { parseServerAddress } from '../utils/serverAddress';

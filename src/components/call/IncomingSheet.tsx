@@ -11,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Offer } from '../../../protocol/offers';
 import { useAction, useAppDispatch } from '../../hooks';
 import { useLanguageName } from '../../hooks/useLanguageName';
-import { useFocusWhile } from '../../platform/focus';
+import { useFocusWhile } from '../../platform/input/focus';
 import { FloatingSheet } from '../../platform/views/FloatingSheet';
 import { acceptOffer, declineOffer } from '../../store/calls';
 import { colors, radius, space } from '../../theme';

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAppDispatch, useAppSelector, useBackButton } from '../../hooks';
 import { mediaRoom } from '../../media';
-import { keyboardIsOnButton, onTabKey } from '../../platform/keys';
+import { keyboardIsOnButton, onTabKey } from '../../platform/input/keys';
 import { steppedBack } from '../../store/callView';
 import { selectOnline } from '../../store/selectors';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Seat } from '../../../protocol/events';
 import { useAppDispatch, useConnection } from '../../hooks';
-import { useFocusWhile } from '../../platform/focus';
+import { useFocusWhile } from '../../platform/input/focus';
 import { leaveCall } from '../../store/calls';
 import { space } from '../../theme';
 import { Button, Text } from '../kit';

@@ -1,7 +1,7 @@
 import { type Ref, useLayoutEffect, useRef, useState } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import { useStore } from 'react-redux';
-import { caretOf } from '../../platform/caret';
+import { caretOf } from '../../platform/input/caret';
 import type { Caret } from '../../platform/types';
 import type { AppState } from '../../store';
 import { selectSeat } from '../../store/selectors';

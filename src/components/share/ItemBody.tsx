@@ -6,7 +6,7 @@ import type { Viewable } from '../../../protocol/content';
 import { Refusal } from '../../../protocol/errors';
 import { getFile, useFramingQuery } from '../../api/content';
 import { errorText } from '../../i18n';
-import type { PdfViewProps } from '../../platform/sharing.types';
+import type { PdfViewProps } from '../../platform/files/types';
 import { LINKS_ARE_FRAMED, LinkView } from '../../platform/views/LinkView';
 import { PdfView } from '../../platform/views/PdfView';
 import { Button, EmptyState, LoadFailed, Loading, NotYetLoaded } from '../kit';

@@ -7,7 +7,7 @@ import {
   WHOLE_PHOTO,
 } from '../../../client/share/photoView';
 import { useToast } from '../../hooks';
-import { saveFile } from '../../platform/filePicker';
+import { saveFile } from '../../platform/files/filePicker';
 import { colors, space } from '../../theme';
 import { IconButton } from '../kit';
 

@@ -4,7 +4,7 @@ import type { View } from 'react-native';
 import type { ScreenSource } from '../../../protocol/media';
 import { useToast } from '../../hooks';
 import { mediaRoom, useMediaState } from '../../media';
-import { captureView } from '../../platform/viewCapture';
+import { captureView } from '../../platform/files/viewCapture';
 
 export type ScreenShare = {
   /** How this device can share, if at all. */

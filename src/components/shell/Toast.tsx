@@ -2,7 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppDispatch, useAppSelector } from '../../hooks';
-import { KeyboardStickyView } from '../../platform/keyboard';
+import { KeyboardStickyView } from '../../platform/input/keyboard';
 import { selectOffer, selectSeat } from '../../store/selectors';
 import { toastHidden } from '../../store/toast';
 import { colors, radius, space } from '../../theme';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { WebView } from 'react-native-webview';
-import type { LinkViewProps } from '../sharing.types';
+import type { LinkViewProps } from '../files/types';
 
 /** A tablet loads the page itself, so a site that refuses frames still shows. */
 export const LINKS_ARE_FRAMED: boolean = false;

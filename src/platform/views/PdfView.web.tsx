@@ -6,7 +6,7 @@ import {
   useRef,
 } from 'react';
 import { type PdfViewer, showPdf } from '../../../pdf/viewer';
-import type { PdfViewProps } from '../sharing.types';
+import type { PdfViewProps } from '../files/types';
 
 export function PdfView({
   uri,

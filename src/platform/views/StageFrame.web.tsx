@@ -4,7 +4,7 @@ import {
   useEffect,
   useRef,
 } from 'react';
-import { hearKeysIn } from '../keys.web';
+import { hearKeysIn } from '../input/keys.web';
 import type { StageFrameProps } from './StageFrame.types';
 
 export function StageFrame({

@@ -1,5 +1,5 @@
 import type { TextInput } from 'react-native';
-import type { Caret } from './types';
+import type { Caret } from '../types';
 
 /** A browser reports the caret a moment after the key, so the field is asked. */
 export function caretOf(field: TextInput | null, reported: Caret): Caret {

@@ -1,7 +1,7 @@
 import BlobUtil from 'react-native-blob-util';
-import { refusalIn } from '../../client/refusals';
-import { Refusal } from '../../protocol/errors';
-import type { DownloadFile } from './sharing.types';
+import { refusalIn } from '../../../client/refusals';
+import { Refusal } from '../../../protocol/errors';
+import type { DownloadFile } from './types';
 
 export const downloadFile: DownloadFile = async (url, token, name) => {
   // iOS saves a file under the name that it has here.

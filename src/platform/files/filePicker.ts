@@ -5,7 +5,7 @@ import {
   saveDocuments,
   types,
 } from '@react-native-documents/picker';
-import type { PickFile, SaveFile } from './sharing.types';
+import type { PickFile, SaveFile } from './types';
 
 function unlessCancelled(error: unknown): null {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {

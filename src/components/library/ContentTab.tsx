@@ -6,7 +6,7 @@ import { deleteContent, useContentInfiniteQuery } from '../../api/content';
 import { pickUpload } from '../../api/upload';
 import { useAction } from '../../hooks';
 import { useInView } from '../../hooks/useInView';
-import type { PickedFile } from '../../platform/sharing.types';
+import type { PickedFile } from '../../platform/files/types';
 import {
   Button,
   ErrorBanner,
@@ -15,11 +15,11 @@ import {
   Screen,
   Text,
 } from '../kit';
+import { Deletion } from '../share/Deletion';
+import { ContentRow } from '../share/ItemRows';
 import { Toolbar } from '../Toolbar';
 import { AddressForm, UploadForm } from './ContentDialogs';
 import { ContentPreview } from './ContentPreview';
-import { Deletion } from './Deletion';
-import { ContentRow } from './ItemRows';
 
 /** No event tells of another supervisor's change to the library. */
 const REFRESH_MS = 5000;

@@ -10,7 +10,7 @@ import {
 } from '../../../protocol/content';
 import { postContent, putContent, uploadContent } from '../../api/content';
 import { useListChange } from '../../hooks';
-import type { PickedFile } from '../../platform/sharing.types';
+import type { PickedFile } from '../../platform/files/types';
 import { FormDialog } from '../form/FormDialog';
 import { FormField } from '../form/FormField';
 import { Labelled, Segmented } from '../kit';

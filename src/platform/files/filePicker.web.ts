@@ -1,5 +1,5 @@
-import { PICKABLE_FILES } from '../../protocol/content';
-import type { PickFile, SaveFile } from './sharing.types';
+import { PICKABLE_FILES } from '../../../protocol/content';
+import type { PickFile, SaveFile } from './types';
 
 export const pickFile: PickFile = () =>
   new Promise(resolve => {

@@ -1,5 +1,5 @@
-import { fetchFile } from '../../client/files';
-import type { DownloadFile } from './sharing.types';
+import { fetchFile } from '../../../client/files';
+import type { DownloadFile } from './types';
 
 export const downloadFile: DownloadFile = async (url, token) => {
   const uri = URL.createObjectURL(await fetchFile(url, token));

@@ -1,5 +1,5 @@
 import type { TextInput } from 'react-native';
-import type { Caret } from './types';
+import type { Caret } from '../types';
 
 /** A tablet's field cannot be asked, so what it last reported stands. */
 export function caretOf(_field: TextInput | null, reported: Caret): Caret {

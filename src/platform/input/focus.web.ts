@@ -1,6 +1,6 @@
 import { type RefObject, useEffect, useMemo, useRef } from 'react';
 import type { View } from 'react-native';
-import { focusIsAdrift, keepFocus } from '../../client/focusKeeper.web';
+import { focusIsAdrift, keepFocus } from '../../../client/focusKeeper.web';
 
 keepFocus();
 

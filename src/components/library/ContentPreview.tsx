@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { ContentItem } from '../../../protocol/content';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useInView } from '../../hooks/useInView';
-import { useFocusWhile } from '../../platform/focus';
+import { useFocusWhile } from '../../platform/input/focus';
 import { colors } from '../../theme';
 import { Button } from '../kit';
-import { ItemViewer } from './ItemViewer';
+import { ItemViewer } from '../share/ItemViewer';
 
 type Props = { item: ContentItem; onClose: () => void };
 

@@ -1,6 +1,6 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
-import type { Refusal } from '../../protocol/errors';
+import type { Refusal } from '../../../protocol/errors';
 
 /** `part` is what this platform's `FormData` takes. */
 export type PickedFile = { name: string; size: number; part: unknown };

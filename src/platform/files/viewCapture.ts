@@ -1,5 +1,5 @@
 import { captureRef } from 'react-native-view-shot';
-import type { CaptureView } from './sharing.types';
+import type { CaptureView } from './types';
 
 export const captureView: CaptureView | null = view =>
   captureRef(view, { format: 'jpg', quality: 0.6, result: 'data-uri' });
