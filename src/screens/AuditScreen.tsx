@@ -5,6 +5,7 @@ import { useAuditInfiniteQuery } from '../api/privacy';
 import { Header, ListRow, PagedList, Screen, Text } from '../components/kit';
 import { useConnection } from '../hooks';
 import type { ScreenProps } from '../navigation/routes';
+import { factLine } from '../utils/factLine';
 import { formatTime } from '../utils/formatTime';
 
 function EntryRow({ entry }: { entry: AuditEntry }): ReactElement {
@@ -32,7 +33,7 @@ function EntryRow({ entry }: { entry: AuditEntry }): ReactElement {
       trailing={
         details.length > 0 && (
           <Text variant="label" color="label" selectable>
-            {details.join(' · ')}
+            {factLine(details)}
           </Text>
         )
       }

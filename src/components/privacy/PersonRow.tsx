@@ -1,10 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Person } from '../../../protocol/privacy';
 import { deletePerson, exportPerson } from '../../api/privacy';
 import { useAction, useConnection, useListChange, useToast } from '../../hooks';
+import { factLine } from '../../utils/factLine';
 import { formatTime } from '../../utils/formatTime';
-import { ActionDialog } from '../form/ActionDialog';
+import { AskFirst } from '../form/AskFirst';
 import { Button, ErrorBanner, ListRow } from '../kit';
 
 /** What tells them from a namesake. */
@@ -12,7 +13,7 @@ function useFacts(person: Person): string {
   const { t } = useTranslation('privacy', { keyPrefix: 'people' });
   const now = useConnection().now();
   const { kind, calls, lastCallAt, ownerName } = person;
-  return [
+  return factLine([
     kind === 'guest' && t('guest'),
     ownerName && t('contact', { name: ownerName }),
     person.reference,
@@ -21,9 +22,7 @@ function useFacts(person: Person): string {
     lastCallAt
       ? t('calls', { count: calls, time: formatTime(lastCallAt, now) })
       : t('since', { time: formatTime(person.createdAt, now) }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function PersonRow({ person }: { person: Person }): ReactElement {
@@ -31,7 +30,7 @@ export function PersonRow({ person }: { person: Person }): ReactElement {
   const { id, name, kind } = person;
   const facts = useFacts(person);
   const toast = useToast();
-  const [asking, setAsking] = useState(false);
+
   const save = useAction(() => exportPerson(id));
   const erase = useListChange('Calls', async () => {
     await deletePerson(id);
@@ -53,12 +52,21 @@ export function PersonRow({ person }: { person: Person }): ReactElement {
               busy={save.busy}
               onPress={save.run}
             />
-            <Button
-              variant="dangerText"
-              label={t('erase')}
-              accessibilityLabel={t('eraseFor', { name })}
-              onPress={() => setAsking(true)}
-            />
+            <AskFirst
+              title={t('eraseTitle', { name })}
+              message={`${facts}\n\n${warning}`}
+              confirmLabel={t('erase')}
+              action={erase}
+            >
+              {ask => (
+                <Button
+                  variant="dangerText"
+                  label={t('erase')}
+                  accessibilityLabel={t('eraseFor', { name })}
+                  onPress={ask}
+                />
+              )}
+            </AskFirst>
           </>
         }
       />
@@ -67,15 +75,6 @@ export function PersonRow({ person }: { person: Person }): ReactElement {
         onRetry={save.retry}
         onDismiss={save.clear}
       />
-      {asking && (
-        <ActionDialog
-          title={t('eraseTitle', { name })}
-          message={`${facts}\n\n${warning}`}
-          confirmLabel={t('erase')}
-          action={erase}
-          onClose={() => setAsking(false)}
-        />
-      )}
     </>
   );
 }

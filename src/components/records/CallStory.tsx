@@ -7,6 +7,7 @@ import { formatDuration } from '../../../client/duration';
 import type { CallStory as Story } from '../../../protocol/records';
 import { useStoryQuery } from '../../api/records';
 import { space } from '../../theme';
+import { factLine } from '../../utils/factLine';
 import { shownName } from '../../utils/shownName';
 import { ErrorBanner, Text } from '../kit';
 import { SharedInCall } from '../share/SharedInCall';
@@ -58,7 +59,7 @@ function Person({
     <View>
       <Text variant="rowTitle">{shownName(displayName)}</Text>
       <Text variant="meta" color="secondary">
-        {facts.filter(Boolean).join(' · ')}
+        {factLine(facts)}
       </Text>
     </View>
   );

@@ -9,6 +9,7 @@ import { useConnection } from '../../hooks';
 import { useUnsent } from '../../hooks/useDraft';
 import type { Draft, Save } from '../../store/notes';
 import { space } from '../../theme';
+import { factLine } from '../../utils/factLine';
 import { formatTime } from '../../utils/formatTime';
 import { shownName } from '../../utils/shownName';
 import { Badge, ListRow, Text } from '../kit';
@@ -72,7 +73,7 @@ function Row({ record, isOwn }: Props): ReactElement {
     <ListRow
       icon={record.direction === 'inbound' ? 'arrow-down' : 'arrow-up'}
       title={shownName(record.partyName)}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={factLine(facts)}
       snippet={tidyLine(
         (draft ?? queued ?? record).notes.slice(0, SNIPPET_LENGTH),
       )}

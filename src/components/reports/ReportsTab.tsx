@@ -11,8 +11,7 @@ import { space } from '../../theme';
 import {
   Button,
   ErrorBanner,
-  LoadFailed,
-  Loading,
+  NotYetLoaded,
   Picker,
   Screen,
   Text,
@@ -76,12 +75,10 @@ function Reports({ timeZone }: { timeZone: string }): ReactElement {
         />
       </View>
       <ErrorBanner error={save.error} />
-      {error ? (
-        <LoadFailed error={error} onRetry={refetch} />
-      ) : report ? (
+      {report && !error ? (
         <ReportView report={report} />
       ) : (
-        <Loading />
+        <NotYetLoaded error={error} onRetry={refetch} />
       )}
       {isTyping && (
         <DaysDialog
@@ -97,7 +94,7 @@ function Reports({ timeZone }: { timeZone: string }): ReactElement {
 export function ReportsTab(): ReactElement {
   const { data: profile, error, refetch } = useOrganisationQuery();
   if (!profile) {
-    return error ? <LoadFailed error={error} onRetry={refetch} /> : <Loading />;
+    return <NotYetLoaded error={error} onRetry={refetch} />;
   }
   return (
     <Screen>

@@ -6,9 +6,9 @@ import type { Viewable } from '../../../protocol/content';
 import { Refusal } from '../../../protocol/errors';
 import { getFile, useFramingQuery } from '../../api/content';
 import { errorText } from '../../i18n';
-import type { PdfViewProps } from '../../platform/files/types';
 import { LINKS_ARE_FRAMED, LinkView } from '../../platform/views/LinkView';
 import { PdfView } from '../../platform/views/PdfView';
+import type { PdfViewProps } from '../../platform/views/PdfView.types';
 import { Button, EmptyState, LoadFailed, Loading, NotYetLoaded } from '../kit';
 import { Photo } from './Photo';
 

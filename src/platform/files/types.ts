@@ -1,6 +1,5 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
-import type { Refusal } from '../../../protocol/errors';
 
 /** `part` is what this platform's `FormData` takes. */
 export type PickedFile = { name: string; size: number; part: unknown };
@@ -26,22 +25,3 @@ export type DownloadFile = (
 
 /** A picture of one view of this app, as a data URL. */
 export type CaptureView = (view: RefObject<View | null>) => Promise<string>;
-
-export type PdfViewProps = {
-  uri: string;
-  title: string;
-  page: number;
-  /** How far down the page, from 0 to 1. A tablet shows each page whole. */
-  scroll?: number;
-  onLoad: (pages: number) => void;
-  /** The agent swiped to another page, or scrolled within one. */
-  onTurn: (page: number, scroll?: number) => void;
-  onError: (refusal: Refusal) => void;
-};
-
-export type LinkViewProps = {
-  url: string;
-  title: string;
-  /** The page did not load. A browser cannot tell. */
-  onError: () => void;
-};

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { WebView } from 'react-native-webview';
-import type { LinkViewProps } from '../files/types';
+import type { LinkViewProps } from './LinkView.types';
 
 /** A tablet loads the page itself, so a site that refuses frames still shows. */
 export const LINKS_ARE_FRAMED: boolean = false;

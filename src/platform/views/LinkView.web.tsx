@@ -1,7 +1,7 @@
 import type { CSSProperties, ReactElement } from 'react';
 import { LINK_SANDBOX } from '../../../client/share';
 import { colors } from '../../theme';
-import type { LinkViewProps } from '../files/types';
+import type { LinkViewProps } from './LinkView.types';
 
 export const LINKS_ARE_FRAMED: boolean = true;
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Pdf, { type PdfRef } from 'react-native-pdf';
 import { Refusal } from '../../../protocol/errors';
 import { colors } from '../../theme';
-import type { PdfViewProps } from '../files/types';
+import type { PdfViewProps } from './PdfView.types';
 
 export function PdfView({
   uri,

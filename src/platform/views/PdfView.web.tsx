@@ -6,7 +6,7 @@ import {
   useRef,
 } from 'react';
 import { type PdfViewer, showPdf } from '../../../pdf/viewer';
-import type { PdfViewProps } from '../files/types';
+import type { PdfViewProps } from './PdfView.types';
 
 export function PdfView({
   uri,

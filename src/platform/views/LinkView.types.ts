@@ -1,0 +1,6 @@
+export type LinkViewProps = {
+  url: string;
+  title: string;
+  /** The page did not load. A browser cannot tell. */
+  onError: () => void;
+};
