@@ -187,7 +187,7 @@ test('a search reads a long history to its end, and loses no call at the edge of
     next: null,
   });
 
-  // One in seven, so that a page of 200 spans two slices, and all that lie at the first edge.
+  // One in seven, so that a page of 200 spans several slices, and all that lie at one edge.
   const { db } = server;
   const all = await db
     .selectFrom('callRecords')

@@ -19,8 +19,7 @@ import {
 import { FilterDialog } from '../components/records/FilterDialog';
 import { RecordRow } from '../components/records/RecordRow';
 import { Toolbar } from '../components/Toolbar';
-import { useConnection, useMe } from '../hooks';
-import { useDebounced } from '../hooks/useDebounced';
+import { useConnection, useDebounced, useMe } from '../hooks';
 
 const SCOPES = ['organisation', 'mine'] as const;
 

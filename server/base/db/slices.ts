@@ -1,8 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Refusal } from '../../../protocol/errors';
 
-/** Few enough that reading them takes about a millisecond. */
-const SLICE_ROWS = 1000;
+/** Few enough to read in a few milliseconds, even if each holds long notes. */
+const SLICE_ROWS = 500;
 
 /** A walk along an index. A slice runs from just past `start` up to and including `edge`. */
 type Walk<Row, Key> = {

@@ -23,6 +23,7 @@ import { reports } from './022-reports';
 import { webhooks } from './023-webhooks';
 import { people } from './024-people';
 import { storedBytes } from './025-stored-bytes';
+import { latestFollowUps } from './026-latest-follow-ups';
 
 // A released migration is never edited: add the next one.
 export const migrations = {
@@ -51,4 +52,5 @@ export const migrations = {
   '023-webhooks': webhooks,
   '024-people': people,
   '025-stored-bytes': storedBytes,
+  '026-latest-follow-ups': latestFollowUps,
 };
