@@ -1,5 +1,6 @@
 import type { AnswerState } from '../../protocol/sessions';
 import { insertRow } from '../base/db/rows';
+import { proseText } from '../base/db/search';
 import type { Change } from '../desk/change';
 import { endAttempt } from '../followups/attempts';
 import type { InvitationRow } from '../schema/tables/calls';
@@ -25,6 +26,7 @@ export async function traceDialling(
       orgId: org.id,
       direction: 'inbound',
       partyName: inviterName,
+      partyText: proseText(inviterName),
       startedAt,
       endedAt: now,
       answered: 0,

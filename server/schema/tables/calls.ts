@@ -102,7 +102,7 @@ export type CallTables = {
     direction: Direction;
     partyName: string;
     /** `partyName` and the customer's reference, folded for search. */
-    partyText: Generated<string>;
+    partyText: string;
     /** The session's skill when this agent joined; a transfer may change it later. */
     skillName: string | null;
     /** That skill, whatever it is called now. No foreign key: the record outlives it. */
