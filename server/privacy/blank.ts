@@ -1,14 +1,12 @@
-import { type Expression, sql, type SqlBool } from 'kysely';
-import type { Db } from '../base/db/open';
+import { sql } from 'kysely';
+import type { Condition, Db } from '../base/db/open';
 import { updateRow } from '../base/db/rows';
 import type { Change } from '../desk/change';
 import { deleteFollowUp } from '../followups/rows';
 import { tellNamedAgent } from '../links/appointments';
-import { isKeptVisit } from './kept';
+import { hasTraces, isKeptVisit } from './kept';
 
 // What erasing does to each kind of row. Each function takes the condition that picks its rows.
-
-type Condition = Expression<SqlBool>;
 
 export const has = (column: string, value: string): Condition =>
   sql`${sql.ref(column)} = ${value}`;
@@ -101,4 +99,17 @@ export function blankCustomer(db: Db, id: string): Promise<void> {
     details: '{}',
     searchText: '',
   });
+}
+
+/** A customer goes only with the last of their traces, since nothing else would find those. */
+export async function blankIfTraceless(db: Db, id: string): Promise<void> {
+  const isTraced = await db
+    .selectFrom('customers')
+    .select('id')
+    .where('id', '=', id)
+    .where(hasTraces)
+    .executeTakeFirst();
+  if (!isTraced) {
+    await blankCustomer(db, id);
+  }
 }

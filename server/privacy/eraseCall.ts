@@ -1,12 +1,12 @@
-import { type Expression, sql, type SqlBool } from 'kysely';
-import type { Db } from '../base/db/open';
+import { sql } from 'kysely';
+import type { Condition, Db } from '../base/db/open';
 import { updateRow } from '../base/db/rows';
 import { releaseFile } from '../content/files';
 import type { Change } from '../desk/change';
 import type { Desk } from '../desk/desk';
 import type { SessionRow } from '../schema/tables/calls';
 import {
-  blankCustomer,
+  blankIfTraceless,
   blankInvitations,
   blankSeats,
   blankVisits,
@@ -31,7 +31,7 @@ export async function runSteps(
 async function deleteOneShared(
   db: Db,
   sessionId: string,
-  which: Expression<SqlBool> = sql.lit(true),
+  which: Condition = sql.lit(true),
 ): Promise<boolean> {
   const item = await db
     .selectFrom('sharedItems')
@@ -58,7 +58,7 @@ async function blankRecords(change: Change, sessionId: string): Promise<void> {
   records.forEach(({ agentId }) => change.agents.add(agentId));
 }
 
-/** A guest is known only through this call, and their name may tell whose it was. */
+/** Guests go too, since a guest's name may tell whose call it was. */
 async function blankPeople(
   db: Db,
   { id, customerId }: SessionRow,
@@ -78,7 +78,7 @@ async function blankPeople(
     .execute();
   for (const guest of guests) {
     if (guest.customerId && guest.customerId !== customerId) {
-      await blankCustomer(db, guest.customerId);
+      await blankIfTraceless(db, guest.customerId);
     }
   }
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { askForCallBack, listOf } from '../followups/testing/followUps';
+import { askForCallBack, listOf, NUMBER } from '../followups/testing/followUps';
 import { issueLink, openLink } from '../links/testing/links';
 import { startServer } from '../testing/setup';
 import {
@@ -111,4 +111,30 @@ test.each([0, -1, 1.5, 36_501, '30'])('%j days is refused', async days => {
     status: 400,
     body: { code: 'retention_invalid' },
   });
+});
+
+test('a guest who asked to be called back can still be found once the call has gone', async () => {
+  const server = await startServer();
+  const boss = await server.addAgent('Sam', { role: 'supervisor' });
+  await boss.must('PUT', PATH, { days: 1 });
+  const ada = await server.availableAgent('Ada');
+  const ben = await server.availableAgent('Ben');
+  await server.act(ada, 'POST', '/calls/outbound', { agentId: ben.id });
+  const { id } = await server.accept(ben);
+  const guest = await server.guest(ada, MARK);
+  await server.act(ben, 'POST', `/sessions/${id}/leave`);
+  await server.act(ada, 'POST', `/sessions/${id}/transfer`, {
+    toSkillId: await server.skillId('Billing'),
+    warm: false,
+  });
+  await server.act(guest, 'POST', `/requests/${guest.id}/callback`, {
+    callAddress: NUMBER,
+  });
+
+  await server.advance(2 * DAY_MS);
+
+  const found = await find(boss, NUMBER);
+  expect(found).toMatchObject([{ name: MARK }]);
+  await server.act(boss, 'DELETE', `/customers/${found[0].id}`);
+  expect(await placesOf(server)).toEqual([]);
 });

@@ -1,23 +1,27 @@
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import {
   MOST_CALLS_COUNTED,
   type RetentionPreview,
 } from '../../protocol/privacy';
-import type { Db } from '../base/db/open';
+import type { Condition, Db } from '../base/db/open';
 import type { Change } from '../desk/change';
 import type { OrgRow } from '../schema/tables/desk';
 import {
-  blankCustomer,
+  blankIfTraceless,
   blankVisits,
   deleteFollowUps,
   deleteLinks,
 } from './blank';
 import { eraseCall, type Step } from './eraseCall';
-import { isKeptCall, isKeptCustomer, isKeptVisit } from './kept';
+import {
+  anyIn,
+  hasTraces,
+  isKeptCall,
+  isKeptCustomer,
+  isKeptVisit,
+} from './kept';
 
 // What a retention period erases. Each command asks again, so a longer period or a new follow-up holds at once.
-
-type Condition = Expression<SqlBool>;
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -29,16 +33,13 @@ export function cutoffOf(
   return retentionDays ? now - retentionDays * DAY_MS : -1;
 }
 
-const hasOpenFollowUp = (column: string, id: string): Condition =>
-  sql`exists (select 1 from "followUps"
-    where ${sql.ref(`followUps.${column}`)} = ${sql.ref(
-    id,
-  )} and "closedAt" is null)`;
+const hasOpenFollowUp = (link: Condition): Condition =>
+  anyIn({ followUps: sql`${link} and "closedAt" is null` });
 
 export const isCallDue = (before: number): Condition =>
   sql`(${isKeptCall} and sessions."endedAt" < ${before}
-    and not ${hasOpenFollowUp('customerId', 'sessions.customerId')}
-    and not ${hasOpenFollowUp('sessionId', 'sessions.id')})`;
+    and not ${hasOpenFollowUp(sql`"customerId" = sessions."customerId"`)}
+    and not ${hasOpenFollowUp(sql`"sessionId" = sessions.id`)})`;
 
 /** What a customer has apart from calls: waits that nobody answered, follow-ups and links. */
 function oldTraces(
@@ -55,30 +56,12 @@ function oldTraces(
   };
 }
 
-const anyIn = (conditions: Record<string, Condition>): Condition =>
-  sql`(${sql.join(
-    Object.entries(conditions).map(
-      ([table, which]) =>
-        sql`exists (select 1 from ${sql.table(table)} where ${which})`,
-    ),
-    sql` or `,
-  )})`;
-
-const isTheirs = sql<SqlBool>`"customerId" = customers.id`;
-const hasTraces = anyIn({
-  sessions: sql`${isTheirs} and ${isKeptCall}`,
-  visits: sql`${isTheirs} and ${isKeptVisit}`,
-  invitations: sql`${isTheirs} and "displayName" <> ''`,
-  followUps: isTheirs,
-  links: isTheirs,
-});
-
-export const isCustomerDue = (before: number): Condition =>
-  sql`(${isKeptCustomer} and customers."createdAt" < ${before}
-    and not ${hasOpenFollowUp('customerId', 'customers.id')}
-    and (not ${hasTraces} or ${anyIn(
-    oldTraces(sql.ref('customers.id'), before),
-  )}))`;
+export function isCustomerDue(before: number): Condition {
+  const hasOldTraces = anyIn(oldTraces(sql.ref('customers.id'), before));
+  return sql`(${isKeptCustomer} and customers."createdAt" < ${before}
+    and not ${hasOpenFollowUp(sql`"customerId" = customers.id`)}
+    and (not ${hasTraces} or ${hasOldTraces}))`;
+}
 
 export const eraseOldCall =
   (id: string): Step =>
@@ -92,23 +75,24 @@ export const eraseOldCall =
     return !session || eraseCall(session)(change);
   };
 
-/** The customer goes with the last of their traces. */
 export async function eraseOldTraces(
   change: Change,
   id: string,
 ): Promise<void> {
   const { tx, org, now } = change;
   const before = cutoffOf(org, now);
-  const customer = tx.selectFrom('customers').select('id').where('id', '=', id);
-  if (!(await customer.where(isCustomerDue(before)).executeTakeFirst())) {
-    return;
-  }
-  const old = oldTraces(sql.val(id), before);
-  await blankVisits(tx, old.visits);
-  await deleteFollowUps(change, old.followUps);
-  await deleteLinks(change, old.links);
-  if (!(await customer.where(hasTraces).executeTakeFirst())) {
-    await blankCustomer(tx, id);
+  const isDue = await tx
+    .selectFrom('customers')
+    .select('id')
+    .where('id', '=', id)
+    .where(isCustomerDue(before))
+    .executeTakeFirst();
+  if (isDue) {
+    const old = oldTraces(sql.val(id), before);
+    await blankVisits(tx, old.visits);
+    await deleteFollowUps(change, old.followUps);
+    await deleteLinks(change, old.links);
+    await blankIfTraceless(tx, id);
   }
 }
 

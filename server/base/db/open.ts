@@ -1,6 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { type Dialect, Kysely } from 'kysely';
+import { type Dialect, type Expression, Kysely, type SqlBool } from 'kysely';
 import type { BaseConfig } from '../config';
 import { migrate, type Migrations } from './migrate';
 import { postgresDialect } from './postgres';
@@ -9,6 +9,8 @@ import type { Tables } from './tables';
 
 /** The pool or a transaction. Inside a transaction use only that one: SQLite has one connection. */
 export type Db = Kysely<Tables>;
+
+export type Condition = Expression<SqlBool>;
 
 export const SQLITE_FILE = 'video-desk.sqlite';
 
