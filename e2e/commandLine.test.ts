@@ -216,6 +216,10 @@ test('a key makes links until it is revoked, and a restore reopens nothing', asy
     new RegExp(`^${other.id}  \\S+  clinic  CRM\\s*$`),
   );
   expect(await refusal(desk, 'key', 'revoke', 'nope')).toContain('No key');
+  expect((await other.must('GET', '/audit')).items.slice(0, 2)).toMatchObject([
+    { by: 'cli', action: 'key.revoked', subjectId: key.id, subjectName: 'CRM' },
+    { by: 'cli', action: 'key.added', subjectId: other.id },
+  ]);
 
   await desk.kill();
   await desk.run('restore', backup);

@@ -26,7 +26,7 @@ export const ExportQuery = z.object({
 
 const MOST_DAYS = 36_500;
 
-export const RetentionDays = z
+const RetentionDays = z
   .int('retention_invalid')
   .check(z.gte(1, 'retention_invalid'), z.lte(MOST_DAYS, 'retention_invalid'));
 
