@@ -13,7 +13,7 @@ export const records = {
     label: 'Notes',
     placeholder: 'What was asked, what was done, and what happens next',
     counter: '{{length}} / {{limit}}',
-    private: 'Callers never see these notes. They carry over into wrap-up.',
+    private: 'Callers never see these. They carry over into wrap-up.',
     none: 'No notes',
   },
   saved: 'Saved',
