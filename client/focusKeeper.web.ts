@@ -25,9 +25,9 @@ function dismissStandIns(): void {
 }
 
 /**
- * A browser drops the focus with a control that is removed or disabled, which throws a keyboard
+ * A browser drops the focus with a control that is removed, hidden or disabled, which throws a keyboard
  * out of its dialog or panel. Here the nearest thing around the control takes it, and gives it
- * back if the control is enabled again.
+ * back if the control returns.
  */
 export function keepFocus(): void {
   let control: HTMLElement | undefined;
@@ -50,7 +50,7 @@ export function keepFocus(): void {
     if (!control || !document.hasFocus()) {
       return;
     }
-    if (control.isConnected && !control.matches(':disabled')) {
+    if (control.isConnected && !control.matches(':disabled, [hidden] *')) {
       if (activeElement === standIn) {
         dismissStandIns();
         control.focus({ preventScroll: true });
@@ -64,6 +64,6 @@ export function keepFocus(): void {
   }).observe(document.body, {
     subtree: true,
     childList: true,
-    attributeFilter: ['disabled'],
+    attributeFilter: ['disabled', 'hidden'],
   });
 }
