@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { BLANK_DRAFT, useDraft } from '../../hooks/useDraft';
 import { space } from '../../theme';
 import type { CallPanel, PanelProps } from '../call/CallPanel';
@@ -15,23 +15,25 @@ function NotesBody({ seat }: PanelProps): ReactElement {
   const [{ notes }, change] = useDraft(seat.session.id, BLANK_DRAFT);
   const caret = useLeftCaret(seat.session.id);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.body}
-    >
+    <View style={styles.body}>
       <HandOverNotes seat={seat} />
-      <NotesField
-        {...caret}
-        labelHidden
-        value={notes}
-        onChangeText={text => change({ notes: text })}
-        containerStyle={styles.field}
-        style={styles.fill}
-      />
-      <Text variant="meta" color="secondary">
-        {t('notes.private')}
-      </Text>
-    </ScrollView>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.own}
+      >
+        <NotesField
+          {...caret}
+          labelHidden
+          value={notes}
+          onChangeText={text => change({ notes: text })}
+          containerStyle={styles.field}
+          style={styles.fill}
+        />
+        <Text variant="meta" color="secondary">
+          {t('notes.private')}
+        </Text>
+      </ScrollView>
+    </View>
   );
 }
 
@@ -43,7 +45,8 @@ export const notesPanel: CallPanel = {
 };
 
 const styles = StyleSheet.create({
-  body: { flexGrow: 1, gap: space.xs, padding: space.lg },
+  body: { flex: 1, gap: space.xs, padding: space.lg },
+  own: { flexGrow: 1, gap: space.xs },
   // Two lines and the counter. In a pane too low for them, the rest scrolls.
   field: { flex: 1, minHeight: 88 },
   fill: { flex: 1, minHeight: 0 },
