@@ -57,7 +57,7 @@ test('a shared screen is always announced, and the notes are covered while it ma
   await type('Notes', 'Seems confused');
   await act(async () => mediaRoom.update({ appOnShow: true }));
   expect(screen.queryByDisplayValue('Seems confused')).toBeNull();
-  expect(screen.queryByText(/never see these notes/)).toBeNull();
+  expect(screen.queryByText(/Callers never see these/)).toBeNull();
   expect(screen.getByText('Hidden while you share your screen')).toBeVisible();
 
   await act(async () =>
