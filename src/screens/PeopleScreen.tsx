@@ -10,7 +10,7 @@ import {
 } from '../components/kit';
 import { PersonRow } from '../components/privacy/PersonRow';
 import { Toolbar } from '../components/Toolbar';
-import { useDebounced } from '../hooks/useDebounced';
+import { useDebounced } from '../hooks';
 import type { ScreenProps } from '../navigation/routes';
 
 function Found({ search }: { search: string }): ReactElement {
