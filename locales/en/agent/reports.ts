@@ -53,6 +53,6 @@ export const reports = {
     answered: 'Answered',
     unanswered: 'Not answered',
     calls: 'Calls, up to {{most}}',
-    waits: 'Average wait, up to {{most}}',
+    waits: 'Average wait, on a scale to {{most}}',
   },
 };

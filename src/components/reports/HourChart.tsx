@@ -8,6 +8,8 @@ import { countText, durationText } from './figures';
 
 const CALLS_HEIGHT = 110;
 const WAITS_HEIGHT = 50;
+/** So that short waits look short. */
+const LEAST_SCALE_MS = 30_000;
 const LABELLED_EVERY = 3;
 
 function Bar({
@@ -41,9 +43,12 @@ function Key({
 export function HourChart({ hours }: Pick<Report, 'hours'>): ReactElement {
   const { t } = useTranslation(['reports', 'records']);
   const mostCalls = Math.max(...hours.map(({ offered }) => offered));
-  const longestWait = Math.max(...hours.map(hour => hour.averageWaitMs ?? 0));
+  const waitScale = Math.max(
+    LEAST_SCALE_MS,
+    ...hours.map(hour => hour.averageWaitMs ?? 0),
+  );
   const perCall = CALLS_HEIGHT / (mostCalls || 1);
-  const perMs = WAITS_HEIGHT / (longestWait || 1);
+  const perMs = WAITS_HEIGHT / waitScale;
   return (
     <View role="group" aria-label={t('chart.title')} style={styles.chart}>
       <View style={styles.legend}>
@@ -82,7 +87,7 @@ export function HourChart({ hours }: Pick<Report, 'hours'>): ReactElement {
       </View>
       <Key
         color="secondary"
-        label={t('chart.waits', { most: durationText(longestWait, t) })}
+        label={t('chart.waits', { most: durationText(waitScale, t) })}
       />
     </View>
   );
