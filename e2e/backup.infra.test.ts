@@ -9,7 +9,8 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { issueScriptToken } from '../server/base/auth/scriptTokens';
-import { connectDatabase } from '../server/base/db/open';
+import { connectDatabase, openDatabase } from '../server/base/db/open';
+import { migrations } from '../server/schema/migrations';
 import { emptyDatabase } from '../server/testing/database';
 import { DeskProcess } from '../server/testing/process';
 import { startServer } from '../server/testing/setup';
@@ -132,12 +133,14 @@ test('a restore on PostgreSQL needs the old database, and reopens no door that w
 });
 
 test.each(['SQLite', 'PostgreSQL'] as const)(
-  'a restore on %s keeps the later audit entries, by which erasures are repeated',
+  'a restore on %s keeps the later retention period, and the audit entries by which erasures are repeated',
   async kind => {
     const desk = await newDesk(kind);
     await clinicWithRecord(desk);
     const boss = await desk.addAgent('Bo', 'clinic', '--supervisor');
+    await boss.must('PUT', '/organisation/retention', { days: 1 });
     const file = await backUp(desk);
+    await boss.must('PUT', '/organisation/retention', { days: null });
     const [{ id }] = (await boss.must('GET', '/customers')).items;
     await boss.must('DELETE', `/customers/${id}`);
     const { items: entries } = await boss.must('GET', '/audit');
@@ -172,12 +175,35 @@ test.each(['SQLite', 'PostgreSQL'] as const)(
         server.clock.now() + 3_600_000,
       ),
     );
+    expect(await bo.must('GET', '/organisation/retention')).toEqual({
+      days: null,
+    });
     expect((await bo.must('GET', '/audit')).items).toEqual(entries);
     expect((await bo.must('GET', '/customers')).items).toMatchObject([{ id }]);
     await server.advance(60_000);
     expect((await bo.must('GET', '/customers')).items).toEqual([]);
   },
 );
+
+test('the database that a restore replaces may be of an earlier release', async () => {
+  const desk = await newDesk('PostgreSQL');
+  const databaseUrl = desk.env.DATABASE_URL;
+  const released = Object.entries(migrations).filter(([name]) => name < '008');
+  const db = await openDatabase(
+    { databaseUrl, dataDir: null },
+    Object.fromEntries(released),
+  );
+  await sql`insert into organisations (id, slug, name, "webhookUrl")
+    values ('org', 'clinic', 'Clinic', 'https://sms.example/')`.execute(db);
+  const file = await backUp(desk);
+  await db.updateTable('organisations').set({ webhookUrl: null }).execute();
+  await db.destroy();
+
+  const restored = await newDesk('PostgreSQL');
+  await restored.run('restore', file, '--old-database', databaseUrl);
+
+  expect(await restored.run('org', 'set', 'clinic')).toMatch(/Webhook +none/);
+});
 
 test('a file that is cut short, or is no backup, is named and changes nothing', async () => {
   const desk = await newDesk('SQLite');
