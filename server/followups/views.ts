@@ -4,7 +4,7 @@ import { Refusal } from '../../protocol/errors';
 import { Id, type Page } from '../../protocol/fields';
 import type { FollowUp, FollowUpsQuery } from '../../protocol/followUps';
 import type { Db } from '../base/db/open';
-import { readPage } from '../base/db/paging';
+import { inOrder, readPage } from '../base/db/paging';
 import type { AgentPrincipal } from '../base/principal';
 
 /** An agent's own id, and those of their skills. */
@@ -86,20 +86,14 @@ export async function listFollowUps(
   const owners = isForAll ? [agent.orgId] : await listOwnerIds(db, agent.id);
 
   async function rows(after: Key | null, limit: number): Promise<FollowUp[]> {
+    const open = db
+      .selectFrom('followUps')
+      .select(['id', 'dueAt'])
+      .where('closedAt', 'is', null);
     const firstOfEach = await Promise.all(
       owners.map(owner =>
-        db
-          .selectFrom('followUps')
-          .select(['id', 'dueAt'])
+        inOrder(open, ['dueAt', 'id'], after)
           .where(isForAll ? 'orgId' : 'ownerId', '=', owner)
-          .where('closedAt', 'is', null)
-          .where(({ eb, refTuple, tuple, lit }) =>
-            after
-              ? eb(refTuple('dueAt', 'id'), '>', tuple(...after))
-              : lit(true),
-          )
-          .orderBy('dueAt')
-          .orderBy('id')
           .limit(limit)
           .execute(),
       ),

@@ -1,9 +1,8 @@
-import { sql } from 'kysely';
 import * as z from 'zod/mini';
 import { Id, type Page, type PageQuery } from '../../protocol/fields';
 import type { PersonalLink } from '../../protocol/links';
 import type { Db } from '../base/db/open';
-import { readPage } from '../base/db/paging';
+import { inOrder, readPage } from '../base/db/paging';
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers it
 function selectOpenLinks(db: Db, now: number) {
@@ -39,16 +38,7 @@ async function readLinks(
   const page = await readPage(query, {
     key: z.tuple([z.int(), Id]),
     rows: (after, limit) =>
-      links
-        .where(
-          after
-            ? sql<boolean>`(${sql.ref(order)}, links.id) > (${sql.join(after)})`
-            : sql.lit(true),
-        )
-        .orderBy(order)
-        .orderBy('links.id')
-        .limit(limit)
-        .execute(),
+      inOrder(links, [order, 'links.id'], after).limit(limit).execute(),
     keyOf: (link): [number, string] => [link[order] ?? 0, link.id],
   });
   const items = page.items.map(link => ({

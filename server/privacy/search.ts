@@ -1,20 +1,15 @@
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import * as z from 'zod/mini';
 import { Id, type Page } from '../../protocol/fields';
 import type { Person } from '../../protocol/privacy';
 import type { SearchQuery } from '../../protocol/search';
 import type { Db } from '../base/db/open';
-import { readPage } from '../base/db/paging';
+import { type Key, readPage } from '../base/db/paging';
 import { matches } from '../base/db/search';
-import { findInSlices } from '../base/db/slices';
+import { findInSlices, type Walk } from '../base/db/slices';
 import { isKeptCustomer } from './kept';
 
-type Age = [createdAt: number, id: string];
 type Search = { db: Db; orgId: string; q: string; callerLeft: AbortSignal };
-
-const NEWEST: Age = [Number.MAX_SAFE_INTEGER, ''];
-const OLDEST: Age = [-1, ''];
-const age = sql`(customers."createdAt", customers.id)`;
 
 /** What tells namesakes apart. */
 async function describeCustomers(db: Db, ids: string[]): Promise<Person[]> {
@@ -58,81 +53,45 @@ async function describeCustomers(db: Db, ids: string[]): Promise<Person[]> {
 
 async function findCustomers(
   { db, orgId, q, callerLeft }: Search,
-  start: Age,
-  most: number,
+  after: Key | null,
+  limit: number,
 ): Promise<Person[]> {
-  const newestFirst = db
+  const wanted = db
     .selectFrom('customers')
-    .select(['createdAt', 'id'])
-    .where('orgId', '=', orgId)
-    .where(isKeptCustomer)
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc');
-  const past = (from: Age): typeof newestFirst =>
-    newestFirst.where(sql<SqlBool>`${age} < (${sql.join(from)})`);
-  const found = await findInSlices(
-    most,
-    {
-      start,
-      async edgeAfter(from, offset): Promise<Age | undefined> {
-        const edge = await past(from)
-          .offset(offset)
-          .limit(1)
-          .executeTakeFirst();
-        return edge && [edge.createdAt, edge.id];
-      },
-      rowsBetween: (from, edge = OLDEST, limit) =>
-        past(from)
-          // Given only the pairs, PostgreSQL takes a slice for much of the table.
-          .where(({ between }) => between('createdAt', edge[0], from[0]))
-          .where(sql<SqlBool>`${age} >= (${sql.join(edge)})`)
-          // PostgreSQL cannot tell from the pairs how few rows these are.
-          .where(eb => eb.between('createdAt', edge[0], from[0]))
-          .where(matches(sql.ref('searchText'), q))
-          .limit(limit)
-          .execute(),
-    },
-    callerLeft,
-  );
+    .select('id')
+    .where(matches(sql.ref('searchText'), q));
+  const walk: Walk = {
+    table: 'customers',
+    among: sql`"orgId" = ${orgId} and ${isKeptCustomer}`,
+    columns: ['createdAt', 'id'],
+    after,
+  };
+  const found = await findInSlices(db, wanted, walk, limit, callerLeft);
   const ids = found.map(({ id }) => id);
   return ids.length > 0 ? describeCustomers(db, ids) : [];
 }
 
 async function findContacts(
   { db, orgId, q, callerLeft }: Search,
-  start: string,
-  most: number,
+  after: Key | null,
+  limit: number,
 ): Promise<Person[]> {
-  const inOrder = db.selectFrom('contacts').orderBy('id');
   // Not a join, or the planner might begin with the agents and read all their contacts.
   const ownerName = sql<string | null>`(select "displayName" from agents
     where agents.id = "ownerAgentId" and "orgId" = ${orgId})`;
-  const found = await findInSlices(
-    most,
-    {
-      start,
-      async edgeAfter(from, offset) {
-        const edge = await inOrder
-          .select('id')
-          .where('id', '>', from)
-          .offset(offset)
-          .limit(1)
-          .executeTakeFirst();
-        return edge?.id;
-      },
-      rowsBetween: (from, edge, limit) =>
-        inOrder
-          .select(['id', 'name', 'callAddress', 'createdAt'])
-          .select(ownerName.as('ownerName'))
-          .where('id', '>', from)
-          .where(eb => (edge ? eb('id', '<=', edge) : eb.lit(true)))
-          .where(matches(sql.ref('searchText'), q))
-          .where(ownerName, 'is not', null)
-          .limit(limit)
-          .execute(),
-    },
-    callerLeft,
-  );
+  const wanted = db
+    .selectFrom('contacts')
+    .select(['id', 'name', 'callAddress', 'createdAt'])
+    .select(ownerName.as('ownerName'))
+    .where(matches(sql.ref('searchText'), q))
+    .where(ownerName, 'is not', null);
+  const walk: Walk = {
+    table: 'contacts',
+    among: sql.lit(true),
+    columns: ['id'],
+    after,
+  };
+  const found = await findInSlices(db, wanted, walk, limit, callerLeft);
   return found.map(contact => ({
     ...contact,
     kind: 'contact',
@@ -159,14 +118,14 @@ export function findPeople(
       id,
     ],
     async rows(after, limit) {
-      const [createdAt, id] = after ?? NEWEST;
-      if (createdAt === null) {
-        return findContacts(search, id, limit);
+      if (after?.[0] === null) {
+        return findContacts(search, [after[1]], limit);
       }
-      const customers = await findCustomers(search, [createdAt, id], limit);
+      const start = after && [after[0], after[1]];
+      const customers = await findCustomers(search, start, limit);
       const room = search.q ? limit - customers.length : 0;
       return room > 0
-        ? [...customers, ...(await findContacts(search, '', room))]
+        ? [...customers, ...(await findContacts(search, null, room))]
         : customers;
     },
   });

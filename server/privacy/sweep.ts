@@ -1,11 +1,12 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import { Refusal } from '../../protocol/errors';
+import type { Condition } from '../base/db/open';
+import { type Walk, walkIndex } from '../base/db/slices';
 import type { Context } from '../context';
 import type { OrgRow } from '../schema/tables/desk';
 import { runSteps } from './eraseCall';
 import { eraseShutOut, shutOut } from './erasePerson';
-import { isKeptCall, isKeptCustomer } from './kept';
+import { anyIn, isKeptCall, isKeptCustomer } from './kept';
 import { findIdentity } from './person';
 import {
   cutoffOf,
@@ -17,17 +18,13 @@ import {
 
 const CHECK_MS = 60_000;
 const PASS_MS = 60 * 60_000;
-const SLICE_ROWS = 200;
 
 type Org = Pick<OrgRow, 'id' | 'retentionDays'>;
-type Key = { at: number; id: string };
 
-/** A walk along one index of an organisation's rows. */
-type Chore = {
-  table: string;
-  key: [at: string, id: string];
-  among: Expression<SqlBool>;
-  isDue: Expression<SqlBool>;
+/** The last of its columns holds the id of what is erased. */
+type Chore = Walk & {
+  columns: [at: string, id: string];
+  isDue: Condition;
   erase: (id: string) => Promise<void>;
 };
 
@@ -35,10 +32,13 @@ type Chore = {
 function unfinishedErasures(context: Context, orgId: string): Chore {
   return {
     table: 'auditEntries',
-    key: ['at', 'subjectId'],
-    among: sql`action = 'person.erased'`,
-    isDue: sql`exists (select 1 from customers where id = "subjectId" and ${isKeptCustomer})
-      or exists (select 1 from contacts where id = "subjectId")`,
+    among: sql`"orgId" = ${orgId} and action = 'person.erased'`,
+    columns: ['at', 'subjectId'],
+    after: null,
+    isDue: anyIn({
+      customers: sql`id = "subjectId" and ${isKeptCustomer}`,
+      contacts: sql`id = "subjectId"`,
+    }),
     async erase(id) {
       const person = await findIdentity(context.db, orgId, id);
       try {
@@ -61,15 +61,17 @@ function retentionChores({ desk, clock }: Context, org: Org): Chore[] {
   return [
     {
       table: 'sessions',
-      key: ['endedAt', 'id'],
-      among: sql`${isKeptCall} and "endedAt" < ${before}`,
+      among: sql`"orgId" = ${org.id} and ${isKeptCall}`,
+      columns: ['endedAt', 'id'],
+      after: [before, ''],
       isDue: isCallDue(before),
       erase: id => runSteps(desk, org.id, eraseOldCall(id)),
     },
     {
       table: 'customers',
-      key: ['createdAt', 'id'],
-      among: sql`${isKeptCustomer} and "createdAt" < ${before}`,
+      among: sql`"orgId" = ${org.id} and ${isKeptCustomer}`,
+      columns: ['createdAt', 'id'],
+      after: [before, ''],
       isDue: isCustomerDue(before),
       erase: id => desk.run(org.id, change => eraseOldTraces(change, id)),
     },
@@ -78,26 +80,25 @@ function retentionChores({ desk, clock }: Context, org: Org): Chore[] {
 
 async function work(
   { db }: Context,
-  orgId: string,
-  { table, key, among, isDue, erase }: Chore,
+  { isDue, erase, ...walk }: Chore,
   stopped: AbortSignal,
 ): Promise<void> {
-  const [at, id] = key.map(column => sql.ref(column));
-  let last: Key | undefined = { at: -1, id: '' };
-  while (last && !stopped.aborted) {
-    const { rows }: { rows: (Key & { due: boolean })[] } = await sql<never>`
-      select ${at} as at, ${id} as id, ${isDue} as due from ${sql.table(table)}
-      where "orgId" = ${orgId} and ${among} and (${at}, ${id}) > (${last.at}, ${
-      last.id
-    })
-      order by ${at}, ${id} limit ${sql.lit(SLICE_ROWS)}`.execute(db);
-    for (const row of rows) {
-      if (row.due && !stopped.aborted) {
-        await erase(row.id);
+  for await (const slice of walkIndex(db, walk)) {
+    // Not in the condition, where a planner might answer it by a join over whole tables.
+    const rows = await db
+      .selectFrom(walk.table)
+      .select(sql.ref<string>(walk.columns[1]).as('id'))
+      .select(sql`${isDue}`.as('due'))
+      .where(slice)
+      .execute();
+    for (const { id, due } of rows) {
+      if (stopped.aborted) {
+        return;
+      }
+      if (due) {
+        await erase(id);
       }
     }
-    last = rows[SLICE_ROWS - 1];
-    await nextTurn();
   }
 }
 
@@ -124,7 +125,7 @@ export function sweepPersonalData(context: Context): () => Promise<void> {
           unfinishedErasures(context, org.id),
           ...(org.retentionDays ? retentionChores(context, org) : []),
         ]) {
-          await work(context, org.id, chore, stopping.signal);
+          await work(context, chore, stopping.signal);
         }
       }
     }

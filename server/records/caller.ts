@@ -3,7 +3,7 @@ import type { Caller, EarlierCall } from '../../protocol/caller';
 import { Refusal } from '../../protocol/errors';
 import { Id, type Page, type PageQuery } from '../../protocol/fields';
 import type { Db } from '../base/db/open';
-import { readPage } from '../base/db/paging';
+import { inOrder, readPage } from '../base/db/paging';
 import { readsEveryCall, type Staff } from '../base/principal';
 import { findSeat } from '../seats/queries';
 
@@ -17,32 +17,26 @@ async function listEarlierCalls(
   call: Call,
   query: PageQuery,
 ): Promise<Page<EarlierCall>> {
+  const calls = db
+    .selectFrom('sessions')
+    .select(['id as sessionId', 'startedAt', 'skillName'])
+    .where('customerId', '=', call.customerId)
+    .where('startedAt', '<=', call.startedAt)
+    .where('id', '!=', call.id)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('callRecords')
+          .select('agentId')
+          .whereRef('sessionId', '=', 'sessions.id')
+          .where('answered', '=', 1),
+      ),
+    );
   const { items, next } = await readPage(
     { limit: CALLS_PER_PAGE, ...query },
     {
       key: z.tuple([z.int(), Id]),
       rows: (after, limit) =>
-        db
-          .selectFrom('sessions')
-          .select(['id as sessionId', 'startedAt', 'skillName'])
-          .where('customerId', '=', call.customerId)
-          .where('startedAt', '<=', call.startedAt)
-          .where('id', '!=', call.id)
-          .where(({ eb, refTuple, tuple, lit }) =>
-            after
-              ? eb(refTuple('startedAt', 'id'), '<', tuple(...after))
-              : lit(true),
-          )
-          .where(({ exists, selectFrom }) =>
-            exists(
-              selectFrom('callRecords')
-                .select('agentId')
-                .whereRef('sessionId', '=', 'sessions.id')
-                .where('answered', '=', 1),
-            ),
-          )
-          .orderBy('startedAt', 'desc')
-          .orderBy('id', 'desc')
+        inOrder(calls, ['startedAt', 'id'], after, 'desc')
           .limit(limit)
           .execute(),
       keyOf: (row): [number, string] => [row.startedAt, row.sessionId],

@@ -1,31 +1,18 @@
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import { IANAZone } from 'luxon';
 import * as z from 'zod/mini';
 import { Refusal } from '../../protocol/errors';
 import { Id, type Page } from '../../protocol/fields';
 import type { CallRecord, CallsQuery } from '../../protocol/records';
-import type { Db } from '../base/db/open';
+import type { Condition, Db } from '../base/db/open';
 import { readPage } from '../base/db/paging';
 import { matches } from '../base/db/search';
-import { findInSlices } from '../base/db/slices';
+import { findInSlices, type Walk } from '../base/db/slices';
 import { readsEveryCall, type Staff } from '../base/principal';
 import { startOfDay } from '../hours/calendar';
 import { recordView, selectRecords } from './views';
 
-type Test = Expression<SqlBool>;
 type Key = [startedAt: number, sessionId: string, agentId: string];
-
-const ORDER = sql`"startedAt" desc, "sessionId" desc, "agentId" desc`;
-
-const keyOf = (
-  row: Pick<CallRecord, 'startedAt' | 'sessionId' | 'agentId'>,
-): Key => [row.startedAt, row.sessionId, row.agentId];
-
-/** The times are also given alone, or PostgreSQL takes a slice for much of the table and reads all of it. */
-const between = (newer: Key, older: Key): Test =>
-  sql`"startedAt" between ${older[0]} and ${newer[0]}
-    and ("startedAt", "sessionId", "agentId") < (${sql.join(newer)})
-    and ("startedAt", "sessionId", "agentId") >= (${sql.join(older)})`;
 
 /** The one agent whose calls are listed, or undefined for everyone's. */
 function listedAgent(
@@ -62,8 +49,8 @@ async function endsOf(
   };
 }
 
-function testsOf({ q, outcome, direction, skillId }: CallsQuery): Test[] {
-  const tests: Test[] = [sql`"endedAt" is not null`];
+function testsOf({ q, outcome, direction, skillId }: CallsQuery): Condition[] {
+  const tests: Condition[] = [sql`"endedAt" is not null`];
   if (outcome) {
     tests.push(
       outcome === 'none'
@@ -94,43 +81,26 @@ export async function listRecords(
   const { orgId } = reader;
   const agentId = listedAgent(reader, query);
   const { newest, oldest } = await endsOf(db, orgId, query);
-  const owner: Test = agentId
+  const among: Condition = agentId
     ? sql`"agentId" = ${agentId}`
     : sql`"callRecords"."orgId" = ${orgId}`;
   const wanted = selectRecords(db)
-    .where(owner)
     .$if(Boolean(agentId), some => some.where('agents.orgId', '=', orgId))
-    .where(({ and }) => and(testsOf(query)))
-    .orderBy(ORDER);
+    .where(({ and }) => and(testsOf(query)));
 
   const page = await readPage(query, {
     key: z.tuple([z.int(), Id, Id]),
-    keyOf,
-    rows: (after: Key | null, count) =>
-      findInSlices(
-        count,
-        {
-          start: after && after[0] < newest[0] ? after : newest,
-          async edgeAfter(start, offset) {
-            const edge = await db
-              .selectFrom('callRecords')
-              .select(['startedAt', 'sessionId', 'agentId'])
-              .where(owner)
-              .where(between(start, oldest))
-              .orderBy(ORDER)
-              .limit(1)
-              .offset(offset)
-              .executeTakeFirst();
-            return edge && keyOf(edge);
-          },
-          rowsBetween: (start, edge, limit) =>
-            wanted
-              .where(between(start, edge ?? oldest))
-              .limit(limit)
-              .execute(),
-        },
-        callerLeft,
-      ),
+    rows(after: Key | null, limit) {
+      const walk: Walk = {
+        table: 'callRecords',
+        among,
+        columns: ['startedAt', 'sessionId', 'agentId'],
+        after: after && after[0] < newest[0] ? after : newest,
+        until: oldest,
+      };
+      return findInSlices(db, wanted, walk, limit, callerLeft);
+    },
+    keyOf: (row): Key => [row.startedAt, row.sessionId, row.agentId],
   });
   return { ...page, items: page.items.map(recordView) };
 }

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { Id, type Page } from '../../protocol/fields';
 import type { LiveCall, LiveCallsQuery } from '../../protocol/supervision';
 import type { Db } from '../base/db/open';
-import { readPage } from '../base/db/paging';
+import { inOrder, readPage } from '../base/db/paging';
 import { type Call, readCalls, seatsTaken } from '../seats/call';
 import { isPresent } from '../seats/queries';
 import { participantView } from '../seats/views';
@@ -33,25 +33,15 @@ export async function listLiveCalls(
     .where('orgId', '=', orgId)
     .where(isPresent)
     .$if(query.scope === 'help', seats => seats.where('asksForHelp', '=', 1));
+  const live = db
+    .selectFrom('sessions')
+    .select(['id', 'startedAt'])
+    .where('id', 'in', withSeats)
+    .where('state', '=', 'live');
   const { items, next } = await readPage(query, {
     key: z.tuple([z.int(), Id]),
     rows: (after, limit) =>
-      db
-        .selectFrom('sessions')
-        .select(['id', 'startedAt'])
-        .where('id', 'in', withSeats)
-        .where('state', '=', 'live')
-        .where(({ eb, refTuple, tuple }) =>
-          eb(
-            refTuple('startedAt', 'id'),
-            '>',
-            tuple(after?.[0] ?? 0, after?.[1] ?? ''),
-          ),
-        )
-        .orderBy('startedAt')
-        .orderBy('id')
-        .limit(limit)
-        .execute(),
+      inOrder(live, ['startedAt', 'id'], after).limit(limit).execute(),
     keyOf: (row): [number, string] => [row.startedAt, row.id],
   });
   const ids = items.map(({ id }) => id);

@@ -1,4 +1,4 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import * as z from 'zod/mini';
 import {
   freeText,
@@ -6,7 +6,7 @@ import {
   type Page,
   type PageQuery,
 } from '../../../protocol/fields';
-import { readPage } from './paging';
+import { inOrder, readPage } from './paging';
 
 const NameCursor = z.tuple([freeText(1000, 'invalid_cursor'), Id]);
 
@@ -23,14 +23,7 @@ export function readPageByName<
     key: NameCursor,
     keyOf: ({ nameKey, id }): [string, string] => [nameKey, id],
     rows: (after, limit) =>
-      select
-        .where(
-          after
-            ? sql<boolean>`("nameKey", id) > (${after[0]}, ${after[1]})`
-            : sql.lit(true),
-        )
-        .orderBy(sql.ref('nameKey'))
-        .orderBy(sql.ref('id'))
+      inOrder(select, ['nameKey', 'id'], after)
         .limit(limit)
         .execute() as Promise<Row[]>,
   });
