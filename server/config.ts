@@ -1,5 +1,6 @@
 import type { delivery } from '../locales/en/delivery';
 import type { BaseConfig } from './base/config';
+import type { Reach } from './base/http/outgoing';
 
 /** Everything that an operator can set. `server/cli/settings.ts` reads and checks it. */
 export type Config = BaseConfig & {
@@ -9,13 +10,9 @@ export type Config = BaseConfig & {
   translations: Record<string, typeof delivery>;
   relay: { urls: string[]; secret: string } | null;
   mail: { smtpUrl: string; from: string } | null;
-  cobrowse: {
+  cobrowse: Reach & {
     /** Relayed sites are served at subdomains of this origin's host. */
     gatewayUrl: string | null;
-    /** Private addresses and ranges that the gateway may reach. */
-    intranet: string[];
-    /** Further certificate authorities, as PEM. */
-    ca: string | null;
   };
   /** Private addresses and ranges that event webhooks may reach. */
   webhookIntranet: string[];

@@ -3,11 +3,11 @@ import {
   cobrowseInputs as inputs,
 } from '../../protocol/cobrowse';
 import { Refusal } from '../../protocol/errors';
+import { faultInAddress } from '../base/http/outgoing';
 import type { CommandTable } from '../base/sockets/commands';
 import type { Context } from '../context';
 import { listSeated } from '../seats/queries';
 import type { Control } from './control';
-import { faultInAddress } from './gateway/upstream';
 import type { LivePages } from './live';
 import { arrive } from './navigation';
 import { hostingSender, seatedSender, senderAs } from './senders';

@@ -6,7 +6,7 @@ import { Framing } from '../../protocol/share';
 import { runAudited } from '../audit/audited';
 import { agentOf } from '../base/http/access';
 import { type Api, exceptBody } from '../base/http/api';
-import { guardedAgent } from '../cobrowse/gateway/upstream';
+import { guardedAgent } from '../base/http/outgoing';
 import type { Context } from '../context';
 import type { FilesInFlight } from './inFlight';
 import {

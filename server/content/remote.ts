@@ -1,38 +1,24 @@
 import type { IncomingHttpHeaders, IncomingMessage } from 'node:http';
 import type { Agent } from 'node:https';
 import { Refusal } from '../../protocol/errors';
-import { getUpstream } from '../cobrowse/gateway/upstream';
+import { followRedirects } from '../base/http/outgoing';
 import type { Flight } from './inFlight';
 import { type CheckedFile, checkFile } from './inspect';
 
 const HEADERS = { 'user-agent': 'Mozilla/5.0 (compatible; VideoDesk)' };
-const MAX_REDIRECTS = 5;
 const FILE_TIMEOUT_MS = 30_000;
 const PAGE_TIMEOUT_MS = 5000;
 /** What a site sends instead of the file, such as its sign-in page. */
 const NOT_THE_FILE = ['file_empty', 'file_unsupported'];
 
-/** Follows redirects, over https alone. The agent checks the address of every hop. */
 async function open(
   agent: Agent,
   url: string,
   timeoutMs: number,
 ): Promise<IncomingMessage> {
   const signal = AbortSignal.timeout(timeoutMs);
-  let target = url;
-  for (let hop = 0; hop <= MAX_REDIRECTS; hop += 1) {
-    const response = await getUpstream(agent, target, HEADERS, signal);
-    const { statusCode, headers } = response;
-    if (statusCode === 200) {
-      return response;
-    }
-    response.destroy();
-    if (!headers.location) {
-      break;
-    }
-    target = new URL(headers.location, target).href;
-  }
-  throw new Refusal('file_elsewhere');
+  const { response } = await followRedirects(() => agent, url, HEADERS, signal);
+  return response;
 }
 
 /** Relays a library file from its own site, since few sites let a browser read theirs from ours. */

@@ -4,7 +4,7 @@ import { Framing, SharedItem } from '../../protocol/share';
 import { runAudited } from '../audit/audited';
 import { agentOf, memberOf } from '../base/http/access';
 import { type Api, exceptBody } from '../base/http/api';
-import { guardedAgent } from '../cobrowse/gateway/upstream';
+import { guardedAgent } from '../base/http/outgoing';
 import type { Context } from '../context';
 import { getOwnSeat } from '../seats/queries';
 import { runSeated } from '../seats/seated';

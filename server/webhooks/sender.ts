@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { type Agent, type OutgoingHttpHeaders, request } from 'node:http';
 import { RequestFilteringHttpAgent } from 'request-filtering-agent';
-import { failureOf, guardedAgent } from '../cobrowse/gateway/upstream';
+import { failureOf, guardedAgent } from '../base/http/outgoing';
 import type { Config } from '../config';
 import { causeOf } from '../delivery/cause';
 
@@ -16,7 +16,7 @@ function explain(error: Error): never {
 }
 
 /**
- * Reaches receivers under the gateway's rule for addresses, but with an intranet list of its own:
+ * Reaches receivers under the usual rule for addresses, but with an intranet list of its own:
  * letting events reach a private system must not let co-browse reach it too.
  */
 export class Sender {

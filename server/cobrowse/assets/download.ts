@@ -2,10 +2,9 @@ import type { IncomingMessage } from 'node:http';
 import type { Agent } from 'node:https';
 import { MIMEType } from 'node:util';
 import { COBROWSE_USER_AGENT } from '../../../protocol/cobrowse/surface';
-import { getUpstream } from '../gateway/upstream';
+import { followRedirects } from '../../base/http/outgoing';
 
 const MOST_ASSET_BYTES = 6 * 1024 * 1024;
-const MOST_REDIRECTS = 5;
 const TIMEOUT_MS = 10_000;
 const HEADERS = {
   'user-agent': COBROWSE_USER_AGENT,
@@ -40,30 +39,20 @@ export async function download(
   stopped: AbortSignal,
 ): Promise<Download> {
   const signal = AbortSignal.any([stopped, AbortSignal.timeout(TIMEOUT_MS)]);
-  let url = new URL(address);
-  for (let hop = 0; hop <= MOST_REDIRECTS && !url.username; hop += 1) {
-    const response = await getUpstream(
-      agentFor(url),
-      url.href,
-      HEADERS,
-      signal,
-    );
-    try {
-      const { statusCode, headers } = response;
-      if (statusCode === 200) {
-        const type = new MIMEType(headers['content-type'] ?? '');
-        if (!isMirrored(type.essence) || headers['content-encoding']) {
-          break;
-        }
-        return { url: url.href, type, body: await bodyOf(response) };
-      }
-      if (!headers.location) {
-        break;
-      }
-      url = new URL(headers.location, url);
-    } finally {
-      response.destroy();
+  const { url, response } = await followRedirects(
+    agentFor,
+    address,
+    HEADERS,
+    signal,
+  );
+  try {
+    const { headers } = response;
+    const type = new MIMEType(headers['content-type'] ?? '');
+    if (!isMirrored(type.essence) || headers['content-encoding']) {
+      throw new Error('The site did not answer with an asset.');
     }
+    return { url, type, body: await bodyOf(response) };
+  } finally {
+    response.destroy();
   }
-  throw new Error('The site did not answer with an asset.');
 }

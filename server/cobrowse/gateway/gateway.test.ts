@@ -1,9 +1,9 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
+import { failureOf } from '../../base/http/outgoing';
 import { does } from '../testing/calls';
 import { AS_PAGE, HTML, mockSite, PAGE, relaying } from '../testing/gateway';
 import { RECORDER_TAG, INJECTED_PATH } from './inject';
-import { failureOf } from './upstream';
 
 test('a page keeps its bytes and Content-Type, gains the recorder, and may be framed by us alone', async () => {
   const korean = Buffer.from([0xb0, 0xa1, 0xb3, 0xaa]);

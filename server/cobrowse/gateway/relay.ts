@@ -3,9 +3,9 @@ import type { Agent } from 'node:https';
 import { pipeline } from 'node:stream/promises';
 import { constants, createGunzip, createGzip } from 'node:zlib';
 import type { Failure } from '../../../protocol/cobrowse';
+import { failureOf, getUpstream } from '../../base/http/outgoing';
 import { headersFromSite, headersToSite } from './headers';
 import { injectRecorder } from './inject';
-import { failureOf, getUpstream } from './upstream';
 
 export const gatewayLimits = {
   /** For one answer; for a page, after it is unpacked. */

@@ -9,13 +9,13 @@ import {
   recorderWith,
 } from '../../../protocol/cobrowse/mirrorPages';
 import type { Api } from '../../base/http/api';
+import { guardedAgent } from '../../base/http/outgoing';
 import type { Context } from '../../context';
 import { labelIn } from '../hosts';
 import { findLiveSite } from '../store';
 import { confinement } from './headers';
 import { INJECTED_PATH } from './inject';
 import { gatewayLimits, type Notice, relay, wantsPage } from './relay';
-import { guardedAgent } from './upstream';
 
 const STATUS: Partial<Record<Failure, number>> = {
   get_only: 405,

@@ -6,10 +6,20 @@ import { rootCertificates, createSecureContext } from 'node:tls';
 import ipaddr from 'ipaddr.js';
 import { RequestFilteringHttpsAgent } from 'request-filtering-agent';
 import type { Failure } from '../../../protocol/cobrowse';
-import type { Config } from '../../config';
+
+// Requests to addresses that users and other sites choose.
+
+const MOST_REDIRECTS = 5;
+
+export type Reach = {
+  /** Private addresses and ranges that may be reached. */
+  intranet: string[];
+  /** Further certificate authorities, as PEM. */
+  ca: string | null;
+};
 
 /** Connects only to public addresses and the operator's intranet list, judged after each DNS answer. */
-export function guardedAgent({ intranet, ca }: Config['cobrowse']): Agent {
+export function guardedAgent({ intranet, ca }: Reach): Agent {
   return new RequestFilteringHttpsAgent({
     allowIPAddressList: intranet,
     keepAlive: true,
@@ -36,6 +46,33 @@ export async function getUpstream(
   return response;
 }
 
+/** The first answer with status 200, over https alone, and where it came from. Each hop's address is checked. */
+export async function followRedirects(
+  agentFor: (url: URL) => Agent,
+  address: string,
+  headers: OutgoingHttpHeaders,
+  signal: AbortSignal,
+): Promise<{ url: string; response: IncomingMessage }> {
+  let url = new URL(address);
+  for (let hop = 0; hop <= MOST_REDIRECTS && !url.username; hop += 1) {
+    const response = await getUpstream(
+      agentFor(url),
+      url.href,
+      headers,
+      signal,
+    );
+    if (response.statusCode === 200) {
+      return { url: url.href, response };
+    }
+    response.destroy();
+    if (!response.headers.location) {
+      break;
+    }
+    url = new URL(response.headers.location, url);
+  }
+  throw new Error('The site has nothing at that address.');
+}
+
 export function failureOf(error: unknown): Failure {
   const { code = '', message } = error as NodeJS.ErrnoException;
   // The filter's errors carry no code.
@@ -53,9 +90,9 @@ export function failureOf(error: unknown): Failure {
     : 'unreachable';
 }
 
-/** The gateway's rule about private addresses, for a tablet, which loads the site by itself. */
+/** The same rule about private addresses, for a tablet, which loads a site by itself. */
 export async function faultInAddress(
-  { intranet }: Config['cobrowse'],
+  { intranet }: Reach,
   url: string,
 ): Promise<Failure | null> {
   const ranges = intranet.map(entry =>

@@ -1,7 +1,7 @@
 import { Agent } from 'node:https';
 import type { LookupFunction } from 'node:net';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { failureOf, guardedAgent } from './upstream';
+import { failureOf, guardedAgent } from './outgoing';
 
 /** Whether the guard lets a name with this address through. Nothing connects: the layer below is a spy. */
 async function verdictOn(address: string, intranet: string[] = []) {
@@ -11,7 +11,7 @@ async function verdictOn(address: string, intranet: string[] = []) {
   onTestFinished(() => connect.mockRestore());
   const resolve: LookupFunction = (_name, _options, answer) =>
     answer(null, address, address.includes(':') ? 6 : 4);
-  guardedAgent({ gatewayUrl: null, intranet, ca: null }).createConnection({
+  guardedAgent({ intranet, ca: null }).createConnection({
     host: 'site.example',
     lookup: resolve,
   });
