@@ -31,7 +31,10 @@ import { serveContent } from './content';
 import type { Context } from './context';
 import { Desk } from './desk/desk';
 import { keepTime } from './desk/timekeeper';
-import { serveDirectory } from './directory';
+import { contactRoutes } from './directory/contactRoutes';
+import { languageRoutes } from './directory/languageRoutes';
+import { rosterRoutes } from './directory/rosterRoutes';
+import { skillRoutes } from './directory/skillRoutes';
 import { followUpRoutes } from './followups/routes';
 import { serveHold } from './hold';
 import { hoursRoutes } from './hours/routes';
@@ -52,7 +55,7 @@ import { reportRoutes } from './reports/routes';
 import { deskRules } from './rules';
 import { migrations } from './schema/migrations';
 import { sessionRoutes } from './sessions/routes';
-import { serveSpotlight } from './spotlight';
+import { spotlightCommands } from './spotlight/commands';
 import { supervisionRoutes } from './supervision/routes';
 import { transferRoutes } from './transfers/routes';
 import { serveButton } from './web/button';
@@ -115,19 +118,18 @@ export async function buildApp(
     personRoutes,
     retentionRoutes,
     reportRoutes,
+    contactRoutes,
+    skillRoutes,
+    languageRoutes,
+    rosterRoutes,
   ]) {
     routes(api, context);
   }
   signallingCommands(commands, context);
-  for (const serve of [
-    serveHold,
-    serveDirectory,
-    serveContent,
-    serveCobrowse,
-    serveSpotlight,
-  ]) {
-    await serve(api, commands, context);
-  }
+  spotlightCommands(commands, context);
+  serveHold(api, commands, context);
+  await serveContent(api, commands, context);
+  await serveCobrowse(api, commands, context);
   await servePages(api, context);
   await serveButton(api, context);
   serveSockets(context, commands);

@@ -1,5 +1,4 @@
 import { spotlightInputs as inputs } from '../../protocol/spotlight';
-import type { Api } from '../base/http/api';
 import type { CommandTable } from '../base/sockets/commands';
 import type { Context } from '../context';
 import { getOwnSeat } from '../seats/queries';
@@ -11,8 +10,7 @@ import {
   takeFromSpotlight,
 } from './spotlight';
 
-export function serveSpotlight(
-  _api: Api,
+export function spotlightCommands(
   commands: CommandTable,
   { db, desk, log }: Context,
 ): void {
