@@ -27,11 +27,6 @@ function idIn(result: unknown): string | null {
   return typeof result === 'string' ? result : id;
 }
 
-async function nameOf(db: Db, { kind, id }: Actor): Promise<string | null> {
-  const actor = await readSubject(db, `${kind}.added`, id);
-  return actor?.name ?? null;
-}
-
 function changesBetween(before?: Subject, after?: Subject): AuditValues {
   return Object.fromEntries(
     Object.entries(after ?? {}).filter(([field, value]) =>
@@ -47,18 +42,19 @@ export async function withAudit<Result>(
   work: () => Promise<Result>,
 ): Promise<Result> {
   const { action } = deed;
-  const actorName = actor && (await nameOf(tx, actor));
-  const before = await readSubject(tx, action, knownId ?? null);
+  const [kind = ''] = action.split('.');
+  const doer = actor && (await readSubject(tx, actor.kind, actor.id));
+  const before = await readSubject(tx, kind, knownId);
   const result = await work();
   const subjectId = knownId ?? idIn(result);
-  const after = await readSubject(tx, action, subjectId);
+  const after = await readSubject(tx, kind, subjectId);
   const changes = changesBetween(before, after);
   if (!action.endsWith('.changed') || Object.keys(changes).length > 0) {
     await insertRow(tx, 'auditEntries', {
       ...deed,
       by: actor?.kind ?? 'cli',
       actorId: actor?.id ?? null,
-      actorName,
+      actorName: doer?.name ?? null,
       subjectId,
       subjectName: (before ?? after)?.name ?? null,
       changes: JSON.stringify(changes),

@@ -1,4 +1,4 @@
-import type { AuditAction, AuditValues } from '../../protocol/audit';
+import type { AuditValues } from '../../protocol/audit';
 import type { Db } from '../base/db/open';
 
 // What the audit list may say of each kind of subject: never a secret, and nothing of a customer.
@@ -77,11 +77,11 @@ const readers: Record<string, Reader> = {
   organisation: readOrganisation,
 };
 
+/** Nothing for a kind that is listed by its id alone. */
 export async function readSubject(
   db: Db,
-  action: AuditAction,
-  id: string | null,
+  kind: string,
+  id?: string | null,
 ): Promise<Subject | undefined> {
-  const [kind = ''] = action.split('.');
   return id ? readers[kind]?.(db, id) : undefined;
 }
