@@ -3,10 +3,25 @@ import { Refusal } from '../../protocol/errors';
 import { isAmong } from '../base/db/lists';
 import type { Db } from '../base/db/open';
 import { allRows, oneRow, type Param } from '../base/db/prepared';
+import type { Change } from '../desk/change';
 
 export const getAgent = oneRow((db, agentId: Param<string>) =>
   db.selectFrom('agents').selectAll().where('id', '=', agentId),
 );
+
+/** For an agent whom someone has named. */
+export async function assertActiveAgent(
+  { tx, org }: Change,
+  agentId: string,
+): Promise<void> {
+  await tx
+    .selectFrom('agents')
+    .select('id')
+    .where('id', '=', agentId)
+    .where('orgId', '=', org.id)
+    .where('active', '=', 1)
+    .executeTakeFirstOrThrow(() => new Refusal('unknown_agent'));
+}
 
 /** One row for each of an agent's skills, or a single row if they have none. */
 const listProfileRows = allRows((db, agentIds: Param<string[]>) =>

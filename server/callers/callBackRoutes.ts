@@ -2,13 +2,14 @@ import { IdParams, SlugParams } from '../../protocol/fields';
 import { CallBack, NewCallBack, ReturnedCall } from '../../protocol/followUps';
 import { VisitorPass } from '../../protocol/queue';
 import { LinkCode, LinkPreview } from '../../protocol/sessions';
+import { ownerOf } from '../base/http/access';
 import { limitedAddress } from '../base/http/address';
 import type { Api } from '../base/http/api';
 import type { Context } from '../context';
-import { getLink } from '../invitations/links';
+import { getOrgBySlug } from '../desk/organisation';
+import { getInvitationByCode } from '../invitations/links';
 import { callBackNewcomer, callBackVisitor } from './callBack';
 import { getMissedCall, returnCall } from './returnCall';
-import { getOrganisation, ownerOf } from './routes';
 
 /** Either side calls the other back. */
 export function callBackRoutes(api: Api, context: Context): void {
@@ -53,7 +54,7 @@ export function callBackRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      const { id } = await getOrganisation(db, request.params.slug);
+      const { id } = await getOrgBySlug(db, request.params.slug);
       await desk.run(id, change =>
         callBackNewcomer(change, request.body, originOf(id, request.ip)),
       );
@@ -87,7 +88,7 @@ export function callBackRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      const { orgId } = await getLink(db, request.body.code);
+      const { orgId } = await getInvitationByCode(db, request.body.code);
       const pass = await desk.run(orgId, change =>
         returnCall(change, request.body),
       );

@@ -7,7 +7,7 @@ import type { Db } from '../base/db/open';
 import { updateRow } from '../base/db/rows';
 import type { Change } from '../desk/change';
 import { findDialledFollowUp } from '../followups/attempts';
-import { getLink } from '../invitations/links';
+import { getInvitationByCode } from '../invitations/links';
 import { listTopicsFor } from '../links/open';
 import { enqueue } from '../queue/stays';
 import { admitOnce, beginVisit } from '../visits/passes';
@@ -39,7 +39,7 @@ export async function getMissedCall(
   code: string,
   now: number,
 ): Promise<MissedCall> {
-  const link = await getLink(db, code);
+  const link = await getInvitationByCode(db, code);
   const { orgId, sessionId } = link;
   const dialled = await db
     .selectFrom('sessions')

@@ -1,4 +1,3 @@
-import type { FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
 import { Refusal } from '../../protocol/errors';
 import { IdParams, SlugParams } from '../../protocol/fields';
@@ -8,49 +7,18 @@ import {
   Topics,
   VisitorPass,
 } from '../../protocol/queue';
-import type { Db } from '../base/db/open';
-import { maybeRow, type Param } from '../base/db/prepared';
-import { bearerToken, memberOf, staffOf } from '../base/http/access';
+import { bearerToken, memberOf, ownerOf, staffOf } from '../base/http/access';
 import { limitedAddress } from '../base/http/address';
 import { type Api, exceptBody } from '../base/http/api';
 import { parseInput } from '../base/http/refusals';
-import type { Bearer, Principal } from '../base/principal';
+import type { Bearer } from '../base/principal';
 import type { Context } from '../context';
+import { getOrgBySlug } from '../desk/organisation';
 import { closureOf } from '../hours/closure';
-import type { OrgRow } from '../schema/tables/desk';
 import { createRequest, reconnectVisitor } from './arrive';
 import { arriveByLink } from './byLink';
 import { removeWaitingCall, visitorLeaves } from './leave';
 import { revokeLink } from './revokeLink';
-
-const findOrganisation = maybeRow((db, slug: Param<string>) =>
-  db
-    .selectFrom('organisations')
-    .select(['id', 'name', 'hours', 'timeZone'])
-    .where('slug', '=', slug),
-);
-
-export async function getOrganisation(
-  db: Db,
-  slug: string,
-): Promise<Pick<OrgRow, 'id' | 'name' | 'hours' | 'timeZone'>> {
-  const org = await findOrganisation(db, slug);
-  if (!org) {
-    throw new Refusal('unknown_organisation');
-  }
-  return org;
-}
-
-/** A visitor's token is good for their own request alone. */
-export function ownerOf(
-  request: FastifyRequest & { params: { id: string } },
-): Principal {
-  const principal = memberOf(request);
-  if (principal.kind !== 'visitor' || principal.id !== request.params.id) {
-    throw new Refusal('forbidden');
-  }
-  return principal;
-}
 
 function isSupervisorOf(orgId: string, caller: Bearer | null): boolean {
   return (
@@ -82,7 +50,7 @@ export function callerRoutes(api: Api, context: Context): void {
       },
     },
     async request => {
-      const org = await getOrganisation(db, request.params.slug);
+      const org = await getOrgBySlug(db, request.params.slug);
       const skills = await db
         .selectFrom('skills')
         .select(['id', 'name', 'hours'])
@@ -113,7 +81,7 @@ export function callerRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      const org = await getOrganisation(db, request.params.slug);
+      const org = await getOrgBySlug(db, request.params.slug);
       const body = readRequest(request.body);
       if ('link' in body) {
         const pass = await desk.run(org.id, change =>

@@ -18,7 +18,7 @@ import {
   wholeNumber,
   withDatabase,
 } from './options';
-import { getOrg, parseSlug } from './org';
+import { getNamedOrg, parseSlug } from './org';
 
 const TOKEN_MS = 60 * 60 * 1000;
 
@@ -75,7 +75,7 @@ function addAgent(
   options: DataOption & NewAgent,
 ): Promise<void> {
   return withDatabase(options, async (db, { issuer }) => {
-    const org = await getOrg(db, options.org);
+    const org = await getNamedOrg(db, options.org);
     const role = options.supervisor ? 'supervisor' : 'agent';
     const secret = issuer ? null : await randomPassword();
     await changeAudited(

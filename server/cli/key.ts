@@ -9,13 +9,13 @@ import {
   parsedBy,
   withDatabase,
 } from './options';
-import { getOrg, parseSlug } from './org';
+import { getNamedOrg, parseSlug } from './org';
 
 function addKey(
   options: DataOption & { org: string; name: string },
 ): Promise<void> {
   return withDatabase(options, async db => {
-    const org = await getOrg(db, options.org);
+    const org = await getNamedOrg(db, options.org);
     const { name } = options;
     const key = await changeAudited(
       db,
@@ -29,7 +29,7 @@ function addKey(
 
 function listKeys(options: DataOption & { org?: string }): Promise<void> {
   return withDatabase(options, async db => {
-    const org = options.org && (await getOrg(db, options.org));
+    const org = options.org && (await getNamedOrg(db, options.org));
     const keys = await db
       .selectFrom('apiKeys')
       .innerJoin('organisations', 'organisations.id', 'apiKeys.orgId')

@@ -7,6 +7,7 @@ import {
   readStorage,
   setStorageCap,
 } from '../content/storageCap';
+import { findOrgBySlug } from '../desk/organisation';
 import { createOrganisation } from '../orgs/create';
 import type { OrgRow } from '../schema/tables/desk';
 import { deleteEvents } from '../webhooks/rows';
@@ -75,16 +76,8 @@ function parseWebhook(text: string): string {
   return url.href;
 }
 
-function findOrg(db: Db, slug: string): Promise<OrgRow | undefined> {
-  return db
-    .selectFrom('organisations')
-    .selectAll()
-    .where('slug', '=', slug)
-    .executeTakeFirst();
-}
-
-export async function getOrg(db: Db, slug: string): Promise<OrgRow> {
-  const org = await findOrg(db, slug);
+export async function getNamedOrg(db: Db, slug: string): Promise<OrgRow> {
+  const org = await findOrgBySlug(db, slug);
   if (!org) {
     throw new Error(
       `There is no organisation "${slug}". Create it with "${ownCommand()} org add".`,
@@ -94,7 +87,7 @@ export async function getOrg(db: Db, slug: string): Promise<OrgRow> {
 }
 
 async function describe(db: Db, slug: string): Promise<void> {
-  const org = await getOrg(db, slug);
+  const org = await getNamedOrg(db, slug);
   const { used, cap } = await readStorage(db, org.id);
   const sites = JSON.parse(org.cobrowseSites) as string[];
   const masks = JSON.parse(org.cobrowseMasks) as string[];
@@ -118,7 +111,7 @@ function addOrg(
   { data, ...fields }: DataOption & Timers & { name: string },
 ): Promise<void> {
   return withDatabase({ data, create: true }, async db => {
-    if (await findOrg(db, slug)) {
+    if (await findOrgBySlug(db, slug)) {
       throw new Error(
         `The organisation "${slug}" already exists. Change it with "${ownCommand()} org set".`,
       );
@@ -147,7 +140,7 @@ function setOrg(
   const webhookSecret = webhook ? randomToken() : null;
   const eventWebhookSecret = eventWebhook ? newSecret() : null;
   return withDatabase({ data }, async db => {
-    const { id } = await getOrg(db, slug);
+    const { id } = await getNamedOrg(db, slug);
     const action =
       (webhook ?? eventWebhook) === undefined
         ? 'organisation.changed'

@@ -6,12 +6,13 @@ import { Refusal } from '../../protocol/errors';
 import { faultInAddress } from '../base/http/outgoing';
 import type { CommandTable } from '../base/sockets/commands';
 import type { Context } from '../context';
+import { getOrg } from '../desk/organisation';
 import { listSeated } from '../seats/queries';
 import type { Control } from './control';
 import type { LivePages } from './live';
 import { arrive } from './navigation';
 import { hostingSender, seatedSender, senderAs } from './senders';
-import { getOrganisation, isListed, listedSites } from './store';
+import { isListed, listedSites } from './store';
 
 /** Commands about where everyone is, which the database does not keep. */
 export function liveCommands(
@@ -22,7 +23,7 @@ export function liveCommands(
 ): void {
   commands.on('cobrowse.join', inputs.nothing, async (_input, socket) => {
     const { sessionId, senderId } = seatedSender(socket);
-    const org = await getOrganisation(db, socket.data.principal.orgId);
+    const org = await getOrg(db, socket.data.principal.orgId);
     await control.refresh(org, sessionId);
     if (live.committed(sessionId)?.shared.hostId === null) {
       await control.fillRoles(org.id, sessionId);
@@ -33,7 +34,7 @@ export function liveCommands(
 
   commands.on('cobrowse.tab', inputs.tab, async ({ site }, socket) => {
     const { sessionId, senderId } = seatedSender(socket);
-    const org = await getOrganisation(db, socket.data.principal.orgId);
+    const org = await getOrg(db, socket.data.principal.orgId);
     const customer = customerAmong(await listSeated(db, sessionId));
     if (customer?.id !== senderId || !isListed(org, site)) {
       throw new Refusal('forbidden');

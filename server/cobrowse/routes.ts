@@ -11,11 +11,12 @@ import { Refusal } from '../../protocol/errors';
 import { asPublicPage } from '../base/http/access';
 import type { Api } from '../base/http/api';
 import type { Context } from '../context';
+import { getOrg } from '../desk/organisation';
 import { listSeated } from '../seats/queries';
 import type { AssetStore } from './assets/store';
 import type { Control } from './control';
 import type { LivePages } from './live';
-import { findCobrowse, getOrganisation } from './store';
+import { findCobrowse } from './store';
 import { assetPass } from './views';
 
 const AssetParams = z.object({
@@ -48,10 +49,7 @@ export function mirrorRoutes(
       throw new Refusal('not_found');
     }
     if (!live.committed(sessionId)) {
-      await control.refresh(
-        await getOrganisation(db, cobrowse.orgId),
-        sessionId,
-      );
+      await control.refresh(await getOrg(db, cobrowse.orgId), sessionId);
     }
     return sessionId;
   }

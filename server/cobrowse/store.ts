@@ -25,14 +25,6 @@ export const showing = ({ history, position }: Cobrowse): Visited =>
 export const siteShowing = (cobrowse: Cobrowse): string =>
   new URL(showing(cobrowse).url).origin;
 
-export function getOrganisation(db: Db, id: string): Promise<OrgRow> {
-  return db
-    .selectFrom('organisations')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-}
-
 export async function findCobrowse(
   db: Db,
   sessionId: string,

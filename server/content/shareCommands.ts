@@ -11,6 +11,7 @@ import type { Principal } from '../base/principal';
 import type { CommandTable } from '../base/sockets/commands';
 import type { DeskSocket } from '../base/sockets/hub';
 import type { Context } from '../context';
+import { getOrg } from '../desk/organisation';
 import { getOwnSeat } from '../seats/queries';
 import { runSeated } from '../seats/seated';
 import { assertReachesMainRoom } from '../seats/tell';
@@ -46,11 +47,7 @@ export function shareCommands(
   commands.on('share.sync', InSession, async ({ sessionId }, { data }) => {
     await getOwnSeat(db, data.principal.id, sessionId);
     // Read first, so that the items are at least as new as the revision says.
-    const { revision } = await db
-      .selectFrom('organisations')
-      .select('revision')
-      .where('id', '=', data.principal.orgId)
-      .executeTakeFirstOrThrow();
+    const { revision } = await getOrg(db, data.principal.orgId);
     const rows = await listShared(db, data.principal, sessionId);
     return {
       sessionId,

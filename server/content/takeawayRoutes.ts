@@ -1,8 +1,8 @@
 import { Refusal } from '../../protocol/errors';
 import { IdParams } from '../../protocol/fields';
 import { Rated, Takeaway } from '../../protocol/takeaway';
+import { ownerOf } from '../base/http/access';
 import type { Api } from '../base/http/api';
-import { ownerOf } from '../callers/routes';
 import type { Context } from '../context';
 import { findTakeaway, rateCall } from './takeaway';
 import { sharedView } from './views';

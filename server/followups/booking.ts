@@ -1,7 +1,7 @@
-import { Refusal } from '../../protocol/errors';
 import type { Booking, RecordFollowUp } from '../../protocol/followUps';
 import { periods } from '../../protocol/limits';
 import type { CallRecord } from '../../protocol/records';
+import { assertActiveAgent } from '../agents/views';
 import type { Db } from '../base/db/open';
 import type { Change } from '../desk/change';
 import { getActiveSkill } from '../queue/stays';
@@ -86,13 +86,7 @@ async function findNamedOwner(
   if (skillId) {
     await getActiveSkill(change, skillId);
   } else if (agentId) {
-    await change.tx
-      .selectFrom('agents')
-      .select('id')
-      .where('id', '=', agentId)
-      .where('orgId', '=', change.org.id)
-      .where('active', '=', 1)
-      .executeTakeFirstOrThrow(() => new Refusal('unknown_agent'));
+    await assertActiveAgent(change, agentId);
   }
   return skillId ?? agentId;
 }

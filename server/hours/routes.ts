@@ -9,6 +9,7 @@ import { agentOf } from '../base/http/access';
 import type { Api } from '../base/http/api';
 import type { Context } from '../context';
 import type { Change } from '../desk/change';
+import { getOrg } from '../desk/organisation';
 import { closureOf, parseHours } from './closure';
 
 async function readOverview(
@@ -16,11 +17,7 @@ async function readOverview(
   orgId: string,
   now: number,
 ): Promise<HoursOverview> {
-  const org = await db
-    .selectFrom('organisations')
-    .select(['hours', 'timeZone'])
-    .where('id', '=', orgId)
-    .executeTakeFirstOrThrow();
+  const org = await getOrg(db, orgId);
   const skills = await db
     .selectFrom('skills')
     .select(['id', 'name', 'hours'])

@@ -7,6 +7,7 @@ import { fingerprint } from '../base/secrets';
 import type { Context } from '../context';
 import { deliverLink } from '../delivery/courier';
 import type { Change } from '../desk/change';
+import { getOrg } from '../desk/organisation';
 import type { InvitationRow } from '../schema/tables/calls';
 import { getSession } from '../seats/queries';
 import { seatVisitor } from '../seats/take';
@@ -18,7 +19,7 @@ import { mayComeBack, readmit } from './readmit';
 
 type Link = InvitationRow & { organisationName: string };
 
-export function getLink(db: Db, code: string): Promise<Link> {
+export function getInvitationByCode(db: Db, code: string): Promise<Link> {
   return db
     .selectFrom('invitations')
     .innerJoin('organisations', 'organisations.id', 'invitations.orgId')
@@ -29,12 +30,12 @@ export function getLink(db: Db, code: string): Promise<Link> {
 }
 
 /** The invitation behind a link that still works. */
-export async function getOpenLink(
+export async function getOpenInvitation(
   db: Db,
   code: string,
   now: number,
 ): Promise<Link> {
-  const invitation = await getLink(db, code);
+  const invitation = await getInvitationByCode(db, code);
   const { state, sessionId, expiresAt } = invitation;
   if (state === 'expired' || (expiresAt !== null && expiresAt <= now)) {
     throw new Refusal('link_expired');
@@ -56,7 +57,7 @@ export function redeemLink(
   redemption: Redemption,
 ): Promise<VisitorPass> {
   return admitOnce(change, redemption, async token => {
-    const invitation = await getOpenLink(
+    const invitation = await getOpenInvitation(
       change.tx,
       redemption.code,
       change.now,
@@ -88,11 +89,7 @@ async function deliver(
 ): Promise<void> {
   const { orgId, sessionId, inviterName, displayName, expiresAt } =
     await getInvitation(db, id);
-  const org = await db
-    .selectFrom('organisations')
-    .selectAll()
-    .where('id', '=', orgId)
-    .executeTakeFirstOrThrow();
+  const org = await getOrg(db, orgId);
   const delivery = await deliverLink(config, org, {
     address,
     language,

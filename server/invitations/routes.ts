@@ -13,7 +13,12 @@ import type { Context } from '../context';
 import { runFromSeat } from '../seats/seated';
 import { cancelInvitation } from './end';
 import { invite } from './invite';
-import { getLink, getOpenLink, redeemLink, sendLink } from './links';
+import {
+  getInvitationByCode,
+  getOpenInvitation,
+  redeemLink,
+  sendLink,
+} from './links';
 
 export function invitationRoutes(api: Api, context: Context): void {
   const { db, desk, clock } = context;
@@ -69,7 +74,7 @@ export function invitationRoutes(api: Api, context: Context): void {
         response: { 200: LinkPreview },
       },
     },
-    request => getOpenLink(db, request.body.code, clock.now()),
+    request => getOpenInvitation(db, request.body.code, clock.now()),
   );
 
   api.post(
@@ -84,7 +89,7 @@ export function invitationRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      const { orgId } = await getLink(db, request.body.code);
+      const { orgId } = await getInvitationByCode(db, request.body.code);
       return reply
         .status(201)
         .send(

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../protocol/errors';
 import { periods } from '../../protocol/limits';
 import type { IssuedLink, NewLink } from '../../protocol/links';
+import { assertActiveAgent } from '../agents/views';
 import { insertRow, updateRow } from '../base/db/rows';
 import { proseText } from '../base/db/search';
 import { fingerprint, randomToken } from '../base/secrets';
@@ -48,17 +49,6 @@ function expiryOf({ startsAt, expiresAt }: NewLink, now: number): number {
   return end;
 }
 
-async function nameAgent({ tx, org }: Change, agentId: string): Promise<void> {
-  await tx
-    .selectFrom('agents')
-    .select('id')
-    .where('id', '=', agentId)
-    .where('orgId', '=', org.id)
-    .where('active', '=', 1)
-    .executeTakeFirstOrThrow(() => new Refusal('unknown_agent'));
-  await updateRow(tx, 'organisations', org.id, { namesAgents: 1 });
-}
-
 export async function issueLink(
   change: Change,
   link: NewLink,
@@ -70,7 +60,8 @@ export async function issueLink(
     await getActiveSkill(change, skillId);
   }
   if (agentId) {
-    await nameAgent(change, agentId);
+    await assertActiveAgent(change, agentId);
+    await updateRow(tx, 'organisations', org.id, { namesAgents: 1 });
   }
   const id = randomUUID();
   const code = randomToken();

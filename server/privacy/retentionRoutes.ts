@@ -8,6 +8,7 @@ import { updateRow } from '../base/db/rows';
 import { agentOf } from '../base/http/access';
 import type { Api } from '../base/http/api';
 import type { Context } from '../context';
+import { getOrg } from '../desk/organisation';
 import { cutoffOf, previewRetention } from './retention';
 
 export function retentionRoutes(api: Api, { db, desk, clock }: Context): void {
@@ -23,12 +24,9 @@ export function retentionRoutes(api: Api, { db, desk, clock }: Context): void {
         response: { 200: Retention },
       },
     },
-    request =>
-      db
-        .selectFrom('organisations')
-        .select('retentionDays as days')
-        .where('id', '=', agentOf(request).orgId)
-        .executeTakeFirstOrThrow(),
+    async request => ({
+      days: (await getOrg(db, agentOf(request).orgId)).retentionDays,
+    }),
   );
 
   api.get(

@@ -9,6 +9,7 @@ import { readPage } from '../base/db/paging';
 import { matches } from '../base/db/search';
 import { findInSlices, type Walk } from '../base/db/slices';
 import { readsEveryCall, type Staff } from '../base/principal';
+import { getOrg } from '../desk/organisation';
 import { startOfDay } from '../hours/calendar';
 import { recordView, selectRecords } from './views';
 
@@ -34,11 +35,7 @@ async function endsOf(
   orgId: string,
   { from, to, timeZone }: CallsQuery,
 ): Promise<{ newest: Key; oldest: Key }> {
-  const org = await db
-    .selectFrom('organisations')
-    .select('timeZone')
-    .where('id', '=', orgId)
-    .executeTakeFirstOrThrow();
+  const org = await getOrg(db, orgId);
   if (timeZone !== undefined && !IANAZone.isValidZone(timeZone)) {
     throw new Refusal('time_zone_unknown');
   }

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import type { ReportQuery } from '../../protocol/reports';
 import type { Db } from '../base/db/open';
 import { maybeRow, type Param, rowCount } from '../base/db/prepared';
+import { getOrg } from '../desk/organisation';
 import { startOfDay } from '../hours/calendar';
 
 /** From `start`, up to but not including `end`. */
@@ -15,11 +16,7 @@ export async function rangeOf(
   orgId: string,
   { from, to }: ReportQuery,
 ): Promise<Range> {
-  const { timeZone } = await db
-    .selectFrom('organisations')
-    .select('timeZone')
-    .where('id', '=', orgId)
-    .executeTakeFirstOrThrow();
+  const { timeZone } = await getOrg(db, orgId);
   const start = startOfDay(from, timeZone);
   return { orgId, timeZone, start, end: startOfDay(to, timeZone, 1) };
 }

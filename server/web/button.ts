@@ -8,6 +8,7 @@ import { asPublicPage } from '../base/http/access';
 import type { Api } from '../base/http/api';
 import { isListed } from '../cobrowse/store';
 import type { Context } from '../context';
+import { getOrgBySlug } from '../desk/organisation';
 import { closureOf } from '../hours/closure';
 import type { OrgRow } from '../schema/tables/desk';
 import { policyFor } from './policy';
@@ -32,11 +33,7 @@ async function getOrgListing(
   slug: string,
   site: string,
 ): Promise<OrgRow> {
-  const org = await db
-    .selectFrom('organisations')
-    .selectAll()
-    .where('slug', '=', slug)
-    .executeTakeFirstOrThrow(() => new Refusal('unknown_organisation'));
+  const org = await getOrgBySlug(db, slug);
   if (!isListed(org, site)) {
     throw new Refusal(
       'origin_refused',

@@ -1,4 +1,5 @@
 import type { Context } from '../context';
+import { getOrg } from '../desk/organisation';
 import type { OrgRow } from '../schema/tables/desk';
 import type { WebhookRow } from '../schema/tables/webhooks';
 import { buildBody } from './bodies';
@@ -45,11 +46,7 @@ export function deliverWebhooks(context: Context): () => Promise<void> {
 
   async function tryDue(orgId: string): Promise<Try[]> {
     const rows = await takeDue(db, orgId, clock.now());
-    const org = await db
-      .selectFrom('organisations')
-      .selectAll()
-      .where('id', '=', orgId)
-      .executeTakeFirstOrThrow();
+    const org = await getOrg(db, orgId);
     const tries = await Promise.all(
       rows.map(row =>
         post(org, row).then(

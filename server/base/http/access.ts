@@ -78,6 +78,17 @@ export function agentOf(request: FastifyRequest): AgentPrincipal {
   return principal;
 }
 
+/** A visitor's token is good for their own request alone. */
+export function ownerOf(
+  request: FastifyRequest & { params: { id: string } },
+): Principal {
+  const principal = memberOf(request);
+  if (principal.kind !== 'visitor' || principal.id !== request.params.id) {
+    throw new Refusal('forbidden');
+  }
+  return principal;
+}
+
 /** A route that states none is for supervisors. */
 function accessOf({ is404, routeOptions }: FastifyRequest): Access {
   return is404 ? 'public' : routeOptions.config.access ?? 'supervisor';

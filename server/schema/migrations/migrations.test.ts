@@ -7,7 +7,7 @@ import { postgresDialect } from '../../base/db/postgres';
 import { sqliteDialect } from '../../base/db/sqlite';
 import { readParts } from '../../content/parts';
 import { readStorage } from '../../content/storageCap';
-import { getOpenLink } from '../../invitations/links';
+import { getOpenInvitation } from '../../invitations/links';
 import { ensureSkill } from '../../orgs/create';
 import { emptyDatabase } from '../../testing/database';
 import { migrations } from '.';
@@ -175,7 +175,7 @@ test('an open link keeps working, and its code is no longer stored', async () =>
 
   await migrate(db, migrations);
 
-  const link = await getOpenLink(db, code, 2);
+  const link = await getOpenInvitation(db, code, 2);
   expect(link.displayName).toBe('Ines');
   expect(JSON.stringify(link)).not.toContain(code);
 });
