@@ -36,19 +36,15 @@ export async function readRecent(
   const since = now - WEEK_MS;
   const talks = await db
     .selectFrom('callRecords')
-    .select(['skillName', 'durationSec'])
+    .select(['skillId', 'durationSec'])
     .where('orgId', '=', orgId)
     .where('startedAt', '>', since)
     .where('endedAt', 'is not', null)
     .where('answered', '=', 1)
-    .where('skillName', 'is not', null)
+    .where('skillId', 'is not', null)
+    .$narrowType<{ skillId: string }>()
     .orderBy('startedAt', 'desc')
     .limit(SAMPLE_SIZE)
-    .execute();
-  const skills = await db
-    .selectFrom('skills')
-    .select(['id', 'name'])
-    .where('orgId', '=', orgId)
     .execute();
   const wrapUps = await db
     .selectFrom('statusSpans')
@@ -68,12 +64,9 @@ export async function readRecent(
     .orderBy('at', 'desc')
     .limit(SAMPLE_SIZE)
     .execute();
-  const idOf = new Map<string | null, string>(
-    skills.map(({ id, name }) => [name, id]),
-  );
   return summarise({
-    talks: talks.map(({ skillName, durationSec }) => ({
-      skillId: idOf.get(skillName) ?? '',
+    talks: talks.map(({ skillId, durationSec }) => ({
+      skillId,
       ms: durationSec * 1000,
     })),
     wrapUps: wrapUps.map(({ startedAt, endedAt }) => endedAt - startedAt),
