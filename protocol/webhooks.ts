@@ -3,7 +3,7 @@ import { Id, Time } from './fields';
 import { CallRecord } from './records';
 import { Direction } from './sessions';
 
-/** Null for a call to a contact or a colleague. Only a personal link gives a `reference`. */
+/** Null for a call to a colleague, or an erased one. Only a personal link gives a `reference`. */
 const customer = z.nullable(
   z.object({ id: Id, reference: z.nullable(z.string()) }),
 );
