@@ -1,9 +1,7 @@
 import { type Kysely, type Migration, sql } from 'kysely';
 import type { Db } from '../../base/db/open';
 import { customerText } from '../customerText';
-import { migrationOf, storeColumns } from './sql';
-
-const BATCH = 2000;
+import { fillColumns, migrationOf } from './sql';
 
 const isDialling = `sessions.direction = 'outbound' AND invitations.arrival = (
   SELECT MIN(arrival) FROM invitations AS first WHERE first."sessionId" = sessions.id
@@ -45,33 +43,20 @@ const indexes = migrationOf(`
   CREATE INDEX erasures ON "auditEntries" ("orgId", at, "subjectId") WHERE action = 'person.erased';
 `);
 
-async function foldCustomers(db: Db): Promise<void> {
-  for (let after = ''; ; ) {
-    const rows = await db
-      .selectFrom('customers')
-      .select(['id', 'name', 'reference', 'callAddress'])
-      .select(
-        sql<string | null>`(select string_agg("callAddress", ' ')
-          from "followUps" where "customerId" = customers.id)`.as('others'),
-      )
-      .where('id', '>', after)
-      .orderBy('id')
-      .limit(BATCH)
-      .execute();
-    const last = rows.at(-1);
-    if (!last) {
-      return;
-    }
-    const folded = rows.map(({ id, name, reference, callAddress, others }) => ({
-      id,
-      searchText: customerText(name, reference, [
-        callAddress,
-        ...(others?.split(' ') ?? []),
-      ]),
-    }));
-    await storeColumns(db, 'customers', ['id'], folded);
-    after = last.id;
-  }
+function foldCustomers(db: Db): Promise<void> {
+  const customers = db
+    .selectFrom('customers')
+    .select(['id', 'name', 'reference', 'callAddress'])
+    .select(
+      sql<string | null>`(select string_agg("callAddress", ' ')
+        from "followUps" where "customerId" = customers.id)`.as('others'),
+    );
+  return fillColumns(db, 'customers', ['id'], customers, row => ({
+    searchText: customerText(row.name, row.reference, [
+      row.callAddress,
+      ...(row.others?.split(' ') ?? []),
+    ]),
+  }));
 }
 
 export const people: Migration = {

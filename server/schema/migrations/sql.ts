@@ -1,6 +1,13 @@
-import { type Kysely, type Migration, PostgresAdapter, sql } from 'kysely';
+import {
+  type Kysely,
+  type Migration,
+  PostgresAdapter,
+  type SelectQueryBuilder,
+  sql,
+} from 'kysely';
 import { selectList } from '../../base/db/lists';
 import type { Db } from '../../base/db/open';
+import { inOrder, type Key } from '../../base/db/paging';
 
 /** The two types that the databases spell differently: bytes, and a key that counts up by itself. */
 function spell(script: string, isPostgres: boolean): string {
@@ -24,8 +31,10 @@ export function migrationOf(script: string): Migration {
   };
 }
 
+const BATCH = 2000;
+
 /** Sets the other columns of the rows that `keys` names, in one statement. */
-export async function storeColumns<Row extends object>(
+async function storeColumns<Row extends object>(
   db: Db,
   table: string,
   keys: string[],
@@ -43,4 +52,32 @@ export async function storeColumns<Row extends object>(
     as (${selectList(db, table, names, list)})
     update ${sql.table(table)} set ${sql.join(settings)}
     from folded where ${sql.join(links, sql` and `)}`.execute(db);
+}
+
+/**
+ * Fills columns that only code can work out, a batch at a time. `keys` is the table's primary
+ * key, and `fill` gives a row's other columns.
+ */
+export async function fillColumns<Known, From extends keyof Known, Row>(
+  db: Db,
+  table: string,
+  keys: (keyof Row & string)[],
+  select: SelectQueryBuilder<Known, From, Row>,
+  fill: (row: Row) => object,
+): Promise<void> {
+  const columns = keys.map(key => `${table}.${key}`);
+  for (let after: Key | null = null; ; ) {
+    const batch = inOrder(select, columns, after).limit(BATCH);
+    const rows = (await batch.execute()) as Row[];
+    const last = rows.at(-1);
+    if (!last) {
+      return;
+    }
+    const filled = rows.map(row => ({
+      ...Object.fromEntries(keys.map(key => [key, row[key]])),
+      ...fill(row),
+    }));
+    await storeColumns(db, table, keys, filled);
+    after = keys.map(key => last[key]) as Key;
+  }
 }
