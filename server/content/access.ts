@@ -1,6 +1,6 @@
-import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
+import { expressionBuilder } from 'kysely';
 import { Refusal } from '../../protocol/errors';
-import type { Db } from '../base/db/open';
+import type { Condition, Db } from '../base/db/open';
 import type { Tables } from '../base/db/tables';
 import type { Principal } from '../base/principal';
 import type { SharedRow } from '../schema/tables/content';
@@ -10,7 +10,7 @@ import { findTakeaway } from './takeaway';
  * A call's items are for its organisation's supervisors, the agents who took
  * part, and customers and guests for as long as they are in it.
  */
-function visibleTo(principal: Principal): Expression<SqlBool> {
+function visibleTo(principal: Principal): Condition {
   const eb = expressionBuilder<Tables, 'sharedItems'>();
   if (principal.kind === 'agent' && principal.role === 'supervisor') {
     return eb('sharedItems.orgId', '=', principal.orgId);

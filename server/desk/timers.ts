@@ -1,5 +1,5 @@
-import { type Expression, type Selectable, sql, type SqlBool } from 'kysely';
-import type { Db } from '../base/db/open';
+import { type Selectable, sql } from 'kysely';
+import type { Condition, Db } from '../base/db/open';
 import type { Tables } from '../base/db/tables';
 import type { Change } from './change';
 
@@ -12,7 +12,7 @@ export type Deadline = Timer & {
   onCalendar?: true;
 };
 
-export type Stopwatch = Timer & { isRunning: Expression<SqlBool> };
+export type Stopwatch = Timer & { isRunning: Condition };
 
 /** A column that is null unless something is due then. `meet` clears it. */
 export function deadline<Table extends keyof Tables>(
@@ -33,7 +33,7 @@ export const calendarDeadline: typeof deadline = (table, column, meet) => ({
 export function stopwatch<Table extends keyof Tables>(
   table: Table,
   column: keyof Tables[Table] & string,
-  isRunning: Expression<SqlBool> = sql.lit(true),
+  isRunning: Condition = sql.lit(true),
 ): Stopwatch {
   return { table, column, isRunning };
 }

@@ -16,7 +16,7 @@ import { Tally } from './tally';
 const SLICE_CALLS = 5000;
 
 /** A map that makes what it lacks. */
-class Made<Key, Value> extends Map<Key, Value> {
+class FillingMap<Key, Value> extends Map<Key, Value> {
   constructor(private readonly make: (key: Key) => Value) {
     super();
   }
@@ -37,12 +37,12 @@ async function tallyRange(db: Db, range: Range): Promise<Tallies> {
   const local = (at: number): DateTime =>
     DateTime.fromMillis(at, { zone: range.timeZone });
   const total = new Tally();
-  const skills = new Made<string | null, Tally>(() => new Tally());
-  const agents = new Made<string | null, Tally>(() => new Tally());
+  const skills = new FillingMap<string | null, Tally>(() => new Tally());
+  const agents = new FillingMap<string | null, Tally>(() => new Tally());
   const hours = Array.from({ length: 24 }, () => new Tally());
   // In some zones an hour begins at half past.
   const offset = local(range.end).offset * 60_000;
-  const hourAt = new Made(
+  const hourAt = new FillingMap(
     (hour: number) => hours[local(hour * HOUR_MS - offset).hour]!,
   );
   const talliesOf = (
