@@ -24,11 +24,14 @@ function foldReferences(db: Db): Promise<void> {
 function foldRecords(db: Db): Promise<void> {
   const records = db
     .selectFrom('callRecords')
-    .leftJoin('sessions', 'sessions.id', 'sessionId')
-    .leftJoin('customers', 'customers.id', 'customerId')
-    .select(['sessionId', 'agentId', 'callRecords.partyName', 'notes'])
+    .select(['sessionId', 'agentId', 'partyName', 'notes'])
     .select(({ selectFrom }) => [
-      'referenceText',
+      // Not a join, which PostgreSQL could merge from the first session on in every batch.
+      selectFrom('sessions')
+        .innerJoin('customers', 'customers.id', 'customerId')
+        .select('referenceText')
+        .whereRef('sessions.id', '=', 'sessionId')
+        .as('referenceText'),
       selectFrom('skills')
         .select('skills.id')
         .whereRef('skills.orgId', '=', 'callRecords.orgId')
