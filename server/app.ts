@@ -47,7 +47,7 @@ import { organisationRoutes } from './orgs/routes';
 import { agentRoutes } from './presence/routes';
 import { retentionRoutes } from './privacy/retentionRoutes';
 import { personRoutes } from './privacy/routes';
-import { sweepPersonalData } from './privacy/sweep';
+import { finishErasures, sweepPersonalData } from './privacy/sweep';
 import { runQueueBoard } from './queue/board';
 import { queueRoutes } from './queue/routes';
 import { recordRoutes } from './records/routes';
@@ -136,6 +136,7 @@ export async function buildApp(
 
   api.addHook('preClose', sweepSignIns(context));
   const stopTime = await keepTime(context, desk);
+  await finishErasures(context);
   api.addHook('preClose', sweepOffers(context));
   api.addHook('preClose', sweepPersonalData(context));
   api.addHook('preClose', runQueueBoard(context));

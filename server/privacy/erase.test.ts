@@ -220,21 +220,27 @@ test('a late wrap-up is accepted, and keeps only its outcome', async () => {
   expect(await placesOf(server)).toEqual([]);
 });
 
-test('an erasure that was cut off after its first command is finished by itself', async () => {
-  const server = await startServer();
-  const { id, boss } = await markedCustomer(server);
-  const { desk } = server.app.context;
-  const run = desk.run.bind(desk);
-  desk.run = (orgId, command) => {
-    desk.run = () => Promise.reject(new Error('The power failed.'));
-    return run(orgId, command);
-  };
-  server.app.api.log.level = 'silent';
-  expect((await boss.http('DELETE', `/customers/${id}`)).status).toBe(500);
-  desk.run = run;
-  expect(await placesOf(server)).toContain('chatMessages.text');
+test.each([
+  ['within the hour', server => server.advance(60_000)],
+  ['before a restarted server listens', server => server.restart()],
+])(
+  'an erasure that was cut off after its first command is finished %s',
+  async (_, goOn) => {
+    const server = await startServer({ dataDir: scratchFolder() });
+    const { id, boss } = await markedCustomer(server);
+    const { desk } = server.app.context;
+    const run = desk.run.bind(desk);
+    desk.run = (orgId, command) => {
+      desk.run = () => Promise.reject(new Error('The power failed.'));
+      return run(orgId, command);
+    };
+    server.app.api.log.level = 'silent';
+    expect((await boss.http('DELETE', `/customers/${id}`)).status).toBe(500);
+    desk.run = run;
+    expect(await placesOf(server)).toContain('chatMessages.text');
 
-  await server.advance(60_000);
+    await goOn(server);
 
-  expect(await placesOf(server)).toEqual([]);
-});
+    expect(await placesOf(server)).toEqual([]);
+  },
+);

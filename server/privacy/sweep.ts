@@ -81,7 +81,7 @@ function retentionChores({ desk, clock }: Context, org: Org): Chore[] {
 async function work(
   { db }: Context,
   { isDue, erase, ...walk }: Chore,
-  stopped: AbortSignal,
+  stopped?: AbortSignal,
 ): Promise<void> {
   for await (const slice of walkIndex(db, walk)) {
     // Not in the condition, where a planner might answer it by a join over whole tables.
@@ -92,7 +92,7 @@ async function work(
       .where(slice)
       .execute();
     for (const { id, due } of rows) {
-      if (stopped.aborted) {
+      if (stopped?.aborted) {
         return;
       }
       if (due) {
@@ -102,21 +102,27 @@ async function work(
   }
 }
 
+const listOrgs = ({ db }: Context): Promise<Org[]> =>
+  db.selectFrom('organisations').select(['id', 'retentionDays']).execute();
+
+/** Comes before the server answers or sends anything, so that a restore shows nobody who was erased. */
+export async function finishErasures(context: Context): Promise<void> {
+  for (const { id } of await listOrgs(context)) {
+    await work(context, unfinishedErasures(context, id));
+  }
+}
+
 /**
  * Makes a pass for each organisation every hour, and once its period has changed. Every node does,
  * since erasing twice does no harm. Returns what stops it.
  */
 export function sweepPersonalData(context: Context): () => Promise<void> {
-  const { db, clock, log } = context;
+  const { clock, log } = context;
   const stopping = new AbortController();
   const lastPasses = new Map<string, string>();
 
   async function sweep(): Promise<void> {
-    const orgs = await db
-      .selectFrom('organisations')
-      .select(['id', 'retentionDays'])
-      .execute();
-    for (const org of orgs) {
+    for (const org of await listOrgs(context)) {
       const pass = `${Math.floor(clock.now() / PASS_MS)} ${org.retentionDays}`;
       if (lastPasses.get(org.id) !== pass) {
         // Set first, so that a pass that fails does not keep the next organisation waiting for ever.

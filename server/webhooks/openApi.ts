@@ -8,9 +8,8 @@ import {
 const HEADERS = ['webhook-id', 'webhook-timestamp', 'webhook-signature'];
 
 function describe(type: WebhookType): object {
-  const { $schema: _, ...schema } = z.toJSONSchema(webhookBody(type), {
-    io: 'input',
-  });
+  const schema = z.toJSONSchema(webhookBody(type), { io: 'input' });
+  delete schema.$schema;
   return {
     post: {
       parameters: HEADERS.map(name => ({

@@ -15,7 +15,7 @@ async function restore(file: string, options: Options): Promise<void> {
   );
   console.log(
     later.accounts.length > 0
-      ? 'Later password changes, deactivations, demotions, revoked links, webhooks and retention periods were kept. Whoever was erased since is erased again a minute after the server starts.'
+      ? 'Later password changes, deactivations, demotions, revoked links, webhooks and retention periods were kept. Whoever was erased since is erased again when the server starts.'
       : 'Passwords, roles, deactivations, personal links, webhooks and retention periods are as in the backup. Repeat any later changes and erasures.',
   );
 }
