@@ -60,7 +60,15 @@ export async function* slicesOf(
 
 const oneAtATime = pLimit(1);
 
-/** SQLite's queries never yield, so however many reports are being read, calls get a turn before each piece. */
+/** A request takes a few turns of the event loop to reach its offer, and should wait for only one piece. */
+const TURNS_FOR_OTHERS = 5;
+
+/** SQLite's queries never yield, so however many reports are being read, calls go first before each piece. */
 export function inTurn<Result>(read: () => Promise<Result>): Promise<Result> {
-  return oneAtATime(() => nextTurn().then(read));
+  return oneAtATime(async () => {
+    for (let turn = 0; turn < TURNS_FOR_OTHERS; turn += 1) {
+      await nextTurn();
+    }
+    return read();
+  });
 }
