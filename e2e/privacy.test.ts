@@ -42,6 +42,7 @@ it('a supervisor finds, exports and erases a person, sets a retention period, an
   expect(strFromU8(zip['data.json'])).toContain('Refund agreed');
 
   await app.button(/^Erase .?Carmen Ruíz/).click();
+  await app.button('Erase').waitFor();
   await inspect(page, 'privacy-erase');
   await app.button('Erase').click();
   await app.button(/^Erase .?Carmen Ruíz/).waitFor({ state: 'detached' });

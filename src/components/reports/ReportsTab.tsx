@@ -74,7 +74,11 @@ function Reports({ timeZone }: { timeZone: string }): ReactElement {
           onPress={() => save.run(days)}
         />
       </View>
-      <ErrorBanner error={save.error} />
+      <ErrorBanner
+        error={save.error}
+        onRetry={save.retry}
+        onDismiss={save.clear}
+      />
       {report && !error ? (
         <ReportView report={report} />
       ) : (
