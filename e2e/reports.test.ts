@@ -43,9 +43,10 @@ it('a supervisor learns how last week went, and saves it for a spreadsheet', asy
   await app.text('No calls on these days').waitFor();
   await page.getByLabel('Period').selectOption({ label: 'Last week' });
   await app.text('31 Dec 2029 to 6 Jan 2030, Pacific/Auckland').waitFor();
-  expect(
-    await page.getByRole('group', { name: 'All calls' }).textContent(),
-  ).toMatch(/^Offered5Answered4Within 20 s60%Abandoned1/);
+  const totals = page.getByRole('group', { name: 'All calls' });
+  expect(await totals.textContent()).toMatch(
+    /^Offered5Answered4Within 20 s60%Abandoned1/,
+  );
   await page
     .getByLabel('9:00: 3 offered, 3 answered, average wait 00:15')
     .waitFor();
@@ -55,10 +56,20 @@ it('a supervisor learns how last week went, and saves it for a spreadsheet', asy
   await page
     .getByRole('row', { name: 'Loans 00:08 02:18 00:45 00:30' })
     .waitFor();
-  await page.setViewportSize(screens.portrait.viewport);
-  await inspect(page, 'reports-portrait');
-  await page.setViewportSize(screens.phone.viewport);
-  await inspect(page, 'reports-phone');
+  for (const size of ['portrait', 'phone'] as const) {
+    const { viewport } = screens[size];
+    await page.setViewportSize(viewport);
+    await expect
+      .poll(
+        async () => {
+          const { x, width } = (await totals.boundingBox())!;
+          return x >= 0 && x + width <= viewport.width;
+        },
+        { timeout: 10_000 },
+      )
+      .toBe(true);
+    await inspect(page, `reports-${size}`);
+  }
 
   const saving = page.waitForEvent('download');
   await app.button('Export CSV').click();
