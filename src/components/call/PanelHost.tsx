@@ -32,7 +32,7 @@ type PanelFrameProps = Props & {
 function Cover(): ReactElement {
   const { t } = useTranslation('call', { keyPrefix: 'covered' });
   return (
-    <ScrollView contentContainerStyle={styles.cover}>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.cover}>
       <EmptyState icon="eye-off-outline" title={t('title')} hint={t('hint')} />
     </ScrollView>
   );
