@@ -2,7 +2,7 @@ import type { Locator, Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { periods } from '../protocol/limits';
 import type { TestAgent } from '../server/testing/server';
-import { inspect } from './support/access';
+import { expectFocus, inspect } from './support/access';
 import { AgentApp } from './support/agent';
 import { screens } from './support/browser';
 import {
@@ -108,6 +108,8 @@ test('a sixth person joins, all six see and hear the other five, and Add is disa
     everyone.map(page => expectMediaToFlow(page, { peers: 5 })),
   );
   expect(await add.isDisabled()).toBe(true);
+  await ada.button('Close Add participant').press('Enter');
+  await expectFocus(ada.page.getByRole('group', { name: 'In a call' }));
   await says(ben.page, 'The call is full');
   await ben.button('People').click();
   await ben.button('Remove Tom Ruiz').click();

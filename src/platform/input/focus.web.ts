@@ -52,11 +52,13 @@ export function useFocusWhile(
     if (!typing && !scope.contains(document.activeElement)) {
       takesFocus(scope);
     }
+    // For when what opened the view has gone or been disabled, with nothing around it.
+    const around = scope.parentElement?.closest<HTMLElement>('[tabindex]');
     return () => {
       const held = focusIsAdrift() || scope.contains(document.activeElement);
       scope.removeAttribute('tabindex');
-      if (held && handBack) {
-        wayBack.some(takesFocus);
+      if (held && handBack && !wayBack.some(takesFocus) && around) {
+        takesFocus(around);
       }
     };
   }, [open, wayBack, handBack]);
