@@ -23,6 +23,12 @@ export const Time = z.number();
 /** A date such as `2027-12-25`. */
 export const Day = z.iso.date('day_invalid');
 
+/** The check on a range of days, of which either end may be left open. */
+export const daysInOrder = z.refine<{ from?: string; to?: string }>(
+  ({ from, to }) => !from || !to || from <= to,
+  { error: 'days_reversed', path: ['to'] },
+);
+
 export const Name = z.string().check(
   z.overwrite(tidyLine),
   z.refine(name => !nameFault(name), {

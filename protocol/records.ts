@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { Day, freeText, Id, Time } from './fields';
+import { Day, daysInOrder, freeText, Id, Time } from './fields';
 import { Booking } from './followUps';
 import { limits } from './limits';
 import { SearchQuery } from './search';
@@ -67,12 +67,7 @@ export const CallsQuery = z
     agentId: z.optional(Id),
     skillId: z.optional(Id),
   })
-  .check(
-    z.refine(({ from, to }) => !from || !to || from <= to, {
-      error: 'days_reversed',
-      path: ['to'],
-    }),
-  );
+  .check(daysInOrder);
 export type CallsQuery = z.infer<typeof CallsQuery>;
 
 /** GET /callrecords/{sessionId}. Only a supervisor may name another agent. */

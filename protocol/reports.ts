@@ -1,14 +1,9 @@
 import * as z from 'zod/mini';
-import { Day, Id } from './fields';
+import { Day, daysInOrder, Id } from './fields';
 import { Outcome } from './records';
 
 /** GET /reports/summary and /reports/calls.csv. Both days are included, in the organisation's zone. */
-export const ReportQuery = z.object({ from: Day, to: Day }).check(
-  z.refine(({ from, to }) => from <= to, {
-    error: 'days_reversed',
-    path: ['to'],
-  }),
-);
+export const ReportQuery = z.object({ from: Day, to: Day }).check(daysInOrder);
 export type ReportQuery = z.infer<typeof ReportQuery>;
 
 const Count = z.number();
