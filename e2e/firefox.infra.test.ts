@@ -13,6 +13,40 @@ import {
   tileOf,
 } from './support/media';
 import { Network } from './support/network';
+import type { Site } from './support/site';
+
+async function openFirefox(network: Network, machine: Site) {
+  const debuggingPort = await freePort();
+  await network.forward(debuggingPort, null, machine.namespace);
+  const firefox = await puppeteer.launch({
+    browser: 'firefox',
+    executablePath: network.wrap(machine, 'firefox-esr'),
+    debuggingPort,
+    extraPrefsFirefox: {
+      'media.navigator.streams.fake': true,
+      'media.navigator.permission.disabled': true,
+    },
+  });
+  onTestFinished(() => firefox.close());
+  const page = await firefox.newPage();
+  await page.evaluateOnNewDocument(installProbe, SMALL_CAPTURE);
+  return page;
+}
+
+test('the probe leaves out a connection that Firefox closes while it is being read', async () => {
+  const network = await Network.create();
+  onTestFinished(() => network.close());
+  const page = await openFirefox(network, await network.addMachine());
+  await page.goto('data:text/html,');
+
+  const read = await page.evaluate(async () => {
+    const [, replaced] = [new RTCPeerConnection(), new RTCPeerConnection()];
+    const reading = probe.flows();
+    replaced.close();
+    return (await reading).map(flow => flow.connection);
+  });
+  expect(read).toEqual([1]);
+});
 
 test('a customer in Firefox and an agent in Chromium see and hear each other, also after the agent changes address', async () => {
   const network = await Network.create();
@@ -25,28 +59,15 @@ test('a customer in Firefox and an agent in Chromium see and hear each other, al
     await server.stop();
   });
   const [office, home] = [await network.addSite(), await network.addMachine()];
-  const debuggingPort = await freePort();
   await network.expose(server.port);
   await network.forward(server.port, home.namespace, null);
-  await network.forward(debuggingPort, null, home.namespace);
-  const firefox = await puppeteer.launch({
-    browser: 'firefox',
-    executablePath: network.wrap(home, 'firefox-esr'),
-    debuggingPort,
-    extraPrefsFirefox: {
-      'media.navigator.streams.fake': true,
-      'media.navigator.permission.disabled': true,
-    },
-  });
-  onTestFinished(() => firefox.close());
+  const page = await openFirefox(network, home);
 
   const ada = await AgentApp.available(
     office.browser,
     server,
     await server.addAgent('Ada Okafor'),
   );
-  const page = await firefox.newPage();
-  await page.evaluateOnNewDocument(installProbe, SMALL_CAPTURE);
   await page.goto(
     `${server.url}/join/${server.org.slug}?name=Carmen&topic=Billing`,
   );

@@ -38,9 +38,25 @@ export function installProbe(capture: Capture | null) {
   // Held weakly, so that the probe itself keeps no finished call in memory.
   const connections: WeakRef<RTCPeerConnection>[] = [];
   const numbers = new WeakMap<RTCPeerConnection, number>();
+  const closings = new WeakMap<RTCPeerConnection, Promise<void>>();
+
+  /** No event tells of a close on this side. */
+  function watchForClose(connection: RTCPeerConnection) {
+    const close = connection.close.bind(connection);
+    return new Promise<void>(resolve => {
+      connection.close = () => resolve(close());
+    });
+  }
 
   async function flowOf(connection: RTCPeerConnection): Promise<Flow> {
-    const report = await connection.getStats();
+    // Firefox never answers if the connection closes meanwhile.
+    const report = await Promise.race([
+      connection.getStats(),
+      closings.get(connection),
+    ]);
+    if (!report) {
+      throw new Error('The connection closed while it was being read.');
+    }
     const all = [...report.values()];
     const [microphone, camera, screen] = connection.getTransceivers();
     const find = (type: string, from?: RTCRtpTransceiver) =>
@@ -92,6 +108,7 @@ export function installProbe(capture: Capture | null) {
     construct(Connection, [configuration]) {
       const connection = new Connection(configuration);
       numbers.set(connection, connections.push(new WeakRef(connection)));
+      closings.set(connection, watchForClose(connection));
       return connection;
     },
   });
