@@ -106,6 +106,22 @@ describe('masking', () => {
     expect(await pair.everythingSent()).not.toContain('4000 056');
   });
 
+  test.each([
+    ['a wrong digit', '4000 0566 5576 5556'],
+    ['a digit left out', '3782 822463 1000'],
+  ])('a card number with %s stays hidden once it is left', async (_, typed) => {
+    const pair = await mirror('<input id="a"><input id="b">');
+    const { host, viewer } = pair;
+    await host.locator('#a').pressSequentially(typed);
+    await host.locator('#b').pressSequentially('Next');
+    await expect
+      .poll(() => viewer.locator('input').last().inputValue())
+      .toBe('Next');
+
+    expect(await viewer.locator('input').first().inputValue()).toBe(MASK);
+    expect(await pair.everythingSent()).not.toContain(typed.slice(0, 8));
+  });
+
   test('a text is masked that repeats a field further down, in the first view and in a later step', async () => {
     const card = (number: string) =>
       `<p>${number}</p><div><input autocomplete="cc-number" value="${number}"></div>`;

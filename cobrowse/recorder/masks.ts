@@ -13,6 +13,8 @@ const SECRET_WORDS =
   / (pass ?(word|wd|code|phrase)\w*|pwd|pin|cv[cvn]|csc|t?otp|(card|cc) ?(number|num|no|exp\w*)|credit ?card|(security|verification|one time|sms|auth\w*|mfa) ?code|contraseña) /;
 /** A card's first six digits name only its issuer. */
 const CARD_IN_PART = /^[2-6]\d{6,18}$/;
+/** With a digit wrong or left out, the check fails, and the rest is still the card's. */
+const CARD_MISTYPED = /^[2-6]\d{13,18}$/;
 /** Anything shorter is too likely to be on the page by chance. */
 const SHORTEST_SECRET = 4;
 
@@ -64,6 +66,7 @@ function asksForSecret(field: Field): boolean {
 
 // These outlive a recording, so that sharing again unmasks nothing.
 const masked = new WeakSet<Element>();
+const typedByHost = new WeakSet<Element>();
 const secretNames = new Set<string>();
 
 /** Whether sending this form by GET would put something masked in the address. */
@@ -104,8 +107,7 @@ export class Masks {
       !element.matches(this.selector) &&
       !(field && this.isSecret(field))
     ) {
-      // Until the last digit, nothing tells a card from any other number.
-      return field === this.typedIn && CARD_IN_PART.test(compact(field.value));
+      return field !== null && this.mayHoldCard(field);
     }
     masked.add(element);
     if (field && isTextField(field)) {
@@ -132,6 +134,9 @@ export class Masks {
   follow({ type, isTrusted }: Event, target: Element | undefined): void {
     if (type === 'input') {
       this.typedIn = isTrusted ? target : undefined;
+      if (this.typedIn) {
+        typedByHost.add(this.typedIn);
+      }
     } else if (type === 'focusout' && focusedElement() !== this.typedIn) {
       this.typedIn = undefined;
     }
@@ -157,6 +162,12 @@ export class Masks {
         }
       }
     }
+  }
+
+  /** Until the last digit, nothing tells a card from any other number. */
+  private mayHoldCard(field: Field): boolean {
+    const shape = field === this.typedIn ? CARD_IN_PART : CARD_MISTYPED;
+    return typedByHost.has(field) && shape.test(compact(field.value));
   }
 
   private isSecret(field: Field): boolean {
