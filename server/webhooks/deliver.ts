@@ -14,13 +14,15 @@ import { Sender } from './sender';
 import { signedHeaders } from './signature';
 
 const TICK_MS = 1000;
-const KEPT_MS = 7 * 24 * 60 * 60_000;
+const HOUR_MS = 60 * 60_000;
+const KEPT_MS = 7 * 24 * HOUR_MS;
 
 /** Sends the stored events, each organisation's apart from the others' and from the desk. Returns what stops it. */
 export function deliverWebhooks(context: Context): () => Promise<void> {
   const { db, clock, log } = context;
   const sender = new Sender(context.config);
   const running = new Map<string, Promise<void>>();
+  const startedAt = clock.now();
   let isStopping = false;
 
   async function post(org: OrgRow, row: WebhookRow): Promise<void> {
@@ -71,8 +73,9 @@ export function deliverWebhooks(context: Context): () => Promise<void> {
         log.warn({ orgId, cause }, 'the event webhook failed');
       }
     } while (!isStopping && tries.some(({ failure }) => failure === null));
-    // Only after a failure, so that an outage of our own loses nothing.
-    if (!isStopping && tries.length > 0) {
+    // Events that grew old in an outage of our own get an hour of tries first.
+    const hasHadTime = clock.now() - startedAt >= HOUR_MS;
+    if (!isStopping && tries.length > 0 && hasHadTime) {
       const lost = await deleteEvents(db, orgId, clock.now() - KEPT_MS);
       if (lost > 0) {
         log.error({ orgId, lost }, 'events were given up after a week');

@@ -117,6 +117,22 @@ test("a dead receiver's events are given up after a week", async () => {
   await tick(server, [{ at: server.clock.now(), failures: 1 }]);
 });
 
+test('after a week in which the server was down, one failure loses no event', async () => {
+  const { server, receiver } = await subscribed({
+    dataDir: scratchFolder(),
+    logLevel: 'silent',
+  });
+  receiver.answer = status(503);
+  await askForCallBack(server);
+  await tick(server, [{ failures: 1 }]);
+  await server.restart(() => server.clock.advance(WEEK + MINUTE));
+
+  await tick(server, [{ failures: 2 }]);
+  receiver.answer = status(204);
+  await tick(server, [], { ms: MINUTE });
+  expect(receiver.deliveries).toHaveLength(3);
+});
+
 test('a redirect is a failure, and an endless answer is cut off', async () => {
   const { server, receiver } = await subscribed();
   const elsewhere = await startReceiver();
