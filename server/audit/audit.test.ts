@@ -50,3 +50,24 @@ test('joining a call is listed by its id, with no name of the customer', async (
   ]);
   expect(JSON.stringify(items)).not.toContain('Carmen');
 });
+
+test('a command that is sent again is listed once', async () => {
+  const server = await startServer();
+  const boss = await server.addAgent('Sam', { role: 'supervisor' });
+  const { session } = await server.liveCall();
+  const link = { title: 'Fees', type: 'link', url: 'https://example.com/' };
+  for (const [path, body] of [
+    [`/sessions/${session.id}/join`],
+    [`/sessions/${session.id}/end`],
+    ['/content', link],
+  ] as const) {
+    await boss.must('POST', path, body);
+    await boss.must('POST', path, body);
+  }
+  const { items } = await boss.must('GET', '/audit');
+  expect(items.map(({ action }) => action)).toEqual([
+    'content.added',
+    'call.ended',
+    'call.joined',
+  ]);
+});

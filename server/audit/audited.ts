@@ -32,6 +32,7 @@ export function runAudited<Result>(
       change.tx,
       { orgId, at: change.now, actor, action, subjectId },
       () => command(change),
+      () => change.isRepeat,
     ),
   );
 }

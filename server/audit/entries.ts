@@ -35,11 +35,12 @@ function changesBetween(before?: Subject, after?: Subject): AuditValues {
   );
 }
 
-/** Does the work, and adds its entry in the same transaction. An edit that changes nothing gets none. */
+/** Does the work, and adds its entry in the same transaction. A repeat, or an edit that changes nothing, gets none. */
 export async function withAudit<Result>(
   tx: Db,
   { actor, subjectId: knownId, ...deed }: Deed,
   work: () => Promise<Result>,
+  wasRepeat = (): boolean => false,
 ): Promise<Result> {
   const { action } = deed;
   const [kind = ''] = action.split('.');
@@ -49,7 +50,9 @@ export async function withAudit<Result>(
   const subjectId = knownId ?? idIn(result);
   const after = await readSubject(tx, kind, subjectId);
   const changes = changesBetween(before, after);
-  if (!action.endsWith('.changed') || Object.keys(changes).length > 0) {
+  const isEmptyEdit =
+    action.endsWith('.changed') && Object.keys(changes).length === 0;
+  if (!isEmptyEdit && !wasRepeat()) {
     await insertRow(tx, 'auditEntries', {
       ...deed,
       by: actor?.kind ?? 'cli',

@@ -36,7 +36,8 @@ export function getContent(
     .executeTakeFirstOrThrow(() => new Refusal('not_found'));
 }
 
-function findTwin(
+/** The same file or address under the same title, as a retry sends it. */
+export function findTwin(
   db: Db,
   orgId: string,
   source: Upload | NewContent,
@@ -56,17 +57,12 @@ function findTwin(
   ).executeTakeFirst();
 }
 
-/** Adding the same file or address under the same title, as a retry does, makes no second item. */
 export async function addContent(
   db: Db,
   { orgId, createdBy }: Author,
   source: Upload | NewContent,
   now: number,
 ): Promise<ContentRow> {
-  const twin = await findTwin(db, orgId, source);
-  if (twin) {
-    return twin;
-  }
   const row = {
     ...(await storeSource(db, orgId, source)),
     id: randomUUID(),

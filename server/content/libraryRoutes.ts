@@ -13,6 +13,7 @@ import {
   addContent,
   deleteContent,
   editContent,
+  findTwin,
   getContent,
   listContent,
 } from './library';
@@ -34,9 +35,12 @@ export function libraryRoutes(
     cancelled?: AbortSignal,
   ): Promise<ContentItem> {
     const { id: createdBy, orgId } = agentOf(request);
-    const row = await runAudited(desk, request, ({ tx, now }) => {
+    const row = await runAudited(desk, request, async change => {
+      const { tx, now } = change;
       cancelled?.throwIfAborted();
-      return addContent(tx, { orgId, createdBy }, source, now);
+      const twin = await findTwin(tx, orgId, source);
+      change.isRepeat = twin !== undefined;
+      return twin ?? addContent(tx, { orgId, createdBy }, source, now);
     });
     return contentView(config, row);
   }

@@ -39,6 +39,8 @@ export class Change {
   readonly preparations: Effect[] = [];
   readonly events: Effect[] = [];
   needsRouting = false;
+  /** The command found its work already done, so the audit list gets no entry. */
+  isRepeat = false;
 
   private readonly reranked = new Set<string>();
 

@@ -56,6 +56,7 @@ export async function joinCall(
   const supervisor = await getAgent(tx, supervisorId);
   const present = await findSeat(tx, supervisorId);
   if (present?.sessionId === sessionId) {
+    change.isRepeat = true;
     return sessionView(change, call);
   }
   if (call.session.endedAt !== null) {
@@ -93,14 +94,16 @@ export async function endCallForAll(
   sessionId: string,
 ): Promise<void> {
   const call = await getAnsweredCall(change, sessionId);
-  if (call.session.endedAt === null) {
-    change.record({
-      kind: 'supervised',
-      reason: 'end',
-      requestId: call.session.requestId,
-      sessionId,
-      agentId: supervisorId,
-    });
-    await endSession(change, call, 'ended_by_supervisor');
+  if (call.session.endedAt !== null) {
+    change.isRepeat = true;
+    return;
   }
+  change.record({
+    kind: 'supervised',
+    reason: 'end',
+    requestId: call.session.requestId,
+    sessionId,
+    agentId: supervisorId,
+  });
+  await endSession(change, call, 'ended_by_supervisor');
 }
