@@ -5,7 +5,8 @@ export const colors = {
   text: '#111827',
   label: '#374151',
   secondary: '#6b7280',
-  placeholder: '#9ca3af',
+  /** Too light for any text. */
+  faint: '#9ca3af',
   hairline: '#e5e7eb',
   inputBorder: '#d1d5db',
   divider: '#f3f4f6',

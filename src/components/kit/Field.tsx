@@ -24,7 +24,7 @@ export function Field({
     >
       <TextInput
         aria-label={label}
-        placeholderTextColor={colors.placeholder}
+        placeholderTextColor={colors.secondary}
         style={[
           styles.input,
           props.multiline && styles.multiline,

@@ -22,7 +22,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.state}>
-      <Icon name={icon} size={36} color="placeholder" />
+      <Icon name={icon} size={36} color="faint" />
       <Text variant="title" style={styles.words}>
         {title}
       </Text>

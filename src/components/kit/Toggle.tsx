@@ -40,7 +40,7 @@ export function Toggle({
         disabled={disabled}
         hitSlop={space.md}
         trackColor={{
-          false: colors.placeholder,
+          false: colors.faint,
           true: colors.ink,
         }}
         thumbColor={colors.surface}
