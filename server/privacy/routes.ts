@@ -59,7 +59,6 @@ export function personRoutes(api: Api, context: Context): void {
         .headers({
           'content-type': `application/${format}`,
           'content-disposition': `attachment; filename="person-${id}.${format}"`,
-          'cache-control': 'no-store',
         })
         .send(Readable.from(parts, { objectMode: false }));
     },
