@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import type { IncomingMessage, RequestListener } from 'node:http';
 import { createServer } from 'node:https';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 
 let certificate: { key: string; cert: string } | undefined;
 
@@ -29,17 +29,18 @@ export async function startSite(handle: RequestListener) {
     requests.push(request);
     handle(request, response);
   });
-  let connections = 0;
-  server.on('connection', () => (connections += 1));
+  const sockets: Socket[] = [];
+  server.on('connection', (socket: Socket) => sockets.push(socket));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
   return {
     host,
     origin: `https://${host}`,
     requests,
-    connections: () => connections,
+    connections: () => sockets.length,
     async close() {
-      server.closeAllConnections();
+      // `closeAllConnections` misses one that is still in its TLS handshake.
+      sockets.forEach(socket => socket.destroy());
       await once(server.close(), 'close');
     },
   };
