@@ -142,3 +142,22 @@ test('the leader scrolls and points, and a follower can do neither', async () =>
   await expect.poll(scrolls).toEqual([end, end]);
   expect(await host.textContent('button')).toBe('Press');
 });
+
+test('a change to the page does not undo a scroll that the leader has just made', async () => {
+  const pair = await mirror(
+    '<h1>Before</h1><p style="height: 3000px">Long</p>',
+  );
+  const { host, viewer } = pair;
+  await host.mouse.wheel(0, 100);
+  await expect.poll(() => viewer.evaluate('scrollY')).toBe(100);
+  await pair.leadFromMirror();
+
+  // A scroll's event comes a frame late. Holding it back lets the change arrive first.
+  await viewer.evaluate(`
+    addEventListener('scroll', event => event.stopPropagation(), true);
+    scrollTo(0, 400)`);
+  await host.evaluate('document.querySelector("h1").textContent = "After"');
+  await viewer.getByText('After').waitFor();
+  expect(await viewer.evaluate('scrollY')).toBe(400);
+  await expect.poll(() => host.evaluate('scrollY')).toBe(400);
+});

@@ -112,10 +112,13 @@ function topFor(
   return Math.abs(anchored - top) < SAME_PLACE_PX ? top : anchored;
 }
 
+export const boxNamed = (nodes: Nodes, id: string): Element | undefined =>
+  id === WHOLE_PAGE ? pageScroller() : nodes.elementAt(Number(id));
+
 /** Returns the box that it moved, if this page has it. */
 export function applyScroll(nodes: Nodes, scroll: Scroll): Element | undefined {
   const [id, left] = scroll;
-  const box = id === WHOLE_PAGE ? pageScroller() : nodes.elementAt(Number(id));
+  const box = boxNamed(nodes, id);
   // A site's `scroll-behavior: smooth` would otherwise leave followers trailing.
   box?.scrollTo({ left, top: topFor(nodes, box, scroll), behavior: 'instant' });
   return box;

@@ -3,7 +3,7 @@ import type { Move, Pointer, Scroll } from '../../protocol/cobrowse/place';
 import { anchorAt, locate } from './anchors';
 import { isElement, type Nodes, originOf, type Point, type Root } from './dom';
 import { Ring } from './marks';
-import { applyScroll, pageScroller, readScroll } from './scroll';
+import { applyScroll, boxNamed, pageScroller, readScroll } from './scroll';
 
 /** Under a 60 Hz frame, and over a 120 Hz one. */
 const LEAST_GAP_MS = 12;
@@ -126,6 +126,16 @@ export class Steering {
     this.showPointer();
   }
 
+  /** A scroll's event comes a frame late. Call this before a change, lest `restore` undo the leader's. */
+  catchUp(): void {
+    for (const id of this.leading ? this.pinned.keys() : []) {
+      const box = boxNamed(this.options.nodes, id);
+      if (box && this.placed.has(box)) {
+        this.noteScroll(box);
+      }
+    }
+  }
+
   /** For another page, whose nodes have other ids. */
   forget(): void {
     this.scrolledAt = -Infinity;
@@ -167,8 +177,14 @@ export class Steering {
       ? target
       : (target as Document).scrollingElement;
     this.showPointer();
-    const placed = box && this.placed.get(box);
-    if (!box || placed?.position === positionOf(box)) {
+    if (box) {
+      this.noteScroll(box);
+    }
+  };
+
+  private noteScroll(box: Element): void {
+    const placed = this.placed.get(box);
+    if (placed?.position === positionOf(box)) {
       return;
     }
     this.placed.delete(box);
@@ -188,7 +204,7 @@ export class Steering {
       this.pointed = this.hovering;
       this.flushSoon();
     }, REST_MS);
-  };
+  }
 
   private readonly onPointer = (event: PointerEvent): void => {
     if (!this.leading || !event.isTrusted) {

@@ -48,7 +48,10 @@ export class Viewer {
   });
   private readonly inbox: Inbox = new Inbox({
     snapshot: (ops, isNewPage) => this.draw(ops, isNewPage),
-    change: ops => this.apply(ops),
+    change: ops => {
+      this.steering.catchUp();
+      this.apply(ops);
+    },
     inStep: () => this.sayDrawn(),
     behind: () => this.port.send({ type: 'behind' }),
   });
