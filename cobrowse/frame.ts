@@ -27,6 +27,10 @@ function frameOf(
   frame.referrerPolicy = 'no-referrer';
   frame.style.cssText =
     'display: block; width: 100%; height: 100%; border: 0; background: #fff; color-scheme: light';
+  // Now and then Chromium draws a new frame, yet gives its input to this element until it moves.
+  frame.onpointerdown = () => {
+    frame.style.translate = frame.style.translate ? '' : '0 0.01px';
+  };
   frame.src = src;
   return frame;
 }

@@ -52,6 +52,7 @@ export abstract class PageCopy {
         this.read(
           wanted =>
             document.readyState === 'complete' &&
+            document.body.checkVisibility() &&
             document.body.textContent!.includes(wanted),
           words,
         ),
@@ -122,6 +123,25 @@ export abstract class PageCopy {
     return [(box?.x ?? 0) + x * scale, (box?.y ?? 0) + y * scale] as const;
   }
 
+  /** A touch that Chromium gives to the frame's element wakes the frame (see `frameOf`), and is made again. */
+  private async touch(frame: Frame, x: number, y: number) {
+    const holder = frame.parentFrame() && (await frame.frameElement());
+    await until(async () => {
+      const watch = await holder?.evaluateHandle(element => {
+        const seen = { missed: false };
+        element.addEventListener('pointerdown', () => (seen.missed = true), {
+          once: true,
+        });
+        return seen;
+      });
+      await frame.page().touchscreen.tap(...(await this.onScreen(x, y)));
+      return !(await watch?.evaluate(async seen => {
+        await new Promise(requestAnimationFrame);
+        return seen.missed;
+      }));
+    }, 'a touch to reach the page');
+  }
+
   /** Taps the middle of a text, as a finger would. Playwright's own taps misjudge a scaled frame. */
   async tap(words: string) {
     const frame = await this.drawn();
@@ -142,7 +162,7 @@ export abstract class PageCopy {
       }
       throw new Error(`The page does not say "${wanted}".`);
     }, words);
-    await frame.page().touchscreen.tap(...(await this.onScreen(x, y)));
+    await this.touch(frame, x, y);
   }
 
   /** Taps the middle of an element. */
@@ -155,7 +175,7 @@ export abstract class PageCopy {
       return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
     }, selector);
     await this.drawn();
-    await frame.page().touchscreen.tap(...(await this.onScreen(x, y)));
+    await this.touch(frame, x, y);
   }
 
   async typeIn(selector: string, text: string) {
