@@ -219,6 +219,8 @@ export class Steering {
       if (Math.hypot(at.x - x, at.y - y) < TAP_SLOP_PX) {
         this.taps += 1;
         this.pointed = at;
+        // The click may open another page, where a later report of this spot would mean nothing.
+        this.hovering = undefined;
         // At once, before the click changes what is there.
         this.flush();
       }
